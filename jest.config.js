@@ -1,0 +1,46 @@
+const UNTRANSPILED_PACKAGES = [
+    '(jest-)?react-native',
+    '@react-native',
+    '@?expo',
+    '@react-navigation',
+    '@shopify',
+    '@reduxjs',
+    'd3-',
+    'immer',
+    'p-queue',
+    'p-timeout',
+    'react-error-boundary',
+    'react-redux',
+    'standard-navigation',
+    'uuid',
+];
+const transformIgnorePatterns = [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`];
+const roots = ['<rootDir>/plainlight-params', '<rootDir>/plainlight-frontend', '<rootDir>/dev'];
+
+function definePhoneProject(platform) {
+    return {
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        roots,
+        testMatch: ['**/*.phone.test.js'],
+        resolver: 'react-native-worklets/jest/resolver.js',
+        transformIgnorePatterns,
+    };
+}
+
+module.exports = {
+    testTimeout: 60_000,
+    projects: [
+        {
+            displayName: 'logic',
+            testEnvironment: 'node',
+            setupFiles: ['<rootDir>/plainlight-params/test/seedProperties.js'],
+            roots,
+            testMatch: ['**/*.test.js', '!**/*.phone.test.js'],
+            transformIgnorePatterns,
+        },
+        definePhoneProject('ios'),
+        definePhoneProject('android'),
+        '<rootDir>/plainlight-backend',
+    ],
+};

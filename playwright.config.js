@@ -1,0 +1,21 @@
+const { defineConfig } = require('@playwright/test');
+const { getLaunchOptions } = require('./dev/scripts/chromium');
+
+module.exports = defineConfig({
+    testDir: 'test',
+    testMatch: '*.spec.js',
+    globalSetup: './test/support/serveBuild.js',
+    // WebGL runs in software here, and one browser already uses every core.
+    workers: 1,
+    timeout: 180_000,
+    expect: { timeout: 30_000 },
+    forbidOnly: Boolean(process.env.CI),
+    reporter: 'list',
+    use: {
+        baseURL: process.env.PLAINLIGHT_TEST_URL,
+        viewport: { width: 390, height: 844 },
+        actionTimeout: 30_000,
+        launchOptions: getLaunchOptions(),
+        screenshot: 'only-on-failure',
+    },
+});
