@@ -1,0 +1,40 @@
+import fc from 'fast-check';
+import { curveArbitrary } from '../test/arbitraries.js';
+import { createCurveFunction } from './curveFunction.js';
+
+test('passes through every point', () => {
+    fc.assert(
+        fc.property(curveArbitrary, (points) => {
+            const evaluateCurve = createCurveFunction(points);
+            expect(points.map(([x]) => [x, evaluateCurve(x)])).toEqual(points);
+        }),
+    );
+});
+
+test('is monotone between neighbouring points', () => {
+    fc.assert(
+        fc.property(curveArbitrary, (points) => {
+            const evaluateCurve = createCurveFunction(points);
+            points.slice(1).forEach(([rightX, rightY], index) => {
+                const [leftX, leftY] = points[index];
+                const direction = rightY >= leftY ? 1 : -1;
+                const increments = Array.from(
+                    { length: rightX - leftX },
+                    (_, offset) => direction * (evaluateCurve(leftX + offset + 1) - evaluateCurve(leftX + offset)),
+                );
+                expect(Math.min(...increments)).toBeGreaterThan(-1e-9);
+            });
+        }),
+    );
+});
+
+test('is constant past its end points', () => {
+    expect(
+        [0, 255].map(
+            createCurveFunction([
+                [40, 10],
+                [100, 200],
+            ]),
+        ),
+    ).toEqual([10, 200]);
+});
