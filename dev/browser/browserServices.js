@@ -1,0 +1,38 @@
+import { documentPicker } from 'plainlight-frontend/src/device/documentPicker';
+import { openDatabase } from 'plainlight-frontend/src/device/database';
+import { locationProvider } from 'plainlight-frontend/src/device/locationProvider';
+import { typefaces } from 'plainlight-frontend/src/device/typefaces';
+import { createBrowserAiService } from '../standIns/browserAiService';
+import { cameras } from '../standIns/cameras';
+import { createFileStore, externalFiles } from '../standIns/files';
+import { imageCodec } from '../standIns/imageCodec';
+import { imageEncoder } from '../standIns/imageEncoder';
+import { motionSensor } from '../standIns/motionSensor';
+import { photoPicker } from '../standIns/photoPicker';
+import { secrets } from '../standIns/secrets';
+import { shareSheet } from '../standIns/shareSheet';
+import { systemLibrary } from '../standIns/systemLibrary';
+
+/** The counterpart of `createPhoneServices`: real adapters where they work in a browser, stand-ins elsewhere. */
+export function createBrowserServices() {
+    return {
+        aiService: createBrowserAiService(),
+        cacheFiles: createFileStore('cache'),
+        cameras,
+        documentPicker,
+        externalFiles,
+        files: createFileStore('documents'),
+        imageCodec,
+        imageEncoder,
+        locationProvider,
+        motionSensor,
+        openDatabase,
+        photoPicker,
+        secrets,
+        // Saving to the system library is a download here, which would interrupt every shot.
+        settingsDefaults: { autoSaveToSystem: false },
+        shareSheet,
+        systemLibrary,
+        typefaces,
+    };
+}

@@ -1,0 +1,3 @@
+export async function runExport() {
+    throw new Error('Not implemented');
+}

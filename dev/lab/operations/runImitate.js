@@ -1,0 +1,3 @@
+export async function runImitate() {
+    throw new Error('Not implemented');
+}

@@ -1,0 +1,3 @@
+export async function runPreset() {
+    throw new Error('Not implemented');
+}

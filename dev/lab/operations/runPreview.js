@@ -1,0 +1,3 @@
+export async function runPreview() {
+    throw new Error('Not implemented');
+}

@@ -1,0 +1,3 @@
+export async function runStraighten() {
+    throw new Error('Not implemented');
+}

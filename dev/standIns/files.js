@@ -1,0 +1,4 @@
+export function createFileStore() {
+    return {};
+}
+export const externalFiles = {};

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { Button } from 'react-native-paper';
+import { MIN_TARGET_SIZE, palette } from '../styles/theme';
+
+const VARIANT_PROPS = {
+    primary: { mode: 'contained', buttonColor: palette.berry, textColor: palette.white },
+    secondary: { mode: 'contained-tonal' },
+    text: { mode: 'text' },
+};
+
+export default function ActionButton({ label, variant = 'primary', ...buttonProps }) {
+    return (
+        <Button contentStyle={styles.content} labelStyle={styles.label} {...VARIANT_PROPS[variant]} {...buttonProps}>
+            {label}
+        </Button>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { minHeight: MIN_TARGET_SIZE },
+    label: { fontSize: 15, marginHorizontal: 16 },
+});

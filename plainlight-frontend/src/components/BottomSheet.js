@@ -1,0 +1,57 @@
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Portal, Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { palette, sharedStyles } from '../styles/theme';
+import { useBackButton } from '../utilities/useBackButton';
+import IconAction from './IconAction';
+
+/** A modal panel, shown while mounted. It is not a native modal, so a share sheet or picker can open as it closes. */
+export default function BottomSheet({ title, onDismiss, closesOnBackdrop = true, footer, children }) {
+    const { colors } = useTheme();
+    const insets = useSafeAreaInsets();
+    useBackButton(onDismiss);
+    return (
+        <Portal>
+            <KeyboardAvoidingView
+                behavior="padding"
+                accessibilityViewIsModal
+                style={[styles.overlay, { paddingTop: insets.top + 24 }]}
+            >
+                <Pressable
+                    accessible={false}
+                    tabIndex={-1}
+                    disabled={!closesOnBackdrop}
+                    style={StyleSheet.absoluteFill}
+                    onPress={onDismiss}
+                />
+                <View
+                    role="dialog"
+                    aria-label={title}
+                    style={[
+                        sharedStyles.column,
+                        styles.sheet,
+                        { backgroundColor: colors.surface, paddingBottom: insets.bottom + 12 },
+                    ]}
+                >
+                    <View style={styles.titleRow}>
+                        <Text role="heading" aria-level={2} variant="titleLarge" style={sharedStyles.fill}>
+                            {title}
+                        </Text>
+                        <IconAction icon="close" label="Close" color={colors.onSurface} onPress={onDismiss} />
+                    </View>
+                    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+                        {children}
+                    </ScrollView>
+                    {footer ? <View style={styles.section}>{footer}</View> : null}
+                </View>
+            </KeyboardAvoidingView>
+        </Portal>
+    );
+}
+
+const styles = StyleSheet.create({
+    overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
+    sheet: { flexShrink: 1, borderTopLeftRadius: 20, borderTopRightRadius: 20 },
+    titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: 20, paddingRight: 8, paddingTop: 10 },
+    section: { gap: 8, paddingHorizontal: 20, paddingVertical: 8 },
+});

@@ -1,0 +1,27 @@
+import { Text } from 'react-native-paper';
+import ActionButton from './ActionButton';
+import BottomSheet from './BottomSheet';
+
+/** Asks before an action. `children` are further buttons, placed between the confirm and cancel buttons. */
+export default function ConfirmSheet({
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = 'Cancel',
+    onConfirm,
+    onCancel,
+    children,
+}) {
+    const buttons = (
+        <>
+            <ActionButton label={confirmLabel} onPress={onConfirm} />
+            {children}
+            <ActionButton variant="text" label={cancelLabel} onPress={onCancel} />
+        </>
+    );
+    return (
+        <BottomSheet title={title} onDismiss={onCancel} footer={buttons}>
+            <Text variant="bodyLarge">{message}</Text>
+        </BottomSheet>
+    );
+}

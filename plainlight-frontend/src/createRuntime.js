@@ -1,0 +1,16 @@
+import { createEngine } from './engine/createEngine';
+import { createCaptureService } from './photos/capture/createCaptureService';
+import { createDecoder } from './photos/decoding/createDecoder';
+import { createExporter } from './photos/export/createExporter';
+import { createLibrary } from './photos/library/createLibrary';
+import { createDatabase } from './photos/storage/createDatabase';
+
+/** Builds the app's long-lived objects on the device adapters in `services`. It performs no I/O. */
+export function createRuntime(services) {
+    const database = createDatabase(services);
+    const engine = createEngine(services);
+    const decoder = createDecoder({ ...services, engine });
+    const library = createLibrary({ ...services, database, engine, decoder });
+    const core = { ...services, database, engine, decoder, library };
+    return { ...core, exporter: createExporter(core), captureService: createCaptureService(core) };
+}

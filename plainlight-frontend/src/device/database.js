@@ -1,0 +1,5 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+export function openDatabase() {
+    return openDatabaseAsync('plainlight.db');
+}

@@ -1,0 +1,36 @@
+import { createConfiguredAiService } from '../api/configuredAiService';
+import { cameras } from './cameras';
+import { openDatabase } from './database';
+import { documentPicker } from './documentPicker';
+import { cacheFiles, externalFiles, files } from './files';
+import { imageCodec } from './imageCodec';
+import { imageEncoder } from './imageEncoder';
+import { locationProvider } from './locationProvider';
+import { motionSensor } from './motionSensor';
+import { photoPicker } from './photoPicker';
+import { secrets } from './secrets';
+import { shareSheet } from './shareSheet';
+import { systemLibrary } from './systemLibrary';
+import { typefaces } from './typefaces';
+
+/** Everything that App needs from the phone. `aiService` is null in a build without a backend address. */
+export function createPhoneServices() {
+    return {
+        aiService: createConfiguredAiService(),
+        cacheFiles,
+        cameras,
+        documentPicker,
+        externalFiles,
+        files,
+        imageCodec,
+        imageEncoder,
+        locationProvider,
+        motionSensor,
+        openDatabase,
+        photoPicker,
+        secrets,
+        shareSheet,
+        systemLibrary,
+        typefaces,
+    };
+}

@@ -1,0 +1,3 @@
+export default function editorReducer(state = {}) {
+    return state;
+}

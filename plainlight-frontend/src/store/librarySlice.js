@@ -1,0 +1,4 @@
+export const loadLibrary = () => async () => {};
+export default function libraryReducer(state = {}) {
+    return state;
+}

@@ -1,0 +1,3 @@
+export default function presetsReducer(state = {}) {
+    return state;
+}

@@ -1,0 +1,4 @@
+export const restoreSession = () => async () => {};
+export default function sessionReducer(state = {}) {
+    return state;
+}

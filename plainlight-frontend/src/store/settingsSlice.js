@@ -1,0 +1,4 @@
+export const loadSettings = () => async () => {};
+export default function settingsReducer(state = {}) {
+    return state;
+}

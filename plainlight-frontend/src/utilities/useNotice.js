@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+
+export const NoticeContext = createContext(null);
+
+/** Returns `showNotice(message, action?)`, which shows a snackbar. `action` is `{label, onPress}`. */
+export function useNotice() {
+    return useContext(NoticeContext);
+}

@@ -1,0 +1,8 @@
+import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
+import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
+
+/** Returns the Skia API on CanvasKit's CPU backend. Shaders cost about 8 s a megapixel, so keep images near 64×48. */
+export async function loadSkia() {
+    global.CanvasKit ??= await initializeCanvasKit();
+    return JsiSkApi(global.CanvasKit);
+}
