@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { blendParams, DEFAULT_PARAMS, mergeParams, sanitizePlan } from '../index.js';
 import { paramsArbitrary, partialParamsArbitrary } from '../test/arbitraries.js';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { curveArbitrary } from '../test/arbitraries.js';
 import { createCurveFunction } from './curveFunction.js';
 

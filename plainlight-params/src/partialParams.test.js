@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DEFAULT_PARAMS, diffParams, mergeParams } from '../index.js';
 import { paramsArbitrary } from '../test/arbitraries.js';
 

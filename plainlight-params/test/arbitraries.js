@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildParams, CURVE_LIMITS, DEFAULT_PARAMS, mergeParams, PARAM_TABLE } from '../index.js';
 
 const levelArbitrary = fc.integer({ min: 0, max: CURVE_LIMITS.maxLevel });

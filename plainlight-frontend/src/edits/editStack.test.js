@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import isEqual from 'lodash/isEqual';
 import { partialParamsArbitrary } from 'plainlight-params/test/arbitraries';
 import { DEFAULT_EDIT, mergeEdit } from './edit';
