@@ -1,12 +1,10 @@
-import BottomBar from '../components/BottomBar';
-import HeaderBand from '../components/HeaderBand';
+import IconAction from '../components/IconAction';
 import ScreenContainer from '../components/ScreenContainer';
 
-export default function CameraScreen() {
+export default function CameraScreen({ navigation }) {
     return (
-        <ScreenContainer>
-            <HeaderBand title="Camera" />
-            <BottomBar />
+        <ScreenContainer dark>
+            <IconAction icon="image-multiple" label="Open Library" onPress={() => navigation.navigate('Library')} />
         </ScreenContainer>
     );
 }
