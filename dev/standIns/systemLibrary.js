@@ -1,1 +1,6 @@
-export const systemLibrary = {};
+import { downloadFile } from './downloadFile';
+
+export const systemLibrary = {
+    requestPermission: async () => true,
+    saveFile: downloadFile,
+};

@@ -1,0 +1,54 @@
+import { getCurrentEdit } from '../../edits/editStack';
+import { throwIfAborted } from '../../utilities/abort';
+import { UserError } from '../../utilities/UserError';
+import { describeExportFile } from './exportFileNames';
+import { ORIGINAL_FORMAT } from './exportOptions';
+import { renderExport } from './renderExport';
+
+// The temporary file, and the copy that the system library or the receiving app makes.
+const COPY_COUNT = 2;
+
+async function assertFreeSpace(cacheFiles, byteCount) {
+    if ((await cacheFiles.getFreeByteCount()) < byteCount * COPY_COUNT) {
+        throw new UserError('Not enough space; photo not saved', { code: 'low-storage' });
+    }
+}
+
+/** Returns `{photo, edit}` with the saved edit, once a new shot has been cut to its ratio. */
+export async function loadEntry(library, photoId) {
+    const photo = await library.waitUntilReady(photoId);
+    return { photo, edit: getCurrentEdit(await library.loadEditStack(photo)) };
+}
+
+async function prepareOriginal({ library, files, cacheFiles }, { photoIds }) {
+    const photo = await library.waitUntilReady(photoIds[0]);
+    return {
+        photo,
+        format: photo.format,
+        byteCount: await files.getSize(photo.fileUri),
+        writeTo: (path) => cacheFiles.copyFrom(files.getUri(photo.fileUri), path),
+    };
+}
+
+async function prepareRendering(services, { photoIds, frame }, options, control) {
+    const entries = await Promise.all(photoIds.map((photoId) => loadEntry(services.library, photoId)));
+    const { bytes } = await renderExport(services, { entries, frame }, options, control);
+    return {
+        photo: entries[0].photo,
+        format: options.format,
+        byteCount: bytes.length,
+        writeTo: (path) => services.cacheFiles.writeBytes(path, bytes),
+    };
+}
+
+/** Writes the file for `job`, which is `{photoIds, frame?}`, into `directory` and returns `{uri, name, mimeType}`. */
+export async function writeExportFile(services, job, { options, directory, sequenceNumber, control = {} }) {
+    const prepareContent = options.format === ORIGINAL_FORMAT ? prepareOriginal : prepareRendering;
+    const { photo, format, byteCount, writeTo } = await prepareContent(services, job, options, control);
+    throwIfAborted(control.signal);
+    await assertFreeSpace(services.cacheFiles, byteCount);
+    const { name, mimeType } = describeExportFile(photo, format, sequenceNumber);
+    const path = `${directory}/${name}`;
+    await writeTo(path);
+    return { uri: services.cacheFiles.getUri(path), name, mimeType };
+}
