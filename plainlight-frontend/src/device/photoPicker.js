@@ -1,1 +1,16 @@
-export const photoPicker = {};
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+export const photoPicker = {
+    /** Returns the picked files as `{uri, name}`, and none if the user cancels. */
+    async pickPhotos({ multiple = false } = {}) {
+        const { assets } = await launchImageLibraryAsync({
+            mediaTypes: ['images'],
+            allowsMultipleSelection: multiple,
+            // Any other value of these three options makes the picker re-encode the photo.
+            quality: 1,
+            allowsEditing: false,
+            preferredAssetRepresentationMode: 'current',
+        });
+        return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? uri.split('/').pop() }));
+    },
+};

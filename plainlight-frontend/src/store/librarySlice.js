@@ -1,4 +1,70 @@
-export const loadLibrary = () => async () => {};
-export default function libraryReducer(state = {}) {
-    return state;
+import { createSelector, createSlice, original } from '@reduxjs/toolkit';
+import sortedIndexBy from 'lodash/sortedIndexBy';
+import { PHOTO_FILTERS } from '../photos/library/photoFilters';
+import { selectSettings } from './settingsSlice';
+
+const getSortKey = (photo) => photo.capturedAt + photo.id;
+
+// `photos` is sorted oldest first. Reducers build it outside Immer, whose drafts are too slow for 10,000 entries.
+const librarySlice = createSlice({
+    name: 'library',
+    initialState: { status: 'loading', photos: [] },
+    reducers: {
+        setStatus(state, { payload: status }) {
+            state.status = status;
+        },
+        setPhotos: (state, { payload: photos }) => ({ status: 'ready', photos: Object.freeze(photos) }),
+        applyChange(state, { payload: { savedPhotos, removedIds } }) {
+            const staleIds = new Set([...removedIds, ...savedPhotos.map((photo) => photo.id)]);
+            const photos = original(state).photos.filter((photo) => !staleIds.has(photo.id));
+            for (const photo of savedPhotos) {
+                photos.splice(sortedIndexBy(photos, photo, getSortKey), 0, photo);
+            }
+            state.photos = Object.freeze(photos);
+        },
+    },
+});
+
+const { setStatus, setPhotos, applyChange } = librarySlice.actions;
+
+/** Loads the records and keeps the store in step with them, then repairs whatever the last run left unfinished. */
+export function loadLibrary() {
+    return async (dispatch, getState, { library }) => {
+        dispatch(setStatus('loading'));
+        try {
+            library.setChangeListener((change) => dispatch(applyChange(change)));
+            const photos = await library.listPhotos();
+            dispatch(setPhotos(photos));
+            library.runLaunchTasks(photos, selectSettings(getState()));
+        } catch (error) {
+            console.warn('Loading the library failed', error);
+            dispatch(setStatus('failed'));
+        }
+    };
 }
+
+const selectAllPhotos = (state) => state.library.photos;
+const selectPhotosById = createSelector(
+    [selectAllPhotos],
+    (photos) => new Map(photos.map((photo) => [photo.id, photo])),
+);
+
+function createStateSelector(photoState) {
+    return createSelector([selectAllPhotos], (photos) => photos.filter(({ state }) => state === photoState).reverse());
+}
+
+// Every list is newest first.
+export const selectActivePhotos = createStateSelector('active');
+export const selectTrashedPhotos = createStateSelector('trashed');
+export const selectQuarantinedPhotos = createStateSelector('quarantined');
+
+/** Takes `(state, filter)`, where `filter` is a key of PHOTO_FILTERS. */
+export const selectFilteredPhotos = createSelector([selectActivePhotos, (state, filter) => filter], (photos, filter) =>
+    photos.filter(PHOTO_FILTERS[filter].matchesPhoto),
+);
+
+export const selectLibraryStatus = (state) => state.library.status;
+export const selectPhotoById = (state, photoId) => selectPhotosById(state).get(photoId);
+export const selectNewestPhoto = (state) => selectActivePhotos(state)[0];
+
+export default librarySlice.reducer;
