@@ -1,0 +1,11 @@
+/** The rules that the app shows or checks in its forms and the backend enforces. */
+export const DAILY_QUOTAS = { free: 10, member: 200 };
+export const MAX_PROMPT_LENGTH = 300;
+export const MAX_ADDRESS_LENGTH = 254;
+export const SIGN_IN_CODE = { digitCount: 6, lifetimeMinutes: 10, maxAttemptCount: 5, maxCountPerHour: 5 };
+export const SIGN_IN_CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE.digitCount}}$`);
+export const CONTENT_CHANGE_NOTE = "Content changes aren't supported";
+
+export function getQuotaLimit({ isMember }) {
+    return isMember ? DAILY_QUOTAS.member : DAILY_QUOTAS.free;
+}
