@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { Text } from 'react-native-paper';
+import { palette, sharedStyles } from '../styles/theme';
+import { useLayoutSize } from '../utilities/useLayoutSize';
+import SliderTrack, { THUMB_SIZE } from './slider/SliderTrack';
+import { useAdjustableValue } from './slider/useAdjustableValue';
+import { useSliderGesture } from './slider/useSliderGesture';
+
+/**
+ * A labelled slider for dark screens. A drag may start anywhere on the row, and a double tap restores `defaultValue`.
+ * `onPreview(value)` fires during a gesture, and `onCommit(value)` once at its end. `trackColors` are gradient stops.
+ */
+export default function Slider({ label, value, min, max, step, defaultValue, unit, trackColors, onPreview, onCommit }) {
+    const [{ width }, handleLayout] = useLayoutSize();
+    const travel = Math.max(1, width - THUMB_SIZE);
+    const range = { min, max, step, defaultValue };
+    const adjustableValue = useAdjustableValue({ ...range, label, value, unit, onPreview, onCommit });
+    const { gesture, animatedValue, isDragging } = useSliderGesture(adjustableValue, {
+        ...range,
+        unitsPerPoint: (max - min) / travel,
+    });
+    const isChanged = adjustableValue.displayedValue !== defaultValue;
+
+    return (
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+            <View {...adjustableValue.accessibilityProps} style={styles.slider} onLayout={handleLayout}>
+                <View style={styles.captions}>
+                    <Text variant="bodyMedium" style={sharedStyles.fill}>
+                        {label}
+                    </Text>
+                    <Text variant="labelLarge" style={[styles.valueText, isChanged && styles.changedValueText]}>
+                        {adjustableValue.valueText}
+                    </Text>
+                </View>
+                <View style={styles.trackArea}>
+                    {width > 0 && (
+                        <SliderTrack
+                            animatedValue={animatedValue}
+                            isDragging={isDragging}
+                            min={min}
+                            max={max}
+                            defaultValue={defaultValue}
+                            travel={travel}
+                            colors={trackColors}
+                        />
+                    )}
+                </View>
+            </View>
+        </GestureDetector>
+    );
+}
+
+const styles = StyleSheet.create({
+    slider: { paddingVertical: 5 },
+    captions: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: THUMB_SIZE / 2 },
+    valueText: { color: palette.mutedOnDark, fontVariant: ['tabular-nums'] },
+    changedValueText: { color: palette.mint },
+    trackArea: { height: 26 },
+});

@@ -1,0 +1,80 @@
+import { selectionAsync } from 'expo-haptics';
+import { useLayoutEffect, useMemo } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { snapToStep } from './snapToStep';
+
+// A touch that travels vertically first belongs to the enclosing list.
+const HORIZONTAL_ACTIVATION_DISTANCE = 5;
+const VERTICAL_FAILURE_DISTANCE = 8;
+const MAX_TAP_DISTANCE = 24;
+const MAX_DOUBLE_TAP_DELAY_MS = 250;
+
+function playHapticTick() {
+    // A device without a haptic engine rejects, and the drag works without the tick.
+    selectionAsync().catch(() => {});
+}
+
+/**
+ * A relative horizontal drag, and a double tap that resets. `unitsPerPoint` is the value change per point of travel.
+ * `animatedValue` follows the finger on the UI thread, however busy the JavaScript thread is.
+ */
+export function useSliderGesture(adjustableValue, { min, max, step, defaultValue, unitsPerPoint }) {
+    const { displayedValue, previewValue, commitValue } = adjustableValue;
+    const animatedValue = useSharedValue(displayedValue);
+    const dragOrigin = useSharedValue({ x: 0, value: 0 });
+    const isDragging = useSharedValue(false);
+
+    useLayoutEffect(() => {
+        if (!isDragging.get()) {
+            animatedValue.set(displayedValue);
+        }
+    }, [animatedValue, displayedValue, isDragging]);
+
+    const gesture = useMemo(() => {
+        const drag = Gesture.Pan()
+            .maxPointers(1)
+            .activeOffsetX([-HORIZONTAL_ACTIVATION_DISTANCE, HORIZONTAL_ACTIVATION_DISTANCE])
+            .failOffsetY([-VERTICAL_FAILURE_DISTANCE, VERTICAL_FAILURE_DISTANCE])
+            .onBegin((event) => {
+                'worklet';
+                dragOrigin.set({ x: event.absoluteX, value: animatedValue.get() });
+            })
+            .onStart(() => {
+                'worklet';
+                isDragging.set(true);
+            })
+            .onUpdate((event) => {
+                'worklet';
+                const { x, value } = dragOrigin.get();
+                const previousValue = animatedValue.get();
+                const nextValue = snapToStep(value + (event.absoluteX - x) * unitsPerPoint, { min, max, step });
+                if (nextValue === previousValue) {
+                    return;
+                }
+                animatedValue.set(nextValue);
+                scheduleOnRN(previewValue, nextValue);
+                const previousSide = Math.sign(previousValue - defaultValue);
+                if (previousSide !== 0 && previousSide !== Math.sign(nextValue - defaultValue)) {
+                    scheduleOnRN(playHapticTick);
+                }
+            })
+            .onEnd(() => {
+                'worklet';
+                isDragging.set(false);
+                scheduleOnRN(commitValue, animatedValue.get());
+            });
+        const doubleTap = Gesture.Tap()
+            .numberOfTaps(2)
+            .maxDelay(MAX_DOUBLE_TAP_DELAY_MS)
+            .maxDistance(MAX_TAP_DISTANCE)
+            .onStart(() => {
+                'worklet';
+                scheduleOnRN(commitValue, defaultValue);
+            });
+        return Gesture.Race(drag, doubleTap);
+    }, [animatedValue, commitValue, defaultValue, dragOrigin, isDragging, max, min, previewValue, step, unitsPerPoint]);
+
+    return { gesture, animatedValue, isDragging };
+}
