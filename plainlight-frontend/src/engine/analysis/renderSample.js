@@ -1,0 +1,14 @@
+import { DEFAULT_PARAMS, mergeParams } from 'plainlight-params';
+
+/** The whole photo with no adjustment. */
+export const NEUTRAL_EDIT = {
+    params: DEFAULT_PARAMS,
+    cropRect: { x: 0, y: 0, w: 1, h: 1 },
+    rotationDeg: 0,
+    flipH: false,
+};
+
+/** Returns the RGBA pixels of `source` rendered with the partial Params `params` on top of `edit`. */
+export function renderSample(engine, source, edit, { params, longEdge }) {
+    return engine.renderPixels(source, { ...edit, params: mergeParams(edit.params, params) }, { longEdge }).pixels;
+}
