@@ -1,0 +1,44 @@
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { mergeEdit } from '../../edits/edit';
+import { commitStep, moveToCursor, selectEdit } from '../../store/editorSlice';
+import { useNotice } from '../../utilities/useNotice';
+import { createLiveEdit } from './createLiveEdit';
+import { EditorContext } from './useEditor';
+
+const DRAFT_FAILURE_MESSAGE = "Couldn't back up your changes. Free some space, then save.";
+
+export default function EditorProvider({ photo, source, children }) {
+    const store = useStore();
+    const showNotice = useNotice();
+    const edit = useSelector(selectEdit);
+    const [liveEdit] = useState(() => createLiveEdit(edit));
+
+    useLayoutEffect(() => liveEdit.setEdit(edit), [edit, liveEdit]);
+
+    const previewEdit = useCallback(
+        (changes) => {
+            const committedEdit = selectEdit(store.getState());
+            liveEdit.setEdit(changes ? mergeEdit(committedEdit, changes) : committedEdit);
+        },
+        [liveEdit, store],
+    );
+
+    const stackActions = useMemo(() => {
+        function dispatchStackUpdate(thunk) {
+            store.dispatch(thunk).catch(() => showNotice(DRAFT_FAILURE_MESSAGE));
+            previewEdit(null);
+        }
+        return {
+            commitEdit: (changes, step = { kind: 'manual' }) => dispatchStackUpdate(commitStep(changes, step)),
+            setCursor: (cursor) => dispatchStackUpdate(moveToCursor(cursor)),
+        };
+    }, [previewEdit, showNotice, store]);
+
+    const editor = useMemo(
+        () => ({ photo, source, edit, liveEdit, previewEdit, ...stackActions }),
+        [edit, liveEdit, photo, previewEdit, source, stackActions],
+    );
+
+    return <EditorContext value={editor}>{children}</EditorContext>;
+}

@@ -1,0 +1,13 @@
+import { PARAM_TABLE } from 'plainlight-params';
+import { StyleSheet, View } from 'react-native';
+import SliderList from './SliderList';
+
+/** The sliders of one of PARAM_GROUPS. `children` form a row of actions above them. */
+export default function GroupPanel({ group, children }) {
+    const paths = PARAM_TABLE.filter((definition) => definition.group === group).map(({ path }) => path);
+    return <SliderList paths={paths}>{children && <View style={styles.actions}>{children}</View>}</SliderList>;
+}
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 8 },
+});

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { discardChanges, saveChanges, selectHasUnsavedChanges } from '../../store/editorSlice';
+import { useNotice } from '../../utilities/useNotice';
+import { getUserMessage } from '../../utilities/UserError';
+
+/** The ways out of the Editor. `isConfirming` turns true when the user goes back with unsaved changes. */
+export function useEditorExit() {
+    const navigation = useNavigation();
+    const dispatch = useDispatch();
+    const showNotice = useNotice();
+    const hasUnsavedChanges = useSelector(selectHasUnsavedChanges);
+    const [isConfirming, setIsConfirming] = useState(false);
+    const [isExiting, setIsExiting] = useState(false);
+
+    useEffect(
+        () =>
+            navigation.addListener('beforeRemove', (event) => {
+                // Other actions pass, so the camera shortcut is never delayed. The draft keeps the changes.
+                if (hasUnsavedChanges && event.data.action.type === 'GO_BACK') {
+                    event.preventDefault();
+                    setIsConfirming(true);
+                }
+            }),
+        [hasUnsavedChanges, navigation],
+    );
+
+    async function dispatchAndExit(thunk, failureMessage) {
+        setIsConfirming(false);
+        setIsExiting(true);
+        try {
+            await dispatch(thunk);
+            if (navigation.isFocused()) {
+                navigation.pop();
+            }
+        } catch (error) {
+            setIsExiting(false);
+            showNotice(getUserMessage(error, failureMessage));
+        }
+    }
+
+    return {
+        isConfirming,
+        isExiting,
+        requestExit: () => navigation.goBack(),
+        cancelExit: () => setIsConfirming(false),
+        saveAndExit: () => dispatchAndExit(saveChanges(), "Couldn't save. Your changes are still here; try again."),
+        discardAndExit: () => dispatchAndExit(discardChanges()),
+    };
+}
