@@ -1,0 +1,111 @@
+// ExifReader reads only the first directory, which in most DNG files describes a thumbnail.
+import maxBy from 'lodash/maxBy';
+import { createView, hasText } from '../../../utilities/bytes';
+import { assertWithinFile, createUnsupportedError } from '../fileErrors';
+import { isLittleEndian, openDirectory } from './tiffDirectory';
+
+const TAGS = {
+    subfileType: 254,
+    width: 256,
+    height: 257,
+    compression: 259,
+    photometric: 262,
+    stripOffsets: 273,
+    stripLengths: 279,
+    tileOffsets: 324,
+    tileLengths: 325,
+    subDirectories: 330,
+    unassigned: 331,
+    xmp: 700,
+    dngVersion: 50706,
+    cropOrigin: 50719,
+    cropSize: 50720,
+    activeArea: 50829,
+};
+const MAIN_IMAGE_TYPE = 0;
+const JPEG_COMPRESSION = 7;
+const YCBCR_PHOTOMETRIC = 6;
+// Android's codec ignores an embedded JPEG up to this size.
+const MAX_THUMBNAIL_EDGE = 512;
+
+function hasSignature(bytes) {
+    return hasText(bytes, 'II*\0') || hasText(bytes, 'MM\0*');
+}
+
+function openDirectories(bytes) {
+    const first = openDirectory(bytes);
+    if (!first.findEntry(TAGS.dngVersion)) {
+        throw createUnsupportedError();
+    }
+    const all = [first, ...first.readNumbers(TAGS.subDirectories).map((offset) => openDirectory(bytes, offset))];
+    const sensor = all.find(({ readNumbers }) => (readNumbers(TAGS.subfileType)[0] ?? 0) === MAIN_IMAGE_TYPE);
+    return { first, sensor, all };
+}
+
+function listDataRanges({ readNumbers }) {
+    const lengths = [...readNumbers(TAGS.stripLengths), ...readNumbers(TAGS.tileLengths)];
+    const offsets = [...readNumbers(TAGS.stripOffsets), ...readNumbers(TAGS.tileOffsets)];
+    return offsets.map((start, index) => ({ start, end: start + lengths[index] }));
+}
+
+/** Returns the photo's rectangle within the sensor's active area, before orientation. */
+function readSensorCrop({ readNumbers }) {
+    const [top = 0, left = 0, bottom = readNumbers(TAGS.height)[0], right = readNumbers(TAGS.width)[0]] = readNumbers(
+        TAGS.activeArea,
+    );
+    const [x = 0, y = 0] = readNumbers(TAGS.cropOrigin).map(Math.round);
+    const [width = right - left, height = bottom - top] = readNumbers(TAGS.cropSize).map(Math.round);
+    return { x, y, width, height };
+}
+
+function isJpegPreview({ readNumbers }) {
+    return (
+        readNumbers(TAGS.compression)[0] === JPEG_COMPRESSION &&
+        readNumbers(TAGS.photometric)[0] === YCBCR_PHOTOMETRIC &&
+        readNumbers(TAGS.stripOffsets).length === 1
+    );
+}
+
+function readLongEdge({ readNumbers }) {
+    return Math.max(readNumbers(TAGS.width)[0], readNumbers(TAGS.height)[0]);
+}
+
+function parseFile(bytes) {
+    const { first, sensor, all } = openDirectories(bytes);
+    all.flatMap(listDataRanges).forEach(({ end }) => assertWithinFile(bytes, end));
+    const sliceRange = (range) => range && bytes.subarray(range.start, range.end);
+    const sensorCrop = readSensorCrop(sensor);
+    const preview = maxBy(all.filter(isJpegPreview), readLongEdge);
+    return {
+        format: 'raw',
+        width: sensorCrop.width,
+        height: sensorCrop.height,
+        sensorCrop,
+        previewBytes: preview && sliceRange(listDataRanges(preview)[0]),
+        // The first directory cannot be unlinked, so a preview there stays visible to the codec.
+        hasLeadingPreview: isJpegPreview(first) && readLongEdge(first) > MAX_THUMBNAIL_EDGE,
+        exifBytes: bytes,
+        xmpBytes: sliceRange(first.findEntry(TAGS.xmp)),
+    };
+}
+
+/**
+ * Returns a copy whose SubIFDs tag lists no preview. Android's codec returns a preview instead of developing the sensor
+ * data whenever it finds one.
+ */
+export function unlinkPreviews(bytes) {
+    const { first, sensor } = openDirectories(bytes);
+    const entry = first.findEntry(TAGS.subDirectories);
+    const copy = new Uint8Array(bytes);
+    const view = createView(copy);
+    const littleEndian = isLittleEndian(bytes);
+    if (sensor !== first) {
+        view.setUint32(entry.entryOffset + 4, 1, littleEndian);
+        view.setUint32(entry.entryOffset + 8, sensor.offset, littleEndian);
+    } else if (entry) {
+        view.setUint16(entry.entryOffset, TAGS.unassigned, littleEndian);
+    }
+    return copy;
+}
+
+export const dng = { hasSignature, parseFile };

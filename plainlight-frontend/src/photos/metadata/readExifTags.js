@@ -1,0 +1,49 @@
+import { load as loadExif } from 'exifreader';
+import mapValues from 'lodash/mapValues';
+import { hasText } from '../../utilities/bytes';
+
+// Some PNG and WebP writers keep the prefix of the JPEG segment.
+const JPEG_PREFIX = 'Exif\0\0';
+
+// Without this list, ExifReader copies every tag into an array, and a DNG's private data can be megabytes long.
+const TAG_NAMES = [
+    'Artist',
+    'Copyright',
+    'DateTimeDigitized',
+    'DateTimeOriginal',
+    'ExposureBiasValue',
+    'ExposureTime',
+    'FNumber',
+    'FocalLength',
+    'FocalLengthIn35mmFilm',
+    'GPSLatitude',
+    'GPSLatitudeRef',
+    'GPSLongitude',
+    'GPSLongitudeRef',
+    'ISOSpeedRatings',
+    'InteroperabilityIndex',
+    'LensModel',
+    'Make',
+    'Model',
+    'OffsetTimeOriginal',
+    'Orientation',
+    'RecommendedExposureIndex',
+    'SubSecTimeOriginal',
+];
+
+/** Reads EXIF values by tag name from a TIFF block, or from a whole DNG or HEIF file. */
+export function readExifTags(exifBytes, tagNames = TAG_NAMES) {
+    const bytes = hasText(exifBytes, JPEG_PREFIX) ? exifBytes.subarray(JPEG_PREFIX.length) : exifBytes;
+    try {
+        const { exif } = loadExif(bytes, {
+            expanded: true,
+            computed: true,
+            includeUnknown: true,
+            includeTags: { exif: tagNames },
+        });
+        return mapValues(exif, 'computed');
+    } catch {
+        // ExifReader throws for missing or malformed EXIF, and neither makes the photo unusable.
+        return {};
+    }
+}

@@ -1,0 +1,46 @@
+import { ADOBE_RGB, SRGB } from '../../engine/color/colorProfiles';
+import { UserError } from '../../utilities/UserError';
+import { findContainer } from './containers/findContainer';
+import { createUndecodableError } from './fileErrors';
+import { readExifTags } from './readExifTags';
+
+const ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8];
+// Cameras set to Adobe RGB embed no profile. They write this DCF interoperability index instead.
+const ADOBE_RGB_INDEX = 'R03';
+
+function parseContainer(bytes) {
+    try {
+        const parsed = findContainer(bytes).parseFile(bytes);
+        if (![parsed.width, parsed.height].every((length) => Number.isInteger(length) && length > 0)) {
+            throw new RangeError(`Invalid image size ${parsed.width}x${parsed.height}`);
+        }
+        return parsed;
+    } catch (error) {
+        throw error instanceof UserError ? error : createUndecodableError(error);
+    }
+}
+
+/** EXIF orientations 5 to 8 include a quarter turn. */
+export function getUprightSize({ width, height }, orientation) {
+    return orientation >= 5 ? { width: height, height: width } : { width, height };
+}
+
+/**
+ * Reads what a file declares without decoding its pixels, or throws a UserError. The result has:
+ * - `format`, and the upright `width` and `height`
+ * - `orientation`: the EXIF orientation that makes the decoded pixels upright
+ * - `profile`: null where a matrix and curves cannot describe the colours, as for CMYK
+ * - `tags`: EXIF values by name
+ * - where the format has them, `hasAlpha`, `hasVideo`, `exifBytes` and `xmpBytes`
+ * - for a DNG, `sensorCrop`, `previewBytes` and `hasLeadingPreview`
+ */
+export function readHeader(bytes) {
+    const parsed = parseContainer(bytes);
+    const tags = parsed.exifBytes ? readExifTags(parsed.exifBytes) : {};
+    const isAdobeRgb = parsed.format === 'jpeg' && tags.InteroperabilityIndex === ADOBE_RGB_INDEX;
+    const {
+        orientation = ORIENTATIONS.includes(tags.Orientation) ? tags.Orientation : 1,
+        profile = isAdobeRgb ? ADOBE_RGB : SRGB,
+    } = parsed;
+    return { ...parsed, ...getUprightSize(parsed, orientation), orientation, profile, tags };
+}
