@@ -1,1 +1,66 @@
-export const imageCodec = {};
+import { Skia } from '@shopify/react-native-skia';
+import { totalMemory } from 'expo-device';
+import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
+import { createId } from '../utilities/createId';
+
+// iOS takes a DNG for a plain TIFF unless its name says otherwise.
+const FILE_EXTENSIONS = { jpeg: 'jpg', png: 'png', webp: 'webp', heif: 'heic', avif: 'avif', raw: 'dng' };
+
+/** Decodes a file in one of `decodableFormats` to a raster image. */
+async function decode({ bytes }) {
+    const data = Skia.Data.fromBytes(bytes);
+    const deferredImage = Skia.Image.MakeImageFromEncoded(data);
+    const image = deferredImage?.makeNonTextureImage();
+    deferredImage?.dispose();
+    data.dispose();
+    if (!image) {
+        throw new Error(`Skia could not decode ${bytes.length} bytes`);
+    }
+    return image;
+}
+
+async function saveImage(uriOrImage, { format, quality = 100 }) {
+    const context = ImageManipulator.manipulate(uriOrImage);
+    const rendered = await context.renderAsync().finally(() => context.release());
+    const { uri } = await rendered.saveAsync({ format, compress: quality / 100 }).finally(() => rendered.release());
+    const file = new File(uri);
+    return file.bytes().finally(() => file.delete());
+}
+
+// The manipulator's own resize decodes the whole photo first, and aliases on Android. expo-image subsamples in the codec.
+async function saveReducedImage(uri, options) {
+    const image = await Image.loadAsync({ uri }, { maxWidth: options.longEdge, maxHeight: options.longEdge });
+    try {
+        return await saveImage(image, options);
+    } finally {
+        image.release();
+        // loadAsync always caches its result on disk, where it would outlive a deleted photo.
+        await Image.clearDiskCache();
+    }
+}
+
+/**
+ * Re-encodes a file of any format with the system's codecs. The result is an upright JPEG or PNG, as `options.format`
+ * says, no larger than `options.longEdge`, and tagged with the profile that its values are in.
+ */
+async function transcode({ bytes, format }, options) {
+    const file = new File(Paths.cache, `${createId()}.${FILE_EXTENSIONS[format]}`);
+    file.create();
+    try {
+        file.write(bytes);
+        return await (options.longEdge ? saveReducedImage(file.uri, options) : saveImage(file.uri, options));
+    } finally {
+        file.delete();
+    }
+}
+
+export const imageCodec = {
+    decodableFormats: ['jpeg', 'png', 'webp'],
+    memoryByteCount: totalMemory,
+    prefersRawPreview: Platform.OS === 'android',
+    decode,
+    transcode,
+};

@@ -1,0 +1,33 @@
+// An input is `{bytes, format, orientation, profile}`: a file for the image codec, the EXIF orientation still to apply
+// to the decoded pixels, and the profile that their values are in.
+import { SRGB } from '../../engine/color/colorProfiles';
+import { unlinkPreviews } from '../metadata/containers/dng';
+import { readHeader } from '../metadata/readHeader';
+import { stripMetadata } from '../metadata/writeMetadata';
+
+// Codecs disagree about profiles, and about orientation in PNG and WebP. These formats reach the codec without either,
+// so it returns the stored values on every platform and at every size.
+const STRIPPED_FORMATS = ['jpeg', 'png', 'webp'];
+
+export function createInput(bytes, { format, orientation, profile } = readHeader(bytes)) {
+    const input = { bytes, format, orientation: 1, profile: profile ?? SRGB };
+    if (format === 'jpeg') {
+        return { ...input, bytes: stripMetadata(bytes, { orientation }) };
+    }
+    if (STRIPPED_FORMATS.includes(format)) {
+        return { ...input, bytes: stripMetadata(bytes), orientation };
+    }
+    return format === 'raw' ? { ...input, bytes: unlinkPreviews(bytes) } : input;
+}
+
+/** Returns the input for `transcodedBytes`, which the system's codecs made from `input`. */
+export function createTranscodedInput(transcodedBytes, input) {
+    const transcoded = createInput(transcodedBytes);
+    const { orientation, profile } = STRIPPED_FORMATS.includes(input.format) ? input : transcoded;
+    return { ...transcoded, orientation, profile };
+}
+
+/** CMYK and lookup-table profiles are converted by Skia's own codecs, which return sRGB for them. */
+export function needsSkiaConversion({ format, profile }) {
+    return profile === null && STRIPPED_FORMATS.includes(format);
+}
