@@ -1,3 +1,73 @@
-export function createEngine() {
-    return {};
+import { throwIfAborted } from '../utilities/abort';
+import { createEditPass } from './createEditPass';
+import { createJobQueue } from './createJobQueue';
+import { createSource } from './createSource';
+import { getOutputSize } from './geometry';
+import { createGpu } from './gpu/createGpu';
+import { renderPassImage, renderPassPixels, renderTiles } from './gpu/passes';
+import { runSteps, runStepsAsync, scaleProgress } from './gpu/steps';
+import { PIPELINE } from './pipeline';
+import { recordPreview } from './preview';
+
+// Up to this size, compiling a program for one edit takes longer than rendering with the shared one.
+const MAX_THUMBNAIL_PIXEL_COUNT = 512 * 512;
+const PROGRESS = { analyzed: 0.2, rendered: 0.9 };
+
+/** Builds the renderer of previews, thumbnails and exports. docs/engine.md describes its interface. */
+export function createEngine({ Skia, imageEncoder }) {
+    const gpu = createGpu(Skia);
+
+    function createOutputPass(source, edit, options) {
+        const size = getOutputSize(source, edit, options.longEdge);
+        const isSwitchable = size.width * size.height <= MAX_THUMBNAIL_PIXEL_COUNT;
+        const steps = createEditPass(gpu, source, edit, { size, isSwitchable, colorSpace: options.colorSpace });
+        return runStepsAsync(scaleProgress(steps, 0, PROGRESS.analyzed), options);
+    }
+
+    function renderPixels(source, edit, { longEdge } = {}) {
+        const size = getOutputSize(source, edit, longEdge);
+        const pass = runSteps(createEditPass(gpu, source, edit, { size, isSwitchable: true }));
+        return runSteps(renderPassPixels(gpu, pass));
+    }
+
+    async function renderImage(source, edit, options = {}) {
+        const pass = await createOutputPass(source, edit, options);
+        const image = await runStepsAsync(scaleProgress(renderPassImage(gpu, pass), PROGRESS.analyzed, 1), options);
+        options.onProgress?.(1);
+        return image;
+    }
+
+    async function renderEncoded(source, edit, { format, quality, ...options }) {
+        const pass = await createOutputPass(source, edit, options);
+        const size = { width: pass.width, height: pass.height };
+        const target = imageEncoder.createTarget(size);
+        try {
+            const steps = renderTiles(gpu, pass, target.writeTile);
+            await runStepsAsync(scaleProgress(steps, PROGRESS.analyzed, PROGRESS.rendered), options);
+            const bytes = await target.encode({ format, quality });
+            throwIfAborted(options.signal);
+            options.onProgress?.(1);
+            return { bytes, ...size };
+        } finally {
+            target.dispose();
+        }
+    }
+
+    /** Builds every map of `source` ahead of its first use, so that no slider frame has to. */
+    async function prepareSource(source, { signal }) {
+        for (const stage of PIPELINE.filter(({ loadMap }) => loadMap)) {
+            await runStepsAsync(stage.loadMap(gpu, source), { signal });
+        }
+    }
+
+    return {
+        createSource,
+        encodeImage: (image, options) => imageEncoder.encodeImage(image, options),
+        enqueue: createJobQueue(),
+        prepareSource,
+        recordPreview: (source, edit, options) => recordPreview(gpu, source, edit, options),
+        renderEncoded,
+        renderImage,
+        renderPixels,
+    };
 }

@@ -1,0 +1,32 @@
+import { PASS_HEADER } from './gpu/passes';
+import { SHADER_LIBRARY } from './shaderLibrary';
+
+/** Returns the name of the uniform that enables `stage` in a switchable shader. */
+export function getSwitchName(stage) {
+    return `${stage.name}Enabled`;
+}
+
+/** Returns `stage` with its body behind a uniform branch. */
+export function makeSwitchable(stage) {
+    return {
+        ...stage,
+        declarations: `uniform float ${getSwitchName(stage)};\n${stage.declarations ?? ''}`,
+        body: `if (${getSwitchName(stage)} > 0) {\n${stage.body}\n}`,
+    };
+}
+
+/** Returns the SkSL that runs `stages` in one pass. Surfaces are 8-bit, so a second pass would lose precision. */
+export function composeShader(stages) {
+    return `${PASS_HEADER}
+        ${SHADER_LIBRARY}
+        uniform float3 photoMatrix[2];
+        ${stages.map((stage) => stage.declarations ?? '').join('\n')}
+
+        half4 main(float2 outputPoint) {
+            float2 imagePoint = getImagePoint(outputPoint);
+            float2 photoPoint = float2(dot(photoMatrix[0], outputPoint.xy1), dot(photoMatrix[1], outputPoint.xy1));
+            float3 color = float3(0);
+            ${stages.map((stage) => `${stage.variables ?? ''}\n{\n${stage.body}\n}`).join('\n')}
+            return half4(saturate(color), 1);
+        }`;
+}

@@ -1,0 +1,55 @@
+import isEqual from 'lodash/isEqual';
+import { getImageSize } from './gpu/rasterImages';
+
+/**
+ * Wraps a decoded photo and takes ownership of `image`, an upright raster SkImage that Skia treats as sRGB while its
+ * values are in `colorSpace`. `fullWidth` and `fullHeight` are the size of the original, which may be larger.
+ */
+export function createSource({ image, colorSpace = 'srgb', fullWidth, fullHeight }) {
+    const { width, height } = getImageSize(image);
+    const source = {
+        image,
+        width,
+        height,
+        colorSpace,
+        fullWidth: fullWidth ?? width,
+        fullHeight: fullHeight ?? height,
+        maps: new Map(),
+        isDisposed: false,
+        dispose() {
+            if (!source.isDisposed) {
+                source.isDisposed = true;
+                source.maps.forEach((map) => map.image.dispose());
+                image.dispose();
+            }
+        },
+    };
+    return source;
+}
+
+/** Returns the map `name` of `source`, an `{image, ...}` that the generator function `buildMap` derives once. */
+export function* loadMap(source, name, buildMap) {
+    if (!source.maps.has(name)) {
+        const map = yield* buildMap();
+        // While `buildMap` was suspended, another render may have built the same map.
+        if (source.maps.has(name) || source.isDisposed) {
+            map.image.dispose();
+        } else {
+            source.maps.set(name, map);
+        }
+    }
+    if (source.isDisposed) {
+        throw new Error(`The source was disposed before its map "${name}" was read`);
+    }
+    return source.maps.get(name);
+}
+
+/** Returns the image that `source` caches under `name`, replacing it by `createImage()` whenever `key` changes. */
+export function getLatestImage(source, name, key, createImage) {
+    const cachedMap = source.maps.get(name);
+    if (!isEqual(cachedMap?.key, key)) {
+        source.maps.set(name, { key, image: createImage() });
+        cachedMap?.image.dispose();
+    }
+    return source.maps.get(name).image;
+}

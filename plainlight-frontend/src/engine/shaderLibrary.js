@@ -1,0 +1,49 @@
+export const LUMA_WEIGHTS = [0.2126, 0.7152, 0.0722];
+
+/** The SkSL that stages share. All arithmetic is `float`: `half` has 11 bits on phone GPUs, which bands skies. */
+export const SHADER_LIBRARY = `
+    uniform shader nearestImage;
+
+    const float EPSILON = 0.00001;
+    const float3 LUMA_WEIGHTS = float3(${LUMA_WEIGHTS.join(', ')});
+
+    float3 readNearestPixel(float2 point) {
+        return flattenOnWhite(nearestImage.eval(point));
+    }
+
+    float getLuma(float3 rgb) {
+        return dot(rgb, LUMA_WEIGHTS);
+    }
+
+    // The encoded grey of about the same luminance. Luma is too dark for saturated reds and blues.
+    float getBrightness(float3 rgb) {
+        return sqrt(dot(rgb * rgb, LUMA_WEIGHTS));
+    }
+
+    // sRGB and Display P3 share this transfer function.
+    float3 decodeTransfer(float3 rgb) {
+        return mix(rgb * (1 / 12.92), pow((rgb + 0.055) * (1 / 1.055), float3(2.4)), step(0.04045, rgb));
+    }
+
+    float3 encodeTransfer(float3 rgb) {
+        return min(max(rgb, 0) * 12.92, 1.055 * pow(max(rgb, 0.0031308), float3(1 / 2.4)) - 0.055);
+    }
+
+    // Returns the lowest and the highest channel.
+    float2 getChannelRange(float3 rgb) {
+        return float2(min(rgb.r, min(rgb.g, rgb.b)), max(rgb.r, max(rgb.g, rgb.b)));
+    }
+
+    // Mapping only the two outer channels through a tone curve, and interpolating the third, preserves hue.
+    float3 remapChannels(float3 rgb, float2 range, float2 newRange) {
+        return newRange.x + (rgb - range.x) * ((newRange.y - newRange.x) / max(range.y - range.x, EPSILON));
+    }
+
+    // Scales chroma by 1 + change at constant brightness. An increase eases off at the gamut boundary.
+    float3 changeChroma(float3 rgb, float change) {
+        float grey = getBrightness(rgb);
+        float2 range = getChannelRange(rgb);
+        float gamutShare = max(change, 0) * (grey - range.x) / max(range.x, EPSILON);
+        float scale = 1 + change * inversesqrt(1 + gamutShare * gamutShare);
+        return (grey + (rgb - grey) * scale) * (1 / max(1, grey + (range.y - grey) * scale));
+    }`;
