@@ -1,0 +1,41 @@
+import * as fc from 'fast-check';
+import { paramsArbitrary, partialParamsArbitrary } from 'plainlight-params/test/arbitraries';
+import { DEFAULT_EDIT, mergeEdit } from '../edit';
+import { getPresetChanges, getPresetRemoval, getStrengthChanges } from './presetChanges';
+
+const WARM_PRESET = { id: 'warm', params: { temperature: 20, contrast: 30 } };
+const FADED_PRESET = { id: 'faded', params: { blacks: 40 } };
+const BASE_EDIT = mergeEdit(DEFAULT_EDIT, { params: { contrast: 10, exposure: 1 } });
+
+function applyPreset(edit, preset) {
+    return mergeEdit(edit, getPresetChanges(edit, preset));
+}
+
+function applyStrength(edit, strength) {
+    return mergeEdit(edit, getStrengthChanges(edit, strength));
+}
+
+test('strength blends from the Params before the preset', () => {
+    const edit = applyStrength(applyStrength(applyPreset(BASE_EDIT, WARM_PRESET), 80), 50);
+    expect(edit.params).toMatchObject({ temperature: 10, contrast: 20, exposure: 1 });
+});
+
+test('a second preset replaces the first', () => {
+    const edit = applyPreset(applyPreset(BASE_EDIT, WARM_PRESET), FADED_PRESET);
+    expect(edit.params).toMatchObject({ temperature: 0, contrast: 10, blacks: 40 });
+});
+
+test('a manual change made after the preset survives a strength change', () => {
+    const adjusted = mergeEdit(applyPreset(BASE_EDIT, WARM_PRESET), { params: { contrast: -5 } });
+    expect(applyStrength(adjusted, 50).params).toMatchObject({ temperature: 10, contrast: -5 });
+});
+
+test('removing a preset restores the base Params after any strengths', () => {
+    const strengthsArbitrary = fc.array(fc.integer({ min: 0, max: 100 }), { maxLength: 4 });
+    fc.assert(
+        fc.property(paramsArbitrary, partialParamsArbitrary, strengthsArbitrary, (params, presetParams, strengths) => {
+            const withPreset = applyPreset({ ...DEFAULT_EDIT, params }, { id: 'preset', params: presetParams });
+            expect(getPresetRemoval(strengths.reduce(applyStrength, withPreset)).params).toEqual(params);
+        }),
+    );
+});
