@@ -1,3 +1,5 @@
-export async function runPreset() {
-    throw new Error('Not implemented');
+import { readPresetFile } from 'plainlight-frontend/src/photos/presets/readPresetFile';
+
+export function runPreset({ runtime, input }) {
+    return readPresetFile(runtime.externalFiles, input);
 }

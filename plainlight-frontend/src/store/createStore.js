@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import clipboardReducer from './clipboardSlice';
 import editorReducer from './editorSlice';
 import libraryReducer from './librarySlice';
 import presetsReducer from './presetsSlice';
@@ -9,6 +10,7 @@ import settingsReducer from './settingsSlice';
 export function createStore(runtime) {
     return configureStore({
         reducer: {
+            clipboard: clipboardReducer,
             editor: editorReducer,
             library: libraryReducer,
             presets: presetsReducer,

@@ -1,3 +1,63 @@
-export default function presetsReducer(state = {}) {
-    return state;
+import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
+import { createUniquePresetName } from '../edits/presets/presetName';
+import { deletePresetRecord, listPresetRecords, writePresetRecord } from '../photos/presets/presetRecords';
+import { readPresetFile } from '../photos/presets/readPresetFile';
+import { createId } from '../utilities/createId';
+import { getUserMessage } from '../utilities/UserError';
+
+const adapter = createEntityAdapter({ sortComparer: (first, second) => first.name.localeCompare(second.name) });
+
+const { actions, reducer } = createSlice({
+    name: 'presets',
+    initialState: adapter.getInitialState(),
+    reducers: { presetsLoaded: adapter.setAll, presetSaved: adapter.setOne, presetDeleted: adapter.removeOne },
+});
+
+export const selectUserPresets = adapter.getSelectors((state) => state.presets).selectAll;
+
+export function loadPresets() {
+    return async (dispatch, getState, { database }) => {
+        dispatch(actions.presetsLoaded(await listPresetRecords(database)));
+    };
 }
+
+/** Adds a preset, or renames the one with this `id`. Resolves to the stored preset. */
+export function savePreset({ id = createId(), name, params }) {
+    return async (dispatch, getState, { database }) => {
+        const takenNames = selectUserPresets(getState())
+            .filter((other) => other.id !== id)
+            .map((other) => other.name);
+        const preset = { id, name: createUniquePresetName(name, takenNames), params };
+        await writePresetRecord(database, preset);
+        dispatch(actions.presetSaved(preset));
+        return preset;
+    };
+}
+
+export function deletePreset(id) {
+    return async (dispatch, getState, { database }) => {
+        await deletePresetRecord(database, id);
+        dispatch(actions.presetDeleted(id));
+    };
+}
+
+/** Resolves to `{name, ignored}`, or to `{name, errorMessage}`. Importing the same preset again adds no copy. */
+export function importPreset(pickedFile) {
+    return async (dispatch, getState, { externalFiles }) => {
+        try {
+            const { name, params, ignored } = await readPresetFile(externalFiles, pickedFile);
+            const duplicate = selectUserPresets(getState()).find(
+                (other) => other.name === name && isEqual(other.params, params),
+            );
+            const preset = duplicate ?? (await dispatch(savePreset({ name, params })));
+            return { name: preset.name, ignored };
+        } catch (error) {
+            return { name: pickedFile.name, errorMessage: getUserMessage(error, "Couldn't import this file.") };
+        } finally {
+            await externalFiles.release(pickedFile.uri);
+        }
+    };
+}
+
+export default reducer;

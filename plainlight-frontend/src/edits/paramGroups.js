@@ -1,0 +1,13 @@
+import uniq from 'lodash/uniq';
+import { DEFAULT_PARAMS, listParamChanges, PARAM_TABLE, pickParams } from 'plainlight-params';
+
+/** Returns the keys of PARAM_GROUPS in which `params` differs from the defaults. */
+export function listChangedGroups(params) {
+    return uniq(listParamChanges(DEFAULT_PARAMS, params).map(({ definition }) => definition.group));
+}
+
+/** Returns partial Params that hold every param of `groups`, defaults included. */
+export function pickGroups(params, groups) {
+    const paths = PARAM_TABLE.filter(({ group }) => groups.includes(group)).map(({ path }) => path);
+    return pickParams(params, paths);
+}

@@ -1,0 +1,82 @@
+import * as fc from 'fast-check';
+import { partialParamsArbitrary } from 'plainlight-params/test/arbitraries';
+import { UserError } from '../../utilities/UserError';
+import { formatXmpPreset } from './formatXmpPreset';
+import { parseXmpPreset } from './parseXmpPreset';
+
+function buildXmp(attributes, elements = '') {
+    return `<x:xmpmeta xmlns:x="adobe:ns:meta/">
+ <rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">
+  <rdf:Description xmlns:crs="http://ns.adobe.com/camera-raw-settings/1.0/"
+   ${attributes}>${elements}</rdf:Description>
+ </rdf:RDF>
+</x:xmpmeta>`;
+}
+
+const EXPOSURE_XMP = buildXmp('crs:Exposure2012="+0.35"');
+
+test.each([
+    ['attribute style', EXPOSURE_XMP],
+    ['element style', buildXmp('', '<crs:Exposure2012>\n +0.35\n</crs:Exposure2012>')],
+    ['CRLF line endings', EXPOSURE_XMP.replaceAll('\n', '\r\n')],
+    ['CR line endings', EXPOSURE_XMP.replaceAll('\n', '\r')],
+    ['a byte order mark and a declaration', `\uFEFF\n<?xml version="1.0"?>\n${EXPOSURE_XMP}`],
+    ['another namespace prefix', EXPOSURE_XMP.replaceAll('crs', 'ns1')],
+])('reads %s', (_, text) => {
+    expect(parseXmpPreset(text).params).toEqual({ exposure: 0.35 });
+});
+
+test('reads a non-Latin name with character references', () => {
+    const name = '<crs:Name><rdf:Alt><rdf:li xml:lang="x-default">写真 &amp; caf&#233;</rdf:li></rdf:Alt></crs:Name>';
+    expect(parseXmpPreset(buildXmp('crs:Dehaze="1"', name)).name).toBe('写真 & café');
+});
+
+test('reads black and white as zero saturation with the grey mixer as HSL luminance', () => {
+    const text = buildXmp('crs:ConvertToGrayscale="True" crs:Saturation="5" crs:GrayMixerBlue="-40"');
+    expect(parseXmpPreset(text).params).toEqual({ saturation: -100, hsl: { blue: { l: -40 } } });
+});
+
+test('does not take the settings nested in a profile', () => {
+    const look =
+        '<crs:Look><rdf:Description crs:Name="Vintage"><crs:Parameters crs:Dehaze="90"/></rdf:Description></crs:Look>';
+    expect(parseXmpPreset(buildXmp('crs:Dehaze="1"', look))).toEqual({
+        name: null,
+        params: { dehaze: 1 },
+        ignored: ['Profile'],
+    });
+});
+
+test('lists only the unmatched settings that have an effect', () => {
+    const text = buildXmp(
+        'crs:Dehaze="1" crs:RedHue="+11" crs:BlueHue="-2" crs:ParametricDarks="0" crs:SharpenRadius="+1.0" crs:WhiteBalance="Custom" crs:Temperature="3500" crs:FutureGlow="4"',
+    );
+    expect(parseXmpPreset(text).ignored).toEqual(['Calibration', 'Future Glow', 'White balance']);
+});
+
+test.each([
+    ['an empty file', ' \n', 'empty'],
+    ['plain text', 's = { title = "Old" }', "isn't an .xmp preset"],
+    ['other XML', '<svg><path/></svg>', 'no Lightroom settings'],
+    ['a preset with no matching setting', buildXmp('crs:ParametricDarks="9"'), 'Parametric curve'],
+    ['a malformed number', buildXmp('crs:Exposure2012="0,35"'), 'Exposure has a value that can\'t be read: "0,35"'],
+])('rejects %s with the cause', (_, text, expectedMessage) => {
+    expect(() => parseXmpPreset(text)).toThrow(expectedMessage);
+});
+
+test('rejects a preset truncated at any offset', () => {
+    fc.assert(
+        fc.property(fc.nat(EXPOSURE_XMP.length - 1), (length) => {
+            expect(() => parseXmpPreset(EXPOSURE_XMP.slice(0, length))).toThrow(UserError);
+        }),
+    );
+});
+
+test('reads back any preset that formatXmpPreset wrote', () => {
+    const nameArbitrary = fc.oneof(fc.string(), fc.string({ unit: 'grapheme' })).map((text) => `a${text}z`);
+    fc.assert(
+        fc.property(nameArbitrary, partialParamsArbitrary, (name, partial) => {
+            const params = { exposure: 0.25, ...partial };
+            expect(parseXmpPreset(formatXmpPreset({ id: 'id', name, params }))).toEqual({ name, params, ignored: [] });
+        }),
+    );
+});
