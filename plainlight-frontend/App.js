@@ -27,7 +27,6 @@ import SignInScreen from './src/screens/SignInScreen';
 import StatisticsScreen from './src/screens/StatisticsScreen';
 import { createStore } from './src/store/createStore';
 import { fontAssets, lightTheme } from './src/styles/theme';
-import { shortcutLinking } from './src/utilities/shortcutLinking';
 import { ServicesContext } from './src/utilities/useServices';
 
 SplashScreen.preventAutoHideAsync();
@@ -73,10 +72,7 @@ export default function App({ services }) {
                             <ErrorBoundary FallbackComponent={CrashPanel}>
                                 <StartupGate>
                                     <ActionSheetProvider>
-                                        <NavigationContainer
-                                            linking={shortcutLinking}
-                                            documentTitle={{ enabled: false }}
-                                        >
+                                        <NavigationContainer documentTitle={{ enabled: false }}>
                                             <NoticeProvider>{screens}</NoticeProvider>
                                         </NavigationContainer>
                                     </ActionSheetProvider>

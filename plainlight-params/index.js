@@ -1,3 +1,4 @@
+export * from './src/aiRules.js';
 export * from './src/blendParams.js';
 export * from './src/curveFunction.js';
 export * from './src/formatParamValue.js';

@@ -12,5 +12,6 @@ export function createRuntime(services) {
     const decoder = createDecoder({ ...services, engine });
     const library = createLibrary({ ...services, database, engine, decoder });
     const core = { ...services, database, engine, decoder, library };
-    return { ...core, exporter: createExporter(core), captureService: createCaptureService(core) };
+    const exporter = createExporter(core);
+    return { ...core, exporter, captureService: createCaptureService({ ...core, exporter }) };
 }

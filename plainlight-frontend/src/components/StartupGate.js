@@ -3,24 +3,28 @@ import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useDispatch } from 'react-redux';
 import { loadLibrary } from '../store/librarySlice';
+import { loadPresets } from '../store/presetsSlice';
 import { restoreSession } from '../store/sessionSlice';
 import { loadSettings } from '../store/settingsSlice';
+import { useServices } from '../utilities/useServices';
 
-/** Keeps the splash screen up until the settings are read. Camera needs nothing else, so the rest loads behind it. */
+/** Keeps the splash screen up until settings and presets are read. The library and the session load behind Camera. */
 export default function StartupGate({ children }) {
     const dispatch = useDispatch();
+    const { exporter } = useServices();
     const { showBoundary } = useErrorBoundary();
     const [isReady, setIsReady] = useState(false);
 
     useEffect(() => {
         async function loadInitialState() {
-            await dispatch(loadSettings());
+            await Promise.all([dispatch(loadSettings()), dispatch(loadPresets())]);
             setIsReady(true);
             dispatch(loadLibrary());
             dispatch(restoreSession());
+            exporter.removeExpiredFiles();
         }
         loadInitialState().catch(showBoundary).finally(SplashScreen.hide);
-    }, [dispatch, showBoundary]);
+    }, [dispatch, exporter, showBoundary]);
 
     return isReady ? children : null;
 }
