@@ -1,3 +1,49 @@
-export function createCaptureService() {
-    return {};
+import PQueue from 'p-queue';
+import { UserError } from '../../utilities/UserError';
+import { resolvePermission } from './resolvePermission';
+
+export function createCaptureService({ exporter, library, locationProvider }) {
+    const captureQueue = new PQueue({ concurrency: 1 });
+    const systemLibraryQueue = new PQueue({ concurrency: 1 });
+    let currentLocation = null;
+
+    /** Keeps the latest fix for `takePhoto` until `signal` is aborted, so that no shot waits for one. */
+    async function trackLocation(signal) {
+        const permission = await resolvePermission(locationProvider);
+        if (!permission.granted) {
+            throw new UserError('Location is off for Plainlight, so photos are saved without it.');
+        }
+        if (signal.aborted) {
+            return;
+        }
+        signal.addEventListener('abort', () => {
+            currentLocation = null;
+        });
+        const unsubscribe = await locationProvider.subscribe((location) => {
+            if (!signal.aborted) {
+                currentLocation = location;
+            }
+        });
+        if (signal.aborted) {
+            unsubscribe();
+        } else {
+            signal.addEventListener('abort', unsubscribe);
+        }
+    }
+
+    /** Resolves with the photo once its original is on disk. Overlapping calls run one at a time, in call order. */
+    function takePhoto(captureFile, aspect) {
+        const location = currentLocation;
+        return captureQueue.add(async () => {
+            const uri = await captureFile({ location });
+            return library.addCapture({ uri, aspect, location });
+        });
+    }
+
+    /** Copies `photo` to the system library after its ratio cut. Photos arrive there in call order. */
+    function saveToSystemLibrary(photo) {
+        return systemLibraryQueue.add(async () => exporter.saveOriginal(await library.waitUntilReady(photo.id)));
+    }
+
+    return { saveToSystemLibrary, takePhoto, trackLocation };
 }

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, sharedStyles } from '../../styles/theme';
+import ChipGroup from '../ChipGroup';
+import ChoiceChip from '../ChoiceChip';
+import IconAction from '../IconAction';
+import { CAMERA_MENUS } from './cameraMenus';
+import { useLocationTagging } from './useLocationTagging';
+
+const BAR_HEIGHT = 56;
+
+export default function CameraTopBar({ options, capabilities, isInFront, onChangeOption }) {
+    const [openMenuName, setOpenMenuName] = useState(null);
+    const { isLocationOn, toggleLocation } = useLocationTagging(isInFront);
+
+    function renderMenuButton([name, { label, choices }]) {
+        const choice = choices.find(({ value }) => value === options[name]);
+        const description = `${label}: ${choice.label}`;
+        const toggleMenu = () => setOpenMenuName(name === openMenuName ? null : name);
+        if (!choice.icon) {
+            return <ChoiceChip key={name} label={choice.label} accessibilityLabel={description} onPress={toggleMenu} />;
+        }
+        return (
+            <IconAction
+                key={name}
+                icon={choice.icon}
+                label={description}
+                color={choice === choices[0] ? palette.white : palette.mint}
+                disabled={name === 'flash' && !capabilities.hasFlash}
+                onPress={toggleMenu}
+            />
+        );
+    }
+
+    function renderMenu(name) {
+        const { label, choices } = CAMERA_MENUS[name];
+        const isSupported = (value) => name !== 'format' || capabilities.formats.includes(value);
+        return (
+            <View style={styles.menu}>
+                <ChipGroup
+                    label={label}
+                    options={choices.map((choice) => ({ ...choice, disabled: !isSupported(choice.value) }))}
+                    value={options[name]}
+                    onChange={(value) => {
+                        onChangeOption(name, value);
+                        setOpenMenuName(null);
+                    }}
+                />
+            </View>
+        );
+    }
+
+    return (
+        <View style={styles.container}>
+            <View style={[sharedStyles.column, sharedStyles.row, styles.bar]}>
+                {Object.entries(CAMERA_MENUS).map(renderMenuButton)}
+                <IconAction
+                    icon={isLocationOn ? 'map-marker' : 'map-marker-off-outline'}
+                    label={`Location: ${isLocationOn ? 'On' : 'Off'}`}
+                    color={isLocationOn ? palette.mint : palette.white}
+                    onPress={toggleLocation}
+                />
+            </View>
+            {openMenuName && renderMenu(openMenuName)}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { zIndex: 1 },
+    bar: { height: BAR_HEIGHT, justifyContent: 'space-between', paddingHorizontal: 8 },
+    menu: {
+        position: 'absolute',
+        top: BAR_HEIGHT,
+        width: '100%',
+        alignItems: 'center',
+        paddingBottom: 4,
+        backgroundColor: palette.darkroom,
+    },
+});

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import { Pressable, StyleSheet } from 'react-native';
+import { Icon } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+import { selectNewestPhoto } from '../../store/librarySlice';
+import { palette, sharedStyles } from '../../styles/theme';
+import { useServices } from '../../utilities/useServices';
+
+export default function LibraryButton() {
+    const navigation = useNavigation();
+    const { files } = useServices();
+    const thumbnailPath = useSelector(selectNewestPhoto)?.thumbnailPath;
+    return (
+        <Pressable
+            role="button"
+            aria-label="Open Library"
+            onPress={() => navigation.navigate('Library')}
+            style={({ pressed }) => [sharedStyles.centered, styles.button, pressed && styles.pressed]}
+        >
+            <Icon source="image-multiple" size={24} color={palette.white} />
+            {thumbnailPath ? (
+                <Image alt="" source={{ uri: files.getUri(thumbnailPath) }} style={StyleSheet.absoluteFill} />
+            ) : null}
+        </Pressable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: { width: 54, height: 54, borderRadius: 12, overflow: 'hidden', backgroundColor: palette.control },
+    pressed: { opacity: 0.7 },
+});
