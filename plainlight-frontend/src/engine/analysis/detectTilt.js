@@ -1,41 +1,47 @@
-import range from 'lodash/range';
-import mean from 'lodash/mean';
+import clamp from 'lodash/clamp';
+import maxBy from 'lodash/maxBy';
+import round from 'lodash/round';
+import { yieldToEventLoop } from '../../utilities/abort';
 import { computeLuma } from './luma';
 import { NEUTRAL_EDIT } from './renderSample';
 import { findEdgePoints } from './tilt/findEdgePoints';
+import { findLines } from './tilt/findLines';
+import { scoreRotations } from './tilt/scoreRotations';
 
 const SAMPLE_LONG_EDGE = 512;
-const ANGLES_DEG = range(-10, 10.1, 0.25);
-const MIN_PEAK_RATIO = 1.8;
+const MAX_ROTATION_DEG = 10;
+/** Lines that are steeper than this are more likely a hillside or perspective than a tilted camera. */
+const MAX_PLAUSIBLE_TILT_DEG = 11;
+/** The best rotation must exceed, by this margin and this ratio, the support of all that are this far from it. */
+const MIN_SUPPORT_MARGIN = 0.05;
+const MIN_SUPPORT_RATIO = 1.2;
+const MIN_SEPARATION_DEG = 3;
 
-function scoreAngle(points, angleDeg) {
-    const slope = Math.tan((angleDeg * Math.PI) / 180);
-    const votes = new Float32Array(2 * SAMPLE_LONG_EDGE);
-    for (const { along, across, weight } of points) {
-        votes[Math.round(across - slope * along + SAMPLE_LONG_EDGE)] += weight;
-    }
-    return votes.reduce((total, vote) => total + vote ** 4, 0);
+async function findLinesAlong(luma, axis) {
+    await yieldToEventLoop();
+    return findLines(findEdgePoints(luma, axis), axis);
 }
 
-/** Returns the `rotationDeg` that levels the unflipped photo, or null where nothing in it shows what level is. */
+function selectRotation(candidates) {
+    const best = maxBy(candidates, 'support');
+    const distantCandidates = candidates.filter(
+        ({ rotationDeg }) => Math.abs(rotationDeg - best.rotationDeg) >= MIN_SEPARATION_DEG,
+    );
+    const secondBest = maxBy(distantCandidates, 'support');
+    const requiredSupport = Math.max(secondBest.support + MIN_SUPPORT_MARGIN, secondBest.support * MIN_SUPPORT_RATIO);
+    if (best.support < requiredSupport || Math.abs(best.rotationDeg) > MAX_PLAUSIBLE_TILT_DEG) {
+        return null;
+    }
+    return clamp(round(best.rotationDeg, 1), -MAX_ROTATION_DEG, MAX_ROTATION_DEG);
+}
+
+/** Returns the `rotationDeg` that levels the unflipped photo, or null where its lines are too short or disagree. */
 export async function detectTilt(engine, source) {
     const { pixels, width, height } = engine.renderPixels(source, NEUTRAL_EDIT, { longEdge: SAMPLE_LONG_EDGE });
     const luma = computeLuma(pixels);
-    const horizontalPoints = findEdgePoints(luma, {
-        alongSize: width,
-        alongStride: 1,
-        acrossSize: height,
-        acrossStride: width,
-    });
-    const verticalPoints = findEdgePoints(luma, {
-        alongSize: height,
-        alongStride: width,
-        acrossSize: width,
-        acrossStride: 1,
-    });
-    const scores = ANGLES_DEG.map(
-        (angleDeg) => scoreAngle(horizontalPoints, -angleDeg) + scoreAngle(verticalPoints, angleDeg),
-    );
-    const bestScore = Math.max(...scores);
-    return bestScore > MIN_PEAK_RATIO * mean(scores) ? ANGLES_DEG[scores.indexOf(bestScore)] : null;
+    const horizontalAxis = { alongSize: width, alongStride: 1, acrossSize: height, acrossStride: width };
+    const verticalAxis = { alongSize: height, alongStride: width, acrossSize: width, acrossStride: 1 };
+    const horizontalLines = await findLinesAlong(luma, horizontalAxis);
+    const verticalLines = await findLinesAlong(luma, verticalAxis);
+    return selectRotation(scoreRotations({ horizontalLines, verticalLines, longEdge: Math.max(width, height) }));
 }

@@ -1,65 +1,62 @@
-// The gradient filter is a 5×3 Prewitt kernel, long in the direction of the edge, so faint horizons rise above noise.
-const KERNEL_RADIUS = 2;
-const KERNEL_LENGTH = 2 * KERNEL_RADIUS + 1;
+/** The distance between two samples of one edge, in pixels. */
+export const POINT_SPACING = 3;
 /** Scanner borders and resampling leave perfectly level edges this close to the frame, in pixels. */
-const MARGIN = 5;
+const MARGIN = 6;
 const MIN_GRADIENT = 2;
 /** The gradient, in levels, at which a point has half weight. A line counts by its length more than its contrast. */
-const HALF_WEIGHT_GRADIENT = 6;
+const HALF_WEIGHT_GRADIENT = 4;
 const MAX_SLOPE = 0.5;
 
-function computeCrossGradients(luma, alongStride, acrossStride) {
-    const gradients = new Float32Array(luma.length);
-    const sums = new Float32Array(luma.length);
-    const reach = KERNEL_RADIUS * alongStride;
-    for (let index = reach, end = luma.length - reach; index < end; index++) {
-        sums[index] =
-            luma[index - reach] +
-            luma[index - alongStride] +
-            luma[index] +
-            luma[index + alongStride] +
-            luma[index + reach];
+/** Returns the gradient at each pixel of one cross-section, averaged over five pixels so that faint edges exceed noise. */
+function computeCrossGradients(luma, along, { alongStride, acrossSize, acrossStride }) {
+    const means = new Float32Array(acrossSize);
+    for (let across = 0, index = along * alongStride; across < acrossSize; across++, index += acrossStride) {
+        const nearSum = luma[index - alongStride] + luma[index] + luma[index + alongStride];
+        means[across] = (luma[index - 2 * alongStride] + nearSum + luma[index + 2 * alongStride]) / 5;
     }
-    for (let index = acrossStride, end = luma.length - acrossStride; index < end; index++) {
-        gradients[index] = (sums[index + acrossStride] - sums[index - acrossStride]) / KERNEL_LENGTH;
+    const gradients = new Float32Array(acrossSize);
+    for (let across = 1; across < acrossSize - 1; across++) {
+        gradients[across] = means[across + 1] - means[across - 1];
     }
     return gradients;
 }
 
+function computeAlongGradient(luma, index, { alongStride, acrossStride }) {
+    const after = index + 2 * alongStride;
+    const before = index - 2 * alongStride;
+    const afterSum = luma[after - acrossStride] + 2 * luma[after] + luma[after + acrossStride];
+    const beforeSum = luma[before - acrossStride] + 2 * luma[before] + luma[before + acrossStride];
+    return (afterSum - beforeSum) / 8;
+}
+
 /**
- * Returns the points of the edges that run roughly along one axis of `luma`, as `{along, across, slope, weight}`.
- * Coordinates are sub-pixel and relative to the image centre. The sign of `weight` is the edge's polarity.
+ * Returns the points of the edges that run roughly along `axis`, as `{along, across, slope, polarity, weight}`, sorted
+ * by `along`. Coordinates are sub-pixel and relative to the image centre. `axis` gives the size and array stride of
+ * both directions, so that one function serves horizontal and vertical edges.
  */
-export function findEdgePoints(luma, { alongSize, alongStride, acrossSize, acrossStride }) {
-    const gradients = computeCrossGradients(luma, alongStride, acrossStride);
+export function findEdgePoints(luma, axis) {
+    const { alongSize, alongStride, acrossSize, acrossStride } = axis;
     const points = [];
-    for (let across = MARGIN; across < acrossSize - MARGIN; across++) {
-        for (let along = MARGIN; along < alongSize - MARGIN; along += 3) {
-            const index = across * acrossStride + along * alongStride;
-            const polarity = gradients[index] < 0 ? -1 : 1;
-            const gradient = polarity * gradients[index];
-            const previous = polarity * gradients[index - acrossStride];
-            const next = polarity * gradients[index + acrossStride];
-            if (gradient < MIN_GRADIENT || gradient <= previous || gradient < next) {
+    for (let along = MARGIN; along < alongSize - MARGIN; along += POINT_SPACING) {
+        const gradients = computeCrossGradients(luma, along, axis);
+        for (let across = MARGIN; across < acrossSize - MARGIN; across++) {
+            const polarity = gradients[across] < 0 ? -1 : 1;
+            const magnitude = polarity * gradients[across];
+            const previous = polarity * gradients[across - 1];
+            const next = polarity * gradients[across + 1];
+            if (magnitude < MIN_GRADIENT || magnitude <= previous || magnitude < next) {
                 continue;
             }
-            const after = index + 2 * alongStride;
-            const before = index - 2 * alongStride;
-            const alongGradient =
-                (luma[after - acrossStride] +
-                    2 * luma[after] +
-                    luma[after + acrossStride] -
-                    luma[before - acrossStride] -
-                    2 * luma[before] -
-                    luma[before + acrossStride]) /
-                8;
-            const slope = -alongGradient / gradients[index];
+            const index = across * acrossStride + along * alongStride;
+            const slope = -computeAlongGradient(luma, index, axis) / gradients[across];
             if (Math.abs(slope) <= MAX_SLOPE) {
+                const subPixelOffset = (next - previous) / (2 * (2 * magnitude - previous - next));
                 points.push({
                     along: along - alongSize / 2,
-                    across: across - acrossSize / 2 + (next - previous) / (2 * (2 * gradient - previous - next)),
+                    across: across + subPixelOffset - acrossSize / 2,
                     slope,
-                    weight: (3 * polarity * gradient) / (gradient + HALF_WEIGHT_GRADIENT),
+                    polarity,
+                    weight: magnitude / (magnitude + HALF_WEIGHT_GRADIENT),
                 });
             }
         }
