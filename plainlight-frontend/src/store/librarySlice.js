@@ -8,12 +8,18 @@ const getSortKey = (photo) => photo.capturedAt + photo.id;
 // `photos` is sorted oldest first. Reducers build it outside Immer, whose drafts are too slow for 10,000 entries.
 const librarySlice = createSlice({
     name: 'library',
-    initialState: { status: 'loading', photos: [] },
+    initialState: { status: 'loading', photos: [], lastImportIds: [] },
     reducers: {
         setStatus(state, { payload: status }) {
             state.status = status;
         },
-        setPhotos: (state, { payload: photos }) => ({ status: 'ready', photos: Object.freeze(photos) }),
+        setPhotos(state, { payload: photos }) {
+            state.status = 'ready';
+            state.photos = Object.freeze(photos);
+        },
+        setLastImportIds(state, { payload: photoIds }) {
+            state.lastImportIds = photoIds;
+        },
         applyChange(state, { payload: { savedPhotos, removedIds } }) {
             const staleIds = new Set([...removedIds, ...savedPhotos.map((photo) => photo.id)]);
             const photos = original(state).photos.filter((photo) => !staleIds.has(photo.id));
@@ -26,6 +32,7 @@ const librarySlice = createSlice({
 });
 
 const { setStatus, setPhotos, applyChange } = librarySlice.actions;
+export const { setLastImportIds } = librarySlice.actions;
 
 /** Loads the records and keeps the store in step with them, then repairs whatever the last run left unfinished. */
 export function loadLibrary() {
@@ -43,8 +50,8 @@ export function loadLibrary() {
     };
 }
 
-const selectAllPhotos = (state) => state.library.photos;
-const selectPhotosById = createSelector(
+export const selectAllPhotos = (state) => state.library.photos;
+export const selectPhotosById = createSelector(
     [selectAllPhotos],
     (photos) => new Map(photos.map((photo) => [photo.id, photo])),
 );
@@ -58,9 +65,13 @@ export const selectActivePhotos = createStateSelector('active');
 export const selectTrashedPhotos = createStateSelector('trashed');
 export const selectQuarantinedPhotos = createStateSelector('quarantined');
 
+export const selectLastImportIds = createSelector([(state) => state.library.lastImportIds], (ids) => new Set(ids));
+
 /** Takes `(state, filter)`, where `filter` is a key of PHOTO_FILTERS. */
-export const selectFilteredPhotos = createSelector([selectActivePhotos, (state, filter) => filter], (photos, filter) =>
-    photos.filter(PHOTO_FILTERS[filter].matchesPhoto),
+export const selectFilteredPhotos = createSelector(
+    [selectActivePhotos, selectLastImportIds, (state, filter) => filter],
+    (photos, lastImportIds, filter) =>
+        photos.filter((photo) => PHOTO_FILTERS[filter].matchesPhoto(photo, lastImportIds)),
 );
 
 export const selectLibraryStatus = (state) => state.library.status;

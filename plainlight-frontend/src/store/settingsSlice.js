@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import pick from 'lodash/pick';
+import { DEFAULT_EXPORT_OPTIONS } from '../photos/export/exportOptions';
 import { readSettings, writeSettings } from '../photos/storage/settingsTable';
 
 const DEFAULT_SETTINGS = {
@@ -9,7 +10,7 @@ const DEFAULT_SETTINGS = {
     location: false,
     autoSaveToSystem: true,
     binDays: 30,
-    exportOptions: { format: 'jpeg', quality: 92, longEdge: null },
+    exportOptions: DEFAULT_EXPORT_OPTIONS,
     frameOptions: {},
     showHistogram: true,
 };

@@ -1,3 +1,37 @@
-export function createLibrary() {
-    return {};
+import { PHOTOS_DIRECTORY } from '../storage/photoFiles';
+import { createPhotoRecords } from '../storage/photoRecords';
+import { createEditStorage } from './createEditStorage';
+import { createIngestion } from './createIngestion';
+import { createPhotoJobQueue } from './createPhotoJobQueue';
+import { createRecycleBin } from './createRecycleBin';
+import { runLaunchTasks } from './runLaunchTasks';
+
+/** The photos on this device. docs/storage.md describes the files, the records and the order of writes. */
+export function createLibrary({ database, decoder, engine, externalFiles, files }) {
+    const records = createPhotoRecords(database);
+    const recycleBin = createRecycleBin({ files, records });
+    const jobQueue = createPhotoJobQueue({ decoder, engine, files, records });
+    const ingestion = createIngestion({ externalFiles, files, jobQueue, records, recycleBin });
+    let launchTasks = null;
+
+    return {
+        ...recycleBin,
+        ...createEditStorage({ database, files, jobQueue, records }),
+        addCapture: ingestion.addCapture,
+        importFile: ingestion.importFile,
+        getPhoto: records.getPhoto,
+        listPhotos: records.listPhotos,
+        setChangeListener: records.setChangeListener,
+        retryPhoto: jobQueue.retryPhoto,
+        waitUntilReady: jobQueue.waitUntilReady,
+        setFavorite: (photoIds, favorite) => records.updatePhotos(photoIds, () => ({ favorite })),
+        getUsedByteCount: () => files.getSize(PHOTOS_DIRECTORY),
+        runLaunchTasks(photos, settings) {
+            launchTasks ??= runLaunchTasks({ files, ingestion, jobQueue, records, recycleBin }, photos, settings);
+        },
+        async waitUntilIdle() {
+            await launchTasks;
+            await jobQueue.waitUntilIdle();
+        },
+    };
 }

@@ -3,4 +3,5 @@ export const PHOTO_FILTERS = {
     edited: { label: 'Edited', matchesPhoto: (photo) => photo.isEdited },
     raw: { label: 'RAW', matchesPhoto: (photo) => photo.format === 'raw' },
     favorites: { label: 'Favorites', matchesPhoto: (photo) => photo.favorite },
+    lastImport: { label: 'New', matchesPhoto: (photo, lastImportIds) => lastImportIds.has(photo.id) },
 };

@@ -1,0 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+/** Returns the days, rounded up, until a trashed photo expires. */
+export function getDaysLeft(photo, binDays, now = Date.now()) {
+    const elapsedDays = (now - Date.parse(photo.trashedAt)) / millisecondsInDay;
+    return Math.max(0, Math.ceil(binDays - elapsedDays));
+}
+
+export function listExpiredPhotos(photos, binDays, now = Date.now()) {
+    return photos.filter((photo) => photo.state === 'trashed' && getDaysLeft(photo, binDays, now) === 0);
+}

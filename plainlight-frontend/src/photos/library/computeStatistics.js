@@ -1,0 +1,41 @@
+import { format } from 'date-fns/format';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { subMonths } from 'date-fns/subMonths';
+import countBy from 'lodash/countBy';
+import orderBy from 'lodash/orderBy';
+import { FORMAT_LABELS } from './formatLabels';
+
+const MIN_MONTH_COUNT = 6;
+const MAX_FOCAL_LENGTH_COUNT = 5;
+
+const getMonthIndex = (date) => date.getFullYear() * 12 + date.getMonth();
+
+function countByMonth(shots, now) {
+    const shotCountsByAge = countBy(shots, (shot) =>
+        Math.max(0, getMonthIndex(now) - getMonthIndex(new Date(shot.capturedAt))),
+    );
+    const monthCount = Math.max(MIN_MONTH_COUNT, ...Object.keys(shotCountsByAge).map((age) => Number(age) + 1));
+    return Array.from({ length: monthCount }, (_, age) => {
+        const month = subMonths(startOfMonth(now), age);
+        return { label: format(month, 'MMM'), year: month.getFullYear(), count: shotCountsByAge[age] ?? 0 };
+    }).reverse();
+}
+
+function rankByLabel(shots, getLabel) {
+    const bars = Object.entries(countBy(shots, getLabel)).map(([label, count]) => ({ label, count }));
+    return orderBy(bars, 'count', 'desc');
+}
+
+/** Counts the camera's shots among `photos`, active or trashed. Each chart is a list of `{label, count}`. */
+export function computeStatistics(photos, now = new Date()) {
+    const shots = photos.filter(({ source, state }) => source === 'camera' && ['active', 'trashed'].includes(state));
+    const shotsWithFocalLength = shots.filter((shot) => shot.exif.focal35Mm);
+    const focalLengths = rankByLabel(shotsWithFocalLength, (shot) => `${Math.round(shot.exif.focal35Mm)} mm`);
+    return {
+        shotCount: shots.length,
+        months: countByMonth(shots, now),
+        focalLengths: focalLengths.slice(0, MAX_FOCAL_LENGTH_COUNT),
+        aspects: rankByLabel(shots, (shot) => shot.aspect),
+        formats: rankByLabel(shots, (shot) => FORMAT_LABELS[shot.format]),
+    };
+}

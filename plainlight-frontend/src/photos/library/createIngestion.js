@@ -1,0 +1,103 @@
+import { format as formatDate } from 'date-fns/format';
+import PQueue from 'p-queue';
+import { createId } from '../../utilities/createId';
+import { UserError } from '../../utilities/UserError';
+import { inspectPhoto } from '../metadata/inspectPhoto';
+import { assertFileSize } from '../metadata/limits';
+import { hashContent } from '../storage/hashContent';
+import { getInitialRecordPath, getOriginalPath, writeAtomically } from '../storage/photoFiles';
+import { createPhotoRecord } from './createPhotoRecord';
+
+// Room for the working copy, the thumbnail and the database's journal.
+const RESERVED_BYTE_COUNT = 10e6;
+
+/** The two ways in which a photo enters the library. */
+export function createIngestion({ files, externalFiles, records, jobQueue, recycleBin }) {
+    // Imports run one at a time, so that two copies of a file cannot both pass the duplicate check.
+    const importQueue = new PQueue({ concurrency: 1 });
+    const ingestedIds = new Set();
+
+    function createNewRecord(fields) {
+        const id = createId();
+        ingestedIds.add(id);
+        return createPhotoRecord({ ...fields, id, fileUri: getOriginalPath(id, fields.format) });
+    }
+
+    async function storePhoto(photo, uri, byteCount) {
+        if ((await files.getFreeByteCount()) < byteCount + RESERVED_BYTE_COUNT) {
+            throw new UserError('Not enough space; photo not saved', { code: 'storage-full' });
+        }
+        await files.writeText(getInitialRecordPath(photo.id), JSON.stringify(photo));
+        await writeAtomically(files, photo.fileUri, (path) => files.copyFrom(uri, path));
+        await records.insertPhoto(photo);
+    }
+
+    /** Resolves once the camera's file is stored; the ratio cut, working copy and thumbnail follow in the queue. */
+    async function addCapture({ uri, aspect, location }) {
+        const captureDate = new Date();
+        const bytes = await externalFiles.readBytes(uri);
+        const details = inspectPhoto(bytes);
+        const photo = createNewRecord({
+            ...details,
+            state: 'active',
+            source: 'camera',
+            aspect,
+            capturedAt: captureDate,
+            lat: location?.lat ?? null,
+            lon: location?.lon ?? null,
+            exif: {
+                ...details.exif,
+                localTime: formatDate(captureDate, "yyyy-MM-dd'T'HH:mm:ss"),
+                utcOffset: formatDate(captureDate, 'xxx'),
+            },
+        });
+        await storePhoto(photo, uri, bytes.length);
+        jobQueue.schedulePhotos([photo.id], { isUrgent: true });
+        return photo;
+    }
+
+    async function reuseExistingPhoto(photo) {
+        if (photo.state === 'active') {
+            return { photo, outcome: 'duplicate' };
+        }
+        if (photo.state === 'trashed') {
+            const [restoredPhoto] = await recycleBin.restorePhotos([photo.id]);
+            return { photo: restoredPhoto, outcome: 'restored' };
+        }
+        return { photo: await jobQueue.retryPhoto(photo.id), outcome: 'imported' };
+    }
+
+    async function inspectPickedFile(uri) {
+        const bytes = await externalFiles.readBytes(uri);
+        return { ...inspectPhoto(bytes), contentHash: await hashContent(bytes) };
+    }
+
+    async function importFile({ uri, name }) {
+        const byteCount = await externalFiles.getSize(uri);
+        assertFileSize(byteCount);
+        const details = await inspectPickedFile(uri);
+        const matchingPhotos = await records.findPhotosByHash(details.contentHash);
+        const existingPhoto = matchingPhotos.find((photo) => photo.state !== 'purging');
+        if (existingPhoto) {
+            return reuseExistingPhoto(existingPhoto);
+        }
+        const newPhoto = createNewRecord({ ...details, state: 'importing', name });
+        try {
+            await storePhoto(newPhoto, uri, byteCount);
+            const photo = await jobQueue.waitUntilReady(newPhoto.id);
+            jobQueue.schedulePhotos([photo.id], { isUrgent: true });
+            return { photo, outcome: 'imported' };
+        } catch (error) {
+            await recycleBin.purgePhotos([newPhoto.id]);
+            throw error;
+        }
+    }
+
+    return {
+        addCapture,
+        /** Resolves to `{photo, outcome}`, where `outcome` is 'imported', 'duplicate' or 'restored'. */
+        importFile: (pickedFile) => importQueue.add(() => importFile(pickedFile)),
+        /** Such a photo's directory may precede its record, so recovery must leave it alone. */
+        wasIngestedSinceLaunch: (photoId) => ingestedIds.has(photoId),
+    };
+}

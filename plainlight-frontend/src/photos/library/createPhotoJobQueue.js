@@ -1,0 +1,110 @@
+import PQueue from 'p-queue';
+import { getUserMessage, UserError } from '../../utilities/UserError';
+import { preparePhoto } from './preparePhoto';
+import { refreshThumbnail } from './refreshThumbnail';
+
+// One unfinished job may only mean that the user closed the app, so a photo gets a second attempt.
+const MAX_UNFINISHED_JOB_COUNT = 2;
+const CRASH_REASON = 'Plainlight closed while opening this file.';
+const UNREADABLE_REASON = "This file couldn't be opened.";
+
+/** Prepares photos and renders thumbnails. The records say what is still to do, so the work resumes after a crash. */
+export function createPhotoJobQueue(context) {
+    const { engine, files, records } = context;
+    // Hands the engine one photo at a time, so that a backlog never delays an export.
+    const backlog = new PQueue({ concurrency: 1 });
+    const preparationsById = new Map();
+
+    function quarantinePhoto(photoId, quarantineReason) {
+        return records.updatePhotos([photoId], () => ({ state: 'quarantined', quarantineReason }));
+    }
+
+    /** The count is raised on disk while `runJob` runs, so it survives only if the process dies. */
+    async function runWithCrashGuard(photo, runJob) {
+        const unfinishedJobCount = await records.getUnfinishedJobCount(photo.id);
+        if (unfinishedJobCount >= MAX_UNFINISHED_JOB_COUNT) {
+            await quarantinePhoto(photo.id, CRASH_REASON);
+            throw new UserError(CRASH_REASON);
+        }
+        await records.setUnfinishedJobCount(photo.id, unfinishedJobCount + 1);
+        try {
+            await runJob(context, photo);
+        } finally {
+            await records.setUnfinishedJobCount(photo.id, 0);
+        }
+    }
+
+    async function getAvailablePhoto(photoId) {
+        const photo = await records.getPhoto(photoId);
+        if (!photo || photo.state === 'purging') {
+            throw new UserError('This photo is no longer in your library.', { code: 'not-found' });
+        }
+        if (photo.state === 'quarantined') {
+            throw new UserError(photo.quarantineReason);
+        }
+        return photo;
+    }
+
+    async function prepareIfNeeded(photoId) {
+        const photo = await getAvailablePhoto(photoId);
+        if (photo.workingCopyPath && (await files.exists(photo.workingCopyPath))) {
+            return photo;
+        }
+        await engine.enqueue(() => runWithCrashGuard(photo, preparePhoto), { priority: 'user' });
+        return getAvailablePhoto(photoId);
+    }
+
+    /** Resolves to the record once its original is final and its working copy exists. */
+    function waitUntilReady(photoId) {
+        if (!preparationsById.has(photoId)) {
+            const preparation = prepareIfNeeded(photoId).finally(() => preparationsById.delete(photoId));
+            preparationsById.set(photoId, preparation);
+        }
+        return preparationsById.get(photoId);
+    }
+
+    /** A photo in the 'importing' state is on no screen, so a failure quarantines it, where the user can see it. */
+    async function prepareOrQuarantine(photoId) {
+        try {
+            return await waitUntilReady(photoId);
+        } catch (error) {
+            if ((await records.getPhoto(photoId))?.state === 'importing') {
+                await quarantinePhoto(photoId, getUserMessage(error, UNREADABLE_REASON));
+            }
+            throw error;
+        }
+    }
+
+    async function processPhoto(photoId) {
+        try {
+            const photo = await prepareOrQuarantine(photoId);
+            if (photo.isThumbnailStale) {
+                await engine.enqueue(() => runWithCrashGuard(photo, refreshThumbnail), { priority: 'background' });
+            }
+        } catch (error) {
+            // Opening the photo repeats the work and shows the error, and the next launch schedules it again.
+            console.warn(`Processing photo ${photoId} failed`, error);
+        }
+    }
+
+    function schedulePhotos(photoIds, { isUrgent = false } = {}) {
+        photoIds.forEach((photoId) => backlog.add(() => processPhoto(photoId), { priority: isUrgent ? 1 : 0 }));
+    }
+
+    /** Prepares a quarantined photo again. If that fails, it returns to quarantine. */
+    async function retryPhoto(photoId) {
+        await records.setUnfinishedJobCount(photoId, 0);
+        await records.updatePhotos([photoId], () => ({
+            state: 'importing',
+            trashedAt: null,
+            quarantineReason: undefined,
+            workingCopyPath: null,
+            isThumbnailStale: true,
+        }));
+        const photo = await prepareOrQuarantine(photoId);
+        schedulePhotos([photoId], { isUrgent: true });
+        return photo;
+    }
+
+    return { schedulePhotos, waitUntilReady, retryPhoto, waitUntilIdle: () => backlog.onIdle() };
+}

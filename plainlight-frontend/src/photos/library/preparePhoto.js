@@ -1,0 +1,65 @@
+import pick from 'lodash/pick';
+import { DEFAULT_EDIT } from '../../edits/edit';
+import { inspectPhoto } from '../metadata/inspectPhoto';
+import { writeMetadata } from '../metadata/writeMetadata';
+import { hashContent } from '../storage/hashContent';
+import { createRevisionPath, getCutOriginalPath, writeAtomically } from '../storage/photoFiles';
+import { classifyAspect, getAspectCropRect } from './aspectRatio';
+
+const CUT_QUALITY = 96;
+
+async function renderCutJpeg({ decoder, engine }, photo, cropRect) {
+    const source = await decoder.openFullSource(photo);
+    try {
+        const { colorSpace } = source;
+        const options = { format: 'jpeg', quality: CUT_QUALITY, colorSpace };
+        const { bytes, width, height } = await engine.renderEncoded(source, { ...DEFAULT_EDIT, cropRect }, options);
+        return { bytes: writeMetadata(bytes, { photo, width, height, colorSpace, keepLocation: true }), width, height };
+    } finally {
+        source.dispose();
+    }
+}
+
+/** A JPEG is cut to the ratio it was framed in. Any other file stays whole and gets that ratio as its initial crop. */
+async function applyCaptureAspect(context, photo) {
+    const { decoder, files, records } = context;
+    const cropRect = getAspectCropRect(photo, photo.aspect);
+    const fitsInMemory = decoder.getMaxLongEdge(photo) >= Math.max(photo.width, photo.height);
+    if (photo.format !== 'jpeg' || !fitsInMemory) {
+        await records.updatePhotos([photo.id], () => ({ initialCropRect: cropRect }));
+        return;
+    }
+    const { bytes, width, height } = await renderCutJpeg(context, photo, cropRect);
+    await records.updatePhotos([photo.id], async () => {
+        const fileUri = getCutOriginalPath(photo.id);
+        await writeAtomically(files, fileUri, (path) => files.writeBytes(path, bytes));
+        return { fileUri, width, height };
+    });
+}
+
+async function storeWorkingCopy({ decoder, files, records }, photoId) {
+    const { fileUri, contentHash } = await records.getPhoto(photoId);
+    const bytes = await files.readBytes(fileUri);
+    const details = pick(inspectPhoto(bytes), ['format', 'width', 'height']);
+    const workingCopy = await decoder.createWorkingCopy({ bytes });
+    await records.updatePhotos([photoId], async (photo) => {
+        const workingCopyPath = createRevisionPath(photoId, 'working', 'image');
+        await files.writeBytes(workingCopyPath, workingCopy.bytes);
+        return {
+            ...details,
+            workingCopyPath,
+            isRawPreview: workingCopy.isRawPreview,
+            aspect: photo.aspect ?? classifyAspect(details),
+            contentHash: contentHash ?? (await hashContent(bytes)),
+            state: photo.state === 'importing' ? 'active' : photo.state,
+        };
+    });
+}
+
+/** Does the work that must precede opening `photo`. It can be repeated after an interruption at any point. */
+export async function preparePhoto(context, photo) {
+    if (photo.source === 'camera' && !photo.initialCropRect && classifyAspect(photo) !== photo.aspect) {
+        await applyCaptureAspect(context, photo);
+    }
+    await storeWorkingCopy(context, photo.id);
+}

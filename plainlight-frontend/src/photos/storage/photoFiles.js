@@ -1,0 +1,50 @@
+import { createId } from '../../utilities/createId';
+
+export const PHOTOS_DIRECTORY = 'photos';
+
+const FILE_EXTENSIONS = { jpeg: 'jpg', heif: 'heic', raw: 'dng', png: 'png', webp: 'webp', avif: 'avif' };
+
+export const getPhotoDirectory = (photoId) => `${PHOTOS_DIRECTORY}/${photoId}`;
+export const getOriginalPath = (photoId, format) => `${getPhotoDirectory(photoId)}/original.${FILE_EXTENSIONS[format]}`;
+export const getCutOriginalPath = (photoId) => `${getPhotoDirectory(photoId)}/original-cut.jpg`;
+
+/** A copy of the photo's first record, from which a lost or damaged record is rebuilt. */
+export const getInitialRecordPath = (photoId) => `${getPhotoDirectory(photoId)}/initial-record.json`;
+
+/** Returns an unused path. No file is overwritten, because a write is not atomic. Paths of one `kind` sort by age. */
+export function createRevisionPath(photoId, kind, extension) {
+    return `${getPhotoDirectory(photoId)}/${kind}-${createId()}.${extension}`;
+}
+
+/** Lets `writeFile(temporaryPath)` produce the file and then renames it, so a file at `path` is always complete. */
+export async function writeAtomically(files, path, writeFile) {
+    const temporaryPath = path.replace(/[^/]+$/, 'partial.tmp');
+    await writeFile(temporaryPath);
+    await files.move(temporaryPath, path);
+}
+
+/** Returns the sorted paths of a photo's files whose names start with `prefix`. */
+export async function listPhotoFiles(files, photoId, prefix = '') {
+    const directory = getPhotoDirectory(photoId);
+    const names = await files.list(directory);
+    return names
+        .filter((name) => name.startsWith(prefix))
+        .map((name) => `${directory}/${name}`)
+        .sort();
+}
+
+/** Removes superseded revisions and the leftovers of interrupted writes. `photo` must be the committed record. */
+export async function removeUnreferencedFiles(files, photo) {
+    const referencedPaths = [
+        getInitialRecordPath(photo.id),
+        photo.fileUri,
+        photo.workingCopyPath,
+        photo.thumbnailPath,
+        ...photo.editPaths,
+    ];
+    for (const path of await listPhotoFiles(files, photo.id)) {
+        if (!referencedPaths.includes(path)) {
+            await files.remove(path);
+        }
+    }
+}
