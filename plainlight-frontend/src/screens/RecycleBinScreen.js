@@ -1,12 +1,89 @@
-import BottomBar from '../components/BottomBar';
-import HeaderBand from '../components/HeaderBand';
+import orderBy from 'lodash/orderBy';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+import ActionButton from '../components/ActionButton';
+import IconAction from '../components/IconAction';
+import ActionBar from '../components/library/ActionBar';
+import { formatCount } from '../components/library/formatCount';
+import PhotoGrid from '../components/library/grid/PhotoGrid';
+import LibraryPlaceholder from '../components/library/LibraryPlaceholder';
+import PurgeSheet from '../components/library/PurgeSheet';
+import SelectionHeader from '../components/library/SelectionHeader';
+import { useLibraryActions } from '../components/library/useLibraryActions';
+import { useSelection } from '../components/library/useSelection';
 import ScreenContainer from '../components/ScreenContainer';
+import { getDaysLeft } from '../photos/library/binRetention';
+import { selectTrashedPhotos } from '../store/librarySlice';
+import { selectSettings } from '../store/settingsSlice';
+import { palette, sharedStyles } from '../styles/theme';
 
-export default function RecycleBinScreen() {
+export default function RecycleBinScreen({ navigation }) {
+    const photos = useSelector(selectTrashedPhotos);
+    const { binDays } = useSelector(selectSettings);
+    const sections = useMemo(() => [{ photos: orderBy(photos, 'trashedAt', 'desc') }], [photos]);
+    const selection = useSelection(photos);
+    const { restorePhotos } = useLibraryActions();
+    const [purgeRequest, setPurgeRequest] = useState(null);
+    const { selectedPhotos, endSelection } = selection;
+    const retentionMessage = `Deleted photos stay here for ${formatCount(binDays, 'day')}.`;
+
+    function restoreSelection() {
+        endSelection();
+        restorePhotos(selectedPhotos.map((photo) => photo.id));
+    }
+
+    function closePurgeSheet(wasConfirmed) {
+        setPurgeRequest(null);
+        if (wasConfirmed) {
+            endSelection();
+        }
+    }
+
+    const actions = [
+        { icon: 'restore', label: 'Restore', onPress: restoreSelection },
+        {
+            icon: 'delete-forever-outline',
+            label: 'Delete permanently',
+            onPress: () => setPurgeRequest({ photos: selectedPhotos }),
+        },
+    ];
+
     return (
         <ScreenContainer>
-            <HeaderBand title="RecycleBin" />
-            <BottomBar />
+            <SelectionHeader
+                title="Recycle bin"
+                left={<IconAction icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />}
+                selection={selection}
+                canSelect={photos.length > 0}
+            />
+            {photos.length > 0 ? (
+                <>
+                    <View style={[sharedStyles.row, styles.summary]}>
+                        <Text style={styles.retention}>{retentionMessage}</Text>
+                        <ActionButton
+                            variant="text"
+                            label="Empty bin"
+                            onPress={() => setPurgeRequest({ title: 'Empty the bin?', photos })}
+                        />
+                    </View>
+                    <PhotoGrid
+                        sections={sections}
+                        selection={selection}
+                        getCaption={(photo) => `${formatCount(getDaysLeft(photo, binDays), 'day')} left`}
+                    />
+                    <ActionBar actions={actions} disabled={selectedPhotos.length === 0} />
+                </>
+            ) : (
+                <LibraryPlaceholder icon="delete-empty-outline" title="The bin is empty" message={retentionMessage} />
+            )}
+            {purgeRequest && <PurgeSheet {...purgeRequest} onClose={closePurgeSheet} />}
         </ScreenContainer>
     );
 }
+
+const styles = StyleSheet.create({
+    summary: { paddingLeft: 15, paddingVertical: 6 },
+    retention: { flex: 1, color: palette.muted },
+});

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCaptureTime } from '../../photos/metadata/formatExif';
+import { useNotice } from '../../utilities/useNotice';
+import { getUserMessage } from '../../utilities/UserError';
+import { useServices } from '../../utilities/useServices';
+import ActionButton from '../ActionButton';
+import FileProblem from './FileProblem';
+import PurgeSheet from './PurgeSheet';
+
+export default function QuarantinedFile({ photo }) {
+    const { files, library, shareSheet } = useServices();
+    const showNotice = useNotice();
+    const [isConfirmingPurge, setIsConfirmingPurge] = useState(false);
+    const showError = (error) => showNotice(getUserMessage(error));
+
+    function retryPhoto() {
+        library.retryPhoto(photo.id).then(() => showNotice('The photo is back in your library'), showError);
+    }
+
+    // The exporter would open the file, which is what failed.
+    function shareFile() {
+        const file = { uri: files.getUri(photo.fileUri), name: photo.fileUri.split('/').pop(), mimeType: 'image/*' };
+        shareSheet.shareFiles([file]).catch(showError);
+    }
+
+    return (
+        <View>
+            <FileProblem
+                name={photo.name ?? `Photo from ${formatCaptureTime(photo)}`}
+                reason={photo.quarantineReason}
+            />
+            <View style={styles.actions}>
+                <ActionButton variant="text" label="Try again" onPress={retryPhoto} />
+                <ActionButton variant="text" label="Share original" onPress={shareFile} />
+                <ActionButton variant="text" label="Delete" onPress={() => setIsConfirmingPurge(true)} />
+            </View>
+            {isConfirmingPurge && <PurgeSheet photos={[photo]} onClose={() => setIsConfirmingPurge(false)} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -16 },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { formatCaptureTime } from '../../../photos/metadata/formatExif';
+import { BAR_FONT_SCALE_LIMIT, MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
+import IconAction from '../../IconAction';
+
+export default function DetailHeader({ photo, onBack, onToggleFavorite, onOpenExportOptions }) {
+    return (
+        <View style={[sharedStyles.row, styles.header]}>
+            <IconAction icon="arrow-left" label="Back" onPress={onBack} />
+            <View style={styles.spacer} />
+            <View style={styles.title}>
+                <Text
+                    role="heading"
+                    variant="titleSmall"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+                >
+                    {formatCaptureTime(photo, 'd MMMM yyyy')}
+                </Text>
+                <Text variant="bodySmall" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT} style={styles.time}>
+                    {formatCaptureTime(photo, 'HH:mm')}
+                </Text>
+            </View>
+            <IconAction icon="file-export-outline" label="Export options" onPress={onOpenExportOptions} />
+            <IconAction
+                icon={photo.favorite ? 'heart' : 'heart-outline'}
+                label={photo.favorite ? 'Remove from favorites' : 'Add to favorites'}
+                color={photo.favorite ? palette.berry : palette.white}
+                onPress={onToggleFavorite}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { minHeight: 56, paddingHorizontal: 6 },
+    // Balances the second button on the right, and gives way to a long date.
+    spacer: { width: MIN_TARGET_SIZE, flexShrink: 1 },
+    title: { flexGrow: 1, alignItems: 'center' },
+    time: { color: palette.mutedOnDark },
+});

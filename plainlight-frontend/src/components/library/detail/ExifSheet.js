@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { FORMAT_LABELS } from '../../../photos/library/formatLabels';
+import {
+    formatAperture,
+    formatCameraName,
+    formatCaptureTime,
+    formatCoordinates,
+    formatEvBias,
+    formatFocalLength,
+    formatIso,
+    formatLensName,
+    formatShutter,
+} from '../../../photos/metadata/formatExif';
+import { palette } from '../../../styles/theme';
+import BottomSheet from '../../BottomSheet';
+
+const MISSING_VALUE = '—';
+
+function describeFocalLength({ focalMm, focal35Mm }) {
+    if (focalMm && focal35Mm && focalMm !== focal35Mm) {
+        return `${formatFocalLength(focalMm)} (${formatFocalLength(focal35Mm)} equivalent)`;
+    }
+    return formatFocalLength(focalMm ?? focal35Mm);
+}
+
+function listRows(photo) {
+    const { exif } = photo;
+    return [
+        ['Camera', formatCameraName(exif)],
+        ['Lens', formatLensName(exif)],
+        ['Focal length', describeFocalLength(exif)],
+        ['Aperture', formatAperture(exif.aperture)],
+        ['Shutter', formatShutter(exif.shutterS)],
+        ['ISO', formatIso(exif.iso)],
+        ['Exposure bias', formatEvBias(exif.evBias)],
+        ['Date', photo.isUndated ? null : formatCaptureTime(photo)],
+        ['Dimensions', `${photo.width} × ${photo.height}`],
+        ['Format', FORMAT_LABELS[photo.format]],
+        ['Coordinates', formatCoordinates(photo)],
+    ];
+}
+
+export default function ExifSheet({ photo, onDismiss }) {
+    return (
+        <BottomSheet title="EXIF" onDismiss={onDismiss}>
+            {listRows(photo).map(([label, value]) => (
+                <View key={label} accessible testID={`exif-${label}`} style={styles.row}>
+                    <Text variant="bodyLarge" style={styles.label}>
+                        {label}
+                    </Text>
+                    <Text variant="bodyLarge" selectable style={styles.value}>
+                        {value ?? MISSING_VALUE}
+                    </Text>
+                </View>
+            ))}
+        </BottomSheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', gap: 16, paddingVertical: 2 },
+    label: { color: palette.mutedOnDark },
+    value: { flex: 1, textAlign: 'right' },
+});

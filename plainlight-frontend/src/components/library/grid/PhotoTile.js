@@ -1,0 +1,93 @@
+import { Image } from 'expo-image';
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from 'react-native-paper';
+import { formatCaptureTime } from '../../../photos/metadata/formatExif';
+import { palette, sharedStyles } from '../../../styles/theme';
+import { useServices } from '../../../utilities/useServices';
+import TileBadge from './TileBadge';
+
+function describePhoto(photo, caption) {
+    const traits = [photo.format === 'raw' && 'RAW', photo.isEdited && 'edited', photo.favorite && 'favorite', caption];
+    return [`Photo from ${formatCaptureTime(photo)}`, ...traits.filter(Boolean)].join(', ');
+}
+
+/** `isSelected` is undefined outside selection mode. The handlers receive `photo`. */
+function PhotoTile({ photo, size, caption, isNew, isSelected, onPress, onLongPress }) {
+    const { files } = useServices();
+    const isSelectable = isSelected !== undefined;
+    return (
+        <Pressable
+            testID="photo-tile"
+            role={isSelectable ? 'checkbox' : 'button'}
+            aria-label={describePhoto(photo, caption)}
+            aria-checked={isSelected}
+            onPress={() => onPress(photo)}
+            onLongPress={() => onLongPress(photo)}
+            style={({ pressed }) => [
+                sharedStyles.centered,
+                styles.tile,
+                { width: size, height: size },
+                pressed && styles.pressed,
+            ]}
+        >
+            {photo.thumbnailPath ? (
+                <Image
+                    accessibilityLabel=""
+                    source={files.getUri(photo.thumbnailPath)}
+                    recyclingKey={photo.id}
+                    cachePolicy="memory"
+                    style={StyleSheet.absoluteFill}
+                />
+            ) : (
+                <Icon source="image-outline" size={28} color={palette.muted} />
+            )}
+            <View style={[StyleSheet.absoluteFill, styles.overlay, isSelected && styles.selectedOverlay]}>
+                <View style={styles.badges}>
+                    {isNew && <TileBadge text="New" isHighlighted />}
+                    {photo.format === 'raw' && <TileBadge text="RAW" />}
+                </View>
+                <View style={styles.badges}>
+                    {caption ? <TileBadge text={caption} /> : null}
+                    {photo.isEdited && <TileBadge icon="tune-variant" />}
+                    {photo.favorite && <TileBadge icon="heart" />}
+                </View>
+            </View>
+            {isSelectable && (
+                <View style={[sharedStyles.centered, styles.checkmark, isSelected && styles.selectedCheckmark]}>
+                    {isSelected && <Icon source="check-bold" size={14} color={palette.white} />}
+                </View>
+            )}
+        </Pressable>
+    );
+}
+
+export default memo(PhotoTile);
+
+const CORNER_RADIUS = 12;
+
+const styles = StyleSheet.create({
+    tile: { borderRadius: CORNER_RADIUS, overflow: 'hidden', backgroundColor: palette.hairline },
+    pressed: { opacity: 0.7 },
+    overlay: {
+        justifyContent: 'space-between',
+        padding: 3,
+        borderRadius: CORNER_RADIUS,
+        borderWidth: 3,
+        borderColor: 'transparent',
+    },
+    selectedOverlay: { borderColor: palette.berry },
+    badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+    checkmark: {
+        position: 'absolute',
+        top: 6,
+        right: 6,
+        width: 24,
+        height: 24,
+        borderRadius: 12,
+        borderWidth: 2,
+        borderColor: palette.white,
+        backgroundColor: palette.scrim,
+    },
+    selectedCheckmark: { backgroundColor: palette.berry },
+});

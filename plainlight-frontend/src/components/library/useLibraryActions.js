@@ -1,0 +1,40 @@
+import { useNotice } from '../../utilities/useNotice';
+import { getUserMessage } from '../../utilities/UserError';
+import { useServices } from '../../utilities/useServices';
+import { formatCount } from './formatCount';
+
+/** The library's changes as the user sees them: each takes photo ids and reports its outcome in a notice. */
+export function useLibraryActions() {
+    const { library } = useServices();
+    const showNotice = useNotice();
+
+    const createFailureHandler = (fallbackMessage) => (error) => showNotice(getUserMessage(error, fallbackMessage));
+
+    function restorePhotos(photoIds) {
+        return library
+            .restorePhotos(photoIds)
+            .then((photos) => showNotice(`Restored ${formatCount(photos.length, 'photo')}`))
+            .catch(createFailureHandler("Couldn't restore. Please try again."));
+    }
+
+    function trashPhotos(photoIds) {
+        const undoAction = { label: 'Undo', onPress: () => restorePhotos(photoIds) };
+        return library
+            .trashPhotos(photoIds)
+            .then(() => showNotice(`Moved ${formatCount(photoIds.length, 'photo')} to the recycle bin`, undoAction))
+            .catch(createFailureHandler("Couldn't delete. Please try again."));
+    }
+
+    function purgePhotos(photoIds) {
+        return library
+            .purgePhotos(photoIds)
+            .then(() => showNotice(`Permanently deleted ${formatCount(photoIds.length, 'photo')}`))
+            .catch(createFailureHandler("Couldn't finish deleting. Please try again."));
+    }
+
+    function setFavorite(photoIds, isFavorite) {
+        return library.setFavorite(photoIds, isFavorite).catch(createFailureHandler("Couldn't update your favorites."));
+    }
+
+    return { trashPhotos, restorePhotos, purgePhotos, setFavorite };
+}

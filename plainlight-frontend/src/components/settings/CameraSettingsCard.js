@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { FORMAT_LABELS } from '../../photos/library/formatLabels';
+import { useServices } from '../../utilities/useServices';
+import SectionCard from '../SectionCard';
+import ChoiceSetting from './ChoiceSetting';
+import SettingsNote from './SettingsNote';
+import SwitchSetting from './SwitchSetting';
+import { useSettings } from './useSettings';
+
+const FORMAT_OPTIONS = ['jpeg', 'heif', 'raw'].map((value) => ({ value, label: FORMAT_LABELS[value] }));
+const ASPECT_OPTIONS = ['1:1', '4:3', '16:9'].map((value) => ({ value, label: value }));
+const GRID_OPTIONS = [
+    { value: 'off', label: 'Off' },
+    { value: 'thirds', label: 'Thirds' },
+    { value: 'golden', label: 'Golden ratio' },
+];
+
+export default function CameraSettingsCard() {
+    const { locationProvider } = useServices();
+    const { settings, changeSettings, changePermittedSwitch } = useSettings();
+    const locationPermission = {
+        requestPermission: async () => (await locationProvider.requestPermission()).granted,
+        deniedMessage: "Plainlight isn't allowed to use your location.",
+    };
+    return (
+        <SectionCard title="Camera">
+            <View>
+                <ChoiceSetting
+                    icon="file-image-outline"
+                    label="Format"
+                    options={FORMAT_OPTIONS}
+                    value={settings.defaultFormat}
+                    onChange={(defaultFormat) => changeSettings({ defaultFormat })}
+                />
+                <ChoiceSetting
+                    icon="aspect-ratio"
+                    label="Aspect ratio"
+                    options={ASPECT_OPTIONS}
+                    value={settings.defaultAspect}
+                    onChange={(defaultAspect) => changeSettings({ defaultAspect })}
+                />
+                <ChoiceSetting
+                    icon="grid"
+                    label="Grid"
+                    options={GRID_OPTIONS}
+                    value={settings.grid}
+                    onChange={(grid) => changeSettings({ grid })}
+                />
+                <SwitchSetting
+                    icon="map-marker-outline"
+                    label="Record location"
+                    value={settings.location}
+                    onChange={(isOn) => changePermittedSwitch('location', isOn, locationPermission)}
+                />
+            </View>
+            {settings.defaultFormat !== 'jpeg' && (
+                <SettingsNote>{`A camera without ${FORMAT_LABELS[settings.defaultFormat]} uses the best format it has.`}</SettingsNote>
+            )}
+        </SectionCard>
+    );
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { listExpiredPhotos } from '../../photos/library/binRetention';
+import { selectTrashedPhotos } from '../../store/librarySlice';
+import ConfirmSheet from '../ConfirmSheet';
+import { formatCount } from '../library/formatCount';
+import { useLibraryActions } from '../library/useLibraryActions';
+import ChoiceSetting from './ChoiceSetting';
+import { useSettings } from './useSettings';
+
+const RETENTION_OPTIONS = [7, 14, 30, 60, 90].map((value) => ({ value, label: formatCount(value, 'day') }));
+
+/** The days that a photo stays in the bin. It asks before a shorter time removes any. */
+export default function RetentionSetting() {
+    const trashedPhotos = useSelector(selectTrashedPhotos);
+    const { settings, changeSettings } = useSettings();
+    const { purgePhotos } = useLibraryActions();
+    const [request, setRequest] = useState(null);
+
+    function requestRetention(binDays) {
+        const expiredIds = listExpiredPhotos(trashedPhotos, binDays).map((photo) => photo.id);
+        if (expiredIds.length > 0) {
+            setRequest({ binDays, expiredIds });
+        } else {
+            changeSettings({ binDays });
+        }
+    }
+
+    function confirmRetention() {
+        setRequest(null);
+        changeSettings({ binDays: request.binDays });
+        purgePhotos(request.expiredIds);
+    }
+
+    return (
+        <>
+            <ChoiceSetting
+                icon="delete-clock-outline"
+                label="Keep in recycle bin"
+                options={RETENTION_OPTIONS}
+                value={settings.binDays}
+                onChange={requestRetention}
+            />
+            {request && (
+                <ConfirmSheet
+                    title={`Keep for ${request.binDays} days?`}
+                    message={`This permanently deletes ${formatCount(request.expiredIds.length, 'photo')} already in the bin for longer.`}
+                    confirmLabel="Change and delete"
+                    onConfirm={confirmRetention}
+                    onCancel={() => setRequest(null)}
+                />
+            )}
+        </>
+    );
+}

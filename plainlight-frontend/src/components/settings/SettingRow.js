@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../styles/theme';
+
+/** `children` show the setting's value. */
+export default function SettingRow({ icon, label, children }) {
+    return (
+        <View style={[sharedStyles.row, styles.row]}>
+            <Icon source={icon} size={22} color={palette.muted} />
+            <Text variant="bodyLarge" style={styles.label}>
+                {label}
+            </Text>
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { minHeight: MIN_TARGET_SIZE + 2 },
+    label: { flex: 1, marginHorizontal: 12 },
+});

@@ -1,0 +1,11 @@
+import CameraSettingsCard from './CameraSettingsCard';
+import LibrarySettingsCard from './LibrarySettingsCard';
+
+export default function SettingsCards() {
+    return (
+        <>
+            <CameraSettingsCard />
+            <LibrarySettingsCard />
+        </>
+    );
+}

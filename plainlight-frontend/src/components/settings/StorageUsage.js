@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator, Text } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+import { selectAllPhotos } from '../../store/librarySlice';
+import { palette } from '../../styles/theme';
+import { useServices } from '../../utilities/useServices';
+import SettingRow from './SettingRow';
+
+function formatByteCount(byteCount) {
+    return byteCount >= 1e9 ? `${(byteCount / 1e9).toFixed(1)} GB` : `${Math.ceil(byteCount / 1e6)} MB`;
+}
+
+export default function StorageUsage() {
+    const { library } = useServices();
+    const photoCount = useSelector((state) => selectAllPhotos(state).length);
+    const [usageText, setUsageText] = useState(null);
+
+    useEffect(() => {
+        library.getUsedByteCount().then(
+            (byteCount) => setUsageText(formatByteCount(byteCount)),
+            () => setUsageText('Unknown'),
+        );
+    }, [library, photoCount]);
+
+    return (
+        <SettingRow icon="database-outline" label="Storage used">
+            {usageText ? (
+                <Text variant="bodyLarge" style={styles.value}>
+                    {usageText}
+                </Text>
+            ) : (
+                <ActivityIndicator size={18} aria-label="Measuring storage" />
+            )}
+        </SettingRow>
+    );
+}
+
+const styles = StyleSheet.create({
+    value: { color: palette.muted },
+});

@@ -1,0 +1,26 @@
+import { Linking } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectSettings, updateSettings } from '../../store/settingsSlice';
+import { useNotice } from '../../utilities/useNotice';
+
+export function useSettings() {
+    const dispatch = useDispatch();
+    const showNotice = useNotice();
+    const settings = useSelector(selectSettings);
+    const showFailure = () => showNotice("Couldn't save that setting. Please try again.");
+
+    function changeSettings(changes) {
+        return dispatch(updateSettings(changes)).catch(showFailure);
+    }
+
+    /** Sets the switch `key`, which turns on only if `requestPermission()` resolves to true. */
+    async function changePermittedSwitch(key, isOn, { requestPermission, deniedMessage }) {
+        if (isOn && !(await requestPermission())) {
+            showNotice(deniedMessage, { label: 'Settings', onPress: () => Linking.openSettings() });
+        } else {
+            await changeSettings({ [key]: isOn });
+        }
+    }
+
+    return { settings, changeSettings, changePermittedSwitch };
+}
