@@ -1,5 +1,8 @@
 import { UserError } from '../../utilities/UserError';
+import { createTypesetterLoader } from './createTypesetterLoader';
 import { ORIGINAL_FORMAT } from './exportOptions';
+import { listOriginalContents } from './listOriginalContents';
+import { loadContent, planExport } from './planExport';
 import { renderExport } from './renderExport';
 import { runBatch } from './runBatch';
 import { createDirectoryPath, removeExpiredDirectories } from './temporaryDirectories';
@@ -13,7 +16,9 @@ function getSequenceNumber(jobs, index) {
  * A job is `{photoIds, frame?}` and produces one file. `options` is `{format, quality, longEdge, keepLocation?}`,
  * and `control` is `{signal, onProgress}`.
  */
-export function createExporter(services) {
+export function createExporter(coreServices) {
+    const loadTypesetter = createTypesetterLoader(coreServices);
+    const services = { ...coreServices, loadTypesetter };
     const { cacheFiles, shareSheet, systemLibrary } = services;
 
     async function assertLibraryPermission() {
@@ -81,6 +86,9 @@ export function createExporter(services) {
     }
 
     return {
+        listOriginalContents: (photoIds, control) => listOriginalContents(services, photoIds, control),
+        loadTypesetter,
+        planJob: async (job, longEdge) => planExport(services, await loadContent(services.library, job), longEdge),
         removeExpiredFiles: () => removeExpiredDirectories(cacheFiles),
         renderExport: (content, options, control) => renderExport(services, content, options, control),
         saveJobs,

@@ -1,4 +1,4 @@
-import { format as formatDate } from 'date-fns/format';
+import { formatCaptureTime } from '../metadata/formatExif';
 
 const FILE_TYPES = {
     avif: { extension: 'avif', mimeType: 'image/avif' },
@@ -15,6 +15,6 @@ const FILE_TYPES = {
  */
 export function describeExportFile(photo, format, sequenceNumber) {
     const { extension, mimeType } = FILE_TYPES[format];
-    const parts = ['Plainlight', formatDate(photo.capturedAt, 'yyyyMMdd_HHmmss'), sequenceNumber];
+    const parts = ['Plainlight', formatCaptureTime(photo, 'yyyyMMdd_HHmmss'), sequenceNumber];
     return { name: `${parts.filter(Boolean).join('_')}.${extension}`, mimeType };
 }

@@ -1,20 +1,31 @@
-async function renderPhoto({ engine, decoder }, { photo, edit }, options) {
-    const source = await decoder.openFullSource(photo);
+import { writeMetadata } from '../metadata/writeMetadata';
+import { planExport } from './planExport';
+import { renderFrame } from './renderFrame';
+
+async function renderPhoto({ engine, decoder }, { photo, edit }, renderOptions) {
+    const source = await decoder.openFullSource(photo, { signal: renderOptions.signal });
     try {
         const { colorSpace } = source;
-        const encoded = await engine.renderEncoded(source, edit, { ...options, colorSpace });
+        const encoded = await engine.renderEncoded(source, edit, { ...renderOptions, colorSpace });
         return { ...encoded, colorSpace };
     } finally {
         source.dispose();
     }
 }
 
-/** Renders `entries`, a list of `{photo, edit}`, into one JPEG or PNG with its metadata: `{bytes, width, height}`. */
-export async function renderExport(services, { entries }, options, { signal, onProgress } = {}) {
-    const { format, quality } = options;
-    const renderOptions = { format, quality, longEdge: options.longEdge ?? undefined, signal, onProgress };
-    return services.engine.enqueue(() => renderPhoto(services, entries[0], renderOptions), {
-        priority: 'user',
-        signal,
-    });
+/** Renders `content`, which is `{entries, frame?}`, into a JPEG or PNG with metadata. Returns `{bytes, isReduced}`. */
+export async function renderExport(services, content, options, { signal, onProgress } = {}) {
+    const { entries } = content;
+    const { format, quality, longEdge, keepLocation = false } = options;
+    const { framePlan, isReduced } = await planExport(services, content, longEdge);
+    const renderOptions = { format, quality, signal, onProgress };
+    const renderContent = () =>
+        framePlan
+            ? renderFrame(services, entries, framePlan, renderOptions)
+            : renderPhoto(services, entries[0], { ...renderOptions, longEdge: longEdge ?? undefined });
+    const { bytes, ...imageInfo } = await services.engine.enqueue(renderContent, { priority: 'user', signal });
+
+    // No one camera, time or position describes a collage.
+    const photo = entries.length === 1 ? entries[0].photo : null;
+    return { bytes: writeMetadata(bytes, { ...imageInfo, photo, keepLocation }), isReduced };
 }

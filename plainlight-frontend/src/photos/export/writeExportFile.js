@@ -1,8 +1,8 @@
-import { getCurrentEdit } from '../../edits/editStack';
 import { throwIfAborted } from '../../utilities/abort';
 import { UserError } from '../../utilities/UserError';
 import { describeExportFile } from './exportFileNames';
 import { ORIGINAL_FORMAT } from './exportOptions';
+import { loadContent } from './planExport';
 import { renderExport } from './renderExport';
 
 // The temporary file, and the copy that the system library or the receiving app makes.
@@ -12,12 +12,6 @@ async function assertFreeSpace(cacheFiles, byteCount) {
     if ((await cacheFiles.getFreeByteCount()) < byteCount * COPY_COUNT) {
         throw new UserError('Not enough space; photo not saved', { code: 'low-storage' });
     }
-}
-
-/** Returns `{photo, edit}` with the saved edit, once a new shot has been cut to its ratio. */
-export async function loadEntry(library, photoId) {
-    const photo = await library.waitUntilReady(photoId);
-    return { photo, edit: getCurrentEdit(await library.loadEditStack(photo)) };
 }
 
 async function prepareOriginal({ library, files, cacheFiles }, { photoIds }) {
@@ -30,25 +24,26 @@ async function prepareOriginal({ library, files, cacheFiles }, { photoIds }) {
     };
 }
 
-async function prepareRendering(services, { photoIds, frame }, options, control) {
-    const entries = await Promise.all(photoIds.map((photoId) => loadEntry(services.library, photoId)));
-    const { bytes } = await renderExport(services, { entries, frame }, options, control);
+async function prepareRendering(services, job, options, control) {
+    const content = await loadContent(services.library, job);
+    const { bytes, isReduced } = await renderExport(services, content, options, control);
     return {
-        photo: entries[0].photo,
+        photo: content.entries[0].photo,
+        isReduced,
         format: options.format,
         byteCount: bytes.length,
         writeTo: (path) => services.cacheFiles.writeBytes(path, bytes),
     };
 }
 
-/** Writes the file for `job`, which is `{photoIds, frame?}`, into `directory` and returns `{uri, name, mimeType}`. */
+/** Writes the file for `job` into `directory` and returns `{uri, name, mimeType, isReduced}`. */
 export async function writeExportFile(services, job, { options, directory, sequenceNumber, control = {} }) {
     const prepareContent = options.format === ORIGINAL_FORMAT ? prepareOriginal : prepareRendering;
-    const { photo, format, byteCount, writeTo } = await prepareContent(services, job, options, control);
+    const { photo, format, byteCount, isReduced, writeTo } = await prepareContent(services, job, options, control);
     throwIfAborted(control.signal);
     await assertFreeSpace(services.cacheFiles, byteCount);
     const { name, mimeType } = describeExportFile(photo, format, sequenceNumber);
     const path = `${directory}/${name}`;
     await writeTo(path);
-    return { uri: services.cacheFiles.getUri(path), name, mimeType };
+    return { uri: services.cacheFiles.getUri(path), name, mimeType, isReduced };
 }
