@@ -1,12 +1,82 @@
-import BottomBar from '../components/BottomBar';
-import HeaderBand from '../components/HeaderBand';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import ActionButton from '../components/ActionButton';
+import { useExport } from '../components/export/useExport';
+import ArrangementBar from '../components/frame/ArrangementBar';
+import FrameControls from '../components/frame/FrameControls';
+import FramePreview from '../components/frame/FramePreview';
+import { useFrameDraft } from '../components/frame/useFrameDraft';
+import { usePreviewContent } from '../components/frame/usePreviewContent';
+import IconAction from '../components/IconAction';
+import MessagePanel from '../components/MessagePanel';
 import ScreenContainer from '../components/ScreenContainer';
+import { updateSettings } from '../store/settingsSlice';
+import { BAR_FONT_SCALE_LIMIT, palette, sharedStyles } from '../styles/theme';
+import { useNotice } from '../utilities/useNotice';
+import { getUserMessage } from '../utilities/UserError';
 
-export default function FrameScreen() {
+export default function FrameScreen({ navigation, route }) {
+    const dispatch = useDispatch();
+    const showNotice = useNotice();
+    const draft = useFrameDraft(route.params.photoIds);
+    const { frame, pages, pageIndex } = draft;
+    const { content, error } = usePreviewContent(pages[pageIndex]);
+    const { openJobOptions, exportSheets } = useExport();
+
+    function startExport() {
+        Keyboard.dismiss();
+        openJobOptions(pages.map((photoIds) => ({ photoIds, frame })));
+        dispatch(updateSettings({ frameOptions: frame })).catch(() =>
+            showNotice('Couldn’t remember this frame for next time.'),
+        );
+    }
+
     return (
-        <ScreenContainer>
-            <HeaderBand title="Frame" />
-            <BottomBar />
+        <ScreenContainer dark edges={['top', 'left', 'right']}>
+            <View style={styles.toolbar}>
+                <View style={sharedStyles.fill}>
+                    <IconAction icon="arrow-left" label="Back" onPress={navigation.goBack} />
+                </View>
+                <Text role="heading" variant="titleMedium" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
+                    Frame
+                </Text>
+                <View style={styles.toolbarEnd}>
+                    <ActionButton
+                        label="Export"
+                        disabled={!content}
+                        maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+                        onPress={startExport}
+                    />
+                </View>
+            </View>
+            <KeyboardAvoidingView behavior="padding" style={sharedStyles.fill}>
+                {error ? (
+                    <MessagePanel
+                        icon="image-broken-variant"
+                        title="Couldn’t open this photo"
+                        message={getUserMessage(error)}
+                    />
+                ) : (
+                    <FramePreview content={content} frame={frame} />
+                )}
+                <ArrangementBar draft={draft} />
+                <FrameControls
+                    frame={frame}
+                    photoCount={route.params.photoIds.length}
+                    hasUnprintableTitle={content?.typesetter.hasUnprintable(frame.title)}
+                    onChange={draft.changeFrame}
+                />
+            </KeyboardAvoidingView>
+            <SafeAreaView edges={['bottom']} style={styles.belowControls} />
+            {exportSheets}
         </ScreenContainer>
     );
 }
+
+const styles = StyleSheet.create({
+    toolbar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8, paddingVertical: 4 },
+    toolbarEnd: { flex: 1, alignItems: 'flex-end' },
+    belowControls: { backgroundColor: palette.panel },
+});

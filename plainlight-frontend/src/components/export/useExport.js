@@ -1,38 +1,81 @@
-import { useRef, useState } from 'react';
-import { DEFAULT_EXPORT_OPTIONS } from '../../photos/export/exportOptions';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { ORIGINAL_FORMAT } from '../../photos/export/exportOptions';
+import { selectSettings } from '../../store/settingsSlice';
 import { useNotice } from '../../utilities/useNotice';
 import { useServices } from '../../utilities/useServices';
-import ProgressSheet from '../ProgressSheet';
-import { describeFailure, describeOutcome } from './describeOutcome';
+import { describeOutcome } from './exportMessages';
+import ExportOptionsSheet from './ExportOptionsSheet';
+import ShareOriginalSheet from './ShareOriginalSheet';
+import { useExportTask } from './useExportTask';
 
-/** Share and Save for a screen, which must render `exportSheets`. */
+function createJobs(photos) {
+    return photos.map((photo) => ({ photoIds: [photo.id] }));
+}
+
+/** Share, Save and the export options for a screen, which must render `exportSheets`. */
 export function useExport() {
     const { exporter } = useServices();
     const showNotice = useNotice();
-    const abortController = useRef(null);
-    const [progress, setProgress] = useState(null);
+    const exportOptions = useSelector((state) => selectSettings(state).exportOptions);
+    const { runTask, progressSheet } = useExportTask();
+    const [optionJobs, setOptionJobs] = useState(null);
+    const [originalShare, setOriginalShare] = useState(null);
 
-    async function runExport(destination, photos) {
-        const jobs = photos.map((photo) => ({ photoIds: [photo.id] }));
-        const exportJobs = destination === 'save' ? exporter.saveJobs : exporter.shareJobs;
-        abortController.current = new AbortController();
-        setProgress(0);
-        const control = { signal: abortController.current.signal, onProgress: setProgress };
-        const message = await exportJobs(jobs, DEFAULT_EXPORT_OPTIONS, control).then(
-            (outcome) => describeOutcome(destination, jobs.length, outcome),
-            (error) => describeFailure(destination, error),
-        );
-        setProgress(null);
-        if (message) {
-            showNotice(message);
+    function exportJobs(destination, jobs, options) {
+        const runJobs = destination === 'save' ? exporter.saveJobs : exporter.shareJobs;
+        return runTask(destination, jobs.length, async (control) => {
+            const message = describeOutcome(destination, jobs.length, await runJobs(jobs, options, control));
+            if (message) {
+                showNotice(message);
+            }
+        });
+    }
+
+    function requestOriginalShare(jobs) {
+        return runTask('share', jobs.length, async (control) => {
+            const photoIds = jobs.flatMap((job) => job.photoIds);
+            setOriginalShare({ jobs, contents: await exporter.listOriginalContents(photoIds, control) });
+        });
+    }
+
+    function confirmOriginalShare() {
+        setOriginalShare(null);
+        exportJobs('share', originalShare.jobs, { format: ORIGINAL_FORMAT });
+    }
+
+    function submitOptions(destination, options) {
+        setOptionJobs(null);
+        if (destination === 'share' && options.format === ORIGINAL_FORMAT) {
+            requestOriginalShare(optionJobs);
+        } else {
+            exportJobs(destination, optionJobs, options);
         }
     }
 
+    const exportSheets = (
+        <>
+            {optionJobs && (
+                <ExportOptionsSheet jobs={optionJobs} onSubmit={submitOptions} onDismiss={() => setOptionJobs(null)} />
+            )}
+            {originalShare && (
+                <ShareOriginalSheet
+                    fileCount={originalShare.jobs.length}
+                    contents={originalShare.contents}
+                    onConfirm={confirmOriginalShare}
+                    onCancel={() => setOriginalShare(null)}
+                />
+            )}
+            {progressSheet}
+        </>
+    );
+
     return {
-        sharePhotos: (photos) => runExport('share', photos),
-        savePhotos: (photos) => runExport('save', photos),
-        exportSheets: progress !== null && (
-            <ProgressSheet title="Exporting" progress={progress} onCancel={() => abortController.current.abort()} />
-        ),
+        sharePhotos: (photos) => exportJobs('share', createJobs(photos), exportOptions),
+        savePhotos: (photos) => exportJobs('save', createJobs(photos), exportOptions),
+        openExportOptions: (photos) => setOptionJobs(createJobs(photos)),
+        /** Takes the exporter's jobs, `{photoIds, frame?}`. */
+        openJobOptions: setOptionJobs,
+        exportSheets,
     };
 }

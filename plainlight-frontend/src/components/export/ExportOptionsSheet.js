@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch, Text } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+import { ORIGINAL_FORMAT } from '../../photos/export/exportOptions';
+import { selectPhotoById } from '../../store/librarySlice';
+import { selectSettings, updateSettings } from '../../store/settingsSlice';
+import { MIN_TARGET_SIZE, sharedStyles } from '../../styles/theme';
+import { useNotice } from '../../utilities/useNotice';
+import ActionButton from '../ActionButton';
+import BottomSheet from '../BottomSheet';
+import ExportSizeText from './ExportSizeText';
+import OptionChips from './OptionChips';
+
+const RENDERED_FORMAT_OPTIONS = [
+    { value: 'jpeg', label: 'JPEG' },
+    { value: 'png', label: 'PNG' },
+];
+const FORMAT_OPTIONS = [...RENDERED_FORMAT_OPTIONS, { value: ORIGINAL_FORMAT, label: 'Original file' }];
+const SIZE_OPTIONS = [null, 4096, 2048, 1080].map((value) => ({ value, label: `${value ?? 'Full'}` }));
+const QUALITY_OPTIONS = [60, 80, 92, 100].map((value) => ({ value, label: `${value}` }));
+
+/** `onSubmit(destination, options)` receives 'save' or 'share'. */
+export default function ExportOptionsSheet({ jobs, onSubmit, onDismiss }) {
+    const dispatch = useDispatch();
+    const showNotice = useNotice();
+    const { exportOptions } = useSelector(selectSettings);
+    const hasLocation = useSelector((state) =>
+        jobs.some(({ photoIds }) => photoIds.length === 1 && selectPhotoById(state, photoIds[0])?.lat != null),
+    );
+    // These two apply to this export only, so that a later one-tap Share never inherits them.
+    const [isOriginal, setIsOriginal] = useState(false);
+    const [keepLocation, setKeepLocation] = useState(false);
+    const options = isOriginal ? { format: ORIGINAL_FORMAT } : { ...exportOptions, keepLocation };
+
+    function rememberOptions(changes) {
+        dispatch(updateSettings({ exportOptions: { ...exportOptions, ...changes } })).catch(() =>
+            showNotice('Couldn’t change this setting. Please try again.'),
+        );
+    }
+
+    function changeFormat(format) {
+        setIsOriginal(format === ORIGINAL_FORMAT);
+        if (format !== ORIGINAL_FORMAT) {
+            rememberOptions({ format });
+        }
+    }
+
+    const renderingOptions = (
+        <>
+            {options.format === 'jpeg' && (
+                <OptionChips
+                    label="Quality"
+                    options={QUALITY_OPTIONS}
+                    value={options.quality}
+                    onChange={(quality) => rememberOptions({ quality })}
+                />
+            )}
+            <OptionChips
+                label="Size (long edge)"
+                options={SIZE_OPTIONS}
+                value={options.longEdge}
+                onChange={(longEdge) => rememberOptions({ longEdge })}
+            />
+            {jobs.length === 1 && <ExportSizeText job={jobs[0]} longEdge={options.longEdge} />}
+            {hasLocation && (
+                <View style={styles.switchRow}>
+                    <Text variant="bodyLarge" style={sharedStyles.fill}>
+                        Include location in this share
+                    </Text>
+                    <Switch
+                        aria-label="Include location in this share"
+                        value={keepLocation}
+                        onValueChange={setKeepLocation}
+                    />
+                </View>
+            )}
+        </>
+    );
+    const buttons = (
+        <View style={styles.buttons}>
+            <ActionButton
+                variant="secondary"
+                label="Save"
+                style={sharedStyles.fill}
+                onPress={() => onSubmit('save', options)}
+            />
+            <ActionButton label="Share" style={sharedStyles.fill} onPress={() => onSubmit('share', options)} />
+        </View>
+    );
+
+    return (
+        <BottomSheet
+            title={jobs.length === 1 ? 'Export' : `Export ${jobs.length} photos`}
+            onDismiss={onDismiss}
+            footer={buttons}
+        >
+            <OptionChips
+                label="Format"
+                options={jobs[0].frame ? RENDERED_FORMAT_OPTIONS : FORMAT_OPTIONS}
+                value={options.format}
+                onChange={changeFormat}
+            />
+            {isOriginal ? (
+                <Text variant="bodyLarge">The file exactly as it was shot or imported, without your edits.</Text>
+            ) : (
+                renderingOptions
+            )}
+        </BottomSheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    switchRow: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: MIN_TARGET_SIZE },
+    buttons: { flexDirection: 'row', gap: 12 },
+});

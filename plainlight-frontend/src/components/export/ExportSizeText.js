@@ -1,0 +1,34 @@
+import compact from 'lodash/compact';
+import { useEffect, useState } from 'react';
+import { Text, useTheme } from 'react-native-paper';
+import { getUserMessage } from '../../utilities/UserError';
+import { useServices } from '../../utilities/useServices';
+import { REDUCED_SIZE_MESSAGE } from './exportMessages';
+
+function describeSize({ width, height, isReduced }) {
+    return compact([`${width} × ${height} px`, isReduced && REDUCED_SIZE_MESSAGE]).join('. ');
+}
+
+/** States the pixel size that `job` will be exported at. */
+export default function ExportSizeText({ job, longEdge }) {
+    const { exporter } = useServices();
+    const { colors } = useTheme();
+    const [text, setText] = useState('…');
+
+    useEffect(() => {
+        let isCurrent = true;
+        exporter
+            .planJob(job, longEdge)
+            .then(describeSize, getUserMessage)
+            .then((description) => isCurrent && setText(description));
+        return () => {
+            isCurrent = false;
+        };
+    }, [exporter, job, longEdge]);
+
+    return (
+        <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
+            {text}
+        </Text>
+    );
+}

@@ -1,0 +1,32 @@
+import { SkiaPictureView } from '@shopify/react-native-skia';
+import { useEffect, useMemo } from 'react';
+import { PixelRatio, StyleSheet } from 'react-native';
+import { drawFrame } from '../../engine/frames/drawFrame';
+import { planFrame, scalePlan } from '../../engine/frames/planFrame';
+import { useServices } from '../../utilities/useServices';
+
+/** Records the frame centred in `width` by `height` points. It is drawn in device pixels to keep edges sharp. */
+function recordFrame(Skia, { photos, images, typesetter }, frame, { width, height }) {
+    const pixelRatio = PixelRatio.get();
+    const fullPlan = planFrame(photos, frame, typesetter);
+    const plan = scalePlan(fullPlan, pixelRatio * Math.min(width / fullPlan.width, height / fullPlan.height));
+    const recorder = Skia.PictureRecorder();
+    const canvas = recorder.beginRecording({ x: 0, y: 0, width, height });
+    canvas.scale(1 / pixelRatio, 1 / pixelRatio);
+    canvas.translate(
+        Math.round((width * pixelRatio - plan.width) / 2),
+        Math.round((height * pixelRatio - plan.height) / 2),
+    );
+    drawFrame(canvas, plan, { Skia, typesetter, images, colorSpace: 'srgb' });
+    const picture = recorder.finishRecordingAsPicture();
+    recorder.dispose();
+    return picture;
+}
+
+/** Fills its parent, whose measured `size` it is given. `content` comes from `usePreviewContent`. */
+export default function FrameCanvas({ content, frame, size }) {
+    const { Skia } = useServices();
+    const picture = useMemo(() => recordFrame(Skia, content, frame, size), [Skia, content, frame, size]);
+    useEffect(() => () => picture.dispose(), [picture]);
+    return <SkiaPictureView picture={picture} colorSpace="srgb" style={StyleSheet.absoluteFill} />;
+}

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { sharedStyles } from '../../styles/theme';
+import { useLayoutSize } from '../../utilities/useLayoutSize';
+import FrameCanvas from './FrameCanvas';
+
+export default function FramePreview({ content, frame }) {
+    const [size, handleLayout] = useLayoutSize();
+    return (
+        <View style={[sharedStyles.centered, styles.preview]} onLayout={handleLayout}>
+            {content && size.width > 0 ? (
+                <View accessible role="img" aria-label="Frame preview" style={StyleSheet.absoluteFill}>
+                    <FrameCanvas content={content} frame={frame} size={size} />
+                </View>
+            ) : (
+                <ActivityIndicator aria-label="Loading the preview" />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    preview: { flex: 1, minHeight: 110, marginHorizontal: 16, marginVertical: 8 },
+});
