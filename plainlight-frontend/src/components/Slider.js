@@ -11,7 +11,19 @@ import { useSliderGesture } from './slider/useSliderGesture';
  * A labelled slider for dark screens. A drag may start anywhere on the row, and a double tap restores `defaultValue`.
  * `onPreview(value)` fires during a gesture, and `onCommit(value)` once at its end. `trackColors` are gradient stops.
  */
-export default function Slider({ label, value, min, max, step, defaultValue, unit, trackColors, onPreview, onCommit }) {
+export default function Slider({
+    label,
+    value,
+    min,
+    max,
+    step,
+    defaultValue,
+    fillOrigin = defaultValue,
+    unit,
+    trackColors,
+    onPreview,
+    onCommit,
+}) {
     const [{ width }, handleLayout] = useLayoutSize();
     const travel = Math.max(1, width - THUMB_SIZE);
     const range = { min, max, step, defaultValue };
@@ -40,7 +52,7 @@ export default function Slider({ label, value, min, max, step, defaultValue, uni
                             isDragging={isDragging}
                             min={min}
                             max={max}
-                            defaultValue={defaultValue}
+                            fillOrigin={fillOrigin}
                             travel={travel}
                             colors={trackColors}
                         />

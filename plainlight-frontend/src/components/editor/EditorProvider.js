@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { mergeEdit } from '../../edits/edit';
 import { commitStep, moveToCursor, selectEdit } from '../../store/editorSlice';
@@ -13,8 +13,6 @@ export default function EditorProvider({ photo, source, children }) {
     const showNotice = useNotice();
     const edit = useSelector(selectEdit);
     const [liveEdit] = useState(() => createLiveEdit(edit));
-
-    useLayoutEffect(() => liveEdit.setEdit(edit), [edit, liveEdit]);
 
     const previewEdit = useCallback(
         (changes) => {

@@ -2,47 +2,105 @@ import clamp from 'lodash/clamp';
 import { useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { FREE_RATIO_ID, getActiveRatioId } from '../../edits/crop/cropRatios';
+import { selectSettings } from '../../store/settingsSlice';
 import { palette, sharedStyles } from '../../styles/theme';
+import { useLayoutSize } from '../../utilities/useLayoutSize';
 import AiPanel from './ai/AiPanel';
+import CropPanel from './crop/CropPanel';
+import CropPreview from './crop/CropPreview';
+import CurvesPanel from './curves/CurvesPanel';
+import EditorMenu from './EditorMenu';
 import EditorTabBar from './EditorTabBar';
 import EditorToolbar from './EditorToolbar';
+import GradingPanel from './grading/GradingPanel';
+import HistogramStrip from './histogram/HistogramStrip';
+import HistoryPanel from './history/HistoryPanel';
+import ColorPanel from './panels/ColorPanel';
 import GroupPanel from './panels/GroupPanel';
 import HslPanel from './panels/HslPanel';
+import LightPanel from './panels/LightPanel';
+import { useWhiteBalancePicker } from './panels/useWhiteBalancePicker';
+import ZoomablePreview from './preview/ZoomablePreview';
+import { useEditor } from './useEditor';
 
-const AI_PANEL_EXTRA_HEIGHT = 44;
+const PANEL_HEIGHT = { windowFraction: 0.31, min: 196, max: 380, aiExtra: 44 };
 
-function getPanelHeight(panelId, windowHeight) {
-    return clamp(Math.round(windowHeight * 0.31), 196, 380) + (panelId === 'ai' ? AI_PANEL_EXTRA_HEIGHT : 0);
+function getPanelHeight(tabId, windowHeight) {
+    const { windowFraction, min, max, aiExtra } = PANEL_HEIGHT;
+    return clamp(Math.round(windowHeight * windowFraction), min, max) + (tabId === 'ai' ? aiExtra : 0);
 }
 
+/** Lays out the Editor, and holds the view state that the toolbar, the preview and the panels share. */
 export default function EditorWorkspace() {
+    const { photo, edit } = useEditor();
+    const { showHistogram } = useSelector(selectSettings);
     const { height: windowHeight } = useWindowDimensions();
     const insets = useSafeAreaInsets();
-    const [panelId, setPanelId] = useState('light');
+    const [previewSize, handlePreviewLayout] = useLayoutSize();
+    const [tabId, setTabId] = useState('light');
+    const [isHistoryOpen, setIsHistoryOpen] = useState(false);
     const [isComparing, setIsComparing] = useState(false);
+    const [showClipping, setShowClipping] = useState(false);
+    const [chosenRatioId, setChosenRatioId] = useState(null);
+    const picker = useWhiteBalancePicker();
+    const ratioId = getActiveRatioId(edit, photo, chosenRatioId);
+    const panelId = isHistoryOpen ? 'history' : tabId;
 
-    function renderPanel() {
-        switch (panelId) {
-            case 'hsl':
-                return <HslPanel />;
-            case 'ai':
-                return <AiPanel />;
-            case 'curves':
-                return null;
-            default:
-                return <GroupPanel key={panelId} group={panelId} />;
-        }
+    const panels = {
+        history: <HistoryPanel onClose={() => setIsHistoryOpen(false)} />,
+        light: <LightPanel />,
+        color: <ColorPanel picker={picker} />,
+        curves: <CurvesPanel />,
+        hsl: <HslPanel />,
+        grading: <GradingPanel />,
+        detail: <GroupPanel group="detail" />,
+        effects: <GroupPanel group="effects" />,
+        crop: <CropPanel ratioId={ratioId} onRatioChange={setChosenRatioId} />,
+        ai: <AiPanel />,
+    };
+
+    function selectTab(nextTabId) {
+        setTabId(nextTabId);
+        setIsHistoryOpen(false);
+        picker.setIsActive(false);
     }
+
+    const preview =
+        panelId === 'crop' ? (
+            <CropPreview size={previewSize} isAspectLocked={ratioId !== FREE_RATIO_ID} isComparing={isComparing} />
+        ) : (
+            <ZoomablePreview
+                size={previewSize}
+                isComparing={isComparing}
+                showClipping={showHistogram && showClipping}
+                onTapPoint={picker.isActive && panelId === 'color' ? picker.pickPoint : null}
+            />
+        );
 
     return (
         <>
             <KeyboardAvoidingView behavior="padding" style={sharedStyles.fill}>
-                <EditorToolbar isComparing={isComparing} onComparingChange={setIsComparing} />
-                <View style={styles.stage} />
-                <View style={[styles.panel, { height: getPanelHeight(panelId, windowHeight) }]}>
-                    <View style={[sharedStyles.fill, sharedStyles.column]}>{renderPanel()}</View>
+                <EditorToolbar
+                    isComparing={isComparing}
+                    onComparingChange={setIsComparing}
+                    menu={<EditorMenu onOpenHistory={() => setIsHistoryOpen(true)} />}
+                />
+                <View style={styles.stage}>
+                    {showHistogram && panelId !== 'crop' && (
+                        <HistogramStrip showClipping={showClipping} onShowClippingChange={setShowClipping} />
+                    )}
+                    <View testID="preview-area" style={styles.stage} onLayout={handlePreviewLayout}>
+                        {previewSize.width > 0 && preview}
+                    </View>
                 </View>
-                <EditorTabBar selectedId={panelId} onSelect={setPanelId} />
+                <View style={[styles.panel, { height: getPanelHeight(tabId, windowHeight) }]}>
+                    <View key={panelId} style={[sharedStyles.fill, sharedStyles.column]}>
+                        {panels[panelId]}
+                    </View>
+                </View>
+                <EditorTabBar selectedId={panelId} onSelect={selectTab} />
             </KeyboardAvoidingView>
             <View style={[styles.bottomInset, { height: insets.bottom }]} />
         </>
@@ -54,6 +112,7 @@ const styles = StyleSheet.create({
     stage: { flex: 1, overflow: 'hidden' },
     panel: {
         flexShrink: 1,
+        marginTop: 6,
         paddingTop: 8,
         borderTopLeftRadius: 18,
         borderTopRightRadius: 18,

@@ -3,16 +3,16 @@ export function createLiveEdit(initialEdit) {
     const listeners = new Set();
     let currentEdit = initialEdit;
     return {
+        getEdit: () => currentEdit,
         setEdit(edit) {
             if (edit !== currentEdit) {
                 currentEdit = edit;
                 listeners.forEach((listener) => listener(edit));
             }
         },
-        /** Calls `listener(edit)` now and after every change. Returns the function that unsubscribes it. */
+        /** Calls `listener(edit)` after every change. Returns the function that unsubscribes it. */
         subscribe(listener) {
             listeners.add(listener);
-            listener(currentEdit);
             return () => listeners.delete(listener);
         },
     };

@@ -14,9 +14,9 @@ function listGradientColors(colors) {
 }
 
 /** `travel` is the distance in points between the thumb's positions at `min` and `max`. */
-function SliderTrack({ animatedValue, isDragging, min, max, defaultValue, travel, colors }) {
+function SliderTrack({ animatedValue, isDragging, min, max, fillOrigin, travel, colors }) {
     const pointsPerUnit = travel / (max - min);
-    const defaultOffset = (defaultValue - min) * pointsPerUnit;
+    const originOffset = (fillOrigin - min) * pointsPerUnit;
 
     const thumbStyle = useAnimatedStyle(() => ({
         transform: [
@@ -25,8 +25,8 @@ function SliderTrack({ animatedValue, isDragging, min, max, defaultValue, travel
         ],
     }));
     const fillStyle = useAnimatedStyle(() => {
-        const signedWidth = (animatedValue.get() - defaultValue) * pointsPerUnit;
-        return { left: defaultOffset + Math.min(0, signedWidth), width: Math.abs(signedWidth) };
+        const signedWidth = (animatedValue.get() - fillOrigin) * pointsPerUnit;
+        return { left: originOffset + Math.min(0, signedWidth), width: Math.abs(signedWidth) };
     });
 
     return (
@@ -42,7 +42,7 @@ function SliderTrack({ animatedValue, isDragging, min, max, defaultValue, travel
                     <Animated.View style={[styles.fill, fillStyle]} />
                 </View>
             )}
-            {defaultValue > min && defaultValue < max && <View style={[styles.tick, { left: defaultOffset - 1 }]} />}
+            {fillOrigin > min && fillOrigin < max && <View style={[styles.tick, { left: originOffset - 1 }]} />}
             <Animated.View style={[styles.thumb, thumbStyle]} />
         </View>
     );

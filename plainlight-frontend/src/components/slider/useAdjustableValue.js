@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import { formatParamValue } from 'plainlight-params';
 import { useState } from 'react';
 import { useStableCallback } from '../../utilities/useStableCallback';
@@ -5,10 +6,23 @@ import { snapToStep } from './snapToStep';
 
 const STEP_COUNT_BY_KEY = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1, PageUp: 10, PageDown: -10 };
 const SCREEN_READER_INCREMENT_COUNT = 100;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'reset', label: 'Reset' }];
 
-/** The uncommitted value of a slider-like control, with the props that expose it to keyboards and screen readers. */
-export function useAdjustableValue({ label, value, min, max, step, defaultValue, unit, onPreview, onCommit }) {
+/**
+ * The uncommitted value of a slider-like control, with the props that expose it to keyboards and screen readers.
+ * Each of `customActions` is `{name, key, run}`: a screen reader lists it by `name`, and `key` triggers it too.
+ */
+export function useAdjustableValue({
+    label,
+    value,
+    min,
+    max,
+    step,
+    defaultValue,
+    unit,
+    onPreview,
+    onCommit,
+    customActions = [],
+}) {
     const [pendingValue, setPendingValue] = useState(null);
     const range = { min, max, step };
     const displayedValue = pendingValue ?? value;
@@ -31,8 +45,13 @@ export function useAdjustableValue({ label, value, min, max, step, defaultValue,
     }
 
     function handleKeyDown(event) {
-        const nextValue = getValueForKey(event.nativeEvent.key);
-        if (nextValue !== undefined) {
+        const { key } = event.nativeEvent;
+        const customAction = customActions.find((action) => action.key === key);
+        const nextValue = getValueForKey(key);
+        if (customAction) {
+            event.preventDefault();
+            customAction.run();
+        } else if (nextValue !== undefined) {
             event.preventDefault();
             previewValue(nextValue);
         }
@@ -44,26 +63,26 @@ export function useAdjustableValue({ label, value, min, max, step, defaultValue,
         }
     }
 
-    function handleAccessibilityAction({ nativeEvent: { actionName } }) {
-        const increment = Math.max(step, (max - min) / SCREEN_READER_INCREMENT_COUNT);
-        const valuesByAction = { increment: value + increment, decrement: value - increment, reset: defaultValue };
-        if (actionName in valuesByAction) {
-            commitValue(snapToStep(valuesByAction[actionName], range));
-        }
-    }
+    const increment = Math.ceil((max - min) / step / SCREEN_READER_INCREMENT_COUNT) * step;
+    const actions = [
+        { name: 'increment', run: () => commitValue(snapToStep(value + increment, range)) },
+        { name: 'decrement', run: () => commitValue(snapToStep(value - increment, range)) },
+        { name: 'Reset', label: 'Reset', run: () => commitValue(defaultValue) },
+        ...customActions.map(({ name, run }) => ({ name, label: name, run })),
+    ];
 
     const accessibilityProps = {
         accessible: true,
         tabIndex: 0,
         accessibilityRole: 'adjustable',
-        accessibilityActions: ACCESSIBILITY_ACTIONS,
+        accessibilityActions: actions.map((action) => pick(action, ['name', 'label'])),
         'aria-label': label,
         // The native props are integers, so the range is reported in steps.
         'aria-valuemin': Math.round(min / step),
         'aria-valuemax': Math.round(max / step),
         'aria-valuenow': Math.round(displayedValue / step),
         'aria-valuetext': valueText,
-        onAccessibilityAction: handleAccessibilityAction,
+        onAccessibilityAction: ({ nativeEvent }) => actions.find(({ name }) => name === nativeEvent.actionName)?.run(),
         onKeyDown: handleKeyDown,
         // Committing on release makes a held key one undo step.
         onKeyUp: commitPendingValue,

@@ -1,0 +1,68 @@
+import range from 'lodash/range';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { Text } from 'react-native-paper';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { MAX_TILT_DEG } from '../../../edits/crop/cropGeometry';
+import { palette } from '../../../styles/theme';
+import { useAdjustableValue } from '../../slider/useAdjustableValue';
+import { useSliderGesture } from '../../slider/useSliderGesture';
+
+const TILT_RANGE = { min: -MAX_TILT_DEG, max: MAX_TILT_DEG, step: 0.1, defaultValue: 0 };
+const POINTS_PER_DEGREE = 8;
+const TICK_WIDTH = 1;
+
+/** A ruler that slides under a fixed needle. */
+export default function TiltDial({ value, onPreview, onCommit }) {
+    const adjustableValue = useAdjustableValue({
+        ...TILT_RANGE,
+        label: 'Straighten',
+        unit: '°',
+        value,
+        onPreview,
+        onCommit,
+    });
+    const { gesture, animatedValue } = useSliderGesture(adjustableValue, {
+        ...TILT_RANGE,
+        unitsPerPoint: -1 / POINTS_PER_DEGREE,
+    });
+    const rulerStyle = useAnimatedStyle(() => ({
+        transform: [{ translateX: -animatedValue.get() * POINTS_PER_DEGREE }],
+    }));
+
+    return (
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+            <View {...adjustableValue.accessibilityProps} style={styles.dial}>
+                <Text variant="labelLarge" style={styles.valueText}>
+                    {adjustableValue.valueText}
+                </Text>
+                <Animated.View style={[styles.ruler, rulerStyle]}>{TICKS}</Animated.View>
+                <View style={styles.needle} />
+            </View>
+        </GestureDetector>
+    );
+}
+
+const styles = StyleSheet.create({
+    dial: { alignItems: 'center', marginHorizontal: 16, paddingTop: 4, overflow: 'hidden' },
+    valueText: { color: palette.mint, fontVariant: ['tabular-nums'] },
+    ruler: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: POINTS_PER_DEGREE - TICK_WIDTH,
+        width: 2 * MAX_TILT_DEG * POINTS_PER_DEGREE + TICK_WIDTH,
+        height: 36,
+    },
+    tick: { width: TICK_WIDTH, height: 10, backgroundColor: palette.track },
+    majorTick: { height: 16, backgroundColor: palette.mutedOnDark },
+    zeroTick: { height: 24, backgroundColor: palette.white },
+    needle: { position: 'absolute', bottom: 4, width: 3, height: 28, borderRadius: 2, backgroundColor: palette.mint },
+});
+
+// Constant elements, so React skips them on each render of a drag.
+const TICKS = range(-MAX_TILT_DEG, MAX_TILT_DEG + 1).map((degrees) => (
+    <View
+        key={degrees}
+        style={[styles.tick, degrees % 5 === 0 && styles.majorTick, degrees === 0 && styles.zeroTick]}
+    />
+));

@@ -1,0 +1,93 @@
+import isEqual from 'lodash/isEqual';
+import { CURVE_CHANNELS, DEFAULT_PARAMS } from 'plainlight-params';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { mergeEdit } from '../../../edits/edit';
+import { computeHistogram } from '../../../engine/analysis/computeHistogram';
+import { useServices } from '../../../utilities/useServices';
+import ChoiceChip from '../../ChoiceChip';
+import IconAction from '../../IconAction';
+import { useEditor } from '../useEditor';
+import CurveGraph from './CurveGraph';
+import { isRemovablePoint, removeCurvePoint, splitWidestSegment } from './curvePoints';
+
+export default function CurvesPanel() {
+    const { engine } = useServices();
+    const { source, edit, commitEdit } = useEditor();
+    const [channel, setChannel] = useState('rgb');
+    const [selectedIndex, setSelectedIndex] = useState(null);
+    const points = edit.params.curves[channel];
+    const defaultPoints = DEFAULT_PARAMS.curves[channel];
+    const splitCurve = splitWidestSegment(points);
+
+    // The horizontal axis is the curves' input, so the histogram is taken without them.
+    const histogram = useMemo(
+        () => computeHistogram(engine, source, mergeEdit(edit, { params: { curves: DEFAULT_PARAMS.curves } })),
+        [edit, engine, source],
+    );
+
+    function buildChanges(nextPoints) {
+        return { params: { curves: { [channel]: nextPoints } } };
+    }
+
+    function commitPoints(nextPoints, nextSelectedIndex = null) {
+        commitEdit(buildChanges(nextPoints));
+        setSelectedIndex(nextSelectedIndex);
+    }
+
+    function selectChannel(nextChannel) {
+        setChannel(nextChannel);
+        setSelectedIndex(null);
+    }
+
+    const removePoint = (index) => commitPoints(removeCurvePoint(points, index));
+
+    return (
+        <View style={styles.panel}>
+            <View role="radiogroup" aria-label="Channel" style={styles.sideColumn}>
+                {Object.entries(CURVE_CHANNELS).map(([key, name]) => (
+                    <ChoiceChip
+                        key={key}
+                        label={key.toUpperCase()}
+                        accessibilityLabel={name}
+                        selected={key === channel}
+                        onPress={() => selectChannel(key)}
+                    />
+                ))}
+            </View>
+            <CurveGraph
+                channel={channel}
+                counts={channel === 'rgb' ? histogram.luma : histogram[channel]}
+                selectedIndex={selectedIndex}
+                buildChanges={buildChanges}
+                onSelect={setSelectedIndex}
+                onRemove={removePoint}
+            />
+            <View style={styles.sideColumn}>
+                <IconAction
+                    icon="plus-circle-outline"
+                    label="Add point"
+                    disabled={!splitCurve}
+                    onPress={() => commitPoints(splitCurve.points, splitCurve.index)}
+                />
+                <IconAction
+                    icon="minus-circle-outline"
+                    label="Remove point"
+                    disabled={!isRemovablePoint(points, selectedIndex)}
+                    onPress={() => removePoint(selectedIndex)}
+                />
+                <IconAction
+                    icon="vector-line"
+                    label="Reset curve"
+                    disabled={isEqual(points, defaultPoints)}
+                    onPress={() => commitPoints(defaultPoints)}
+                />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { flex: 1, flexDirection: 'row', paddingLeft: 12, paddingRight: 2, paddingBottom: 4 },
+    sideColumn: { justifyContent: 'center' },
+});

@@ -1,0 +1,67 @@
+import { DEFAULT_PARAMS, GRADING_ZONES } from 'plainlight-params';
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
+import { formatHslColor } from '../panels/trackColors';
+import { useEditGesture } from '../useEditGesture';
+import { useEditor } from '../useEditor';
+import { useLiveSharedValue } from '../useLiveSharedValue';
+import { getWheelColor, getWheelOffset } from './wheelCoordinates';
+
+/** The touch area and thumb of one zone's wheel. Keyboards and screen readers use the sliders beneath it. */
+export default function GradingWheel({ zone, radius, onTouch }) {
+    const { edit, commitEdit } = useEditor();
+    const step = { kind: 'manual', note: `${GRADING_ZONES[zone]} color` };
+    const buildChanges = (color) => ({ params: { grading: { [zone]: color } } });
+
+    // A touch near the thumb moves it from where it is, so the finger need not hide it. Any other touch places it.
+    function startDrag({ x, y }) {
+        onTouch();
+        const thumbOffset = getWheelOffset(edit.params.grading[zone], radius);
+        const touchOffset = { x: x - radius, y: y - radius };
+        const isNearThumb =
+            Math.hypot(touchOffset.x - thumbOffset.x, touchOffset.y - thumbOffset.y) <= MIN_TARGET_SIZE / 2;
+        const origin = isNearThumb ? thumbOffset : touchOffset;
+        return {
+            step,
+            tapChanges: isNearThumb ? null : buildChanges(getWheelColor(touchOffset, radius)),
+            getChanges: (translation) =>
+                buildChanges(getWheelColor({ x: origin.x + translation.x, y: origin.y + translation.y }, radius)),
+        };
+    }
+
+    const gesture = useEditGesture({
+        startDrag,
+        onDoubleTap: () => commitEdit(buildChanges(DEFAULT_PARAMS.grading[zone]), step),
+    });
+
+    const selectThumb = useCallback(
+        ({ params }) => {
+            const color = params.grading[zone];
+            return {
+                ...getWheelOffset(color, radius),
+                backgroundColor: formatHslColor(color.hue, Math.round(color.sat)),
+            };
+        },
+        [radius, zone],
+    );
+    const thumb = useLiveSharedValue(selectThumb);
+    const thumbStyle = useAnimatedStyle(() => {
+        const { x, y, backgroundColor } = thumb.get();
+        return { backgroundColor, transform: [{ translateX: x }, { translateY: y }] };
+    });
+
+    return (
+        <GestureDetector gesture={gesture}>
+            <View testID={`wheel-${zone}`} style={[sharedStyles.centered, { width: 2 * radius, height: 2 * radius }]}>
+                <Animated.View style={[styles.thumb, thumbStyle]} />
+            </View>
+        </GestureDetector>
+    );
+}
+
+const styles = StyleSheet.create({
+    thumb: { width: 18, height: 18, borderRadius: 9, borderWidth: 2, borderColor: palette.white },
+});

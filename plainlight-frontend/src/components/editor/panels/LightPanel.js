@@ -1,0 +1,33 @@
+import { listParamChanges } from 'plainlight-params';
+import { suggestAutoTone } from '../../../engine/analysis/suggestAutoTone';
+import { useNotice } from '../../../utilities/useNotice';
+import { useServices } from '../../../utilities/useServices';
+import ChoiceChip from '../../ChoiceChip';
+import { useAnalysisTask } from '../useAnalysisTask';
+import { useEditor } from '../useEditor';
+import GroupPanel from './GroupPanel';
+
+export default function LightPanel() {
+    const { engine } = useServices();
+    const { source, edit, commitEdit } = useEditor();
+    const showNotice = useNotice();
+    const { isRunning, runTask } = useAnalysisTask();
+
+    function applyAutoTone(params) {
+        if (listParamChanges(edit.params, params).length === 0) {
+            showNotice('The light already looks right');
+        } else {
+            commitEdit({ params }, { kind: 'manual', note: 'Auto light' });
+        }
+    }
+
+    return (
+        <GroupPanel group="light">
+            <ChoiceChip
+                label="Auto"
+                disabled={isRunning}
+                onPress={() => runTask(() => suggestAutoTone(engine, source, edit), applyAutoTone)}
+            />
+        </GroupPanel>
+    );
+}
