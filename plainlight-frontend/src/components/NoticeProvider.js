@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import uniqueId from 'lodash/uniqueId';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,10 +7,20 @@ import { NoticeContext } from '../utilities/useNotice';
 
 const NOTICE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 7000;
+// A notice must cover neither the bottom bar nor Camera's shutter.
+const BOTTOM_BAR_CLEARANCE = 64;
+const SHUTTER_CLEARANCE = 124;
 
 export default function NoticeProvider({ children }) {
+    const navigation = useNavigation();
     const [notice, setNotice] = useState(null);
-    const showNotice = useCallback((message, action) => setNotice({ key: uniqueId(), message, action }), []);
+    const showNotice = useCallback(
+        (message, action) => {
+            const bottom = navigation.getCurrentRoute()?.name === 'Camera' ? SHUTTER_CLEARANCE : BOTTOM_BAR_CLEARANCE;
+            setNotice({ key: uniqueId(), message, action, bottom });
+        },
+        [navigation],
+    );
     return (
         <NoticeContext value={showNotice}>
             {/* Sheets mount in this host, so they can read NoticeContext and a notice draws above them. */}
@@ -21,7 +32,7 @@ export default function NoticeProvider({ children }) {
                     action={notice.action}
                     duration={notice.action ? ACTION_DURATION_MS : NOTICE_DURATION_MS}
                     onDismiss={() => setNotice(null)}
-                    wrapperStyle={styles.aboveBottomBar}
+                    wrapperStyle={{ bottom: notice.bottom }}
                     style={styles.snackbar}
                 >
                     {notice.message}
@@ -32,6 +43,5 @@ export default function NoticeProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
-    aboveBottomBar: { bottom: 64 },
     snackbar: { borderRadius: 12 },
 });
