@@ -1,7 +1,9 @@
 import get from 'lodash/get';
 import isEqual from 'lodash/isEqual';
 import { blendParams, diffParams, listParamPaths, mergeParams, pickParams } from 'plainlight-params';
-import { DEFAULT_PRESET_STATE } from '../edit';
+
+/** Applying this takes the applied preset off. */
+export const NO_PRESET = { id: null, name: 'None', params: {} };
 
 /** Returns the part of the applied preset that is still in effect. A param changed afterwards has left the preset. */
 function getActiveBlend({ params, presetBlend, filterStrength }) {
@@ -11,20 +13,15 @@ function getActiveBlend({ params, presetBlend, filterStrength }) {
     return { base: pickParams(base, paths), target: pickParams(target, paths) };
 }
 
-/** Returns the partial edit that takes the applied preset off. */
-export function getPresetRemoval(edit) {
-    return { ...DEFAULT_PRESET_STATE, params: mergeParams(edit.params, getActiveBlend(edit).base) };
-}
-
 /** Returns the partial edit that applies `preset` at full strength, in place of the applied preset. */
 export function getPresetChanges(edit, preset) {
-    const baseParams = getPresetRemoval(edit).params;
+    const baseParams = mergeParams(edit.params, getActiveBlend(edit).base);
     const { before, after } = diffParams(baseParams, preset.params);
     return {
         params: mergeParams(baseParams, after),
         presetId: preset.id,
         filterStrength: 100,
-        presetBlend: { base: before, target: after },
+        presetBlend: preset === NO_PRESET ? null : { base: before, target: after },
     };
 }
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { paramsArbitrary, partialParamsArbitrary } from 'plainlight-params/test/arbitraries';
 import { DEFAULT_EDIT, mergeEdit } from '../edit';
-import { getPresetChanges, getPresetRemoval, getStrengthChanges } from './presetChanges';
+import { getPresetChanges, getStrengthChanges, NO_PRESET } from './presetChanges';
 
 const WARM_PRESET = { id: 'warm', params: { temperature: 20, contrast: 30 } };
 const FADED_PRESET = { id: 'faded', params: { blacks: 40 } };
@@ -35,7 +35,7 @@ test('removing a preset restores the base Params after any strengths', () => {
     fc.assert(
         fc.property(paramsArbitrary, partialParamsArbitrary, strengthsArbitrary, (params, presetParams, strengths) => {
             const withPreset = applyPreset({ ...DEFAULT_EDIT, params }, { id: 'preset', params: presetParams });
-            expect(getPresetRemoval(strengths.reduce(applyStrength, withPreset)).params).toEqual(params);
+            expect(applyPreset(strengths.reduce(applyStrength, withPreset), NO_PRESET).params).toEqual(params);
         }),
     );
 });

@@ -1,0 +1,58 @@
+import { PARAM_GROUPS } from 'plainlight-params';
+import { useController, useForm } from 'react-hook-form';
+import { HelperText, TextInput } from 'react-native-paper';
+import { MAX_PRESET_NAME_LENGTH } from '../../../edits/presets/presetName';
+import { getUserMessage } from '../../../utilities/UserError';
+import ActionButton from '../../ActionButton';
+import BottomSheet from '../../BottomSheet';
+import GroupChecklist from '../../transfer/GroupChecklist';
+
+const NAME_RULES = { validate: (name) => name.trim() !== '' || 'Give the preset a name.' };
+const GROUP_RULES = { validate: (groups) => groups?.length !== 0 || 'Choose at least one group.' };
+
+/** Asks for a preset's name, and for its param groups if `defaultValues` has `groups`. */
+export default function PresetFormSheet({ title, defaultValues, onSubmit, onDismiss }) {
+    const { control, handleSubmit, setError, formState } = useForm({ defaultValues });
+    const { field: nameField } = useController({ control, name: 'name', rules: NAME_RULES });
+    const { field: groupsField } = useController({ control, name: 'groups', rules: GROUP_RULES });
+    const [firstError] = Object.values(formState.errors);
+
+    const submitForm = handleSubmit(async (values) => {
+        try {
+            await onSubmit(values);
+            onDismiss();
+        } catch (error) {
+            setError('root', { message: getUserMessage(error, "Couldn't save the preset. Please try again.") });
+        }
+    });
+
+    return (
+        <BottomSheet
+            title={title}
+            closesOnBackdrop={!formState.isDirty}
+            onDismiss={onDismiss}
+            footer={<ActionButton label="Save preset" disabled={formState.isSubmitting} onPress={submitForm} />}
+        >
+            <TextInput
+                mode="outlined"
+                label="Name"
+                accessibilityLabel="Preset name"
+                autoFocus
+                maxLength={MAX_PRESET_NAME_LENGTH}
+                returnKeyType="done"
+                value={nameField.value}
+                error={Boolean(formState.errors.name)}
+                onChangeText={nameField.onChange}
+                onSubmitEditing={submitForm}
+            />
+            {firstError && (
+                <HelperText type="error" role="alert">
+                    {firstError.message}
+                </HelperText>
+            )}
+            {groupsField.value && (
+                <GroupChecklist labels={PARAM_GROUPS} value={groupsField.value} onChange={groupsField.onChange} />
+            )}
+        </BottomSheet>
+    );
+}

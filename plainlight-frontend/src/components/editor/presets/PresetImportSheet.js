@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+import { sharedStyles } from '../../../styles/theme';
+import ActionButton from '../../ActionButton';
+import BottomSheet from '../../BottomSheet';
+
+function describeImport(ignored) {
+    return ignored.length === 0
+        ? 'Imported with every setting.'
+        : `Imported. No match here for: ${ignored.join('; ')}.`;
+}
+
+/** Lists the `results` of `importPreset`. */
+export default function PresetImportSheet({ results, onDismiss }) {
+    const { colors } = useTheme();
+    return (
+        <BottomSheet
+            title="Preset import"
+            onDismiss={onDismiss}
+            footer={<ActionButton label="Done" onPress={onDismiss} />}
+        >
+            {results.map(({ name, ignored, errorMessage }, index) => (
+                <View key={index} style={styles.row}>
+                    <Icon
+                        source={errorMessage ? 'alert-circle-outline' : 'check-circle-outline'}
+                        size={22}
+                        color={errorMessage ? colors.error : colors.primary}
+                    />
+                    <View style={sharedStyles.fill}>
+                        <Text variant="titleSmall">{name}</Text>
+                        <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
+                            {errorMessage ?? describeImport(ignored)}
+                        </Text>
+                    </View>
+                </View>
+            ))}
+        </BottomSheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', gap: 12, paddingVertical: 4 },
+});

@@ -1,0 +1,76 @@
+import findKey from 'lodash/findKey';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { BUILT_IN_PRESET_GROUPS } from '../../../edits/presets/builtInPresets';
+import { NO_PRESET } from '../../../edits/presets/presetChanges';
+import { selectUserPresets } from '../../../store/presetsSlice';
+import { sharedStyles } from '../../../styles/theme';
+import ChipGroup from '../../ChipGroup';
+import IconAction from '../../IconAction';
+import PresetTile from './PresetTile';
+
+const USER_GROUP = 'Mine';
+
+/**
+ * The presets by group, each shown on `source` over `edit`. `userGroupTiles` go before the user's own presets,
+ * and `onManage(preset)` opens the options of one of those.
+ */
+export default function PresetPicker({ source, edit, selectedId, onSelect, userGroupTiles, onManage }) {
+    const userPresets = useSelector(selectUserPresets);
+    const groups = { ...BUILT_IN_PRESET_GROUPS, [USER_GROUP]: userPresets };
+    const isSelected = (preset) => preset.id === selectedId;
+    const [group, setGroup] = useState(findKey(groups, (presets) => presets.some(isSelected)) ?? 'Everyday');
+    const selectedUserPreset = userPresets.find(isSelected);
+
+    function renderTile({ item: preset }) {
+        const isManageable = onManage && userPresets.includes(preset);
+        return (
+            <PresetTile
+                source={source}
+                edit={edit}
+                preset={preset}
+                selected={isSelected(preset)}
+                onPress={() => onSelect(preset)}
+                onLongPress={isManageable ? () => onManage(preset) : undefined}
+            />
+        );
+    }
+
+    return (
+        <View>
+            <View style={sharedStyles.row}>
+                <View style={sharedStyles.fill}>
+                    <ChipGroup
+                        label="Preset group"
+                        options={Object.keys(groups).map((name) => ({ value: name, label: name }))}
+                        value={group}
+                        onChange={setGroup}
+                    />
+                </View>
+                {onManage && selectedUserPreset && (
+                    <IconAction
+                        icon="pencil-outline"
+                        label={`Options for ${selectedUserPreset.name}`}
+                        onPress={() => onManage(selectedUserPreset)}
+                    />
+                )}
+            </View>
+            <FlatList
+                key={group}
+                horizontal
+                data={[NO_PRESET, ...groups[group]]}
+                keyExtractor={(preset) => String(preset.id)}
+                renderItem={renderTile}
+                ListHeaderComponent={group === USER_GROUP ? userGroupTiles : null}
+                windowSize={3}
+                showsHorizontalScrollIndicator={false}
+                contentContainerStyle={styles.tiles}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    tiles: { paddingHorizontal: 12, paddingVertical: 4 },
+});

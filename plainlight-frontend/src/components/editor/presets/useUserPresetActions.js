@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { listChangedGroups, pickGroups } from '../../../edits/paramGroups';
+import { formatXmpPreset } from '../../../edits/xmp/formatXmpPreset';
+import { deletePreset, importPreset, savePreset } from '../../../store/presetsSlice';
+import { useNotice } from '../../../utilities/useNotice';
+import { getUserMessage } from '../../../utilities/UserError';
+import { useServices } from '../../../utilities/useServices';
+import { useMenu } from '../../library/useMenu';
+import PresetFormSheet from './PresetFormSheet';
+import PresetImportSheet from './PresetImportSheet';
+
+/** Returns the actions on the user's own presets, and the `sheet` that the caller renders for them. */
+export function useUserPresetActions() {
+    const { documentPicker, exporter } = useServices();
+    const dispatch = useDispatch();
+    const showNotice = useNotice();
+    const showMenu = useMenu();
+    const [sheet, setSheet] = useState(null);
+
+    const closeSheet = () => setSheet(null);
+    const showFailure = (error) => showNotice(getUserMessage(error));
+
+    function openSaveSheet(params) {
+        const changedGroups = listChangedGroups(params);
+        if (changedGroups.length === 0) {
+            showNotice('Adjust the photo first, then save the look as a preset.');
+            return;
+        }
+        setSheet(
+            <PresetFormSheet
+                title="New preset"
+                defaultValues={{ name: '', groups: changedGroups }}
+                onSubmit={({ name, groups }) => dispatch(savePreset({ name, params: pickGroups(params, groups) }))}
+                onDismiss={closeSheet}
+            />,
+        );
+    }
+
+    function openRenameSheet(preset) {
+        setSheet(
+            <PresetFormSheet
+                title="Rename preset"
+                defaultValues={{ name: preset.name }}
+                onSubmit={({ name }) => dispatch(savePreset({ ...preset, name }))}
+                onDismiss={closeSheet}
+            />,
+        );
+    }
+
+    async function importPickedFiles() {
+        const results = [];
+        for (const pickedFile of await documentPicker.pickDocuments()) {
+            results.push(await dispatch(importPreset(pickedFile)));
+        }
+        if (results.length > 0) {
+            setSheet(<PresetImportSheet results={results} onDismiss={closeSheet} />);
+        }
+    }
+
+    function sharePreset(preset) {
+        return exporter.shareText({
+            name: `${preset.name}.xmp`,
+            text: formatXmpPreset(preset),
+            mimeType: 'application/rdf+xml',
+        });
+    }
+
+    async function deleteWithUndo(preset) {
+        await dispatch(deletePreset(preset.id));
+        showNotice(`Deleted ${preset.name}`, {
+            label: 'Undo',
+            onPress: () => dispatch(savePreset(preset)).catch(showFailure),
+        });
+    }
+
+    function openPresetMenu(preset) {
+        showMenu(preset.name, [
+            { label: 'Rename', onPress: () => openRenameSheet(preset) },
+            { label: 'Share as .xmp', onPress: () => sharePreset(preset).catch(showFailure) },
+            { label: 'Delete', onPress: () => deleteWithUndo(preset).catch(showFailure) },
+        ]);
+    }
+
+    return { openSaveSheet, openImportPicker: () => importPickedFiles().catch(showFailure), openPresetMenu, sheet };
+}

@@ -1,0 +1,48 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { getInitialEdit } from '../../edits/edit';
+import { getPresetChanges } from '../../edits/presets/presetChanges';
+import { selectPhotoById } from '../../store/librarySlice';
+import { useWorkingSource } from '../../utilities/useWorkingSource';
+import ActionButton from '../ActionButton';
+import BottomSheet from '../BottomSheet';
+import PresetPicker from '../editor/presets/PresetPicker';
+import { formatCount } from '../library/formatCount';
+import { useBatchEdit } from './useBatchEdit';
+
+/** Offers the presets, each shown on the first of `photoIds`, and applies the chosen one to them all. */
+export default function ApplyPresetSheet({ photoIds, onDismiss }) {
+    const editPhotos = useBatchEdit();
+    const firstPhoto = useSelector((state) => selectPhotoById(state, photoIds[0]));
+    const { source } = useWorkingSource(firstPhoto);
+    const initialEdit = useMemo(() => getInitialEdit(firstPhoto), [firstPhoto]);
+    const [preset, setPreset] = useState(null);
+
+    function applyPreset() {
+        editPhotos(photoIds, (edit) => getPresetChanges(edit, preset), { kind: 'preset', note: preset.name });
+        onDismiss();
+    }
+
+    return (
+        <BottomSheet
+            title="Apply a preset"
+            onDismiss={onDismiss}
+            footer={
+                <ActionButton
+                    label={`Apply to ${formatCount(photoIds.length, 'photo')}`}
+                    disabled={!preset}
+                    onPress={applyPreset}
+                />
+            }
+        >
+            <View style={styles.fullWidth}>
+                <PresetPicker source={source} edit={initialEdit} selectedId={preset?.id} onSelect={setPreset} />
+            </View>
+        </BottomSheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    fullWidth: { marginHorizontal: -20 },
+});

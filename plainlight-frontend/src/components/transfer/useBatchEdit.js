@@ -1,0 +1,38 @@
+import { getCurrentEdit, moveCursor, pushStep } from '../../edits/editStack';
+import { useNotice } from '../../utilities/useNotice';
+import { getUserMessage } from '../../utilities/UserError';
+import { useServices } from '../../utilities/useServices';
+import { formatCount } from '../library/formatCount';
+
+/** Returns `editPhotos(photoIds, getChanges(edit, photo), {kind, note})`, which adds one step to each photo. */
+export function useBatchEdit() {
+    const { library } = useServices();
+    const showNotice = useNotice();
+
+    function showFailure(error) {
+        showNotice(getUserMessage(error, "Couldn't edit every photo. Please try again."));
+    }
+
+    function undoSteps(photoIds, stepIds) {
+        return library.updateEditStacks(photoIds, (stack) =>
+            stepIds.has(stack.steps[stack.cursor - 1]?.id) ? moveCursor(stack, stack.cursor - 1) : stack,
+        );
+    }
+
+    return async function editPhotos(photoIds, getChanges, step) {
+        const addedStepIds = new Set();
+        try {
+            await library.updateEditStacks(photoIds, (stack, photo) => {
+                const nextStack = pushStep(stack, getChanges(getCurrentEdit(stack), photo), step);
+                if (nextStack !== stack) {
+                    addedStepIds.add(nextStack.steps[nextStack.cursor - 1].id);
+                }
+                return nextStack;
+            });
+            const undoAction = { label: 'Undo', onPress: () => undoSteps(photoIds, addedStepIds).catch(showFailure) };
+            showNotice(`Edited ${formatCount(photoIds.length, 'photo')}`, undoAction);
+        } catch (error) {
+            showFailure(error);
+        }
+    };
+}
