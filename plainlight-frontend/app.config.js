@@ -1,4 +1,22 @@
 const path = require('node:path');
+const withAndroidShortcuts = require('./plugins/withAndroidShortcuts');
+
+const CAMERA_PURPOSE = 'Plainlight uses the camera to show the viewfinder and take your photos.';
+const LOCATION_PURPOSE = 'Plainlight records where a photo was taken while you have location switched on.';
+const SAVE_PURPOSE = 'Plainlight adds the photos you take or export to your photo library.';
+// The system picker needs no permission, but iOS requires this text of any app that links the library's read APIs.
+const IMPORT_PURPOSE = 'Plainlight opens only the photos you choose to import.';
+
+// Requested by the project template or a library for a feature that the app does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+    'ACTIVITY_RECOGNITION',
+    'READ_EXTERNAL_STORAGE',
+    'READ_MEDIA_VISUAL_USER_SELECTED',
+    'RECORD_AUDIO',
+    'SYSTEM_ALERT_WINDOW',
+    'USE_BIOMETRIC',
+    'USE_FINGERPRINT',
+];
 
 // Absolute, because the dev project reuses this config from its own directory.
 function resolvePath(relativePath) {
@@ -13,16 +31,60 @@ module.exports = {
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     icon: resolvePath('assets/icons/icon.png'),
-    ios: { bundleIdentifier: 'app.plainlight', supportsTablet: true },
+    ios: {
+        bundleIdentifier: 'app.plainlight',
+        appleTeamId: process.env.APPLE_TEAM_ID,
+        supportsTablet: true,
+        // iPadOS suspends the camera while two apps share the screen.
+        requireFullScreen: true,
+        infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+    },
     android: {
         package: 'app.plainlight',
         adaptiveIcon: { foregroundImage: resolvePath('assets/icons/mark.png'), backgroundColor: '#D4145A' },
+        // Without it, expo-sensors updates the level only five times a second on Android 12 and later.
+        permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+        blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
     },
     plugins: [
+        ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+        [
+            'expo-camera',
+            {
+                cameraPermission: CAMERA_PURPOSE,
+                microphonePermission: false,
+                recordAudioAndroid: false,
+                barcodeScannerEnabled: false,
+            },
+        ],
+        ['expo-dev-client', { addGeneratedScheme: false }],
+        [
+            'expo-image-picker',
+            { cameraPermission: CAMERA_PURPOSE, photosPermission: IMPORT_PURPOSE, microphonePermission: false },
+        ],
+        [
+            'expo-location',
+            {
+                locationWhenInUsePermission: LOCATION_PURPOSE,
+                locationAlwaysPermission: false,
+                locationAlwaysAndWhenInUsePermission: false,
+                motionUsagePermission: false,
+            },
+        ],
+        [
+            'expo-media-library',
+            { photosPermission: IMPORT_PURPOSE, savePhotosPermission: SAVE_PURPOSE, granularPermissions: [] },
+        ],
+        ['expo-secure-store', { faceIDPermission: false }],
+        // Only the pedometer needs the motion permission.
+        ['expo-sensors', { motionPermission: false }],
         [
             'expo-splash-screen',
             { image: resolvePath('assets/icons/mark.png'), imageWidth: 240, backgroundColor: '#D4145A' },
         ],
+        ['expo-sqlite', { enableFTS: false }],
+        ['@bacons/apple-targets', { root: resolvePath('targets') }],
+        withAndroidShortcuts,
     ],
     extra: { backendUrl: process.env.BACKEND_URL },
 };

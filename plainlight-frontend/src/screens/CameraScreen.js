@@ -58,6 +58,7 @@ export default function CameraScreen() {
                     onChangeOption={setOption}
                 />
                 <Viewfinder
+                    key={position}
                     cameraRef={cameraRef}
                     session={session}
                     options={options}

@@ -21,8 +21,9 @@ export default function ExpoCameraPreview({
     const cameraRef = useRef(null);
 
     useImperativeHandle(ref, () => ({
-        async capture() {
-            const picture = await cameraRef.current.takePictureAsync(PICTURE_OPTIONS);
+        async capture({ location }) {
+            const additionalExif = location ? { GPSLatitude: location.lat, GPSLongitude: location.lon } : undefined;
+            const picture = await cameraRef.current.takePictureAsync({ ...PICTURE_OPTIONS, additionalExif });
             return picture.uri;
         },
     }));

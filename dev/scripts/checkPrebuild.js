@@ -1,0 +1,143 @@
+// Generates the native projects of the app and of the dev entry in a temporary directory, and checks their
+// shortcuts, URL scheme and permissions. It needs neither Xcode nor the Android SDK.
+const assert = require('node:assert/strict');
+const { execFileSync } = require('node:child_process');
+const fs = require('node:fs');
+const os = require('node:os');
+const path = require('node:path');
+const plist = require('@expo/plist').default;
+const { AndroidConfig, XML } = require('expo/config-plugins');
+const { globSync } = require('tinyglobby');
+const { EXPO_CLI_PATH, EXPO_ENVIRONMENT, ROOT_DIRECTORY } = require('./expoProject');
+
+const PROJECTS = [
+    { name: 'plainlight-frontend', expectedTransportSecurity: { NSAllowsArbitraryLoads: false } },
+    { name: 'dev', expectedTransportSecurity: { NSAllowsLocalNetworking: true } },
+];
+const EXPECTED_ANDROID_PERMISSIONS = [
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'CAMERA',
+    'HIGH_SAMPLING_RATE_SENSORS',
+    'INTERNET',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+].map((name) => `android.permission.${name}`);
+const EXPECTED_IOS_USAGE_KEYS = [
+    'NSCameraUsageDescription',
+    // expo-dev-launcher adds this key, and removes it again in a Release build.
+    'NSLocalNetworkUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+];
+
+function runNodeScript(args, cwd) {
+    return execFileSync(process.execPath, args, {
+        cwd,
+        env: { ...process.env, ...EXPO_ENVIRONMENT },
+        encoding: 'utf8',
+        stdio: 'pipe',
+    });
+}
+
+function readText(...pathSegments) {
+    return fs.readFileSync(path.join(...pathSegments), 'utf8');
+}
+
+// Prebuilding in place would rewrite package.json and any native projects that a developer has generated.
+function prebuildProject(projectDirectory, outputDirectory) {
+    const configPath = path.join(projectDirectory, 'app.config.js');
+    fs.writeFileSync(
+        path.join(outputDirectory, 'app.config.js'),
+        `module.exports = require(${JSON.stringify(configPath)});`,
+    );
+    fs.copyFileSync(path.join(projectDirectory, 'package.json'), path.join(outputDirectory, 'package.json'));
+    fs.symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(outputDirectory, 'node_modules'));
+    runNodeScript([EXPO_CLI_PATH, 'prebuild', '--no-install'], outputDirectory);
+}
+
+/** Returns the permissions that remain once Gradle has merged the npm packages' manifests into `appManifest`. */
+async function listMergedPermissions(appManifest) {
+    const libraryManifestPaths = globSync('node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml', {
+        cwd: ROOT_DIRECTORY,
+        absolute: true,
+    });
+    const libraryManifests = await Promise.all(
+        libraryManifestPaths.map((manifestPath) => XML.readXMLAsync({ path: manifestPath })),
+    );
+    const entries = [appManifest, ...libraryManifests].flatMap(({ manifest }) => manifest['uses-permission'] ?? []);
+    const getName = ({ $ }) => $['android:name'];
+    const removedNames = entries.filter(({ $ }) => $['tools:node'] === 'remove').map(getName);
+    return [...new Set(entries.map(getName))].filter((name) => !removedNames.includes(name)).sort();
+}
+
+async function checkAndroidProject(outputDirectory) {
+    const mainDirectory = path.join(outputDirectory, 'android/app/src/main');
+    const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(
+        path.join(mainDirectory, 'AndroidManifest.xml'),
+    );
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+    assert.deepEqual(await listMergedPermissions(manifest), EXPECTED_ANDROID_PERMISSIONS);
+    assert.deepEqual(AndroidConfig.Scheme.getSchemesFromManifest(manifest), ['plainlight']);
+    assert.equal(application.$['android:usesCleartextTraffic'], 'false');
+
+    const [tile] = application.service;
+    const tileSourcePath = `java/${tile.$['android:name'].replaceAll('.', '/')}.kt`;
+    assert.equal(tile['intent-filter'][0].action[0].$['android:name'], 'android.service.quicksettings.action.QS_TILE');
+    assert.match(readText(mainDirectory, tileSourcePath), /plainlight:\/\/camera/);
+
+    const [shortcutsMetadata] = AndroidConfig.Manifest.getMainActivityOrThrow(manifest)['meta-data'];
+    assert.equal(shortcutsMetadata.$['android:resource'], '@xml/shortcuts');
+    assert.match(readText(mainDirectory, 'res/xml/shortcuts.xml'), /plainlight:\/\/camera/);
+    assert.match(readText(mainDirectory, 'res/values/strings.xml'), /camera_shortcut_label/);
+}
+
+function checkIosProject(outputDirectory, expectedTransportSecurity) {
+    const iosDirectory = path.join(outputDirectory, 'ios');
+    const infoPlist = plist.parse(readText(iosDirectory, 'Plainlight/Info.plist'));
+    const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+    assert.deepEqual(usageKeys.sort(), EXPECTED_IOS_USAGE_KEYS);
+    assert.deepEqual(
+        infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes),
+        ['plainlight', 'app.plainlight'],
+    );
+    assert.deepEqual({ ...infoPlist.NSAppTransportSecurity }, expectedTransportSecurity);
+
+    const xcodeProject = readText(iosDirectory, 'Plainlight.xcodeproj/project.pbxproj');
+    assert.match(xcodeProject, /CameraShortcuts\.appex in Embed Foundation Extensions/);
+    assert.match(xcodeProject, /_shared\/OpenCameraIntent\.swift/);
+    const [, targetPath] = xcodeProject.match(/INFOPLIST_FILE = "?(.*camera-shortcuts)\/Info\.plist/);
+    assert.match(readText(iosDirectory, targetPath, 'CameraShortcuts.swift'), /CameraWidget\(\)\s+CameraControl\(\)/);
+    assert.match(readText(iosDirectory, targetPath, '_shared/OpenCameraIntent.swift'), /plainlight:\/\/camera/);
+}
+
+function checkLocalModuleIsLinked(projectDirectory) {
+    for (const platform of ['android', 'apple']) {
+        const args = [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', platform, '--json'];
+        const { modules } = JSON.parse(runNodeScript(args, projectDirectory));
+        assert.ok(
+            modules.some(({ packageName }) => packageName === 'camera-traits'),
+            `camera-traits is not autolinked for ${platform} in ${projectDirectory}`,
+        );
+    }
+}
+
+async function checkProjects() {
+    for (const { name, expectedTransportSecurity } of PROJECTS) {
+        const projectDirectory = path.join(ROOT_DIRECTORY, name);
+        const outputDirectory = fs.realpathSync(fs.mkdtempSync(path.join(os.tmpdir(), 'plainlight-prebuild-')));
+        try {
+            prebuildProject(projectDirectory, outputDirectory);
+            await checkAndroidProject(outputDirectory);
+            checkIosProject(outputDirectory, expectedTransportSecurity);
+            checkLocalModuleIsLinked(projectDirectory);
+            console.log(`${name}: the native projects have the expected shortcuts, URL scheme and permissions`);
+        } finally {
+            fs.rmSync(outputDirectory, { recursive: true });
+        }
+    }
+}
+
+checkProjects();
