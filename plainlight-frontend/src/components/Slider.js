@@ -1,15 +1,20 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from 'react-native-paper';
 import { palette, sharedStyles } from '../styles/theme';
 import { useLayoutSize } from '../utilities/useLayoutSize';
+import { useStableCallback } from '../utilities/useStableCallback';
+import { createTapGesture } from './slider/createTapGesture';
 import SliderTrack, { THUMB_SIZE } from './slider/SliderTrack';
+import { snapToStep } from './slider/snapToStep';
 import { useAdjustableValue } from './slider/useAdjustableValue';
 import { useSliderGesture } from './slider/useSliderGesture';
 
 /**
- * A labelled slider for dark screens. A drag may start anywhere on the row, and a double tap restores `defaultValue`.
- * `onPreview(value)` fires during a gesture, and `onCommit(value)` once at its end. `trackColors` are gradient stops.
+ * A labelled slider for dark screens. A drag may start anywhere on the row, a tap on the track moves the thumb there,
+ * and a double tap restores `defaultValue`. `onPreview(value)` fires during a gesture, and `onCommit(value)` once at
+ * its end. `trackColors` are gradient stops.
  */
 export default function Slider({
     label,
@@ -24,18 +29,28 @@ export default function Slider({
     onPreview,
     onCommit,
 }) {
-    const [{ width }, handleLayout] = useLayoutSize();
+    const [{ width, height }, handleLayout] = useLayoutSize();
     const travel = Math.max(1, width - THUMB_SIZE);
+    const unitsPerPoint = (max - min) / travel;
     const range = { min, max, step, defaultValue };
     const adjustableValue = useAdjustableValue({ ...range, label, value, unit, onPreview, onCommit });
-    const { gesture, animatedValue, isDragging } = useSliderGesture(adjustableValue, {
-        ...range,
-        unitsPerPoint: (max - min) / travel,
-    });
+    const { gesture, animatedValue, isDragging } = useSliderGesture(adjustableValue, { ...range, unitsPerPoint });
     const isChanged = adjustableValue.displayedValue !== defaultValue;
 
+    const handleTap = useStableCallback(({ x, y }) => {
+        const tappedValue = snapToStep(min + (x - THUMB_SIZE / 2) * unitsPerPoint, range);
+        const isOnThumb = Math.abs(tappedValue - value) < THUMB_SIZE * unitsPerPoint;
+        if (y > height / 2 && !isOnThumb) {
+            adjustableValue.commitValue(tappedValue);
+        }
+    });
+    const composedGesture = useMemo(
+        () => Gesture.Exclusive(gesture, createTapGesture(1, handleTap)),
+        [gesture, handleTap],
+    );
+
     return (
-        <GestureDetector gesture={gesture} touchAction="pan-y">
+        <GestureDetector gesture={composedGesture} touchAction="pan-y">
             <View {...adjustableValue.accessibilityProps} style={styles.slider} onLayout={handleLayout}>
                 <View style={styles.captions}>
                     <Text variant="bodyMedium" style={sharedStyles.fill}>

@@ -7,8 +7,13 @@ import { useNotice } from '../../utilities/useNotice';
 import { getUserMessage } from '../../utilities/UserError';
 import BottomSheet from '../BottomSheet';
 import IconAction from '../IconAction';
+import CopyEditSheet from '../transfer/CopyEditSheet';
+import { useCopiedEdit } from '../transfer/useCopiedEdit';
+import { useEditor } from './useEditor';
 
 export default function EditorMenu({ onOpenHistory }) {
+    const { photo, edit, commitEdit } = useEditor();
+    const copiedEdit = useCopiedEdit();
     const dispatch = useDispatch();
     const showNotice = useNotice();
     const { showHistogram } = useSelector(selectSettings);
@@ -19,8 +24,14 @@ export default function EditorMenu({ onOpenHistory }) {
         dispatch(updateSettings({ showHistogram: !showHistogram })).catch((error) => showNotice(getUserMessage(error)));
     }
 
+    function pasteEdit() {
+        commitEdit(copiedEdit.getChanges(photo), { kind: 'manual', note: 'Paste edits' });
+    }
+
     const items = [
         { title: 'History', leadingIcon: 'history', run: onOpenHistory },
+        { title: 'Copy edits', leadingIcon: 'content-copy', run: () => setOpenSheet('copy') },
+        { title: 'Paste edits', leadingIcon: 'content-paste', disabled: !copiedEdit, run: pasteEdit },
         {
             title: showHistogram ? 'Hide histogram' : 'Show histogram',
             leadingIcon: 'chart-histogram',
@@ -44,6 +55,7 @@ export default function EditorMenu({ onOpenHistory }) {
                     <View role="menu">{items.map(renderItem)}</View>
                 </BottomSheet>
             )}
+            {openSheet === 'copy' && <CopyEditSheet photo={photo} edit={edit} onDismiss={closeSheet} />}
         </>
     );
 }

@@ -22,6 +22,7 @@ import GroupPanel from './panels/GroupPanel';
 import HslPanel from './panels/HslPanel';
 import LightPanel from './panels/LightPanel';
 import { useWhiteBalancePicker } from './panels/useWhiteBalancePicker';
+import PresetsPanel from './presets/PresetsPanel';
 import ZoomablePreview from './preview/ZoomablePreview';
 import { useEditor } from './useEditor';
 
@@ -39,7 +40,7 @@ export default function EditorWorkspace() {
     const { height: windowHeight } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const [previewSize, handlePreviewLayout] = useLayoutSize();
-    const [tabId, setTabId] = useState('light');
+    const [tabId, setTabId] = useState('presets');
     const [isHistoryOpen, setIsHistoryOpen] = useState(false);
     const [isComparing, setIsComparing] = useState(false);
     const [showClipping, setShowClipping] = useState(false);
@@ -50,6 +51,7 @@ export default function EditorWorkspace() {
 
     const panels = {
         history: <HistoryPanel onClose={() => setIsHistoryOpen(false)} />,
+        presets: <PresetsPanel />,
         light: <LightPanel />,
         color: <ColorPanel picker={picker} />,
         curves: <CurvesPanel />,

@@ -1,12 +1,11 @@
 import { useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useStableCallback } from '../../utilities/useStableCallback';
+import { createTapGesture } from '../slider/createTapGesture';
 import { useEditor } from './useEditor';
 
 // Below the distance at which an enclosing scroll view takes the touch, and above the jitter of a tap.
 const DRAG_ACTIVATION_DISTANCE = 4;
-const MAX_TAP_DISTANCE = 16;
-const MAX_DOUBLE_TAP_DELAY_MS = 250;
 
 /**
  * A two-dimensional drag that previews its changes and commits them as one step.
@@ -55,12 +54,7 @@ export function useEditGesture({ startDrag, onDoubleTap }) {
                     .onBegin(handleBegin)
                     .onUpdate(handleUpdate)
                     .onFinalize(handleFinalize),
-                Gesture.Tap()
-                    .runOnJS(true)
-                    .numberOfTaps(2)
-                    .maxDelay(MAX_DOUBLE_TAP_DELAY_MS)
-                    .maxDistance(MAX_TAP_DISTANCE)
-                    .onStart(handleDoubleTap),
+                createTapGesture(2, handleDoubleTap),
             ),
         [handleBegin, handleDoubleTap, handleFinalize, handleUpdate],
     );

@@ -3,13 +3,12 @@ import { useLayoutEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { createTapGesture } from './createTapGesture';
 import { snapToStep } from './snapToStep';
 
 // A touch that travels vertically first belongs to the enclosing list.
 const HORIZONTAL_ACTIVATION_DISTANCE = 5;
 const VERTICAL_FAILURE_DISTANCE = 8;
-const MAX_TAP_DISTANCE = 24;
-const MAX_DOUBLE_TAP_DELAY_MS = 250;
 
 function playHapticTick() {
     // A device without a haptic engine rejects, and the drag works without the tick.
@@ -65,14 +64,7 @@ export function useSliderGesture(adjustableValue, { min, max, step, defaultValue
                 isDragging.set(false);
                 scheduleOnRN(commitValue, animatedValue.get());
             });
-        const doubleTap = Gesture.Tap()
-            .numberOfTaps(2)
-            .maxDelay(MAX_DOUBLE_TAP_DELAY_MS)
-            .maxDistance(MAX_TAP_DISTANCE)
-            .onStart(() => {
-                'worklet';
-                scheduleOnRN(commitValue, defaultValue);
-            });
+        const doubleTap = createTapGesture(2, () => commitValue(defaultValue));
         return Gesture.Race(drag, doubleTap);
     }, [animatedValue, commitValue, defaultValue, dragOrigin, isDragging, max, min, previewValue, step, unitsPerPoint]);
 

@@ -1,7 +1,7 @@
 import { Canvas, Path } from '@shopify/react-native-skia';
 import { useDerivedValue } from 'react-native-reanimated';
 
-export const PLOT_SIZE = { width: 128, height: 34 };
+export const PLOT_SIZE = { width: 128, height: 32 };
 
 /** `channelPaths` is a shared value of SVG paths, `{r, g, b}`. The channels' colours add up to grey. */
 export default function HistogramPlot({ channelPaths }) {

@@ -52,7 +52,13 @@ export default function HistogramStrip({ showClipping, onShowClippingChange }) {
 
 const styles = StyleSheet.create({
     strip: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: 12 },
-    histogram: { flexDirection: 'row', gap: 3 },
+    histogram: {
+        flexDirection: 'row',
+        paddingHorizontal: 4,
+        paddingTop: 4,
+        borderRadius: 6,
+        backgroundColor: palette.panel,
+    },
     clippingSwitch: { flexDirection: 'row', alignItems: 'center', gap: 4, height: MIN_TARGET_SIZE },
     pressed: { opacity: 0.6 },
 });
