@@ -1,13 +1,14 @@
 import { PASS_HEADER } from './gpu/passes';
+import { PIPELINE } from './pipeline';
 import { SHADER_LIBRARY } from './shaderLibrary';
+import { areaSampling } from './stages/sampling';
 
 /** Returns the name of the uniform that enables `stage` in a switchable shader. */
 export function getSwitchName(stage) {
     return `${stage.name}Enabled`;
 }
 
-/** Returns `stage` with its body behind a uniform branch. */
-export function makeSwitchable(stage) {
+function makeSwitchable(stage) {
     return {
         ...stage,
         declarations: `uniform float ${getSwitchName(stage)};\n${stage.declarations ?? ''}`,
@@ -15,8 +16,8 @@ export function makeSwitchable(stage) {
     };
 }
 
-/** Returns the SkSL that runs `stages` in one pass. Surfaces are 8-bit, so a second pass would lose precision. */
-export function composeShader(stages) {
+// All stages run in one pass. Surfaces are 8-bit, so a second pass would lose precision.
+function composeShader(stages) {
     return `${PASS_HEADER}
         ${SHADER_LIBRARY}
         uniform float3 photoMatrix[2];
@@ -29,4 +30,16 @@ export function composeShader(stages) {
             ${stages.map((stage) => `${stage.variables ?? ''}\n{\n${stage.body}\n}`).join('\n')}
             return half4(saturate(color), 1);
         }`;
+}
+
+/** The SkSL of every stage, each behind a uniform branch. */
+export const SWITCHABLE_SKSL = composeShader([areaSampling, ...PIPELINE.map(makeSwitchable)]);
+
+/** Returns the SkSL of `activeStages` alone. The other stages leave only the initial values of their variables. */
+export function composeSpecializedShader(sampling, activeStages) {
+    const omitStage = ({ variables }) => ({ variables, body: '' });
+    return composeShader([
+        sampling,
+        ...PIPELINE.map((stage) => (activeStages.includes(stage) ? stage : omitStage(stage))),
+    ]);
 }

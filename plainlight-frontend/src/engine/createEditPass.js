@@ -1,4 +1,4 @@
-import { composeShader, getSwitchName, makeSwitchable } from './composeShader';
+import { composeSpecializedShader, getSwitchName, SWITCHABLE_SKSL } from './composeShader';
 import { chainMatrices, createScaleMatrix, getOutputSize, getOutputToSourceMatrix, splitRotation } from './geometry';
 import { getImageSize } from './gpu/rasterImages';
 import { scaleProgress } from './gpu/steps';
@@ -10,8 +10,6 @@ import { areaSampling, cubicSampling, exactSampling, reducedSampling } from './s
 const MAX_SAMPLING_RATIO = 3;
 // No stage reads farther than this from its point, in output pixels.
 const MAX_READ_RADIUS = 12;
-
-const SWITCHABLE_SKSL = composeShader([areaSampling, ...PIPELINE.map(makeSwitchable)]);
 
 function getLongEdge({ width, height }) {
     return Math.max(width, height);
@@ -60,8 +58,8 @@ export function* createEditPass(gpu, source, edit, { size, isSwitchable, colorSp
         originalPixelsPerPixel: (sourcePixelsPerPixel * originalLongEdge) / getLongEdge(source),
     };
     const sampling = isSwitchable ? areaSampling : selectExportSampling(context);
-    const stages = [sampling, ...PIPELINE.filter((stage) => stage.isActive(context))];
-    const inputs = yield* scaleProgress(collectInputs(gpu, stages, context), 0.5, 1);
+    const activeStages = PIPELINE.filter((stage) => stage.isActive(context));
+    const inputs = yield* scaleProgress(collectInputs(gpu, [sampling, ...activeStages], context), 0.5, 1);
     const photoMatrix = chainMatrices(
         createScaleMatrix(1 / size.width, 1 / size.height),
         getOutputToSourceMatrix(source, edit),
@@ -69,7 +67,7 @@ export function* createEditPass(gpu, source, edit, { size, isSwitchable, colorSp
 
     return {
         ...size,
-        sksl: isSwitchable ? SWITCHABLE_SKSL : composeShader(stages),
+        sksl: isSwitchable ? SWITCHABLE_SKSL : composeSpecializedShader(sampling, activeStages),
         inputs: { ...inputs, photoMatrix },
         image,
         matrix: chainMatrices(photoMatrix, createScaleMatrix(imageSize.width, imageSize.height)),

@@ -39,6 +39,13 @@ export const SHADER_LIBRARY = `
         return newRange.x + (rgb - range.x) * ((newRange.y - newRange.x) / max(range.y - range.x, EPSILON));
     }
 
+    // Adds a luma difference. It fades toward black and white, and chroma follows it in part, as under real light.
+    float3 addDetail(float3 rgb, float difference) {
+        float luma = getLuma(rgb);
+        float change = difference * sqrt(4 * max(luma * (1 - luma), 0));
+        return saturate(rgb + change * (rgb + 0.3) / (luma + 0.3));
+    }
+
     // Scales chroma by 1 + change at constant brightness. An increase eases off at the gamut boundary.
     float3 changeChroma(float3 rgb, float change) {
         float grey = getBrightness(rgb);

@@ -1,10 +1,12 @@
 // Applies `channelGains` and `gainStops` together in linear light, so that Highlights recovers what Exposure raises.
 import { exposure } from './exposure';
+import { highlights } from './highlights';
+import { shadows } from './shadows';
 import { whiteBalance } from './whiteBalance';
 
 export const linearGain = {
     name: 'linearGain',
-    isActive: (context) => [whiteBalance, exposure].some((stage) => stage.isActive(context)),
+    isActive: (context) => [whiteBalance, exposure, highlights, shadows].some((stage) => stage.isActive(context)),
     declarations: `
         const float SHOULDER_START = 0.3;
 

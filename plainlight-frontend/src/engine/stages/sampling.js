@@ -1,22 +1,24 @@
-// The first stage reads `color` from the image. A render takes the cheapest filter that suits its geometry.
+// The first stage reads `color` and defines `readNeighbor`. A render takes the cheapest one that suits its geometry.
+const INTERPOLATED_NEIGHBOR = 'float3 readNeighbor(float2 point) { return readImage(point); }';
 
 /** For output pixels that coincide with image pixels. */
 export const exactSampling = {
     name: 'exactSampling',
+    declarations: 'float3 readNeighbor(float2 point) { return readNearestPixel(point); }',
     body: 'color = readNearestPixel(imagePoint);',
 };
 
 /** For a straightened photo at full size, where bilinear interpolation would blur. */
 export const cubicSampling = {
     name: 'cubicSampling',
-    declarations: 'uniform shader cubicImage;',
+    declarations: `uniform shader cubicImage; ${INTERPOLATED_NEIGHBOR}`,
     body: 'color = flattenOnWhite(cubicImage.eval(imagePoint));',
 };
 
 /** For a reduced export: a Catmull-Rom kernel of the output's scale, sampled twice per output pixel on each axis. */
 export const reducedSampling = {
     name: 'reducedSampling',
-    declarations: `
+    declarations: `${INTERPOLATED_NEIGHBOR}
         float getKernelWeight(float offset) {
             return abs(offset) < 0.5 ? 0.434 : abs(offset) < 1 ? 0.113 : -0.047;
         }`,
@@ -35,7 +37,7 @@ export const areaSampling = {
     getInputs: ({ imagePixelsPerPixel }) => ({
         tapOffset: Math.max(0, Math.min(imagePixelsPerPixel / 4, (imagePixelsPerPixel - 1) / 2)),
     }),
-    declarations: 'uniform float tapOffset;',
+    declarations: `uniform float tapOffset; ${INTERPOLATED_NEIGHBOR}`,
     body: `
         float2 mirroredOffset = float2(tapOffset, -tapOffset);
         color = (readImage(imagePoint - tapOffset) + readImage(imagePoint + tapOffset) +

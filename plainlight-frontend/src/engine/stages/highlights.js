@@ -1,0 +1,17 @@
+// A gain that depends on the edge-aware base, so detail inside a bright area keeps its contrast.
+export const highlights = {
+    name: 'highlights',
+    isActive: ({ params }) => params.highlights !== 0,
+    getInputs: ({ params }) => ({
+        highlightStops: (params.highlights / 100) * (params.highlights > 0 ? 1.1 : 0.95),
+        // A clipped area holds nothing to recover and would only turn grey, so darkening eases off toward white.
+        whiteProtection: params.highlights < 0 ? 0.7 : 0,
+    }),
+    declarations: `
+        uniform float highlightStops;
+        uniform float whiteProtection;`,
+    body: `
+        float whiteness = saturate((baseLuma - 0.75) * 4);
+        float zoneWeight = smoothstep(0.3, 0.88, baseLuma * baseExposure);
+        gainStops += highlightStops * zoneWeight * (1 - whiteProtection * whiteness * whiteness);`,
+};

@@ -1,0 +1,16 @@
+// Reads the four adjacent pixels once, for the stages that work in the original's pixels.
+import { noiseReduction } from './noiseReduction';
+import { sharpen } from './sharpen';
+
+export const neighbors = {
+    name: 'neighbors',
+    isActive: (context) => [noiseReduction, sharpen].some((stage) => stage.isActive(context)),
+    getInputs: ({ imagePixelsPerPixel }) => ({ neighborDistance: Math.max(1, imagePixelsPerPixel) }),
+    declarations: 'uniform float neighborDistance;',
+    variables: 'float3 left = color, right = color, above = color, below = color;',
+    body: `
+        left = readNeighbor(imagePoint - float2(neighborDistance, 0));
+        right = readNeighbor(imagePoint + float2(neighborDistance, 0));
+        above = readNeighbor(imagePoint - float2(0, neighborDistance));
+        below = readNeighbor(imagePoint + float2(0, neighborDistance));`,
+};
