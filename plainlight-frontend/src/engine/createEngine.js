@@ -68,6 +68,7 @@ export function createEngine({ Skia, imageEncoder }) {
         recordPreview: (source, edit, options) => recordPreview(gpu, source, edit, options),
         renderEncoded,
         renderImage,
+        renderPassPixels: (pass, options = {}) => runStepsAsync(renderPassPixels(gpu, pass), options),
         renderPixels,
     };
 }
