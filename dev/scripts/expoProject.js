@@ -1,8 +1,10 @@
+const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
 const DEV_DIRECTORY = path.resolve(__dirname, '..');
 const ROOT_DIRECTORY = path.resolve(DEV_DIRECTORY, '..');
+const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'plainlight-frontend');
 const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 // Without EXPO_UNSTABLE_HEADLESS, the CLI downloads its DevTools and advertises itself by mDNS.
 const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
@@ -24,4 +26,22 @@ function copyVendorFiles() {
     }
 }
 
-module.exports = { copyVendorFiles, DEV_DIRECTORY, EXPO_CLI_PATH, EXPO_ENVIRONMENT, ROOT_DIRECTORY };
+/** Runs the Expo CLI to completion, with no backend address. Its output is shown only if it fails. */
+function runExpoCommand(projectDirectory, args) {
+    execFileSync(process.execPath, [EXPO_CLI_PATH, ...args], {
+        cwd: projectDirectory,
+        env: { ...process.env, ...EXPO_ENVIRONMENT, BACKEND_URL: '' },
+        encoding: 'utf8',
+        stdio: 'pipe',
+    });
+}
+
+module.exports = {
+    APP_DIRECTORY,
+    runExpoCommand,
+    copyVendorFiles,
+    DEV_DIRECTORY,
+    EXPO_CLI_PATH,
+    EXPO_ENVIRONMENT,
+    ROOT_DIRECTORY,
+};

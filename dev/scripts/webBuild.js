@@ -1,4 +1,3 @@
-const { execFileSync } = require('node:child_process');
 const { createHash } = require('node:crypto');
 const { once } = require('node:events');
 const fs = require('node:fs');
@@ -6,7 +5,7 @@ const http = require('node:http');
 const path = require('node:path');
 const sirv = require('sirv');
 const { globSync } = require('tinyglobby');
-const { copyVendorFiles, DEV_DIRECTORY, EXPO_CLI_PATH, EXPO_ENVIRONMENT, ROOT_DIRECTORY } = require('./expoProject');
+const { copyVendorFiles, DEV_DIRECTORY, ROOT_DIRECTORY, runExpoCommand } = require('./expoProject');
 
 const OUTPUT_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 const SOURCE_HASH_PATH = path.join(OUTPUT_DIRECTORY, 'source-hash.txt');
@@ -29,11 +28,7 @@ function buildIfStale() {
         return;
     }
     copyVendorFiles();
-    execFileSync(process.execPath, [EXPO_CLI_PATH, 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY], {
-        cwd: DEV_DIRECTORY,
-        env: { ...process.env, ...EXPO_ENVIRONMENT, BACKEND_URL: '' },
-        encoding: 'utf8',
-    });
+    runExpoCommand(DEV_DIRECTORY, ['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY]);
     fs.writeFileSync(SOURCE_HASH_PATH, sourceHash);
 }
 
