@@ -3,23 +3,36 @@ import { totalMemory } from 'expo-device';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
+import once from 'lodash/once';
 import { Platform } from 'react-native';
+import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 import { createId } from '../utilities/createId';
 
-// iOS takes a DNG for a plain TIFF unless its name says otherwise.
+// expo-image's iOS loader uses the extension as a format hint, without which a DNG can pass for a plain TIFF.
 const FILE_EXTENSIONS = { jpeg: 'jpg', png: 'png', webp: 'webp', heif: 'heic', avif: 'avif', raw: 'dng' };
 
-/** Decodes a file in one of `decodableFormats` to a raster image. */
-async function decode({ bytes }) {
+const getDecoderRuntime = once(() => createWorkletRuntime({ name: 'imageDecoder' }));
+
+// MakeImageFromEncoded only reads the header. This call decodes the pixels, into an image that any thread can use.
+function rasterizeImage(deferredImage) {
+    'worklet';
+    return deferredImage.makeNonTextureImage();
+}
+
+/** Decodes a file in one of `decodableFormats` to a raster image, off the JavaScript thread. */
+async function decode({ bytes, format }) {
     const data = Skia.Data.fromBytes(bytes);
     const deferredImage = Skia.Image.MakeImageFromEncoded(data);
-    const image = deferredImage?.makeNonTextureImage();
-    deferredImage?.dispose();
-    data.dispose();
-    if (!image) {
-        throw new Error(`Skia could not decode ${bytes.length} bytes`);
+    try {
+        const image = deferredImage && (await runOnRuntimeAsync(getDecoderRuntime(), rasterizeImage, deferredImage));
+        if (!image) {
+            throw new Error(`Skia could not decode ${bytes.length} bytes of ${format}`);
+        }
+        return image;
+    } finally {
+        deferredImage?.dispose();
+        data.dispose();
     }
-    return image;
 }
 
 async function saveImage(uriOrImage, { format, quality = 100 }) {

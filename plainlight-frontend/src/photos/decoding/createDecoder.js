@@ -1,5 +1,5 @@
 import { isSameProfile, selectWorkingColorSpace, SRGB, WORKING_PROFILES } from '../../engine/color/colorProfiles';
-import { createColorConverter } from '../../engine/color/createColorConverter';
+import { convertImage } from '../../engine/color/convertImage';
 import { isAbortError, throwIfAborted } from '../../utilities/abort';
 import { createUndecodableError } from '../metadata/fileErrors';
 import { assertFileSize, assertPixelCount } from '../metadata/limits';
@@ -23,8 +23,6 @@ function getColorSpace(header) {
 }
 
 export function createDecoder({ Skia, engine, imageCodec, files, externalFiles }) {
-    const { convertImage } = createColorConverter(Skia);
-
     async function encodeAndDispose(image, format) {
         return engine.encodeImage(image, { format, quality: WORKING_QUALITY }).finally(() => image.dispose());
     }
@@ -76,7 +74,7 @@ export function createDecoder({ Skia, engine, imageCodec, files, externalFiles }
         const targetProfile = WORKING_PROFILES[colorSpace];
         return isSameProfile(input.profile, targetProfile)
             ? image
-            : convertImage(image, input.profile, targetProfile, { signal });
+            : convertImage({ Skia, engine }, image, { profile: input.profile, targetProfile, signal });
     }
 
     /** Returns `{bytes, isRawPreview}`: a screen-size JPEG or PNG, tagged as sRGB or Display P3. */
