@@ -1,7 +1,6 @@
 // An export's EXIF is built from the Photo record and never copied from the original, so no unlisted tag can leak.
 import { encodeText } from '../../utilities/bytes';
 import { encodeTiff } from './encodeTiff';
-import { formatCaptureTime } from './formatExif';
 
 const TAGS = {
     gpsVersion: 0x0000,
@@ -46,19 +45,6 @@ const YCBCR_COMPONENTS = [1, 2, 3, 0];
 // 0xffff is "uncalibrated", which refers a reader to the ICC profile.
 const COLOR_SPACE_CODES = { srgb: 1, 'display-p3': 0xffff };
 
-function listTimeFields(photo) {
-    let { localTime, utcOffset } = photo.exif;
-    // The `capturedAt` of an undated import is the time of the import, so only the app's own shots may use it.
-    if (!localTime && photo.source === 'camera') {
-        localTime = formatCaptureTime(photo, "yyyy-MM-dd'T'HH:mm:ss");
-        utcOffset = formatCaptureTime(photo, 'xxx');
-    }
-    return [
-        [TAGS.dateTimeOriginal, 'text', localTime?.replace(/-/g, ':').replace('T', ' ')],
-        [TAGS.offsetTimeOriginal, 'text', utcOffset],
-    ];
-}
-
 function listExifFields({ photo, width, height, colorSpace }) {
     const { exif } = photo;
     return [
@@ -76,7 +62,9 @@ function listExifFields({ photo, width, height, colorSpace }) {
         [TAGS.focalLength, 'rational', exif.focalMm],
         [TAGS.focalLength35Mm, 'short', exif.focal35Mm],
         [TAGS.lensModel, 'text', exif.lens],
-        ...listTimeFields(photo),
+        // Not `capturedAt`, which for an undated file is the time of its import.
+        [TAGS.dateTimeOriginal, 'text', exif.localTime?.replace(/-/g, ':').replace('T', ' ')],
+        [TAGS.offsetTimeOriginal, 'text', exif.utcOffset],
     ];
 }
 

@@ -1,20 +1,31 @@
 // Each function returns null for a missing value, so that a sheet can show a dash and a caption can leave no gap.
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import capitalize from 'lodash/capitalize';
 import round from 'lodash/round';
 import upperFirst from 'lodash/upperFirst';
+import words from 'lodash/words';
 
 const COMPANY_SUFFIX = /[\s,]+(corporation|corp|company|co|inc|ltd|imaging|optical|electronics|camera ag)\b.*$/i;
 // Cameras show longer exposures as decimals: 1/4 s, then 0.3 s.
 const MIN_DECIMAL_SHUTTER_S = 0.3;
 
+/** Turns "OLYMPUS IMAGING CORP." and "samsung" into names, and leaves "DJI" and "OnePlus" as they are. */
+function formatBrand(make) {
+    return make.replace(COMPANY_SUFFIX, '').replace(/\b([A-Z]{4,}|[a-z]{4,})\b/g, capitalize);
+}
+
+function splitWords(text) {
+    return words(text.toLowerCase());
+}
+
 export function formatCameraName({ make, model }) {
-    const brand = make?.replace(COMPANY_SUFFIX, '');
+    const brand = make && formatBrand(make);
     if (!brand || !model) {
         return model || brand || null;
     }
     // Ricoh's Pentax cameras carry their own brand in the model.
-    const hasBrand = model.toLowerCase().includes(brand.split(' ').at(-1).toLowerCase()) || /^pentax/i.test(model);
+    const hasBrand = [...splitWords(brand), 'pentax'].includes(splitWords(model)[0]);
     return hasBrand ? model : `${brand} ${model}`;
 }
 

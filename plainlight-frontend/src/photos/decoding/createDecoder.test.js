@@ -1,0 +1,211 @@
+import { converter } from 'culori';
+import * as fc from 'fast-check';
+import sharp from 'sharp';
+import { createTestEngine } from '../../../test/createTestEngine';
+import {
+    createDng,
+    createQuadrants,
+    encodeFile,
+    getLargestDifference,
+    QUADRANT_COLORS,
+    readQuadrantColors,
+} from '../../../test/photoFiles';
+import { ADOBE_RGB } from '../../engine/color/colorProfiles';
+import { inspectPhoto } from '../metadata/inspectPhoto';
+import { readHeader } from '../metadata/readHeader';
+import { stripMetadata } from '../metadata/writeMetadata';
+import { createDecoder } from './createDecoder';
+
+const LARGE_SIZE = { width: 2560, height: 40 };
+const ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8];
+
+let Skia;
+let engine;
+beforeAll(async () => {
+    ({ Skia, engine } = await createTestEngine());
+});
+
+/** Behaves as a phone's codec does, with sharp in place of the system's codecs. */
+const IMAGE_CODEC = {
+    decodableFormats: ['jpeg', 'png', 'webp'],
+    memoryByteCount: 4e9,
+    prefersRawPreview: false,
+    decode: async ({ bytes }) => Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)),
+    transcode: ({ bytes }, { longEdge, format }) =>
+        encodeFile(
+            sharp(bytes)
+                .autoOrient()
+                .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
+                .keepIccProfile()
+                .toFormat(format, format === 'jpeg' ? { quality: 100 } : {}),
+        ),
+};
+
+function createTestDecoder({ codec, storedFiles } = {}) {
+    return createDecoder({
+        Skia,
+        engine,
+        imageCodec: { ...IMAGE_CODEC, ...codec },
+        files: { readBytes: async (path) => storedFiles[path] },
+        externalFiles: { getSize: async (uri) => storedFiles[uri].length, readBytes: async (uri) => storedFiles[uri] },
+    });
+}
+
+function readSource(source) {
+    return { ...source, pixels: source.image.readPixels() };
+}
+
+async function decodeFull(bytes, codec, options) {
+    const photo = { ...inspectPhoto(bytes), fileUri: 'original' };
+    const decoder = createTestDecoder({ codec, storedFiles: { original: bytes } });
+    return readSource(await decoder.openFullSource(photo, options));
+}
+
+async function decodeWorkingCopy(bytes, codec) {
+    const photo = { ...inspectPhoto(bytes), workingCopyPath: 'copy' };
+    const copy = await createTestDecoder({ codec }).createWorkingCopy({ bytes });
+    const source = await createTestDecoder({ storedFiles: { copy: copy.bytes } }).openWorkingSource(photo);
+    return { ...readSource(source), isRawPreview: copy.isRawPreview };
+}
+
+/** Returns the quadrant colours as libvips and Little CMS show them, upright and in sRGB. */
+async function decodeReference(bytes) {
+    const { data, info } = await sharp(bytes).autoOrient().ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+    return readQuadrantColors({ pixels: data, ...info });
+}
+
+function expectColors(source, expectedColors, tolerance = 4) {
+    expect(getLargestDifference(readQuadrantColors(source), expectedColors)).toBeLessThanOrEqual(tolerance);
+}
+
+function convertFromAdobeRgb([r, g, b]) {
+    const color = converter('rgb')({ mode: 'a98', r: r / 255, g: g / 255, b: b / 255 });
+    return [color.r, color.g, color.b].map((value) => Math.max(0, value) * 255);
+}
+
+describe.each([
+    ['the full source', decodeFull],
+    ['the working copy', decodeWorkingCopy],
+])('%s', (_, decodePhoto) => {
+    describe.each(['jpeg', 'png', 'webp', 'avif'])('of %s', (format) => {
+        test.each(ORIENTATIONS)('is upright for orientation %i', async (orientation) => {
+            const bytes = await encodeFile(createQuadrants().withMetadata({ orientation }).toFormat(format));
+            expectColors(await decodePhoto(bytes), await decodeReference(bytes));
+        });
+
+        test('keeps Display P3 values and reports their colour space', async () => {
+            const bytes = await encodeFile(createQuadrants().withIccProfile('p3').toFormat(format));
+            const pixels = await sharp(bytes, { ignoreIcc: true }).ensureAlpha().raw().toBuffer();
+            const source = await decodePhoto(bytes);
+            expect(source.colorSpace).toBe('display-p3');
+            expectColors(source, readQuadrantColors({ ...source, pixels }));
+        });
+    });
+
+    test('equals any sRGB PNG exactly', async () => {
+        await fc.assert(
+            fc.asyncProperty(fc.uint8Array({ minLength: 48, maxLength: 48 }), async (values) => {
+                const image = sharp(values, { raw: { width: 4, height: 4, channels: 3 } });
+                const { pixels } = await decodePhoto(await encodeFile(image.png()));
+                expect([...pixels.filter((value, index) => index % 4 < 3)]).toEqual([...values]);
+            }),
+            { numRuns: 20 },
+        );
+    });
+
+    test('converts an embedded Adobe RGB profile to sRGB', async () => {
+        const bytes = stripMetadata(await encodeFile(createQuadrants(LARGE_SIZE).png()), { profile: ADOBE_RGB });
+        expectColors(await decodePhoto(bytes), QUADRANT_COLORS.map(convertFromAdobeRgb));
+    });
+
+    test('converts a JPEG that declares Adobe RGB only by its interoperability index', async () => {
+        const image = createQuadrants().withExif({ IFD4: { InteroperabilityIndex: 'R03' } });
+        const source = await decodePhoto(await encodeFile(image.jpeg({ quality: 100 })));
+        expectColors(source, QUADRANT_COLORS.map(convertFromAdobeRgb));
+    });
+
+    test('converts CMYK through its profile', async () => {
+        const bytes = await encodeFile(createQuadrants().withIccProfile('cmyk').jpeg({ quality: 100 }));
+        // Little CMS compensates for the black point and Skia does not. Ignoring the profile is off by over 40.
+        expectColors(await decodePhoto(bytes), await decodeReference(bytes), 16);
+    });
+
+    test("uses a DNG's preview, upright, when the codec cannot develop it", async () => {
+        const transcode = (input, options) =>
+            input.format === 'raw' ? Promise.reject(new Error('Unsupported')) : IMAGE_CODEC.transcode(input, options);
+        const source = await decodePhoto(await createDng({ orientation: 3 }), { transcode });
+        expectColors(source, QUADRANT_COLORS.toReversed());
+    });
+
+    test('fails with a UserError when the codec rejects the file', async () => {
+        const codec = { transcode: () => Promise.reject(new Error('Loading bitmap failed')) };
+        const decoding = decodePhoto(await encodeFile(createQuadrants().avif()), codec);
+        await expect(decoding).rejects.toMatchObject({ name: 'UserError', code: 'undecodable' });
+    });
+});
+
+describe('the working copy of a large photo', () => {
+    test('is 2048 pixels long and reports the full size', async () => {
+        const source = await decodeWorkingCopy(await encodeFile(createQuadrants(LARGE_SIZE).jpeg()));
+        expect(source).toMatchObject({ width: 2048, height: 32, fullWidth: 2560, fullHeight: 40 });
+    });
+
+    test.each(['jpeg', 'png', 'webp'])('is rotated exactly once for %s', async (format) => {
+        const bytes = await encodeFile(createQuadrants(LARGE_SIZE).withMetadata({ orientation: 6 }).toFormat(format));
+        expectColors(await decodeWorkingCopy(bytes), await decodeReference(bytes));
+    });
+
+    test('keeps transparency', async () => {
+        const { pixels } = await decodeWorkingCopy(await encodeFile(createQuadrants(LARGE_SIZE).ensureAlpha(0).png()));
+        expect(pixels[3]).toBe(0);
+    });
+});
+
+describe('a DNG', () => {
+    const createDeveloper = (size) => jest.fn(() => encodeFile(createQuadrants(size).jpeg()));
+
+    test('reaches the codec without its preview', async () => {
+        const transcode = createDeveloper();
+        await decodeWorkingCopy(await createDng({ isPreviewFirst: false }), { transcode });
+        expect(readHeader(transcode.mock.calls[0][0].bytes)).toMatchObject({ width: 64, previewBytes: undefined });
+    });
+
+    test('is not marked as a preview once developed', async () => {
+        const source = await decodeWorkingCopy(await createDng(), { transcode: createDeveloper() });
+        expect(source.isRawPreview).toBe(false);
+    });
+
+    test('is marked as a preview when the codec returns a smaller image', async () => {
+        const transcode = createDeveloper({ width: 32, height: 16 });
+        expect((await decodeWorkingCopy(await createDng(), { transcode })).isRawPreview).toBe(true);
+    });
+
+    test('is marked as a preview when the codec prefers a large one in the first directory', async () => {
+        const codec = { transcode: createDeveloper(), prefersRawPreview: true };
+        expect((await decodeWorkingCopy(await createDng({ previewWidth: 640 }), codec)).isRawPreview).toBe(true);
+    });
+});
+
+describe('memory', () => {
+    test('a 4 GB device exports 108 megapixels at full size', () => {
+        expect(createTestDecoder().getMaxLongEdge({ width: 12_000, height: 9000, format: 'jpeg' })).toBe(12_000);
+    });
+
+    test('the full source shrinks to getMaxLongEdge when the photo does not fit', async () => {
+        const codec = { memoryByteCount: 12_800 };
+        const { width } = await decodeFull(await encodeFile(createQuadrants().jpeg()), codec);
+        expect(width).toBe(32);
+        expect(createTestDecoder({ codec }).getMaxLongEdge({ width: 64, height: 32 })).toBe(32);
+    });
+});
+
+test('openFullSource rejects with AbortError once its signal is aborted', async () => {
+    const decoding = decodeFull(await encodeFile(createQuadrants().jpeg()), {}, { signal: AbortSignal.abort() });
+    await expect(decoding).rejects.toMatchObject({ name: 'AbortError' });
+});
+
+test('openPickedSource opens a picked file at screen size', async () => {
+    const storedFiles = { picked: await encodeFile(createQuadrants(LARGE_SIZE).jpeg()) };
+    const source = await createTestDecoder({ storedFiles }).openPickedSource({ uri: 'picked' });
+    expect(readSource(source)).toMatchObject({ width: 2048, fullWidth: 2560 });
+});
