@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useExport } from '../export/useExport';
+import ApplyPresetSheet from '../transfer/ApplyPresetSheet';
+import { usePasteEdit } from '../transfer/usePasteEdit';
 import ActionBar from './ActionBar';
 import { formatCount } from './formatCount';
 import { useLibraryActions } from './useLibraryActions';
@@ -11,6 +14,8 @@ export default function SelectionActions({ photos, onEndSelection }) {
     const showMenu = useMenu();
     const { setFavorite, trashPhotos } = useLibraryActions();
     const { sharePhotos, savePhotos, openExportOptions, exportSheets } = useExport();
+    const { canPaste, pasteEdit } = usePasteEdit();
+    const [isPresetSheetOpen, setIsPresetSheetOpen] = useState(false);
     const photoIds = photos.map((photo) => photo.id);
 
     function deleteSelection() {
@@ -23,6 +28,8 @@ export default function SelectionActions({ photos, onEndSelection }) {
         showMenu(formatCount(photos.length, 'photo'), [
             { label: 'Export options', onPress: () => openExportOptions(photos) },
             { label: 'Frame', onPress: () => navigation.navigate('Frame', { photoIds }) },
+            { label: 'Paste edits', disabled: !canPaste, onPress: () => pasteEdit(photoIds) },
+            { label: 'Apply a preset', onPress: () => setIsPresetSheetOpen(true) },
             {
                 label: areAllFavorites ? 'Remove from favorites' : 'Add to favorites',
                 onPress: () => setFavorite(photoIds, !areAllFavorites),
@@ -40,6 +47,9 @@ export default function SelectionActions({ photos, onEndSelection }) {
         <>
             <ActionBar actions={actions} disabled={photos.length === 0} />
             {exportSheets}
+            {isPresetSheetOpen && (
+                <ApplyPresetSheet photoIds={photoIds} onDismiss={() => setIsPresetSheetOpen(false)} />
+            )}
         </>
     );
 }

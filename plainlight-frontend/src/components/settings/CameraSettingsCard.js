@@ -1,19 +1,12 @@
 import { View } from 'react-native';
 import { FORMAT_LABELS } from '../../photos/library/formatLabels';
 import { useServices } from '../../utilities/useServices';
+import { CAMERA_MENUS } from '../camera/cameraMenus';
 import SectionCard from '../SectionCard';
 import ChoiceSetting from './ChoiceSetting';
 import SettingsNote from './SettingsNote';
 import SwitchSetting from './SwitchSetting';
 import { useSettings } from './useSettings';
-
-const FORMAT_OPTIONS = ['jpeg', 'heif', 'raw'].map((value) => ({ value, label: FORMAT_LABELS[value] }));
-const ASPECT_OPTIONS = ['1:1', '4:3', '16:9'].map((value) => ({ value, label: value }));
-const GRID_OPTIONS = [
-    { value: 'off', label: 'Off' },
-    { value: 'thirds', label: 'Thirds' },
-    { value: 'golden', label: 'Golden ratio' },
-];
 
 export default function CameraSettingsCard() {
     const { locationProvider } = useServices();
@@ -28,21 +21,21 @@ export default function CameraSettingsCard() {
                 <ChoiceSetting
                     icon="file-image-outline"
                     label="Format"
-                    options={FORMAT_OPTIONS}
+                    options={CAMERA_MENUS.format.choices}
                     value={settings.defaultFormat}
                     onChange={(defaultFormat) => changeSettings({ defaultFormat })}
                 />
                 <ChoiceSetting
                     icon="aspect-ratio"
                     label="Aspect ratio"
-                    options={ASPECT_OPTIONS}
+                    options={CAMERA_MENUS.aspect.choices}
                     value={settings.defaultAspect}
                     onChange={(defaultAspect) => changeSettings({ defaultAspect })}
                 />
                 <ChoiceSetting
                     icon="grid"
                     label="Grid"
-                    options={GRID_OPTIONS}
+                    options={CAMERA_MENUS.grid.choices}
                     value={settings.grid}
                     onChange={(grid) => changeSettings({ grid })}
                 />

@@ -1,10 +1,11 @@
-import { Linking } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectSettings, updateSettings } from '../../store/settingsSlice';
 import { useNotice } from '../../utilities/useNotice';
+import { useServices } from '../../utilities/useServices';
 
 export function useSettings() {
     const dispatch = useDispatch();
+    const { cameras } = useServices();
     const showNotice = useNotice();
     const settings = useSelector(selectSettings);
     const showFailure = () => showNotice("Couldn't save that setting. Please try again.");
@@ -16,7 +17,7 @@ export function useSettings() {
     /** Sets the switch `key`, which turns on only if `requestPermission()` resolves to true. */
     async function changePermittedSwitch(key, isOn, { requestPermission, deniedMessage }) {
         if (isOn && !(await requestPermission())) {
-            showNotice(deniedMessage, { label: 'Settings', onPress: () => Linking.openSettings() });
+            showNotice(deniedMessage, { label: 'Settings', onPress: () => cameras.openSettings() });
         } else {
             await changeSettings({ [key]: isOn });
         }

@@ -2,6 +2,27 @@ import { parseEditStack, readEditStack, writeEditStack } from '../storage/editSt
 
 /** Saved edit stacks, and drafts: the Editor's unsaved work, kept in case the app closes. */
 export function createEditStorage({ database, files, records, jobQueue }) {
+    async function loadDraft(photoId) {
+        const row = await database.getFirstAsync('SELECT stack FROM drafts WHERE photo_id = ?', [photoId]);
+        return (row && parseEditStack(row.stack)) ?? null;
+    }
+
+    function saveDraft(stack) {
+        const parameters = [stack.photoId, JSON.stringify(stack)];
+        return database.runAsync('REPLACE INTO drafts (photo_id, stack) VALUES (?, ?)', parameters);
+    }
+
+    // The Editor reopens on a draft, so a draft without the change would revert it at the next save.
+    async function updateDrafts(photos, transformStack) {
+        for (const row of await database.getAllAsync('SELECT photo_id, stack FROM drafts')) {
+            const photo = photos.find(({ id }) => id === row.photo_id);
+            const draft = photo && parseEditStack(row.stack);
+            if (draft) {
+                await saveDraft(transformStack(draft, photo));
+            }
+        }
+    }
+
     async function commitChanges(photoIds, getChanges) {
         const photos = await records.updatePhotos(photoIds, getChanges);
         jobQueue.schedulePhotos(photoIds, { isUrgent: photoIds.length === 1 });
@@ -9,30 +30,22 @@ export function createEditStorage({ database, files, records, jobQueue }) {
     }
 
     /** Saves `transformStack(stack, photo)` for every photo or for none. An unchanged stack is not written. */
-    function updateEditStacks(photoIds, transformStack) {
-        return commitChanges(photoIds, async (photo) => {
+    async function updateEditStacks(photoIds, transformStack) {
+        const photos = await commitChanges(photoIds, async (photo) => {
             const stack = await readEditStack(files, photo);
             const nextStack = transformStack(stack, photo);
             return nextStack === stack ? {} : writeEditStack(files, photo, nextStack);
         });
-    }
-
-    async function loadDraft(photoId) {
-        const row = await database.getFirstAsync('SELECT stack FROM drafts WHERE photo_id = ?', [photoId]);
-        return (row && parseEditStack(row.stack)) ?? null;
+        await updateDrafts(photos, transformStack);
     }
 
     return {
-        updateEditStacks,
-        loadDraft,
         // The record is read again because the caller's copy may name a revision that was since replaced.
         loadEditStack: async (photo) => readEditStack(files, (await records.getPhoto(photo.id)) ?? photo),
         saveEditStack: (stack) => commitChanges([stack.photoId], (photo) => writeEditStack(files, photo, stack)),
-        saveDraft: (stack) =>
-            database.runAsync('REPLACE INTO drafts (photo_id, stack) VALUES (?, ?)', [
-                stack.photoId,
-                JSON.stringify(stack),
-            ]),
+        updateEditStacks,
+        loadDraft,
+        saveDraft,
         discardDraft: (photoId) => database.runAsync('DELETE FROM drafts WHERE photo_id = ?', [photoId]),
     };
 }

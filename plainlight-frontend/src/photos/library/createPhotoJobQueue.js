@@ -47,7 +47,8 @@ export function createPhotoJobQueue(context) {
 
     async function prepareIfNeeded(photoId) {
         const photo = await getAvailablePhoto(photoId);
-        if (photo.workingCopyPath && (await files.exists(photo.workingCopyPath))) {
+        // Comparing the size also catches a working copy that a power loss truncated.
+        if (photo.workingCopyPath && (await files.getSize(photo.workingCopyPath)) === photo.workingCopyByteCount) {
             return photo;
         }
         await engine.enqueue(() => runWithCrashGuard(photo, preparePhoto), { priority: 'user' });

@@ -48,6 +48,8 @@ async function storeWorkingCopy({ decoder, files, records }, photoId) {
         return {
             ...details,
             workingCopyPath,
+            workingCopyByteCount: workingCopy.bytes.length,
+            isThumbnailStale: true,
             isRawPreview: workingCopy.isRawPreview,
             aspect: photo.aspect ?? classifyAspect(details),
             contentHash: contentHash ?? (await hashContent(bytes)),

@@ -1,3 +1,4 @@
+import PQueue from 'p-queue';
 import { MIGRATIONS } from './migrations';
 
 async function openMigratedConnection(openDatabase) {
@@ -14,6 +15,8 @@ async function openMigratedConnection(openDatabase) {
 
 /** Returns expo-sqlite's query methods on a connection that is opened and migrated on first use. */
 export function createDatabase({ openDatabase }) {
+    // On a phone each query is several calls on a thread pool, so overlapping writes could commit out of order.
+    const queryQueue = new PQueue({ concurrency: 1 });
     let connectionPromise = null;
 
     function getConnection() {
@@ -24,9 +27,13 @@ export function createDatabase({ openDatabase }) {
         return connectionPromise;
     }
 
+    function createQueryMethod(methodName) {
+        return (...query) => queryQueue.add(async () => (await getConnection())[methodName](...query));
+    }
+
     return {
-        runAsync: async (...query) => (await getConnection()).runAsync(...query),
-        getAllAsync: async (...query) => (await getConnection()).getAllAsync(...query),
-        getFirstAsync: async (...query) => (await getConnection()).getFirstAsync(...query),
+        runAsync: createQueryMethod('runAsync'),
+        getAllAsync: createQueryMethod('getAllAsync'),
+        getFirstAsync: createQueryMethod('getFirstAsync'),
     };
 }

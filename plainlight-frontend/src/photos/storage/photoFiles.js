@@ -1,11 +1,11 @@
 import { createId } from '../../utilities/createId';
+import { FILE_TYPES } from './fileTypes';
 
 export const PHOTOS_DIRECTORY = 'photos';
 
-const FILE_EXTENSIONS = { jpeg: 'jpg', heif: 'heic', raw: 'dng', png: 'png', webp: 'webp', avif: 'avif' };
-
 export const getPhotoDirectory = (photoId) => `${PHOTOS_DIRECTORY}/${photoId}`;
-export const getOriginalPath = (photoId, format) => `${getPhotoDirectory(photoId)}/original.${FILE_EXTENSIONS[format]}`;
+export const getOriginalPath = (photoId, format) =>
+    `${getPhotoDirectory(photoId)}/original.${FILE_TYPES[format].extension}`;
 export const getCutOriginalPath = (photoId) => `${getPhotoDirectory(photoId)}/original-cut.jpg`;
 
 /** A copy of the photo's first record, from which a lost or damaged record is rebuilt. */

@@ -1,14 +1,17 @@
 import { Image } from 'expo-image';
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { selectPhotoById } from '../../../store/librarySlice';
 import { sharedStyles } from '../../../styles/theme';
 import { useServices } from '../../../utilities/useServices';
+import { PagerContext } from './PagerContext';
 import RenderedPhoto from './RenderedPhoto';
 
 /** One page of the pager. Its thumbnail shows until the page is current and the photo is rendered. */
-export default function PhotoPage({ photoId, isCurrent, viewport, showsOriginal, zoom }) {
+export default function PhotoPage({ photoId }) {
+    const { currentPhotoId, viewport, showsOriginal, zoom } = useContext(PagerContext);
     const { files } = useServices();
     const photo = useSelector((state) => selectPhotoById(state, photoId));
     const placeholder = photo.thumbnailPath ? (
@@ -23,7 +26,7 @@ export default function PhotoPage({ photoId, isCurrent, viewport, showsOriginal,
         <ActivityIndicator aria-label="Preparing photo" style={sharedStyles.fill} />
     );
 
-    if (!isCurrent) {
+    if (photoId !== currentPhotoId) {
         return <View style={viewport}>{placeholder}</View>;
     }
     return (

@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import identity from 'lodash/identity';
+import { memo, useCallback, useRef, useState } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
 import { sharedStyles } from '../../../styles/theme';
 import { useLayoutSize } from '../../../utilities/useLayoutSize';
 import { useStableCallback } from '../../../utilities/useStableCallback';
 import { getVisibleRegion } from './getVisibleRegion';
+import { PagerContext } from './PagerContext';
 import PhotoPage from './PhotoPage';
 
 const MIN_ZOOM_LIMIT = 3;
@@ -15,72 +17,68 @@ const ACCESSIBILITY_ACTIONS = [
     { name: 'previous', label: 'Previous photo' },
 ];
 
-/** Swipes through `photoIds` and zooms the current `photo` up to one of its pixels for each screen pixel. */
+// Gallery resets its zoom whenever it renders, so its props change only with the page, and pages read PagerContext.
+const MemoizedGallery = memo(Gallery);
+const renderPage = (photoId) => <PhotoPage photoId={photoId} />;
+
+function getZoomLimit(photo, viewport) {
+    const actualSizeScale = Math.max(photo.width / viewport.width, photo.height / viewport.height) / PixelRatio.get();
+    return Math.max(MIN_ZOOM_LIMIT, actualSizeScale);
+}
+
+/** Swipes through `photoIds`, as they are when it mounts, and zooms the current `photo` up to its actual size. */
 export default function PhotoPager({ photoIds, photo, showsOriginal, onPhotoChange }) {
     const galleryRef = useRef(null);
-    const isFocused = useIsFocused();
     const [viewport, onLayout] = useLayoutSize();
     const [zoom, setZoom] = useState(null);
-    const currentIndex = photoIds.indexOf(photo.id);
+    const [pageIds] = useState(photoIds);
+    const currentIndex = pageIds.indexOf(photo.id);
+    // Only the current page holds a decoded photo, and none does while another screen is on top.
+    const currentPhotoId = useIsFocused() ? photo.id : null;
 
     const handleIndexChange = useStableCallback((index) => {
         if (index !== currentIndex) {
             setZoom(null);
-            onPhotoChange(photoIds[index]);
+            onPhotoChange(pageIds[index]);
         }
     });
 
-    function handleGestureEnd() {
+    const updateZoom = useCallback(() => {
         const zoomState = galleryRef.current?.getState();
         setZoom(zoomState?.scale > 1 ? { scale: zoomState.scale, region: getVisibleRegion(zoomState) } : null);
-    }
+    }, []);
 
     function handleAccessibilityAction({ nativeEvent }) {
         galleryRef.current.setIndex(currentIndex + (nativeEvent.actionName === 'next' ? 1 : -1));
     }
 
-    function getZoomLimit() {
-        const actualSizeScale =
-            Math.max(photo.width / viewport.width, photo.height / viewport.height) / PixelRatio.get();
-        return Math.max(MIN_ZOOM_LIMIT, actualSizeScale);
-    }
-
-    // Only the page in view holds a decoded photo, and it lets go of it while the Editor is open.
-    const renderPage = (photoId) => (
-        <PhotoPage
-            photoId={photoId}
-            viewport={viewport}
-            isCurrent={isFocused && photoId === photo.id}
-            showsOriginal={showsOriginal}
-            zoom={zoom}
-        />
-    );
-
     return (
         <View
             accessible
             role="img"
-            aria-label={`Photo ${currentIndex + 1} of ${photoIds.length}`}
+            aria-label={`Photo ${currentIndex + 1} of ${pageIds.length}`}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={handleAccessibilityAction}
             style={sharedStyles.fill}
             onLayout={onLayout}
         >
             {viewport.width > 0 && (
-                <Gallery
-                    ref={galleryRef}
-                    data={photoIds}
-                    initialIndex={currentIndex}
-                    keyExtractor={(photoId) => photoId}
-                    renderItem={renderPage}
-                    windowSize={3}
-                    gap={PAGE_GAP}
-                    maxScale={getZoomLimit()}
-                    tapOnEdgeToItem={false}
-                    onIndexChange={handleIndexChange}
-                    onGestureEnd={handleGestureEnd}
-                    onZoomEnd={() => setZoom(null)}
-                />
+                <PagerContext value={{ currentPhotoId, viewport, showsOriginal, zoom }}>
+                    <MemoizedGallery
+                        ref={galleryRef}
+                        data={pageIds}
+                        initialIndex={currentIndex}
+                        keyExtractor={identity}
+                        renderItem={renderPage}
+                        windowSize={3}
+                        gap={PAGE_GAP}
+                        maxScale={getZoomLimit(photo, viewport)}
+                        tapOnEdgeToItem={false}
+                        onIndexChange={handleIndexChange}
+                        onGestureEnd={updateZoom}
+                        onZoomEnd={updateZoom}
+                    />
+                </PagerContext>
             )}
         </View>
     );

@@ -1,0 +1,100 @@
+import sharp from 'sharp';
+import { createTestDevice, setExposure } from '../../../test/storage/createTestDevice';
+import { FORMAT_VERSION } from '../../edits/editStack';
+
+let device;
+let library;
+let photo;
+
+beforeEach(async () => {
+    device = await createTestDevice();
+    ({ library } = await device.launchApp());
+    photo = await device.importImage(library);
+});
+
+async function saveExposure(exposure) {
+    await library.saveEditStack(setExposure(await library.loadEditStack(photo), exposure));
+    await library.waitUntilIdle();
+    return library.getPhoto(photo.id);
+}
+
+async function readThumbnailLevel({ thumbnailPath }) {
+    return (await sharp(device.contents.get(thumbnailPath)).greyscale().raw().toBuffer())[0];
+}
+
+test('a saved stack is the same after a relaunch', async () => {
+    const stack = setExposure(await library.loadEditStack(photo), 1);
+    await library.saveEditStack(stack);
+    await library.waitUntilIdle();
+    ({ library } = await device.launchApp());
+    expect(await library.loadEditStack(photo)).toEqual(stack);
+});
+
+test('a photo counts as edited only while its edit changes the picture', async () => {
+    expect((await saveExposure(1)).isEdited).toBe(true);
+    expect((await saveExposure(0)).isEdited).toBe(false);
+});
+
+test('the thumbnail shows the last of two saves in quick succession', async () => {
+    const initialLevel = await readThumbnailLevel(photo);
+    await library.updateEditStacks([photo.id], (stack) => setExposure(stack, 2));
+    expect(await readThumbnailLevel(await saveExposure(-2))).toBeLessThan(initialLevel - 30);
+});
+
+test('repeated saves do not accumulate files', async () => {
+    await saveExposure(1);
+    await saveExposure(2);
+    const fileCount = device.contents.size;
+    await saveExposure(3);
+    expect(device.contents.size).toBe(fileCount);
+});
+
+test('a damaged stack gives way to the previous revision', async () => {
+    await saveExposure(1);
+    const { editPaths } = await saveExposure(2);
+    await device.files.writeText(editPaths[0], '{"steps": [');
+    expect((await library.loadEditStack(photo)).params.exposure).toBe(1);
+});
+
+test('a photo whose only stack is missing opens unedited', async () => {
+    await device.files.remove((await saveExposure(1)).editPaths[0]);
+    expect((await library.loadEditStack(photo)).steps).toEqual([]);
+});
+
+test('a stack in a newer format is refused instead of replaced', async () => {
+    const { editPaths } = await saveExposure(1);
+    await device.files.writeText(editPaths[0], JSON.stringify({ formatVersion: FORMAT_VERSION + 1 }));
+    await expect(library.updateEditStacks([photo.id], (stack) => setExposure(stack, 2))).rejects.toThrow(
+        'newer version',
+    );
+});
+
+describe('a draft', () => {
+    let draft;
+
+    beforeEach(async () => {
+        draft = setExposure(await library.loadEditStack(photo), 1);
+        await library.saveDraft(draft);
+    });
+
+    test('survives a relaunch', async () => {
+        ({ library } = await device.launchApp());
+        expect(await library.loadDraft(photo.id)).toEqual(draft);
+    });
+
+    test('receives a batch edit on top of its own steps', async () => {
+        await library.updateEditStacks([photo.id], (stack) => setExposure(stack, 2));
+        await library.waitUntilIdle();
+        expect(await library.loadDraft(photo.id)).toMatchObject({ cursor: 2, params: { exposure: 2 } });
+    });
+
+    test('is gone once discarded', async () => {
+        await library.discardDraft(photo.id);
+        expect(await library.loadDraft(photo.id)).toBeNull();
+    });
+
+    test('is deleted with its photo', async () => {
+        await library.purgePhotos([photo.id]);
+        expect(await library.loadDraft(photo.id)).toBeNull();
+    });
+});

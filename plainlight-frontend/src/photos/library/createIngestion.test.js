@@ -1,0 +1,150 @@
+import sharp from 'sharp';
+import { createImageBytes, createTestDevice } from '../../../test/storage/createTestDevice';
+import { inspectPhoto } from '../metadata/inspectPhoto';
+import { importBatch } from './importBatch';
+
+let device;
+let runtime;
+let library;
+
+beforeEach(async () => {
+    device = await createTestDevice();
+    runtime = await device.launchApp();
+    library = runtime.library;
+});
+
+afterEach(() => library.waitUntilIdle());
+
+const readOriginal = (photo) => Buffer.from(device.contents.get(photo.fileUri));
+
+describe('import', () => {
+    test('keeps the file byte for byte', async () => {
+        const photo = await device.importImage(library);
+        expect(readOriginal(photo)).toEqual(await createImageBytes());
+    });
+
+    test('gives one photo for the same bytes under two names, even at the same time', async () => {
+        const bytes = await createImageBytes();
+        const results = await Promise.all(
+            ['a.jpg', 'b.jpg'].map((name) => library.importFile(device.addExternalFile(bytes, name))),
+        );
+        expect(results.map(({ outcome }) => outcome)).toEqual(['imported', 'duplicate']);
+        expect(await library.listPhotos()).toHaveLength(1);
+    });
+
+    test('gives two photos for different bytes under one name', async () => {
+        await device.importImage(library, { color: 'red' });
+        await device.importImage(library, { color: 'blue' });
+        expect(await library.listPhotos()).toHaveLength(2);
+    });
+
+    test('restores a photo that is in the bin', async () => {
+        const { id } = await device.importImage(library);
+        await library.trashPhotos([id]);
+        const result = await library.importFile(device.addExternalFile(await createImageBytes()));
+        expect(result).toMatchObject({ outcome: 'restored', photo: { id, state: 'active', trashedAt: null } });
+    });
+
+    test('leaves nothing behind when the pixels cannot be decoded', async () => {
+        const createWorkingCopy = () => Promise.reject(new Error('Invalid scan'));
+        ({ library } = await device.launchApp({ decoderOverrides: { createWorkingCopy } }));
+        await expect(device.importImage(library)).rejects.toThrow('Invalid scan');
+        expect(await library.listPhotos()).toEqual([]);
+        expect(device.contents.size).toBe(0);
+    });
+});
+
+describe('batch import', () => {
+    test('names each skipped file with its reason, and goes on', async () => {
+        const bytes = await createImageBytes();
+        const pickedFiles = [
+            device.addExternalFile([], 'empty.jpg'),
+            device.addExternalFile(bytes, 'first.jpg'),
+            device.addExternalFile(bytes, 'copy.jpg'),
+        ];
+        const summary = await importBatch(runtime, pickedFiles, {
+            signal: new AbortController().signal,
+            onFileStart() {},
+        });
+        expect(summary.importedCount).toBe(1);
+        expect(summary.skippedFiles).toEqual([
+            { name: 'empty.jpg', reason: 'This file is empty.' },
+            { name: 'copy.jpg', reason: 'Already in your library.' },
+        ]);
+    });
+
+    test('stops after the current file when aborted', async () => {
+        const controller = new AbortController();
+        const pickedFiles = [
+            device.addExternalFile(await createImageBytes({ color: 'red' })),
+            device.addExternalFile(await createImageBytes({ color: 'blue' })),
+        ];
+        await importBatch(runtime, pickedFiles, { signal: controller.signal, onFileStart: () => controller.abort() });
+        expect(await library.listPhotos()).toHaveLength(1);
+    });
+});
+
+describe('capture', () => {
+    async function capturePhoto(bytes, options) {
+        const { id } = await library.addCapture({ uri: device.addExternalFile(bytes).uri, ...options });
+        return library.waitUntilReady(id);
+    }
+
+    test('keeps a JPEG that fits the ratio byte for byte', async () => {
+        const bytes = await createImageBytes();
+        expect(readOriginal(await capturePhoto(bytes, { aspect: '4:3' }))).toEqual(bytes);
+    });
+
+    test.each([
+        ['1:1', { width: 32, height: 24 }, { width: 24, height: 24 }],
+        ['16:9', { width: 32, height: 24 }, { width: 32, height: 18 }],
+        ['16:9', { width: 24, height: 32 }, { width: 18, height: 32 }],
+    ])('cuts to %s a JPEG of %j', async (aspect, size, expectedSize) => {
+        const photo = await capturePhoto(await createImageBytes(size), { aspect });
+        expect(photo).toMatchObject({ ...expectedSize, aspect });
+        expect(await sharp(readOriginal(photo)).metadata()).toMatchObject(expectedSize);
+    });
+
+    test('writes the EXIF and the location into the cut file', async () => {
+        const photo = await capturePhoto(await createImageBytes(), {
+            aspect: '1:1',
+            location: { lat: 48.5, lon: -3.25 },
+        });
+        expect(inspectPhoto(device.contents.get(photo.fileUri))).toMatchObject({
+            lat: 48.5,
+            lon: -3.25,
+            exif: { model: 'Test camera' },
+        });
+    });
+
+    test('gives another format its ratio as an initial crop, which is not an edit', async () => {
+        const photo = await capturePhoto(await createImageBytes({ format: 'png' }), { aspect: '1:1' });
+        const [savedPhoto] = await library.saveEditStack(await library.loadEditStack(photo));
+        expect(savedPhoto).toMatchObject({
+            width: 16,
+            initialCropRect: { x: 0.125, y: 0, w: 0.75, h: 1 },
+            isEdited: false,
+        });
+    });
+
+    test('does not cut a JPEG that memory cannot hold at full size', async () => {
+        ({ library } = await device.launchApp({ decoderOverrides: { getMaxLongEdge: () => 8 } }));
+        const photo = await capturePhoto(await createImageBytes(), { aspect: '1:1' });
+        expect(photo).toMatchObject({ width: 16, initialCropRect: { w: 0.75 } });
+    });
+
+    test('keeps two shots with identical bytes', async () => {
+        const bytes = await createImageBytes();
+        await capturePhoto(bytes, { aspect: '4:3' });
+        await capturePhoto(bytes, { aspect: '4:3' });
+        expect(await library.listPhotos()).toHaveLength(2);
+    });
+
+    test('is refused when storage is low', async () => {
+        device.files.getFreeByteCount = async () => 1000;
+        ({ library } = await device.launchApp());
+        await expect(capturePhoto(await createImageBytes(), { aspect: '4:3' })).rejects.toThrow(
+            'Not enough space; photo not saved',
+        );
+    });
+});

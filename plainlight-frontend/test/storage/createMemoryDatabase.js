@@ -1,0 +1,36 @@
+import initializeSqlJs from 'sql.js';
+
+/** In-memory SQLite. Each call of the returned `openDatabase` adapter reopens the same data, as a new launch does. */
+export async function createMemoryDatabase(initialBytes) {
+    const { Database } = await initializeSqlJs();
+    let database = new Database(initialBytes);
+
+    async function getAllAsync(sql, parameters) {
+        const [{ columns, values } = { values: [] }] = database.exec(sql, parameters);
+        return values.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
+    }
+
+    async function withTransactionAsync(runStatements) {
+        database.run('BEGIN');
+        try {
+            await runStatements();
+            database.run('COMMIT');
+        } catch (error) {
+            database.run('ROLLBACK');
+            throw error;
+        }
+    }
+
+    async function openDatabase() {
+        database = new Database(database.export());
+        return {
+            execAsync: getAllAsync,
+            runAsync: getAllAsync,
+            getAllAsync,
+            getFirstAsync: async (sql, parameters) => (await getAllAsync(sql, parameters))[0] ?? null,
+            withTransactionAsync,
+        };
+    }
+
+    return { openDatabase, exportBytes: () => database.export() };
+}

@@ -1,0 +1,64 @@
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
+
+const getFirstHalf = (values) => values.slice(0, Math.floor(values.length / 2));
+
+/**
+ * Returns the file adapters on the map `contents`, from path to bytes. `interruptedFiles` holds what each operation
+ * that is not atomic on a phone leaves behind when it stops halfway.
+ */
+export function createMemoryFiles(initialContents) {
+    const contents = new Map(initialContents);
+    const externalContents = new Map();
+
+    const listTree = (path) => [...contents.keys()].filter((key) => key === path || key.startsWith(`${path}/`));
+    const writeFile = (path, content) => contents.set(path, Uint8Array.from(Buffer.from(content)));
+    const removeFiles = (paths) => paths.forEach((path) => contents.delete(path));
+
+    function readFile(path) {
+        if (!contents.has(path)) {
+            throw new Error(`No such file: ${path}`);
+        }
+        return contents.get(path);
+    }
+
+    const files = {
+        exists: async (path) => listTree(path).length > 0,
+        readBytes: async (path) => readFile(path),
+        readText: async (path) => Buffer.from(readFile(path)).toString(),
+        writeBytes: async (path, bytes) => writeFile(path, bytes),
+        writeText: async (path, text) => writeFile(path, text),
+        copyFrom: async (uri, path) => writeFile(path, externalContents.get(uri)),
+        async move(fromPath, toPath) {
+            writeFile(toPath, readFile(fromPath));
+            contents.delete(fromPath);
+        },
+        remove: async (path) => removeFiles(listTree(path)),
+        list: async (path) => uniq(listTree(path).map((key) => key.slice(path.length + 1).split('/')[0])),
+        getSize: async (path) => sumBy(listTree(path), (key) => contents.get(key).length),
+        getFreeByteCount: async () => 1e12,
+    };
+
+    const interruptedFiles = {
+        writeBytes: (path, bytes) => writeFile(path, getFirstHalf(bytes)),
+        writeText: (path, text) => writeFile(path, getFirstHalf(text)),
+        copyFrom: (uri, path) => writeFile(path, getFirstHalf(externalContents.get(uri))),
+        move: (fromPath, toPath) => contents.delete(toPath),
+        remove: (path) => removeFiles(getFirstHalf(listTree(path))),
+    };
+
+    const externalFiles = {
+        getSize: async (uri) => externalContents.get(uri).length,
+        readBytes: async (uri) => externalContents.get(uri),
+        release: async (uri) => externalContents.delete(uri),
+    };
+
+    /** Returns `bytes` as a picker or a camera hands them over. */
+    function addExternalFile(bytes, name = 'photo.jpg') {
+        const uri = `file:///cache/${externalContents.size}/${name}`;
+        externalContents.set(uri, Uint8Array.from(bytes));
+        return { uri, name };
+    }
+
+    return { contents, files, interruptedFiles, externalFiles, addExternalFile };
+}

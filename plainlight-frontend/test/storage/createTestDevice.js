@@ -1,0 +1,71 @@
+import once from 'lodash/once';
+import sharp from 'sharp';
+import { pushStep } from '../../src/edits/editStack';
+import { createJobQueue } from '../../src/engine/createJobQueue';
+import { createDecoder } from '../../src/photos/decoding/createDecoder';
+import { createLibrary } from '../../src/photos/library/createLibrary';
+import { createDatabase } from '../../src/photos/storage/createDatabase';
+import { createTestEngine } from '../createTestEngine';
+import { createFaultInjector } from './createFaultInjector';
+import { createMemoryDatabase } from './createMemoryDatabase';
+import { createMemoryFiles } from './createMemoryFiles';
+
+jest.mock('expo-crypto', () => ({
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digest: async (algorithm, bytes) => require('node:crypto').createHash(algorithm).update(bytes).digest(),
+}));
+
+const getTestEngine = once(createTestEngine);
+
+export function createImageBytes({ color = '#6080a0', width = 16, height = 12, format = 'jpeg' } = {}) {
+    const image = sharp({ create: { width, height, channels: 3, background: color } });
+    return image
+        .withExif({ IFD0: { Model: 'Test camera' } })
+        .toFormat(format)
+        .toBuffer();
+}
+
+export function setExposure(stack, exposure) {
+    return pushStep(stack, { params: { exposure } }, { kind: 'manual' });
+}
+
+/** Returns storage that outlives launches, on which the real library, decoder and engine run. */
+export async function createTestDevice({ contents, databaseBytes } = {}) {
+    const { Skia, engine: sharedEngine } = await getTestEngine();
+    const storage = createMemoryFiles(contents);
+    const { openDatabase, exportBytes } = await createMemoryDatabase(databaseBytes);
+    const imageCodec = {
+        decodableFormats: ['jpeg', 'png'],
+        memoryByteCount: 4e9,
+        decode: async ({ bytes }) => Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)),
+    };
+
+    /** Returns the objects of a new process. `decoderOverrides` replaces methods of the decoder. */
+    function createTestRuntime({ faultInjector = createFaultInjector(), decoderOverrides } = {}) {
+        const { externalFiles } = storage;
+        const files = faultInjector.wrapAdapter(storage.files, storage.interruptedFiles);
+        const database = createDatabase({ openDatabase: async () => faultInjector.wrapAdapter(await openDatabase()) });
+        const engine = { ...sharedEngine, enqueue: createJobQueue() };
+        const decoder = { ...createDecoder({ Skia, engine, imageCodec, files }), ...decoderOverrides };
+        return { database, externalFiles, library: createLibrary({ database, decoder, engine, externalFiles, files }) };
+    }
+
+    /** Starts a new process and resolves to its runtime once the launch tasks are done. */
+    async function launchApp(options) {
+        const runtime = createTestRuntime(options);
+        runtime.library.runLaunchTasks(await runtime.library.listPhotos(), { binDays: 30 });
+        await runtime.library.waitUntilIdle();
+        return runtime;
+    }
+
+    /** Imports an image of `imageOptions` and resolves to its record once the thumbnail exists. */
+    async function importImage(library, imageOptions) {
+        const { photo } = await library.importFile(storage.addExternalFile(await createImageBytes(imageOptions)));
+        await library.waitUntilIdle();
+        return library.getPhoto(photo.id);
+    }
+
+    const copyDevice = () => createTestDevice({ contents: storage.contents, databaseBytes: exportBytes() });
+
+    return { ...storage, copyDevice, createTestRuntime, launchApp, importImage };
+}
