@@ -17,7 +17,7 @@ import { useSelection } from '../components/library/useSelection';
 import MessagePanel from '../components/MessagePanel';
 import ScreenContainer from '../components/ScreenContainer';
 import { PHOTO_FILTERS } from '../photos/library/photoFilters';
-import { selectFilteredPhotos, selectLastImportIds, selectNewestPhoto } from '../store/librarySlice';
+import { selectActivePhotos, selectFilteredPhotos, selectLastImportIds } from '../store/librarySlice';
 import { palette, sharedStyles } from '../styles/theme';
 
 const EMPTY_FILTER_STATES = {
@@ -30,7 +30,7 @@ const EMPTY_FILTER_STATES = {
 export default function LibraryScreen({ navigation }) {
     const [filter, setFilter] = useState('all');
     const photos = useSelector((state) => selectFilteredPhotos(state, filter));
-    const hasPhotos = useSelector((state) => Boolean(selectNewestPhoto(state)));
+    const hasPhotos = useSelector((state) => selectActivePhotos(state).length > 0);
     const lastImportIds = useSelector(selectLastImportIds);
     const sections = useMemo(() => groupByDate(photos), [photos]);
     const selection = useSelection(photos);

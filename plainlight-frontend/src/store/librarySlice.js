@@ -76,6 +76,5 @@ export const selectFilteredPhotos = createSelector(
 
 export const selectLibraryStatus = (state) => state.library.status;
 export const selectPhotoById = (state, photoId) => selectPhotosById(state).get(photoId);
-export const selectNewestPhoto = (state) => selectActivePhotos(state)[0];
 
 export default librarySlice.reducer;

@@ -5,7 +5,7 @@ import { UserError } from '../../utilities/UserError';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { assertFileSize } from '../metadata/limits';
 import { hashContent } from '../storage/hashContent';
-import { getInitialRecordPath, getOriginalPath, writeAtomically } from '../storage/photoFiles';
+import { getInitialRecordPath, getOriginalPath, getPhotoDirectory, writeAtomically } from '../storage/photoFiles';
 import { createPhotoRecord } from './createPhotoRecord';
 
 // Room for the working copy, the thumbnail and the database's journal.
@@ -23,12 +23,24 @@ export function createIngestion({ files, externalFiles, records, jobQueue, recyc
         return createPhotoRecord({ ...fields, id, fileUri: getOriginalPath(id, fields.format) });
     }
 
-    async function storePhoto(photo, uri, byteCount) {
+    async function assertFreeSpace(byteCount = 0) {
         if ((await files.getFreeByteCount()) < byteCount + RESERVED_BYTE_COUNT) {
             throw new UserError('Not enough space; photo not saved', { code: 'storage-full' });
         }
-        await files.writeText(getInitialRecordPath(photo.id), JSON.stringify(photo));
-        await writeAtomically(files, photo.fileUri, (path) => files.copyFrom(uri, path));
+    }
+
+    /** If only the record fails, the original stays, and the next launch takes it in. */
+    async function storePhoto(photo, uri, byteCount) {
+        await assertFreeSpace(byteCount);
+        try {
+            await files.writeText(getInitialRecordPath(photo.id), JSON.stringify(photo));
+            await writeAtomically(files, photo.fileUri, (path) => files.copyFrom(uri, path));
+        } catch (error) {
+            await files.remove(getPhotoDirectory(photo.id));
+            // Another app may have filled the disk since the first check.
+            await assertFreeSpace(byteCount);
+            throw error;
+        }
         await records.insertPhoto(photo);
     }
 
@@ -95,6 +107,7 @@ export function createIngestion({ files, externalFiles, records, jobQueue, recyc
 
     return {
         addCapture,
+        assertFreeSpace,
         /** Resolves to `{photo, outcome}`, where `outcome` is 'imported', 'duplicate' or 'restored'. */
         importFile: (pickedFile) => importQueue.add(() => importFile(pickedFile)),
         /** Such a photo's directory may precede its record, so recovery must leave it alone. */
