@@ -1,1 +1,5 @@
-export default { displayName: 'backend', testEnvironment: 'node' };
+export default {
+    displayName: 'backend',
+    testEnvironment: 'node',
+    transform: { '\\.js$': ['babel-jest', { rootMode: 'upward' }] },
+};

@@ -9,3 +9,10 @@ export const CONTENT_CHANGE_NOTE = "Content changes aren't supported";
 export function getQuotaLimit({ isMember }) {
     return isMember ? DAILY_QUOTAS.member : DAILY_QUOTAS.free;
 }
+
+/** Returns the next midnight in UTC as an ISO string. */
+export function getQuotaResetTime() {
+    const resetTime = new Date();
+    resetTime.setUTCHours(24, 0, 0, 0);
+    return resetTime.toISOString();
+}

@@ -1,0 +1,14 @@
+import { createMailSender } from './src/client/mailSender.js';
+import { createSmsSender } from './src/client/smsSender.js';
+import { createVisionModel } from './src/client/visionModel.js';
+import { readSettings, SETTINGS_SCHEMA } from './src/config/settings.js';
+import { startServer } from './src/startServer.js';
+
+const settings = readSettings(SETTINGS_SCHEMA, process.env);
+
+await startServer({
+    settings,
+    mailSender: createMailSender(settings),
+    smsSender: settings.SMS_URL ? createSmsSender(settings) : null,
+    visionModel: createVisionModel(settings),
+});

@@ -1,0 +1,25 @@
+import { parseAddress } from './parseAddress.js';
+
+test('an email address is lowercased and loses its spaces', () => {
+    expect(parseAddress(' Ana @Plainlight.TEST ')).toEqual({ channel: 'mail', address: 'ana@plainlight.test' });
+});
+
+test.each(['+447700900123', '+44 7700 900123', '(+44) 7700-900.123', '+44 (0)7700 900123'])(
+    '%s is normalized to E.164',
+    (text) => {
+        expect(parseAddress(text)).toEqual({ channel: 'sms', address: '+447700900123' });
+    },
+);
+
+test.each([
+    '',
+    'ana',
+    '07700 900123',
+    '+44 12',
+    'ana@plainlight.test,ben@plainlight.test',
+    'Ana <ana@plainlight.test>',
+    'ana@plainlight.test\r\nBcc: ben@plainlight.test',
+    'ana\0@plainlight.test',
+])('%j is invalid', (text) => {
+    expect(parseAddress(text)).toBeNull();
+});

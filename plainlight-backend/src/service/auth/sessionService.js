@@ -1,0 +1,40 @@
+import { jwtVerify, SignJWT } from 'jose';
+import { deleteSession, insertSession } from '../../repository/sessions.js';
+import { deleteUser, findUserBySession } from '../../repository/users.js';
+import { ApiError } from '../ApiError.js';
+
+const TOKEN_ALGORITHM = 'HS256';
+const SESSION_LIFETIME_MS = 90 * 24 * 3600_000;
+
+/** A session is `{id, token, user}`. The token is a JWT whose `jti` names a row, so deleting the row revokes it. */
+export function createSessionService({ settings, database }) {
+    const signingKey = new TextEncoder().encode(settings.TOKEN_SECRET);
+
+    async function createSession(user) {
+        const expiresAt = new Date(Date.now() + SESSION_LIFETIME_MS);
+        const id = await insertSession(database, user.id, expiresAt);
+        const token = await new SignJWT({ sub: user.id, jti: id })
+            .setProtectedHeader({ alg: TOKEN_ALGORITHM })
+            .setExpirationTime(expiresAt)
+            .sign(signingKey);
+        return { id, token, user };
+    }
+
+    async function verifyToken(token) {
+        const { payload } = await jwtVerify(token, signingKey, { algorithms: [TOKEN_ALGORITHM] }).catch((error) => {
+            throw new ApiError('unauthorized', `Bearer token rejected: ${error.code}`);
+        });
+        const user = await findUserBySession(database, payload.jti);
+        if (!user) {
+            throw new ApiError('unauthorized', "The bearer token's session is revoked or expired");
+        }
+        return { id: payload.jti, token, user };
+    }
+
+    return {
+        createSession,
+        verifyToken,
+        revokeSession: (session) => deleteSession(database, session.id),
+        deleteAccount: (session) => deleteUser(database, session.user.id),
+    };
+}

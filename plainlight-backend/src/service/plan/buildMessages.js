@@ -1,0 +1,56 @@
+import round from 'lodash/round.js';
+import sum from 'lodash/sum.js';
+import { DEFAULT_PARAMS, diffParams, sanitizePlan } from 'plainlight-params';
+import { SYSTEM_PROMPT } from './systemPrompt.js';
+
+function getBinLevel(counts, binIndex) {
+    return ((binIndex + 0.5) * 256) / counts.length;
+}
+
+function computeMeanLevel(counts) {
+    return Math.round(sum(counts.map((count, binIndex) => count * getBinLevel(counts, binIndex))) / sum(counts));
+}
+
+function computeQuantileLevel(counts, fraction) {
+    const targetCount = sum(counts) * fraction;
+    let binIndex = 0;
+    let cumulativeCount = counts[0];
+    while (cumulativeCount < targetCount) {
+        binIndex += 1;
+        cumulativeCount += counts[binIndex];
+    }
+    return getBinLevel(counts, binIndex);
+}
+
+// A summary costs far fewer tokens than the 256 counts.
+function summarizeHistogram({ r, g, b, luma }) {
+    return {
+        lumaP5: computeQuantileLevel(luma, 0.05),
+        lumaMedian: computeQuantileLevel(luma, 0.5),
+        lumaP95: computeQuantileLevel(luma, 0.95),
+        meanRgb: [r, g, b].map(computeMeanLevel),
+        darkestPct: round((100 * luma[0]) / sum(luma), 1),
+        brightestPct: round((100 * luma.at(-1)) / sum(luma), 1),
+    };
+}
+
+function buildImagePart(base64Jpeg) {
+    return { type: 'image_url', image_url: { url: `data:image/jpeg;base64,${base64Jpeg}` } };
+}
+
+/** Returns the chat messages for a plan request. The user's prompt appears only as a JSON string value. */
+export function buildMessages({ kind, prompt, params, histogram, image, reference }) {
+    const json = JSON.stringify({
+        task: kind,
+        look: prompt,
+        currentParams: diffParams(DEFAULT_PARAMS, sanitizePlan(params)).after,
+        levels: summarizeHistogram(histogram),
+    });
+    // Model servers tokenize chat template markers, such as <|im_end|>, even inside a message.
+    const text = json.replaceAll('<', '\\u003c');
+    const images = kind === 'imitate' ? [image, reference] : [image];
+    return [
+        { role: 'system', content: SYSTEM_PROMPT },
+        { role: 'user', content: [...images.map(buildImagePart), { type: 'text', text }] },
+    ];
+}

@@ -1,0 +1,36 @@
+import { ApiError } from '../ApiError.js';
+import { buildMessages } from './buildMessages.js';
+import { parseReply } from './parseReply.js';
+import { REPLY_SCHEMA } from './replySchema.js';
+
+export function createPlanService({ settings, quotaService, visionModel }) {
+    async function callModel(request, disconnectSignal) {
+        const timeoutSignal = AbortSignal.timeout(settings.MODEL_TIMEOUT_MS);
+        const signal = AbortSignal.any([disconnectSignal, timeoutSignal]);
+        try {
+            return await visionModel.completeChat({
+                messages: buildMessages(request),
+                replySchema: REPLY_SCHEMA,
+                signal,
+            });
+        } catch (error) {
+            if (disconnectSignal.aborted) {
+                throw new ApiError('client-disconnected', 'The client closed the connection');
+            }
+            if (timeoutSignal.aborted) {
+                throw new ApiError('timeout', `The model exceeded MODEL_TIMEOUT_MS (${settings.MODEL_TIMEOUT_MS})`);
+            }
+            throw error;
+        }
+    }
+
+    /** Returns `{plan, rationale}` with the updated quota. */
+    async function createPlan(user, request, disconnectSignal) {
+        const suggestion = await quotaService.chargeOnSuccess(user, async () =>
+            parseReply(await callModel(request, disconnectSignal), request),
+        );
+        return { ...suggestion, ...(await quotaService.getQuota(user)) };
+    }
+
+    return { createPlan };
+}
