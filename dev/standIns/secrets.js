@@ -1,1 +1,5 @@
-export const secrets = {};
+export const secrets = {
+    getItem: async (key) => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async (key) => localStorage.removeItem(key),
+};
