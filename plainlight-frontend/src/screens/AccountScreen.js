@@ -1,12 +1,28 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import AccountCard from '../components/account/AccountCard';
+import PrivacyCard from '../components/account/PrivacyCard';
 import BottomBar from '../components/BottomBar';
 import HeaderBand from '../components/HeaderBand';
 import ScreenContainer from '../components/ScreenContainer';
+import SettingsCards from '../components/settings/SettingsCards';
+import { sharedStyles } from '../styles/theme';
+import { useServices } from '../utilities/useServices';
 
 export default function AccountScreen() {
+    const { aiService } = useServices();
     return (
         <ScreenContainer>
             <HeaderBand title="Account" />
+            <ScrollView contentContainerStyle={[sharedStyles.column, styles.content]}>
+                <AccountCard />
+                <SettingsCards />
+                {aiService && <PrivacyCard />}
+            </ScrollView>
             <BottomBar />
         </ScreenContainer>
     );
 }
+
+const styles = StyleSheet.create({
+    content: { gap: 12, padding: 12 },
+});

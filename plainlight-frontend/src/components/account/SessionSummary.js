@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { getCurrentQuota } from '../../api/quota';
+import { palette, sharedStyles } from '../../styles/theme';
+import MutedText from '../MutedText';
+import ProgressLine from '../ProgressLine';
+import { formatRemainingCount, formatResetTime, MEMBER_BENEFIT } from './quotaText';
+
+export default function SessionSummary({ session }) {
+    const { usedCount } = getCurrentQuota(session);
+    return (
+        <>
+            <View style={[sharedStyles.row, styles.identity]}>
+                <View style={[sharedStyles.centered, styles.avatar]}>
+                    <Icon source={session.isMember ? 'star' : 'account'} size={26} color={palette.ink} />
+                </View>
+                <View style={sharedStyles.fill}>
+                    <Text role="heading" aria-level={2} variant="titleMedium">
+                        {session.isMember ? 'Member' : 'Free account'}
+                    </Text>
+                    <MutedText numberOfLines={1}>{session.address}</MutedText>
+                </View>
+            </View>
+            <View style={[sharedStyles.row, styles.counts]}>
+                <Text variant="bodyMedium">{`${usedCount} of ${session.quotaLimit} AI requests used`}</Text>
+                <Text variant="labelLarge">{formatRemainingCount(session)}</Text>
+            </View>
+            <ProgressLine label="AI requests used today" progress={Math.min(1, usedCount / session.quotaLimit)} />
+            <MutedText>
+                {formatResetTime(session)} Only requests that succeed count. {MEMBER_BENEFIT}
+            </MutedText>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    identity: { gap: 12, marginBottom: 6 },
+    avatar: { width: 48, height: 48, borderRadius: 24, backgroundColor: palette.mint },
+    counts: { flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
+});

@@ -1,0 +1,42 @@
+import isEqual from 'lodash/isEqual';
+import { DEFAULT_PARAMS } from 'plainlight-params';
+import { ScrollView, StyleSheet } from 'react-native';
+import ChoiceChip from '../../ChoiceChip';
+import MutedText from '../../MutedText';
+import { useEditor } from '../useEditor';
+
+const EXAMPLE_PROMPTS = ['warm sunset tones', 'cool, quiet winter morning', 'faded film', 'deep black and white'];
+const FOLLOW_UP_PROMPT = 'a little less';
+const EXPLANATIONS = {
+    describe: 'You get slider values to review, never new content. A small copy of this photo is sent.',
+    imitate: "You get slider values that match the reference's tones and colors. Small copies of both photos are sent.",
+};
+
+export default function RequestHints({ kind, onSelectPrompt }) {
+    const { edit } = useEditor();
+    const prompts = isEqual(edit.params, DEFAULT_PARAMS) ? EXAMPLE_PROMPTS : [FOLLOW_UP_PROMPT, ...EXAMPLE_PROMPTS];
+    return (
+        <>
+            {kind === 'describe' && (
+                <ScrollView
+                    horizontal
+                    showsHorizontalScrollIndicator={false}
+                    keyboardShouldPersistTaps="handled"
+                    style={styles.scroller}
+                    contentContainerStyle={styles.chips}
+                >
+                    {prompts.map((prompt) => (
+                        <ChoiceChip key={prompt} label={prompt} onPress={() => onSelectPrompt(prompt)} />
+                    ))}
+                </ScrollView>
+            )}
+            <MutedText style={styles.explanation}>{EXPLANATIONS[kind]}</MutedText>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    scroller: { marginHorizontal: -14 },
+    chips: { gap: 8, paddingHorizontal: 14 },
+    explanation: { marginVertical: 4 },
+});

@@ -1,0 +1,3 @@
+export function formatRequestTitle({ kind, prompt }) {
+    return kind === 'imitate' ? 'Imitated photo' : `“${prompt}”`;
+}

@@ -1,0 +1,60 @@
+import { completeSignIn, getButton, openAiTab, sendPrompt, signIn } from './support/ai';
+import { expectSlider, openTab } from './support/editor';
+import { expect, test } from './support/fixtures';
+import { createJpeg } from './support/photos';
+
+test.beforeEach(({ page }) => openAiTab(page));
+
+test('a prompt sent while signed out is answered after the sign-in', async ({ page }) => {
+    await sendPrompt(page, 'cool, quiet winter morning');
+    await completeSignIn(page);
+    await expect(page.getByRole('checkbox', { name: 'Temperature' })).toContainText('0 → −24');
+});
+
+test.describe('signed in', () => {
+    test.beforeEach(({ page }) => signIn(page));
+
+    test('acceptance check 12: a suggested exposure of 9 applies as 5', async ({ page }) => {
+        await sendPrompt(page, '#out-of-range');
+        await getButton(page, 'Apply').click();
+        await openTab(page, 'Light');
+        await expectSlider(page, 'Exposure', 5);
+    });
+
+    test('a change that is switched off is not applied', async ({ page }) => {
+        await sendPrompt(page, 'warm');
+        await page.getByRole('checkbox', { name: 'Vibrance' }).click();
+        await getButton(page, 'Apply').click();
+        await openTab(page, 'Color');
+        await expectSlider(page, 'Temperature', 30);
+        await expectSlider(page, 'Vibrance', 0);
+    });
+
+    test('a follow-up builds on the applied plan', async ({ page }) => {
+        await sendPrompt(page, 'warm');
+        await getButton(page, 'Apply').click();
+        await sendPrompt(page, 'a little less');
+        await expect(page.getByRole('checkbox', { name: 'Temperature' })).toContainText('+30 → +20');
+    });
+
+    test('a discarded plan reopens without using quota', async ({ page }) => {
+        await sendPrompt(page, 'warm');
+        await getButton(page, 'Discard').click();
+        await getButton(page, 'Reopen “warm”').click();
+        await expect(getButton(page, 'Apply')).toBeEnabled();
+        await expect(page.getByText('9 left today')).toBeVisible();
+    });
+
+    test('an exhausted quota shows the remaining count and the member benefit', async ({ page }) => {
+        await sendPrompt(page, '#quota');
+        await expect(page.getByText(/^0 left today\. Resets .* Members get 200 requests a day/)).toBeVisible();
+    });
+
+    test('imitating a reference returns a fitted plan', async ({ page }) => {
+        await page.getByRole('radio', { name: 'Imitate a photo' }).click();
+        const chooserPromise = page.waitForEvent('filechooser');
+        await getButton(page, 'Choose a reference photo').click();
+        await (await chooserPromise).setFiles(await createJpeg({ color: '#a08060' }));
+        await expect(getButton(page, 'Apply')).toBeEnabled();
+    });
+});

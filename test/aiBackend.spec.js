@@ -1,0 +1,88 @@
+import sharp from 'sharp';
+import { startTestBackend } from '../dev/backend/testing/testBackend';
+import { getButton, openAiTab, sendPrompt, signIn } from './support/ai';
+import { expectSlider, openTab, setSlider } from './support/editor';
+import { expect, test } from './support/fixtures';
+import { createJpeg } from './support/photos';
+
+let backend;
+
+test.beforeAll(async ({ baseURL }) => {
+    backend = await startTestBackend({ CORS_ORIGIN: baseURL });
+});
+test.afterAll(() => backend?.stop());
+test.beforeEach(async ({ page }) => {
+    await backend.reset();
+    await page.addInitScript((url) => Object.assign(globalThis, { devBackendUrl: url }), backend.url);
+});
+
+async function openSignedIn(page, files) {
+    await openAiTab(page, files);
+    await signIn(page, { readCode: backend.readMailedCode });
+}
+
+function listQuotaEntries() {
+    return backend.database.queryRows('SELECT is_charged FROM quota_entries');
+}
+
+test('acceptance check 8: a plan applies as one step, uses one request and stays adjustable', async ({ page }) => {
+    await openSignedIn(page);
+    await expect(page.getByText('10 left today')).toBeVisible();
+
+    await sendPrompt(page, 'warm sunset tones');
+    await expect(page.getByRole('checkbox', { name: 'Temperature' })).toContainText('0 → +30');
+    await getButton(page, 'Apply').click();
+    await expect(page.getByText('9 left today')).toBeVisible();
+    expect(await listQuotaEntries()).toEqual([{ is_charged: true }]);
+
+    await getButton(page, 'Undo').click();
+    await expect(getButton(page, 'Undo')).toBeDisabled();
+    await getButton(page, 'Redo').click();
+    await openTab(page, 'Color');
+    await expectSlider(page, 'Temperature', 30);
+    await setSlider(page, 'Temperature', 12);
+});
+
+test('the upload is a 1024 px JPEG without metadata', async ({ page }) => {
+    await openSignedIn(page, [await createJpeg({ width: 1600, height: 400, exif: { IFD0: { Model: 'X100' } } })]);
+    await sendPrompt(page, 'warm');
+    await expect(getButton(page, 'Apply')).toBeVisible();
+
+    const dataUrl = backend.modelServer.lastRequest.body.messages[1].content[0].image_url.url;
+    const { format, width, height, exif, icc, xmp } = await sharp(
+        Buffer.from(dataUrl.split(',')[1], 'base64'),
+    ).metadata();
+    expect({ format, width, height, exif, icc, xmp }).toEqual({ format: 'jpeg', width: 1024, height: 256 });
+});
+
+test('closing the Editor aborts the request, so no late plan can reach another photo', async ({ page }) => {
+    await openSignedIn(page);
+    const heldResponse = backend.modelServer.holdRequests();
+    await sendPrompt(page, 'warm');
+    await heldResponse;
+    const abortedRequest = page.waitForEvent('requestfailed', (request) => request.url().endsWith('/ai/plan'));
+    await getButton(page, 'Close editor').click();
+    expect((await abortedRequest).failure().errorText).toBe('net::ERR_ABORTED');
+});
+
+test.describe('failed requests', () => {
+    test.use({ expectedConsoleError: /Failed to load resource/ });
+
+    test('acceptance check 9: offline, AI needs a connection and the quota is unchanged', async ({ page, context }) => {
+        await openSignedIn(page);
+        await context.setOffline(true);
+        await sendPrompt(page, 'warm sunset tones');
+
+        await expect(page.getByText('AI needs a connection')).toBeVisible();
+        await expect(page.getByText('10 left today')).toBeVisible();
+        expect(await listQuotaEntries()).toEqual([]);
+    });
+
+    test('a revoked token prompts for sign-in, which then resends the request', async ({ page }) => {
+        await openSignedIn(page);
+        await backend.database.queryRows('DELETE FROM sessions');
+        await sendPrompt(page, 'warm sunset tones');
+        await signIn(page, { readCode: backend.readMailedCode });
+        await expect(page.getByRole('heading', { name: 'warm sunset tones' })).toBeVisible();
+    });
+});

@@ -1,0 +1,48 @@
+import { TEST_LOGINS } from '../../dev/standIns/testLogins';
+import { openEditor, openTab } from './editor';
+import { expect } from './fixtures';
+import { createJpeg, importPhotos, openFirstPhoto } from './photos';
+
+export function getButton(page, name) {
+    return page.getByRole('button', { name, exact: true });
+}
+
+/** Launches the app, imports `files` and opens the newest one on the Editor's AI tab. */
+export async function openAiTab(page, files) {
+    await page.goto('/');
+    await importPhotos(page, files ?? [await createJpeg()]);
+    await openFirstPhoto(page);
+    await openEditor(page);
+    await openTab(page, 'AI');
+}
+
+async function readBannerCode(page) {
+    const bannerText = await page.getByText(/^Sign-in code for/).textContent();
+    return bannerText.match(/\d+$/)[0];
+}
+
+export async function submitAddress(page, address) {
+    await page.getByLabel('Email or phone number').fill(address);
+    await getButton(page, 'Send code').click();
+}
+
+/** Completes the open Sign in screen. `readCode()` defaults to the banner of the canned aiService. */
+export async function completeSignIn(page, { address = TEST_LOGINS.free, readCode = () => readBannerCode(page) } = {}) {
+    const codeField = page.getByLabel('Code', { exact: true });
+    await submitAddress(page, address);
+    await expect(codeField).toBeVisible();
+    await codeField.fill(await readCode(address));
+    await getButton(page, 'Sign in').click();
+    await expect(codeField).toBeHidden();
+}
+
+/** Signs in from the AI tab or from Account. */
+export async function signIn(page, options) {
+    await getButton(page, 'Sign in').click();
+    await completeSignIn(page, options);
+}
+
+export async function sendPrompt(page, prompt) {
+    await page.getByLabel('The look you want').fill(prompt);
+    await getButton(page, 'Send').click();
+}
