@@ -16,8 +16,8 @@ function makeSwitchable(stage) {
     };
 }
 
-// All stages run in one pass. Surfaces are 8-bit, so a second pass would lose precision.
-function composeShader(stages) {
+/** Returns the SkSL that runs `stages` in one pass. Surfaces are 8-bit, so a second pass would lose precision. */
+export function composeShader(stages) {
     return `${PASS_HEADER}
         ${SHADER_LIBRARY}
         uniform float3 photoMatrix[2];
@@ -27,19 +27,11 @@ function composeShader(stages) {
             float2 imagePoint = getImagePoint(outputPoint);
             float2 photoPoint = float2(dot(photoMatrix[0], outputPoint.xy1), dot(photoMatrix[1], outputPoint.xy1));
             float3 color = float3(0);
-            ${stages.map((stage) => `${stage.variables ?? ''}\n{\n${stage.body}\n}`).join('\n')}
+            ${PIPELINE.map((stage) => stage.variables ?? '').join('\n')}
+            ${stages.map((stage) => `{\n${stage.body}\n}`).join('\n')}
             return half4(saturate(color), 1);
         }`;
 }
 
 /** The SkSL of every stage, each behind a uniform branch. */
 export const SWITCHABLE_SKSL = composeShader([areaSampling, ...PIPELINE.map(makeSwitchable)]);
-
-/** Returns the SkSL of `activeStages` alone. The other stages leave only the initial values of their variables. */
-export function composeSpecializedShader(sampling, activeStages) {
-    const omitStage = ({ variables }) => ({ variables, body: '' });
-    return composeShader([
-        sampling,
-        ...PIPELINE.map((stage) => (activeStages.includes(stage) ? stage : omitStage(stage))),
-    ]);
-}

@@ -1,15 +1,18 @@
-import { composeSpecializedShader, getSwitchName, SWITCHABLE_SKSL } from './composeShader';
+import { composeShader, getSwitchName, SWITCHABLE_SKSL } from './composeShader';
 import { chainMatrices, createScaleMatrix, getOutputSize, getOutputToSourceMatrix, splitRotation } from './geometry';
 import { getImageSize } from './gpu/rasterImages';
 import { scaleProgress } from './gpu/steps';
 import { loadReducedImage } from './maps/reducedImage';
-import { PIPELINE } from './pipeline';
+import { COLOR_STAGES, PIPELINE } from './pipeline';
+import { createColorTableStage } from './stages/colorTable';
 import { areaSampling, cubicSampling, exactSampling, reducedSampling } from './stages/sampling';
 
 // The sampling filters cover this many image pixels per output pixel. A smaller output reads a reduced image.
 const MAX_SAMPLING_RATIO = 3;
 // No stage reads farther than this from its point, in output pixels.
 const MAX_READ_RADIUS = 12;
+// Below this size, rendering a colour table costs more than it saves.
+const MIN_COLOR_TABLE_PIXEL_COUNT = 2_000_000;
 
 function getLongEdge({ width, height }) {
     return Math.max(width, height);
@@ -22,10 +25,23 @@ function selectExportSampling({ edit, imagePixelsPerPixel }) {
     return splitRotation(edit.rotationDeg).fineDeg === 0 ? exactSampling : cubicSampling;
 }
 
-function* collectInputs(gpu, stages, context) {
+function bakeColorStages(stages, { width, height }) {
+    const colorStages = stages.filter((stage) => COLOR_STAGES.includes(stage));
+    if (width * height < MIN_COLOR_TABLE_PIXEL_COUNT || !colorStages.some((stage) => stage.isSlowerThanTable)) {
+        return stages;
+    }
+    const startIndex = stages.indexOf(colorStages[0]);
+    return [
+        ...stages.slice(0, startIndex),
+        createColorTableStage(colorStages),
+        ...stages.slice(startIndex + colorStages.length),
+    ];
+}
+
+function* collectInputs(stages, context) {
     const inputs = {};
     for (const stage of stages) {
-        const map = stage.loadMap ? yield* stage.loadMap(gpu, context.source) : null;
+        const map = stage.loadMap ? yield* stage.loadMap(context.gpu, context.source) : null;
         Object.assign(inputs, stage.getInputs?.(context, map));
         inputs[getSwitchName(stage)] = 1;
     }
@@ -47,7 +63,7 @@ export function* createEditPass(gpu, source, edit, { size, isSwitchable, colorSp
 
     const originalLongEdge = Math.max(source.fullWidth, source.fullHeight);
     const context = {
-        Skia: gpu.Skia,
+        gpu,
         edit,
         params: edit.params,
         source,
@@ -57,9 +73,11 @@ export function* createEditPass(gpu, source, edit, { size, isSwitchable, colorSp
         imagePixelsPerPixel: sourcePixelsPerPixel / 2 ** halvingCount,
         originalPixelsPerPixel: (sourcePixelsPerPixel * originalLongEdge) / getLongEdge(source),
     };
-    const sampling = isSwitchable ? areaSampling : selectExportSampling(context);
     const activeStages = PIPELINE.filter((stage) => stage.isActive(context));
-    const inputs = yield* scaleProgress(collectInputs(gpu, [sampling, ...activeStages], context), 0.5, 1);
+    const stages = isSwitchable
+        ? [areaSampling, ...activeStages]
+        : [selectExportSampling(context), ...bakeColorStages(activeStages, size)];
+    const inputs = yield* scaleProgress(collectInputs(stages, context), 0.5, 1);
     const photoMatrix = chainMatrices(
         createScaleMatrix(1 / size.width, 1 / size.height),
         getOutputToSourceMatrix(source, edit),
@@ -67,7 +85,7 @@ export function* createEditPass(gpu, source, edit, { size, isSwitchable, colorSp
 
     return {
         ...size,
-        sksl: isSwitchable ? SWITCHABLE_SKSL : composeSpecializedShader(sampling, activeStages),
+        sksl: isSwitchable ? SWITCHABLE_SKSL : composeShader(stages),
         inputs: { ...inputs, photoMatrix },
         image,
         matrix: chainMatrices(photoMatrix, createScaleMatrix(imageSize.width, imageSize.height)),

@@ -1,4 +1,6 @@
 export const LUMA_WEIGHTS = [0.2126, 0.7152, 0.0722];
+/** The exponent of the pure power law that is closest to the sRGB transfer function. */
+export const APPROXIMATE_GAMMA = 2.2;
 
 /** The SkSL that stages share. All arithmetic is `float`: `half` has 11 bits on phone GPUs, which bands skies. */
 export const SHADER_LIBRARY = `

@@ -4,23 +4,22 @@ import { getImageSize } from './rasterImages';
 
 // A box filter wider than one output pixel suppresses the frequencies that an exact area average would alias.
 const FILTER_WIDTH = 1.5;
-const MAX_TAP_COUNT = 12;
+const MAX_TAP_COUNT = 8;
 
-const SKSL = `${PASS_HEADER}
-    uniform float tapCount;
-
-    half4 main(float2 outputPoint) {
-        float3 sum = float3(0);
-        for (float row = 0.5; row < ${MAX_TAP_COUNT}; row++) {
-            if (row > tapCount) { break; }
-            for (float column = 0.5; column < ${MAX_TAP_COUNT}; column++) {
-                if (column > tapCount) { break; }
-                float2 offset = (float2(column, row) / tapCount - 0.5) * ${FILTER_WIDTH};
-                sum += readImage(getImagePoint(outputPoint + offset));
+function composeShader(tapCount) {
+    return `${PASS_HEADER}
+        half4 main(float2 outputPoint) {
+            float2 tapSpacing = float2(imageStepX.x, imageStepY.y) * ${FILTER_WIDTH / tapCount};
+            float2 corner = getImagePoint(outputPoint - ${FILTER_WIDTH / 2});
+            float4 sum = float4(0);
+            for (float row = 0.5; row < ${tapCount}; row++) {
+                for (float column = 0.5; column < ${tapCount}; column++) {
+                    sum += linearImage.eval(corner + tapSpacing * float2(column, row));
+                }
             }
-        }
-        return half4(sum / (tapCount * tapCount), 1);
-    }`;
+            return half4(flattenOnWhite(sum / ${tapCount * tapCount}), 1);
+        }`;
+}
 
 /** Returns the pass that low-pass filters `image` and reduces it to `longEdge`. */
 export function createReductionPass(image, longEdge) {
@@ -30,5 +29,5 @@ export function createReductionPass(image, longEdge) {
     const footprint = FILTER_WIDTH * Math.max(imageSize.width / width, imageSize.height / height);
     // One bilinear tap covers two pixels on each axis.
     const tapCount = Math.min(MAX_TAP_COUNT, Math.ceil(footprint / 2));
-    return { sksl: SKSL, inputs: { tapCount }, image, matrix, margin: footprint, width, height };
+    return { sksl: composeShader(tapCount), image, matrix, margin: footprint, width, height };
 }

@@ -7,8 +7,16 @@ import { LUMA_WEIGHTS } from '../shaderLibrary';
 export const LEVEL_COUNT = 13;
 /** The offsets are stored as `128 + OFFSET_SCALE * offset`. */
 export const OFFSET_SCALE = 1000;
+/**
+ * The layers, from left to right: the offset from a pixel's luma to its large-scale base, the offset to the base of
+ * Clarity, and the mean dark channel of similar pixels nearby.
+ */
+export const GRID_LAYERS = { base: 0, clarity: 1, darkChannel: 2 };
+const LAYER_COUNT = Object.keys(GRID_LAYERS).length;
 
-const BASE_RANGE_SIGMA = 0.12;
+const BASE_RANGE_SIGMA = 0.16;
+// Quantising luma to the levels flattens the kernel's centre. This restores its slope to about 1.
+const BASE_SLOPE = 1.2;
 const CLARITY_RANGE_SIGMA = 0.19;
 
 // Returns weights indexed by `neighbourLevel - level + LEVEL_COUNT - 1`.
@@ -19,7 +27,7 @@ function createRangeKernel(sigma, getValue) {
     });
 }
 
-const BASE_KERNEL = createRangeKernel(BASE_RANGE_SIGMA, (difference) => difference);
+const BASE_KERNEL = createRangeKernel(BASE_RANGE_SIGMA, (difference) => BASE_SLOPE * difference);
 const CLARITY_KERNEL = createRangeKernel(CLARITY_RANGE_SIGMA, (difference) => difference);
 const HAZE_KERNEL = createRangeKernel(CLARITY_RANGE_SIGMA, () => 1);
 
@@ -68,8 +76,7 @@ function blurCells(values, { width, height }, distance) {
 
 /**
  * Returns the grid of `thumbnail` as RGBA8 pixels, with one slice of `gridSize` per luma level, stacked vertically.
- * Red is the offset from a pixel's luma to its large-scale base, green the offset to the base of Clarity, and blue
- * the mean dark channel of similar pixels nearby.
+ * Red holds a level's value and green the next level's, so that one bilinear read interpolates on all three axes.
  */
 export function computeBilateralGrid(thumbnail, gridSize) {
     const { counts, darkSums } = accumulateHistograms(thumbnail, gridSize);
@@ -78,7 +85,19 @@ export function computeBilateralGrid(thumbnail, gridSize) {
     const wideDarkSums = blurCells(blurCells(darkSums, gridSize, 1), gridSize, 2);
 
     const cellCount = gridSize.width * gridSize.height;
-    const pixels = new Uint8ClampedArray(cellCount * LEVEL_COUNT * 4).fill(255);
+    const width = gridSize.width * LAYER_COUNT;
+    const sliceByteCount = cellCount * LAYER_COUNT * 4;
+    const pixels = new Uint8ClampedArray(sliceByteCount * LEVEL_COUNT).fill(255);
+
+    function writeValue(cell, level, layer, value) {
+        const x = (cell % gridSize.width) + layer * gridSize.width;
+        const offset = level * sliceByteCount + (Math.floor(cell / gridSize.width) * width + x) * 4;
+        pixels[offset] = value;
+        if (level > 0) {
+            pixels[offset - sliceByteCount + 1] = value;
+        }
+    }
+
     for (let cell = 0; cell < cellCount; cell++) {
         const start = cell * LEVEL_COUNT;
         let nearTotal = 0;
@@ -98,11 +117,10 @@ export function computeBilateralGrid(thumbnail, gridSize) {
                 darkSum += wideDarkSums[index] * HAZE_KERNEL[tap];
                 darkWeight += wideCounts[index] * HAZE_KERNEL[tap];
             }
-            const offset = (level * cellCount + cell) * 4;
-            pixels[offset] = 128 + (OFFSET_SCALE * baseSum) / wideTotal;
-            pixels[offset + 1] = 128 + (OFFSET_SCALE * claritySum) / nearTotal;
-            pixels[offset + 2] = darkSum / darkWeight;
+            writeValue(cell, level, GRID_LAYERS.base, 128 + (OFFSET_SCALE * baseSum) / wideTotal);
+            writeValue(cell, level, GRID_LAYERS.clarity, 128 + (OFFSET_SCALE * claritySum) / nearTotal);
+            writeValue(cell, level, GRID_LAYERS.darkChannel, darkSum / darkWeight);
         }
     }
-    return { pixels: new Uint8Array(pixels.buffer), width: gridSize.width, height: gridSize.height * LEVEL_COUNT };
+    return { pixels: new Uint8Array(pixels.buffer), width, height: gridSize.height * LEVEL_COUNT };
 }

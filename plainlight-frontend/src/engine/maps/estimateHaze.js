@@ -2,8 +2,7 @@
 // the pixels whose lowest channel is highest show the colour of the haze itself.
 const FLOOR_QUANTILE = 0.01;
 const AIRLIGHT_QUANTILE = 0.97;
-// A night scene has no bright area, and a strongly coloured sky is not the haze alone.
-const MIN_AIRLIGHT = 0.85;
+// A strongly coloured sky is not the haze alone.
 const AIRLIGHT_CHROMA_SHARE = 0.35;
 
 function findQuantile(histogram, pixelCount, quantile) {
@@ -33,9 +32,7 @@ export function estimateHaze({ pixels, width, height }) {
     const means = sums.map((sum) => sum / count / 255);
     const highestMean = Math.max(...means);
     return {
-        airlight: means.map(
-            (mean) => Math.max(highestMean, MIN_AIRLIGHT) - AIRLIGHT_CHROMA_SHARE * (highestMean - mean),
-        ),
+        airlight: means.map((mean) => highestMean - AIRLIGHT_CHROMA_SHARE * (highestMean - mean)),
         darkFloor: findQuantile(histogram, width * height, FLOOR_QUANTILE) / 255,
     };
 }

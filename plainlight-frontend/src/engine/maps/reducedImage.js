@@ -2,8 +2,6 @@ import { loadMap } from '../createSource';
 import { createReductionPass } from '../gpu/createReductionPass';
 import { renderPassImage } from '../gpu/passes';
 
-const OVERVIEW_LONG_EDGE = 768;
-
 /** Returns the image of `source` reduced to `longEdge`. The source owns it. */
 export function* loadReducedImage(gpu, source, longEdge) {
     if (longEdge >= Math.max(source.width, source.height)) {
@@ -13,9 +11,4 @@ export function* loadReducedImage(gpu, source, longEdge) {
         return { image: yield* renderPassImage(gpu, createReductionPass(source.image, longEdge)) };
     });
     return map.image;
-}
-
-/** Returns the uncropped, fixed-size image that all analysis reads, so neither crop nor output size changes a look. */
-export function loadOverview(gpu, source) {
-    return loadReducedImage(gpu, source, OVERVIEW_LONG_EDGE);
 }

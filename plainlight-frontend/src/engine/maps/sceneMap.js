@@ -5,7 +5,6 @@ import { renderPassPixels } from '../gpu/passes';
 import { createImageFromPixels } from '../gpu/rasterImages';
 import { computeBilateralGrid } from './bilateralGrid';
 import { estimateHaze } from './estimateHaze';
-import { loadOverview } from './reducedImage';
 
 const THUMBNAIL_LONG_EDGE = 192;
 const GRID_LONG_EDGE = 32;
@@ -13,8 +12,7 @@ const GRID_LONG_EDGE = 32;
 /** Returns the large-scale analysis of `source`: `{image, gridSize}` of its bilateral grid, `airlight` and `darkFloor`. */
 export function loadSceneMap(gpu, source) {
     return loadMap(source, 'scene', function* buildMap() {
-        const overview = yield* loadOverview(gpu, source);
-        const thumbnail = yield* renderPassPixels(gpu, createReductionPass(overview, THUMBNAIL_LONG_EDGE));
+        const thumbnail = yield* renderPassPixels(gpu, createReductionPass(source.image, THUMBNAIL_LONG_EDGE));
         const gridSize = limitSize(thumbnail, GRID_LONG_EDGE);
         const image = createImageFromPixels(gpu.Skia, computeBilateralGrid(thumbnail, gridSize));
         return { image, gridSize, ...estimateHaze(thumbnail) };

@@ -6,5 +6,8 @@ export const contrast = {
     declarations: 'uniform float contrastAmount;',
     body: `
         float2 range = getChannelRange(color);
-        color = remapChannels(color, range, range + contrastAmount * range * (1 - range) * (2 * range - 1));`,
+        float2 changes = contrastAmount * range * (1 - range) * (2 * range - 1);
+        // Lowering contrast pulls the channels together. Sharing their changes keeps skin from turning grey.
+        changes = mix(changes, changes.yx, step(contrastAmount, 0) * 0.3 * (1 - range.y + range.x));
+        color = remapChannels(color, range, saturate(range + changes));`,
 };

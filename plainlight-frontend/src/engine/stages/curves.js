@@ -27,10 +27,11 @@ function createTable(Skia, { rgb, r, g, b }) {
 
 export const curves = {
     name: 'curves',
+    isSlowerThanTable: true,
     isActive: ({ params }) => !Object.values(params.curves).every(isIdentity),
-    getInputs: ({ Skia, source, params }) => ({
+    getInputs: ({ gpu, source, params }) => ({
         curveTable: {
-            image: getLatestImage(source, 'curve table', params.curves, () => createTable(Skia, params.curves)),
+            image: getLatestImage(source, 'curve table', params.curves, () => createTable(gpu.Skia, params.curves)),
         },
     }),
     declarations: 'uniform shader curveTable;',

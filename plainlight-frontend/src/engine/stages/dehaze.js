@@ -1,13 +1,21 @@
 // Inverts the haze model, color = mix(scene, airlight, haze). The estimate blends the photo's overall haze with the
 // local dark channel, which alone would also darken skin and white walls. A negative amount adds haze.
+import { GRID_LAYERS } from '../maps/bilateralGrid';
 import { loadSceneMap } from '../maps/sceneMap';
+
+// A dark scene shows no true airlight, and removing a dim one would blow out everything that is brighter.
+const MIN_REMOVED_AIRLIGHT = 0.88;
 
 function getInputs({ params }, { airlight, darkFloor }) {
     const amount = params.dehaze / 100;
+    if (amount < 0) {
+        return { airlight, globalHaze: 0.4 * amount, localHaze: 0.7 * amount };
+    }
+    const airlightOffset = Math.max(0, MIN_REMOVED_AIRLIGHT - Math.max(...airlight));
     return {
-        airlight,
-        globalHaze: amount * (amount > 0 ? 0.1 + 0.45 * darkFloor : 0.5),
-        localHaze: amount * (amount > 0 ? 0.36 : 0.6),
+        airlight: airlight.map((value) => value + airlightOffset),
+        globalHaze: (0.08 + 0.5 * darkFloor) * amount,
+        localHaze: 0.34 * amount,
     };
 }
 
@@ -21,10 +29,10 @@ export const dehaze = {
         uniform float globalHaze;
         uniform float localHaze;`,
     body: `
-        float haze = globalHaze + localHaze * localDarkChannel;
+        float haze = globalHaze + localHaze * readGrid(gridPoint, ${GRID_LAYERS.darkChannel});
         // No pixel holds more haze than its darkest channel. A smooth minimum keeps the shadows from clipping.
-        float excess = max(haze, 0) / max(mix(getChannelRange(color / airlight).x, getLuma(color), 0.15), 0.002);
-        haze *= inversesqrt(sqrt(1 + 1.5 * excess * excess * excess * excess));
+        float excess = max(haze, 0) / max(mix(getChannelRange(color).x, getLuma(color), 0.15), 0.002);
+        haze *= inversesqrt(sqrt(1 + excess * excess * excess * excess));
         float inverseTransmission = 1 / (1 - haze);
         color = saturate((color - airlight * haze) * inverseTransmission);
         baseLuma = (baseLuma - airlight.g * haze) * inverseTransmission;`,

@@ -1,4 +1,4 @@
-const APPROXIMATE_GAMMA = 2.2;
+import { APPROXIMATE_GAMMA } from '../shaderLibrary';
 
 export const exposure = {
     name: 'exposure',

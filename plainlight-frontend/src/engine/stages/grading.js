@@ -5,7 +5,7 @@ import { GRADING_ZONES } from 'plainlight-params';
 import { LUMA_WEIGHTS } from '../shaderLibrary';
 
 const ZONE_NAMES = Object.keys(GRADING_ZONES);
-const MAX_TINT_CHROMA = 0.36;
+const MAX_TINT_CHROMA = 0.32;
 const PRIMARY_HUES = [0, 120, 240];
 
 function getTint({ hue, sat }) {
@@ -31,7 +31,8 @@ export const grading = {
         float luma = getLuma(color);
         float high = luma * highlightBias / (1 + luma * (highlightBias - 1));
         float low = 1 - high;
+        float middle = high * low;
         // Bernstein polynomials, each scaled to a peak of 1.
-        float3 zoneWeights = high * low * float3(9.48 * low * low, 16 * high * low, 9.48 * high * high);
+        float3 zoneWeights = middle * float3(12.2 * low * low * low, 64 * middle * middle, 12.2 * high * high * high);
         color = saturate(color + zoneTints * zoneWeights);`,
 };

@@ -1,15 +1,15 @@
 // Monochrome gradient noise, strongest in the midtones as on film. It is a function of the position in the photo,
 // so every render, tile and crop shows the same grain.
-const CELLS_PER_LONG_EDGE = 1300;
+const CELLS_PER_LONG_EDGE = 1600;
 const MIN_CELL_PIXELS = 1.4;
-const MAX_AMPLITUDE = 0.42;
+const MAX_AMPLITUDE = 0.36;
 
 function getInputs({ params, source, originalPixelsPerPixel }) {
     const cellSize = Math.max(source.fullWidth, source.fullHeight) / CELLS_PER_LONG_EDGE;
     // Grain finer than a pixel would alias. It is drawn coarser and fainter, as reducing a full-size render leaves it.
     const drawnCellSize = Math.max(cellSize, MIN_CELL_PIXELS * Math.max(1, originalPixelsPerPixel));
     return {
-        grainAmplitude: MAX_AMPLITUDE * (params.grain / 100) * (cellSize / drawnCellSize),
+        grainAmplitude: MAX_AMPLITUDE * (params.grain / 100) * (cellSize / drawnCellSize) ** 0.75,
         grainCellCounts: [source.fullWidth / drawnCellSize, source.fullHeight / drawnCellSize],
     };
 }
@@ -38,7 +38,9 @@ export const grain = {
             float4 x = cell.x + float4(0, 1, 0, 1);
             float4 y = cell.y + float4(0, 0, 1, 1);
             float4 hashes = hashCorners(x, y);
-            float4 values = (hashes - 0.5) * (point.x - x) + (fract(hashes * 37) - 0.5) * (point.y - y);
+            // Gradients alone form worm-like ridges. A random offset at each point adds the clumps of film.
+            float4 values = (hashes - 0.5) * (point.x - x) + (fract(hashes * 13) - 0.5) * (point.y - y) +
+                0.5 * (fract(hashes * 97) - 0.5);
             float2 blend = smoothstep(0, 1, point - cell);
             float2 columns = mix(values.xy, values.zw, blend.y);
             return mix(columns.x, columns.y, blend.x);

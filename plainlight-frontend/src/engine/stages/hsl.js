@@ -26,6 +26,7 @@ function getInputs({ params }) {
 
 export const hsl = {
     name: 'hsl',
+    isSlowerThanTable: true,
     isActive: ({ params }) => Object.values(params.hsl).some(({ h, s, l }) => h !== 0 || s !== 0 || l !== 0),
     getInputs,
     declarations: `

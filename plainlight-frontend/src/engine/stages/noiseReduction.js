@@ -1,6 +1,10 @@
-// A bilateral filter on opponent colours. Chroma is averaged widely, luma only with close matches, and both decide
-// what an edge is. The two outer rings read between pixels, so twelve taps average 37 pixels.
+// A bilateral filter applied to three widening rings of four taps, each guided by the previous result. Chroma is
+// averaged more freely than luma. The outer rings read between pixels, so twelve taps average 37 pixels.
+import clamp from 'lodash/clamp';
+
 const MAX_NOISE_SIGMA = 16 / 255;
+// The widest ring fades in between these amounts.
+const COARSE_AMOUNTS = { start: 30, full: 55 };
 
 function getInputs({ params, originalPixelsPerPixel }) {
     // Reducing a photo averages most of its noise away.
@@ -15,64 +19,55 @@ export const noiseReduction = {
     declarations: `
         uniform float inverseNoiseVariance;
 
-        // An orthonormal basis: luma, red against blue, and magenta against green.
-        const float3x3 OPPONENT_AXES = float3x3(
-            0.57735, 0.57735, 0.57735,
-            0.70711, 0, -0.70711,
-            0.40825, -0.8165, 0.40825);
-
-        // Differences are in opponent colours, relative to the centre pixel.
-        struct NoiseFilter {
-            float3 center;
-            float3 guide;
-            float3 differenceSum;
-            float2 weightSums;
+        struct Ring {
+            float selectivity;
+            float centerLumaWeight;
+            float centerChromaWeight;
         };
 
-        // A ring is the luma weight, the chroma weight and the selectivity of its four taps.
-        const float3 INNER_RING = float3(1, 0.7, 0.033);
-        const float3 MIDDLE_RING = float3(1.1, 4, 0.133);
-        const float3 OUTER_RING = float3(1.3, 3, 0.133);
+        // Returns the filtered centre. Each float4 holds one value for each of the taps a, b, c and d.
+        float3 filterRing(Ring ring, float3 center, float3 a, float3 b, float3 c, float3 d) {
+            float4 red = float4(a.r, b.r, c.r, d.r) - center.r;
+            float4 green = float4(a.g, b.g, c.g, d.g) - center.g;
+            float4 blue = float4(a.b, b.b, c.b, d.b) - center.b;
+            float4 luma = (red + green + blue) * (1.0 / 3);
+            float4 warmth = red - blue;
+            float4 greenness = green - luma;
 
-        // Returns the luma weight of the tap.
-        float addTap(inout NoiseFilter state, float3 rgb, float3 ring) {
-            float3 difference = (rgb - state.center) * OPPONENT_AXES;
-            float3 error = difference - state.guide;
-            float2 distances = error.x * error.x * float2(1, 0.05) + 0.6 * dot(error.yz, error.yz);
-            float2 similarity = max(1 - ring.z * inverseNoiseVariance * distances, 0);
-            float2 weights = ring.xy * similarity * similarity;
-            state.differenceSum += weights.xyy * difference;
-            state.weightSums += weights;
-            return weights.x;
+            float scale = ring.selectivity * inverseNoiseVariance;
+            float4 chromaWeights = max(1 - 0.25 * scale * (warmth * warmth + 3 * greenness * greenness), 0);
+            float4 lumaWeights = max(chromaWeights - 3 * scale * luma * luma, 0);
+            chromaWeights *= chromaWeights;
+            lumaWeights *= lumaWeights;
+
+            float lumaChange = dot(lumaWeights, luma) / (ring.centerLumaWeight + dot(lumaWeights, float4(1)));
+            float2 chromaChange = float2(dot(chromaWeights, warmth), dot(chromaWeights, greenness)) *
+                (0.5 / (ring.centerChromaWeight + dot(chromaWeights, float4(1))));
+            return center + lumaChange + chromaChange.x * float3(1, 0, -1) + chromaChange.y * float3(-1, 2, -1);
         }
 
-        void addRing(inout NoiseFilter state, float2 point, float2 offset, float3 ring) {
-            addTap(state, readImage(point + offset), ring);
-            addTap(state, readImage(point - offset), ring);
-            addTap(state, readImage(point + float2(-offset.y, offset.x)), ring);
-            addTap(state, readImage(point - float2(-offset.y, offset.x)), ring);
+        float3 filterOuterRing(Ring ring, float3 center, float2 point, float2 offset) {
+            float2 normal = float2(-offset.y, offset.x);
+            return saturate(filterRing(ring, center, readImage(point + offset), readImage(point - offset),
+                readImage(point + normal), readImage(point - normal)));
         }`,
     body: `
-        // Taps are compared with a smoothed centre, and a centre among busy neighbours keeps more weight.
-        float3 guide = (left + right + above + below - 4 * color) * OPPONENT_AXES * float3(0.08, 0.2, 0.2);
-        float3 lumaAxis = OPPONENT_AXES[0];
-        float4 lumas = float4(dot(left, lumaAxis), dot(right, lumaAxis), dot(above, lumaAxis), dot(below, lumaAxis));
-        float4 deviations = lumas - dot(lumas, float4(0.25));
-        float centerWeight = 1 + 0.166 * inverseNoiseVariance * dot(deviations, deviations);
-        NoiseFilter state = NoiseFilter(color, guide, float3(0), float2(centerWeight, 1));
+        color = filterRing(Ring(0.02, 2.4, 0.8), color, left, right, above, below);
+        color = filterOuterRing(Ring(0.1, 7.5, 1.3), color, imagePoint, float2(1.5, 1.5) * neighborDistance);`,
+};
 
-        float4 noiseShares = 0.8 * float4(
-            addTap(state, left, INNER_RING),
-            addTap(state, right, INNER_RING),
-            addTap(state, above, INNER_RING),
-            addTap(state, below, INNER_RING));
-        addRing(state, imagePoint, float2(1.5, 1.5) * neighborDistance, MIDDLE_RING);
-        addRing(state, imagePoint, float2(3.5, 0.5) * neighborDistance, OUTER_RING);
-        color = saturate(color + OPPONENT_AXES * (state.differenceSum / state.weightSums.xyy));
-
-        // Sharpening must not take the removed noise for detail.
-        left = mix(left, color, noiseShares.x);
-        right = mix(right, color, noiseShares.y);
-        above = mix(above, color, noiseShares.z);
-        below = mix(below, color, noiseShares.w);`,
+export const coarseNoiseReduction = {
+    name: 'coarseNoiseReduction',
+    isActive: ({ params }) => params.noiseReduction > COARSE_AMOUNTS.start,
+    getInputs: ({ params }) => ({
+        coarseShare: clamp(
+            (params.noiseReduction - COARSE_AMOUNTS.start) / (COARSE_AMOUNTS.full - COARSE_AMOUNTS.start),
+            0,
+            1,
+        ),
+    }),
+    declarations: 'uniform float coarseShare;',
+    body: `
+        float3 filtered = filterOuterRing(Ring(0.22, 4.2, 4), color, imagePoint, float2(3.5, 0.5) * neighborDistance);
+        color = mix(color, filtered, coarseShare);`,
 };

@@ -1,10 +1,10 @@
 // An unsharp mask on luma with a radius of one original pixel. It ignores differences as small as the noise, and
 // limits how far a pixel overshoots its neighbours, which is what shows as a halo.
-const GAIN_AT_100 = 2.4;
+const GAIN_AT_100 = 2;
 
 function getInputs({ params, originalPixelsPerPixel }) {
     const reduction = Math.max(1, originalPixelsPerPixel);
-    const noiseThreshold = (0.004 + 0.012 * (params.noiseReduction / 100)) / reduction;
+    const noiseThreshold = (0.004 + 0.04 * (params.noiseReduction / 100)) / reduction;
     return {
         // A reduced render shows only the part of the effect that survives reducing the full-size result.
         sharpenGain: (GAIN_AT_100 * params.sharpen) / 100 / reduction ** 1.5,

@@ -6,7 +6,7 @@ export const texture = {
     isActive: ({ params }) => params.texture !== 0,
     loadMap: loadTextureMap,
     getInputs: ({ params }, { image }) => ({
-        textureGain: (params.texture / 100) * (params.texture > 0 ? 1.3 : 0.8),
+        textureGain: (params.texture / 100) * (params.texture > 0 ? 1.7 : 0.95),
         textureMap: { image },
         textureMapSize: [image.width(), image.height()],
     }),

@@ -12,6 +12,6 @@ export const vignette = {
     body: `
         float strength = vignetteAmount * smoothstep(0.4, 1.45, length(outputPoint * inverseHalfSize - 1));
         float luma = getLuma(color);
-        float darkening = min(strength, 0) * (0.88 - 0.1 * luma * luma);
+        float darkening = min(strength, 0) * (0.87 - 0.3 * luma * luma * luma);
         color += darkening * color + 0.85 * max(strength, 0) * (1 - color);`,
 };

@@ -1,6 +1,6 @@
-// Channel gains in linear light, as a camera applies them, normalised so that grey keeps its luminance.
+// Channel gains, as a camera applies them, normalised so that grey keeps its luminance.
 import sum from 'lodash/sum';
-import { LUMA_WEIGHTS } from '../shaderLibrary';
+import { APPROXIMATE_GAMMA, LUMA_WEIGHTS } from '../shaderLibrary';
 
 const TEMPERATURE_STOPS = [0.6, 0, -1.2];
 const TINT_STOPS = [0, -0.7, 0.1];
@@ -10,7 +10,7 @@ function getChannelGains({ temperature, tint }) {
         (stops, channel) => 2 ** ((stops * temperature + TINT_STOPS[channel] * tint) / 100),
     );
     const luminance = sum(gains.map((gain, channel) => gain * LUMA_WEIGHTS[channel]));
-    return gains.map((gain) => gain / luminance);
+    return gains.map((gain) => (gain / luminance) ** (1 / APPROXIMATE_GAMMA));
 }
 
 export const whiteBalance = {
@@ -18,6 +18,9 @@ export const whiteBalance = {
     isActive: ({ params }) => params.temperature !== 0 || params.tint !== 0,
     getInputs: ({ params }) => ({ whiteBalanceGains: getChannelGains(params) }),
     declarations: 'uniform float3 whiteBalanceGains;',
-    variables: 'float3 channelGains = float3(1);',
-    body: 'channelGains = whiteBalanceGains;',
+    // A raised channel rolls off toward white. A blown highlight has no cast to correct, so it stays white.
+    body: `
+        float3 gains = whiteBalanceGains - max(whiteBalanceGains - 1, 0) * color * color * color;
+        float whiteness = saturate((getChannelRange(color).x - 0.8) * 5);
+        color = min(color * mix(gains, float3(1), whiteness * whiteness), 1);`,
 };
