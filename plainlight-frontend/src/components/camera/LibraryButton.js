@@ -3,14 +3,18 @@ import { Image } from 'expo-image';
 import { Pressable, StyleSheet } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { selectNewestPhoto } from '../../store/librarySlice';
+import { selectActivePhotos } from '../../store/librarySlice';
 import { palette, sharedStyles } from '../../styles/theme';
 import { useServices } from '../../utilities/useServices';
+
+// A new photo has no thumbnail at first, and the previous one stays until it does.
+const selectNewestThumbnailPath = (state) =>
+    selectActivePhotos(state).find((photo) => photo.thumbnailPath)?.thumbnailPath;
 
 export default function LibraryButton() {
     const navigation = useNavigation();
     const { files } = useServices();
-    const thumbnailPath = useSelector(selectNewestPhoto)?.thumbnailPath;
+    const thumbnailPath = useSelector(selectNewestThumbnailPath);
     return (
         <Pressable
             role="button"

@@ -1,3 +1,5 @@
+import { FORMAT_LABELS } from '../../photos/library/formatLabels';
+
 /** The top bar's menus, in order, by option name. A choice without an icon shows its label in the bar. */
 export const CAMERA_MENUS = {
     flash: {
@@ -14,11 +16,7 @@ export const CAMERA_MENUS = {
     },
     format: {
         label: 'Format',
-        choices: [
-            { value: 'jpeg', label: 'JPEG' },
-            { value: 'heif', label: 'HEIF' },
-            { value: 'raw', label: 'RAW' },
-        ],
+        choices: ['jpeg', 'heif', 'raw'].map((value) => ({ value, label: FORMAT_LABELS[value] })),
     },
     grid: {
         label: 'Grid',

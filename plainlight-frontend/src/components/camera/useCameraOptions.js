@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { selectSettings, updateSettings } from '../../store/settingsSlice';
+import { useSettings } from '../settings/useSettings';
 
 /** Like useState, but returns to `defaultValue` whenever that changes. */
 function useStateWithDefault(defaultValue) {
@@ -13,8 +12,8 @@ function useStateWithDefault(defaultValue) {
 
 /** Returns `[options, setOption(name, value)]`. The grid is a stored setting; the rest last until the app closes. */
 export function useCameraOptions() {
-    const dispatch = useDispatch();
-    const { defaultAspect, defaultFormat, grid } = useSelector(selectSettings);
+    const { settings, changeSettings } = useSettings();
+    const { defaultAspect, defaultFormat, grid } = settings;
     const [aspect, setAspect] = useStateWithDefault(defaultAspect);
     const [format, setFormat] = useStateWithDefault(defaultFormat);
     const [flash, setFlash] = useState('off');
@@ -27,7 +26,7 @@ export function useCameraOptions() {
         flash: setFlash,
         timerSeconds: setTimerSeconds,
         position: setPosition,
-        grid: (value) => dispatch(updateSettings({ grid: value })),
+        grid: (value) => changeSettings({ grid: value }),
     };
     return [{ aspect, format, flash, timerSeconds, position, grid }, (name, value) => setters[name](value)];
 }

@@ -1,23 +1,21 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { selectSettings, updateSettings } from '../../store/settingsSlice';
 import { useNotice } from '../../utilities/useNotice';
 import { getUserMessage } from '../../utilities/UserError';
 import { useServices } from '../../utilities/useServices';
+import { useSettings } from '../settings/useSettings';
 import { useCountdown } from './useCountdown';
 
 /** A press takes a photo, or starts or cancels the self-timer. A press during a capture is queued, not dropped. */
 export function useShutter({ cameraRef, aspect, timerSeconds, isEnabled }) {
-    const dispatch = useDispatch();
     const showNotice = useNotice();
     const { captureService } = useServices();
-    const { autoSaveToSystem } = useSelector(selectSettings);
+    const { settings, changeSettings } = useSettings();
     const [startedCount, setStartedCount] = useState(0);
     const [finishedCount, setFinishedCount] = useState(0);
 
     function reportSystemSaveError(error) {
         if (error.code === 'permission-denied') {
-            dispatch(updateSettings({ autoSaveToSystem: false }));
+            changeSettings({ autoSaveToSystem: false });
             showNotice('Plainlight can’t add to your photo library, so new photos stay in the app only.');
         } else {
             showNotice('The photo is in Plainlight, but couldn’t be copied to your photo library.');
@@ -28,7 +26,7 @@ export function useShutter({ cameraRef, aspect, timerSeconds, isEnabled }) {
         setStartedCount((count) => count + 1);
         try {
             const photo = await captureService.takePhoto((request) => cameraRef.current.capture(request), aspect);
-            if (autoSaveToSystem) {
+            if (settings.autoSaveToSystem) {
                 captureService.saveToSystemLibrary(photo).catch(reportSystemSaveError);
             }
         } catch (error) {

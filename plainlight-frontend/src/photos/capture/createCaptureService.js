@@ -1,8 +1,9 @@
+import noop from 'lodash/noop';
 import PQueue from 'p-queue';
 import { UserError } from '../../utilities/UserError';
 import { resolvePermission } from './resolvePermission';
 
-export function createCaptureService({ exporter, library, locationProvider }) {
+export function createCaptureService({ exporter, externalFiles, library, locationProvider }) {
     const captureQueue = new PQueue({ concurrency: 1 });
     const systemLibraryQueue = new PQueue({ concurrency: 1 });
     let currentLocation = null;
@@ -36,7 +37,12 @@ export function createCaptureService({ exporter, library, locationProvider }) {
         const location = currentLocation;
         return captureQueue.add(async () => {
             const uri = await captureFile({ location });
-            return library.addCapture({ uri, aspect, location });
+            try {
+                return await library.addCapture({ uri, aspect, location });
+            } finally {
+                // A temporary file that cannot be removed does not fail the shot; the system clears it later.
+                externalFiles.release(uri).catch(noop);
+            }
         });
     }
 

@@ -1,0 +1,62 @@
+import sharp from 'sharp';
+import { expect } from './fixtures';
+
+export const getShutter = (page) => page.getByRole('button', { name: 'Take photo' });
+export const getViewfinder = (page) => page.getByRole('img', { name: 'Viewfinder' });
+
+export async function openCamera(page) {
+    await page.goto('/');
+    await expect(getShutter(page)).toBeEnabled();
+}
+
+/** `changes` are fields of the state in dev/standIns/cameras/simulator.js. */
+export function setSimulatorState(page, changes) {
+    return page.evaluate((state) => globalThis.devServices.cameras.simulator.setState(state), changes);
+}
+
+/** Opens the top bar's menu `menuLabel` and selects `choiceLabel`. */
+export async function selectOption(page, menuLabel, choiceLabel) {
+    await page.getByRole('button', { name: `${menuLabel}:` }).click();
+    await page.getByRole('radio', { name: choiceLabel, exact: true }).click();
+}
+
+/** Returns the ids of the stored photos, oldest first. */
+export async function listPhotoIds(page) {
+    return (await page.evaluate(() => globalThis.devServices.files.list('photos'))).sort();
+}
+
+/** Presses the shutter, and returns the photo's id once its original is stored. */
+export async function takePhoto(page) {
+    const photoCount = (await listPhotoIds(page)).length;
+    await getShutter(page).click();
+    await expect.poll(() => listPhotoIds(page)).toHaveLength(photoCount + 1);
+    await expect(getShutter(page)).toHaveAttribute('aria-busy', 'false');
+    return (await listPhotoIds(page)).at(-1);
+}
+
+/** Returns the record that was stored with a photo at capture. */
+export async function readCaptureRecord(page, photoId) {
+    const path = `photos/${photoId}/initial-record.json`;
+    return JSON.parse(await page.evaluate((recordPath) => globalThis.devServices.files.readText(recordPath), path));
+}
+
+/** Returns a photo's original as a sharp image, after its ratio cut. */
+export async function readOriginal(page, photoId) {
+    const directory = `photos/${photoId}`;
+    const listFileNames = () => page.evaluate((path) => globalThis.devServices.files.list(path), directory);
+    await expect.poll(listFileNames, { timeout: 120_000 }).toContainEqual(expect.stringMatching(/^thumbnail/));
+    const [fileName] = (await listFileNames()).filter((name) => name.startsWith('original')).sort();
+    const base64 = await page.evaluate(
+        async (path) => (await globalThis.devServices.files.readBytes(path)).toBase64(),
+        `${directory}/${fileName}`,
+    );
+    return sharp(Buffer.from(base64, 'base64'));
+}
+
+/** Sends the app to the background or brings it back. */
+export function setAppVisibility(page, visibilityState) {
+    return page.evaluate((value) => {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+}
