@@ -22,7 +22,7 @@ async function openNewestExif(page) {
 async function enableAutoSave(page) {
     await openLibrary(page);
     await page.getByRole('tab', { name: 'Account' }).click();
-    await page.getByRole('switch', { name: 'Save to system library' }).click();
+    await page.getByRole('switch', { name: 'Save shots to system library' }).click();
     await page.getByRole('tab', { name: 'Camera' }).click();
 }
 
@@ -170,5 +170,5 @@ test('saving to the system library turns off when access is refused', async ({ p
 
     await openLibrary(page);
     await page.getByRole('tab', { name: 'Account' }).click();
-    await expect(page.getByRole('switch', { name: 'Save to system library' })).not.toBeChecked();
+    await expect(page.getByRole('switch', { name: 'Save shots to system library' })).not.toBeChecked();
 });

@@ -6,14 +6,15 @@ const INITIAL_STATUS = { capabilities: BASE_CAPABILITIES, isRunning: false };
 
 /**
  * Selects the first preview that has not failed, and holds what it reports. `Preview` is undefined once all have
- * failed. A failure can be temporary or specific to one configuration, so a change of any argument tries them again.
+ * failed. A failure can be temporary or specific to one configuration, so each return to the screen and each
+ * change of `position` or `format` tries them again.
  */
 export function useCameraSession({ position, format, isInFront }) {
     const { cameras } = useServices();
     const configuration = `${position} ${format} ${isInFront}`;
     const [attempt, setAttempt] = useState({ configuration, previewIndex: 0 });
     if (attempt.configuration !== configuration) {
-        setAttempt({ configuration, previewIndex: 0 });
+        setAttempt({ configuration, previewIndex: isInFront ? 0 : attempt.previewIndex });
     }
 
     const previewKey = `${attempt.previewIndex} ${position}`;

@@ -18,7 +18,7 @@ export function getSessionConfig(camera, controls) {
     const exposure = camera.exposureStep ? Math.round(controls.ev / camera.exposureStep) : controls.ev;
     return {
         device,
-        zoom,
+        zoom: clamp(zoom, device.minZoom, device.maxZoom),
         exposure: device.supportsExposureBias
             ? clamp(exposure, device.minExposureBias, device.maxExposureBias)
             : undefined,

@@ -36,7 +36,11 @@ export function createCaptureService({ exporter, externalFiles, library, locatio
     function takePhoto(captureFile, aspect) {
         const location = currentLocation;
         return captureQueue.add(async () => {
-            const uri = await captureFile({ location });
+            const uri = await captureFile({ location }).catch(async (error) => {
+                // On a full disk the camera fails first, with an error that differs by system.
+                await library.assertFreeSpace();
+                throw error;
+            });
             try {
                 return await library.addCapture({ uri, aspect, location });
             } finally {

@@ -44,6 +44,12 @@ test('takes the next shot after a failed one', async () => {
     await expect(captureService.takePhoto(captureFile, '1:1')).resolves.toMatchObject({ aspect: '1:1' });
 });
 
+test('reports low storage when that is why the camera failed', async () => {
+    const { captureService, library } = createSubject();
+    library.assertFreeSpace.mockRejectedValue(new Error('Not enough space; photo not saved'));
+    await expect(captureService.takePhoto(failCapture, '4:3')).rejects.toThrow('Not enough space');
+});
+
 test('releases the temporary file when the library refuses it', async () => {
     const { captureService, externalFiles, library } = createSubject();
     library.addCapture.mockRejectedValue(new Error('Write failed'));
