@@ -1,55 +1,79 @@
-import chunk from 'lodash/chunk';
+import { diffParams, mergeParams } from 'plainlight-params';
 import { fitLeastSquares } from './fitLeastSquares';
+import { createObjective } from './imitation/createObjective';
+import { isMonochromeSample } from './imitation/isMonochromeSample';
+import { buildFinalParams, buildLookParams, defineLookVariables } from './imitation/lookModel';
+import { measurePalette, measurePaletteDistance } from './imitation/palette';
 import { NEUTRAL_EDIT, renderSample } from './renderSample';
-import { buildSliderParams, defineSliderVariable } from './sliderVariables';
 
 const SAMPLE_LONG_EDGE = 56;
-const KNOT_LEVELS = [0, 64, 128, 191, 255];
-const QUANTILES = [0.02, 0.1, 0.2, 0.35, 0.5, 0.65, 0.8, 0.9, 0.98];
-const AXES = [
-    [1, 0, 0],
-    [0, 1, 0],
-    [0, 0, 1],
-    [1, -1, 0],
-    [0, 1, -1],
-    [-1, 0, 1],
-];
+const COARSE_PHASE = { jacobianCount: 1, stepsPerJacobian: 3, progressRange: [0, 0.15] };
+const SHARED_CONTENT_PHASE = { jacobianCount: 2, stepsPerJacobian: 4, progressRange: [0.15, 0.6] };
+const FINAL_PHASE = { jacobianCount: 2, stepsPerJacobian: 3, progressRange: [0.6, 1] };
 
-function measurePalette(pixels) {
-    return AXES.flatMap(([red, green, blue]) => {
-        const levels = new Int16Array(pixels.length / 4)
-            .map((_, index) => red * pixels[index * 4] + green * pixels[index * 4 + 1] + blue * pixels[index * 4 + 2])
-            .sort();
-        return QUANTILES.map((quantile) => levels[Math.floor(quantile * levels.length)]);
-    });
+/** Returns `look => {params, sample}`. It caches by identity, because the solver evaluates each accepted look again. */
+function createLookRenderer(engine, source, edit) {
+    const renders = new WeakMap();
+    return (look) => {
+        if (!renders.has(look)) {
+            const params = buildLookParams(look);
+            renders.set(look, {
+                params,
+                sample: renderSample(engine, source, edit, { params, longEdge: SAMPLE_LONG_EDGE }),
+            });
+        }
+        return renders.get(look);
+    };
 }
 
-function measureCurvature(levels) {
-    return levels.slice(2).map((level, index) => (level - 2 * levels[index + 1] + levels[index]) / 2);
-}
-
-/** Returns a plan, `initialPlan` plus fitted saturation and curves, that gives `source` the colours of `reference`. */
-export async function fitImitation(engine, { source, reference, edit, initialPlan = {}, signal, onProgress }) {
-    const longEdge = SAMPLE_LONG_EDGE;
-    const target = measurePalette(renderSample(engine, reference, NEUTRAL_EDIT, { longEdge }));
-    function buildPlan([saturation, ...levels]) {
-        const [r, g, b] = chunk(levels, KNOT_LEVELS.length).map((curve) =>
-            curve.map((level, index) => [KNOT_LEVELS[index], Math.round(level)]),
-        );
-        return {
-            ...initialPlan,
-            ...buildSliderParams(['saturation'], [saturation]),
-            curves: { ...initialPlan.curves, r, g, b },
+async function fitLook({ renderLook, variables, referenceSample, signal, onProgress }) {
+    /** `createComparison(sample)` returns the residual function for the next step. */
+    function runPhase({ progressRange: [start, end], ...solverOptions }, initialLook, createComparison) {
+        let compare;
+        const problem = {
+            variables: variables.map((variable, index) => ({ ...variable, initialValue: initialLook[index] })),
+            updateWeights(look) {
+                compare = createComparison(renderLook(look).sample);
+            },
+            computeResiduals(look) {
+                const { params, sample } = renderLook(look);
+                return compare(params, sample);
+            },
         };
+        const reportProgress = (fraction) => onProgress?.(start + (end - start) * fraction);
+        return fitLeastSquares(problem, { ...solverOptions, signal, onProgress: reportProgress });
     }
-    function computeResiduals(values) {
-        const palette = measurePalette(renderSample(engine, source, edit, { params: buildPlan(values), longEdge }));
-        return [
-            ...palette.map((level, index) => level - target[index]),
-            ...chunk(values.slice(1), KNOT_LEVELS.length).flatMap(measureCurvature),
-        ];
+
+    const neutralLook = variables.map(({ initialValue }) => initialValue);
+    const objective = createObjective(renderLook(neutralLook).sample, referenceSample);
+    const coarseLook = await runPhase(COARSE_PHASE, neutralLook, () => objective.compareWholePictures);
+    const closestLook = await runPhase(SHARED_CONTENT_PHASE, coarseLook, (sample) =>
+        objective.createSharedContentComparison(sample, 0),
+    );
+    const caution = objective.estimateCaution(renderLook(closestLook).sample);
+    const reducedLook = closestLook.map((value, index) => value + caution * (neutralLook[index] - value));
+    return runPhase(FINAL_PHASE, reducedLook, (sample) => objective.createSharedContentComparison(sample, caution));
+}
+
+/**
+ * Returns the plan that gives `source`, under `edit`, the tones and colours of the source `reference`. The fit sets
+ * saturation, vibrance, HSL luminance and the curves. The other values of `initialPlan` stay in the plan unless they
+ * move the photo away from the reference.
+ */
+export async function fitImitation(engine, { source, reference, edit, initialPlan = {}, signal, onProgress }) {
+    const referenceSample = renderSample(engine, reference, NEUTRAL_EDIT, { longEdge: SAMPLE_LONG_EDGE });
+    const referencePalette = measurePalette(referenceSample);
+    const variables = defineLookVariables({ isMonochrome: isMonochromeSample(referenceSample) });
+    const neutralLook = variables.map(({ initialValue }) => initialValue);
+
+    function measureDistance(params) {
+        const { sample } = createLookRenderer(engine, source, { ...edit, params })(neutralLook);
+        return measurePaletteDistance(measurePalette(sample), referencePalette);
     }
-    const knotVariables = KNOT_LEVELS.map((initialValue) => ({ initialValue, min: 0, max: 255, delta: 12 }));
-    const variables = [defineSliderVariable('saturation'), ...knotVariables, ...knotVariables, ...knotVariables];
-    return buildPlan(await fitLeastSquares({ variables, computeResiduals }, { iterationCount: 5, signal, onProgress }));
+
+    const plannedParams = mergeParams(edit.params, initialPlan);
+    const baseParams = measureDistance(plannedParams) <= measureDistance(edit.params) ? plannedParams : edit.params;
+    const renderLook = createLookRenderer(engine, source, { ...edit, params: baseParams });
+    const look = await fitLook({ renderLook, variables, referenceSample, signal, onProgress });
+    return diffParams(edit.params, mergeParams(baseParams, buildFinalParams(look))).after;
 }

@@ -1,82 +1,101 @@
 // Levenberg-Marquardt with box constraints. Each evaluation is a render, so the solver is asynchronous and
-// cancellable, and takes finite differences wide enough to rise above 8-bit quantisation.
+// cancellable, reuses a Jacobian for several steps, and takes differences wide enough to exceed 8-bit quantisation.
 import clamp from 'lodash/clamp';
-import sumBy from 'lodash/sumBy';
 import { Matrix, solve } from 'ml-matrix';
-import { yieldToEventLoop } from '../../utilities/abort';
+import { throwIfAborted, yieldToEventLoop } from '../../utilities/abort';
 
-const DAMPING_FACTORS = [1e-4, 1e-2, 0.3, 3];
+const DAMPING_FACTORS = [1e-4, 1e-2, 0.3];
+/** Keeps the system solvable where a variable has no effect. */
 const MIN_DIAGONAL = 1e-9;
-
-function computeCost(residuals) {
-    return sumBy(residuals, (residual) => residual * residual);
-}
+const YIELD_INTERVAL_MS = 50;
 
 function computeDotProduct(first, second) {
     let total = 0;
-    for (let index = 0; index < first.length; index++) {
+    for (let index = 0, length = first.length; index < length; index++) {
         total += first[index] * second[index];
     }
     return total;
 }
 
-function computeJacobianColumn({ variables, computeResiduals }, { values, residuals }, index) {
-    const { delta, max } = variables[index];
-    const signedDelta = values[index] + delta > max ? -delta : delta;
-    const shiftedValues = [...values];
-    shiftedValues[index] += signedDelta;
-    const derivatives = computeResiduals(shiftedValues).map(
-        (residual, row) => (residual - residuals[row]) / signedDelta,
-    );
-    return { index, derivatives, gradient: computeDotProduct(derivatives, residuals) };
+function computeCost(residuals) {
+    return computeDotProduct(residuals, residuals);
 }
 
-function findBetterEstimate({ variables, computeResiduals }, { values, residuals }, columns) {
-    // A variable that the gradient pushes against its bound is frozen, or it would distort the step of the others.
-    const freeColumns = columns.filter(({ index, gradient }) =>
-        gradient > 0 ? values[index] > variables[index].min : values[index] < variables[index].max,
-    );
-    if (freeColumns.length === 0) {
-        return null;
+/** Returns the Jacobian at `values` as one array of derivatives for each variable. */
+async function computeJacobian({ variables, computeResiduals }, values, onColumn) {
+    const residuals = computeResiduals(values);
+    const columns = [];
+    for (const [index, { delta, max }] of variables.entries()) {
+        const signedDelta = values[index] + delta > max ? -delta : delta;
+        const shiftedValues = [...values];
+        shiftedValues[index] += signedDelta;
+        columns.push(computeResiduals(shiftedValues).map((residual, row) => (residual - residuals[row]) / signedDelta));
+        await onColumn();
     }
-    const normalMatrix = new Matrix(
-        freeColumns.map((first) =>
-            freeColumns.map((second) => computeDotProduct(first.derivatives, second.derivatives)),
-        ),
+    return columns;
+}
+
+/** Returns values of lower cost than `values`, or `values` itself if no damping factor gives any. */
+function takeStep({ variables, computeResiduals }, values, { columns, normalMatrix }) {
+    const residuals = computeResiduals(values);
+    const gradients = columns.map((column) => computeDotProduct(column, residuals));
+    // A variable that the gradient pushes against its bound is frozen, or it would distort the step of the others.
+    const freeIndices = [...variables.keys()].filter((index) =>
+        gradients[index] > 0 ? values[index] > variables[index].min : values[index] < variables[index].max,
     );
-    const gradients = Matrix.columnVector(freeColumns.map(({ gradient }) => gradient));
+    if (freeIndices.length === 0) {
+        return values;
+    }
+    const freeMatrix = normalMatrix.selection(freeIndices, freeIndices);
+    const freeGradients = Matrix.columnVector(freeIndices.map((index) => gradients[index]));
     for (const dampingFactor of DAMPING_FACTORS) {
-        const damping = Matrix.diag(normalMatrix.diag().map((value) => value * dampingFactor + MIN_DIAGONAL));
-        const steps = solve(damping.add(normalMatrix), gradients).to1DArray();
+        const damping = Matrix.diag(freeMatrix.diag().map((value) => value * dampingFactor + MIN_DIAGONAL));
+        const steps = solve(damping.add(freeMatrix), freeGradients).to1DArray();
         const nextValues = [...values];
-        freeColumns.forEach(({ index }, row) => {
+        freeIndices.forEach((index, row) => {
             nextValues[index] = clamp(values[index] - steps[row], variables[index].min, variables[index].max);
         });
-        const nextResiduals = computeResiduals(nextValues);
-        if (computeCost(nextResiduals) < computeCost(residuals)) {
-            return { values: nextValues, residuals: nextResiduals };
+        if (computeCost(computeResiduals(nextValues)) < computeCost(residuals)) {
+            return nextValues;
         }
     }
-    return null;
+    return values;
 }
 
 /**
- * Returns the values that minimise the sum of squares of `computeResiduals(values)`.
- * Each variable is `{initialValue, min, max, delta}`, where `delta` is its finite-difference step.
+ * Returns the values that minimise the sum of squares of `problem.computeResiduals(values)`.
+ *
+ * Each of `problem.variables` is `{initialValue, min, max, delta}`, where `delta` is its finite-difference step.
+ * `problem.updateWeights(values)`, if given, runs before each step and may change the residual function.
  */
-export async function fitLeastSquares(problem, { iterationCount, signal, onProgress }) {
-    const { variables, computeResiduals } = problem;
-    const initialValues = variables.map(({ initialValue }) => initialValue);
-    let estimate = { values: initialValues, residuals: computeResiduals(initialValues) };
-    for (let iteration = 0; iteration < iterationCount; iteration++) {
-        await yieldToEventLoop(signal);
-        const columns = variables.map((_, index) => computeJacobianColumn(problem, estimate, index));
-        const betterEstimate = findBetterEstimate(problem, estimate, columns);
-        if (!betterEstimate) {
-            break;
+export async function fitLeastSquares(problem, { jacobianCount, stepsPerJacobian = 1, signal, onProgress }) {
+    throwIfAborted(signal);
+    const taskCount = jacobianCount * (problem.variables.length + stepsPerJacobian);
+    let finishedTaskCount = 0;
+    let lastYieldTime = performance.now();
+
+    // A timer takes a whole frame on a phone, so yielding after each render would triple the duration.
+    async function finishTask() {
+        finishedTaskCount++;
+        if (performance.now() - lastYieldTime >= YIELD_INTERVAL_MS || finishedTaskCount === taskCount) {
+            onProgress?.(finishedTaskCount / taskCount);
+            await yieldToEventLoop(signal);
+            lastYieldTime = performance.now();
         }
-        estimate = betterEstimate;
-        onProgress?.((iteration + 1) / iterationCount);
     }
-    return estimate.values;
+
+    const stepCount = jacobianCount * stepsPerJacobian;
+    let values = problem.variables.map(({ initialValue }) => initialValue);
+    let linearization;
+    for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
+        problem.updateWeights?.(values);
+        if (stepIndex % stepsPerJacobian === 0) {
+            const columns = await computeJacobian(problem, values, finishTask);
+            const products = columns.map((first) => columns.map((second) => computeDotProduct(first, second)));
+            linearization = { columns, normalMatrix: new Matrix(products) };
+        }
+        values = takeStep(problem, values, linearization);
+        await finishTask();
+    }
+    return values;
 }

@@ -21,7 +21,7 @@ function getAreaRect(cropRect, point) {
 }
 
 /** Returns the blue-to-amber and green-to-magenta casts as log ratios. Both are 0 for a neutral area. */
-function measureCast(pixels) {
+function measureCast({ pixels }) {
     // The sums start at 1 so that a black area has a finite logarithm.
     const sums = [1, 1, 1];
     for (let offset = 0; offset < pixels.length; offset += 4) {
@@ -44,6 +44,6 @@ export async function pickWhiteBalance(engine, source, edit, point) {
         return measureCast(renderSample(engine, source, areaEdit, { params, longEdge: SAMPLE_LONG_EDGE }));
     }
     const variables = FITTED_PATHS.map((path) => defineSliderVariable(path));
-    const values = await fitLeastSquares({ variables, computeResiduals }, { iterationCount: ITERATION_COUNT });
+    const values = await fitLeastSquares({ variables, computeResiduals }, { jacobianCount: ITERATION_COUNT });
     return buildSliderParams(FITTED_PATHS, values);
 }

@@ -8,7 +8,7 @@ export const NEUTRAL_EDIT = {
     flipH: false,
 };
 
-/** Returns the RGBA pixels of `source` rendered with the partial Params `params` on top of `edit`. */
+/** Returns a sample, `{pixels, width, height}`: `source` rendered with the partial Params `params` on top of `edit`. */
 export function renderSample(engine, source, edit, { params, longEdge }) {
-    return engine.renderPixels(source, { ...edit, params: mergeParams(edit.params, params) }, { longEdge }).pixels;
+    return engine.renderPixels(source, { ...edit, params: mergeParams(edit.params, params) }, { longEdge });
 }

@@ -1,7 +1,7 @@
 import round from 'lodash/round';
 import { buildParams, PARAMS_BY_PATH } from 'plainlight-params';
 
-const DELTA_FRACTION = 0.03;
+const DELTA_FRACTION = 0.04;
 
 /** Describes the numeric param at `path` as a variable of `fitLeastSquares`. */
 export function defineSliderVariable(path, initialValue = 0) {

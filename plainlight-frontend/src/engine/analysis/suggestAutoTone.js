@@ -14,7 +14,9 @@ const QUANTILES = [0.005, 0.5, 0.995];
 export async function suggestAutoTone(engine, source, edit) {
     const baseEdit = { ...edit, params: DEFAULT_PARAMS };
     function measureTones(params) {
-        const luma = computeLuma(renderSample(engine, source, baseEdit, { params, longEdge: SAMPLE_LONG_EDGE })).sort();
+        const luma = computeLuma(
+            renderSample(engine, source, baseEdit, { params, longEdge: SAMPLE_LONG_EDGE }).pixels,
+        ).sort();
         return QUANTILES.map((quantile) => luma[Math.floor(quantile * luma.length)]);
     }
     const [black, median, white] = measureTones({});
@@ -27,6 +29,6 @@ export async function suggestAutoTone(engine, source, edit) {
     const variables = FITTED_PATHS.map((path) => defineSliderVariable(path));
     return buildSliderParams(
         FITTED_PATHS,
-        await fitLeastSquares({ variables, computeResiduals }, { iterationCount: 4 }),
+        await fitLeastSquares({ variables, computeResiduals }, { jacobianCount: 4 }),
     );
 }

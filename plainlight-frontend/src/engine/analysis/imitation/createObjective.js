@@ -1,0 +1,76 @@
+import clamp from 'lodash/clamp';
+import mean from 'lodash/mean';
+import { computeLuma } from '../luma';
+import { listLookPenalties } from './listLookPenalties';
+import { measureToneDistortion } from './measureToneDistortion';
+import { findMemoryColorRegions, listMemoryColorPenalties } from './memoryColors';
+import { measurePalette, measurePaletteDistance, subtractPalettes } from './palette';
+import { computePixelWeights, describeContent, measureSharedFractions } from './sharedContent';
+
+/** The fractions of shared content at which the reference counts as the same scene, and as unrelated. */
+const SAME_SCENE_OVERLAP = 0.48;
+const UNRELATED_OVERLAP = 0.2;
+/** The weight of a pixel that the other picture lacks, relative to a shared one, at caution 0. */
+const MIN_BASE_WEIGHT = 0.02;
+/** The palette of a photo moves toward an unrelated reference by at most this distance, in levels. */
+const MAX_PALETTE_SHIFT = 150;
+const FREE_TONE_DISTORTION = 0.2;
+const TONE_DISTORTION_WEIGHT = 200;
+/** Before any content is matched, it is unknown whether the reference is related. */
+const COARSE_CAUTION = 0.4;
+
+/**
+ * Returns the residual functions, `(params, sample) => residuals`, of the phases of a fit that starts from
+ * `initialSample` and aims at `referenceSample`.
+ */
+export function createObjective(initialSample, referenceSample) {
+    const referenceContent = describeContent(referenceSample);
+    const referencePalette = measurePalette(referenceSample);
+    const initialPalette = measurePalette(initialSample);
+    const initialLuma = computeLuma(initialSample.pixels);
+    const memoryColorRegions = findMemoryColorRegions(initialSample);
+
+    // A small difference between the palettes is taken whole, and a large one only in part.
+    const relativeDistance = measurePaletteDistance(initialPalette, referencePalette) / MAX_PALETTE_SHIFT;
+    const excessFraction = 1 - 1 / Math.hypot(1, relativeDistance);
+    const excessShift = subtractPalettes(referencePalette, initialPalette).map((shift) => excessFraction * shift);
+
+    function listArtifactPenalties(sample, caution) {
+        const excessDistortion = Math.max(0, measureToneDistortion(initialLuma, sample) - FREE_TONE_DISTORTION);
+        return [
+            caution * TONE_DISTORTION_WEIGHT * excessDistortion,
+            ...listMemoryColorPenalties(memoryColorRegions, sample).map((penalty) => caution ** 2 * penalty),
+        ];
+    }
+
+    function compareWholePictures(params, sample) {
+        return [
+            ...subtractPalettes(measurePalette(sample), referencePalette),
+            ...listLookPenalties(params, COARSE_CAUTION),
+        ];
+    }
+
+    /** Returns 0 if `fittedSample` shows the scene of the reference, up to 1 if it is unrelated. */
+    function estimateCaution(fittedSample) {
+        const overlap = mean(measureSharedFractions(describeContent(fittedSample), referenceContent));
+        return clamp((SAME_SCENE_OVERLAP - overlap) / (SAME_SCENE_OVERLAP - UNRELATED_OVERLAP), 0, 1);
+    }
+
+    /** Returns a residual function that weights the content that `fittedSample` shares with the reference. */
+    function createSharedContentComparison(fittedSample, caution) {
+        const content = describeContent(fittedSample);
+        const baseWeight = MIN_BASE_WEIGHT ** (1 - caution);
+        const weights = computePixelWeights(measureSharedFractions(content, referenceContent), baseWeight);
+        const referenceWeights = computePixelWeights(measureSharedFractions(referenceContent, content), baseWeight);
+        const targetPalette = measurePalette(referenceSample, referenceWeights).map(
+            (value, index) => value - caution * excessShift[index],
+        );
+        return (params, sample) => [
+            ...subtractPalettes(measurePalette(sample, weights), targetPalette),
+            ...listLookPenalties(params, caution),
+            ...(caution > 0 ? listArtifactPenalties(sample, caution) : []),
+        ];
+    }
+
+    return { compareWholePictures, createSharedContentComparison, estimateCaution };
+}
