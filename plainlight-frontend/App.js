@@ -13,6 +13,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import CrashPanel from './src/components/CrashPanel';
+import DecorativeIcon from './src/components/DecorativeIcon';
 import NoticeProvider from './src/components/NoticeProvider';
 import StartupGate from './src/components/StartupGate';
 import { createRuntime } from './src/createRuntime';
@@ -32,6 +33,7 @@ import { ServicesContext } from './src/utilities/useServices';
 SplashScreen.preventAutoHideAsync();
 
 const Stack = createNativeStackNavigator();
+const PAPER_SETTINGS = { icon: DecorativeIcon };
 
 /** `services` holds the device adapters; `createPhoneServices` lists them. */
 export default function App({ services }) {
@@ -67,7 +69,7 @@ export default function App({ services }) {
             <SafeAreaProvider>
                 <ServicesContext value={runtime}>
                     <StoreProvider store={store}>
-                        <PaperProvider theme={lightTheme}>
+                        <PaperProvider theme={lightTheme} settings={PAPER_SETTINGS}>
                             <StatusBar style="light" />
                             <ErrorBoundary FallbackComponent={CrashPanel}>
                                 <StartupGate>
