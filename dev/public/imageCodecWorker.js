@@ -1,14 +1,13 @@
-// Stands in for a phone's codecs. Every decoder here returns an upright ImageBitmap with its values unconverted.
+// Stands in for a phone's system codecs. Every decoder here returns an upright image with its values unconverted.
 const LIBHEIF_URL = '/vendor/libheif/libheif-bundle.mjs';
 const LIBRAW_URL = '/vendor/libraw/index.js';
-const STRIP_PIXEL_COUNT = 2 ** 19;
 
 async function decodeHeif({ bytes }) {
     const { default: loadLibheif } = await import(LIBHEIF_URL);
     const images = new (loadLibheif().HeifDecoder)().decode(bytes);
     const image = images.find((candidate) => candidate.is_primary());
     const target = new ImageData(image.get_width(), image.get_height());
-    return createImageBitmap(await new Promise((resolve) => image.display(target, resolve)));
+    return new Promise((resolve) => image.display(target, resolve));
 }
 
 async function decodeRaw({ bytes, sensorCrop }) {
@@ -23,52 +22,34 @@ async function decodeRaw({ bytes, sensorCrop }) {
             pixels[index * 4 + channel] = data[index * channelCount + (channel % channelCount)];
         }
     }
-    return createImageBitmap(new ImageData(pixels, width, height));
-}
-
-function decodeWithBrowser({ bytes }) {
-    return createImageBitmap(new Blob([bytes]), { colorSpaceConversion: 'none' });
-}
-
-function createContext(width, height) {
-    return new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-}
-
-/** Reads RGBA pixels, with transparency on white. Going strip by strip avoids two more copies of the whole image. */
-function readPixels(bitmap) {
-    const { width, height } = bitmap;
-    const stripHeight = Math.min(height, Math.ceil(STRIP_PIXEL_COUNT / width));
-    const context = createContext(width, stripHeight);
-    context.imageSmoothingEnabled = false;
-    context.fillStyle = 'white';
-    const pixels = new Uint8ClampedArray(width * height * 4);
-    for (let top = 0; top < height; top += stripHeight) {
-        context.fillRect(0, 0, width, stripHeight);
-        context.drawImage(bitmap, 0, -top);
-        const strip = context.getImageData(0, 0, width, Math.min(stripHeight, height - top));
-        pixels.set(strip.data, top * width * 4);
-        strip.data.buffer.transfer(0);
-    }
-    return { buffer: pixels.buffer, width, height };
-}
-
-async function encodeBitmap(bitmap, { longEdge = Infinity, format, quality = 100 }) {
-    const scale = Math.min(1, longEdge / Math.max(bitmap.width, bitmap.height));
-    const [width, height] = [bitmap.width, bitmap.height].map((length) => Math.max(1, Math.round(length * scale)));
-    const context = createContext(width, height);
-    context.imageSmoothingQuality = 'high';
-    context.drawImage(bitmap, 0, 0, width, height);
-    const blob = await context.canvas.convertToBlob({ type: `image/${format}`, quality: quality / 100 });
-    return { buffer: await blob.arrayBuffer() };
+    return new ImageData(pixels, width, height);
 }
 
 const DECODERS = { heif: decodeHeif, raw: decodeRaw };
 
+async function decode(request) {
+    const { data, width, height } = await DECODERS[request.format](request);
+    return { buffer: data.buffer, width, height };
+}
+
+async function transcode(request, { longEdge = Infinity, format, quality = 100 }) {
+    const source = request.format in DECODERS ? await DECODERS[request.format](request) : new Blob([request.bytes]);
+    const bitmap = await createImageBitmap(source, { colorSpaceConversion: 'none' });
+    const scale = Math.min(1, longEdge / Math.max(bitmap.width, bitmap.height));
+    const [width, height] = [bitmap.width, bitmap.height].map((length) => Math.max(1, Math.round(length * scale)));
+    const canvas = new OffscreenCanvas(width, height);
+    // `willReadFrequently` keeps the bitmap in main memory, where no texture size limit applies.
+    const context = canvas.getContext('2d', { willReadFrequently: true });
+    context.imageSmoothingQuality = 'high';
+    context.drawImage(bitmap, 0, 0, width, height);
+    bitmap.close();
+    const blob = await canvas.convertToBlob({ type: `image/${format}`, quality: quality / 100 });
+    return { buffer: await blob.arrayBuffer() };
+}
+
 self.onmessage = async ({ data: request }) => {
     try {
-        const bitmap = await (DECODERS[request.format] ?? decodeWithBrowser)(request);
-        const result = request.output ? await encodeBitmap(bitmap, request.output) : readPixels(bitmap);
-        bitmap.close();
+        const result = await (request.output ? transcode(request, request.output) : decode(request));
         self.postMessage(result, [result.buffer]);
     } catch (error) {
         self.postMessage({ error: String(error) });

@@ -2,6 +2,8 @@ import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { readHeader } from 'plainlight-frontend/src/photos/metadata/readHeader';
 import { stripMetadata } from 'plainlight-frontend/src/photos/metadata/writeMetadata';
 
+const WORKER_FORMATS = ['heif', 'raw'];
+
 /** Each request gets its own worker, because only terminating one frees its WebAssembly memory. */
 function runInWorker(request, signal) {
     const worker = new Worker('/imageCodecWorker.js', { type: 'module' });
@@ -13,13 +15,23 @@ function runInWorker(request, signal) {
     }).finally(() => worker.terminate());
 }
 
-async function decode({ bytes, format }, { signal }) {
-    const { sensorCrop } = readHeader(bytes);
+function decodeWithSkia({ bytes }) {
+    return Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
+}
+
+async function decodeInWorker({ bytes, format }, signal) {
+    const { sensorCrop, hasAlpha } = readHeader(bytes);
     const { buffer, width, height } = await runInWorker({ bytes, format, sensorCrop }, signal);
-    const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
-    const image = Skia.Image.MakeImage(info, Skia.Data.fromBytes(new Uint8Array(buffer)), width * 4);
-    // Skia has copied the pixels. Detaching the buffer frees it without waiting for the garbage collector.
-    buffer.transfer(0);
+    const alphaType = hasAlpha ? AlphaType.Unpremul : AlphaType.Opaque;
+    const info = { width, height, colorType: ColorType.RGBA_8888, alphaType };
+    return Skia.Image.MakeImage(info, Skia.Data.fromBytes(new Uint8Array(buffer)), width * 4);
+}
+
+async function decode(input, { signal }) {
+    const image = WORKER_FORMATS.includes(input.format) ? await decodeInWorker(input, signal) : decodeWithSkia(input);
+    if (!image) {
+        throw new Error(`Could not decode ${input.bytes.length} bytes of ${input.format}`);
+    }
     return image;
 }
 
@@ -30,7 +42,7 @@ async function transcode({ bytes, format }, { signal, ...output }) {
 }
 
 export const imageCodec = {
-    decodableFormats: ['jpeg', 'png', 'webp', 'heif', 'avif', 'raw'],
+    decodableFormats: ['jpeg', 'png', 'webp', ...WORKER_FORMATS],
     // The address space of 32-bit WebAssembly, where Skia keeps its images.
     memoryByteCount: 2 ** 32,
     prefersRawPreview: false,
