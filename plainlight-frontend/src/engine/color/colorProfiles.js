@@ -67,5 +67,5 @@ export function isSameProfile(first, second) {
 
 /** A photo with P3 primaries is edited and exported in Display P3, and any other in sRGB. */
 export function selectWorkingColorSpace(profile) {
-    return hasSameColorants(profile, DISPLAY_P3) ? 'display-p3' : 'srgb';
+    return profile && hasSameColorants(profile, DISPLAY_P3) ? 'display-p3' : 'srgb';
 }

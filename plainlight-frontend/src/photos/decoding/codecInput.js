@@ -20,6 +20,11 @@ export function createInput(bytes, { format, orientation, profile } = readHeader
     return format === 'raw' ? { ...input, bytes: unlinkPreviews(bytes) } : input;
 }
 
+/** Returns the input for the JPEG preview in a DNG, which is stored in the sensor's orientation. */
+export function createPreviewInput({ previewBytes, orientation }) {
+    return createInput(previewBytes, { ...readHeader(previewBytes), orientation });
+}
+
 /** Returns the input for `transcodedBytes`, which the system's codecs made from `input`. */
 export function createTranscodedInput(transcodedBytes, input) {
     const transcoded = createInput(transcodedBytes);

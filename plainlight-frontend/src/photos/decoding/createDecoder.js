@@ -1,126 +1,50 @@
-import { isSameProfile, selectWorkingColorSpace, SRGB, WORKING_PROFILES } from '../../engine/color/colorProfiles';
-import { convertImage } from '../../engine/color/convertImage';
-import { isAbortError, throwIfAborted } from '../../utilities/abort';
+import { selectWorkingColorSpace } from '../../engine/color/colorProfiles';
+import { isAbortError } from '../../utilities/abort';
+import { UserError } from '../../utilities/UserError';
 import { createUndecodableError } from '../metadata/fileErrors';
-import { assertFileSize, assertPixelCount } from '../metadata/limits';
+import { inspectPhoto } from '../metadata/inspectPhoto';
+import { assertFileSize } from '../metadata/limits';
 import { readHeader } from '../metadata/readHeader';
-import { stripMetadata } from '../metadata/writeMetadata';
-import { createInput, createTranscodedInput, needsSkiaConversion } from './codecInput';
+import { createPreviewInput } from './codecInput';
+import { createWorkingCopy } from './createWorkingCopy';
+import { decodeInput, prepareInput, transcodeInput } from './decodeSteps';
 import { getLongEdgeLimit } from './memoryLimit';
-import { orientImage } from './orientImage';
 
-const WORKING_LONG_EDGE = 2048;
-const WORKING_QUALITY = 95;
-// A developed DNG is within a few pixels of its declared size. Anything under this share of it is a preview.
-const MIN_DEVELOPED_SHARE = 0.9;
-
-function getLongEdge({ width, height }) {
-    return Math.max(width, height);
+function throwAsUserError(error) {
+    throw isAbortError(error) || error instanceof UserError ? error : createUndecodableError(error);
 }
 
-function getColorSpace(header) {
-    return selectWorkingColorSpace(header.profile ?? SRGB);
-}
+/** Opens photo files as engine sources, which the caller disposes. docs/photo-formats.md describes the steps. */
+export function createDecoder(context) {
+    const { engine, imageCodec, files, externalFiles } = context;
 
-export function createDecoder({ Skia, engine, imageCodec, files, externalFiles }) {
-    async function encodeAndDispose(image, format) {
-        return engine.encodeImage(image, { format, quality: WORKING_QUALITY }).finally(() => image.dispose());
-    }
-
-    async function prepareInput(bytes, header) {
-        if (!needsSkiaConversion(header)) {
-            return createInput(bytes, header);
-        }
-        const data = Skia.Data.fromBytes(bytes);
-        const image = Skia.Image.MakeImageFromEncoded(data);
-        data.dispose();
-        // Skia has applied the orientation, except that of a PNG.
-        const orientation = header.format === 'png' ? header.orientation : 1;
-        return createInput(await encodeAndDispose(image, 'png'), { format: 'png', orientation, profile: SRGB });
-    }
-
-    /** Runs `task(input, isRawPreview)` on a file. For a DNG that cannot be developed, the input is its JPEG preview. */
-    async function runWithInput(bytes, header, task) {
-        const { previewBytes, orientation } = header;
-        const runWithPreview = () =>
-            task(createInput(previewBytes, { ...readHeader(previewBytes), orientation }), true);
-        if (header.hasLeadingPreview && imageCodec.prefersRawPreview) {
-            return runWithPreview();
-        }
-        try {
-            return await task(await prepareInput(bytes, header), false);
-        } catch (error) {
-            if (isAbortError(error)) {
-                throw error;
-            }
-            if (!previewBytes) {
-                throw createUndecodableError(error);
-            }
-            return runWithPreview();
-        }
-    }
-
-    function needsTranscoding({ format }) {
+    function needsTranscoding(format) {
         return !imageCodec.decodableFormats.includes(format);
     }
 
-    async function transcode(input, options) {
-        return createTranscodedInput(await imageCodec.transcode(input, options), input);
-    }
-
-    async function decodeImage(input, colorSpace, signal) {
-        throwIfAborted(signal);
-        const image = orientImage(Skia, await imageCodec.decode(input, { signal }), input.orientation);
-        const targetProfile = WORKING_PROFILES[colorSpace];
-        return isSameProfile(input.profile, targetProfile)
-            ? image
-            : convertImage({ Skia, engine }, image, { profile: input.profile, targetProfile, signal });
-    }
-
-    /** Returns `{bytes, isRawPreview}`: a screen-size JPEG or PNG, tagged as sRGB or Display P3. */
-    async function createWorkingCopy({ bytes }) {
-        const header = readHeader(bytes);
-        const colorSpace = getColorSpace(header);
-        const profile = WORKING_PROFILES[colorSpace];
-        const longEdge = Math.min(getLongEdge(header), WORKING_LONG_EDGE);
-        const format = header.hasAlpha ? 'png' : 'jpeg';
-        return runWithInput(bytes, header, async (original, isPreview) => {
-            const isUsableAsIs = longEdge === getLongEdge(header) && ['jpeg', 'png'].includes(original.format);
-            const input = isUsableAsIs
-                ? original
-                : await transcode(original, { longEdge, format, quality: WORKING_QUALITY });
-            const copy =
-                input.orientation === 1 && isSameProfile(input.profile, profile)
-                    ? input.bytes
-                    : await encodeAndDispose(await decodeImage(input, colorSpace), input.format);
-            const copyHeader = readHeader(copy);
-            const isUndersized = getLongEdge(copyHeader) < longEdge * MIN_DEVELOPED_SHARE;
-            return {
-                bytes: stripMetadata(copy, { orientation: copyHeader.orientation, profile }),
-                isRawPreview: header.format === 'raw' && (isPreview || isUndersized),
-            };
-        });
-    }
-
+    /** Returns the long edge of the largest export that the device's memory allows. */
     function getMaxLongEdge({ width, height, format = 'jpeg' }) {
         const { memoryByteCount } = imageCodec;
-        return getLongEdgeLimit({ width, height }, { memoryByteCount, needsTranscoding: needsTranscoding({ format }) });
+        return getLongEdgeLimit({ width, height }, { memoryByteCount, needsTranscoding: needsTranscoding(format) });
     }
 
-    /** Opens `bytes` at the largest size that fits memory, as a version of a photo of `fullSize`. */
-    async function openSource(bytes, fullSize, signal) {
+    /** Decodes a file at the largest size that fits memory. */
+    async function decodeFile(bytes, { isRawPreview, signal }) {
         const header = readHeader(bytes);
-        const colorSpace = getColorSpace(header);
-        const isOversized = getMaxLongEdge(header) < getLongEdge(header);
-        const longEdge = isOversized ? getMaxLongEdge(header) : undefined;
-        const image = await runWithInput(bytes, header, async (original) => {
-            const input =
-                isOversized || needsTranscoding(original)
-                    ? await transcode(original, { longEdge, format: 'png', signal })
-                    : original;
-            return decodeImage(input, colorSpace, signal);
-        });
-        return engine.createSource({ image, colorSpace, fullWidth: fullSize.width, fullHeight: fullSize.height });
+        const colorSpace = selectWorkingColorSpace(header.profile);
+        const maxLongEdge = getMaxLongEdge(header);
+        const longEdge = maxLongEdge < Math.max(header.width, header.height) ? maxLongEdge : undefined;
+        const usesPreview = isRawPreview && header.previewBytes;
+        let input = usesPreview ? createPreviewInput(header) : await prepareInput(context, bytes, header);
+        if (longEdge || needsTranscoding(input.format)) {
+            input = await transcodeInput(context, input, { longEdge, format: 'png', signal });
+        }
+        return { image: await decodeInput(context, input, { colorSpace, signal }), colorSpace };
+    }
+
+    async function openSource(bytes, fullSize, options = {}) {
+        const decoded = await decodeFile(bytes, options).catch(throwAsUserError);
+        return engine.createSource({ ...decoded, fullWidth: fullSize.width, fullHeight: fullSize.height });
     }
 
     async function openWorkingSource(photo) {
@@ -128,16 +52,22 @@ export function createDecoder({ Skia, engine, imageCodec, files, externalFiles }
     }
 
     async function openFullSource(photo, { signal } = {}) {
-        return openSource(await files.readBytes(photo.fileUri), photo, signal);
+        return openSource(await files.readBytes(photo.fileUri), photo, { isRawPreview: photo.isRawPreview, signal });
     }
 
     async function openPickedSource({ uri }) {
         assertFileSize(await externalFiles.getSize(uri));
         const bytes = await externalFiles.readBytes(uri);
-        const header = readHeader(bytes);
-        assertPixelCount(header);
-        return openSource((await createWorkingCopy({ bytes })).bytes, header);
+        const fullSize = inspectPhoto(bytes);
+        const workingCopy = await createWorkingCopy(context, bytes).catch(throwAsUserError);
+        return openSource(workingCopy.bytes, fullSize);
     }
 
-    return { createWorkingCopy, getMaxLongEdge, openFullSource, openPickedSource, openWorkingSource };
+    return {
+        createWorkingCopy: ({ bytes }) => createWorkingCopy(context, bytes).catch(throwAsUserError),
+        getMaxLongEdge,
+        openFullSource,
+        openPickedSource,
+        openWorkingSource,
+    };
 }

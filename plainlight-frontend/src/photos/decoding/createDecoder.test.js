@@ -18,6 +18,8 @@ import { createDecoder } from './createDecoder';
 
 const LARGE_SIZE = { width: 2560, height: 40 };
 const ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8];
+// A fixture and its working copy pass through up to three lossy encodes. A wrong profile is off by far more.
+const LOSSY_TOLERANCE = 5;
 
 let Skia;
 let engine;
@@ -56,8 +58,9 @@ function readSource(source) {
 }
 
 async function decodeFull(bytes, codec, options) {
-    const photo = { ...inspectPhoto(bytes), fileUri: 'original' };
     const decoder = createTestDecoder({ codec, storedFiles: { original: bytes } });
+    const { isRawPreview } = await decoder.createWorkingCopy({ bytes });
+    const photo = { ...inspectPhoto(bytes), fileUri: 'original', isRawPreview };
     return readSource(await decoder.openFullSource(photo, options));
 }
 
@@ -74,7 +77,7 @@ async function decodeReference(bytes) {
     return readQuadrantColors({ pixels: data, ...info });
 }
 
-function expectColors(source, expectedColors, tolerance = 4) {
+function expectColors(source, expectedColors, tolerance = LOSSY_TOLERANCE) {
     expect(getLargestDifference(readQuadrantColors(source), expectedColors)).toBeLessThanOrEqual(tolerance);
 }
 
@@ -126,7 +129,7 @@ describe.each([
 
     test('converts CMYK through its profile', async () => {
         const bytes = await encodeFile(createQuadrants().withIccProfile('cmyk').jpeg({ quality: 100 }));
-        // Little CMS compensates for the black point and Skia does not. Ignoring the profile is off by over 40.
+        // Little CMS and Skia map the CMYK gamut slightly differently.
         expectColors(await decodePhoto(bytes), await decodeReference(bytes), 16);
     });
 
@@ -170,6 +173,16 @@ describe('a DNG', () => {
         expect(readHeader(transcode.mock.calls[0][0].bytes)).toMatchObject({ width: 64, previewBytes: undefined });
     });
 
+    test('that was developed at import never falls back to its preview at export', async () => {
+        const storedFiles = { original: await createDng() };
+        const decoder = createTestDecoder({
+            codec: { transcode: () => Promise.reject(new Error('OOM')) },
+            storedFiles,
+        });
+        const opening = decoder.openFullSource({ fileUri: 'original', isRawPreview: false });
+        await expect(opening).rejects.toMatchObject({ code: 'undecodable' });
+    });
+
     test('is not marked as a preview once developed', async () => {
         const source = await decodeWorkingCopy(await createDng(), { transcode: createDeveloper() });
         expect(source.isRawPreview).toBe(false);
@@ -197,6 +210,13 @@ describe('memory', () => {
         expect(width).toBe(32);
         expect(createTestDecoder({ codec }).getMaxLongEdge({ width: 64, height: 32 })).toBe(32);
     });
+});
+
+test('createWorkingCopy refuses a small file whose header is valid but whose pixels do not decode', async () => {
+    const bytes = await encodeFile(createQuadrants().png());
+    const bitDepthOffset = 24;
+    bytes[bitDepthOffset] = 3;
+    await expect(createTestDecoder().createWorkingCopy({ bytes })).rejects.toMatchObject({ code: 'undecodable' });
 });
 
 test('openFullSource rejects with AbortError once its signal is aborted', async () => {

@@ -1,4 +1,4 @@
-// iOS and Android end an app at about half of the device's memory.
+// iOS terminates an app that uses about half of the device's memory.
 const USABLE_MEMORY_SHARE = 0.4;
 // An export holds the decoded photo and the rendered one at 4 bytes a pixel each, plus both encoded files.
 const EXPORT_BYTES_PER_PIXEL = 10;

@@ -1,4 +1,14 @@
-import * as formatters from './formatExif';
+import {
+    formatAperture,
+    formatCameraName,
+    formatCaptureTime,
+    formatCoordinates,
+    formatEvBias,
+    formatFocalLength,
+    formatIso,
+    formatLensName,
+    formatShutter,
+} from './formatExif';
 
 test.each([
     ['Canon', 'Canon EOS 7D', 'Canon EOS 7D'],
@@ -14,36 +24,35 @@ test.each([
     ['Apple', undefined, 'Apple'],
     [undefined, undefined, null],
 ])('formatCameraName joins %s and %s as %s', (make, model, expected) => {
-    expect(formatters.formatCameraName({ make, model })).toBe(expected);
+    expect(formatCameraName({ make, model })).toBe(expected);
 });
 
 test.each([
-    ['formatLensName', { model: 'iPhone 7', lens: 'iPhone 7 back camera 3.99mm f/1.8' }, 'Back camera 3.99mm f/1.8'],
-    ['formatLensName', { lens: '----' }, null],
-    ['formatLensName', {}, null],
-    ['formatShutter', 0.004, '1/250 s'],
-    ['formatShutter', 0.25, '1/4 s'],
-    ['formatShutter', 0.8, '0.8 s'],
-    ['formatShutter', 30, '30 s'],
-    ['formatShutter', undefined, null],
-    ['formatAperture', 1.7799999, 'f/1.8'],
-    ['formatAperture', 0.95, 'f/0.95'],
-    ['formatAperture', 8, 'f/8'],
-    ['formatFocalLength', 26, '26 mm'],
-    ['formatFocalLength', 6.765, '6.8 mm'],
-    ['formatIso', 100, 'ISO 100'],
-    ['formatEvBias', -2 / 3, '−0.7 EV'],
-    ['formatEvBias', 1, '+1 EV'],
-    ['formatEvBias', 0, '0 EV'],
-    ['formatEvBias', undefined, null],
-    ['formatCoordinates', { lat: -33.8557, lon: 151.21038 }, '33.85570° S, 151.21038° E'],
-    ['formatCoordinates', { lat: null, lon: null }, null],
-])('%s(%j) is %j', (name, value, expected) => {
-    const { [name]: formatValue } = formatters;
+    [formatLensName, { model: 'iPhone 7', lens: 'iPhone 7 back camera 3.99mm f/1.8' }, 'Back camera 3.99mm f/1.8'],
+    [formatLensName, { lens: '----' }, null],
+    [formatLensName, {}, null],
+    [formatShutter, 0.004, '1/250 s'],
+    [formatShutter, 0.25, '1/4 s'],
+    [formatShutter, 0.8, '0.8 s'],
+    [formatShutter, 30, '30 s'],
+    [formatShutter, undefined, null],
+    [formatAperture, 1.7799999, 'f/1.8'],
+    [formatAperture, 0.95, 'f/0.95'],
+    [formatAperture, 8, 'f/8'],
+    [formatFocalLength, 26, '26 mm'],
+    [formatFocalLength, 6.765, '6.8 mm'],
+    [formatIso, 100, 'ISO 100'],
+    [formatEvBias, -2 / 3, '−0.7 EV'],
+    [formatEvBias, 1, '+1 EV'],
+    [formatEvBias, 0, '0 EV'],
+    [formatEvBias, undefined, null],
+    [formatCoordinates, { lat: -33.8557, lon: 151.21038 }, '33.85570° S, 151.21038° E'],
+    [formatCoordinates, { lat: null, lon: null }, null],
+])('%p of %j is %j', (formatValue, value, expected) => {
     expect(formatValue(value)).toBe(expected);
 });
 
 test('formatCaptureTime shows the time where the photo was taken', () => {
     const photo = { capturedAt: '2020-09-19T10:55:57.000Z', exif: { localTime: '2020-09-19T20:55:57' } };
-    expect(formatters.formatCaptureTime(photo)).toBe('19 Sep 2020, 20:55');
+    expect(formatCaptureTime(photo)).toBe('19 Sep 2020, 20:55');
 });

@@ -5,7 +5,7 @@ import { inspectPhoto } from './inspectPhoto';
 import { assertFileSize } from './limits';
 
 const VARIANT_NAMES = Object.keys(FILE_VARIANTS);
-// The longest signature is a HEIF's list of brands.
+// A shorter file has no recognisable signature, so it counts as unsupported.
 const SIGNATURE_LENGTH = 12;
 
 async function inspectExif(exif) {
