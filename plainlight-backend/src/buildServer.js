@@ -47,7 +47,7 @@ export async function buildServer({ settings, mailSender, smsSender, visionModel
     });
 
     const signInService = createSignInService({ settings, database, mailSender, smsSender });
-    const sessionService = createSessionService({ settings, database });
+    const sessionService = await createSessionService({ settings, database });
     const quotaService = createQuotaService({ settings, database });
     const planService = createPlanService({ settings, quotaService, visionModel });
 

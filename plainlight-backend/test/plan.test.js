@@ -43,7 +43,7 @@ test.each([
     ['a prompt of 301 characters', { prompt: 'a'.repeat(301) }],
     ['an imitation without a reference', { kind: 'imitate' }],
     ['a PNG image', { image: 'iVBORw0KGgo=' }],
-    ['an image that is not base64', { image: '/9j/ not base64' }],
+    ['an image that is not base64', { image: '/9j/ not base64!' }],
     ['a histogram of the wrong length', { histogram: { r: [1], g: [1], b: [1], luma: [1] } }],
     ['params that are not an object', { params: 'warm' }],
 ])('%s answers 400', async (name, overrides) => {

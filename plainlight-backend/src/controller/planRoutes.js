@@ -10,7 +10,11 @@ export async function registerPlanRoutes(server, { planService }) {
     server.post('/plan', options, (request, reply) => {
         // Fastify's `request.signal` follows the request stream, which closes as soon as the body is read.
         const disconnection = new AbortController();
-        reply.raw.once('close', () => disconnection.abort());
+        reply.raw.once('close', () => {
+            if (!reply.raw.writableEnded) {
+                disconnection.abort();
+            }
+        });
         return planService.createPlan(request.session.user, request.body, disconnection.signal);
     });
 }

@@ -5,12 +5,20 @@ import { QUOTA_SCHEMA } from './quotaSchema.js';
 const HISTOGRAM_BIN_COUNT = 64;
 // Random noise, the worst case for a 1024 px JPEG at quality 70, encodes to under 1,000,000 base64 characters.
 const MAX_IMAGE_LENGTH = 1_500_000;
-// "/9j/" is the base64 form of the JPEG signature, FF D8 FF.
-const BASE64_JPEG_PATTERN = /^\/9j\/[A-Za-z0-9+/]+={0,2}$/;
+const BASE64_JPEG_SIGNATURE = '/9j/';
 
 export const PLAN_BODY_LIMIT_BYTES = 2 * MAX_IMAGE_LENGTH + 32_000;
 
-const jpegSchema = z.string().max(MAX_IMAGE_LENGTH).regex(BASE64_JPEG_PATTERN, 'Expected a base64 JPEG');
+// Decoding skips invalid characters, which shortens its output. A regular expression over an image is much slower.
+function isBase64(text) {
+    return Buffer.from(text, 'base64').length === Buffer.byteLength(text, 'base64') && text.length % 4 === 0;
+}
+
+const jpegSchema = z
+    .string()
+    .max(MAX_IMAGE_LENGTH)
+    .startsWith(BASE64_JPEG_SIGNATURE, 'Expected a JPEG')
+    .refine(isBase64, 'Expected base64');
 const binCountsSchema = z.array(z.number().nonnegative()).length(HISTOGRAM_BIN_COUNT);
 // The ranges and keys of Params are enforced by `sanitizePlan`.
 const paramsSchema = z.record(z.string(), z.unknown());

@@ -6,9 +6,15 @@ import { ApiError } from '../ApiError.js';
 const TOKEN_ALGORITHM = 'HS256';
 const SESSION_LIFETIME_MS = 90 * 24 * 3600_000;
 
+// Given raw bytes instead, jose would import the key again for every request.
+function importSigningKey(secret) {
+    const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+    return crypto.subtle.importKey('raw', new TextEncoder().encode(secret), algorithm, false, ['sign', 'verify']);
+}
+
 /** A session is `{id, token, user}`. The token is a JWT whose `jti` names a row, so deleting the row revokes it. */
-export function createSessionService({ settings, database }) {
-    const signingKey = new TextEncoder().encode(settings.TOKEN_SECRET);
+export async function createSessionService({ settings, database }) {
+    const signingKey = await importSigningKey(settings.TOKEN_SECRET);
 
     async function createSession(user) {
         const expiresAt = new Date(Date.now() + SESSION_LIFETIME_MS);
