@@ -4,7 +4,10 @@ import { useCallback, useEffect, useImperativeHandle, useLayoutEffect, useMemo, 
 import { PixelRatio } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
+import { useFrameThrottle } from '../utilities/useFrameThrottle';
 import { useServices } from '../utilities/useServices';
+
+const PREPARATION_DELAY_MS = 400;
 
 const getEmptyPicture = once(() => createPicture(() => {}));
 
@@ -26,7 +29,6 @@ export default function PhotoCanvas({ ref, source, edit, width, height, region, 
     const { engine } = useServices();
     const sharedPicture = useSharedValue(getEmptyPicture());
     const hasPictureRef = useRef(false);
-    const frameRequestRef = useRef(null);
     const { x = 0, y = 0, w = 1, h = 1 } = region ?? {};
 
     const showPicture = useCallback(
@@ -47,21 +49,22 @@ export default function PhotoCanvas({ ref, source, edit, width, height, region, 
         [engine, source, width, height, x, y, w, h, showClipping, showPicture],
     );
 
-    useImperativeHandle(
-        ref,
-        () => ({
-            draw(drawnEdit) {
-                cancelAnimationFrame(frameRequestRef.current);
-                frameRequestRef.current = requestAnimationFrame(() => drawEdit(drawnEdit));
-            },
-        }),
-        [drawEdit],
-    );
+    const { schedule: scheduleDraw, cancel: cancelDraw } = useFrameThrottle(drawEdit);
+    useImperativeHandle(ref, () => ({ draw: scheduleDraw }), [scheduleDraw]);
 
     useLayoutEffect(() => {
         drawEdit(edit);
-        return () => cancelAnimationFrame(frameRequestRef.current);
-    }, [drawEdit, edit]);
+        return cancelDraw;
+    }, [drawEdit, edit, cancelDraw]);
+
+    // Only a canvas with a ref follows sliders. It analyses the photo after its first frame and before the first drag.
+    useEffect(() => {
+        if (!ref || !source) {
+            return undefined;
+        }
+        const timeout = setTimeout(() => engine.prepareSource(source), PREPARATION_DELAY_MS);
+        return () => clearTimeout(timeout);
+    }, [engine, source, ref]);
 
     useEffect(() => () => showPicture(null), [showPicture]);
 

@@ -5,14 +5,12 @@ import { scaleProgress } from './gpu/steps';
 import { loadReducedImage } from './maps/reducedImage';
 import { COLOR_STAGES, PIPELINE } from './pipeline';
 import { createColorTableStage } from './stages/colorTable';
-import { areaSampling, cubicSampling, exactSampling, reducedSampling } from './stages/sampling';
+import { areaSampling, createReducedSampling, cubicSampling, exactSampling } from './stages/sampling';
 
 // The sampling filters cover this many image pixels per output pixel. A smaller output reads a reduced image.
 const MAX_SAMPLING_RATIO = 3;
 // No stage reads farther than this from its point, in output pixels.
 const MAX_READ_RADIUS = 12;
-// Below this size, rendering a colour table costs more than it saves.
-const MIN_COLOR_TABLE_PIXEL_COUNT = 2_000_000;
 
 function getLongEdge({ width, height }) {
     return Math.max(width, height);
@@ -20,14 +18,14 @@ function getLongEdge({ width, height }) {
 
 function selectExportSampling({ edit, imagePixelsPerPixel }) {
     if (imagePixelsPerPixel > 1) {
-        return reducedSampling;
+        return createReducedSampling(imagePixelsPerPixel);
     }
     return splitRotation(edit.rotationDeg).fineDeg === 0 ? exactSampling : cubicSampling;
 }
 
-function bakeColorStages(stages, { width, height }) {
+function bakeColorStages(stages) {
     const colorStages = stages.filter((stage) => COLOR_STAGES.includes(stage));
-    if (width * height < MIN_COLOR_TABLE_PIXEL_COUNT || !colorStages.some((stage) => stage.isSlowerThanTable)) {
+    if (!colorStages.some((stage) => stage.isSlowerThanTable)) {
         return stages;
     }
     const startIndex = stages.indexOf(colorStages[0]);
@@ -38,10 +36,19 @@ function bakeColorStages(stages, { width, height }) {
     ];
 }
 
+function selectStages(variant, context) {
+    const stages = PIPELINE.filter((stage) => stage.isActive(context));
+    if (variant === 'switchable') {
+        return [areaSampling, ...stages];
+    }
+    return [selectExportSampling(context), ...(variant === 'baked' ? bakeColorStages(stages) : stages)];
+}
+
 function* collectInputs(stages, context) {
     const inputs = {};
-    for (const stage of stages) {
-        const map = stage.loadMap ? yield* stage.loadMap(context.gpu, context.source) : null;
+    for (const [index, stage] of stages.entries()) {
+        const steps = stage.loadMap?.(context.gpu, context.source);
+        const map = steps && (yield* scaleProgress(steps, index / stages.length, (index + 1) / stages.length));
         Object.assign(inputs, stage.getInputs?.(context, map));
         inputs[getSwitchName(stage)] = 1;
     }
@@ -49,12 +56,12 @@ function* collectInputs(stages, context) {
 }
 
 /**
- * Returns the pass that renders `edit` of `source` at `size`.
- *
- * With `isSwitchable`, every edit shares one program whose stages are skipped by uniform branches, so a slider or a
- * new preset never waits for the shader compiler. Otherwise the program holds only the active stages.
+ * Returns the pass that renders `edit` of `source` at `size`. `variant` selects its program:
+ * - 'switchable' is shared by every edit and skips stages by uniform branches, so it never waits for the compiler.
+ * - 'specialized' holds only the active stages.
+ * - 'baked' is specialized, and replaces the per-colour stages by a table where that is faster.
  */
-export function* createEditPass(gpu, source, edit, { size, isSwitchable, colorSpace = 'srgb', showClipping = false }) {
+export function* createEditPass(gpu, source, edit, { size, variant, colorSpace = 'srgb', showClipping = false }) {
     const sourcePixelsPerPixel = getLongEdge(getOutputSize(source, edit)) / getLongEdge(size);
     const halvingCount = Math.max(0, Math.ceil(Math.log2(sourcePixelsPerPixel / MAX_SAMPLING_RATIO)));
     const imageLongEdge = Math.round(getLongEdge(source) / 2 ** halvingCount);
@@ -73,10 +80,7 @@ export function* createEditPass(gpu, source, edit, { size, isSwitchable, colorSp
         imagePixelsPerPixel: sourcePixelsPerPixel / 2 ** halvingCount,
         originalPixelsPerPixel: (sourcePixelsPerPixel * originalLongEdge) / getLongEdge(source),
     };
-    const activeStages = PIPELINE.filter((stage) => stage.isActive(context));
-    const stages = isSwitchable
-        ? [areaSampling, ...activeStages]
-        : [selectExportSampling(context), ...bakeColorStages(activeStages, size)];
+    const stages = selectStages(variant, context);
     const inputs = yield* scaleProgress(collectInputs(stages, context), 0.5, 1);
     const photoMatrix = chainMatrices(
         createScaleMatrix(1 / size.width, 1 / size.height),
@@ -85,7 +89,7 @@ export function* createEditPass(gpu, source, edit, { size, isSwitchable, colorSp
 
     return {
         ...size,
-        sksl: isSwitchable ? SWITCHABLE_SKSL : composeShader(stages),
+        sksl: variant === 'switchable' ? SWITCHABLE_SKSL : composeShader(stages),
         inputs: { ...inputs, photoMatrix },
         image,
         matrix: chainMatrices(photoMatrix, createScaleMatrix(imageSize.width, imageSize.height)),

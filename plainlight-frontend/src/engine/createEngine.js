@@ -9,9 +9,16 @@ import { runSteps, runStepsAsync, scaleProgress } from './gpu/steps';
 import { PIPELINE } from './pipeline';
 import { recordPreview } from './preview';
 
-// Up to this size, compiling a program for one edit takes longer than rendering with the shared one.
-const MAX_THUMBNAIL_PIXEL_COUNT = 512 * 512;
+// Below these sizes, compiling a program for one edit, or rendering its colour table, takes longer than it saves.
+const MIN_PIXEL_COUNTS = { specialized: 300_000, baked: 2_000_000 };
 const PROGRESS = { analyzed: 0.2, rendered: 0.9 };
+
+function selectVariant({ width, height }) {
+    if (width * height >= MIN_PIXEL_COUNTS.baked) {
+        return 'baked';
+    }
+    return width * height >= MIN_PIXEL_COUNTS.specialized ? 'specialized' : 'switchable';
+}
 
 /** Builds the renderer of previews, thumbnails and exports. docs/engine.md describes its interface. */
 export function createEngine({ Skia, imageEncoder }) {
@@ -19,14 +26,14 @@ export function createEngine({ Skia, imageEncoder }) {
 
     function createOutputPass(source, edit, options) {
         const size = getOutputSize(source, edit, options.longEdge);
-        const isSwitchable = size.width * size.height <= MAX_THUMBNAIL_PIXEL_COUNT;
-        const steps = createEditPass(gpu, source, edit, { size, isSwitchable, colorSpace: options.colorSpace });
+        const variant = selectVariant(size);
+        const steps = createEditPass(gpu, source, edit, { size, variant, colorSpace: options.colorSpace });
         return runStepsAsync(scaleProgress(steps, 0, PROGRESS.analyzed), options);
     }
 
     function renderPixels(source, edit, { longEdge } = {}) {
         const size = getOutputSize(source, edit, longEdge);
-        const pass = runSteps(createEditPass(gpu, source, edit, { size, isSwitchable: true }));
+        const pass = runSteps(createEditPass(gpu, source, edit, { size, variant: 'switchable' }));
         return runSteps(renderPassPixels(gpu, pass));
     }
 
@@ -54,9 +61,9 @@ export function createEngine({ Skia, imageEncoder }) {
     }
 
     /** Builds every map of `source` ahead of its first use, so that no slider frame has to. */
-    async function prepareSource(source, { signal }) {
-        for (const stage of PIPELINE.filter(({ loadMap }) => loadMap)) {
-            await runStepsAsync(stage.loadMap(gpu, source), { signal });
+    function prepareSource(source) {
+        if (!source.isDisposed) {
+            PIPELINE.filter((stage) => stage.loadMap).forEach((stage) => runSteps(stage.loadMap(gpu, source)));
         }
     }
 

@@ -32,7 +32,7 @@ export function recordPreview(gpu, source, edit, { width, height, pixelRatio = 1
         width: Math.ceil(pixelSize.width + pixelRatio),
         height: Math.ceil(pixelSize.height + pixelRatio),
     };
-    const pass = runSteps(createEditPass(gpu, source, edit, { size, isSwitchable: true, showClipping }));
+    const pass = runSteps(createEditPass(gpu, source, edit, { size, variant: 'switchable', showClipping }));
     const shading = bindImage(pass, getCachedSubset(gpu.Skia, source, pass, rect));
 
     const recorder = gpu.Skia.PictureRecorder();

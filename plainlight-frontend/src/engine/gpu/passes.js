@@ -98,7 +98,8 @@ export function* renderTiles(gpu, pass, writeTile) {
         }
         yield index / rects.length;
         finishedTile = { ...rect, pixels: readPixels() };
-        if (!finishedTile.pixels) {
+        // Every pass is opaque, so any other alpha means that the GPU context was lost or suspended.
+        if (finishedTile.pixels?.[3] !== 255) {
             throw new Error(`Could not read the tile at (${rect.x}, ${rect.y}) from the GPU`);
         }
     }

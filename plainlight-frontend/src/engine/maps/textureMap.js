@@ -4,6 +4,7 @@ import { loadMap } from '../createSource';
 import { createScaleMatrix } from '../geometry';
 import { PASS_HEADER, renderPassImage } from '../gpu/passes';
 import { getImageSize } from '../gpu/rasterImages';
+import { scaleProgress } from '../gpu/steps';
 import { SHADER_LIBRARY } from '../shaderLibrary';
 import { loadReducedImage } from './reducedImage';
 
@@ -30,8 +31,8 @@ const SKSL = `${PASS_HEADER}
 /** Returns `{image}`, whose local mean luma is red + green / 255, and whose blue falls from 1 to 0 near an edge. */
 export function loadTextureMap(gpu, source) {
     return loadMap(source, 'texture', function* buildMap() {
-        const image = yield* loadReducedImage(gpu, source, MAP_LONG_EDGE);
+        const image = yield* scaleProgress(loadReducedImage(gpu, source, MAP_LONG_EDGE), 0, 0.9);
         const pass = { sksl: SKSL, image, matrix: createScaleMatrix(1, 1), margin: 1, ...getImageSize(image) };
-        return { image: yield* renderPassImage(gpu, pass) };
+        return { image: yield* scaleProgress(renderPassImage(gpu, pass), 0.9, 1) };
     });
 }

@@ -1,4 +1,8 @@
 // The first stage reads `color` and defines `readNeighbor`. A render takes the cheapest one that suits its geometry.
+import range from 'lodash/range';
+
+// In output pixels.
+const KERNEL_WIDTH = 3;
 const INTERPOLATED_NEIGHBOR = 'float3 readNeighbor(float2 point) { return readImage(point); }';
 
 /** For output pixels that coincide with image pixels. */
@@ -15,21 +19,29 @@ export const cubicSampling = {
     body: 'color = flattenOnWhite(cubicImage.eval(imagePoint));',
 };
 
-/** For a reduced export: a Catmull-Rom kernel of the output's scale, sampled twice per output pixel on each axis. */
-export const reducedSampling = {
-    name: 'reducedSampling',
-    declarations: `${INTERPOLATED_NEIGHBOR}
-        float getKernelWeight(float offset) {
-            return abs(offset) < 0.5 ? 0.434 : abs(offset) < 1 ? 0.113 : -0.047;
-        }`,
-    body: `
-        for (float y = -1.25; y < 1.5; y += 0.5) {
-            for (float x = -1.25; x < 1.5; x += 0.5) {
-                color += getKernelWeight(x) * getKernelWeight(y) * readImage(getImagePoint(outputPoint + float2(x, y)));
+/** For a reduced export: a Catmull-Rom kernel of the output's scale. Its taps are at most one image pixel apart. */
+export function createReducedSampling(imagePixelsPerPixel) {
+    const tapsPerPixel = Math.ceil(imagePixelsPerPixel);
+    const offsets = range(KERNEL_WIDTH * tapsPerPixel).map((index) => (index + 0.5) / tapsPerPixel - KERNEL_WIDTH / 2);
+    const rowTaps = offsets.map((x) => `getKernelWeight(${x}) * linearImage.eval(rowPoint + ${x} * imageStepX)`);
+    return {
+        name: 'reducedSampling',
+        declarations: `${INTERPOLATED_NEIGHBOR}
+            float getKernelWeight(float offset) {
+                float x = abs(offset);
+                return mix((1.5 * x - 2.5) * x * x + 1, ((2.5 - 0.5 * x) * x - 4) * x + 2, step(1, x));
+            }`,
+        body: `
+            float4 sum = float4(0);
+            float weightSum = 0;
+            for (float y = ${offsets[0]}; y < ${KERNEL_WIDTH / 2}; y += ${1 / tapsPerPixel}) {
+                float2 rowPoint = imagePoint + y * imageStepY;
+                sum += getKernelWeight(y) * (${rowTaps.join(' + ')});
+                weightSum += getKernelWeight(y);
             }
-        }
-        color = saturate(color);`,
-};
+            color = saturate(flattenOnWhite(sum / (weightSum * weightSum)));`,
+    };
+}
 
 /** For previews and thumbnails at any scale: an area average from four taps, which coincide at 100%. */
 export const areaSampling = {

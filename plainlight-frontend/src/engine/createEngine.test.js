@@ -1,0 +1,150 @@
+import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
+import sharp from 'sharp';
+import { createTestEngine } from '../../test/createTestEngine';
+import { DEFAULT_EDIT, mergeEdit } from '../edits/edit';
+import { getImageSize, getPixelInfo } from './gpu/rasterImages';
+
+const SIZE = { width: 16, height: 12 };
+// Wider than a texture may be, so it is rendered in several tiles, each from its own subset of the source.
+const PANORAMA_SIZE = { width: 4200, height: 1 };
+// sRGB (230, 40, 30) in Display P3 coordinates.
+const P3_RED = [211, 61, 45];
+
+let Skia, engine, drawSource, renderEdit;
+
+beforeAll(async () => {
+    ({ Skia, engine, drawSource, renderEdit } = await createTestEngine());
+});
+
+const getPositionColor = (x, y) => [(x * 15) % 256, y * 20, 77];
+const readPixels = (image) => image.readPixels(0, 0, getPixelInfo(getImageSize(image)));
+
+function playPicture(picture, { width, height }) {
+    const surface = Skia.Surface.Make(width, height);
+    surface.getCanvas().drawPicture(picture);
+    return readPixels(surface.makeImageSnapshot());
+}
+
+describe('pixels', () => {
+    test('the default edit changes no pixel', () => {
+        const source = drawSource(SIZE, getPositionColor);
+        expect(renderEdit(source).pixels).toEqual(readPixels(source.image));
+    });
+
+    test('a flip, a quarter turn and a crop copy pixels exactly', () => {
+        const changes = { flipH: true, rotationDeg: 90, cropRect: { x: 0.5, y: 0.25, w: 0.5, h: 0.5 } };
+        const expected = drawSource({ width: 6, height: 8 }, (x, y) => getPositionColor(11 - y, 5 - x));
+        expect(renderEdit(drawSource(SIZE, getPositionColor), changes).pixels).toEqual(readPixels(expected.image));
+    });
+
+    test('transparency renders as white', () => {
+        expect(renderEdit(drawSource(SIZE, () => [0, 0, 0, 0])).getColor(3, 3)).toEqual([255, 255, 255]);
+    });
+
+    test('tiles of a source larger than a texture join without a seam', () => {
+        const period = 12;
+        const source = drawSource(PANORAMA_SIZE, (x) => 120 + 60 * Math.sin((x * 2 * Math.PI) / period + 1));
+        const { getColor } = renderEdit(source, { params: { sharpen: 150, noiseReduction: 100 } });
+        const differences = range(period, PANORAMA_SIZE.width - 2 * period).map((x) =>
+            Math.abs(getColor(x, 0)[0] - getColor(x + period, 0)[0]),
+        );
+        expect(Math.max(...differences)).toBeLessThanOrEqual(1);
+    });
+
+    test('a one-pixel photo renders with every analysis map', () => {
+        const params = { shadows: 100, clarity: 50, texture: 50, dehaze: 1 };
+        expect(
+            renderEdit(
+                drawSource({ width: 1, height: 1 }, () => 40),
+                { params },
+            ).getColor(0, 0)[0],
+        ).toBeGreaterThan(55);
+    });
+});
+
+describe('wide colour', () => {
+    const drawWideSource = () => drawSource({ ...SIZE, colorSpace: 'display-p3' }, () => P3_RED);
+
+    test('a Display P3 source keeps its values in Display P3 output', async () => {
+        const image = await engine.renderImage(drawWideSource(), DEFAULT_EDIT, { colorSpace: 'display-p3' });
+        expect(Array.from(readPixels(image).subarray(0, 3))).toEqual(P3_RED);
+    });
+
+    test('a Display P3 source is converted for sRGB output', () => {
+        const errors = renderEdit(drawWideSource())
+            .getColor(0, 0)
+            .map((level, channel) => level - [230, 40, 30][channel]);
+        expect(Math.max(...errors.map(Math.abs))).toBeLessThanOrEqual(2);
+    });
+});
+
+describe('exports', () => {
+    test.each(['jpeg', 'png'])('renderEncoded writes a %s of the requested size', async (format) => {
+        const options = { format, quality: 90, longEdge: 8 };
+        const { bytes } = await engine.renderEncoded(drawSource(SIZE, getPositionColor), DEFAULT_EDIT, options);
+        expect(await sharp(bytes).metadata()).toMatchObject({ format, width: 8, height: 6 });
+    });
+
+    test('progress rises to 1', async () => {
+        const values = [];
+        const edit = mergeEdit(DEFAULT_EDIT, { params: { shadows: 20, texture: 20 } });
+        await engine.renderImage(drawSource(PANORAMA_SIZE, getPositionColor), edit, {
+            onProgress: (value) => values.push(value),
+        });
+        expect(values).toEqual(sortBy(values));
+        expect(values.at(-1)).toBe(1);
+    });
+
+    test('an abort stops the render before the next tile', async () => {
+        const controller = new AbortController();
+        const onProgress = jest.fn(() => controller.abort());
+        const options = { signal: controller.signal, onProgress };
+        const result = engine.renderImage(drawSource(PANORAMA_SIZE, getPositionColor), DEFAULT_EDIT, options);
+        await expect(result).rejects.toMatchObject({ name: 'AbortError' });
+        expect(onProgress).toHaveBeenCalledTimes(1);
+    });
+
+    test("concurrent renders do not read each other's tiles", async () => {
+        const levels = [30, 200];
+        const images = await Promise.all(
+            levels.map((level) =>
+                engine.renderImage(
+                    drawSource(SIZE, () => level),
+                    DEFAULT_EDIT,
+                ),
+            ),
+        );
+        expect(images.map((image) => readPixels(image)[0])).toEqual(levels);
+    });
+});
+
+describe('previews', () => {
+    afterEach(() => jest.restoreAllMocks());
+
+    test('a region shows the same pixels as that part of the whole output', () => {
+        const source = drawSource(PANORAMA_SIZE, getPositionColor);
+        const changes = { params: { vignette: -80, grain: 50, shadows: 40 } };
+        const options = { width: 42, height: 1, region: { x: 0.9, y: 0, w: 0.01, h: 1 } };
+        const picture = engine.recordPreview(source, mergeEdit(DEFAULT_EDIT, changes), options);
+        expect(playPicture(picture, options)).toEqual(renderEdit(source, changes).pixels.slice(3780 * 4, 3822 * 4));
+    });
+
+    test('after prepareSource, a slider frame compiles no shader and creates no image', () => {
+        const source = drawSource(SIZE, getPositionColor);
+        engine.recordPreview(source, DEFAULT_EDIT, SIZE);
+        engine.prepareSource(source);
+        const spies = [jest.spyOn(Skia.RuntimeEffect, 'Make'), jest.spyOn(Skia.Image, 'MakeImage')];
+        const params = { shadows: 30, texture: 30, dehaze: 30, grain: 30 };
+        engine.recordPreview(source, mergeEdit(DEFAULT_EDIT, { params }), SIZE);
+        spies.forEach((spy) => expect(spy).not.toHaveBeenCalled());
+    });
+
+    test('disposing a source disposes its maps', () => {
+        const source = drawSource(SIZE, getPositionColor);
+        engine.prepareSource(source);
+        const spies = Array.from(source.maps.values(), (map) => jest.spyOn(map.image, 'dispose'));
+        source.dispose();
+        expect(spies.map((spy) => spy.mock.calls.length)).toEqual([1, 1]);
+    });
+});
