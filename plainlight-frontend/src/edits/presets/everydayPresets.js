@@ -1,7 +1,8 @@
 export const EVERYDAY_PRESETS = {
     Clean: { contrast: 10, highlights: -24, shadows: 20, whites: 12, blacks: -8, vibrance: 16, texture: 10 },
     Amber: {
-        temperature: 22,
+        exposure: 0.1,
+        temperature: 28,
         tint: 4,
         contrast: 8,
         highlights: -20,
@@ -11,7 +12,7 @@ export const EVERYDAY_PRESETS = {
         grading: { highs: { hue: 40, sat: 18 } },
     },
     Frost: {
-        temperature: -16,
+        temperature: -22,
         contrast: 6,
         shadows: 16,
         whites: 16,
@@ -30,7 +31,7 @@ export const EVERYDAY_PRESETS = {
         hsl: { red: { s: -8 }, orange: { s: -18 }, blue: { l: -14 } },
     },
     Linen: {
-        exposure: 0.4,
+        exposure: 0.52,
         contrast: -18,
         highlights: -34,
         shadows: 34,
@@ -52,13 +53,13 @@ export const EVERYDAY_PRESETS = {
         grading: { highs: { hue: 350, sat: 10 } },
     },
     Fern: {
-        exposure: -0.24,
+        exposure: -0.16,
         contrast: 14,
         highlights: -40,
         shadows: 10,
         vignette: -22,
         hsl: {
-            orange: { l: 12 },
+            orange: { s: 12, l: 20 },
             yellow: { h: 24, s: -36 },
             green: { h: 44, s: -30, l: -24 },
             aqua: { s: -30 },
@@ -71,9 +72,9 @@ export const EVERYDAY_PRESETS = {
         contrast: 14,
         highlights: -36,
         shadows: 18,
-        tint: 8,
+        tint: 4,
         vibrance: 18,
         hsl: { blue: { h: 12 } },
-        grading: { shadows: { hue: 250, sat: 26 }, highs: { hue: 22, sat: 22 } },
+        grading: { shadows: { hue: 244, sat: 22 }, highs: { hue: 24, sat: 30 } },
     },
 };

@@ -5,7 +5,7 @@ import uniq from 'lodash/uniq';
 // Settings that describe the file, or that only qualify another setting and so have no effect of their own.
 const DESCRIPTIVE_SETTINGS = [
     /^(Name|ShortName|SortName|Group|Description|Cluster|UUID|Copyright|ContactInfo|PresetType|RawFileName)$/,
-    /^(HasSettings|AlreadyApplied|CameraModelRestriction|OverrideLookVignette|LensProfileSetup|Temperature|Tint)$/,
+    /^(HasSettings|AlreadyApplied|CameraModelRestriction|OverrideLookVignette|LensProfileSetup|Tint)$/,
     /^(Supports|Requires|ShowIn|AsShot|ToneCurveName|Crop|Upright|Table_|SDR)/,
     /(Version|Digest|Split|HueLo|HueHi|GlobalHue|Seed)$/,
 ];
@@ -34,7 +34,7 @@ const FEATURE_NAMES = [
     [/^Parametric/, 'Parametric curve'],
     [/^((Red|Green|Blue)(Hue|Saturation)|ShadowTint)$/, 'Calibration'],
     [/^(CameraProfile|Look|LookTable|RGBTable)/, 'Profile'],
-    [/^WhiteBalance$/, 'White balance'],
+    [/^(WhiteBalance|Temperature)$/, 'White balance'],
     [/^LensBlur$/, 'Lens blur'],
     [/^(Lens|Defringe|AutoLateralCA|Vignette|Chromatic)/, 'Lens corrections'],
     [/^Perspective/, 'Perspective'],
@@ -65,7 +65,8 @@ function isNeutralValue(value) {
 function isSuperseded(name, settings) {
     const isLegacyCurve = name.startsWith('ToneCurve') && 'ToneCurvePV2012' in settings;
     const isRelativeWhiteBalance = name === 'WhiteBalance' && 'IncrementalTemperature' in settings;
-    return isLegacyCurve || isRelativeWhiteBalance || `${name}2012` in settings;
+    const isGovernedByMode = name === 'Temperature' && 'WhiteBalance' in settings;
+    return isLegacyCurve || isRelativeWhiteBalance || isGovernedByMode || `${name}2012` in settings;
 }
 
 function hasEffect(name, settings) {
