@@ -1,5 +1,5 @@
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Portal, Text, useTheme } from 'react-native-paper';
+import { Portal, Text, ThemeProvider, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, sharedStyles } from '../styles/theme';
 import { useBackButton } from '../utilities/useBackButton';
@@ -7,45 +7,53 @@ import IconAction from './IconAction';
 
 /** A modal panel, shown while mounted. It is not a native modal, so a share sheet or picker can open as it closes. */
 export default function BottomSheet({ title, onDismiss, closesOnBackdrop = true, footer, children }) {
-    const { colors } = useTheme();
+    const theme = useTheme();
+    // Chips and secondary buttons are white on a light screen, which is also the sheet's own colour.
+    const colors = { ...theme.colors, secondaryContainer: theme.colors.surfaceVariant };
     const insets = useSafeAreaInsets();
     useBackButton(onDismiss);
     return (
-        <Portal>
-            <KeyboardAvoidingView
-                behavior="padding"
-                accessibilityViewIsModal
-                style={[styles.overlay, { paddingTop: insets.top + 24 }]}
-            >
-                <Pressable
-                    accessible={false}
-                    tabIndex={-1}
-                    disabled={!closesOnBackdrop}
-                    style={StyleSheet.absoluteFill}
-                    onPress={onDismiss}
-                />
-                <View
-                    role="dialog"
-                    aria-label={title}
-                    style={[
-                        sharedStyles.column,
-                        styles.sheet,
-                        { backgroundColor: colors.surface, paddingBottom: insets.bottom + 12 },
-                    ]}
+        <ThemeProvider theme={{ ...theme, colors }}>
+            <Portal>
+                <KeyboardAvoidingView
+                    behavior="padding"
+                    accessibilityViewIsModal
+                    style={[styles.overlay, { paddingTop: insets.top + 24 }]}
                 >
-                    <View style={styles.titleRow}>
-                        <Text role="heading" aria-level={2} variant="titleLarge" style={sharedStyles.fill}>
-                            {title}
-                        </Text>
-                        <IconAction icon="close" label="Close" color={colors.onSurface} onPress={onDismiss} />
+                    <Pressable
+                        accessible={false}
+                        tabIndex={-1}
+                        disabled={!closesOnBackdrop}
+                        style={StyleSheet.absoluteFill}
+                        onPress={onDismiss}
+                    />
+                    <View
+                        role="dialog"
+                        aria-label={title}
+                        style={[
+                            sharedStyles.column,
+                            styles.sheet,
+                            { backgroundColor: colors.surface, paddingBottom: insets.bottom + 12 },
+                        ]}
+                    >
+                        <View style={styles.titleRow}>
+                            <Text role="heading" aria-level={2} variant="titleLarge" style={sharedStyles.fill}>
+                                {title}
+                            </Text>
+                            <IconAction icon="close" label="Close" color={colors.onSurface} onPress={onDismiss} />
+                        </View>
+                        <ScrollView
+                            tabIndex={0}
+                            keyboardShouldPersistTaps="handled"
+                            contentContainerStyle={styles.section}
+                        >
+                            {children}
+                        </ScrollView>
+                        {footer ? <View style={styles.section}>{footer}</View> : null}
                     </View>
-                    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
-                        {children}
-                    </ScrollView>
-                    {footer ? <View style={styles.section}>{footer}</View> : null}
-                </View>
-            </KeyboardAvoidingView>
-        </Portal>
+                </KeyboardAvoidingView>
+            </Portal>
+        </ThemeProvider>
     );
 }
 
