@@ -1,5 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { palette } from '../../styles/theme';
+import { OVERLAY_SHADOW } from './overlayShadow';
 
 const LINE_OFFSETS = { off: [], thirds: ['33.33%', '66.67%'], golden: ['38.2%', '61.8%'] };
 
@@ -13,7 +15,7 @@ export default function CompositionGrid({ grid }) {
 }
 
 const styles = StyleSheet.create({
-    line: { position: 'absolute', backgroundColor: 'rgba(255, 255, 255, 0.4)' },
+    line: { position: 'absolute', opacity: 0.45, backgroundColor: palette.white, boxShadow: OVERLAY_SHADOW },
     vertical: { width: 1, height: '100%' },
     horizontal: { width: '100%', height: 1 },
 });

@@ -4,6 +4,7 @@ import { getExposureLimits, MAX_EXPOSURE_EV, STEPS_PER_EV } from '../../photos/c
 import { palette } from '../../styles/theme';
 import { useAdjustableValue } from '../slider/useAdjustableValue';
 import OverlayLabel from './OverlayLabel';
+import { OVERLAY_SHADOW } from './overlayShadow';
 
 const MAX_STEP = MAX_EXPOSURE_EV * STEPS_PER_EV;
 const TICK_VALUES_EV = range(MAX_STEP, -MAX_STEP - 1).map((step) => step / STEPS_PER_EV);
@@ -49,7 +50,7 @@ export default function ExposureScale({ ev, exposureRange, onChange }) {
 const styles = StyleSheet.create({
     scale: { position: 'absolute', right: 8 },
     tickRow: { height: 10, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 4 },
-    tick: { width: 7, height: 1, backgroundColor: palette.white },
+    tick: { width: 7, height: 1.5, backgroundColor: palette.white, boxShadow: OVERLAY_SHADOW },
     wholeStopTick: { width: 13 },
     selectedTick: { width: 16, height: 3, borderRadius: 1.5, backgroundColor: palette.mint },
     unavailable: { opacity: 0.35 },

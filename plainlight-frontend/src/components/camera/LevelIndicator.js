@@ -4,6 +4,7 @@ import { computeLevel, smoothGravity } from '../../photos/capture/level';
 import { palette, sharedStyles } from '../../styles/theme';
 import { useServices } from '../../utilities/useServices';
 import OverlayLabel from './OverlayLabel';
+import { OVERLAY_SHADOW } from './overlayShadow';
 
 const LEVEL_COLOR = '#3DE07A';
 const LINE_LENGTH = 120;
@@ -46,7 +47,7 @@ export default function LevelIndicator() {
 
 const styles = StyleSheet.create({
     indicator: { position: 'absolute', height: 76, gap: 6 },
-    referenceMark: { width: 14, height: 2, borderRadius: 1 },
-    line: { width: LINE_LENGTH, height: 2, borderRadius: 1 },
+    referenceMark: { width: 14, height: 2, borderRadius: 1, boxShadow: OVERLAY_SHADOW },
+    line: { width: LINE_LENGTH, height: 2, borderRadius: 1, boxShadow: OVERLAY_SHADOW },
     angle: { position: 'absolute', bottom: 0, width: '100%', alignItems: 'center' },
 });

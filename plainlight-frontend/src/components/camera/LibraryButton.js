@@ -24,7 +24,11 @@ export default function LibraryButton() {
         >
             <Icon source="image-multiple" size={24} color={palette.white} />
             {thumbnailPath ? (
-                <Image alt="" source={{ uri: files.getUri(thumbnailPath) }} style={StyleSheet.absoluteFill} />
+                <Image
+                    accessibilityLabel="Latest photo"
+                    source={{ uri: files.getUri(thumbnailPath) }}
+                    style={StyleSheet.absoluteFill}
+                />
             ) : null}
         </Pressable>
     );

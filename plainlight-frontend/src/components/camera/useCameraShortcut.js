@@ -2,10 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import * as Linking from 'expo-linking';
 import { useEffect } from 'react';
 
-function isCameraUrl(url) {
-    const { hostname, path } = Linking.parse(url);
-    return (path || hostname) === 'camera';
-}
+const CAMERA_URL_PATTERN = /\/camera\/?(\?|$)/;
 
 /**
  * Returns to Camera when the running app receives plainlight://camera. An open edit survives as the Editor's draft.
@@ -15,7 +12,7 @@ export function useCameraShortcut() {
     const navigation = useNavigation();
     useEffect(() => {
         const subscription = Linking.addEventListener('url', ({ url }) => {
-            if (isCameraUrl(url)) {
+            if (CAMERA_URL_PATTERN.test(url)) {
                 navigation.popTo('Camera');
             }
         });
