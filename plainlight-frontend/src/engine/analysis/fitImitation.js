@@ -50,9 +50,11 @@ async function fitLook({ renderLook, variables, referenceSample, signal, onProgr
     const closestLook = await runPhase(SHARED_CONTENT_PHASE, coarseLook, (sample) =>
         objective.createSharedContentComparison(sample, 0),
     );
-    const caution = objective.estimateCaution(renderLook(closestLook).sample);
-    const reducedLook = closestLook.map((value, index) => value + caution * (neutralLook[index] - value));
-    return runPhase(FINAL_PHASE, reducedLook, (sample) => objective.createSharedContentComparison(sample, caution));
+    const regularization = objective.estimateRegularization(renderLook(closestLook).sample);
+    const reducedLook = closestLook.map((value, index) => value + regularization * (neutralLook[index] - value));
+    return runPhase(FINAL_PHASE, reducedLook, (sample) =>
+        objective.createSharedContentComparison(sample, regularization),
+    );
 }
 
 /**

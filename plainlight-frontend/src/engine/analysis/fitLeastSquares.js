@@ -4,7 +4,7 @@ import clamp from 'lodash/clamp';
 import { Matrix, solve } from 'ml-matrix';
 import { throwIfAborted, yieldToEventLoop } from '../../utilities/abort';
 
-const DAMPING_FACTORS = [1e-4, 1e-2, 0.3];
+const DAMPING_FACTORS = [1e-4, 1e-2, 0.3, 3];
 /** Keeps the system solvable where a variable has no effect. */
 const MIN_DIAGONAL = 1e-9;
 const YIELD_INTERVAL_MS = 50;
@@ -35,26 +35,51 @@ async function computeJacobian({ variables, computeResiduals }, values, onColumn
     return columns;
 }
 
+/**
+ * Returns the minimum of the quadratic model around `values`. A variable that would cross a bound is fixed at it and
+ * the others are solved again, because their steps assumed that it moves the whole way.
+ */
+function solveWithinBounds(variables, values, hessian, gradients) {
+    const nextValues = [...values];
+    let freeIndices = [...variables.keys()].filter((index) =>
+        gradients[index] > 0 ? values[index] > variables[index].min : values[index] < variables[index].max,
+    );
+    while (freeIndices.length > 0) {
+        const offsets = nextValues.map((value, index) => value - values[index]);
+        const freeGradients = freeIndices.map(
+            (index) => gradients[index] + computeDotProduct(hessian.getRow(index), offsets),
+        );
+        const steps = solve(
+            hessian.selection(freeIndices, freeIndices),
+            Matrix.columnVector(freeGradients),
+        ).to1DArray();
+        const stepFractions = freeIndices.map((index, row) => {
+            const bound = steps[row] > 0 ? variables[index].min : variables[index].max;
+            return steps[row] === 0 ? Infinity : (nextValues[index] - bound) / steps[row];
+        });
+        const stepFraction = Math.min(1, ...stepFractions);
+        freeIndices.forEach((index, row) => {
+            nextValues[index] = clamp(
+                nextValues[index] - stepFraction * steps[row],
+                variables[index].min,
+                variables[index].max,
+            );
+        });
+        if (stepFraction === 1) {
+            break;
+        }
+        freeIndices = freeIndices.filter((_, row) => stepFractions[row] > stepFraction);
+    }
+    return nextValues;
+}
+
 /** Returns values of lower cost than `values`, or `values` itself if no damping factor gives any. */
 function takeStep({ variables, computeResiduals }, values, { columns, normalMatrix }) {
     const residuals = computeResiduals(values);
     const gradients = columns.map((column) => computeDotProduct(column, residuals));
-    // A variable that the gradient pushes against its bound is frozen, or it would distort the step of the others.
-    const freeIndices = [...variables.keys()].filter((index) =>
-        gradients[index] > 0 ? values[index] > variables[index].min : values[index] < variables[index].max,
-    );
-    if (freeIndices.length === 0) {
-        return values;
-    }
-    const freeMatrix = normalMatrix.selection(freeIndices, freeIndices);
-    const freeGradients = Matrix.columnVector(freeIndices.map((index) => gradients[index]));
     for (const dampingFactor of DAMPING_FACTORS) {
-        const damping = Matrix.diag(freeMatrix.diag().map((value) => value * dampingFactor + MIN_DIAGONAL));
-        const steps = solve(damping.add(freeMatrix), freeGradients).to1DArray();
-        const nextValues = [...values];
-        freeIndices.forEach((index, row) => {
-            nextValues[index] = clamp(values[index] - steps[row], variables[index].min, variables[index].max);
-        });
+        const damping = Matrix.diag(normalMatrix.diag().map((value) => value * dampingFactor + MIN_DIAGONAL));
+        const nextValues = solveWithinBounds(variables, values, damping.add(normalMatrix), gradients);
         if (computeCost(computeResiduals(nextValues)) < computeCost(residuals)) {
             return nextValues;
         }

@@ -1,5 +1,8 @@
 import clamp from 'lodash/clamp';
+import meanBy from 'lodash/meanBy';
+import range from 'lodash/range';
 import { DEFAULT_PARAMS } from 'plainlight-params';
+import { UserError } from '../../utilities/UserError';
 import { fitLeastSquares } from './fitLeastSquares';
 import { renderSample } from './renderSample';
 import { buildSliderParams, defineSliderVariable } from './sliderVariables';
@@ -7,8 +10,11 @@ import { buildSliderParams, defineSliderVariable } from './sliderVariables';
 const FITTED_PATHS = ['temperature', 'tint'];
 /** The side of the averaged area, as a fraction of the output. */
 const AREA_FRACTION = 0.03;
-const SAMPLE_LONG_EDGE = 12;
+const SAMPLE_LONG_EDGE = 24;
 const ITERATION_COUNT = 5;
+/** Outside these levels an area is noise or clipped, and says nothing about the light. */
+const MIN_LEVEL = 12;
+const MAX_LEVEL = 252;
 
 function getAreaRect(cropRect, point) {
     const getStart = (centre) => clamp(centre - AREA_FRACTION / 2, 0, 1 - AREA_FRACTION);
@@ -20,17 +26,24 @@ function getAreaRect(cropRect, point) {
     };
 }
 
-/** Returns the blue-to-amber and green-to-magenta casts as log ratios. Both are 0 for a neutral area. */
-function measureCast({ pixels }) {
-    // The sums start at 1 so that a black area has a finite logarithm.
-    const sums = [1, 1, 1];
-    for (let offset = 0; offset < pixels.length; offset += 4) {
-        sums[0] += pixels[offset];
-        sums[1] += pixels[offset + 1];
-        sums[2] += pixels[offset + 2];
-    }
-    const [red, green, blue] = sums.map(Math.log);
+function measureMeanColor({ pixels }) {
+    const offsets = range(0, pixels.length, 4);
+    return [0, 1, 2].map((channel) => meanBy(offsets, (offset) => pixels[offset + channel]));
+}
+
+/** Returns the blue-to-amber and green-to-magenta casts as log ratios. Both are 0 for a neutral colour. */
+function measureCast(color) {
+    const [red, green, blue] = color.map(Math.log1p);
     return [red - blue, (red + blue) / 2 - green];
+}
+
+function assertMeasurableColor(color) {
+    if (Math.max(...color) < MIN_LEVEL) {
+        throw new UserError('That area is too dark. Pick a lighter grey or white.');
+    }
+    if (Math.min(...color) > MAX_LEVEL) {
+        throw new UserError('That area is too bright. Pick a grey or white that still shows detail.');
+    }
 }
 
 /**
@@ -39,10 +52,11 @@ function measureCast({ pixels }) {
  */
 export async function pickWhiteBalance(engine, source, edit, point) {
     const areaEdit = { ...edit, params: DEFAULT_PARAMS, cropRect: getAreaRect(edit.cropRect, point) };
-    function computeResiduals(values) {
-        const params = buildSliderParams(FITTED_PATHS, values);
-        return measureCast(renderSample(engine, source, areaEdit, { params, longEdge: SAMPLE_LONG_EDGE }));
-    }
+    const measureArea = (params) =>
+        measureMeanColor(renderSample(engine, source, areaEdit, { params, longEdge: SAMPLE_LONG_EDGE }));
+    assertMeasurableColor(measureArea({}));
+
+    const computeResiduals = (values) => measureCast(measureArea(buildSliderParams(FITTED_PATHS, values)));
     const variables = FITTED_PATHS.map((path) => defineSliderVariable(path));
     const values = await fitLeastSquares({ variables, computeResiduals }, { jacobianCount: ITERATION_COUNT });
     return buildSliderParams(FITTED_PATHS, values);

@@ -4,9 +4,9 @@ import { buildParams, PARAMS_BY_PATH } from 'plainlight-params';
 const DELTA_FRACTION = 0.04;
 
 /** Describes the numeric param at `path` as a variable of `fitLeastSquares`. */
-export function defineSliderVariable(path, initialValue = 0) {
-    const { min, max } = PARAMS_BY_PATH[path];
-    return { initialValue, min, max, delta: (max - min) * DELTA_FRACTION };
+export function defineSliderVariable(path) {
+    const { defaultValue, min, max } = PARAMS_BY_PATH[path];
+    return { initialValue: defaultValue, min, max, delta: (max - min) * DELTA_FRACTION };
 }
 
 /** Returns partial Params that set each of `paths` to its entry in `values`, rounded to the slider's step. */

@@ -1,34 +1,48 @@
-import clamp from 'lodash/clamp';
+import pick from 'lodash/pick';
 import { DEFAULT_PARAMS } from 'plainlight-params';
 import { fitLeastSquares } from './fitLeastSquares';
-import { computeLuma } from './luma';
 import { renderSample } from './renderSample';
 import { buildSliderParams, defineSliderVariable } from './sliderVariables';
+import { computeTargetTones } from './tone/computeTargetTones';
+import { measureExtremes, measureTones } from './tone/measureTones';
 
-const SAMPLE_LONG_EDGE = 96;
-const FITTED_PATHS = ['exposure', 'contrast', 'highlights', 'shadows', 'whites', 'blacks'];
-const SLIDER_PENALTIES = [3, 0.15, 0.15, 0.15, 0.15, 0.15];
-const QUANTILES = [0.005, 0.5, 0.995];
+const FIT_LONG_EDGE = 80;
+/** Street lamps and glints are small, and a coarser sample would average them away. */
+const EXTREMES_LONG_EDGE = 224;
+/** `cost` is the tone error, in levels, that one unit must remove. The bounds stop sliders from cancelling each other. */
+const SLIDERS = [
+    { path: 'exposure', min: -1, max: 2.5, cost: 1.5 },
+    { path: 'contrast', min: -10, max: 70, cost: 0.1 },
+    { path: 'highlights', min: -50, max: 0, cost: 0.07 },
+    { path: 'shadows', min: 0, max: 60, cost: 0.06 },
+    { path: 'whites', min: 0, max: 45, cost: 0.08 },
+    { path: 'blacks', min: -85, max: 0, cost: 0.06 },
+];
+const SLIDER_PATHS = SLIDERS.map(({ path }) => path);
+const TONE_WEIGHTS = { black: 0.4, shadow: 1, median: 1.2, highlight: 1, white: 0.4 };
+const SOLVER_OPTIONS = { jacobianCount: 2, stepsPerJacobian: 3 };
 
-/** Returns the Light sliders that give the photo a full tonal range, as partial Params. */
+/**
+ * Returns values for all six Light sliders, as partial Params. It reads the cropped, white-balanced photo and no other
+ * param of `edit`, so that it does not cancel a preset's look, and a second call returns the same values.
+ */
 export async function suggestAutoTone(engine, source, edit) {
-    const baseEdit = { ...edit, params: DEFAULT_PARAMS };
-    function measureTones(params) {
-        const luma = computeLuma(
-            renderSample(engine, source, baseEdit, { params, longEdge: SAMPLE_LONG_EDGE }).pixels,
-        ).sort();
-        return QUANTILES.map((quantile) => luma[Math.floor(quantile * luma.length)]);
-    }
-    const [black, median, white] = measureTones({});
-    const targetWhite = clamp(240, white, white * 1.6);
-    const targets = [black / 2, (median * targetWhite) / Math.max(white, 1), targetWhite];
-    const computeResiduals = (values) => [
-        ...measureTones(buildSliderParams(FITTED_PATHS, values)).map((level, index) => level - targets[index]),
-        ...values.map((value, index) => value * SLIDER_PENALTIES[index]),
-    ];
-    const variables = FITTED_PATHS.map((path) => defineSliderVariable(path));
-    return buildSliderParams(
-        FITTED_PATHS,
-        await fitLeastSquares({ variables, computeResiduals }, { jacobianCount: 4 }),
+    const baseEdit = { ...edit, params: { ...DEFAULT_PARAMS, ...pick(edit.params, ['temperature', 'tint']) } };
+    const renderWith = (params, longEdge) => renderSample(engine, source, baseEdit, { params, longEdge });
+    const targetTones = computeTargetTones(
+        measureTones(renderWith({}, FIT_LONG_EDGE)),
+        measureExtremes(renderWith({}, EXTREMES_LONG_EDGE)),
     );
+
+    function computeResiduals(values) {
+        const tones = measureTones(renderWith(buildSliderParams(SLIDER_PATHS, values), FIT_LONG_EDGE));
+        return [
+            ...Object.entries(TONE_WEIGHTS).map(([name, weight]) => weight * (tones[name] - targetTones[name])),
+            ...SLIDERS.map(({ cost }, index) => cost * values[index]),
+        ];
+    }
+
+    const variables = SLIDERS.map(({ path, min, max }) => ({ ...defineSliderVariable(path), min, max }));
+    const values = await fitLeastSquares({ variables, computeResiduals }, SOLVER_OPTIONS);
+    return buildSliderParams(SLIDER_PATHS, values);
 }

@@ -10,14 +10,14 @@ import { computePixelWeights, describeContent, measureSharedFractions } from './
 /** The fractions of shared content at which the reference counts as the same scene, and as unrelated. */
 const SAME_SCENE_OVERLAP = 0.48;
 const UNRELATED_OVERLAP = 0.2;
-/** The weight of a pixel that the other picture lacks, relative to a shared one, at caution 0. */
+/** The weight of a pixel that the other picture lacks, relative to a shared one, at regularization 0. */
 const MIN_BASE_WEIGHT = 0.02;
 /** The palette of a photo moves toward an unrelated reference by at most this distance, in levels. */
 const MAX_PALETTE_SHIFT = 150;
 const FREE_TONE_DISTORTION = 0.2;
 const TONE_DISTORTION_WEIGHT = 200;
 /** Before any content is matched, it is unknown whether the reference is related. */
-const COARSE_CAUTION = 0.4;
+const COARSE_REGULARIZATION = 0.4;
 
 /**
  * Returns the residual functions, `(params, sample) => residuals`, of the phases of a fit that starts from
@@ -35,42 +35,42 @@ export function createObjective(initialSample, referenceSample) {
     const excessFraction = 1 - 1 / Math.hypot(1, relativeDistance);
     const excessShift = subtractPalettes(referencePalette, initialPalette).map((shift) => excessFraction * shift);
 
-    function listArtifactPenalties(sample, caution) {
+    function listArtifactPenalties(sample, regularization) {
         const excessDistortion = Math.max(0, measureToneDistortion(initialLuma, sample) - FREE_TONE_DISTORTION);
         return [
-            caution * TONE_DISTORTION_WEIGHT * excessDistortion,
-            ...listMemoryColorPenalties(memoryColorRegions, sample).map((penalty) => caution ** 2 * penalty),
+            regularization * TONE_DISTORTION_WEIGHT * excessDistortion,
+            ...listMemoryColorPenalties(memoryColorRegions, sample).map((penalty) => regularization ** 2 * penalty),
         ];
     }
 
     function compareWholePictures(params, sample) {
         return [
             ...subtractPalettes(measurePalette(sample), referencePalette),
-            ...listLookPenalties(params, COARSE_CAUTION),
+            ...listLookPenalties(params, COARSE_REGULARIZATION),
         ];
     }
 
     /** Returns 0 if `fittedSample` shows the scene of the reference, up to 1 if it is unrelated. */
-    function estimateCaution(fittedSample) {
+    function estimateRegularization(fittedSample) {
         const overlap = mean(measureSharedFractions(describeContent(fittedSample), referenceContent));
         return clamp((SAME_SCENE_OVERLAP - overlap) / (SAME_SCENE_OVERLAP - UNRELATED_OVERLAP), 0, 1);
     }
 
     /** Returns a residual function that weights the content that `fittedSample` shares with the reference. */
-    function createSharedContentComparison(fittedSample, caution) {
+    function createSharedContentComparison(fittedSample, regularization) {
         const content = describeContent(fittedSample);
-        const baseWeight = MIN_BASE_WEIGHT ** (1 - caution);
+        const baseWeight = MIN_BASE_WEIGHT ** (1 - regularization);
         const weights = computePixelWeights(measureSharedFractions(content, referenceContent), baseWeight);
         const referenceWeights = computePixelWeights(measureSharedFractions(referenceContent, content), baseWeight);
         const targetPalette = measurePalette(referenceSample, referenceWeights).map(
-            (value, index) => value - caution * excessShift[index],
+            (value, index) => value - regularization * excessShift[index],
         );
         return (params, sample) => [
             ...subtractPalettes(measurePalette(sample, weights), targetPalette),
-            ...listLookPenalties(params, caution),
-            ...(caution > 0 ? listArtifactPenalties(sample, caution) : []),
+            ...listLookPenalties(params, regularization),
+            ...(regularization > 0 ? listArtifactPenalties(sample, regularization) : []),
         ];
     }
 
-    return { compareWholePictures, createSharedContentComparison, estimateCaution };
+    return { compareWholePictures, createSharedContentComparison, estimateRegularization };
 }

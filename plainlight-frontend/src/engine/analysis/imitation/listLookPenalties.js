@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues';
 
-// Each weight converts its quantity to levels of palette error, as [at caution 0, at caution 1].
+// Each weight converts its quantity to levels of palette error, as [at regularization 0, at regularization 1].
 const WEIGHT_RANGES = {
     whiteBalance: [0.012, 0.2],
     saturation: [0.002, 0.12],
@@ -27,9 +27,9 @@ function listCurvePenalties(points, { slopeWeight, curvatureWeight, endPointWeig
     ];
 }
 
-/** Returns the residuals that keep a look's sliders small and its curves smooth. They grow with `caution` (0..1). */
-export function listLookPenalties({ temperature, tint, saturation, vibrance, hsl, curves }, caution) {
-    const weights = mapValues(WEIGHT_RANGES, ([min, max]) => min * (max / min) ** caution);
+/** Returns the residuals that keep a look's sliders small and its curves smooth. They grow with `regularization` (0..1). */
+export function listLookPenalties({ temperature, tint, saturation, vibrance, hsl, curves }, regularization) {
+    const weights = mapValues(WEIGHT_RANGES, ([min, max]) => min * (max / min) ** regularization);
     const endPointWeight = weights.endPointOffset;
     const toneWeights = { slopeWeight: weights.toneSlope, curvatureWeight: weights.toneCurvature, endPointWeight };
     const colorWeights = { slopeWeight: weights.colorSlope, curvatureWeight: weights.colorCurvature, endPointWeight };

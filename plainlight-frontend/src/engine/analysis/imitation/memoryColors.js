@@ -3,10 +3,10 @@ import { convertRgbToHsv } from 'culori';
 import inRange from 'lodash/inRange';
 import range from 'lodash/range';
 
-const MEMORY_COLORS = [
-    { name: 'skin', hueRange: [5, 45], saturationRange: [0.18, 0.7], minValue: 0.2, weight: 1.5 },
-    { name: 'sky', hueRange: [195, 240], saturationRange: [0.15, 1], minValue: 0.45, weight: 0.8 },
-];
+const MEMORY_COLORS = {
+    skin: { hueRange: [5, 45], saturationRange: [0.18, 0.7], minValue: 0.2, weight: 1.5 },
+    sky: { hueRange: [195, 240], saturationRange: [0.15, 1], minValue: 0.45, weight: 0.8 },
+};
 /** A colour that covers this fraction of the photo is protected in full. */
 const FULL_WEIGHT_AREA = 0.03;
 /** A memory colour may fade to this fraction of its chroma at no cost. */
@@ -29,7 +29,7 @@ export function findMemoryColorRegions({ pixels }) {
     const colors = range(0, pixels.length, 4).map((offset) =>
         convertRgbToHsv({ r: pixels[offset] / 255, g: pixels[offset + 1] / 255, b: pixels[offset + 2] / 255 }),
     );
-    return MEMORY_COLORS.flatMap(({ hueRange, saturationRange, minValue, weight }) => {
+    return Object.values(MEMORY_COLORS).flatMap(({ hueRange, saturationRange, minValue, weight }) => {
         const isMatch = ({ h, s, v }) => inRange(h, ...hueRange) && inRange(s, ...saturationRange) && v >= minValue;
         const indices = range(colors.length).filter((index) => isMatch(colors[index]));
         const presence = Math.min(1, indices.length / colors.length / FULL_WEIGHT_AREA);
@@ -39,7 +39,7 @@ export function findMemoryColorRegions({ pixels }) {
     });
 }
 
-/** Returns two residuals for each region, in levels: how far `sample` turns its hue, and how far it drains it. */
+/** Returns two residuals for each region, in levels: its hue shift and its loss of chroma in `sample`. */
 export function listMemoryColorPenalties(regions, { pixels }) {
     return regions.flatMap(({ indices, chroma, weight }) => {
         const { x, y } = measureChroma(pixels, indices);

@@ -1,61 +1,14 @@
-// A Hough transform with signed votes: the edges of foliage and waves alternate in polarity and cancel, while a
-// horizon or a wall keeps one polarity along its length, even where something hides part of it.
 import meanBy from 'lodash/meanBy';
 import sumBy from 'lodash/sumBy';
 import { POINT_SPACING } from './findEdgePoints';
+import { findHoughPeaks, SLOPE_TOLERANCE } from './findHoughPeaks';
 
-/** About 20°: the largest tilt, plus as much again for verticals that converge. */
-const MAX_SLOPE = 0.36;
-const SLOPE_STEP = 0.008;
-const SLOPE_COUNT = Math.round((2 * MAX_SLOPE) / SLOPE_STEP) + 1;
-/** The largest difference between the slope of a line and the local slope of its points. */
-const SLOPE_TOLERANCE = 0.16;
 /** The largest distance from a line to its points, in pixels. */
 const DISTANCE_TOLERANCE = 0.8;
 /** Water and buildings are straight to within this many pixels; hills, snow and hedges are not. */
 const STRAIGHTNESS_SCALE = 0.3;
-const MIN_VOTE = 4;
-const MAX_PEAK_COUNT = 120;
 /** Runs of fewer adjacent points line up by chance in any texture. */
 const MIN_RUN_POINT_COUNT = 4;
-
-function accumulateVotes(points, offsetCount) {
-    const votes = new Float32Array(SLOPE_COUNT * offsetCount);
-    for (const { along, across, slope, polarity, weight } of points) {
-        const firstRow = Math.max(0, Math.ceil((slope - SLOPE_TOLERANCE + MAX_SLOPE) / SLOPE_STEP));
-        const endRow = Math.min(SLOPE_COUNT, Math.ceil((slope + SLOPE_TOLERANCE + MAX_SLOPE) / SLOPE_STEP));
-        const vote = polarity * weight;
-        // The cell's index is linear in the row. Adding 0.5 makes the truncation below round to nearest.
-        const indexAtFirstSlope = across + MAX_SLOPE * along + offsetCount / 2 + 0.5;
-        const indexPerRow = offsetCount - SLOPE_STEP * along;
-        for (let row = firstRow; row < endRow; row++) {
-            votes[(indexAtFirstSlope + row * indexPerRow) | 0] += vote;
-        }
-    }
-    return votes;
-}
-
-function findPeaks(votes, offsetCount) {
-    const neighbourSteps = [1, offsetCount - 1, offsetCount, offsetCount + 1].flatMap((step) => [step, -step]);
-    const peaks = [];
-    for (let index = offsetCount + 1, end = votes.length - offsetCount - 1; index < end; index++) {
-        const vote = votes[index];
-        const isStrong = vote >= MIN_VOTE || vote <= -MIN_VOTE;
-        if (isStrong && isLocalExtremum(votes, index, neighbourSteps)) {
-            peaks.push({
-                slope: Math.floor(index / offsetCount) * SLOPE_STEP - MAX_SLOPE,
-                offset: (index % offsetCount) - offsetCount / 2,
-                polarity: Math.sign(vote),
-                strength: Math.abs(vote),
-            });
-        }
-    }
-    return peaks.sort((first, second) => second.strength - first.strength).slice(0, MAX_PEAK_COUNT);
-}
-
-function isLocalExtremum(votes, index, neighbourSteps) {
-    return neighbourSteps.every((step) => votes[index + step] / votes[index] <= 1);
-}
 
 /** Returns at most one point of each cross-section: the one on `line`. */
 function findInliers(crossSections, { slope, offset, polarity }) {
@@ -115,14 +68,13 @@ function measureLength({ slope, offset }, points) {
  * Returns the straight lines through `points` as `{slope, offset, length}`, where across = offset + slope × along.
  * `length` counts the visible pixels only, and less where the edge is faint.
  */
-export function findLines(points, { alongSize, acrossSize }) {
-    const offsetCount = 2 * Math.ceil((acrossSize + MAX_SLOPE * alongSize) / 2);
+export function findLines(points, axis) {
     const crossSections = indexCrossSections(points);
     const usedPoints = new Set();
     const findSupport = (line) =>
         dropShortRuns(findInliers(crossSections, line).filter((point) => !usedPoints.has(point)));
     const lines = [];
-    for (const peak of findPeaks(accumulateVotes(points, offsetCount), offsetCount)) {
+    for (const peak of findHoughPeaks(points, axis)) {
         const coarseSupport = findSupport(peak);
         const support = coarseSupport.length > 0 ? findSupport(fitLine(coarseSupport)) : [];
         if (support.length > 0) {
