@@ -13,8 +13,11 @@ export function getProgressTitle(destination) {
     return WORDING[destination].progress;
 }
 
-export function describeFailure(destination, error) {
-    return getUserMessage(error, WORDING[destination].failure);
+export function describeFailure(destination, error, fallbackMessage = WORDING[destination].failure) {
+    if (destination === 'share' && error.code === 'storage-full') {
+        return 'Not enough space to share. Free some storage and try again.';
+    }
+    return getUserMessage(error, fallbackMessage);
 }
 
 function describeCount(destination, fileCount, jobCount) {
@@ -32,12 +35,10 @@ function describeCount(destination, fileCount, jobCount) {
 
 /** Returns the notice for a finished or cancelled batch, which is empty if there is nothing to say. */
 export function describeOutcome(destination, jobCount, { results, errors }) {
+    const fallbackMessage = results.length > 0 ? `${errors.length} couldn’t be exported.` : undefined;
     return compact([
         describeCount(destination, results.length, jobCount),
         results.some((file) => file.isReduced) && REDUCED_SIZE_MESSAGE,
-        errors.length > 0 &&
-            (results.length > 0
-                ? getUserMessage(errors[0], `${errors.length} couldn’t be exported.`)
-                : describeFailure(destination, errors[0])),
+        errors.length > 0 && describeFailure(destination, errors[0], fallbackMessage),
     ]).join(' ');
 }

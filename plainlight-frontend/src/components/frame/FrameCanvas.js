@@ -1,9 +1,19 @@
-import { SkiaPictureView } from '@shopify/react-native-skia';
+import { PaintStyle, SkiaPictureView } from '@shopify/react-native-skia';
 import { useEffect, useMemo } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { drawFrame } from '../../engine/frames/drawFrame';
 import { planFrame, scalePlan } from '../../engine/frames/planFrame';
+import { palette } from '../../styles/theme';
 import { useServices } from '../../utilities/useServices';
+
+/** Shows where a black frame ends on the dark screen. */
+function drawOutline(Skia, canvas, { width, height }) {
+    const paint = Skia.Paint();
+    paint.setColor(Skia.Color(palette.track));
+    paint.setStyle(PaintStyle.Stroke);
+    canvas.drawRect({ x: 0.5, y: 0.5, width: width - 1, height: height - 1 }, paint);
+    paint.dispose();
+}
 
 /** Records the frame centred in `width` by `height` points. It is drawn in device pixels to keep edges sharp. */
 function recordFrame(Skia, { photos, images, typesetter }, frame, { width, height }) {
@@ -18,6 +28,9 @@ function recordFrame(Skia, { photos, images, typesetter }, frame, { width, heigh
         Math.round((height * pixelRatio - plan.height) / 2),
     );
     drawFrame(canvas, plan, { Skia, typesetter, images, colorSpace: 'srgb' });
+    if (frame.borderColor === 'black') {
+        drawOutline(Skia, canvas, plan);
+    }
     const picture = recorder.finishRecordingAsPicture();
     recorder.dispose();
     return picture;

@@ -9,17 +9,16 @@ import BorderColorPicker from './BorderColorPicker';
 
 const MAX_PADDING_PCT = 20;
 const MAX_TITLE_LENGTH = 60;
-const STYLE_OPTIONS = Object.entries(FRAME_STYLES).map(([value, { label }]) => ({ value, label }));
+
+function listOptions(table) {
+    return Object.entries(table).map(([value, { label }]) => ({ value, label }));
+}
 
 /** `onChange` receives a partial frame. `photoCount` is the size of the whole selection. */
 export default function FrameControls({ frame, photoCount, hasUnprintableTitle, onChange }) {
     const scrollView = useRef(null);
     const titleInput = useRef(null);
-    const layoutOptions = Object.entries(LAYOUTS).map(([value, { label }]) => ({
-        value,
-        label,
-        disabled: !isLayoutAvailable(value, photoCount),
-    }));
+    const layoutOptions = listOptions(LAYOUTS).filter(({ value }) => isLayoutAvailable(value, photoCount));
     const changePadding = (paddingPct) => onChange({ paddingPct });
 
     // The keyboard shrinks the panel on a small screen, which would hide its last row.
@@ -40,7 +39,7 @@ export default function FrameControls({ frame, photoCount, hasUnprintableTitle, 
         >
             <ChipGroup
                 label="Frame style"
-                options={STYLE_OPTIONS}
+                options={listOptions(FRAME_STYLES)}
                 value={frame.style}
                 onChange={(style) => onChange({ style })}
             />
@@ -80,7 +79,7 @@ export default function FrameControls({ frame, photoCount, hasUnprintableTitle, 
                 onChangeText={(title) => onChange({ title })}
             />
             {hasUnprintableTitle && (
-                <HelperText role="alert">Some of these characters can’t be printed and are left out.</HelperText>
+                <HelperText role="alert">Characters that can’t be printed are left out.</HelperText>
             )}
         </ScrollView>
     );

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
-import { createTestTypesetter } from '../../../test/createTestTypesetter';
 import { loadSkia } from '../../../test/loadSkia';
+import { testTypefaces } from '../../../test/testTypefaces';
+import { createTypesetterLoader } from './createTypesetterLoader';
 import { drawFrame } from './drawFrame';
 import { DEFAULT_FRAME } from './frameOptions';
 import { planFrame, scalePlan } from './planFrame';
@@ -15,7 +16,7 @@ let typesetter;
 let image;
 beforeAll(async () => {
     Skia = await loadSkia();
-    typesetter = createTestTypesetter(Skia);
+    typesetter = await createTypesetterLoader({ Skia, typefaces: testTypefaces })();
     const png = await sharp(PHOTO_PIXELS, { raw: { ...PHOTO_SIZE, channels: 3 } })
         .png()
         .toBuffer();

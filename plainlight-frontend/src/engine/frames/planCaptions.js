@@ -78,6 +78,7 @@ export function planCaptions(captions, { preferredFontSize, spacing, isSideBySid
     const { blocks, scale } =
         !isSideBySide && twoColumns.scale >= MIN_FONT_SCALE ? twoColumns : fitBlocks(composeOneColumn);
     const fontSize = preferredFontSize * clamp(scale, MIN_FONT_SCALE, 1);
+    const maxColumnCount = Math.max(...blocks.map(({ columns }) => columns.length));
     const margin = VERTICAL_MARGIN * preferredFontSize;
 
     return blocks.map(({ columns, width }) => {
@@ -92,7 +93,7 @@ export function planCaptions(captions, { preferredFontSize, spacing, isSideBySid
                 x: inset,
                 width,
                 baseline: getBaseline(lineIndex + (lineCount - texts.length) / 2),
-                align: getAlignment(columnIndex, columns.length),
+                align: getAlignment(columnIndex, maxColumnCount),
             })),
         );
         return { height: Math.round(getBaseline(lineCount - 1) + Math.max(0, margin - spacing)), lines };

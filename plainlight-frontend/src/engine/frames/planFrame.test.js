@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
-import { createTestTypesetter } from '../../../test/createTestTypesetter';
 import { loadSkia } from '../../../test/loadSkia';
+import { testTypefaces } from '../../../test/testTypefaces';
+import { createTypesetterLoader } from './createTypesetterLoader';
 import { DEFAULT_FRAME, FRAME_STYLES, LAYOUTS } from './frameOptions';
 import { planFrame, scalePlan } from './planFrame';
 
@@ -24,7 +25,7 @@ const frameArbitrary = fc.record({
 
 let typesetter;
 beforeAll(async () => {
-    typesetter = createTestTypesetter(await loadSkia());
+    typesetter = await createTypesetterLoader({ Skia: await loadSkia(), typefaces: testTypefaces })();
 });
 
 function createPlan(photos, frame) {

@@ -1,5 +1,5 @@
+import { createTypesetterLoader } from '../../engine/frames/createTypesetterLoader';
 import { UserError } from '../../utilities/UserError';
-import { createTypesetterLoader } from './createTypesetterLoader';
 import { ORIGINAL_FORMAT } from './exportOptions';
 import { listOriginalContents } from './listOriginalContents';
 import { loadContent, planExport } from './planExport';

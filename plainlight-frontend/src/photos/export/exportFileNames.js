@@ -1,13 +1,5 @@
 import { formatCaptureTime } from '../metadata/formatExif';
-
-const FILE_TYPES = {
-    avif: { extension: 'avif', mimeType: 'image/avif' },
-    heif: { extension: 'heic', mimeType: 'image/heic' },
-    jpeg: { extension: 'jpg', mimeType: 'image/jpeg' },
-    png: { extension: 'png', mimeType: 'image/png' },
-    raw: { extension: 'dng', mimeType: 'image/x-adobe-dng' },
-    webp: { extension: 'webp', mimeType: 'image/webp' },
-};
+import { FILE_TYPES } from '../storage/fileTypes';
 
 /**
  * Returns `{name, mimeType}` for an export of `photo`. `sequenceNumber` keeps the names in a batch distinct.

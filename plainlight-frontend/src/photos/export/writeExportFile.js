@@ -10,7 +10,7 @@ const COPY_COUNT = 2;
 
 async function assertFreeSpace(cacheFiles, byteCount) {
     if ((await cacheFiles.getFreeByteCount()) < byteCount * COPY_COUNT) {
-        throw new UserError('Not enough space; photo not saved', { code: 'low-storage' });
+        throw new UserError('Not enough space; photo not saved', { code: 'storage-full' });
     }
 }
 

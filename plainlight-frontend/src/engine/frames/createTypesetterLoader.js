@@ -1,4 +1,4 @@
-import { createTypesetter } from '../../engine/frames/createTypesetter';
+import { createTypesetter } from './createTypesetter';
 
 /** Returns `loadTypesetter()`, which reads the bundled fonts on its first successful call. */
 export function createTypesetterLoader({ Skia, typefaces }) {

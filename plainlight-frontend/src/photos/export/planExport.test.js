@@ -1,0 +1,23 @@
+import { DEFAULT_EDIT } from '../../edits/edit';
+import { describeEntry } from './planExport';
+
+function describeDetails(exif, source = 'import') {
+    const photo = { width: 4000, height: 3000, capturedAt: '2027-01-08T12:00:00', source, exif };
+    return describeEntry({ photo, edit: DEFAULT_EDIT }).details;
+}
+
+test('the exposure text leaves no gap for a missing value', () => {
+    expect(describeDetails({ focalMm: 50, shutterS: 1 / 250, iso: 100 }).exposure).toBe('50 mm   1/250 s   ISO 100');
+});
+
+test('the 35 mm equivalent focal length is preferred', () => {
+    expect(describeDetails({ focalMm: 4.2, focal35Mm: 26 }).exposure).toBe('26 mm');
+});
+
+test('the time of an import is not printed as its date', () => {
+    expect(describeDetails({}).date).toBeNull();
+});
+
+test('a shot without EXIF is dated by its capture time', () => {
+    expect(describeDetails({}, 'camera').date).toBe('8 January 2027');
+});

@@ -1,0 +1,107 @@
+import { load as loadTags } from 'exifreader';
+import sharp from 'sharp';
+import {
+    chooseOption,
+    clickButton,
+    collectDownloads,
+    decodePixels,
+    expectColor,
+    selectAllPhotos,
+    submitSheet,
+} from './support/exports';
+import { expect, test } from './support/fixtures';
+import { createJpeg, importPhotos, openFirstPhoto, openLibrary } from './support/photos';
+
+function createLocatedJpeg() {
+    const exif = {
+        IFD0: { Make: 'Canon', Model: 'Canon EOS 7D' },
+        IFD2: { BodySerialNumber: '0123456789' },
+        IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '46/1 30/1 0/1', GPSLongitudeRef: 'E', GPSLongitude: '14/1 6/1 0/1' },
+    };
+    return createJpeg({ exif });
+}
+
+async function openPhoto(page, file) {
+    await page.goto('/');
+    await importPhotos(page, [file]);
+    await openFirstPhoto(page);
+}
+
+async function exportWithOneTap(page, buttonName) {
+    const [file] = await collectDownloads(page, () => clickButton(page, buttonName));
+    return file;
+}
+
+function readLatitude({ buffer }) {
+    return loadTags(buffer).GPSLatitude?.description;
+}
+
+test('Save keeps the location', async ({ page }) => {
+    await openPhoto(page, await createLocatedJpeg());
+    expect(readLatitude(await exportWithOneTap(page, 'Save'))).toBe(46.5);
+    await expect(page.getByText('Saved to your photo library.')).toBeVisible();
+});
+
+test('Share includes the location only for the share that asks for it', async ({ page }) => {
+    await openPhoto(page, await createLocatedJpeg());
+    await clickButton(page, 'Export options');
+    await page.getByRole('switch', { name: 'Include location in this share' }).click();
+    const [requestedFile] = await submitSheet(page, 'Share');
+    expect(readLatitude(requestedFile)).toBe(46.5);
+    expect(readLatitude(await exportWithOneTap(page, 'Share'))).toBeUndefined();
+});
+
+test('format and size are remembered after a restart', async ({ page }) => {
+    await openPhoto(page, await createJpeg({ width: 1200, height: 200 }));
+    await clickButton(page, 'Export options');
+    await chooseOption(page, 'PNG');
+    await chooseOption(page, '1080');
+    await expect(page.getByText('1080 × 180 px')).toBeVisible();
+    await submitSheet(page, 'Share');
+
+    await page.reload();
+    await openLibrary(page);
+    await openFirstPhoto(page);
+    const { buffer } = await exportWithOneTap(page, 'Share');
+    expect(await sharp(buffer).metadata()).toMatchObject({ format: 'png', width: 1080, height: 180 });
+});
+
+test('sharing an original lists what it holds, then hands over the same bytes', async ({ page }) => {
+    const original = await createLocatedJpeg();
+    await openPhoto(page, original);
+    await clickButton(page, 'Export options');
+    await chooseOption(page, 'Original file');
+    await clickButton(page.getByRole('dialog'), 'Share');
+    await expect(page.getByRole('dialog', { name: 'Share the original file?' })).toContainText(/Location.*Serial/);
+    const [file] = await submitSheet(page, 'Share original');
+    expect(file.buffer.equals(original.buffer)).toBe(true);
+});
+
+test('transparency becomes white', async ({ page }) => {
+    const background = { r: 0, g: 0, b: 0, alpha: 0 };
+    const buffer = await sharp({ create: { width: 64, height: 48, channels: 4, background } })
+        .png()
+        .toBuffer();
+    await openPhoto(page, { name: 'clear.png', mimeType: 'image/png', buffer });
+    const pixels = await decodePixels((await exportWithOneTap(page, 'Share')).buffer);
+    expectColor(pixels.getColor(32, 24), [255, 255, 255]);
+});
+
+test('a selection is shared as one file for each photo', async ({ page }) => {
+    await page.goto('/');
+    await importPhotos(page, [await createJpeg({ width: 100 }), await createJpeg({ width: 200 })]);
+    await selectAllPhotos(page);
+    const files = await collectDownloads(page, () => clickButton(page, 'Share'), 2);
+    const images = await Promise.all(files.map((file) => decodePixels(file.buffer)));
+    expect(images.map((image) => image.width).sort()).toEqual([100, 200]);
+});
+
+test('a denied permission is explained, with a way to the system settings', async ({ page }) => {
+    await openPhoto(page, await createJpeg());
+    await page.evaluate(() => {
+        globalThis.devServices.systemLibrary.requestPermission = async () => false;
+    });
+    await clickButton(page, 'Save');
+    await expect(page.getByText('Plainlight isn’t allowed to add to your photo library.')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+});

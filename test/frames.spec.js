@@ -1,0 +1,102 @@
+import { createHash } from 'node:crypto';
+import sharp from 'sharp';
+import { openEditor, openTab, setSlider } from './support/editor';
+import { chooseOption, clickButton, decodePixels, expectColor, selectAllPhotos, submitSheet } from './support/exports';
+import { expect, test } from './support/fixtures';
+import { createJpeg, importPhotos, openFirstPhoto } from './support/photos';
+
+const WHITE = [255, 255, 255];
+const EXIF = {
+    IFD0: { Make: 'Canon', Model: 'Canon EOS 7D' },
+    IFD2: { FNumber: '28/10', ExposureTime: '1/250', FocalLength: '50/1', DateTimeOriginal: '2018:07:25 14:32:10' },
+};
+
+function computeHash(buffer) {
+    return createHash('sha256').update(buffer).digest('hex');
+}
+
+async function countDarkPixels(buffer, region) {
+    const levels = await sharp(buffer).extract(region).greyscale().raw().toBuffer();
+    return levels.filter((level) => level < 128).length;
+}
+
+async function openFrameScreen(page, files) {
+    await page.goto('/');
+    await importPhotos(page, files);
+    await selectAllPhotos(page);
+    await clickButton(page, 'More');
+    await clickButton(page, 'Frame');
+    await expect(page.getByRole('img', { name: 'Frame preview' })).toBeVisible();
+}
+
+async function exportFrames(page, fileCount) {
+    await clickButton(page, 'Export');
+    return submitSheet(page, 'Save', fileCount);
+}
+
+test('acceptance check 11: an edited photo exports with a border and a caption, and its original is unchanged', async ({
+    page,
+}) => {
+    const original = await createJpeg({ width: 800, height: 600, color: '#606060', exif: EXIF });
+    await page.goto('/');
+    await importPhotos(page, [original]);
+    await openFirstPhoto(page);
+    await openEditor(page);
+    await openTab(page, 'Light');
+    await setSlider(page, 'Exposure', 1);
+    await clickButton(page, 'Save');
+    await clickButton(page, 'Frame');
+    await chooseOption(page, 'EXIF caption');
+    const [{ buffer }] = await exportFrames(page);
+
+    // The default border is 4% of 600 px.
+    const border = 24;
+    const { width, height, getColor } = await decodePixels(buffer);
+    expect(width).toBe(800 + 2 * border);
+    [getColor(8, 300), getColor(width - 8, 300), getColor(400, 8), getColor(400, height - 8)].forEach((color) =>
+        expectColor(color, WHITE),
+    );
+    // One stop above level 96 is level 133.
+    expectColor(getColor(400, 300), [133, 133, 133], 8);
+    const captionHalf = { top: border + 604, width: width / 2, height: height - border - 604 };
+    expect(await countDarkPixels(buffer, { ...captionHalf, left: 0 })).toBeGreaterThan(200);
+    expect(await countDarkPixels(buffer, { ...captionHalf, left: width / 2 })).toBeGreaterThan(200);
+
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Export options');
+    await chooseOption(page, 'Original file');
+    const [storedOriginal] = await submitSheet(page, 'Save');
+    expect(computeHash(storedOriginal.buffer)).toBe(computeHash(original.buffer));
+});
+
+test('a pair of a Display P3 and an sRGB photo keeps the colour of each', async ({ page }) => {
+    const srgbFile = await createJpeg({ color: '#e02020' });
+    const p3Buffer = await sharp(srgbFile.buffer).withIccProfile('p3').jpeg({ quality: 95 }).toBuffer();
+    await openFrameScreen(page, [srgbFile, { ...srgbFile, name: 'wide.jpg', buffer: p3Buffer }]);
+    const [{ buffer }] = await exportFrames(page);
+
+    const expectedP3Color = (await decodePixels(p3Buffer)).getColor(0, 0);
+    const { width, height, getColor } = await decodePixels(buffer);
+    expectColor(getColor(width / 2, height * 0.25), expectedP3Color);
+    expectColor(getColor(width / 2, height * 0.75), expectedP3Color);
+    const convertedToSrgb = await decodePixels(await sharp(buffer).png().toBuffer());
+    expectColor(convertedToSrgb.getColor(width / 2, height * 0.25), [224, 32, 32], 5);
+});
+
+test('a panorama wider than a GPU surface is framed at full size', async ({ page }) => {
+    await openFrameScreen(page, [await createJpeg({ width: 9000, height: 200, color: '#808080' })]);
+    await chooseOption(page, 'Black');
+    const [{ buffer }] = await exportFrames(page);
+
+    const { width, getColor } = await decodePixels(buffer);
+    expect(width).toBe(9016);
+    expectColor(getColor(9000, 100), [128, 128, 128]);
+    expectColor(getColor(9012, 100), [0, 0, 0]);
+});
+
+test('a single-photo layout frames each photo of a selection separately', async ({ page }) => {
+    await openFrameScreen(page, [await createJpeg({ width: 300 }), await createJpeg({ width: 400 })]);
+    await chooseOption(page, '1:1');
+    const images = await Promise.all((await exportFrames(page, 2)).map((file) => decodePixels(file.buffer)));
+    expect(images.map(({ width, height }) => `${width}x${height}`).sort()).toEqual(['320x320', '420x420']);
+});
