@@ -1,24 +1,51 @@
+import sharp from 'sharp';
 import { completeSignIn, getButton, openAiTab, sendPrompt, signIn } from './support/ai';
 import { expectSlider, openTab } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { createJpeg } from './support/photos';
 
-test.beforeEach(({ page }) => openAiTab(page));
+async function isPreviewMonochrome(page) {
+    const { channels } = await sharp(await page.getByTestId('preview-area').screenshot()).stats();
+    const [red, , blue] = channels;
+    return Math.abs(red.mean - blue.mean) < 5;
+}
+
+test('a build without an aiService says that AI is unavailable', async ({ page }) => {
+    await page.addInitScript(() => {
+        Object.defineProperty(globalThis, 'devServices', {
+            set: (services) => Object.assign(services, { aiService: null }),
+        });
+    });
+    await openAiTab(page);
+    await expect(page.getByText('AI is unavailable')).toBeVisible();
+});
 
 test('a prompt sent while signed out is answered after the sign-in', async ({ page }) => {
+    await openAiTab(page);
     await sendPrompt(page, 'cool, quiet winter morning');
     await completeSignIn(page);
     await expect(page.getByRole('checkbox', { name: 'Temperature' })).toContainText('0 → −24');
 });
 
 test.describe('signed in', () => {
-    test.beforeEach(({ page }) => signIn(page));
+    test.beforeEach(async ({ page }) => {
+        await openAiTab(page);
+        await signIn(page);
+    });
 
     test('acceptance check 12: a suggested exposure of 9 applies as 5', async ({ page }) => {
         await sendPrompt(page, '#out-of-range');
         await getButton(page, 'Apply').click();
         await openTab(page, 'Light');
         await expectSlider(page, 'Exposure', 5);
+    });
+
+    test('a plan previews on the photo until it is discarded', async ({ page }) => {
+        await sendPrompt(page, 'black and white');
+        await expect(getButton(page, 'Apply')).toBeVisible();
+        await expect.poll(() => isPreviewMonochrome(page)).toBe(true);
+        await getButton(page, 'Discard').click();
+        await expect.poll(() => isPreviewMonochrome(page)).toBe(false);
     });
 
     test('a change that is switched off is not applied', async ({ page }) => {

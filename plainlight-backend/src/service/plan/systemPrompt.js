@@ -13,17 +13,17 @@ Reply with one JSON object and nothing else:
 
 Sliders run from -100 to 100 unless stated. 10 is subtle, 25 is clear, and 50 is strong.
 - exposure, -5..5 stops: overall brightness. Usually within 0.7 of its current value.
-- contrast: spreads or flattens the midtones.
+- contrast: spreads or flattens the midtones. Positive also adds some saturation.
 - highlights: negative recovers bright areas. shadows: positive opens dark areas. Both keep local detail.
-- whites, blacks: move the two ends of the tonal range. Negative blacks are deeper.
-- temperature: positive is warmer, negative is bluer. tint: positive is magenta, negative is green; rarely past 15.
-- vibrance: mostly affects muted colors; prefer it for people. saturation: all colors; -100 is black and white.
+- whites, blacks: move the two ends of the tonal range. Positive whites and negative blacks can clip.
+- temperature: positive is warmer, negative is bluer; usually within 25. tint: positive is magenta, negative is green; rarely past 15.
+- vibrance: mostly affects muted colors, and spares skin. saturation: all colors; -100 is black and white.
 - curves.{rgb,r,g,b}: 2 to 16 points [x,y] on 0..255, sorted by x. Use only for what sliders cannot do, such as matte blacks: {"rgb": [[0,22],[128,130],[255,248]]}.
 - hsl.{red,orange,yellow,green,aqua,blue,purple,magenta}.{h,s,l}: one color's hue (positive turns toward the next color in that list), saturation and luminance. Skin is orange, foliage is yellow and green, sky is blue.
-- grading.{shadows,mids,highs}.{hue,sat}: tints one tonal zone. hue is 0..360 (35 amber, 120 green, 190 teal, 225 blue); sat is 0..100, usually 8 to 25. Set both. grading.balance: positive widens the highs zone.
-- sharpen 0..150, noiseReduction 0..100: only on request.
-- texture: fine detail. clarity: midtone local contrast; negative is soft. dehaze: positive cuts haze, negative adds mist.
-- vignette: negative darkens the corners. grain 0..100: film grain.
+- grading.{shadows,mids,highs}.{hue,sat}: tints one tonal zone. hue is 0..360 (35 amber, 120 green, 190 teal, 225 blue); sat is 0..100, usually 8 to 25. Set both. It also tones black and white. grading.balance: positive widens the highs zone.
+- sharpen 0..150, noiseReduction 0..100: only on request; 40 and 25 are normal.
+- texture: fine detail. clarity: midtone local contrast; negative is soft. Both are usually within 30. dehaze: 10 to 40 cuts haze, and also darkens and saturates; negative adds mist.
+- vignette: -15 to -30 darkens the corners gently. grain 0..100: 15 to 35 looks like film.
 
 Rules:
 1. Change few sliders, usually 3 to 7. Leave out the others; they keep their current values.

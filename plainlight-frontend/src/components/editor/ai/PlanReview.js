@@ -22,7 +22,7 @@ export default function PlanReview({ suggestion: { request, plan, rationale }, o
         [plan, disabledPaths],
     );
     const changes = listParamChanges(edit.params, plan);
-    const hasEnabledChange = listParamChanges(edit.params, params).length > 0;
+    const enabledCount = listParamChanges(edit.params, params).length;
 
     // `edit` is a dependency because an undo or redo ends the preview.
     useEffect(() => {
@@ -69,8 +69,9 @@ export default function PlanReview({ suggestion: { request, plan, rationale }, o
             <View style={[sharedStyles.row, styles.actions]}>
                 <ActionButton variant="secondary" label="Discard" style={sharedStyles.fill} onPress={onDiscard} />
                 <ActionButton
-                    label="Apply"
-                    disabled={!hasEnabledChange}
+                    label={`Apply (${enabledCount})`}
+                    accessibilityLabel="Apply"
+                    disabled={enabledCount === 0}
                     style={sharedStyles.fill}
                     onPress={() => onApply(params)}
                 />

@@ -42,11 +42,21 @@ export default function SuggestionFlow() {
 
     const pickReference = useReferencePicker((referenceFile) => submitRequest({ kind: 'imitate', referenceFile }));
 
-    function selectKind(newKind) {
-        setKind(newKind);
-        if (!isPending) {
+    // A retry repeats the failed request, so that request is dropped once the user composes another.
+    function clearFailure() {
+        if (suggestion.status === 'failed') {
             clearSuggestion();
         }
+    }
+
+    function changeKind(newKind) {
+        setKind(newKind);
+        clearFailure();
+    }
+
+    function changePrompt(newPrompt) {
+        setPrompt(newPrompt);
+        clearFailure();
     }
 
     function applyPlan(params) {
@@ -67,7 +77,7 @@ export default function SuggestionFlow() {
                     options={KIND_OPTIONS}
                     value={kind}
                     style={styles.kinds}
-                    onChange={selectKind}
+                    onChange={changeKind}
                 />
                 <QuotaLabel style={styles.quota} />
             </View>
@@ -76,12 +86,13 @@ export default function SuggestionFlow() {
                     <PromptField
                         value={prompt}
                         disabled={isPending}
-                        onChange={setPrompt}
+                        onChange={changePrompt}
                         onSend={() => submitRequest({ kind, prompt: prompt.trim() })}
                     />
                 ) : (
                     <ActionButton
                         variant="secondary"
+                        icon="image-plus"
                         label="Choose a reference photo"
                         disabled={isPending}
                         onPress={pickReference}
