@@ -47,3 +47,11 @@ export async function openFirstPhoto(page) {
     await getThumbnails(page).first().click();
     await expect(page.getByRole('button', { name: 'EXIF' })).toBeVisible();
 }
+
+/** Moves every photo in the Library to the recycle bin. */
+export async function deleteAllPhotos(page) {
+    await page.getByRole('button', { name: 'Select photos' }).click();
+    await page.getByRole('button', { name: 'Select all' }).click();
+    await page.getByRole('button', { name: 'Delete', exact: true }).click();
+    await expect(page.getByText('No photos yet')).toBeVisible();
+}

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** `{currentPhotoId, viewport, showsOriginal, zoom}`, for the pages of PhotoPager. */
+/** `{currentPhotoId, viewport, showsOriginal, zoomState}`, for the pages of PhotoPager. */
 export const PagerContext = createContext(null);

@@ -11,7 +11,7 @@ import RenderedPhoto from './RenderedPhoto';
 
 /** One page of the pager. Its thumbnail shows until the page is current and the photo is rendered. */
 export default function PhotoPage({ photoId }) {
-    const { currentPhotoId, viewport, showsOriginal, zoom } = useContext(PagerContext);
+    const { currentPhotoId, viewport, showsOriginal, zoomState } = useContext(PagerContext);
     const { files } = useServices();
     const photo = useSelector((state) => selectPhotoById(state, photoId));
     const placeholder = photo.thumbnailPath ? (
@@ -35,7 +35,7 @@ export default function PhotoPage({ photoId }) {
             placeholder={placeholder}
             viewport={viewport}
             showsOriginal={showsOriginal}
-            zoom={zoom}
+            zoomState={zoomState}
         />
     );
 }

@@ -6,7 +6,6 @@ import { Gallery } from 'react-native-zoom-toolkit';
 import { sharedStyles } from '../../../styles/theme';
 import { useLayoutSize } from '../../../utilities/useLayoutSize';
 import { useStableCallback } from '../../../utilities/useStableCallback';
-import { getVisibleRegion } from './getVisibleRegion';
 import { PagerContext } from './PagerContext';
 import PhotoPage from './PhotoPage';
 
@@ -30,7 +29,7 @@ function getZoomLimit(photo, viewport) {
 export default function PhotoPager({ photoIds, photo, showsOriginal, onPhotoChange }) {
     const galleryRef = useRef(null);
     const [viewport, onLayout] = useLayoutSize();
-    const [zoom, setZoom] = useState(null);
+    const [zoomState, setZoomState] = useState(null);
     const [pageIds] = useState(photoIds);
     const currentIndex = pageIds.indexOf(photo.id);
     // Only the current page holds a decoded photo, and none does while another screen is on top.
@@ -38,14 +37,14 @@ export default function PhotoPager({ photoIds, photo, showsOriginal, onPhotoChan
 
     const handleIndexChange = useStableCallback((index) => {
         if (index !== currentIndex) {
-            setZoom(null);
+            setZoomState(null);
             onPhotoChange(pageIds[index]);
         }
     });
 
-    const updateZoom = useCallback(() => {
-        const zoomState = galleryRef.current?.getState();
-        setZoom(zoomState?.scale > 1 ? { scale: zoomState.scale, region: getVisibleRegion(zoomState) } : null);
+    const updateZoomState = useCallback(() => {
+        const galleryState = galleryRef.current?.getState();
+        setZoomState(galleryState?.scale > 1 ? galleryState : null);
     }, []);
 
     function handleAccessibilityAction({ nativeEvent }) {
@@ -63,7 +62,7 @@ export default function PhotoPager({ photoIds, photo, showsOriginal, onPhotoChan
             onLayout={onLayout}
         >
             {viewport.width > 0 && (
-                <PagerContext value={{ currentPhotoId, viewport, showsOriginal, zoom }}>
+                <PagerContext value={{ currentPhotoId, viewport, showsOriginal, zoomState }}>
                     <MemoizedGallery
                         ref={galleryRef}
                         data={pageIds}
@@ -75,8 +74,8 @@ export default function PhotoPager({ photoIds, photo, showsOriginal, onPhotoChan
                         maxScale={getZoomLimit(photo, viewport)}
                         tapOnEdgeToItem={false}
                         onIndexChange={handleIndexChange}
-                        onGestureEnd={updateZoom}
-                        onZoomEnd={updateZoom}
+                        onGestureEnd={updateZoomState}
+                        onZoomEnd={updateZoomState}
                     />
                 </PagerContext>
             )}

@@ -10,7 +10,7 @@ import PhotoCanvas from '../../PhotoCanvas';
 import { useSavedEdit } from './useSavedEdit';
 import ZoomDetail from './ZoomDetail';
 
-export default function RenderedPhoto({ photo, placeholder, viewport, showsOriginal, zoom }) {
+export default function RenderedPhoto({ photo, placeholder, viewport, showsOriginal, zoomState }) {
     const { source, error: sourceError } = useWorkingSource(photo);
     const { edit: savedEdit, error: editError } = useSavedEdit(photo);
     const edit = useMemo(() => (showsOriginal ? getInitialEdit(photo) : savedEdit), [photo, savedEdit, showsOriginal]);
@@ -36,7 +36,7 @@ export default function RenderedPhoto({ photo, placeholder, viewport, showsOrigi
             {/* Stays beneath the canvas, which is transparent until its first frame. */}
             <View style={StyleSheet.absoluteFill}>{placeholder}</View>
             {isReady && <PhotoCanvas source={source} edit={edit} width={size.width} height={size.height} />}
-            {isReady && zoom && <ZoomDetail photo={photo} edit={edit} size={size} zoom={zoom} />}
+            {isReady && zoomState && <ZoomDetail photo={photo} edit={edit} size={size} zoomState={zoomState} />}
         </View>
     );
 }

@@ -1,19 +1,28 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { getOutputSize } from '../../../engine/geometry';
 import { useFullSource } from '../../../utilities/useFullSource';
+import { getZoomViewport } from '../../editor/preview/previewLayout';
 import PhotoCanvas from '../../PhotoCanvas';
 
 /** Redraws the part in view from the original. It is scaled against the zoom, so its pixels are the screen's. */
-export default function ZoomDetail({ photo, edit, size, zoom: { region, scale } }) {
+export default function ZoomDetail({ photo, edit, size, zoomState }) {
     const { source } = useFullSource(photo);
     if (!source) {
         return null;
     }
-    const width = region.w * size.width * scale;
-    const height = region.h * size.height * scale;
-    const frame = { left: region.x * size.width, top: region.y * size.height, width, height };
+    const { frame, region } = getZoomViewport(
+        { ...zoomState, childSize: size },
+        getOutputSize(photo, edit),
+        PixelRatio.get(),
+    );
+    const position = {
+        left: region.x * size.width,
+        top: region.y * size.height,
+        transform: [{ scale: 1 / zoomState.scale }],
+    };
     return (
-        <View testID="zoom-detail" style={[styles.detail, frame, { transform: [{ scale: 1 / scale }] }]}>
-            <PhotoCanvas source={source} edit={edit} region={region} width={width} height={height} />
+        <View testID="zoom-detail" style={[styles.detail, frame, position]}>
+            <PhotoCanvas source={source} edit={edit} region={region} width={frame.width} height={frame.height} />
         </View>
     );
 }
