@@ -3,6 +3,7 @@ import { chainMatrices, createScaleMatrix, getOutputSize, getOutputToSourceMatri
 import { getImageSize } from './gpu/rasterImages';
 import { scaleProgress } from './gpu/steps';
 import { loadReducedImage } from './maps/reducedImage';
+import { getUprightToStoredMatrix } from './orientation';
 import { COLOR_STAGES, PIPELINE } from './pipeline';
 import { createColorTableStage } from './stages/colorTable';
 import { areaSampling, createReducedSampling, cubicSampling, exactSampling } from './stages/sampling';
@@ -92,7 +93,11 @@ export function* createEditPass(gpu, source, edit, { size, variant, colorSpace =
         sksl: variant === 'switchable' ? SWITCHABLE_SKSL : composeShader(stages),
         inputs: { ...inputs, photoMatrix },
         image,
-        matrix: chainMatrices(photoMatrix, createScaleMatrix(imageSize.width, imageSize.height)),
+        matrix: chainMatrices(
+            photoMatrix,
+            getUprightToStoredMatrix(source.orientation),
+            createScaleMatrix(imageSize.width, imageSize.height),
+        ),
         margin: MAX_READ_RADIUS * Math.max(1, context.imagePixelsPerPixel),
     };
 }

@@ -1,14 +1,17 @@
 import isEqual from 'lodash/isEqual';
 import { getImageSize } from './gpu/rasterImages';
+import { getUprightSize } from './orientation';
 
 /**
- * Wraps a decoded photo and takes ownership of `image`, an upright raster SkImage that Skia treats as sRGB while its
- * values are in `colorSpace`. `fullWidth` and `fullHeight` are the size of the original, which may be larger.
+ * Wraps a decoded photo and takes ownership of `image`, a raster SkImage that Skia treats as sRGB while its values
+ * are in `colorSpace`, and that the EXIF `orientation` makes upright. All sizes of a source are upright. `fullWidth`
+ * and `fullHeight` are the size of the original, which may be larger.
  */
-export function createSource({ image, colorSpace = 'srgb', fullWidth, fullHeight }) {
-    const { width, height } = getImageSize(image);
+export function createSource({ image, orientation = 1, colorSpace = 'srgb', fullWidth, fullHeight }) {
+    const { width, height } = getUprightSize(getImageSize(image), orientation);
     const source = {
         image,
+        orientation,
         width,
         height,
         colorSpace,

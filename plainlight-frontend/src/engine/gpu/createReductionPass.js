@@ -1,4 +1,4 @@
-import { createScaleMatrix, limitSize } from '../geometry';
+import { createUprightMapping } from '../orientation';
 import { PASS_HEADER } from './passes';
 import { getImageSize } from './rasterImages';
 
@@ -9,7 +9,7 @@ const MAX_TAP_COUNT = 8;
 function composeShader(tapCount) {
     return `${PASS_HEADER}
         half4 main(float2 outputPoint) {
-            float2 tapSpacing = float2(imageStepX.x, imageStepY.y) * ${FILTER_WIDTH / tapCount};
+            float2 tapSpacing = (imageStepX + imageStepY) * ${FILTER_WIDTH / tapCount};
             float2 corner = getImagePoint(outputPoint - ${FILTER_WIDTH / 2});
             float4 sum = float4(0);
             for (float row = 0.5; row < ${tapCount}; row++) {
@@ -21,12 +21,11 @@ function composeShader(tapCount) {
         }`;
 }
 
-/** Returns the pass that low-pass filters `image` and reduces it to `longEdge`. */
-export function createReductionPass(image, longEdge) {
+/** Returns the pass that low-pass filters `image`, reduces it to `longEdge` and applies the EXIF `orientation`. */
+export function createReductionPass(image, longEdge, orientation = 1) {
     const imageSize = getImageSize(image);
-    const { width, height } = limitSize(imageSize, longEdge);
-    const matrix = createScaleMatrix(imageSize.width / width, imageSize.height / height);
-    const footprint = FILTER_WIDTH * Math.max(imageSize.width / width, imageSize.height / height);
+    const { width, height, matrix } = createUprightMapping(imageSize, orientation, longEdge);
+    const footprint = (FILTER_WIDTH * Math.max(imageSize.width, imageSize.height)) / Math.max(width, height);
     // One bilinear tap covers two pixels on each axis.
     const tapCount = Math.min(MAX_TAP_COUNT, Math.ceil(footprint / 2));
     return { sksl: composeShader(tapCount), image, matrix, margin: footprint, width, height };

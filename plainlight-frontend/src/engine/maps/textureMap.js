@@ -1,10 +1,10 @@
 // A blurred luma and an edge mask, from which one read separates fine detail from edges at any resolution. An edge
 // has a steady gradient, while the gradients of a texture cancel out.
 import { loadMap } from '../createSource';
-import { createScaleMatrix } from '../geometry';
 import { PASS_HEADER, renderPassImage } from '../gpu/passes';
 import { getImageSize } from '../gpu/rasterImages';
 import { scaleProgress } from '../gpu/steps';
+import { createUprightMapping } from '../orientation';
 import { SHADER_LIBRARY } from '../shaderLibrary';
 import { loadReducedImage } from './reducedImage';
 
@@ -32,7 +32,7 @@ const SKSL = `${PASS_HEADER}
 export function loadTextureMap(gpu, source) {
     return loadMap(source, 'texture', function* buildMap() {
         const image = yield* scaleProgress(loadReducedImage(gpu, source, MAP_LONG_EDGE), 0, 0.9);
-        const pass = { sksl: SKSL, image, matrix: createScaleMatrix(1, 1), margin: 1, ...getImageSize(image) };
+        const pass = { sksl: SKSL, image, margin: 1, ...createUprightMapping(getImageSize(image), source.orientation) };
         return { image: yield* scaleProgress(renderPassImage(gpu, pass), 0.9, 1) };
     });
 }
