@@ -84,14 +84,14 @@ test('a pair of a Display P3 and an sRGB photo keeps the colour of each', async 
 });
 
 test('a panorama wider than a GPU surface is framed at full size', async ({ page }) => {
-    await openFrameScreen(page, [await createJpeg({ width: 9000, height: 200, color: '#808080' })]);
+    await openFrameScreen(page, [await createJpeg({ width: 9000, height: 500, color: '#808080' })]);
     await chooseOption(page, 'Black');
     const [{ buffer }] = await exportFrames(page);
 
     const { width, getColor } = await decodePixels(buffer);
-    expect(width).toBe(9016);
-    expectColor(getColor(9000, 100), [128, 128, 128]);
-    expectColor(getColor(9012, 100), [0, 0, 0]);
+    expect(width).toBe(9040);
+    expectColor(getColor(9000, 500), [128, 128, 128]);
+    expectColor(getColor(9032, 500), [0, 0, 0]);
 });
 
 test('a single-photo layout frames each photo of a selection separately', async ({ page }) => {

@@ -1,11 +1,10 @@
-import { drawFrame } from '../../engine/frames/drawFrame';
+import { composeFrame } from '../../engine/frames/composeFrame';
 import { getOutputSize } from '../../engine/geometry';
-import { yieldToEventLoop } from '../../utilities/abort';
-import { UserError } from '../../utilities/UserError';
 import { getLongEdge } from './planExport';
 
-// The share of the progress that rendering the photos takes; composing and encoding take the rest.
-const RENDERING_PROGRESS = 0.8;
+// Shares of the progress; encoding takes the rest.
+const RENDERING_PROGRESS = 0.75;
+const COMPOSING_PROGRESS = 0.15;
 
 /** One Display P3 photo makes the frame Display P3, which holds the sRGB photos beside it without clipping either. */
 async function chooseColorSpace(decoder, entries) {
@@ -29,12 +28,8 @@ async function renderCell({ engine, decoder }, { photo, edit }, cell, renderOpti
     }
 }
 
-/**
- * Returns a surface that holds the finished frame. It is a CPU surface, which has no 8,192 px limit, and it is
- * allocated only after each decoded original has been released.
- */
-async function composeFrame(services, entries, plan, { colorSpace, signal, onProgress }) {
-    const { Skia } = services;
+/** Renders the photos one at a time, so that each decoded original is released before the frame is allocated. */
+async function renderFrameImage(services, entries, plan, { colorSpace, signal, onProgress }) {
     const typesetter = await services.loadTypesetter();
     const images = [];
     try {
@@ -44,12 +39,9 @@ async function composeFrame(services, entries, plan, { colorSpace, signal, onPro
             const renderOptions = { colorSpace, signal, onProgress: reportProgress };
             images.push(await renderCell(services, entry, plan.cells[index], renderOptions));
         }
-        const surface = Skia.Surface.Make(plan.width, plan.height);
-        if (!surface) {
-            throw new UserError('There isn’t enough memory for this frame. Choose a smaller size.');
-        }
-        drawFrame(surface.getCanvas(), plan, { Skia, typesetter, images, colorSpace });
-        return surface;
+        const reportProgress = (fraction) => onProgress?.(RENDERING_PROGRESS + COMPOSING_PROGRESS * fraction);
+        const drawOptions = { Skia: services.Skia, typesetter, images, colorSpace };
+        return await composeFrame(plan, drawOptions, { signal, onProgress: reportProgress });
     } finally {
         images.forEach((image) => image.dispose());
     }
@@ -58,14 +50,7 @@ async function composeFrame(services, entries, plan, { colorSpace, signal, onPro
 /** Renders `entries` into the cells of `plan` and encodes the result: `{bytes, width, height, colorSpace}`. */
 export async function renderFrame(services, entries, plan, { format, quality, signal, onProgress }) {
     const colorSpace = await chooseColorSpace(services.decoder, entries);
-    const surface = await composeFrame(services, entries, plan, { colorSpace, signal, onProgress });
-    const image = surface.makeImageSnapshot();
-    surface.dispose();
-    try {
-        await yieldToEventLoop(signal);
-        const bytes = await services.engine.encodeImage(image, { format, quality });
-        return { bytes, width: plan.width, height: plan.height, colorSpace };
-    } finally {
-        image.dispose();
-    }
+    const image = await renderFrameImage(services, entries, plan, { colorSpace, signal, onProgress });
+    const bytes = await services.engine.encodeImage(image, { format, quality }).finally(() => image.dispose());
+    return { bytes, width: plan.width, height: plan.height, colorSpace };
 }
