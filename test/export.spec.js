@@ -105,3 +105,28 @@ test('a denied permission is explained, with a way to the system settings', asyn
     await expect(page.getByText('Plainlight isn’t allowed to add to your photo library.')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
 });
+
+test('a double tap on Save does not cancel the export', async ({ page }) => {
+    await openPhoto(page, await createJpeg());
+    await collectDownloads(page, () => page.getByRole('button', { name: 'Save', exact: true }).dblclick());
+    await expect(page.getByText('Saved to your photo library.')).toBeVisible();
+});
+
+test('Cancel stops a batch and reports how many photos were saved', async ({ page }) => {
+    await page.goto('/');
+    await importPhotos(page, [await createJpeg({ width: 100 }), await createJpeg({ width: 200 })]);
+    await selectAllPhotos(page);
+    await page.evaluate(() => {
+        globalThis.devServices.systemLibrary.saveFile = () =>
+            new Promise((resolve) => {
+                globalThis.finishSave = resolve;
+            });
+    });
+    await clickButton(page, 'Save');
+    await page.waitForFunction(() => globalThis.finishSave);
+    const progressSheet = page.getByRole('dialog', { name: 'Saving' });
+    // The delay outlasts the period in which Cancel ignores the second tap of a double tap.
+    await progressSheet.getByRole('button', { name: 'Cancel' }).click({ delay: 450 });
+    await page.evaluate(() => globalThis.finishSave());
+    await expect(page.getByText('Saved 1 of 2 photos.')).toBeVisible();
+});

@@ -6,6 +6,8 @@ import ProgressSheet from '../ProgressSheet';
 import { describeFailure, getProgressTitle } from './exportMessages';
 
 const OPEN_SETTINGS_ACTION = { label: 'Open Settings', onPress: () => Linking.openSettings() };
+// Cancel appears where Share and Save were, so the second tap of a double tap would land on it.
+const CANCEL_DELAY_MS = 400;
 
 function describeProgress({ progress, jobCount }) {
     return jobCount > 1 ? `Photo ${Math.min(jobCount, Math.floor(progress * jobCount) + 1)} of ${jobCount}` : null;
@@ -26,7 +28,8 @@ export function useExportTask() {
         }
         const controller = new AbortController();
         abortController.current = controller;
-        const onProgress = (progress) => setStatus({ destination, jobCount, progress });
+        const startTime = Date.now();
+        const onProgress = (progress) => setStatus({ destination, jobCount, progress, startTime });
         function finishTask() {
             if (abortController.current === controller) {
                 abortController.current = null;
@@ -47,12 +50,18 @@ export function useExportTask() {
         }
     }
 
+    function cancelTask() {
+        if (Date.now() - status.startTime > CANCEL_DELAY_MS) {
+            abortController.current?.abort();
+        }
+    }
+
     const progressSheet = status && (
         <ProgressSheet
             title={getProgressTitle(status.destination)}
             detail={describeProgress(status)}
             progress={status.progress}
-            onCancel={() => abortController.current?.abort()}
+            onCancel={cancelTask}
         />
     );
     return { runTask, progressSheet };
