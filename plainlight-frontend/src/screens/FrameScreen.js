@@ -61,7 +61,7 @@ export default function FrameScreen({ navigation, route }) {
                 ) : (
                     <FramePreview content={content} frame={frame} />
                 )}
-                <ArrangementBar draft={draft} />
+                <ArrangementBar draft={draft} photos={content?.photos} />
                 <FrameControls
                     frame={frame}
                     photoCount={route.params.photoIds.length}

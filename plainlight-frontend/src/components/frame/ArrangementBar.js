@@ -5,8 +5,15 @@ import { palette, sharedStyles } from '../../styles/theme';
 import ChoiceChip from '../ChoiceChip';
 import IconAction from '../IconAction';
 
+function getHint(frame, photos = []) {
+    const hasNoDetails = photos.some(({ details }) => !Object.values(details).some(Boolean));
+    return frame.style === 'exif' && hasNoDetails
+        ? 'This photo has no camera details to show.'
+        : 'To combine photos, select 2 to 4 in the Library.';
+}
+
 /** Pages through the frames of a selection and rearranges a collage. `draft` comes from `useFrameDraft`. */
-export default function ArrangementBar({ draft }) {
+export default function ArrangementBar({ draft, photos }) {
     const { frame, pages, pageIndex, setPageIndex, changeFrame, rotatePhotoOrder } = draft;
     const layout = LAYOUTS[frame.layout];
 
@@ -14,7 +21,7 @@ export default function ArrangementBar({ draft }) {
         <View style={[sharedStyles.centered, styles.bar]}>
             {pages.length === 1 && layout.photoCount === 1 && (
                 <Text variant="bodySmall" style={styles.hint}>
-                    To combine photos, select 2 to 4 in the Library.
+                    {getHint(frame, photos)}
                 </Text>
             )}
             {pages.length > 1 && (

@@ -9,7 +9,7 @@ const FONT_SIZE = 1.2;
 const SMALL_FONT_SIZE = 0.8;
 const TOP_BASELINE = 1.42;
 const BOTTOM_BASELINE = 0.55;
-const HALF_FRAME_LENGTH = 19;
+const MAX_HALF_FRAME_LENGTH = 20;
 const NUMBER_LENGTH = 6;
 const TEXT_GAP = 2;
 const ARROW_SIZE = 0.84;
@@ -67,7 +67,7 @@ function planHalfFrame(halfFrameNumber, { x, bottom, length }, mm) {
 /** Plans the frame numbers and barcodes along the bottom edge of `strip`. `mm` is the size of a millimetre. */
 export function planBottomEdgePrint(strip, mm) {
     const printLength = strip.width - TEXT_GAP * mm;
-    const halfFrameCount = Math.max(1, Math.round(printLength / (HALF_FRAME_LENGTH * mm)));
+    const halfFrameCount = Math.ceil(printLength / (MAX_HALF_FRAME_LENGTH * mm));
     const length = printLength / halfFrameCount;
     const firstNumber = 2 * FIRST_FRAME_NUMBER + strip.index * halfFrameCount;
     return times(halfFrameCount, (index) =>

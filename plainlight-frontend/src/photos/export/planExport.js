@@ -12,6 +12,8 @@ import {
     formatShutter,
 } from '../metadata/formatExif';
 
+const MAX_SYSTEM_CAMERA_CROP_FACTOR = 2.2;
+
 export function getLongEdge({ width, height }) {
     return Math.max(width, height);
 }
@@ -27,11 +29,16 @@ export async function loadContent(library, { photoIds, frame }) {
     return { entries: await Promise.all(photoIds.map((photoId) => loadEntry(library, photoId))), frame };
 }
 
-/** Returns an entry as `planFrame` takes it. A phone's focal length means little until converted to 35 mm. */
+/** A system camera is described by the focal length on its lens, and a phone by the 35 mm equivalent. */
+function getQuotedFocalLength({ focalMm, focal35Mm }) {
+    return !focalMm || focal35Mm / focalMm > MAX_SYSTEM_CAMERA_CROP_FACTOR ? focal35Mm : focalMm;
+}
+
+/** Returns an entry as `planFrame` takes it. */
 export function describeEntry({ photo, edit }) {
     const { exif } = photo;
     const exposure = compact([
-        formatFocalLength(exif.focal35Mm || exif.focalMm),
+        formatFocalLength(getQuotedFocalLength(exif)),
         formatAperture(exif.aperture),
         formatShutter(exif.shutterS),
         formatIso(exif.iso),

@@ -10,7 +10,11 @@ test('the exposure text leaves no gap for a missing value', () => {
     expect(describeDetails({ focalMm: 50, shutterS: 1 / 250, iso: 100 }).exposure).toBe('50 mm   1/250 s   ISO 100');
 });
 
-test('the 35 mm equivalent focal length is preferred', () => {
+test('an APS-C camera is captioned with the focal length of its lens', () => {
+    expect(describeDetails({ focalMm: 23, focal35Mm: 35 }).exposure).toBe('23 mm');
+});
+
+test('a phone is captioned with its 35 mm equivalent focal length', () => {
     expect(describeDetails({ focalMm: 4.2, focal35Mm: 26 }).exposure).toBe('26 mm');
 });
 
