@@ -1,24 +1,29 @@
-// A browser has no worklet runtimes, so its own encoder stands in for Skia's.
+// A browser has no worklet runtimes, so its own encoder, in a web worker, stands in for Skia's.
 import { getPixelInfo } from 'plainlight-frontend/src/engine/gpu/rasterImages';
 
 const STRIP_ROW_COUNT = 256;
 
 function createTarget(size) {
-    const canvas = new OffscreenCanvas(size.width, size.height);
-    // `willReadFrequently` keeps the bitmap in main memory, where no texture size limit applies.
-    const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
+    const worker = new Worker('/imageEncoderWorker.js');
+    const firstReply = new Promise((resolve) => {
+        worker.onmessage = ({ data }) => resolve(data);
+        worker.onerror = (event) => resolve({ error: event.message ?? 'Could not load imageEncoderWorker.js' });
+    });
+    worker.postMessage({ size });
+
     return {
-        writeTile({ pixels, x, y, width, height }) {
-            const data = new Uint8ClampedArray(pixels.buffer, pixels.byteOffset, pixels.length);
-            context.putImageData(new ImageData(data, width, height), x, y);
+        writeTile({ pixels: { buffer }, ...rect }) {
+            worker.postMessage({ tile: { buffer, ...rect } }, [buffer]);
         },
         async encode({ format, quality = 100 }) {
-            const blob = await canvas.convertToBlob({ type: `image/${format}`, quality: quality / 100 });
-            return new Uint8Array(await blob.arrayBuffer());
+            worker.postMessage({ encodeOptions: { type: `image/${format}`, quality: quality / 100 } });
+            const { buffer, error } = await firstReply;
+            if (error) {
+                throw new Error(error);
+            }
+            return new Uint8Array(buffer);
         },
-        dispose() {
-            canvas.width = 0;
-        },
+        dispose: () => worker.terminate(),
     };
 }
 

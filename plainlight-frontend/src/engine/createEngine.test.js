@@ -38,6 +38,13 @@ describe('pixels', () => {
         expect(renderEdit(drawSource(SIZE, getPositionColor), changes).pixels).toEqual(readPixels(expected.image));
     });
 
+    test('cropping does not change a local adjustment', () => {
+        const source = drawSource(SIZE, getPositionColor);
+        const params = { shadows: 80, clarity: 60, dehaze: 60, texture: 60 };
+        const bottomHalf = renderEdit(source, { params, cropRect: { x: 0, y: 0.5, w: 1, h: 0.5 } }).pixels;
+        expect(bottomHalf).toEqual(renderEdit(source, { params }).pixels.slice(bottomHalf.length));
+    });
+
     test('transparency renders as white', () => {
         expect(renderEdit(drawSource(SIZE, () => [0, 0, 0, 0])).getColor(3, 3)).toEqual([255, 255, 255]);
     });
@@ -84,6 +91,16 @@ describe('exports', () => {
         const options = { format, quality: 90, longEdge: 8 };
         const { bytes } = await engine.renderEncoded(drawSource(SIZE, getPositionColor), DEFAULT_EDIT, options);
         expect(await sharp(bytes).metadata()).toMatchObject({ format, width: 8, height: 6 });
+    });
+
+    test('the source can be disposed before encoding starts', async () => {
+        const source = drawSource(SIZE, () => 90);
+        const { bytes } = await engine.renderEncoded(source, DEFAULT_EDIT, {
+            format: 'png',
+            onRendered: source.dispose,
+        });
+        expect(source.isDisposed).toBe(true);
+        expect((await sharp(bytes).raw().toBuffer())[0]).toBe(90);
     });
 
     test('progress rises to 1', async () => {

@@ -4,11 +4,13 @@ import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import { transformPoint } from '../geometry';
 import { MAX_TILE_EDGE } from './createGpu';
-import { copyImageRect, createRasterTarget, getImageSize } from './rasterImages';
+import { copyImageRect, createRasterTarget } from './rasterImages';
 
 // Every supported GPU takes a texture of this size. A larger image is uploaded one subset at a time.
 const MAX_TEXTURE_EDGE = 4096;
-const MAX_SUBSET_EDGE = 3072;
+const MAX_SUBSET_EDGE = 1536;
+// Skia reuses a freed texture only for the same size, and would otherwise fill its cache with subsets.
+const SUBSET_SIZE_STEP = 64;
 
 /** The SkSL that every pass starts with. */
 export const PASS_HEADER = `
@@ -29,10 +31,13 @@ export const PASS_HEADER = `
         return flattenOnWhite(linearImage.eval(point));
     }`;
 
+function fitsTexture(image) {
+    return Math.max(image.width(), image.height()) <= MAX_TEXTURE_EDGE;
+}
+
 /** Returns the rectangle of `pass.image` that the output rectangle reads, or null if the whole image fits a texture. */
 export function getSubsetRect({ image, matrix, margin }, { x, y, width, height }) {
-    const imageSize = getImageSize(image);
-    if (Math.max(imageSize.width, imageSize.height) <= MAX_TEXTURE_EDGE) {
+    if (fitsTexture(image)) {
         return null;
     }
     const corners = [x, x + width].flatMap((cornerX) =>
@@ -41,10 +46,11 @@ export function getSubsetRect({ image, matrix, margin }, { x, y, width, height }
     const getInterval = (axis, limit) => {
         const values = corners.map((corner) => corner[axis]);
         const start = clamp(Math.floor(Math.min(...values) - margin), 0, limit - 1);
-        return [start, clamp(Math.ceil(Math.max(...values) + margin), start + 1, limit)];
+        const length = Math.ceil((Math.max(...values) + margin - start) / SUBSET_SIZE_STEP) * SUBSET_SIZE_STEP;
+        return [start, clamp(start + length, start + 1, limit)];
     };
-    const [left, right] = getInterval('x', imageSize.width);
-    const [top, bottom] = getInterval('y', imageSize.height);
+    const [left, right] = getInterval('x', image.width());
+    const [top, bottom] = getInterval('y', image.height());
     return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
@@ -64,9 +70,10 @@ export function bindImage(pass, subset) {
     return { sksl: pass.sksl, inputs };
 }
 
-function listTileRects({ matrix: [a, b, , c, d], width, height }) {
+function listTileRects({ image, matrix: [a, b, , c, d], width, height }) {
     const imagePixelsPerPixel = Math.max(Math.abs(a) + Math.abs(b), Math.abs(c) + Math.abs(d));
-    const edge = clamp(Math.floor(MAX_SUBSET_EDGE / imagePixelsPerPixel), 1, MAX_TILE_EDGE);
+    const subsetTileEdge = clamp(Math.floor(MAX_SUBSET_EDGE / imagePixelsPerPixel), 1, MAX_TILE_EDGE);
+    const edge = fitsTexture(image) ? MAX_TILE_EDGE : subsetTileEdge;
     return range(0, height, edge).flatMap((y) =>
         range(0, width, edge).map((x) => ({
             x,

@@ -1,9 +1,9 @@
-// A bilateral filter applied to three widening rings of four taps, each guided by the previous result. Chroma is
-// averaged more freely than luma. The outer rings read between pixels, so twelve taps average 37 pixels.
+// A bilateral filter applied to four widening rings of four taps, each guided by the previous result. Chroma is
+// averaged more freely than luma. The outer rings read between pixels, so each of their taps averages four.
 import clamp from 'lodash/clamp';
 
 const MAX_NOISE_SIGMA = 16 / 255;
-// The widest ring fades in between these amounts.
+// The two widest rings fade in between these amounts.
 const COARSE_AMOUNTS = { start: 30, full: 55 };
 
 function getInputs({ params, originalPixelsPerPixel }) {
@@ -52,8 +52,8 @@ export const noiseReduction = {
                 readImage(point + normal), readImage(point - normal)));
         }`,
     body: `
-        color = filterRing(Ring(0.02, 2.4, 0.8), color, left, right, above, below);
-        color = filterOuterRing(Ring(0.1, 7.5, 1.3), color, imagePoint, float2(1.5, 1.5) * neighborDistance);`,
+        color = filterRing(Ring(0.02, 2.4, 0.9), color, left, right, above, below);
+        color = filterOuterRing(Ring(0.15, 5, 2), color, imagePoint, float2(1.5, 1.5) * neighborDistance);`,
 };
 
 export const coarseNoiseReduction = {
@@ -68,6 +68,7 @@ export const coarseNoiseReduction = {
     }),
     declarations: 'uniform float coarseShare;',
     body: `
-        float3 filtered = filterOuterRing(Ring(0.22, 4.2, 4), color, imagePoint, float2(3.5, 0.5) * neighborDistance);
+        float3 filtered = filterOuterRing(Ring(0.22, 4.2, 5), color, imagePoint, float2(2.5, -0.5) * neighborDistance);
+        filtered = filterOuterRing(Ring(0.34, 6, 6), filtered, imagePoint, float2(4.5, 2.5) * neighborDistance);
         color = mix(color, filtered, coarseShare);`,
 };

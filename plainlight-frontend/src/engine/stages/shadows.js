@@ -2,7 +2,7 @@
 export const shadows = {
     name: 'shadows',
     isActive: ({ params }) => params.shadows !== 0,
-    getInputs: ({ params }) => ({ shadowStops: (params.shadows / 100) * (params.shadows > 0 ? 2.5 : 2.1) }),
+    getInputs: ({ params }) => ({ shadowStops: (params.shadows / 100) * (params.shadows > 0 ? 2.7 : 2.4) }),
     declarations: 'uniform float shadowStops;',
     body: `
         float darkness = saturate(1 - 1.4 * baseLuma * baseExposure);

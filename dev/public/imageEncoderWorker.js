@@ -1,0 +1,23 @@
+// Collects tiles and encodes them. On the main thread, a browser would encode only during idle periods.
+let context;
+
+async function handleMessage({ size, tile, encodeOptions }) {
+    if (size) {
+        // `willReadFrequently` keeps the bitmap in main memory, where no texture size limit applies.
+        context = new OffscreenCanvas(size.width, size.height).getContext('2d', {
+            alpha: false,
+            willReadFrequently: true,
+        });
+    } else if (tile) {
+        const { buffer, x, y, width, height } = tile;
+        context.putImageData(new ImageData(new Uint8ClampedArray(buffer), width, height), x, y);
+        // Frees the tile now rather than at the next garbage collection.
+        buffer.transfer(0);
+    } else {
+        const blob = await context.canvas.convertToBlob(encodeOptions);
+        const buffer = await blob.arrayBuffer();
+        self.postMessage({ buffer }, [buffer]);
+    }
+}
+
+self.onmessage = ({ data }) => handleMessage(data).catch((error) => self.postMessage({ error: error.message }));
