@@ -5,15 +5,12 @@ import { unlinkPreviews } from '../metadata/containers/dng';
 import { readHeader } from '../metadata/readHeader';
 import { stripMetadata } from '../metadata/writeMetadata';
 
-// Codecs disagree about profiles, and about orientation in PNG and WebP. These formats reach the codec without either,
-// so it returns the stored values on every platform and at every size.
+// Codecs disagree about profiles and orientation. These formats reach the codec without either, so it returns the
+// stored pixels on every platform and at every size.
 const STRIPPED_FORMATS = ['jpeg', 'png', 'webp'];
 
 export function createInput(bytes, { format, orientation, profile } = readHeader(bytes)) {
     const input = { bytes, format, orientation: 1, profile: profile ?? SRGB };
-    if (format === 'jpeg') {
-        return { ...input, bytes: stripMetadata(bytes, { orientation }) };
-    }
     if (STRIPPED_FORMATS.includes(format)) {
         return { ...input, bytes: stripMetadata(bytes), orientation };
     }

@@ -39,7 +39,8 @@ export function createDecoder(context) {
         if (longEdge || needsTranscoding(input.format)) {
             input = await transcodeInput(context, input, { longEdge, format: 'png', signal });
         }
-        return { image: await decodeInput(context, input, { colorSpace, signal }), colorSpace };
+        const image = await decodeInput(context, input, { colorSpace, signal });
+        return { image, colorSpace, orientation: input.orientation };
     }
 
     async function openSource(bytes, fullSize, options = {}) {

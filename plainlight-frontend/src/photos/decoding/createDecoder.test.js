@@ -10,6 +10,7 @@ import {
     QUADRANT_COLORS,
     readQuadrantColors,
 } from '../../../test/photoFiles';
+import { DEFAULT_EDIT } from '../../edits/edit';
 import { ADOBE_RGB } from '../../engine/color/colorProfiles';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { readHeader } from '../metadata/readHeader';
@@ -53,8 +54,10 @@ function createTestDecoder({ codec, storedFiles } = {}) {
     });
 }
 
+/** Adds the upright `pixels` of `source`. Rendering it as sRGB leaves its values unconverted. */
 function readSource(source) {
-    return { ...source, pixels: source.image.readPixels() };
+    const { pixels } = engine.renderPixels({ ...source, colorSpace: 'srgb' }, DEFAULT_EDIT);
+    return { ...source, pixels };
 }
 
 async function decodeFull(bytes, codec, options) {
@@ -158,9 +161,9 @@ describe('the working copy of a large photo', () => {
         expectColors(await decodeWorkingCopy(bytes), await decodeReference(bytes));
     });
 
-    test('keeps transparency', async () => {
+    test('renders transparency as white', async () => {
         const { pixels } = await decodeWorkingCopy(await encodeFile(createQuadrants(LARGE_SIZE).ensureAlpha(0).png()));
-        expect(pixels[3]).toBe(0);
+        expect([...pixels.subarray(0, 3)]).toEqual([255, 255, 255]);
     });
 });
 

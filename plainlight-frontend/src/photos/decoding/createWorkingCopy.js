@@ -28,12 +28,13 @@ async function encodeCopy(context, originalInput, header) {
     const colorSpace = selectWorkingColorSpace(header.profile);
     const profile = WORKING_PROFILES[colorSpace];
     const input = await reduceInput(context, originalInput, header);
-    if (input.orientation === 1 && isSameProfile(input.profile, profile)) {
-        return stripMetadata(input.bytes, { orientation: readHeader(input.bytes).orientation, profile });
+    const metadata = { orientation: input.orientation, profile };
+    if (isSameProfile(input.profile, profile)) {
+        return stripMetadata(input.bytes, metadata);
     }
     const image = await decodeInput(context, input, { colorSpace });
     const bytes = await encodeAndDispose(context, image, { format: input.format, quality: WORKING_QUALITY });
-    return stripMetadata(bytes, { profile });
+    return stripMetadata(bytes, metadata);
 }
 
 async function copyMainImage(context, bytes, header) {

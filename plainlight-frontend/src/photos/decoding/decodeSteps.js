@@ -1,9 +1,8 @@
-// The steps from a file to an upright image. `context` is `{Skia, engine, imageCodec}`.
+// The steps from a file to a raster image. `context` is `{Skia, engine, imageCodec}`.
 import { isSameProfile, SRGB, WORKING_PROFILES } from '../../engine/color/colorProfiles';
 import { convertImage } from '../../engine/color/convertImage';
 import { throwIfAborted } from '../../utilities/abort';
 import { createInput, createTranscodedInput, needsSkiaConversion } from './codecInput';
-import { orientImage } from './orientImage';
 
 export function encodeAndDispose({ engine }, image, options) {
     return engine.encodeImage(image, options).finally(() => image.dispose());
@@ -29,10 +28,10 @@ export async function transcodeInput({ imageCodec }, input, options) {
     return createTranscodedInput(await imageCodec.transcode(input, options), input);
 }
 
-/** Returns an upright, untagged raster image whose values are in `colorSpace`. */
+/** Returns an untagged raster image whose values are in `colorSpace`. `input.orientation` still applies to it. */
 export async function decodeInput(context, input, { colorSpace, signal }) {
     throwIfAborted(signal);
-    const image = orientImage(context.Skia, await context.imageCodec.decode(input, { signal }), input.orientation);
+    const image = await context.imageCodec.decode(input, { signal });
     const targetProfile = WORKING_PROFILES[colorSpace];
     return isSameProfile(input.profile, targetProfile)
         ? image

@@ -1,4 +1,5 @@
 import { ADOBE_RGB, SRGB } from '../../engine/color/colorProfiles';
+import { getUprightSize } from '../../engine/orientation';
 import { UserError } from '../../utilities/UserError';
 import { findContainer } from './containers/findContainer';
 import { createUndecodableError } from './fileErrors';
@@ -18,11 +19,6 @@ function parseContainer(bytes) {
     } catch (error) {
         throw error instanceof UserError ? error : createUndecodableError(error);
     }
-}
-
-/** EXIF orientations 5 to 8 include a quarter turn. */
-export function getUprightSize({ width, height }, orientation) {
-    return orientation >= 5 ? { width: height, height: width } : { width, height };
 }
 
 /**
