@@ -1,0 +1,68 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { createTestEngine } from '../../test/createTestEngine';
+import { createMemoryDatabase } from '../../test/storage/createMemoryDatabase';
+import { createAiError } from '../api/aiErrors';
+import { DEFAULT_EDIT } from '../edits/edit';
+import { createDatabase } from '../photos/storage/createDatabase';
+import sessionReducer from './sessionSlice';
+import { suggestPlan } from './suggestPlan';
+
+const SIZE = { width: 16, height: 12 };
+
+let testEngine;
+let database;
+
+beforeAll(async () => {
+    testEngine = await createTestEngine();
+});
+
+beforeEach(async () => {
+    database = createDatabase(await createMemoryDatabase());
+    await database.runAsync("INSERT INTO photos (id, captured_at, record) VALUES ('photo', '', '{}')");
+});
+
+function runSuggestPlan(requestPlan, request = { kind: 'describe', prompt: 'warm' }) {
+    const { engine, drawSource } = testEngine;
+    const runtime = {
+        engine,
+        database,
+        aiService: { requestPlan },
+        secrets: { setItem: async () => {} },
+        decoder: { openPickedSource: async () => drawSource(SIZE, (x) => [80 + x * 10, 50 + x * 10, 30 + x * 10]) },
+    };
+    const store = configureStore({
+        reducer: { session: sessionReducer },
+        preloadedState: { session: { token: 'token' } },
+        middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument: runtime } }),
+    });
+    const source = drawSource(SIZE, (x) => 50 + x * 10);
+    return store.dispatch(suggestPlan({ photoId: 'photo', source, edit: DEFAULT_EDIT, ...request }));
+}
+
+function listAiRequests() {
+    return database.getAllAsync('SELECT kind, prompt, status, plan, rationale FROM ai_requests');
+}
+
+test('a successful request is recorded with its plan', async () => {
+    await runSuggestPlan(async () => ({ plan: { temperature: 20 }, rationale: 'Warmer.' }));
+    expect(await listAiRequests()).toEqual([
+        { kind: 'describe', prompt: 'warm', status: 'done', plan: '{"temperature":20}', rationale: 'Warmer.' },
+    ]);
+});
+
+test('a request that times out is recorded as failed', async () => {
+    await expect(runSuggestPlan(() => Promise.reject(createAiError('timeout')))).rejects.toThrow('took too long');
+    expect(await listAiRequests()).toMatchObject([{ status: 'failed', plan: null }]);
+});
+
+test("an imitation is fitted even if the model's plan is empty", async () => {
+    const request = { kind: 'imitate', onProgress: () => {} };
+    const { plan } = await runSuggestPlan(async () => ({ plan: {}, rationale: '' }), request);
+    const [red, , blue] = testEngine
+        .renderEdit(
+            testEngine.drawSource(SIZE, () => 128),
+            { params: plan },
+        )
+        .getColor(0, 0);
+    expect(red - blue).toBeGreaterThan(25);
+});
