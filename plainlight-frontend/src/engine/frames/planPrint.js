@@ -56,9 +56,11 @@ export function planPrint(photos, frame, typesetter) {
 
     const cells = [];
     const shapes = [];
-    let bottom = -gap;
+    // With only the gap below it, a caption would be nearer to the next photo than to its own.
+    const rowGap = cellCaptions.some((caption) => caption.height > 0) ? padding + gap : gap;
+    let bottom = -rowGap;
     for (const row of cellRows) {
-        const y = bottom + gap;
+        const y = bottom + rowGap;
         for (const cell of row) {
             const caption = cellCaptions[cells.length];
             cells.push({ ...cell, y });
