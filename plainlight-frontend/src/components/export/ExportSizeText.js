@@ -1,6 +1,8 @@
 import compact from 'lodash/compact';
 import { useEffect, useState } from 'react';
 import { Text, useTheme } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+import { selectPhotoById } from '../../store/librarySlice';
 import { getUserMessage } from '../../utilities/UserError';
 import { useServices } from '../../utilities/useServices';
 import { REDUCED_SIZE_MESSAGE } from './exportMessages';
@@ -9,10 +11,11 @@ function describeSize({ width, height, isReduced }) {
     return compact([`${width} × ${height} px`, isReduced && REDUCED_SIZE_MESSAGE]).join('. ');
 }
 
-/** States the pixel size that `job` will be exported at. */
+/** States the pixel size that `job` will be exported at. A RAW preview's size is unknown until it is decoded. */
 export default function ExportSizeText({ job, longEdge }) {
     const { exporter } = useServices();
     const { colors } = useTheme();
+    const hasRawPreview = useSelector((state) => job.photoIds.some((id) => selectPhotoById(state, id)?.isRawPreview));
     const [text, setText] = useState('…');
 
     useEffect(() => {
@@ -28,7 +31,7 @@ export default function ExportSizeText({ job, longEdge }) {
 
     return (
         <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-            {text}
+            {hasRawPreview ? 'Made from the preview inside the RAW file, which may be small.' : text}
         </Text>
     );
 }
