@@ -6,7 +6,12 @@ async function renderPhoto({ engine, decoder }, { photo, edit }, renderOptions) 
     const source = await decoder.openFullSource(photo, { signal: renderOptions.signal });
     try {
         const { colorSpace } = source;
-        const encoded = await engine.renderEncoded(source, edit, { ...renderOptions, colorSpace });
+        // `onRendered` frees the decoded photo before the encoder allocates its own buffer.
+        const encoded = await engine.renderEncoded(source, edit, {
+            ...renderOptions,
+            colorSpace,
+            onRendered: source.dispose,
+        });
         return { ...encoded, colorSpace };
     } finally {
         source.dispose();
