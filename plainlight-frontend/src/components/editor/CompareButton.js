@@ -10,7 +10,7 @@ export default function CompareButton({ isComparing, onComparingChange }) {
             role="button"
             aria-label="Compare with original"
             accessibilityState={{ selected: isComparing }}
-            accessibilityActions={[{ name: 'activate' }]}
+            accessibilityActions={[{ name: 'activate', label: isComparing ? 'Show edit' : 'Show original' }]}
             onAccessibilityAction={toggleComparing}
             onAccessibilityTap={toggleComparing}
             onPressIn={() => onComparingChange(true)}

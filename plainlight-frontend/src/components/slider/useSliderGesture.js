@@ -1,8 +1,9 @@
 import { selectionAsync } from 'expo-haptics';
-import { useLayoutEffect, useMemo } from 'react';
+import { useLayoutEffect, useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useStableCallback } from '../../utilities/useStableCallback';
 import { createTapGesture } from './createTapGesture';
 import { snapToStep } from './snapToStep';
 
@@ -25,11 +26,21 @@ export function useSliderGesture(adjustableValue, { min, max, step, defaultValue
     const dragOrigin = useSharedValue({ x: 0, value: 0 });
     const isDragging = useSharedValue(false);
 
+    // The JavaScript thread lags behind the finger, so the values that it previews must not be written back.
+    const isPreviewingDragRef = useRef(false);
+    const previewDrag = useStableCallback((value) => {
+        isPreviewingDragRef.current = true;
+        previewValue(value);
+    });
+    const commitDrag = useStableCallback((value) => {
+        isPreviewingDragRef.current = false;
+        commitValue(value);
+    });
     useLayoutEffect(() => {
-        if (!isDragging.get()) {
+        if (!isPreviewingDragRef.current) {
             animatedValue.set(displayedValue);
         }
-    }, [animatedValue, displayedValue, isDragging]);
+    }, [animatedValue, displayedValue]);
 
     const gesture = useMemo(() => {
         const drag = Gesture.Pan()
@@ -53,7 +64,7 @@ export function useSliderGesture(adjustableValue, { min, max, step, defaultValue
                     return;
                 }
                 animatedValue.set(nextValue);
-                scheduleOnRN(previewValue, nextValue);
+                scheduleOnRN(previewDrag, nextValue);
                 const previousSide = Math.sign(previousValue - defaultValue);
                 if (previousSide !== 0 && previousSide !== Math.sign(nextValue - defaultValue)) {
                     scheduleOnRN(playHapticTick);
@@ -62,11 +73,23 @@ export function useSliderGesture(adjustableValue, { min, max, step, defaultValue
             .onEnd(() => {
                 'worklet';
                 isDragging.set(false);
-                scheduleOnRN(commitValue, animatedValue.get());
+                scheduleOnRN(commitDrag, animatedValue.get());
             });
         const doubleTap = createTapGesture(2, () => commitValue(defaultValue));
         return Gesture.Race(drag, doubleTap);
-    }, [animatedValue, commitValue, defaultValue, dragOrigin, isDragging, max, min, previewValue, step, unitsPerPoint]);
+    }, [
+        animatedValue,
+        commitDrag,
+        commitValue,
+        defaultValue,
+        dragOrigin,
+        isDragging,
+        max,
+        min,
+        previewDrag,
+        step,
+        unitsPerPoint,
+    ]);
 
     return { gesture, animatedValue, isDragging };
 }

@@ -16,6 +16,7 @@ const MIN_ZOOMED_SCALE = 1.02;
 export function useZoomViewport(outputSize) {
     const [{ viewport, hasZoomed }, setState] = useState({ viewport: null, hasZoomed: false });
     const detailOpacity = useSharedValue(0);
+    const lastStateKey = useSharedValue('');
 
     const measureViewport = useStableCallback((zoomState) => {
         if (zoomState.scale >= MIN_ZOOMED_SCALE) {
@@ -30,10 +31,15 @@ export function useZoomViewport(outputSize) {
     const handleZoomUpdate = useCallback(
         (zoomState) => {
             'worklet';
-            detailOpacity.set(0);
-            scheduleOnRN(measureWhenIdle, zoomState);
+            // ResumableZoom also reports its unchanged state after each of its renders.
+            const stateKey = JSON.stringify(zoomState);
+            if (stateKey !== lastStateKey.get()) {
+                lastStateKey.set(stateKey);
+                detailOpacity.set(0);
+                scheduleOnRN(measureWhenIdle, zoomState);
+            }
         },
-        [detailOpacity, measureWhenIdle],
+        [detailOpacity, lastStateKey, measureWhenIdle],
     );
 
     return { viewport, hasZoomed, detailOpacity, handleZoomUpdate };
