@@ -1,4 +1,3 @@
-import throttle from 'lodash/throttle';
 import { useEffect } from 'react';
 import { computeHistogram } from '../../../engine/analysis/computeHistogram';
 import { useServices } from '../../../utilities/useServices';
@@ -14,16 +13,19 @@ export function useLiveHistogram(onHistogram) {
     const handleHistogram = useStableCallback(onHistogram);
 
     useEffect(() => {
-        const updateHistogram = throttle(
-            (edit) => handleHistogram(computeHistogram(engine, source, edit)),
-            UPDATE_INTERVAL_MS,
-            { leading: false },
-        );
-        updateHistogram(liveEdit.getEdit());
-        const unsubscribe = liveEdit.subscribe(updateHistogram);
+        let timeout = null;
+        function updateHistogram() {
+            timeout = null;
+            handleHistogram(computeHistogram(engine, source, liveEdit.getEdit()));
+        }
+        function scheduleUpdate() {
+            timeout ??= setTimeout(updateHistogram, UPDATE_INTERVAL_MS);
+        }
+        scheduleUpdate();
+        const unsubscribe = liveEdit.subscribe(scheduleUpdate);
         return () => {
             unsubscribe();
-            updateHistogram.cancel();
+            clearTimeout(timeout);
         };
     }, [engine, handleHistogram, liveEdit, source]);
 }
