@@ -1,0 +1,101 @@
+import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
+import { expectSlider, getButton, getSlider, openEditor, openTab, saveEdit, setSlider } from './support/editor';
+import {
+    drawChart,
+    expectPreviewColor,
+    getColorDistance,
+    PATCHES,
+    pollPreview,
+    readImageColor,
+    startEditing,
+} from './support/editorPreview';
+import { expect, test } from './support/fixtures';
+import { getThumbnails, importPhotos, openFirstPhoto, openLibrary } from './support/photos';
+
+const PHOTO_SIZE = { width: 4048, height: 3036 };
+
+async function sharePhoto(page) {
+    const downloadPromise = page.waitForEvent('download', { timeout: 120_000 });
+    await getButton(page, 'Share').click();
+    return readFile(await (await downloadPromise).path());
+}
+
+/** Returns the stored original of the photo added last, in base64. Photo ids sort by time. */
+function readNewestOriginal(page) {
+    return page.evaluate(async () => {
+        const { files } = globalThis.devServices;
+        const newestPhotoId = (await files.list('photos')).sort().at(-1);
+        return (await files.readBytes(`photos/${newestPhotoId}/original.jpg`)).toBase64();
+    });
+}
+
+test('shoot, import, edit, save, restart and export at full size, with the original unchanged', async ({ page }) => {
+    const chart = await drawChart(PHOTO_SIZE);
+
+    await test.step('shoot and import', async () => {
+        await page.goto('/');
+        await getButton(page, 'Take photo').click();
+        await expect(getButton(page, 'Take photo')).toBeEnabled();
+        await openLibrary(page);
+        await expect(getThumbnails(page)).toHaveCount(1);
+        await importPhotos(page, [chart]);
+        await expect(getThumbnails(page)).toHaveCount(2);
+    });
+
+    await test.step('edit and save', async () => {
+        await openFirstPhoto(page);
+        await openEditor(page);
+        await openTab(page, 'Light');
+        await setSlider(page, 'Exposure', 0.5);
+        await setSlider(page, 'Shadows', 30);
+        await openTab(page, 'Color');
+        await setSlider(page, 'Temperature', 20);
+        await saveEdit(page);
+    });
+
+    const exportedBytes = await test.step('restart and export', async () => {
+        await page.reload();
+        await openLibrary(page);
+        await openFirstPhoto(page);
+        return sharePhoto(page);
+    });
+
+    await test.step('the export has the full size and looks like the preview', async () => {
+        expect(await sharp(exportedBytes).metadata()).toMatchObject({ format: 'jpeg', ...PHOTO_SIZE });
+        expect(getColorDistance(await readImageColor(exportedBytes, PATCHES.grey), PATCHES.grey.color)).toBeGreaterThan(
+            15,
+        );
+        await openEditor(page);
+        for (const patch of Object.values(PATCHES)) {
+            await expectPreviewColor(page, patch, await readImageColor(exportedBytes, patch));
+        }
+    });
+
+    await test.step('the edit and its undo history are still there', async () => {
+        await openTab(page, 'Color');
+        await expectSlider(page, 'Temperature', 20);
+        await getButton(page, 'Undo').click();
+        await expectSlider(page, 'Temperature', 0);
+        await openTab(page, 'Light');
+        await expectSlider(page, 'Exposure', 0.5);
+        await expectSlider(page, 'Shadows', 30);
+    });
+
+    await test.step('the original is unchanged', async () => {
+        expect(Buffer.from(await readNewestOriginal(page), 'base64').equals(chart.buffer)).toBe(true);
+    });
+});
+
+test('clipping warnings show in the preview and never reach an export', async ({ page }) => {
+    await startEditing(page, 'Light');
+    await getSlider(page, 'Exposure').press('End');
+    await getSlider(page, 'Whites').press('End');
+    await page.getByRole('switch', { name: 'Clipping warnings' }).click();
+    await pollPreview(page, PATCHES.light, ([red, green]) => red - green).toBeGreaterThan(100);
+    await saveEdit(page);
+
+    const blownColor = await readImageColor(await sharePhoto(page), PATCHES.light);
+
+    expect(Math.min(...blownColor)).toBeGreaterThan(250);
+});

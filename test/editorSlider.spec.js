@@ -1,0 +1,64 @@
+import {
+    dragPointer,
+    expectSlider,
+    getButton,
+    getSlider,
+    readSlider,
+    setSlider,
+    startDrag,
+    tapPoint,
+} from './support/editor';
+import { PATCHES, pollPreview, startEditing } from './support/editorPreview';
+import { expect, test } from './support/fixtures';
+
+const TRACK_CENTER = { x: 0.5, y: 0.7 };
+const TRACK_RIGHT = { x: 0.75, y: 0.7 };
+
+test.beforeEach(({ page }) => startEditing(page, 'Light'));
+
+test('the photo follows a drag before it is released', async ({ page }) => {
+    await startDrag(getSlider(page, 'Exposure'), TRACK_CENTER, TRACK_RIGHT);
+
+    await pollPreview(page, PATCHES.grey, ([red]) => red).toBeGreaterThan(180);
+    await expect(getButton(page, 'Undo')).toBeDisabled();
+});
+
+test('a drag is one undo step', async ({ page }) => {
+    await dragPointer(getSlider(page, 'Exposure'), TRACK_CENTER, TRACK_RIGHT);
+    await getButton(page, 'Undo').click();
+
+    await expectSlider(page, 'Exposure', 0);
+});
+
+test('a tap on the track moves the thumb there', async ({ page }) => {
+    await tapPoint(getSlider(page, 'Exposure'), TRACK_RIGHT);
+
+    await expect.poll(() => readSlider(page, 'Exposure')).toBeCloseTo(2.5, 0);
+});
+
+test('a double tap restores the default', async ({ page }) => {
+    await setSlider(page, 'Exposure', 1);
+    await tapPoint(getSlider(page, 'Exposure'), TRACK_RIGHT, 2);
+
+    await expectSlider(page, 'Exposure', 0);
+});
+
+test.describe('on a touch screen', () => {
+    test.use({ hasTouch: true });
+
+    test('a vertical swipe on a slider scrolls the list and changes no value', async ({ page }) => {
+        const { x, y } = await getSlider(page, 'Contrast').boundingBox();
+        const session = await page.context().newCDPSession(page);
+        for (let index = 0; index <= 10; index++) {
+            const touchPoints = [{ x: x + 100 + index, y: y + 30 - 20 * index }];
+            await session.send('Input.dispatchTouchEvent', {
+                type: index === 0 ? 'touchStart' : 'touchMove',
+                touchPoints,
+            });
+        }
+        await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+        await expect(getSlider(page, 'Blacks')).toBeInViewport();
+        await expect(getButton(page, 'Undo')).toBeDisabled();
+    });
+});
