@@ -7,9 +7,9 @@ import { measurePalette, measurePaletteDistance } from './imitation/palette';
 import { NEUTRAL_EDIT, renderSample } from './renderSample';
 
 const SAMPLE_LONG_EDGE = 56;
-const COARSE_PHASE = { jacobianCount: 1, stepsPerJacobian: 3, progressRange: [0, 0.15] };
-const SHARED_CONTENT_PHASE = { jacobianCount: 2, stepsPerJacobian: 4, progressRange: [0.15, 0.6] };
-const FINAL_PHASE = { jacobianCount: 2, stepsPerJacobian: 3, progressRange: [0.6, 1] };
+const COARSE_PHASE = { stepCount: 3, progressRange: [0, 0.25] };
+const SHARED_CONTENT_PHASE = { stepCount: 7, progressRange: [0.25, 0.625] };
+const FINAL_PHASE = { stepCount: 6, progressRange: [0.625, 1] };
 
 /** Returns `look => {params, sample}`. It caches by identity, because the solver evaluates each accepted look again. */
 function createLookRenderer(engine, source, edit) {
@@ -28,7 +28,7 @@ function createLookRenderer(engine, source, edit) {
 
 async function fitLook({ renderLook, variables, referenceSample, signal, onProgress }) {
     /** `createComparison(sample)` returns the residual function for the next step. */
-    function runPhase({ progressRange: [start, end], ...solverOptions }, initialLook, createComparison) {
+    function runPhase({ stepCount, progressRange: [start, end] }, initialLook, createComparison) {
         let compare;
         const problem = {
             variables: variables.map((variable, index) => ({ ...variable, initialValue: initialLook[index] })),
@@ -41,7 +41,12 @@ async function fitLook({ renderLook, variables, referenceSample, signal, onProgr
             },
         };
         const reportProgress = (fraction) => onProgress?.(start + (end - start) * fraction);
-        return fitLeastSquares(problem, { ...solverOptions, signal, onProgress: reportProgress });
+        return fitLeastSquares(problem, {
+            jacobianCount: 1,
+            stepsPerJacobian: stepCount,
+            signal,
+            onProgress: reportProgress,
+        });
     }
 
     const neutralLook = variables.map(({ initialValue }) => initialValue);

@@ -4,7 +4,7 @@ import clamp from 'lodash/clamp';
 import { Matrix, solve } from 'ml-matrix';
 import { throwIfAborted, yieldToEventLoop } from '../../utilities/abort';
 
-const DAMPING_FACTORS = [1e-4, 1e-2, 0.3, 3];
+const DAMPING_FACTORS = [1e-4, 0.05, 2];
 /** Keeps the system solvable where a variable has no effect. */
 const MIN_DIAGONAL = 1e-9;
 const YIELD_INTERVAL_MS = 50;
@@ -99,7 +99,7 @@ export async function fitLeastSquares(problem, { jacobianCount, stepsPerJacobian
     let finishedTaskCount = 0;
     let lastYieldTime = performance.now();
 
-    // A timer takes a whole frame on a phone, so yielding after each render would triple the duration.
+    // A timer takes a whole frame on a phone, so yielding after each render would dominate the duration.
     async function finishTask() {
         finishedTaskCount++;
         if (performance.now() - lastYieldTime >= YIELD_INTERVAL_MS || finishedTaskCount === taskCount) {

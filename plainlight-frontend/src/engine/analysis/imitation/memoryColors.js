@@ -4,7 +4,7 @@ import inRange from 'lodash/inRange';
 import range from 'lodash/range';
 
 const MEMORY_COLORS = {
-    skin: { hueRange: [5, 45], saturationRange: [0.18, 0.7], minValue: 0.2, weight: 1.5 },
+    skin: { hueRange: [5, 45], saturationRange: [0.18, 0.7], minValue: 0.2, weight: 3 },
     sky: { hueRange: [195, 240], saturationRange: [0.15, 1], minValue: 0.45, weight: 0.8 },
 };
 /** A colour that covers this fraction of the photo is protected in full. */

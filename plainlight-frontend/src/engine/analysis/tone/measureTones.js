@@ -25,7 +25,9 @@ function findQuantile(distribution, quantile) {
         remainingFraction -= distribution[level];
         level++;
     }
-    return Math.max(0, level - 0.5 + remainingFraction / distribution[level]);
+    // Interpolating inside the level gives the solver a smooth function. Clipped pixels are exactly at their level.
+    const isClipped = level === 0 || level === LEVEL_COUNT - 1;
+    return isClipped ? level : level - 0.5 + remainingFraction / distribution[level];
 }
 
 /** Returns the luma (0..255) of `sample` at five quantiles: `{black, shadow, median, highlight, white}`. */
