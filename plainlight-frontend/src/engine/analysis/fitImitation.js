@@ -56,6 +56,7 @@ async function fitLook({ renderLook, variables, referenceSample, signal, onProgr
         objective.createSharedContentComparison(sample, 0),
     );
     const regularization = objective.estimateRegularization(renderLook(closestLook).sample);
+    // The closest fit to an unrelated reference is extreme, so the final phase restarts nearer to no adjustment.
     const reducedLook = closestLook.map((value, index) => value + regularization * (neutralLook[index] - value));
     return runPhase(FINAL_PHASE, reducedLook, (sample) =>
         objective.createSharedContentComparison(sample, regularization),
@@ -64,7 +65,7 @@ async function fitLook({ renderLook, variables, referenceSample, signal, onProgr
 
 /**
  * Returns the plan that gives `source`, under `edit`, the tones and colours of the source `reference`. The fit sets
- * saturation, vibrance, HSL luminance and the curves. The other values of `initialPlan` stay in the plan unless they
+ * the Color sliders, HSL luminance and the curves. The other values of `initialPlan` stay in the plan unless they
  * move the photo away from the reference.
  */
 export async function fitImitation(engine, { source, reference, edit, initialPlan = {}, signal, onProgress }) {

@@ -1,0 +1,25 @@
+import { fitLeastSquares } from './fitLeastSquares';
+
+const VARIABLE = { initialValue: 1, min: -10, max: 10, delta: 0.001 };
+
+function fitTwoVariables(computeResiduals, firstVariable = VARIABLE) {
+    return fitLeastSquares({ variables: [firstVariable, VARIABLE], computeResiduals }, { jacobianCount: 8 });
+}
+
+test('solves a nonlinear system', async () => {
+    const values = await fitTwoVariables(([x, y]) => [x * x - 4, x * y - 6]);
+
+    expect(values).toEqual([expect.closeTo(2), expect.closeTo(3)]);
+});
+
+test('finds the optimum where one variable is at its bound', async () => {
+    const values = await fitTwoVariables(([x, y]) => [x - 5, x + y - 8], { ...VARIABLE, max: 2 });
+
+    expect(values).toEqual([expect.closeTo(2), expect.closeTo(6)]);
+});
+
+test('leaves a variable without effect at its initial value', async () => {
+    const values = await fitTwoVariables(([, y]) => [y - 3]);
+
+    expect(values).toEqual([1, expect.closeTo(3)]);
+});
