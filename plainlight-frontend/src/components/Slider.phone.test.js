@@ -1,0 +1,26 @@
+import 'react-native-gesture-handler/jestSetup';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { PARAMS_BY_PATH } from 'plainlight-params';
+import Slider from './Slider';
+
+function renderExposureSlider(value, onCommit) {
+    render(<Slider {...PARAMS_BY_PATH.exposure} value={value} onCommit={onCommit} />);
+    return screen.getByRole('adjustable', { name: 'Exposure' });
+}
+
+test('reports a fractional value as text and whole steps, because the native props are integers', () => {
+    expect(renderExposureSlider(0.45)).toHaveAccessibilityValue({ min: -500, max: 500, now: 45, text: '+0.45' });
+});
+
+test.each([
+    ['increment', 0.45, 0.55],
+    ['decrement', 0.45, 0.35],
+    ['increment', 4.95, 5],
+    ['Reset', 0.45, 0],
+])('the screen reader action %s changes %d to %d', (actionName, value, expectedValue) => {
+    const onCommit = jest.fn();
+
+    fireEvent(renderExposureSlider(value, onCommit), 'accessibilityAction', { nativeEvent: { actionName } });
+
+    expect(onCommit).toHaveBeenCalledWith(expectedValue);
+});
