@@ -40,6 +40,8 @@ export default function EditorWorkspace() {
     const { height: windowHeight } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const [previewSize, handlePreviewLayout] = useLayoutSize();
+    // The preset thumbnails and the histogram wait for the photo, so that they do not delay its first frame.
+    const [isPhotoShown, setIsPhotoShown] = useState(false);
     const [tabId, setTabId] = useState('presets');
     const [isHistoryOpen, setIsHistoryOpen] = useState(false);
     const [isComparing, setIsComparing] = useState(false);
@@ -65,6 +67,8 @@ export default function EditorWorkspace() {
 
     function selectTab(nextTabId) {
         setTabId(nextTabId);
+        // Crop can replace the preview before its first layout.
+        setIsPhotoShown(true);
         setIsHistoryOpen(false);
         picker.setIsActive(false);
     }
@@ -77,6 +81,7 @@ export default function EditorWorkspace() {
                 size={previewSize}
                 isComparing={isComparing}
                 showClipping={showHistogram && showClipping}
+                onPhotoLayout={() => setIsPhotoShown(true)}
                 onTapPoint={picker.isActive && panelId === 'color' ? picker.pickPoint : null}
             />
         );
@@ -91,7 +96,11 @@ export default function EditorWorkspace() {
                 />
                 <View style={styles.stage}>
                     {showHistogram && panelId !== 'crop' && (
-                        <HistogramStrip showClipping={showClipping} onShowClippingChange={setShowClipping} />
+                        <HistogramStrip
+                            isEnabled={isPhotoShown}
+                            showClipping={showClipping}
+                            onShowClippingChange={setShowClipping}
+                        />
                     )}
                     <View testID="preview-area" style={styles.stage} onLayout={handlePreviewLayout}>
                         {previewSize.width > 0 && preview}
@@ -99,7 +108,7 @@ export default function EditorWorkspace() {
                 </View>
                 <View style={[styles.panel, { height: getPanelHeight(tabId, windowHeight) }]}>
                     <View key={panelId} style={[sharedStyles.fill, sharedStyles.column]}>
-                        {panels[panelId]}
+                        {isPhotoShown && panels[panelId]}
                     </View>
                 </View>
                 <EditorTabBar selectedId={panelId} onSelect={selectTab} />

@@ -10,14 +10,14 @@ import HistogramPlot, { PLOT_SIZE } from './HistogramPlot';
 import { useLiveHistogram } from './useLiveHistogram';
 
 /** The live histogram above the photo, and the switch that marks clipped pixels in the preview. */
-export default function HistogramStrip({ showClipping, onShowClippingChange }) {
+export default function HistogramStrip({ isEnabled, showClipping, onShowClippingChange }) {
     const [hasHistogram, setHasHistogram] = useState(false);
     const channelPaths = useSharedValue(null);
     const clippedShadows = useSharedValue(0);
     const clippedHighlights = useSharedValue(0);
     const switchColor = showClipping ? palette.mint : palette.mutedOnDark;
 
-    useLiveHistogram(({ r, g, b, clipping }) => {
+    useLiveHistogram(isEnabled, ({ r, g, b, clipping }) => {
         const peakCount = getPeakCount(r, g, b);
         channelPaths.set(mapValues({ r, g, b }, (counts) => buildHistogramPath(counts, peakCount, PLOT_SIZE)));
         clippedShadows.set(clipping.shadows);

@@ -7,12 +7,15 @@ import { useEditor } from '../useEditor';
 const UPDATE_INTERVAL_MS = 150;
 
 /** Calls `onHistogram` as the edit on screen changes. It trails each change, so the photo is always drawn first. */
-export function useLiveHistogram(onHistogram) {
+export function useLiveHistogram(isEnabled, onHistogram) {
     const { engine } = useServices();
     const { source, liveEdit } = useEditor();
     const handleHistogram = useStableCallback(onHistogram);
 
     useEffect(() => {
+        if (!isEnabled) {
+            return undefined;
+        }
         let timeout = null;
         function updateHistogram() {
             timeout = null;
@@ -27,5 +30,5 @@ export function useLiveHistogram(onHistogram) {
             unsubscribe();
             clearTimeout(timeout);
         };
-    }, [engine, handleHistogram, liveEdit, source]);
+    }, [engine, handleHistogram, isEnabled, liveEdit, source]);
 }

@@ -13,7 +13,7 @@ import ZoomDetail from './ZoomDetail';
 const MIN_ZOOM_RANGE = 2;
 
 /** The photo, fitted to `size`. A pinch or a double tap zooms to 100%. `onTapPoint` gets fractions of the output. */
-export default function ZoomablePreview({ size, onTapPoint, ...canvasProps }) {
+export default function ZoomablePreview({ size, onPhotoLayout, onTapPoint, ...canvasProps }) {
     const { photo, source, edit } = useEditor();
     const zoomRef = useRef(null);
     const outputSize = getOutputSize(photo, edit);
@@ -47,6 +47,7 @@ export default function ZoomablePreview({ size, onTapPoint, ...canvasProps }) {
                     role="img"
                     aria-label="Preview"
                     accessibilityActions={[{ name: zoomActionName, label: zoomActionName }]}
+                    onLayout={onPhotoLayout}
                     onAccessibilityAction={() => zoomRef.current.zoom(viewport ? 1 : maxScale)}
                 >
                     <LivePhotoCanvas {...canvasProps} source={source} width={width} height={height} />
