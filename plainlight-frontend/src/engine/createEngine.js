@@ -44,15 +44,15 @@ export function createEngine({ Skia, imageEncoder }) {
         return image;
     }
 
-    /** Calls `onRendered` once it no longer reads `source`. Disposing it then leaves that memory to the encoder. */
-    async function renderEncoded(source, edit, { format, quality, onRendered, ...options }) {
+    /** Calls `releaseSource` once it no longer reads `source`. Disposing it then leaves that memory to the encoder. */
+    async function renderEncoded(source, edit, { format, quality, releaseSource, ...options }) {
         const pass = await createOutputPass(source, edit, options);
         const size = { width: pass.width, height: pass.height };
         const target = imageEncoder.createTarget(size);
         try {
             const steps = renderTiles(gpu, pass, target.writeTile);
             await runStepsAsync(scaleProgress(steps, PROGRESS.analyzed, PROGRESS.rendered), options);
-            onRendered?.();
+            releaseSource?.();
             const bytes = await target.encode({ format, quality });
             throwIfAborted(options.signal);
             options.onProgress?.(1);

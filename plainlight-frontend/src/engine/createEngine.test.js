@@ -97,7 +97,7 @@ describe('exports', () => {
         const source = drawSource(SIZE, () => 90);
         const { bytes } = await engine.renderEncoded(source, DEFAULT_EDIT, {
             format: 'png',
-            onRendered: source.dispose,
+            releaseSource: source.dispose,
         });
         expect(source.isDisposed).toBe(true);
         expect((await sharp(bytes).raw().toBuffer())[0]).toBe(90);

@@ -11,10 +11,8 @@ export const exposure = {
         uniform float exposureStops;
         uniform float encodedExposureGain;`,
     // Highlights and Shadows select their zones on `baseLuma * baseExposure`: the photo as it is exposed.
-    variables: `
-        float gainStops = 0;
-        float baseExposure = 1;`,
+    variables: 'float baseExposure = 1;',
     body: `
-        gainStops = exposureStops;
+        gainStops += exposureStops;
         baseExposure = encodedExposureGain;`,
 };

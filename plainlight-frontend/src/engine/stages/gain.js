@@ -25,9 +25,13 @@ export const gain = {
             float2 excess = max(values - SHOULDER_START, 0);
             return values - excess + excess / (1 + curvature * excess);
         }`,
+    // Earlier stages add to this.
+    variables: 'float gainStops = 0;',
     body: `
         float scale = exp2(gainStops * (1 / TRANSFER_EXPONENT));
         float whiteOvershoot = max(scale - 1, 0) * (1 + TRANSFER_OFFSET);
+        // The shoulder absorbs only part of a large gain, so an overexposed photo turns white rather than grey.
+        whiteOvershoot /= 1 + 0.3 * whiteOvershoot;
         float2 range = getChannelRange(color);
         color = remapChannels(color, range, min(applyShoulder(scaleEncodedValues(range, scale), whiteOvershoot), 1));`,
 };

@@ -12,7 +12,7 @@ export const highlights = {
         uniform float whiteProtection;`,
     body: `
         float whiteness = saturate((baseLuma - 0.75) * 4);
-        float zoneWeight = smoothstep(0.36, 0.92, baseLuma * baseExposure);
+        float zoneWeight = smoothstep(0.4, 0.95, baseLuma * baseExposure);
         float stops = highlightStops * zoneWeight;
         gainStops += stops * (1 - whiteProtection * whiteness * whiteness);
         // The camera's own shoulder bleached these colours. Darkening alone would leave them muddy.

@@ -2,9 +2,9 @@
 export const shadows = {
     name: 'shadows',
     isActive: ({ params }) => params.shadows !== 0,
-    getInputs: ({ params }) => ({ shadowStops: (params.shadows / 100) * (params.shadows > 0 ? 2.7 : 2.4) }),
+    getInputs: ({ params }) => ({ shadowStops: (params.shadows / 100) * (params.shadows > 0 ? 3 : 2.6) }),
     declarations: 'uniform float shadowStops;',
     body: `
-        float darkness = saturate(1 - 1.4 * baseLuma * baseExposure);
+        float darkness = saturate(1 - 1.46 * baseLuma * baseExposure);
         gainStops += shadowStops * darkness * darkness;`,
 };
