@@ -1,6 +1,5 @@
 const { once } = require('node:events');
 const http = require('node:http');
-const { json: readJson } = require('node:stream/consumers');
 
 /**
  * Starts an HTTP server on a free loopback port. `server.handler({path, headers, body}, response)` answers each
@@ -8,7 +7,8 @@ const { json: readJson } = require('node:stream/consumers');
  */
 async function startJsonServer(defaultHandler) {
     const httpServer = http.createServer(async (request, response) => {
-        server.lastRequest = { path: request.url, headers: request.headers, body: await readJson(request) };
+        const body = JSON.parse(Buffer.concat(await request.toArray()));
+        server.lastRequest = { path: request.url, headers: request.headers, body };
         server.requestCount += 1;
         server.handler(server.lastRequest, response);
     });

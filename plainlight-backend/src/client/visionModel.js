@@ -11,16 +11,17 @@ export function createVisionModel({ MODEL_URL, MODEL_NAME, MODEL_KEY }) {
 
     async function fetchCompletion(body, signal) {
         const response = await postJson(endpoint, body, { bearerToken: MODEL_KEY, signal }).catch((error) => {
-            throw new ApiError('model-unavailable', `The request to MODEL_URL failed: ${error.cause ?? error}`);
+            throw new ApiError('model-unavailable', `The request to MODEL_URL failed: ${error.code}`);
         });
         if (!response.ok) {
             // The body is not logged, because it can quote the prompt.
-            await response.body?.cancel();
             throw new ApiError('model-unavailable', `MODEL_URL answered HTTP ${response.status}`);
         }
-        return response.json().catch(() => {
+        try {
+            return JSON.parse(response.text);
+        } catch {
             throw new ApiError('unreadable-plan', 'The response from MODEL_URL is not JSON');
-        });
+        }
     }
 
     /** Returns the text of the model's reply. */

@@ -58,8 +58,7 @@ export function createSignInService({ settings, database, mailSender, smsSender 
             await senders[channel].sendMessage(buildCodeMessage(address, code));
         } catch (error) {
             // A mail server's reply can quote the message, so `error.message` is left out.
-            const reason = error.code ?? error.cause?.code ?? error.name;
-            throw new ApiError('delivery-failed', `Delivery by ${channel} failed: ${reason}`);
+            throw new ApiError('delivery-failed', `Delivery by ${channel} failed: ${error.code}`);
         }
     }
 
