@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal, Text, ThemeProvider, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, sharedStyles } from '../styles/theme';
 import { useBackButton } from '../utilities/useBackButton';
+import { useNotice } from '../utilities/useNotice';
 import IconAction from './IconAction';
 
 /** A modal panel, shown while mounted. It is not a native modal, so a share sheet or picker can open as it closes. */
@@ -11,7 +13,10 @@ export default function BottomSheet({ title, onDismiss, closesOnBackdrop = true,
     // Chips and secondary buttons are white on a light screen, which is also the sheet's own colour.
     const colors = { ...theme.colors, secondaryContainer: theme.colors.surfaceVariant };
     const insets = useSafeAreaInsets();
+    const showNotice = useNotice();
     useBackButton(onDismiss);
+    // An earlier notice would cover the sheet's buttons.
+    useEffect(() => showNotice(null), [showNotice]);
     return (
         <ThemeProvider theme={{ ...theme, colors }}>
             <Portal>

@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Icon, Text, useTheme } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { palette, sharedStyles } from '../styles/theme';
+import MutedText from './MutedText';
 
 /** An empty, denied or failed state that fills its parent. `children` are the buttons that lead out of it. */
 export default function MessagePanel({ icon, title, message, children }) {
-    const { colors } = useTheme();
     return (
         <ScrollView contentContainerStyle={[sharedStyles.column, sharedStyles.centered, styles.panel]}>
             <View aria-hidden style={[sharedStyles.centered, styles.badge]}>
@@ -13,9 +13,9 @@ export default function MessagePanel({ icon, title, message, children }) {
             <Text role="heading" aria-level={2} variant="titleLarge" style={styles.text}>
                 {title}
             </Text>
-            <Text variant="bodyLarge" style={[styles.text, { color: colors.onSurfaceVariant }]}>
+            <MutedText variant="bodyLarge" style={styles.text}>
                 {message}
-            </Text>
+            </MutedText>
             <View style={styles.actions}>{children}</View>
         </ScrollView>
     );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import uniqueId from 'lodash/uniqueId';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 import { NoticeContext } from '../utilities/useNotice';
@@ -17,10 +17,20 @@ export default function NoticeProvider({ children }) {
     const showNotice = useCallback(
         (message, action) => {
             const bottom = navigation.getCurrentRoute()?.name === 'Camera' ? SHUTTER_CLEARANCE : BOTTOM_BAR_CLEARANCE;
-            setNotice({ key: uniqueId(), message, action, bottom });
+            const stackIndex = navigation.getRootState()?.index;
+            setNotice(message && { key: uniqueId(), message, action, bottom, stackIndex });
         },
         [navigation],
     );
+
+    // A notice survives going back, but not opening another screen, where its action would be out of context.
+    useEffect(() => {
+        return navigation.addListener('state', () => {
+            const stackIndex = navigation.getRootState()?.index;
+            setNotice((current) => (stackIndex > current?.stackIndex ? null : current));
+        });
+    }, [navigation]);
+
     return (
         <NoticeContext value={showNotice}>
             {/* Sheets mount in this host, so they can read NoticeContext and a notice draws above them. */}

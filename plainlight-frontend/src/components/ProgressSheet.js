@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import ActionButton from './ActionButton';
 import BottomSheet from './BottomSheet';
+import ProgressLine from './ProgressLine';
 
 /** Blocks the screen during long work. `progress` is 0..1. */
 export default function ProgressSheet({ title, detail, progress, onCancel }) {
@@ -13,13 +13,7 @@ export default function ProgressSheet({ title, detail, progress, onCancel }) {
             footer={<ActionButton variant="text" label="Cancel" onPress={onCancel} />}
         >
             {detail ? <Text variant="bodyLarge">{detail}</Text> : null}
-            <View style={styles.bar}>
-                <ProgressBar aria-label={title} progress={progress} style={styles.bar} />
-            </View>
+            <ProgressLine label={title} progress={progress} />
         </BottomSheet>
     );
 }
-
-const styles = StyleSheet.create({
-    bar: { height: 6, borderRadius: 3 },
-});

@@ -1,10 +1,11 @@
 import { PARAM_GROUPS } from 'plainlight-params';
 import { useController, useForm } from 'react-hook-form';
-import { HelperText, TextInput } from 'react-native-paper';
+import { HelperText } from 'react-native-paper';
 import { MAX_PRESET_NAME_LENGTH } from '../../../edits/presets/presetName';
 import { getUserMessage } from '../../../utilities/UserError';
 import ActionButton from '../../ActionButton';
 import BottomSheet from '../../BottomSheet';
+import InputRow from '../../InputRow';
 import GroupChecklist from '../../transfer/GroupChecklist';
 
 const NAME_RULES = { validate: (name) => name.trim() !== '' || 'Give the preset a name.' };
@@ -33,15 +34,13 @@ export default function PresetFormSheet({ title, defaultValues, onSubmit, onDism
             onDismiss={onDismiss}
             footer={<ActionButton label="Save preset" disabled={formState.isSubmitting} onPress={submitForm} />}
         >
-            <TextInput
-                mode="outlined"
-                label="Name"
-                accessibilityLabel="Preset name"
+            <InputRow
+                label="Preset name"
                 autoFocus
                 maxLength={MAX_PRESET_NAME_LENGTH}
                 returnKeyType="done"
                 value={nameField.value}
-                error={Boolean(formState.errors.name)}
+
                 onChangeText={nameField.onChange}
                 onSubmitEditing={submitForm}
             />

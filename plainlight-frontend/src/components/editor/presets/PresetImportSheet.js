@@ -3,6 +3,7 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import { sharedStyles } from '../../../styles/theme';
 import ActionButton from '../../ActionButton';
 import BottomSheet from '../../BottomSheet';
+import MutedText from '../../MutedText';
 
 function describeImport(ignored) {
     return ignored.length === 0
@@ -28,9 +29,7 @@ export default function PresetImportSheet({ results, onDismiss }) {
                     />
                     <View style={sharedStyles.fill}>
                         <Text variant="titleSmall">{name}</Text>
-                        <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-                            {errorMessage ?? describeImport(ignored)}
-                        </Text>
+                        <MutedText>{errorMessage ?? describeImport(ignored)}</MutedText>
                     </View>
                 </View>
             ))}
