@@ -1,0 +1,134 @@
+import { expectSlider, getButton, openEditor, openTab, saveEdit, setSlider } from './support/editor';
+import { PATCHES, pollPreview, readImageColor, startEditing } from './support/editorPreview';
+import { chooseOption, collectDownloads } from './support/exports';
+import { expect, test } from './support/fixtures';
+import { chooseMenuItem } from './support/menu';
+import { openFirstPhoto, openLibrary } from './support/photos';
+
+const LIGHTROOM_XMP = `\uFEFF<x:xmpmeta xmlns:x="adobe:ns:meta/">\r
+<rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">\r
+<rdf:Description xmlns:crs="http://ns.adobe.com/camera-raw-settings/1.0/" crs:Contrast2012="+24" crs:RedHue="+9"/>\r
+</rdf:RDF></x:xmpmeta>`;
+
+function getChannelSpread(color) {
+    return Math.max(...color) - Math.min(...color);
+}
+
+function getPresetTile(page, name) {
+    return page.getByRole('radio', { name, exact: true });
+}
+
+async function importPresetFile(page, name, content) {
+    await startEditing(page, 'Presets');
+    await chooseOption(page, 'Mine');
+    const chooserPromise = page.waitForEvent('filechooser');
+    await getButton(page, 'Import Lightroom presets').click();
+    await (await chooserPromise).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+async function submitPresetName(page, name) {
+    await page.getByRole('textbox', { name: 'Preset name' }).fill(name);
+    await getButton(page, 'Save preset').click();
+    await expect(getPresetTile(page, name)).toBeVisible();
+}
+
+async function createContrastPreset(page, name) {
+    await startEditing(page, 'Light');
+    await setSlider(page, 'Contrast', 30);
+    await openTab(page, 'Presets');
+    await chooseOption(page, 'Mine');
+    await getButton(page, 'New preset from this edit').click();
+    await submitPresetName(page, name);
+    await getButton(page, 'Undo').click();
+}
+
+async function choosePresetAction(page, presetName, actionName) {
+    await chooseOption(page, presetName);
+    await getButton(page, `Options for ${presetName}`).click();
+    await chooseMenuItem(page, actionName);
+}
+
+test('acceptance check 7: at strength 50 each param is halfway between its base and the preset', async ({ page }) => {
+    await startEditing(page, 'Light');
+    await setSlider(page, 'Contrast', 10);
+    await openTab(page, 'Presets');
+    await chooseOption(page, 'Punch');
+    await setSlider(page, 'Strength', 50);
+
+    // Punch sets contrast 32, highlights -28 and vibrance 36.
+    await openTab(page, 'Light');
+    await expectSlider(page, 'Contrast', 21);
+    await expectSlider(page, 'Highlights', -14);
+    await openTab(page, 'Color');
+    await expectSlider(page, 'Vibrance', 18);
+});
+
+test('a colour preset replaces a monochrome one in the preview', async ({ page }) => {
+    await startEditing(page, 'Presets');
+    await chooseOption(page, 'Mono');
+    await chooseOption(page, 'Silver');
+    await pollPreview(page, PATCHES.red, getChannelSpread).toBeLessThan(3);
+    await chooseOption(page, 'Everyday');
+    await chooseOption(page, 'Clean');
+    await pollPreview(page, PATCHES.red, getChannelSpread).toBeGreaterThan(100);
+});
+
+test("a preset's thumbnail shows the photo with that preset", async ({ page }) => {
+    await startEditing(page, 'Presets');
+    await chooseOption(page, 'Mono');
+    async function readRedPatchSpread(name) {
+        const dataUri = await getPresetTile(page, name).locator('img').getAttribute('src');
+        return getChannelSpread(await readImageColor(Buffer.from(dataUri.split(',')[1], 'base64'), PATCHES.red));
+    }
+    expect(await readRedPatchSpread('None')).toBeGreaterThan(100);
+    expect(await readRedPatchSpread('Silver')).toBeLessThan(3);
+});
+
+test('a saved preset applies after a relaunch', async ({ page }) => {
+    await createContrastPreset(page, 'Été 写真');
+    await saveEdit(page);
+    await page.reload();
+    await openLibrary(page);
+    await openFirstPhoto(page);
+    await openEditor(page);
+    await chooseOption(page, 'Mine');
+    await chooseOption(page, 'Été 写真');
+    await openTab(page, 'Light');
+    await expectSlider(page, 'Contrast', 30);
+});
+
+test('renaming a preset replaces its name', async ({ page }) => {
+    await createContrastPreset(page, 'First');
+    await choosePresetAction(page, 'First', 'Rename');
+    await submitPresetName(page, 'Second');
+    await expect(getPresetTile(page, 'First')).toBeHidden();
+});
+
+test('deleting a preset leaves its params on the photo', async ({ page }) => {
+    await createContrastPreset(page, 'First');
+    await choosePresetAction(page, 'First', 'Delete');
+    await expect(getPresetTile(page, 'First')).toBeHidden();
+    await openTab(page, 'Light');
+    await expectSlider(page, 'Contrast', 30);
+});
+
+test('a preset is shared as an .xmp file', async ({ page }) => {
+    await createContrastPreset(page, 'First');
+    const [file] = await collectDownloads(page, () => choosePresetAction(page, 'First', 'Share as .xmp'));
+    expect(file.name).toBe('First.xmp');
+    expect(file.buffer.toString()).toContain('crs:Contrast2012="30"');
+});
+
+test('a Lightroom preset imports, naming the settings that have no match', async ({ page }) => {
+    await importPresetFile(page, 'Зима.xmp', LIGHTROOM_XMP);
+    await expect(page.getByText('No match here for: Calibration.')).toBeVisible();
+    await getButton(page, 'Done').click();
+    await chooseOption(page, 'Зима');
+    await openTab(page, 'Light');
+    await expectSlider(page, 'Contrast', 24);
+});
+
+test('a preset file over 5 MB is refused with the limit', async ({ page }) => {
+    await importPresetFile(page, 'large.xmp', LIGHTROOM_XMP.padEnd(5_300_000));
+    await expect(page.getByText('This file is over the 5 MB limit for a preset.')).toBeVisible();
+});
