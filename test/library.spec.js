@@ -83,3 +83,11 @@ test('a default chosen in the settings reaches Camera after a relaunch', async (
     await page.reload();
     await expect(page.getByRole('button', { name: 'Aspect ratio: 16:9' })).toBeVisible();
 });
+
+test('no record names the documents directory, which iOS moves on an update', async ({ page }) => {
+    await importPhotos(page, [await createJpeg()]);
+    await expect(getThumbnails(page).locator('img')).toHaveAttribute('src', /\/documents\//);
+    expect(await runQuery(page, 'SELECT record FROM photos')).toEqual([
+        { record: expect.not.stringContaining('documents') },
+    ]);
+});

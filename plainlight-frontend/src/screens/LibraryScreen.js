@@ -14,10 +14,14 @@ import QuarantineBanner from '../components/library/QuarantineBanner';
 import SelectionActions from '../components/library/SelectionActions';
 import SelectionHeader from '../components/library/SelectionHeader';
 import { useSelection } from '../components/library/useSelection';
-import MessagePanel from '../components/MessagePanel';
 import ScreenContainer from '../components/ScreenContainer';
 import { PHOTO_FILTERS } from '../photos/library/photoFilters';
-import { selectActivePhotos, selectFilteredPhotos, selectLastImportIds } from '../store/librarySlice';
+import {
+    selectActivePhotos,
+    selectFilteredPhotos,
+    selectLastImportIds,
+    selectLibraryStatus,
+} from '../store/librarySlice';
 import { palette, sharedStyles } from '../styles/theme';
 
 const EMPTY_FILTER_STATES = {
@@ -31,6 +35,7 @@ export default function LibraryScreen({ navigation }) {
     const [filter, setFilter] = useState('all');
     const photos = useSelector((state) => selectFilteredPhotos(state, filter));
     const hasPhotos = useSelector((state) => selectActivePhotos(state).length > 0);
+    const status = useSelector(selectLibraryStatus);
     const lastImportIds = useSelector(selectLastImportIds);
     const sections = useMemo(() => groupByDate(photos), [photos]);
     const selection = useSelection(photos);
@@ -55,7 +60,7 @@ export default function LibraryScreen({ navigation }) {
                 canSelect={photos.length > 0}
             />
             <QuarantineBanner />
-            {hasPhotos ? (
+            {hasPhotos && status !== 'failed' ? (
                 <View style={sharedStyles.fill}>
                     <ChipGroup
                         label="Filter"
@@ -73,7 +78,7 @@ export default function LibraryScreen({ navigation }) {
                             onOpenPhoto={(photo) => navigation.navigate('PhotoDetail', { photoId: photo.id, filter })}
                         />
                     ) : (
-                        <MessagePanel {...EMPTY_FILTER_STATES[filter]} />
+                        <LibraryPlaceholder {...EMPTY_FILTER_STATES[filter]} />
                     )}
                     {!selection.isSelecting && (
                         <FAB

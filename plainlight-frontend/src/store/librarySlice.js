@@ -4,6 +4,12 @@ import { PHOTO_FILTERS } from '../photos/library/photoFilters';
 import { selectSettings } from './settingsSlice';
 
 const getSortKey = (photo) => photo.capturedAt + photo.id;
+const getId = (photo) => photo.id;
+
+function copyPhotosExcept(state, photoIds) {
+    const excludedIds = new Set(photoIds);
+    return original(state).photos.filter((photo) => !excludedIds.has(photo.id));
+}
 
 // `photos` is sorted oldest first. Reducers build it outside Immer, whose drafts are too slow for 10,000 entries.
 const librarySlice = createSlice({
@@ -13,16 +19,18 @@ const librarySlice = createSlice({
         setStatus(state, { payload: status }) {
             state.status = status;
         },
-        setPhotos(state, { payload: photos }) {
-            state.status = 'ready';
-            state.photos = Object.freeze(photos);
+        addPage(state, { payload: page }) {
+            if (page.length > 0) {
+                const photos = copyPhotosExcept(state, page.map(getId));
+                photos.splice(sortedIndexBy(photos, page[0], getSortKey), 0, ...page);
+                state.photos = Object.freeze(photos);
+            }
         },
         setLastImportIds(state, { payload: photoIds }) {
             state.lastImportIds = photoIds;
         },
         applyChange(state, { payload: { savedPhotos, removedIds } }) {
-            const staleIds = new Set([...removedIds, ...savedPhotos.map((photo) => photo.id)]);
-            const photos = original(state).photos.filter((photo) => !staleIds.has(photo.id));
+            const photos = copyPhotosExcept(state, [...removedIds, ...savedPhotos.map(getId)]);
             for (const photo of savedPhotos) {
                 photos.splice(sortedIndexBy(photos, photo, getSortKey), 0, photo);
             }
@@ -31,7 +39,7 @@ const librarySlice = createSlice({
     },
 });
 
-const { setStatus, setPhotos, applyChange } = librarySlice.actions;
+const { setStatus, addPage, applyChange } = librarySlice.actions;
 export const { setLastImportIds } = librarySlice.actions;
 
 /** Loads the records and keeps the store in step with them, then repairs whatever the last run left unfinished. */
@@ -40,9 +48,9 @@ export function loadLibrary() {
         dispatch(setStatus('loading'));
         try {
             library.setChangeListener((change) => dispatch(applyChange(change)));
-            const photos = await library.listPhotos();
-            dispatch(setPhotos(photos));
-            library.runLaunchTasks(photos, selectSettings(getState()));
+            await library.listPhotos((page) => dispatch(addPage(page)));
+            dispatch(setStatus('ready'));
+            library.runLaunchTasks(selectAllPhotos(getState()), selectSettings(getState()));
         } catch (error) {
             console.warn('Loading the library failed', error);
             dispatch(setStatus('failed'));

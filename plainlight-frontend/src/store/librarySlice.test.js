@@ -1,19 +1,18 @@
-import { configureStore } from '@reduxjs/toolkit';
 import { createTestDevice } from '../../test/storage/createTestDevice';
-import libraryReducer, { loadLibrary, selectActivePhotos, selectAllPhotos, selectLibraryStatus } from './librarySlice';
-import settingsReducer from './settingsSlice';
+import { createPhotoRecord } from '../photos/library/createPhotoRecord';
+import { createPhotoRecords } from '../photos/storage/photoRecords';
+import { createStore } from './createStore';
+import { loadLibrary, selectActivePhotos, selectAllPhotos, selectLibraryStatus } from './librarySlice';
 
 let device;
+let database;
 let library;
 let store;
 
 beforeEach(async () => {
     device = await createTestDevice();
-    ({ library } = device.createTestRuntime());
-    store = configureStore({
-        reducer: { library: libraryReducer, settings: settingsReducer },
-        middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument: { library } } }),
-    });
+    ({ database, library } = device.createTestRuntime());
+    store = createStore({ library });
 });
 
 test('the store holds the same records as the database after each kind of change', async () => {
@@ -33,6 +32,15 @@ test('a restored photo returns to its position, newest first', async () => {
     await library.trashPhotos([olderPhoto.id]);
     await library.restorePhotos([olderPhoto.id]);
     expect(selectActivePhotos(store.getState())).toEqual([newerPhoto, olderPhoto]);
+});
+
+test('a library of several pages loads whole and in order, even with equal capture times', async () => {
+    const fields = { state: 'active', fileUri: 'unused', capturedAt: '2026-01-01', isThumbnailStale: false };
+    const photoIds = Array.from({ length: 1100 }, (_, index) => String(index).padStart(4, '0'));
+    const records = createPhotoRecords(database);
+    await Promise.all(photoIds.map((id) => records.insertPhoto(createPhotoRecord({ ...fields, id }))));
+    await store.dispatch(loadLibrary());
+    expect(selectAllPhotos(store.getState()).map((photo) => photo.id)).toEqual(photoIds);
 });
 
 test('the status reports a failed load', async () => {

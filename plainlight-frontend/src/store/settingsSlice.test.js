@@ -1,7 +1,7 @@
-import { configureStore } from '@reduxjs/toolkit';
 import { createMemoryDatabase } from '../../test/storage/createMemoryDatabase';
 import { createDatabase } from '../photos/storage/createDatabase';
-import settingsReducer, { loadSettings, selectSettings, updateSettings } from './settingsSlice';
+import { createStore } from './createStore';
+import { loadSettings, selectSettings, updateSettings } from './settingsSlice';
 
 let database;
 
@@ -10,11 +10,7 @@ beforeEach(async () => {
 });
 
 async function loadStore(settingsDefaults) {
-    const store = configureStore({
-        reducer: { settings: settingsReducer },
-        middleware: (getDefaultMiddleware) =>
-            getDefaultMiddleware({ thunk: { extraArgument: { database, settingsDefaults } } }),
-    });
+    const store = createStore({ database, settingsDefaults });
     await store.dispatch(loadSettings());
     return { dispatch: store.dispatch, getSettings: () => selectSettings(store.getState()) };
 }

@@ -16,6 +16,6 @@ export default function SettingRow({ icon, label, children }) {
 }
 
 const styles = StyleSheet.create({
-    row: { minHeight: MIN_TARGET_SIZE + 2 },
+    row: { minHeight: MIN_TARGET_SIZE + 2, paddingVertical: 6 },
     label: { flex: 1, marginHorizontal: 12 },
 });

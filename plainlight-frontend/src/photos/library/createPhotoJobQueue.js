@@ -1,12 +1,11 @@
 import PQueue from 'p-queue';
-import { getUserMessage, UserError } from '../../utilities/UserError';
+import { UserError } from '../../utilities/UserError';
 import { preparePhoto } from './preparePhoto';
 import { refreshThumbnail } from './refreshThumbnail';
 
 // One unfinished job may only mean that the user closed the app, so a photo gets a second attempt.
 const MAX_UNFINISHED_JOB_COUNT = 2;
 const CRASH_REASON = 'Plainlight closed while opening this file.';
-const UNREADABLE_REASON = "This file couldn't be opened.";
 
 /** Prepares photos and renders thumbnails. The records say what is still to do, so the work resumes after a crash. */
 export function createPhotoJobQueue(context) {
@@ -64,13 +63,16 @@ export function createPhotoJobQueue(context) {
         return preparationsById.get(photoId);
     }
 
-    /** A photo in the 'importing' state is on no screen, so a failure quarantines it, where the user can see it. */
+    /**
+     * An 'importing' photo is on no screen, so one that the decoder refuses is quarantined, where the user sees it.
+     * After a storage failure it stays as it is, and the next launch tries again.
+     */
     async function prepareOrQuarantine(photoId) {
         try {
             return await waitUntilReady(photoId);
         } catch (error) {
-            if ((await records.getPhoto(photoId))?.state === 'importing') {
-                await quarantinePhoto(photoId, getUserMessage(error, UNREADABLE_REASON));
+            if (error instanceof UserError && (await records.getPhoto(photoId))?.state === 'importing') {
+                await quarantinePhoto(photoId, error.message);
             }
             throw error;
         }
@@ -92,7 +94,7 @@ export function createPhotoJobQueue(context) {
         photoIds.forEach((photoId) => backlog.add(() => processPhoto(photoId), { priority: isUrgent ? 1 : 0 }));
     }
 
-    /** Prepares a quarantined photo again. If that fails, it returns to quarantine. */
+    /** Prepares a quarantined photo again. If it is refused, it returns to quarantine. */
     async function retryPhoto(photoId) {
         await records.setUnfinishedJobCount(photoId, 0);
         await records.updatePhotos([photoId], () => ({

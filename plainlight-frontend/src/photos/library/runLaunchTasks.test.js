@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { createFaultInjector } from '../../../test/storage/createFaultInjector';
 import { createImageBytes, createTestDevice, setExposure } from '../../../test/storage/createTestDevice';
+import { UserError } from '../../utilities/UserError';
 
 let device;
 let database;
@@ -64,6 +65,13 @@ describe('recovery', () => {
         await device.files.writeText('photos/orphan/original.jpg', 'not an image');
         expect(await relaunchApp()).toMatchObject([{ state: 'quarantined' }]);
         expect(await device.files.readText('photos/orphan/original.jpg')).toBe('not an image');
+    });
+
+    test('quarantines a recovered original that the decoder refuses', async () => {
+        await device.files.writeBytes('photos/orphan/original.jpg', await createImageBytes());
+        const createWorkingCopy = () => Promise.reject(new UserError('Damaged'));
+        await device.launchApp({ decoderOverrides: { createWorkingCopy } });
+        expect(await relaunchApp()).toMatchObject([{ state: 'quarantined', quarantineReason: 'Damaged' }]);
     });
 
     test.each(['{"id": "trunc', '{"state": "active"}', 'null'])('rebuilds the damaged record %s', async (record) => {

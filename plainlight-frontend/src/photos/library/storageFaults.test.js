@@ -115,7 +115,6 @@ describe.each(['stop', 'fail'])('when each storage operation in turn is made to 
         const { database } = damagedDevice.createTestRuntime();
         await database.runAsync('DELETE FROM photos WHERE id = ?', [template.activeIds[0]]);
         const { operationCount } = await runWithFault(noop, undefined, damagedDevice);
-        process.stdout.write(`OPS ${operationCount}\n`);
 
         for (let faultIndex = 0; faultIndex < operationCount; faultIndex++) {
             const { state } = await runWithFault(noop, { mode, faultIndex }, damagedDevice);

@@ -2,6 +2,7 @@ import PQueue from 'p-queue';
 import { parseStoredJson } from './parseStoredJson';
 
 const PHOTO_STATES = ['importing', 'active', 'trashed', 'quarantined', 'purging'];
+const PAGE_ROW_COUNT = 500;
 
 // One statement for any number of records, so a batch commits whole without a transaction on the shared connection.
 const UPSERT_SQL = `
@@ -22,14 +23,37 @@ export function parsePhotoRecord(text) {
     return isValid ? photo : undefined;
 }
 
+function parseRows(rows) {
+    return rows.map((row) => parsePhotoRecord(row.record)).filter(Boolean);
+}
+
 /** The photos table. Writes run one at a time and are reported to the change listener once committed. */
 export function createPhotoRecords(database) {
     const writeQueue = new PQueue({ concurrency: 1 });
     let changeListener = null;
 
     async function selectPhotos(clause, parameters = []) {
-        const rows = await database.getAllAsync(`SELECT record FROM photos ${clause}`, parameters);
-        return rows.map((row) => parsePhotoRecord(row.record)).filter(Boolean);
+        return parseRows(await database.getAllAsync(`SELECT record FROM photos ${clause}`, parameters));
+    }
+
+    /**
+     * Returns every record, oldest first. It reads backward in pages and hands each to `onPage`, so the newest photos
+     * show early, and a shot waits for one page at most.
+     */
+    async function listPhotos(onPage) {
+        const pages = [];
+        let rows = [];
+        do {
+            const lastRow = rows.at(-1);
+            const condition = lastRow ? 'WHERE (captured_at, id) < (?, ?)' : '';
+            const sql = `SELECT * FROM photos ${condition} ORDER BY captured_at DESC, id DESC LIMIT ${PAGE_ROW_COUNT}`;
+            const parameters = lastRow ? [lastRow.captured_at, lastRow.id] : [];
+            // Queued with the writes, so a page is never older than a change that was already reported.
+            rows = await writeQueue.add(() => database.getAllAsync(sql, parameters));
+            pages.unshift(parseRows(rows).reverse());
+            onPage?.(pages[0]);
+        } while (rows.length === PAGE_ROW_COUNT);
+        return pages.flat();
     }
 
     async function savePhotos(photos) {
@@ -62,13 +86,12 @@ export function createPhotoRecords(database) {
     }
 
     return {
+        listPhotos,
         updatePhotos,
         deletePhotos,
         insertPhoto: (photo) => writeQueue.add(() => savePhotos([photo])),
         getPhoto: async (photoId) => (await selectPhotos('WHERE id = ?', [photoId]))[0],
         findPhotosByHash: (contentHash) => selectPhotos('WHERE content_hash = ?', [contentHash]),
-        // Queued with the writes, so the list is never older than a change that was already reported.
-        listPhotos: () => writeQueue.add(() => selectPhotos('ORDER BY captured_at, id')),
         setChangeListener(listener) {
             changeListener = listener;
         },
