@@ -3,8 +3,14 @@ import { getPixelInfo } from 'plainlight-frontend/src/engine/gpu/rasterImages';
 
 const STRIP_ROW_COUNT = 256;
 
+// A worker that starts from a blob URL needs no connection, so encoding also works offline.
+let workerUrl = '/imageEncoderWorker.js';
+fetch(workerUrl).then(async (response) => {
+    workerUrl = URL.createObjectURL(await response.blob());
+});
+
 function createTarget(size) {
-    const worker = new Worker('/imageEncoderWorker.js');
+    const worker = new Worker(workerUrl);
     const firstReply = new Promise((resolve) => {
         worker.onmessage = ({ data }) => resolve(data);
         worker.onerror = (event) => resolve({ error: event.message ?? 'Could not load imageEncoderWorker.js' });
