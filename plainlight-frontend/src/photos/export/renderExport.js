@@ -6,11 +6,11 @@ async function renderPhoto({ engine, decoder }, { photo, edit }, renderOptions) 
     const source = await decoder.openFullSource(photo, { signal: renderOptions.signal });
     try {
         const { colorSpace } = source;
-        // `onRendered` frees the decoded photo before the encoder allocates its own buffer.
+        // `releaseSource` frees the decoded photo before the encoder allocates its own buffer.
         const encoded = await engine.renderEncoded(source, edit, {
             ...renderOptions,
             colorSpace,
-            onRendered: source.dispose,
+            releaseSource: source.dispose,
         });
         return { ...encoded, colorSpace };
     } finally {
