@@ -56,8 +56,8 @@ async function fitLook({ renderLook, variables, referenceSample, signal, onProgr
         objective.createSharedContentComparison(sample, 0),
     );
     const regularization = objective.estimateRegularization(renderLook(closestLook).sample);
-    // The closest fit to an unrelated reference is extreme, so the final phase restarts nearer to no adjustment.
-    const reducedLook = closestLook.map((value, index) => value + regularization * (neutralLook[index] - value));
+    // The closest fit to an unrelated reference is extreme, so the final phase starts halfway back from it.
+    const reducedLook = closestLook.map((value, index) => value + (regularization / 2) * (neutralLook[index] - value));
     return runPhase(FINAL_PHASE, reducedLook, (sample) =>
         objective.createSharedContentComparison(sample, regularization),
     );

@@ -8,7 +8,7 @@ import { measurePalette, measurePaletteDistance, subtractPalettes } from './pale
 import { computePixelWeights, describeContent, measureSharedFractions } from './sharedContent';
 
 /** The fractions of shared content at which the reference counts as the same scene, and as unrelated. */
-const SAME_SCENE_OVERLAP = 0.48;
+const SAME_SCENE_OVERLAP = 0.44;
 const UNRELATED_OVERLAP = 0.2;
 /** The weight of a pixel that the other picture lacks, relative to a shared one, at regularization 0. */
 const MIN_BASE_WEIGHT = 0.02;
@@ -52,7 +52,9 @@ export function createObjective(initialSample, referenceSample) {
 
     /** Returns 0 if `fittedSample` shows the scene of the reference, up to 1 if it is unrelated. */
     function estimateRegularization(fittedSample) {
-        const overlap = mean(measureSharedFractions(describeContent(fittedSample), referenceContent));
+        const sharedMass = mean(measureSharedFractions(describeContent(fittedSample), referenceContent));
+        // An extreme edit can make any photo resemble a plain reference, so a match that needs one counts for less.
+        const overlap = sharedMass * (1 - excessFraction);
         return clamp((SAME_SCENE_OVERLAP - overlap) / (SAME_SCENE_OVERLAP - UNRELATED_OVERLAP), 0, 1);
     }
 
