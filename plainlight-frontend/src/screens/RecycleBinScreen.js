@@ -6,7 +6,6 @@ import { useSelector } from 'react-redux';
 import ActionButton from '../components/ActionButton';
 import IconAction from '../components/IconAction';
 import ActionBar from '../components/library/ActionBar';
-import { formatCount } from '../components/library/formatCount';
 import PhotoGrid from '../components/library/grid/PhotoGrid';
 import LibraryPlaceholder from '../components/library/LibraryPlaceholder';
 import PurgeSheet from '../components/library/PurgeSheet';
@@ -18,6 +17,7 @@ import { getDaysLeft } from '../photos/library/binRetention';
 import { selectTrashedPhotos } from '../store/librarySlice';
 import { selectSettings } from '../store/settingsSlice';
 import { palette, sharedStyles } from '../styles/theme';
+import { formatCount } from '../utilities/formatCount';
 
 export default function RecycleBinScreen({ navigation }) {
     const photos = useSelector(selectTrashedPhotos);

@@ -4,7 +4,7 @@ import { palette, sharedStyles } from '../../styles/theme';
 import ChipGroup from '../ChipGroup';
 import ChoiceChip from '../ChoiceChip';
 import IconAction from '../IconAction';
-import { CAMERA_MENUS } from './cameraMenus';
+import { CAMERA_MENUS } from '../settings/cameraMenus';
 import { useLocationTagging } from './useLocationTagging';
 
 const BAR_HEIGHT = 56;

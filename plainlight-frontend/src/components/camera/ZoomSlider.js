@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { palette, sharedStyles } from '../../styles/theme';
-import Slider from '../Slider';
+import Slider from '../slider/Slider';
 
 /** Shows the zoom as a factor, or as a percentage of the range if the camera does not report its factors. */
 export default function ZoomSlider({ zoom, capabilities: { zoomRange, isZoomCalibrated }, isRunning, onChange }) {

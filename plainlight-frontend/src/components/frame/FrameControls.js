@@ -4,7 +4,7 @@ import { HelperText, TextInput } from 'react-native-paper';
 import { DEFAULT_FRAME, FRAME_STYLES, isLayoutAvailable, LAYOUTS } from '../../engine/frames/frameOptions';
 import { palette, sharedStyles } from '../../styles/theme';
 import ChipGroup from '../ChipGroup';
-import Slider from '../Slider';
+import Slider from '../slider/Slider';
 import BorderColorPicker from './BorderColorPicker';
 
 const MAX_PADDING_PCT = 20;

@@ -1,5 +1,5 @@
+import { formatCount } from '../../utilities/formatCount';
 import ConfirmSheet from '../ConfirmSheet';
-import { formatCount } from './formatCount';
 import { useLibraryActions } from './useLibraryActions';
 
 /** Asks before it deletes `photos` permanently. `onClose` receives whether the user confirmed. */

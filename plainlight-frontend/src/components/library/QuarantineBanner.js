@@ -4,9 +4,9 @@ import { Icon, Text } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { selectQuarantinedPhotos } from '../../store/librarySlice';
 import { palette, sharedStyles } from '../../styles/theme';
+import { formatCount } from '../../utilities/formatCount';
 import ActionButton from '../ActionButton';
 import BottomSheet from '../BottomSheet';
-import { formatCount } from './formatCount';
 import QuarantinedFile from './QuarantinedFile';
 
 /** Names the files that the library has stopped trying to open. */

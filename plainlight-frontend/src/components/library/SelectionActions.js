@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { formatCount } from '../../utilities/formatCount';
+import { useMenu } from '../../utilities/useMenu';
 import { useExport } from '../export/useExport';
 import ApplyPresetSheet from '../transfer/ApplyPresetSheet';
 import { usePasteEdit } from '../transfer/usePasteEdit';
 import ActionBar from './ActionBar';
-import { formatCount } from './formatCount';
 import { useLibraryActions } from './useLibraryActions';
-import { useMenu } from './useMenu';
 
 /** What the Library can do with the selected `photos`. */
 export default function SelectionActions({ photos, onEndSelection }) {

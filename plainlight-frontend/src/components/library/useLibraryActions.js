@@ -1,7 +1,7 @@
+import { formatCount } from '../../utilities/formatCount';
 import { useNotice } from '../../utilities/useNotice';
 import { getUserMessage } from '../../utilities/UserError';
 import { useServices } from '../../utilities/useServices';
-import { formatCount } from './formatCount';
 
 /** The library's changes as the user sees them: each takes photo ids and reports its outcome in a notice. */
 export function useLibraryActions() {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { FORMAT_LABELS } from '../../photos/library/formatLabels';
 import { useServices } from '../../utilities/useServices';
-import { CAMERA_MENUS } from '../camera/cameraMenus';
 import SectionCard from '../SectionCard';
+import { CAMERA_MENUS } from './cameraMenus';
 import ChoiceSetting from './ChoiceSetting';
 import SettingsNote from './SettingsNote';
 import SwitchSetting from './SwitchSetting';

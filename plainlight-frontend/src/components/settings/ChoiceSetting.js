@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { palette } from '../../styles/theme';
-import { useMenu } from '../library/useMenu';
+import { useMenu } from '../../utilities/useMenu';
 import SettingRow from './SettingRow';
 
 /** Each of `options` is `{value, label}`. */

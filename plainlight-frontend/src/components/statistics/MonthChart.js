@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { BAR_FONT_SCALE_LIMIT, palette } from '../../styles/theme';
-import { formatCount } from '../library/formatCount';
+import { formatCount } from '../../utilities/formatCount';
 
 const MAX_BAR_HEIGHT = 88;
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { palette, sharedStyles } from '../../styles/theme';
-import { formatCount } from '../library/formatCount';
+import { formatCount } from '../../utilities/formatCount';
 
 /** A horizontal bar for each `{label, count}` of `bars`, which is sorted by descending count. */
 export default function RankingChart({ bars }) {

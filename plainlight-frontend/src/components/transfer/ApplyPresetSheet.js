@@ -4,11 +4,11 @@ import { useSelector } from 'react-redux';
 import { getInitialEdit } from '../../edits/edit';
 import { getPresetChanges } from '../../edits/presets/presetChanges';
 import { selectPhotoById } from '../../store/librarySlice';
+import { formatCount } from '../../utilities/formatCount';
 import { useWorkingSource } from '../../utilities/useWorkingSource';
 import ActionButton from '../ActionButton';
 import BottomSheet from '../BottomSheet';
-import PresetPicker from '../editor/presets/PresetPicker';
-import { formatCount } from '../library/formatCount';
+import PresetPicker from '../presets/PresetPicker';
 import { useBatchEdit } from './useBatchEdit';
 
 /** Offers the presets, each shown on the first of `photoIds`, and applies the chosen one to them all. */

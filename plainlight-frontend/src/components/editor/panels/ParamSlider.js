@@ -1,6 +1,6 @@
 import get from 'lodash/get';
 import { buildParams, PARAMS_BY_PATH } from 'plainlight-params';
-import Slider from '../../Slider';
+import Slider from '../../slider/Slider';
 import { useEditor } from '../useEditor';
 import { TRACK_COLORS } from './trackColors';
 

@@ -2,10 +2,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { getPresetChanges, getStrengthChanges } from '../../../edits/presets/presetChanges';
 import { palette, sharedStyles } from '../../../styles/theme';
-import Slider from '../../Slider';
+import PickerTile from '../../presets/PickerTile';
+import PresetPicker from '../../presets/PresetPicker';
+import Slider from '../../slider/Slider';
 import { useEditor } from '../useEditor';
-import PickerTile from './PickerTile';
-import PresetPicker from './PresetPicker';
 import { useUserPresetActions } from './useUserPresetActions';
 
 export default function PresetsPanel() {

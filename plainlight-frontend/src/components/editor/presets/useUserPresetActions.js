@@ -3,10 +3,10 @@ import { useDispatch } from 'react-redux';
 import { listChangedGroups, pickGroups } from '../../../edits/paramGroups';
 import { formatXmpPreset } from '../../../edits/xmp/formatXmpPreset';
 import { deletePreset, importPreset, savePreset } from '../../../store/presetsSlice';
+import { useMenu } from '../../../utilities/useMenu';
 import { useNotice } from '../../../utilities/useNotice';
 import { getUserMessage } from '../../../utilities/UserError';
 import { useServices } from '../../../utilities/useServices';
-import { useMenu } from '../../library/useMenu';
 import PresetFormSheet from './PresetFormSheet';
 import PresetImportSheet from './PresetImportSheet';
 

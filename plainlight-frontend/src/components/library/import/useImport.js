@@ -2,11 +2,11 @@ import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { importBatch } from '../../../photos/library/importBatch';
 import { setLastImportIds } from '../../../store/librarySlice';
+import { formatCount } from '../../../utilities/formatCount';
 import { useNotice } from '../../../utilities/useNotice';
 import { getUserMessage } from '../../../utilities/UserError';
 import { useServices } from '../../../utilities/useServices';
 import ProgressSheet from '../../ProgressSheet';
-import { formatCount } from '../formatCount';
 import ImportSummarySheet from './ImportSummarySheet';
 
 /** Import from the system library, for a screen that renders `importSheets`. */

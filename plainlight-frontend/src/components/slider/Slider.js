@@ -2,14 +2,14 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from 'react-native-paper';
-import { palette, sharedStyles } from '../styles/theme';
-import { useLayoutSize } from '../utilities/useLayoutSize';
-import { useStableCallback } from '../utilities/useStableCallback';
-import { createTapGesture } from './slider/createTapGesture';
-import SliderTrack, { THUMB_SIZE } from './slider/SliderTrack';
-import { snapToStep } from './slider/snapToStep';
-import { useAdjustableValue } from './slider/useAdjustableValue';
-import { useSliderGesture } from './slider/useSliderGesture';
+import { palette, sharedStyles } from '../../styles/theme';
+import { useLayoutSize } from '../../utilities/useLayoutSize';
+import { useStableCallback } from '../../utilities/useStableCallback';
+import { createTapGesture } from './createTapGesture';
+import SliderTrack, { THUMB_SIZE } from './SliderTrack';
+import { snapToStep } from './snapToStep';
+import { useAdjustableValue } from './useAdjustableValue';
+import { useSliderGesture } from './useSliderGesture';
 
 /**
  * A labelled slider for dark screens. A drag may start anywhere on the row, a tap on the track moves the thumb there,

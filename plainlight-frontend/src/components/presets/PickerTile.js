@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { BAR_FONT_SCALE_LIMIT, sharedStyles } from '../../../styles/theme';
+import { BAR_FONT_SCALE_LIMIT, sharedStyles } from '../../styles/theme';
 
 /** A rounded square that holds `children`, over a caption. */
 export default function PickerTile({ caption, selected = false, children, ...pressableProps }) {

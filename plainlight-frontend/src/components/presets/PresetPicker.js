@@ -2,12 +2,12 @@ import findKey from 'lodash/findKey';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { BUILT_IN_PRESET_GROUPS } from '../../../edits/presets/builtInPresets';
-import { NO_PRESET } from '../../../edits/presets/presetChanges';
-import { selectUserPresets } from '../../../store/presetsSlice';
-import { sharedStyles } from '../../../styles/theme';
-import ChipGroup from '../../ChipGroup';
-import IconAction from '../../IconAction';
+import { BUILT_IN_PRESET_GROUPS } from '../../edits/presets/builtInPresets';
+import { NO_PRESET } from '../../edits/presets/presetChanges';
+import { selectUserPresets } from '../../store/presetsSlice';
+import { sharedStyles } from '../../styles/theme';
+import ChipGroup from '../ChipGroup';
+import IconAction from '../IconAction';
 import PresetTile from './PresetTile';
 
 const USER_GROUP = 'Mine';

@@ -1,7 +1,7 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fontFamilies, palette } from '../../styles/theme';
+import { fontFamilies, palette } from '../styles/theme';
 
 /** Returns `showMenu(title, items)`, which opens an action sheet. Each item is `{label, onPress, disabled?}`. */
 export function useMenu() {

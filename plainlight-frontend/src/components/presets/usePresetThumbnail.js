@@ -1,9 +1,9 @@
 import { fromByteArray } from 'base64-js';
 import { useEffect, useState } from 'react';
-import { isSameRendering, mergeEdit } from '../../../edits/edit';
-import { getPresetChanges } from '../../../edits/presets/presetChanges';
-import { isAbortError } from '../../../utilities/abort';
-import { useServices } from '../../../utilities/useServices';
+import { isSameRendering, mergeEdit } from '../../edits/edit';
+import { getPresetChanges } from '../../edits/presets/presetChanges';
+import { isAbortError } from '../../utilities/abort';
+import { useServices } from '../../utilities/useServices';
 
 const THUMBNAIL_OPTIONS = { longEdge: 220, format: 'jpeg', quality: 88 };
 
