@@ -1,5 +1,6 @@
 import { documentPicker } from 'plainlight-frontend/src/device/documentPicker';
 import { openDatabase } from 'plainlight-frontend/src/device/database';
+import { gpuAccess } from 'plainlight-frontend/src/device/gpuAccess';
 import { locationProvider } from 'plainlight-frontend/src/device/locationProvider';
 import { typefaces } from 'plainlight-frontend/src/device/typefaces';
 import { createBrowserAiService } from '../standIns/browserAiService';
@@ -22,6 +23,7 @@ export function createBrowserServices() {
         documentPicker,
         externalFiles,
         files: createFileStore('documents'),
+        gpuAccess,
         imageCodec,
         imageEncoder,
         locationProvider,

@@ -1,6 +1,7 @@
 import { DEFAULT_EDIT, mergeEdit } from '../src/edits/edit';
 import { createEngine } from '../src/engine/createEngine';
 import { createImageFromPixels, createRasterTarget } from '../src/engine/gpu/rasterImages';
+import { createFakeGpuAccess } from './createFakeGpuAccess';
 import { loadSkia } from './loadSkia';
 
 function createSynchronousEncoder(Skia) {
@@ -18,7 +19,8 @@ function createSynchronousEncoder(Skia) {
 export async function createTestEngine() {
     const Skia = await loadSkia();
     const imageEncoder = createSynchronousEncoder(Skia);
-    const engine = createEngine({ Skia, imageEncoder });
+    const gpuAccess = createFakeGpuAccess();
+    const engine = createEngine({ Skia, gpuAccess, imageEncoder });
 
     /** `getColor(x, y)` returns a grey level, `[r, g, b]` or premultiplied `[r, g, b, a]`. */
     function drawSource({ width, height, ...sourceOptions }, getColor) {
@@ -37,5 +39,5 @@ export async function createTestEngine() {
         return { pixels, width, height, getColor };
     }
 
-    return { Skia, engine, imageEncoder, drawSource, renderEdit };
+    return { Skia, engine, gpuAccess, imageEncoder, drawSource, renderEdit };
 }

@@ -3,6 +3,7 @@ import { cameras } from './cameras';
 import { openDatabase } from './database';
 import { documentPicker } from './documentPicker';
 import { cacheFiles, externalFiles, files } from './files';
+import { gpuAccess } from './gpuAccess';
 import { imageCodec } from './imageCodec';
 import { imageEncoder } from './imageEncoder';
 import { locationProvider } from './locationProvider';
@@ -22,6 +23,7 @@ export function createPhoneServices() {
         documentPicker,
         externalFiles,
         files,
+        gpuAccess,
         imageCodec,
         imageEncoder,
         locationProvider,

@@ -4,6 +4,7 @@ import { createJobQueue } from './createJobQueue';
 import { createSource } from './createSource';
 import { getOutputSize } from './geometry';
 import { createGpu } from './gpu/createGpu';
+import { createGpuMonitor } from './gpu/createGpuMonitor';
 import { renderPassImage, renderPassPixels, renderTiles } from './gpu/passes';
 import { runSteps, runStepsAsync, scaleProgress } from './gpu/steps';
 import { PIPELINE } from './pipeline';
@@ -21,14 +22,20 @@ function selectVariant({ width, height }) {
 }
 
 /** Builds the renderer of previews, thumbnails and exports. docs/engine.md describes its interface. */
-export function createEngine({ Skia, imageEncoder }) {
+export function createEngine({ Skia, gpuAccess, imageEncoder }) {
     const gpu = createGpu(Skia);
+    const gpuMonitor = createGpuMonitor(gpuAccess);
+    const enqueueJob = createJobQueue();
+
+    function runGpuSteps(steps, options) {
+        return runStepsAsync(steps, { ...options, gpuSignal: gpuMonitor.getSignal() });
+    }
 
     function createOutputPass(source, edit, options) {
         const size = getOutputSize(source, edit, options.longEdge);
         const variant = selectVariant(size);
         const steps = createEditPass(gpu, source, edit, { size, variant, colorSpace: options.colorSpace });
-        return runStepsAsync(scaleProgress(steps, 0, PROGRESS.analyzed), options);
+        return runGpuSteps(scaleProgress(steps, 0, PROGRESS.analyzed), options);
     }
 
     function renderPixels(source, edit, { longEdge } = {}) {
@@ -39,7 +46,7 @@ export function createEngine({ Skia, imageEncoder }) {
 
     async function renderImage(source, edit, options = {}) {
         const pass = await createOutputPass(source, edit, options);
-        const image = await runStepsAsync(scaleProgress(renderPassImage(gpu, pass), PROGRESS.analyzed, 1), options);
+        const image = await runGpuSteps(scaleProgress(renderPassImage(gpu, pass), PROGRESS.analyzed, 1), options);
         options.onProgress?.(1);
         return image;
     }
@@ -51,7 +58,7 @@ export function createEngine({ Skia, imageEncoder }) {
         const target = imageEncoder.createTarget(size);
         try {
             const steps = renderTiles(gpu, pass, target.writeTile);
-            await runStepsAsync(scaleProgress(steps, PROGRESS.analyzed, PROGRESS.rendered), options);
+            await runGpuSteps(scaleProgress(steps, PROGRESS.analyzed, PROGRESS.rendered), options);
             releaseSource?.();
             const bytes = await target.encode({ format, quality });
             throwIfAborted(options.signal);
@@ -64,7 +71,7 @@ export function createEngine({ Skia, imageEncoder }) {
 
     /** Builds every map of `source` ahead of its first use, so that no slider frame has to. */
     function prepareSource(source) {
-        if (!source.isDisposed) {
+        if (!source.isDisposed && gpuAccess.isAvailable()) {
             PIPELINE.filter((stage) => stage.loadMap).forEach((stage) => runSteps(stage.loadMap(gpu, source)));
         }
     }
@@ -72,12 +79,13 @@ export function createEngine({ Skia, imageEncoder }) {
     return {
         createSource,
         encodeImage: (image, options) => imageEncoder.encodeImage(image, options),
-        enqueue: createJobQueue(),
+        enqueue: (task, options) => enqueueJob(() => gpuMonitor.retryIfInterrupted(task, options?.signal), options),
         prepareSource,
         recordPreview: (source, edit, options) => recordPreview(gpu, source, edit, options),
         renderEncoded,
         renderImage,
-        renderPassPixels: (pass, options = {}) => runStepsAsync(renderPassPixels(gpu, pass), options),
+        renderPassPixels: (pass, options = {}) => runGpuSteps(renderPassPixels(gpu, pass), options),
         renderPixels,
+        waitUntilAvailable: gpuMonitor.waitUntilAvailable,
     };
 }

@@ -2,11 +2,22 @@ import { createAiError } from '../api/aiErrors';
 import { insertAiRequest, markAiRequestDone, markAiRequestFailed } from '../api/aiRequestLog';
 import { buildPlanBody } from '../api/buildPlanBody';
 import { fitImitation } from '../engine/analysis/fitImitation';
+import { throwIfAborted } from '../utilities/abort';
 import { requestPlan, selectSession } from './sessionSlice';
 
 function requestModelPlan(request) {
     return async (dispatch, getState, { engine }) =>
         dispatch(requestPlan(await buildPlanBody(engine, request), { signal: request.signal }));
+}
+
+// The model may answer after the user has left the app. The queue repeats a fit that ran without the GPU.
+function enqueueFit(engine, fitOptions) {
+    async function runFit(gpuSignal) {
+        const plan = await fitImitation(engine, fitOptions);
+        throwIfAborted(gpuSignal);
+        return plan;
+    }
+    return engine.enqueue(runFit, { priority: 'user', signal: fitOptions.signal });
 }
 
 // A model estimates amounts poorly, so its plan is only the starting point of a fit through the renderer.
@@ -17,7 +28,7 @@ function imitateReference(request) {
         try {
             const { plan: initialPlan, rationale } = await dispatch(requestModelPlan({ ...request, reference }));
             onProgress(0);
-            const plan = await fitImitation(engine, { source, reference, edit, initialPlan, signal, onProgress });
+            const plan = await enqueueFit(engine, { source, reference, edit, initialPlan, signal, onProgress });
             return { plan, rationale };
         } finally {
             reference.dispose();

@@ -8,7 +8,7 @@ const LOADING = { source: null, error: null };
  * `openSource(decoder, photo)` must keep its identity between renders.
  */
 export function usePhotoSource(photoId, openSource) {
-    const { decoder, library } = useServices();
+    const { decoder, engine, library } = useServices();
     const [result, setResult] = useState(LOADING);
 
     useEffect(() => {
@@ -23,13 +23,19 @@ export function usePhotoSource(photoId, openSource) {
                 (source) => ({ photoId, source, error: null }),
                 (error) => ({ photoId, source: null, error }),
             );
-        resultPromise.then((loadedResult) => isCurrent && setResult(loadedResult));
+        resultPromise.then(async (loadedResult) => {
+            // Decoding can finish in the background, and a source's first frame builds its maps on the GPU.
+            await engine.waitUntilAvailable();
+            if (isCurrent) {
+                setResult(loadedResult);
+            }
+        });
         return () => {
             isCurrent = false;
             setResult(LOADING);
             resultPromise.then(({ source }) => source?.dispose());
         };
-    }, [decoder, library, openSource, photoId]);
+    }, [decoder, engine, library, openSource, photoId]);
 
     return result.photoId === photoId ? result : LOADING;
 }

@@ -9,13 +9,16 @@ export function runSteps(steps) {
     return step.value;
 }
 
-export async function runStepsAsync(steps, { signal, onProgress }) {
+/** Lets the event loop run between steps, and stops if the caller's `signal` or `gpuSignal` is aborted. */
+export async function runStepsAsync(steps, { signal, gpuSignal, onProgress }) {
     throwIfAborted(signal);
+    throwIfAborted(gpuSignal);
     try {
         let step = steps.next();
         while (!step.done) {
             onProgress?.(step.value);
             await yieldToEventLoop(signal);
+            throwIfAborted(gpuSignal);
             step = steps.next();
         }
         return step.value;

@@ -1,4 +1,5 @@
 import { isSameProfile, selectWorkingColorSpace, WORKING_PROFILES } from '../../engine/color/colorProfiles';
+import { isAbortError } from '../../utilities/abort';
 import { readHeader } from '../metadata/readHeader';
 import { stripMetadata } from '../metadata/writeMetadata';
 import { createPreviewInput } from './codecInput';
@@ -59,6 +60,11 @@ export async function createWorkingCopy(context, bytes) {
     if (header.hasLeadingPreview && context.imageCodec.prefersRawPreview) {
         return copyRawPreview(context, header);
     }
-    const developed = await copyMainImage(context, bytes, header).catch(() => null);
+    const developed = await copyMainImage(context, bytes, header).catch((error) => {
+        if (isAbortError(error)) {
+            throw error;
+        }
+        return null;
+    });
     return developed && !developed.isRawPreview ? developed : copyRawPreview(context, header);
 }

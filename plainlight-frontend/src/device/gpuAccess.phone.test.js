@@ -1,0 +1,12 @@
+import { AppState, Platform } from 'react-native';
+import { gpuAccess } from './gpuAccess';
+
+test.each([
+    ['active', { ios: true, android: true }],
+    ['unknown', { ios: true, android: true }],
+    ['inactive', { ios: false, android: true }],
+    ['background', { ios: false, android: true }],
+])('in the %s state, availability is %j', (appState, expectedByPlatform) => {
+    AppState.currentState = appState;
+    expect(gpuAccess.isAvailable()).toBe(expectedByPlatform[Platform.OS]);
+});
