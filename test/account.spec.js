@@ -1,5 +1,6 @@
 import { TEST_LOGINS } from '../dev/standIns/testLogins';
-import { getButton, signIn, submitAddress } from './support/ai';
+import { signIn, submitAddress } from './support/ai';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openLibrary } from './support/photos';
 

@@ -1,8 +1,9 @@
 import sharp from 'sharp';
-import { completeSignIn, getButton, openAiTab, sendPrompt, signIn } from './support/ai';
-import { expectSlider, openTab } from './support/editor';
+import { completeSignIn, openAiTab, sendPrompt, signIn } from './support/ai';
+import { chooseFiles, getButton, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createJpeg } from './support/photos';
+import { expectSlider } from './support/sliders';
 
 async function isPreviewMonochrome(page) {
     const { channels } = await sharp(await page.getByTestId('preview-area').screenshot()).stats();
@@ -79,9 +80,7 @@ test.describe('signed in', () => {
 
     test('imitating a reference returns a fitted plan', async ({ page }) => {
         await page.getByRole('radio', { name: 'Imitate a photo' }).click();
-        const chooserPromise = page.waitForEvent('filechooser');
-        await getButton(page, 'Choose a reference photo').click();
-        await (await chooserPromise).setFiles(await createJpeg({ color: '#a08060' }));
+        await chooseFiles(page, 'Choose a reference photo', await createJpeg({ color: '#a08060' }));
         await expect(getButton(page, 'Apply')).toBeEnabled();
     });
 });

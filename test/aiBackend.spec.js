@@ -1,9 +1,10 @@
 import sharp from 'sharp';
 import { startTestBackend } from '../dev/backend/testing/testBackend';
-import { getButton, openAiTab, sendPrompt, signIn } from './support/ai';
-import { expectSlider, openTab, setSlider } from './support/editor';
+import { openAiTab, sendPrompt, signIn } from './support/ai';
+import { getButton, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createJpeg } from './support/photos';
+import { expectSlider, setSlider } from './support/sliders';
 
 let backend;
 
@@ -16,8 +17,8 @@ test.beforeEach(async ({ page }) => {
     await page.addInitScript((url) => Object.assign(globalThis, { devBackendUrl: url }), backend.url);
 });
 
-async function openSignedIn(page, files) {
-    await openAiTab(page, files);
+async function openSignedIn(page, file) {
+    await openAiTab(page, file);
     await signIn(page, { readCode: backend.readMailedCode });
 }
 
@@ -44,7 +45,7 @@ test('acceptance check 8: a plan applies as one step, uses one request and stays
 });
 
 test('the upload is a 1024 px JPEG without metadata', async ({ page }) => {
-    await openSignedIn(page, [await createJpeg({ width: 1600, height: 400, exif: { IFD0: { Model: 'X100' } } })]);
+    await openSignedIn(page, await createJpeg({ width: 1600, height: 400, exif: { IFD0: { Model: 'X100' } } }));
     await sendPrompt(page, 'warm');
     await expect(getButton(page, 'Apply')).toBeVisible();
 

@@ -2,21 +2,22 @@ import sharp from 'sharp';
 import {
     getShutter,
     getViewfinder,
-    listPhotoIds,
     openCamera,
     readCaptureRecord,
     readOriginal,
-    selectOption,
+    setCameraOption,
     setSimulatorState,
     takePhoto,
 } from './support/camera';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createJpeg, getThumbnails, importPhotos, openFirstPhoto, openLibrary } from './support/photos';
+import { listPhotoIds } from './support/storage';
 
 async function openNewestExif(page) {
     await openLibrary(page);
     await openFirstPhoto(page);
-    await page.getByRole('button', { name: 'EXIF' }).click();
+    await getButton(page, 'EXIF').click();
 }
 
 async function enableAutoSave(page) {
@@ -37,7 +38,7 @@ test('acceptance check 2: a 1:1 shot is a square JPEG, first in the Library, wit
     await page.getByRole('tab', { name: 'Camera' }).click();
     const startTime = Date.now();
 
-    await selectOption(page, 'Aspect ratio', '1:1');
+    await setCameraOption(page, 'Aspect ratio', '1:1');
     const photoId = await takePhoto(page);
 
     expect(await (await readOriginal(page, photoId)).metadata()).toMatchObject({
@@ -81,7 +82,7 @@ test('with location allowed, the EXIF sheet shows the coordinates', async ({ pag
 });
 
 test('a zoomed 16:9 photo shows what the viewfinder framed', async ({ page }) => {
-    await selectOption(page, 'Aspect ratio', '16:9');
+    await setCameraOption(page, 'Aspect ratio', '16:9');
     await page.getByRole('radio', { name: '2×' }).click();
     const previewPixels = await readSmallPixels(sharp(await getViewfinder(page).screenshot()));
 
@@ -93,7 +94,7 @@ test('a zoomed 16:9 photo shows what the viewfinder framed', async ({ page }) =>
 });
 
 test('a photo taken with the phone on its side is cut to a landscape ratio', async ({ page }) => {
-    await selectOption(page, 'Aspect ratio', '16:9');
+    await setCameraOption(page, 'Aspect ratio', '16:9');
     await setSimulatorState(page, { rollDeg: -90 });
     const original = await readOriginal(page, await takePhoto(page));
     expect(await original.metadata()).toMatchObject({ width: 2016, height: 1134 });
@@ -137,14 +138,14 @@ test('a failed capture is reported, and the next one succeeds', async ({ page })
 });
 
 test('the timer takes a photo after its countdown', async ({ page }) => {
-    await selectOption(page, 'Timer', '3 s');
+    await setCameraOption(page, 'Timer', '3 s');
     await getShutter(page).click();
     await expect(page.getByRole('timer')).toBeVisible();
     await expect.poll(() => listPhotoIds(page)).toHaveLength(1);
 });
 
 test('a second press cancels the timer', async ({ page }) => {
-    await selectOption(page, 'Timer', '10 s');
+    await setCameraOption(page, 'Timer', '10 s');
     await getShutter(page).click();
     await page.getByRole('button', { name: 'Cancel timer' }).click();
     await expect(getShutter(page)).toHaveAttribute('aria-busy', 'false');
@@ -153,7 +154,7 @@ test('a second press cancels the timer', async ({ page }) => {
 
 test('the copy in the system library has the selected ratio', async ({ page }) => {
     await enableAutoSave(page);
-    await selectOption(page, 'Aspect ratio', '1:1');
+    await setCameraOption(page, 'Aspect ratio', '1:1');
     const downloadPromise = page.waitForEvent('download', { timeout: 120_000 });
     await takePhoto(page);
     const savedImage = sharp(await (await downloadPromise).path());

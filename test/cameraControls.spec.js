@@ -3,14 +3,15 @@ import {
     getViewfinder,
     openCamera,
     readOriginal,
-    selectOption,
     setAppVisibility,
+    setCameraOption,
     setSimulatorState,
     takePhoto,
 } from './support/camera';
-import { expectSlider, getSlider, readSlider } from './support/editor';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openLibrary } from './support/photos';
+import { expectSlider, getSlider, readSlider } from './support/sliders';
 
 const LEFT_HALF = { left: 0, top: 0, width: 756, height: 2016 };
 const RIGHT_HALF = { ...LEFT_HALF, left: 756 };
@@ -102,7 +103,7 @@ test('acceptance check 5: RAW is disabled on a device without RAW', async ({ pag
 
 test('RAW falls back to HEIF on a camera that lacks it', async ({ page }) => {
     await setSimulatorState(page, { capabilities: { formats: ['jpeg', 'heif', 'raw'] } });
-    await selectOption(page, 'Format', 'RAW');
+    await setCameraOption(page, 'Format', 'RAW');
     await setSimulatorState(page, { capabilities: { formats: ['jpeg', 'heif'] } });
     await expect(page.getByRole('button', { name: 'Format: HEIF' })).toBeVisible();
 });
@@ -119,14 +120,14 @@ test('a pinch zooms and moves the slider', async ({ page, context }) => {
 });
 
 test('the front camera has its own lenses and no flash', async ({ page }) => {
-    await selectOption(page, 'Flash', 'On');
+    await setCameraOption(page, 'Flash', 'On');
     await page.getByRole('button', { name: 'Switch to front camera' }).click();
     await expect(page.getByRole('radiogroup', { name: 'Lens' }).getByRole('radio')).toHaveText(['1×']);
     await expect(page.getByRole('button', { name: 'Flash: Off' })).toBeDisabled();
 });
 
 test('the golden ratio guide divides the frame at 0.382', async ({ page }) => {
-    await selectOption(page, 'Grid', 'Golden ratio');
+    await setCameraOption(page, 'Grid', 'Golden ratio');
     const frame = await getViewfinder(page).boundingBox();
     const line = await page.getByTestId('grid-column-line').first().boundingBox();
     expect((line.x - frame.x) / frame.width).toBeCloseTo(0.382, 2);
@@ -160,6 +161,6 @@ test('a camera that fails to start can be tried again', async ({ page }) => {
     await expect(getShutter(page)).toBeDisabled();
 
     await setSimulatorState(page, { failsToStart: false });
-    await page.getByRole('button', { name: 'Try again' }).click();
+    await getButton(page, 'Try again').click();
     await expect(getShutter(page)).toBeEnabled();
 });

@@ -1,7 +1,9 @@
 import { getShutter, openCamera } from './support/camera';
-import { expectSlider, openEditor, openTab, setSlider } from './support/editor';
+import { openTab } from './support/controls';
+import { openEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { createJpeg, importPhotos, openFirstPhoto, openLibrary } from './support/photos';
+import { expectSlider, setSlider } from './support/sliders';
 
 // In a browser, expo-linking reports the page's URL on each window message.
 function openLink(page, path) {

@@ -4,9 +4,9 @@ import os from 'node:os';
 import path from 'node:path';
 import { getLaunchOptions } from '../dev/scripts/chromium';
 import { getShutter, getViewfinder, openCamera, readOriginal, setAppVisibility, takePhoto } from './support/camera';
-import { getSlider } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { createJpeg, openLibrary } from './support/photos';
+import { getSlider } from './support/sliders';
 
 const VIDEO_PATH = path.join(os.tmpdir(), `plainlight-webcam-${process.pid}.mjpeg`);
 const FRAME_SIZE = { width: 3024, height: 4032 };

@@ -1,16 +1,8 @@
-import {
-    chooseMenuItem as chooseEditorMenuItem,
-    expectSlider,
-    getButton,
-    openEditor,
-    openTab,
-    saveEdit,
-    setSlider,
-} from './support/editor';
-import { chooseOption, selectAllPhotos } from './support/exports';
+import { chooseMenuItem, getButton, getOption, openTab } from './support/controls';
+import { chooseEditorAction, openEditor, saveEdit } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { chooseMenuItem } from './support/menu';
-import { createJpeg, getThumbnails, importPhotos } from './support/photos';
+import { createJpeg, getThumbnails, importPhotos, selectAllPhotos } from './support/photos';
+import { expectSlider, setSlider } from './support/sliders';
 
 async function openLightTab(page, photoIndex) {
     await getThumbnails(page).nth(photoIndex).click();
@@ -22,7 +14,7 @@ async function copyFirstPhotoEdit(page) {
     await openLightTab(page, 0);
     await setSlider(page, 'Contrast', 20);
     await setSlider(page, 'Shadows', 30);
-    await chooseEditorMenuItem(page, 'Copy edits');
+    await chooseEditorAction(page, 'Copy edits');
     await expect(page.getByRole('checkbox', { name: 'Crop' })).not.toBeChecked();
     await getButton(page, 'Copy').click();
     await saveEdit(page);
@@ -37,7 +29,7 @@ async function chooseSelectionAction(page, name) {
 
 async function applyPresetToAll(page) {
     await chooseSelectionAction(page, 'Apply a preset');
-    await chooseOption(page, 'Clean');
+    await getOption(page, 'Clean').click();
     await getButton(page, 'Apply to 2 photos').click();
     await expect(page.getByText('Edited 2 photos')).toBeVisible();
     await getButton(page, 'Cancel selection').click();
@@ -51,7 +43,7 @@ test.beforeEach(async ({ page }) => {
 test('edits paste onto another photo in the Editor', async ({ page }) => {
     await copyFirstPhotoEdit(page);
     await openLightTab(page, 1);
-    await chooseEditorMenuItem(page, 'Paste edits');
+    await chooseEditorAction(page, 'Paste edits');
     await expectSlider(page, 'Contrast', 20);
     await expectSlider(page, 'Shadows', 30);
 });
@@ -76,7 +68,7 @@ test('a preset applies to every selected photo', async ({ page }) => {
 
 test("the notice's Undo reverts a batch edit", async ({ page }) => {
     await applyPresetToAll(page);
-    await chooseOption(page, 'Edited');
+    await getOption(page, 'Edited').click();
     await expect(getThumbnails(page)).toHaveCount(2);
     await getButton(page, 'Undo').click();
     await expect(page.getByText('No edited photos')).toBeVisible();

@@ -1,7 +1,10 @@
-import { dragPointer, expectSlider, getButton, getSlider, openTab, readSlider } from './support/editor';
-import { drawPhoto, expectPreviewColor, getPreview, PATCHES, startEditing } from './support/editorPreview';
+import { getButton, openTab } from './support/controls';
+import { startEditing } from './support/editor';
+import { drawPhoto, expectPreviewColor, getPreview, PATCHES } from './support/editorPreview';
 import { expect, test } from './support/fixtures';
 import { createJpeg } from './support/photos';
+import { dragPointer } from './support/pointer';
+import { expectSlider, getSlider, readSlider } from './support/sliders';
 
 const TOP_LEFT = { x: 0.02, y: 0.02 };
 const CORNERS = [0.01, 0.99].flatMap((x) => [0.01, 0.99].map((y) => ({ x, y })));

@@ -1,17 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { expectSlider, getButton, getSlider, openEditor, openTab, saveEdit, setSlider } from './support/editor';
-import {
-    drawChart,
-    expectPreviewColor,
-    getColorDistance,
-    PATCHES,
-    pollPreview,
-    readImageColor,
-    startEditing,
-} from './support/editorPreview';
+import { getButton, openTab } from './support/controls';
+import { openEditor, saveEdit, startEditing } from './support/editor';
+import { drawChart, expectPreviewColor, PATCHES, pollPreview } from './support/editorPreview';
 import { expect, test } from './support/fixtures';
 import { getThumbnails, importPhotos, openFirstPhoto, openLibrary } from './support/photos';
+import { getColorDistance, readImageColor } from './support/pixels';
+import { expectSlider, getSlider, setSlider } from './support/sliders';
 
 const PHOTO_SIZE = { width: 4048, height: 3036 };
 

@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { getButton, openTab } from './support/editor';
-import { startEditing } from './support/editorPreview';
+import { getButton, openTab } from './support/controls';
+import { startEditing } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 const TOOLBAR_BUTTON_NAMES = ['Close editor', 'Undo', 'Redo', 'Reset', 'Compare with original', 'More', 'Save'];

@@ -1,7 +1,9 @@
-import { chooseMenuItem, expectSlider, getButton, openEditor, openTab, setSlider } from './support/editor';
-import { expectPreviewColor, PATCHES, pollPreview, startEditing } from './support/editorPreview';
+import { getButton, openTab } from './support/controls';
+import { chooseEditorAction, openEditor, startEditing } from './support/editor';
+import { expectPreviewColor, PATCHES, pollPreview } from './support/editorPreview';
 import { expect, test } from './support/fixtures';
 import { openFirstPhoto, openLibrary } from './support/photos';
+import { expectSlider, setSlider } from './support/sliders';
 
 test.beforeEach(async ({ page }) => {
     await startEditing(page, 'Light');
@@ -56,19 +58,19 @@ test('History goes back to the step that is tapped', async ({ page }) => {
     await setSlider(page, 'Exposure', -1);
     await setSlider(page, 'Contrast', 20);
 
-    await chooseMenuItem(page, 'History');
+    await chooseEditorAction(page, 'History');
     await page.getByRole('radio', { name: 'Exposure +1.00' }).click();
 
     await expectBrightenedPreview(page);
 });
 
 test('Paste applies the copied edit', async ({ page }) => {
-    await chooseMenuItem(page, 'Copy edits');
+    await chooseEditorAction(page, 'Copy edits');
     await getButton(page, 'Copy').click();
     await getButton(page, 'Reset').click();
     await expectSlider(page, 'Exposure', 0);
 
-    await chooseMenuItem(page, 'Paste edits');
+    await chooseEditorAction(page, 'Paste edits');
 
     await expectSlider(page, 'Exposure', 1);
 });

@@ -1,15 +1,9 @@
-import {
-    dragPointer,
-    expectSlider,
-    getButton,
-    getSlider,
-    readSlider,
-    setSlider,
-    startDrag,
-    tapPoint,
-} from './support/editor';
-import { PATCHES, pollPreview, startEditing } from './support/editorPreview';
+import { getButton } from './support/controls';
+import { startEditing } from './support/editor';
+import { PATCHES, pollPreview } from './support/editorPreview';
 import { expect, test } from './support/fixtures';
+import { dragPointer, startDrag, tapPoint } from './support/pointer';
+import { expectSlider, getSlider, readSlider, setSlider } from './support/sliders';
 
 const TRACK_CENTER = { x: 0.5, y: 0.7 };
 const TRACK_RIGHT = { x: 0.75, y: 0.7 };

@@ -1,28 +1,13 @@
-import {
-    chooseMenuItem,
-    dragPointer,
-    expectSlider,
-    getButton,
-    getSlider,
-    setSlider,
-    startDrag,
-    tapPoint,
-} from './support/editor';
-import {
-    drawPhoto,
-    expectPreviewColor,
-    getPreview,
-    measureLocalContrast,
-    PATCHES,
-    pollPreview,
-    readImageColor,
-    startEditing,
-} from './support/editorPreview';
+import { getButton } from './support/controls';
+import { chooseEditorAction, startEditing } from './support/editor';
+import { drawPhoto, expectPreviewColor, getPreview, PATCHES, pollPreview } from './support/editorPreview';
 import { expect, test } from './support/fixtures';
+import { getChroma, measureLocalContrast, readImageColor } from './support/pixels';
+import { dragPointer, startDrag, tapPoint } from './support/pointer';
+import { expectSlider, getSlider, setSlider } from './support/sliders';
 
 const CENTER = { x: 0.5, y: 0.5 };
 const getGreenLevel = ([, green]) => green;
-const getChroma = (color) => Math.max(...color) - Math.min(...color);
 
 test('Auto brightens an underexposed photo', async ({ page }) => {
     const darkRamp = await drawPhoto({ width: 480, height: 360 }, (x) => Array(3).fill(10 + x / 5));
@@ -145,7 +130,7 @@ test.describe('the histogram', () => {
     test('can be hidden', async ({ page }) => {
         await expect(getHistogram(page)).toBeVisible();
 
-        await chooseMenuItem(page, 'Hide histogram');
+        await chooseEditorAction(page, 'Hide histogram');
 
         await expect(getHistogram(page)).toBeHidden();
     });

@@ -1,16 +1,10 @@
 import { load as loadTags } from 'exifreader';
 import sharp from 'sharp';
-import {
-    chooseOption,
-    clickButton,
-    collectDownloads,
-    decodePixels,
-    expectColor,
-    selectAllPhotos,
-    submitSheet,
-} from './support/exports';
+import { getButton, getOption } from './support/controls';
+import { collectDownloads, submitSheet } from './support/exports';
 import { expect, test } from './support/fixtures';
-import { createJpeg, importPhotos, openFirstPhoto, openLibrary } from './support/photos';
+import { createJpeg, importPhotos, openFirstPhoto, openLibrary, selectAllPhotos } from './support/photos';
+import { decodePixels, expectColor } from './support/pixels';
 
 function createLocatedJpeg() {
     const exif = {
@@ -28,7 +22,7 @@ async function openPhoto(page, file) {
 }
 
 async function exportWithOneTap(page, buttonName) {
-    const [file] = await collectDownloads(page, () => clickButton(page, buttonName));
+    const [file] = await collectDownloads(page, () => getButton(page, buttonName).click());
     return file;
 }
 
@@ -44,7 +38,7 @@ test('Save keeps the location', async ({ page }) => {
 
 test('Share includes the location only for the share that asks for it', async ({ page }) => {
     await openPhoto(page, await createLocatedJpeg());
-    await clickButton(page, 'Export options');
+    await getButton(page, 'Export options').click();
     await page.getByRole('switch', { name: 'Include location in this share' }).click();
     const [requestedFile] = await submitSheet(page, 'Share');
     expect(readLatitude(requestedFile)).toBe(46.5);
@@ -53,9 +47,9 @@ test('Share includes the location only for the share that asks for it', async ({
 
 test('format and size are remembered after a restart', async ({ page }) => {
     await openPhoto(page, await createJpeg({ width: 1200, height: 200 }));
-    await clickButton(page, 'Export options');
-    await chooseOption(page, 'PNG');
-    await chooseOption(page, '1080');
+    await getButton(page, 'Export options').click();
+    await getOption(page, 'PNG').click();
+    await getOption(page, '1080').click();
     await expect(page.getByText('1080 × 180 px')).toBeVisible();
     await submitSheet(page, 'Share');
 
@@ -69,9 +63,9 @@ test('format and size are remembered after a restart', async ({ page }) => {
 test('sharing an original lists what it holds, then hands over the same bytes', async ({ page }) => {
     const original = await createLocatedJpeg();
     await openPhoto(page, original);
-    await clickButton(page, 'Export options');
-    await chooseOption(page, 'Original file');
-    await clickButton(page.getByRole('dialog'), 'Share');
+    await getButton(page, 'Export options').click();
+    await getOption(page, 'Original file').click();
+    await getButton(page.getByRole('dialog'), 'Share').click();
     await expect(page.getByRole('dialog', { name: 'Share the original file?' })).toContainText(/Location.*Serial/);
     const [file] = await submitSheet(page, 'Share original');
     expect(file.buffer.equals(original.buffer)).toBe(true);
@@ -91,7 +85,7 @@ test('a selection is shared as one file for each photo', async ({ page }) => {
     await page.goto('/');
     await importPhotos(page, [await createJpeg({ width: 100 }), await createJpeg({ width: 200 })]);
     await selectAllPhotos(page);
-    const files = await collectDownloads(page, () => clickButton(page, 'Share'), 2);
+    const files = await collectDownloads(page, () => getButton(page, 'Share').click(), 2);
     const images = await Promise.all(files.map((file) => decodePixels(file.buffer)));
     expect(images.map((image) => image.width).sort()).toEqual([100, 200]);
 });
@@ -101,14 +95,14 @@ test('a denied permission is explained, with a way to the system settings', asyn
     await page.evaluate(() => {
         globalThis.devServices.systemLibrary.requestPermission = async () => false;
     });
-    await clickButton(page, 'Save');
+    await getButton(page, 'Save').click();
     await expect(page.getByText('Plainlight isn’t allowed to add to your photo library.')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
 });
 
 test('a double tap on Save does not cancel the export', async ({ page }) => {
     await openPhoto(page, await createJpeg());
-    await collectDownloads(page, () => page.getByRole('button', { name: 'Save', exact: true }).dblclick());
+    await collectDownloads(page, () => getButton(page, 'Save').dblclick());
     await expect(page.getByText('Saved to your photo library.')).toBeVisible();
 });
 
@@ -122,7 +116,7 @@ test('Cancel stops a batch and reports how many photos were saved', async ({ pag
                 globalThis.finishSave = resolve;
             });
     });
-    await clickButton(page, 'Save');
+    await getButton(page, 'Save').click();
     await page.waitForFunction(() => globalThis.finishSave);
     const progressSheet = page.getByRole('dialog', { name: 'Saving' });
     // The delay outlasts the period in which Cancel ignores the second tap of a double tap.

@@ -1,9 +1,12 @@
 import { createHash } from 'node:crypto';
 import sharp from 'sharp';
-import { openEditor, openTab, setSlider } from './support/editor';
-import { chooseOption, clickButton, decodePixels, expectColor, selectAllPhotos, submitSheet } from './support/exports';
+import { getButton, getOption, openTab } from './support/controls';
+import { openEditor } from './support/editor';
+import { submitSheet } from './support/exports';
 import { expect, test } from './support/fixtures';
-import { createJpeg, importPhotos, openFirstPhoto } from './support/photos';
+import { createJpeg, importPhotos, openFirstPhoto, selectAllPhotos } from './support/photos';
+import { decodePixels, expectColor } from './support/pixels';
+import { setSlider } from './support/sliders';
 
 const WHITE = [255, 255, 255];
 const EXIF = {
@@ -24,13 +27,13 @@ async function openFrameScreen(page, files) {
     await page.goto('/');
     await importPhotos(page, files);
     await selectAllPhotos(page);
-    await clickButton(page, 'More');
-    await clickButton(page, 'Frame');
+    await getButton(page, 'More').click();
+    await getButton(page, 'Frame').click();
     await expect(page.getByRole('img', { name: 'Frame preview' })).toBeVisible();
 }
 
 async function exportFrames(page, fileCount) {
-    await clickButton(page, 'Export');
+    await getButton(page, 'Export').click();
     return submitSheet(page, 'Save', fileCount);
 }
 
@@ -44,9 +47,9 @@ test('acceptance check 11: an edited photo exports with a border and a caption, 
     await openEditor(page);
     await openTab(page, 'Light');
     await setSlider(page, 'Exposure', 1);
-    await clickButton(page, 'Save');
-    await clickButton(page, 'Frame');
-    await chooseOption(page, 'EXIF caption');
+    await getButton(page, 'Save').click();
+    await getButton(page, 'Frame').click();
+    await getOption(page, 'EXIF caption').click();
     const [{ buffer }] = await exportFrames(page);
 
     // The default border is 4% of 600 px.
@@ -62,9 +65,9 @@ test('acceptance check 11: an edited photo exports with a border and a caption, 
     expect(await countDarkPixels(buffer, { ...captionHalf, left: 0 })).toBeGreaterThan(200);
     expect(await countDarkPixels(buffer, { ...captionHalf, left: width / 2 })).toBeGreaterThan(200);
 
-    await clickButton(page, 'Back');
-    await clickButton(page, 'Export options');
-    await chooseOption(page, 'Original file');
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Export options').click();
+    await getOption(page, 'Original file').click();
     const [storedOriginal] = await submitSheet(page, 'Save');
     expect(computeHash(storedOriginal.buffer)).toBe(computeHash(original.buffer));
 });
@@ -85,7 +88,7 @@ test('a pair of a Display P3 and an sRGB photo keeps the colour of each', async 
 
 test('a panorama wider than a GPU surface is framed at full size', async ({ page }) => {
     await openFrameScreen(page, [await createJpeg({ width: 9000, height: 500, color: '#808080' })]);
-    await chooseOption(page, 'Black');
+    await getOption(page, 'Black').click();
     const [{ buffer }] = await exportFrames(page);
 
     const { width, getColor } = await decodePixels(buffer);
@@ -96,7 +99,7 @@ test('a panorama wider than a GPU surface is framed at full size', async ({ page
 
 test('a single-photo layout frames each photo of a selection separately', async ({ page }) => {
     await openFrameScreen(page, [await createJpeg({ width: 300 }), await createJpeg({ width: 400 })]);
-    await chooseOption(page, '1:1');
+    await getOption(page, '1:1').click();
     const images = await Promise.all((await exportFrames(page, 2)).map((file) => decodePixels(file.buffer)));
     expect(images.map(({ width, height }) => `${width}x${height}`).sort()).toEqual(['320x320', '420x420']);
 });

@@ -1,7 +1,7 @@
+import { chooseMenuItem, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { chooseMenuItem } from './support/menu';
 import { createJpeg, deleteAllPhotos, getThumbnails, importPhotos, openLibrary, pickPhotos } from './support/photos';
-import { listPhotoDirectories, runQuery } from './support/storage';
+import { listPhotoIds, runQuery } from './support/storage';
 
 function createDatedJpeg(dateTime) {
     return createJpeg({ width: 64, height: 48, exif: { IFD2: { DateTimeOriginal: dateTime } } });
@@ -12,8 +12,8 @@ test.beforeEach(({ page }) => page.goto('/'));
 test('acceptance check 1: a fresh install shows "No photos yet", and its button opens Camera', async ({ page }) => {
     await openLibrary(page);
     await expect(page.getByText('No photos yet')).toBeVisible();
-    await page.getByRole('button', { name: 'Open Camera' }).click();
-    await expect(page.getByRole('button', { name: 'Take photo' })).toBeVisible();
+    await getButton(page, 'Open Camera').click();
+    await expect(getButton(page, 'Take photo')).toBeVisible();
 });
 
 test('photos are listed newest first under date headings after a relaunch', async ({ page }) => {
@@ -47,15 +47,15 @@ test('the grid scrolls to an imported photo that is older than the rest', async 
 test('Undo brings back a deleted selection', async ({ page }) => {
     await importPhotos(page, [await createJpeg({ color: 'red' }), await createJpeg({ color: 'blue' })]);
     await deleteAllPhotos(page);
-    await page.getByRole('button', { name: 'Undo' }).click();
+    await getButton(page, 'Undo').click();
     await expect(getThumbnails(page)).toHaveCount(2);
 });
 
 test('the Favorites filter shows only the photos marked in a selection', async ({ page }) => {
     await importPhotos(page, [await createJpeg(), await createDatedJpeg('2019:03:02 10:00:00')]);
-    await page.getByRole('button', { name: 'Select photos' }).click();
+    await getButton(page, 'Select photos').click();
     await page.getByRole('button', { name: 'Select March 2019' }).click();
-    await page.getByRole('button', { name: 'More' }).click();
+    await getButton(page, 'More').click();
     await chooseMenuItem(page, 'Add to favorites');
     await page.getByRole('radio', { name: 'Favorites' }).click();
     await expect(getThumbnails(page)).toHaveCount(1);
@@ -66,9 +66,9 @@ test('Statistics counts shots but not imports', async ({ page }) => {
     await importPhotos(page, [await createJpeg()]);
     await page.getByRole('tab', { name: 'Statistics' }).click();
     await expect(page.getByText('Take your first photo')).toBeVisible();
-    await page.getByRole('button', { name: 'Open Camera' }).click();
-    await page.getByRole('button', { name: 'Take photo' }).click();
-    await expect.poll(() => listPhotoDirectories(page)).toHaveLength(2);
+    await getButton(page, 'Open Camera').click();
+    await getButton(page, 'Take photo').click();
+    await expect.poll(() => listPhotoIds(page)).toHaveLength(2);
     await openLibrary(page);
     await page.getByRole('tab', { name: 'Statistics' }).click();
     await expect(page.getByRole('img', { name: 'JPEG: 1 shot' })).toBeVisible();

@@ -1,7 +1,9 @@
 import sharp from 'sharp';
-import { openEditor, openTab, setSlider } from './support/editor';
+import { getButton, openTab } from './support/controls';
+import { openEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { createJpeg, importPhotos, openFirstPhoto } from './support/photos';
+import { setSlider } from './support/sliders';
 
 const CENTER = { x: 195, y: 390 };
 
@@ -32,7 +34,7 @@ test('the EXIF sheet writes values as photographers do, and a dash for a missing
     };
     await importPhotos(page, [await createJpeg({ exif })]);
     await openFirstPhoto(page);
-    await page.getByRole('button', { name: 'EXIF' }).click();
+    await getButton(page, 'EXIF').click();
     const expectedValues = {
         Shutter: '1/250 s',
         Aperture: 'f/1.8',
@@ -52,7 +54,7 @@ test('the toggle switches between the edit and the original', async ({ page }) =
     await openEditor(page);
     await openTab(page, 'Light');
     await setSlider(page, 'Exposure', 2);
-    await page.getByRole('button', { name: 'Save', exact: true }).click();
+    await getButton(page, 'Save').click();
     await expect(page.getByRole('radiogroup', { name: 'Version' })).toBeVisible();
     await expect.poll(async () => (await readCenterColor(page)).green).toBeGreaterThan(130);
     await page.getByRole('radio', { name: 'Original' }).click();
@@ -86,9 +88,9 @@ test.describe('with a red photo before a blue one', () => {
     });
 
     test('Delete shows the next photo, and the Library after the last one', async ({ page }) => {
-        await page.getByRole('button', { name: 'Delete' }).click();
+        await getButton(page, 'Delete').click();
         await expect.poll(async () => (await readCenterColor(page)).blue).toBeGreaterThan(200);
-        await page.getByRole('button', { name: 'Delete' }).click();
+        await getButton(page, 'Delete').click();
         await expect(page.getByText('No photos yet')).toBeVisible();
     });
 });

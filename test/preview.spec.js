@@ -1,7 +1,9 @@
 import sharp from 'sharp';
-import { openEditor, openTab, setSlider } from './support/editor';
+import { openTab } from './support/controls';
+import { openEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { importPhotos, openFirstPhoto } from './support/photos';
+import { setSlider } from './support/sliders';
 
 const MAX_LEVEL_ERROR = 4;
 

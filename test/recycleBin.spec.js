@@ -1,7 +1,7 @@
+import { chooseMenuItem, getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { chooseMenuItem } from './support/menu';
 import { createJpeg, deleteAllPhotos, getThumbnails, importPhotos, openLibrary } from './support/photos';
-import { listPhotoDirectories, runQuery } from './support/storage';
+import { listPhotoIds, runQuery } from './support/storage';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 
@@ -27,7 +27,7 @@ test('acceptance check 10: a photo 31 days in the bin is gone for good after a r
     await relaunchAfterDaysInBin(page, 31);
     await openRecycleBin(page);
     await expect(page.getByText('The bin is empty')).toBeVisible();
-    await expect.poll(() => listPhotoDirectories(page)).toEqual([]);
+    await expect.poll(() => listPhotoIds(page)).toEqual([]);
     await expect.poll(() => runQuery(page, 'SELECT id FROM photos')).toEqual([]);
 });
 
@@ -40,8 +40,8 @@ test('a photo shows the days it has left', async ({ page }) => {
 test('Restore returns a photo to the Library', async ({ page }) => {
     await openRecycleBin(page);
     await getThumbnails(page).click();
-    await page.getByRole('button', { name: 'Restore' }).click();
-    await page.getByRole('button', { name: 'Back' }).click();
+    await getButton(page, 'Restore').click();
+    await getButton(page, 'Back').click();
     await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
 });
 
@@ -49,9 +49,9 @@ test('Empty bin deletes only after confirmation', async ({ page }) => {
     await openRecycleBin(page);
     await page.getByRole('button', { name: 'Empty bin' }).click();
     await expect(page.getByRole('dialog', { name: 'Empty the bin?' })).toBeVisible();
-    expect(await listPhotoDirectories(page)).toHaveLength(1);
+    expect(await listPhotoIds(page)).toHaveLength(1);
     await page.getByRole('button', { name: 'Delete 1 photo' }).click();
-    await expect.poll(() => listPhotoDirectories(page)).toEqual([]);
+    await expect.poll(() => listPhotoIds(page)).toEqual([]);
 });
 
 test('a shorter retention says how many photos it removes, then removes them', async ({ page }) => {
@@ -61,5 +61,5 @@ test('a shorter retention says how many photos it removes, then removes them', a
     await chooseMenuItem(page, '7 days');
     await expect(page.getByText('This permanently deletes 1 photo')).toBeVisible();
     await page.getByRole('button', { name: 'Change and delete' }).click();
-    await expect.poll(() => listPhotoDirectories(page)).toEqual([]);
+    await expect.poll(() => listPhotoIds(page)).toEqual([]);
 });

@@ -1,19 +1,11 @@
 import { TEST_LOGINS } from '../../dev/standIns/testLogins';
-import { openEditor, openTab } from './editor';
+import { getButton } from './controls';
+import { startEditing } from './editor';
 import { expect } from './fixtures';
-import { createJpeg, importPhotos, openFirstPhoto } from './photos';
+import { createJpeg } from './photos';
 
-export function getButton(page, name) {
-    return page.getByRole('button', { name, exact: true });
-}
-
-/** Launches the app, imports `files` and opens the newest one on the Editor's AI tab. */
-export async function openAiTab(page, files) {
-    await page.goto('/');
-    await importPhotos(page, files ?? [await createJpeg()]);
-    await openFirstPhoto(page);
-    await openEditor(page);
-    await openTab(page, 'AI');
+export async function openAiTab(page, file) {
+    await startEditing(page, 'AI', file ?? (await createJpeg()));
 }
 
 async function readBannerCode(page) {

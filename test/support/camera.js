@@ -1,7 +1,9 @@
 import sharp from 'sharp';
+import { getButton, getOption } from './controls';
 import { expect } from './fixtures';
+import { listPhotoIds } from './storage';
 
-export const getShutter = (page) => page.getByRole('button', { name: 'Take photo' });
+export const getShutter = (page) => getButton(page, 'Take photo');
 export const getViewfinder = (page) => page.getByRole('img', { name: 'Viewfinder' });
 
 export async function openCamera(page) {
@@ -15,14 +17,9 @@ export function setSimulatorState(page, changes) {
 }
 
 /** Opens the top bar's menu `menuLabel` and selects `choiceLabel`. */
-export async function selectOption(page, menuLabel, choiceLabel) {
+export async function setCameraOption(page, menuLabel, choiceLabel) {
     await page.getByRole('button', { name: `${menuLabel}:` }).click();
-    await page.getByRole('radio', { name: choiceLabel, exact: true }).click();
-}
-
-/** Returns the ids of the stored photos, oldest first. */
-export async function listPhotoIds(page) {
-    return (await page.evaluate(() => globalThis.devServices.files.list('photos'))).sort();
+    await getOption(page, choiceLabel).click();
 }
 
 /** Presses the shutter, and returns the photo's id once its original is stored. */

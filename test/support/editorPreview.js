@@ -1,7 +1,6 @@
 import sharp from 'sharp';
-import { openEditor, openTab } from './editor';
 import { expect } from './fixtures';
-import { importPhotos, openFirstPhoto } from './photos';
+import { getColorDistance, readImageColor } from './pixels';
 
 const COLOR_TOLERANCE = 4;
 
@@ -34,32 +33,12 @@ export function drawChart(size = { width: 480, height: 360 }) {
     );
 }
 
-/** Starts the app, imports `file` (by default the chart) and opens it on the Editor's tab `tabName`. */
-export async function startEditing(page, tabName, file) {
-    await page.goto('/');
-    await importPhotos(page, [file ?? (await drawChart())]);
-    await openFirstPhoto(page);
-    await openEditor(page);
-    await openTab(page, tabName);
-}
-
 export function getPreview(page) {
     return page.getByRole('img', { name: 'Preview', exact: true });
 }
 
-/** Returns `[red, green, blue]` at a point of an encoded image, given in fractions of its size. */
-export async function readImageColor(imageBytes, { x, y }) {
-    const { data, info } = await sharp(imageBytes).removeAlpha().raw().toBuffer({ resolveWithObject: true });
-    const offset = 3 * (Math.floor(y * info.height) * info.width + Math.floor(x * info.width));
-    return [...data.subarray(offset, offset + 3)];
-}
-
 export async function readPreviewColor(page, point) {
     return readImageColor(await getPreview(page).screenshot(), point);
-}
-
-export function getColorDistance(first, second) {
-    return Math.max(...first.map((level, index) => Math.abs(level - second[index])));
 }
 
 /** Returns a retrying assertion on `measureColor([red, green, blue])` at `point` of the preview. */
@@ -69,13 +48,4 @@ export function pollPreview(page, point, measureColor) {
 
 export async function expectPreviewColor(page, point, expectedColor) {
     await pollPreview(page, point, (color) => getColorDistance(color, expectedColor)).toBeLessThan(COLOR_TOLERANCE);
-}
-
-/** Returns the standard deviation of the levels in a small area of `locator`, around a point given in fractions. */
-export async function measureLocalContrast(locator, { x, y }) {
-    const image = sharp(await locator.screenshot());
-    const { width, height } = await image.metadata();
-    const area = { left: Math.round(x * width) - 16, top: Math.round(y * height) - 16, width: 32, height: 32 };
-    const { channels } = await sharp(await image.extract(area).toBuffer()).stats();
-    return channels[1].stdev;
 }

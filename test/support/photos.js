@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { chooseFiles, getButton } from './controls';
 import { expect } from './fixtures';
 
 /**
@@ -30,9 +31,7 @@ export async function openLibrary(page) {
 /** Picks `files` (paths, or results of `createJpeg`) in the Library, without waiting for the import. */
 export async function pickPhotos(page, files) {
     await openLibrary(page);
-    const chooserPromise = page.waitForEvent('filechooser');
-    await page.getByRole('button', { name: 'Import photos' }).click();
-    await (await chooserPromise).setFiles(files);
+    await chooseFiles(page, 'Import photos', files);
 }
 
 /** Imports `files`, all of which must be new and valid, starting from Camera or the Library. */
@@ -45,13 +44,17 @@ export async function importPhotos(page, files) {
 /** Opens Photo detail on the Library's newest photo. */
 export async function openFirstPhoto(page) {
     await getThumbnails(page).first().click();
-    await expect(page.getByRole('button', { name: 'EXIF' })).toBeVisible();
+    await expect(getButton(page, 'EXIF')).toBeVisible();
+}
+
+export async function selectAllPhotos(page) {
+    await getButton(page, 'Select photos').click();
+    await getButton(page, 'Select all').click();
 }
 
 /** Moves every photo in the Library to the recycle bin. */
 export async function deleteAllPhotos(page) {
-    await page.getByRole('button', { name: 'Select photos' }).click();
-    await page.getByRole('button', { name: 'Select all' }).click();
-    await page.getByRole('button', { name: 'Delete', exact: true }).click();
+    await selectAllPhotos(page);
+    await getButton(page, 'Delete').click();
     await expect(page.getByText('No photos yet')).toBeVisible();
 }

@@ -6,6 +6,7 @@ export function runQuery(page, sql, parameters = []) {
     );
 }
 
-export function listPhotoDirectories(page) {
-    return page.evaluate(() => globalThis.devServices.files.list('photos'));
+/** Returns the ids of the photos that have a directory, oldest first. */
+export async function listPhotoIds(page) {
+    return (await page.evaluate(() => globalThis.devServices.files.list('photos'))).sort();
 }
