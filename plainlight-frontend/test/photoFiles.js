@@ -1,9 +1,10 @@
 // Small photo files in every supported format.
 import sharp from 'sharp';
 import { encodeTiff } from '../src/photos/metadata/encodeTiff';
-import { concatBytes, encodeUint16, padBytes } from '../src/utilities/bytes';
+import { concatBytes, encodeText, encodeUint16, encodeUint32, padBytes } from '../src/utilities/bytes';
 
 const DNG_DATA_OFFSET = 1024;
+const PNG_HEADER_LENGTH = 33;
 
 /** Top left, top right, bottom left, bottom right. */
 export const QUADRANT_COLORS = [
@@ -27,6 +28,14 @@ export function createQuadrants({ width = 64, height = 32 } = {}) {
 
 export async function encodeFile(pipeline) {
     return new Uint8Array(await pipeline.toBuffer());
+}
+
+/** Returns a PNG of the quadrants with one more chunk, whose CRC is left at zero. */
+export async function createPngWithChunk(type, ...parts) {
+    const bytes = await encodeFile(createQuadrants().png());
+    const payload = concatBytes(parts);
+    const chunk = concatBytes([encodeUint32(payload.length), encodeText(type), payload, encodeUint32(0)]);
+    return concatBytes([bytes.subarray(0, PNG_HEADER_LENGTH), chunk, bytes.subarray(PNG_HEADER_LENGTH)]);
 }
 
 /** Returns the RGB at the centre of each quarter of RGBA `pixels`, in the order of QUADRANT_COLORS. */

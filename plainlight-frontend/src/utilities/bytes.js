@@ -11,6 +11,18 @@ export function hasText(bytes, text, offset = 0) {
     return readText(bytes, offset, text.length) === text;
 }
 
+/** Returns every offset at which the ASCII string `text` occurs. */
+export function findTextOffsets(bytes, text) {
+    const pattern = encodeText(text);
+    const offsets = [];
+    for (let offset = bytes.indexOf(pattern[0]); offset >= 0; offset = bytes.indexOf(pattern[0], offset + 1)) {
+        if (pattern.every((byte, index) => bytes[offset + index] === byte)) {
+            offsets.push(offset);
+        }
+    }
+    return offsets;
+}
+
 export function encodeText(text) {
     return new TextEncoder().encode(text);
 }

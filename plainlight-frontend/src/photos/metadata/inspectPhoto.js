@@ -1,13 +1,10 @@
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import castArray from 'lodash/castArray';
 import isUndefined from 'lodash/isUndefined';
 import omitBy from 'lodash/omitBy';
 import { assertFileSize, assertPixelCount } from './limits';
+import { parseCaptureTime } from './parseCaptureTime';
 import { readHeader } from './readHeader';
 
-const DATE_TIME_PATTERN = /^([12]\d{3})[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/;
-const UTC_OFFSET_PATTERN = /^[+-](0\d|1[0-4]):[0-5]\d$/;
 // ISOSpeedRatings is a 16-bit field, and saturates at this value.
 const SATURATED_ISO = 0xffff;
 
@@ -31,35 +28,28 @@ function parseIsoSpeed(tags) {
     return iso < SATURATED_ISO ? iso : (parsePositiveNumber(tags.RecommendedExposureIndex) ?? iso);
 }
 
-function parseLocalTime(value) {
-    const [, year, month, day, time] = DATE_TIME_PATTERN.exec(parseText(value)) ?? [];
-    const localTime = `${year}-${month}-${day}T${time}`;
-    return isValid(parseISO(localTime)) ? localTime : undefined;
+/** Some cameras give the aperture and shutter speed only in APEX units, which are logarithmic. */
+function parseApexValue(value, base) {
+    return parseNumber(value) ? parsePositiveNumber(base ** parseNumber(value)) : undefined;
 }
 
-function parseExif(tags) {
+function parseExif(tags, { localTime, utcOffset }) {
     const exif = {
         make: parseText(tags.Make),
         model: parseText(tags.Model),
         lens: parseText(tags.LensModel),
         focalMm: parsePositiveNumber(tags.FocalLength),
         focal35Mm: parsePositiveNumber(tags.FocalLengthIn35mmFilm),
-        aperture: parsePositiveNumber(tags.FNumber),
-        shutterS: parsePositiveNumber(tags.ExposureTime),
+        aperture: parsePositiveNumber(tags.FNumber) ?? parseApexValue(tags.ApertureValue, Math.SQRT2),
+        shutterS: parsePositiveNumber(tags.ExposureTime) ?? parseApexValue(tags.ShutterSpeedValue, 0.5),
         iso: parseIsoSpeed(tags),
         evBias: parseNumber(tags.ExposureBiasValue),
-        localTime: parseLocalTime(tags.DateTimeOriginal) ?? parseLocalTime(tags.DateTimeDigitized),
-        utcOffset: UTC_OFFSET_PATTERN.exec(parseText(tags.OffsetTimeOriginal))?.[0],
+        localTime,
+        utcOffset,
         artist: parseText(tags.Artist),
         copyright: parseText(tags.Copyright),
     };
     return omitBy(exif, isUndefined);
-}
-
-/** Without `utcOffset`, the time is taken in the device's zone. The fraction of a second keeps a burst in order. */
-function parseCapturedAt({ localTime, utcOffset = '' }, tags) {
-    const [fraction] = /^\d{1,3}/.exec(parseText(tags.SubSecTimeOriginal)) ?? ['0'];
-    return localTime ? parseISO(`${localTime}.${fraction}${utcOffset}`).toISOString() : null;
 }
 
 function parseDegrees(value, isNegative) {
@@ -80,6 +70,6 @@ export function inspectPhoto(bytes) {
     assertFileSize(bytes.length);
     const { format, width, height, tags } = readHeader(bytes);
     assertPixelCount({ width, height });
-    const exif = parseExif(tags);
-    return { format, width, height, capturedAt: parseCapturedAt(exif, tags), ...parseLocation(tags), exif };
+    const { capturedAt, ...cameraTime } = parseCaptureTime(tags);
+    return { format, width, height, capturedAt, ...parseLocation(tags), exif: parseExif(tags, cameraTime) };
 }

@@ -1,12 +1,15 @@
 import * as fc from 'fast-check';
-import { createDng, createQuadrants, encodeFile, FILE_VARIANTS } from '../../../test/photoFiles';
+import { createDng, createPngWithChunk, createQuadrants, encodeFile, FILE_VARIANTS } from '../../../test/photoFiles';
 import { concatBytes, createView, encodeText } from '../../utilities/bytes';
+import { jpeg } from './containers/jpeg';
+import { encodeTiff } from './encodeTiff';
 import { inspectPhoto } from './inspectPhoto';
 import { assertFileSize } from './limits';
 
 const VARIANT_NAMES = Object.keys(FILE_VARIANTS);
 // A shorter file has no recognisable signature, so it counts as unsupported.
 const SIGNATURE_LENGTH = 12;
+const MAKE_TAG = 0x010f;
 
 async function inspectExif(exif) {
     return inspectPhoto(await encodeFile(createQuadrants().withExif(exif).jpeg()));
@@ -47,6 +50,14 @@ describe('format and size', () => {
                 expect(inspectPhoto(concatBytes([bytes, trailer]))).toEqual(inspectPhoto(bytes));
             }),
         );
+    });
+
+    test.each([
+        ['iCCP', 'ICC profile'],
+        ['zTXt', 'Raw profile type exif'],
+    ])('accepts a PNG whose %s chunk cannot be inflated', async (type, keyword) => {
+        const bytes = await createPngWithChunk(type, encodeText(`${keyword}\0\0not zlib`));
+        expect(inspectPhoto(bytes)).toMatchObject({ width: 64, height: 32 });
     });
 
     test.each(VARIANT_NAMES)('reads %s from a view into a larger buffer', async (name) => {
@@ -139,6 +150,43 @@ describe('EXIF', () => {
             IFD2: { DateTimeOriginal: '2024:04:13 17:35:30', OffsetTimeOriginal: '-03:00', SubSecTimeOriginal: '25' },
         });
         expect(capturedAt).toBe('2024-04-13T20:35:30.250Z');
+    });
+
+    test.each([
+        ['2024/04/13 17:35:30', '2024-04-13T17:35:30'],
+        ['2024.04.13 17.35.30', '2024-04-13T17:35:30'],
+        ['2024:04:13:17:35:30', '2024-04-13T17:35:30'],
+        ['2024: 4:13  7:35:30', '2024-04-13T07:35:30'],
+        ['2024:04:13 17:35', '2024-04-13T17:35:00'],
+        ['2024:04:13 24:35:30', '2024-04-13T00:35:30'],
+        ['2024:04:13 24:00:00', '2024-04-13T00:00:00'],
+    ])('reads the nonstandard date "%s"', async (date, expectedTime) => {
+        const { exif } = await inspectExif({ IFD2: { DateTimeOriginal: date, SubSecTimeOriginal: '25' } });
+        expect(exif.localTime).toBe(expectedTime);
+    });
+
+    test.each([
+        ['+0545', '+05:45'],
+        ['Z', '+00:00'],
+        ['+25:00', undefined],
+    ])('reads the UTC offset "%s" as %s', async (offset, expectedOffset) => {
+        const IFD2 = { DateTimeOriginal: '2024:04:13 17:35:30', OffsetTimeOriginal: offset };
+        expect((await inspectExif({ IFD2 })).exif.utcOffset).toBe(expectedOffset);
+    });
+
+    test('applies its own UTC offset to a digitized time', async () => {
+        const IFD2 = { DateTimeDigitized: '2024:04:13 17:35:30', OffsetTimeDigitized: '+09:00' };
+        expect((await inspectExif({ IFD2 })).capturedAt).toBe('2024-04-13T08:35:30.000Z');
+    });
+
+    test('reads an aperture and a shutter speed that are given only in APEX units', async () => {
+        const { exif } = await inspectExif({ IFD2: { ApertureValue: '4/1', ShutterSpeedValue: '8/1' } });
+        expect(exif).toEqual({ aperture: expect.closeTo(4), shutterS: 1 / 256 });
+    });
+
+    test('omits a text whose offset points outside the EXIF block', async () => {
+        const exifBytes = encodeTiff([[MAKE_TAG, 'text', 'Canon']]).subarray(0, -'Canon\0'.length);
+        expect(inspectPhoto(jpeg.replaceMetadata(await FILE_VARIANTS.jpeg(), { exifBytes })).exif).toEqual({});
     });
 
     test.each(['0000:00:00 00:00:00', '2024:02:31 10:00:00', 'unknown'])('ignores the date "%s"', async (date) => {

@@ -1,4 +1,4 @@
-import { createView, hasText, readText } from '../../utilities/bytes';
+import { createView, findTextOffsets, hasText, readText } from '../../utilities/bytes';
 import { parseLocation } from './inspectPhoto';
 import { readExifTags } from './readExifTags';
 import { readHeader } from './readHeader';
@@ -8,6 +8,32 @@ const DNG_SERIAL_NUMBER_TAG = 0xc62f;
 const MAKERS_WITH_SERIAL_IN_NOTE = /canon|fujifilm|leica|nikon|olympus|om digital|panasonic|pentax|ricoh|sigma|sony/i;
 const SAMSUNG_VIDEO_TYPE = 0x0a30;
 const SAMSUNG_ENTRY_LENGTH = 12;
+const VIDEO_BRAND = /^(mp4|iso|qt )/;
+// The headers of the datasets 2:90, City, and 2:92, Sublocation.
+const IPTC_PLACE_HEADERS = ['\x1c\x02\x5a', '\x1c\x02\x5c'];
+// Each matches a property with a value, written as an attribute or as an element.
+const XMP_LOCATION = /:(GPSLatitude|City|Location|Sublocation)(=["'][^"']|>\s*[^<\s])/i;
+const XMP_MOTION_VIDEO = /(MotionPhoto|MicroVideo)(=["']|>)1/;
+
+/** Returns the text of every XMP packet in `bytes`. */
+function readXmpPackets(bytes) {
+    const endOffsets = findTextOffsets(bytes, '</rdf:RDF');
+    const packets = findTextOffsets(bytes, '<rdf:RDF').map((start) => {
+        const end = endOffsets.find((offset) => offset > start) ?? start;
+        return readText(bytes.subarray(start, end));
+    });
+    return packets.join('');
+}
+
+function hasIptcPlace({ iptcBytes }) {
+    return Boolean(iptcBytes) && IPTC_PLACE_HEADERS.some((header) => findTextOffsets(iptcBytes, header).length > 0);
+}
+
+/** Some phones append an MP4 file to a JPEG without declaring it. */
+function hasAppendedVideo(bytes, { format }) {
+    const isVideoHeader = (offset) => VIDEO_BRAND.test(readText(bytes, offset + 4, 4));
+    return format === 'jpeg' && findTextOffsets(bytes, 'ftyp').some(isVideoHeader);
+}
 
 /** Samsung's trailer ends with a header, a list of entries, the length of both, and "SEFT". */
 function hasSamsungVideo(bytes) {
@@ -36,11 +62,12 @@ function hasExifSerialNumbers({ exifBytes, tags }) {
 /** Lists which of 'location', 'serialNumbers' and 'motionVideo' an original file would reveal if shared. */
 export function listPrivateContents(bytes) {
     const header = readHeader(bytes);
-    const xmp = header.xmpBytes ? readText(header.xmpBytes) : '';
+    const xmp = header.xmpBytes ? readXmpPackets(header.xmpBytes) : '';
     const contents = {
-        location: parseLocation(header.tags).lat !== null || /GPSLatitude/i.test(xmp),
+        location: parseLocation(header.tags).lat !== null || XMP_LOCATION.test(xmp) || hasIptcPlace(header),
         serialNumbers: hasExifSerialNumbers(header) || /SerialNumber/.test(xmp),
-        motionVideo: header.hasVideo || /(MotionPhoto|MicroVideo)(=["']|>)1/.test(xmp) || hasSamsungVideo(bytes),
+        motionVideo:
+            header.hasVideo || XMP_MOTION_VIDEO.test(xmp) || hasSamsungVideo(bytes) || hasAppendedVideo(bytes, header),
     };
     return Object.keys(contents).filter((key) => contents[key]);
 }

@@ -1,12 +1,16 @@
 import { load as loadExif } from 'exifreader';
 import mapValues from 'lodash/mapValues';
+import omitBy from 'lodash/omitBy';
 import { hasText } from '../../utilities/bytes';
 
 // Some PNG and WebP writers keep the prefix of the JPEG segment.
 const JPEG_PREFIX = 'Exif\0\0';
+// ExifReader's placeholder for a value whose offset lies outside the block.
+const FAULTY_VALUE = '<faulty value>';
 
 // Without this list, ExifReader copies every tag into an array, and a DNG's private data can be megabytes long.
 const TAG_NAMES = [
+    'ApertureValue',
     'Artist',
     'Copyright',
     'DateTimeDigitized',
@@ -25,9 +29,11 @@ const TAG_NAMES = [
     'LensModel',
     'Make',
     'Model',
+    'OffsetTimeDigitized',
     'OffsetTimeOriginal',
     'Orientation',
     'RecommendedExposureIndex',
+    'ShutterSpeedValue',
     'SubSecTimeOriginal',
 ];
 
@@ -41,7 +47,7 @@ export function readExifTags(exifBytes, tagNames = TAG_NAMES) {
             includeUnknown: true,
             includeTags: { exif: tagNames },
         });
-        return mapValues(exif, 'computed');
+        return omitBy(mapValues(exif, 'computed'), (value) => value === FAULTY_VALUE);
     } catch {
         // ExifReader throws for missing or malformed EXIF, and neither makes the photo unusable.
         return {};

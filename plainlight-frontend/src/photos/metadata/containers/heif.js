@@ -122,6 +122,7 @@ function parseFile(bytes) {
         // Some grid images have the profile only on their tiles.
         profile: readProfile(primaryProperties) ?? readProfile(allProperties),
         exifBytes: bytes,
+        xmpBytes: bytes,
     };
 }
 

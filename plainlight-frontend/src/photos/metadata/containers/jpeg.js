@@ -4,11 +4,11 @@ import { concatBytes, createView, encodeText, encodeUint16, hasText } from '../.
 import { assertWithinFile, createTruncatedError } from '../fileErrors';
 
 const MARKER_PREFIX = 0xff;
-const MARKERS = { soi: 0xd8, eoi: 0xd9, sos: 0xda, app0: 0xe0, app1: 0xe1, app2: 0xe2, app14: 0xee };
+const MARKERS = { soi: 0xd8, eoi: 0xd9, sos: 0xda, app0: 0xe0, app1: 0xe1, app2: 0xe2, app13: 0xed, app14: 0xee };
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2, 0xc3, 0xc9, 0xca, 0xcb];
 const EXIF_PREFIX = 'Exif\0\0';
 const ICC_PREFIX = 'ICC_PROFILE\0';
-const XMP_PREFIX = 'http://ns.adobe.com/xap/1.0/\0';
+const IPTC_PREFIX = 'Photoshop 3.0\0';
 const CMYK_COMPONENT_COUNT = 4;
 
 function hasSignature(bytes) {
@@ -78,7 +78,9 @@ function parseFile(bytes) {
         height: frame.getUint16(1),
         profile: frame.getUint8(5) === CMYK_COMPONENT_COUNT ? null : readProfile(segments),
         exifBytes: findPayloads(segments, MARKERS.app1, EXIF_PREFIX)[0],
-        xmpBytes: findPayloads(segments, MARKERS.app1, XMP_PREFIX)[0],
+        iptcBytes: findPayloads(segments, MARKERS.app13, IPTC_PREFIX)[0],
+        // Extended XMP and each appended image have packets of their own.
+        xmpBytes: bytes,
     };
 }
 

@@ -1,12 +1,14 @@
 import { unzlibSync, zlibSync } from 'fflate';
 import { getCicpProfile } from '../../../engine/color/cicpProfile';
 import { parseIccProfile } from '../../../engine/color/parseIccProfile';
-import { concatBytes, createView, encodeText, encodeUint32, hasText, readText } from '../../../utilities/bytes';
+import { concatBytes, createView, encodeText, encodeUint32, readText } from '../../../utilities/bytes';
 import { assertWithinFile } from '../fileErrors';
 
 const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const IMAGE_CHUNK_TYPES = ['IHDR', 'PLTE', 'tRNS', 'IDAT', 'IEND'];
-const XMP_KEYWORD = 'XML:com.adobe.xmp\0';
+const TEXT_CHUNK_TYPES = ['tEXt', 'zTXt', 'iTXt'];
+const XMP_KEYWORD = /^XML:com\.adobe\.xmp\0/;
+const LEGACY_XMP_KEYWORD = /^Raw profile type xmp\0/;
 const LEGACY_EXIF_KEYWORD = /^Raw profile type (exif|APP1)\0/;
 const ALPHA_FLAG = 4;
 const CRC_POLYNOMIAL = 0xedb88320;
@@ -34,42 +36,64 @@ function splitChunks(bytes) {
     return chunks;
 }
 
-/** Inflates an iCCP or zTXt payload: a keyword, a null, a method byte and a zlib stream. */
-function inflatePayload(payload) {
-    return unzlibSync(payload.subarray(payload.indexOf(0) + 2), { out: new Uint8Array(MAX_INFLATED_LENGTH) });
-}
-
-/** ImageMagick, GIMP and darktable store EXIF as text: a name line, a length line, then lines of hexadecimal. */
-function readLegacyExif(chunks) {
-    const chunk = chunks.find(
-        ({ type, payload }) => ['tEXt', 'zTXt'].includes(type) && LEGACY_EXIF_KEYWORD.test(readText(payload, 0, 32)),
-    );
-    if (!chunk) {
-        return undefined;
+/** Returns no bytes for a damaged stream, because the pixels beside it are still usable. */
+function inflateMetadata(stream) {
+    try {
+        return unzlibSync(stream, { out: new Uint8Array(MAX_INFLATED_LENGTH) });
+    } catch {
+        return new Uint8Array();
     }
-    const lines = readText(chunk.type === 'zTXt' ? inflatePayload(chunk.payload) : chunk.payload).split('\n');
-    return Uint8Array.from(lines.slice(3).join('').match(/../g) ?? [], (digits) => parseInt(digits, 16));
 }
 
-function readProfile(cicpPayload, iccPayload) {
+function skipString(bytes) {
+    return bytes.subarray(bytes.indexOf(0) + 1);
+}
+
+/** Returns the content of a tEXt, zTXt, iTXt or iCCP chunk, which follows a null-terminated keyword. */
+function readChunkContent({ type, payload }) {
+    const body = skipString(payload);
+    if (type === 'iTXt') {
+        // A compression flag and method, a language tag and a translated keyword come first.
+        const content = skipString(skipString(body.subarray(2)));
+        return body[0] ? inflateMetadata(content) : content;
+    }
+    return type === 'tEXt' ? body : inflateMetadata(body.subarray(1));
+}
+
+function findTextContent(chunks, keywordPattern) {
+    const chunk = chunks.find(
+        ({ type, payload }) => TEXT_CHUNK_TYPES.includes(type) && keywordPattern.test(readText(payload, 0, 32)),
+    );
+    return chunk && readChunkContent(chunk);
+}
+
+/** ImageMagick, GIMP and darktable store metadata as text: a name line, a length line, then lines of hexadecimal. */
+function readLegacyMetadata(chunks, keywordPattern) {
+    const content = findTextContent(chunks, keywordPattern);
+    const digitPairs = content && readText(content).split('\n').slice(3).join('').match(/../g);
+    return digitPairs && Uint8Array.from(digitPairs, (digits) => parseInt(digits, 16));
+}
+
+function readProfile(cicpPayload, iccChunk) {
     if (cicpPayload) {
         return getCicpProfile(cicpPayload[0], cicpPayload[1]);
     }
-    return iccPayload && parseIccProfile(inflatePayload(iccPayload));
+    return iccChunk && parseIccProfile(readChunkContent(iccChunk));
 }
 
 function parseFile(bytes) {
     const chunks = splitChunks(bytes);
-    const findPayload = (type) => chunks.find((chunk) => chunk.type === type)?.payload;
+    const findChunk = (type) => chunks.find((chunk) => chunk.type === type);
+    const findPayload = (type) => findChunk(type)?.payload;
     const header = createView(findPayload('IHDR'));
     return {
         format: 'png',
         width: header.getUint32(0),
         height: header.getUint32(4),
         hasAlpha: Boolean(header.getUint8(9) & ALPHA_FLAG || findPayload('tRNS')),
-        profile: readProfile(findPayload('cICP'), findPayload('iCCP')),
-        exifBytes: findPayload('eXIf') ?? readLegacyExif(chunks),
-        xmpBytes: chunks.find(({ type, payload }) => type === 'iTXt' && hasText(payload, XMP_KEYWORD))?.payload,
+        profile: readProfile(findPayload('cICP'), findChunk('iCCP')),
+        exifBytes: findPayload('eXIf') ?? readLegacyMetadata(chunks, LEGACY_EXIF_KEYWORD),
+        xmpBytes: findTextContent(chunks, XMP_KEYWORD) ?? readLegacyMetadata(chunks, LEGACY_XMP_KEYWORD),
     };
 }
 
