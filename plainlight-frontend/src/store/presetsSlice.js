@@ -1,6 +1,7 @@
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
-import { createUniquePresetName } from '../edits/presets/presetName';
+import noop from 'lodash/noop';
+import { createUniquePresetName, normalizePresetName } from '../edits/presets/presetName';
 import { deletePresetRecord, listPresetRecords, writePresetRecord } from '../photos/presets/presetRecords';
 import { readPresetFile } from '../photos/presets/readPresetFile';
 import { createId } from '../utilities/createId';
@@ -47,15 +48,17 @@ export function importPreset(pickedFile) {
     return async (dispatch, getState, { externalFiles }) => {
         try {
             const { name, params, ignored } = await readPresetFile(externalFiles, pickedFile);
+            // The stored name may end in a number that made it unique.
             const duplicate = selectUserPresets(getState()).find(
-                (other) => other.name === name && isEqual(other.params, params),
+                (other) => other.name.startsWith(normalizePresetName(name)) && isEqual(other.params, params),
             );
             const preset = duplicate ?? (await dispatch(savePreset({ name, params })));
             return { name: preset.name, ignored };
         } catch (error) {
             return { name: pickedFile.name, errorMessage: getUserMessage(error, "Couldn't import this file.") };
         } finally {
-            await externalFiles.release(pickedFile.uri);
+            // The picker's copy is in the cache directory, where the system removes it if this fails.
+            await externalFiles.release(pickedFile.uri).catch(noop);
         }
     };
 }
