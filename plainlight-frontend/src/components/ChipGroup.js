@@ -1,8 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import ChoiceChip from './ChoiceChip';
+import { ScrollView, StyleSheet } from 'react-native';
+import RadioChips from './RadioChips';
 
-/** A scrolling row of exclusive choices. Each option is `{value, label, disabled?}`. */
-export default function ChipGroup({ label, options, value, onChange, style }) {
+/** RadioChips in a scrolling row. */
+export default function ChipGroup({ style, ...radioProps }) {
     return (
         <ScrollView
             horizontal
@@ -10,17 +10,7 @@ export default function ChipGroup({ label, options, value, onChange, style }) {
             keyboardShouldPersistTaps="handled"
             style={[styles.scroller, style]}
         >
-            <View role="radiogroup" aria-label={label} style={styles.row}>
-                {options.map((option) => (
-                    <ChoiceChip
-                        key={option.value}
-                        label={option.label}
-                        selected={option.value === value}
-                        disabled={option.disabled}
-                        onPress={() => onChange(option.value)}
-                    />
-                ))}
-            </View>
+            <RadioChips {...radioProps} style={styles.row} />
         </ScrollView>
     );
 }

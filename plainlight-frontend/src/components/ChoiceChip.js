@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { BAR_FONT_SCALE_LIMIT, MIN_TARGET_SIZE } from '../styles/theme';
+import { BAR_FONT_SCALE_LIMIT, MIN_TARGET_SIZE, sharedStyles } from '../styles/theme';
 
 /** A pill inside a full-size touch target. It is a radio button if `selected` is given, and a button otherwise. */
 export default function ChoiceChip({ label, accessibilityLabel = label, selected, disabled = false, onPress }) {
@@ -12,7 +12,7 @@ export default function ChoiceChip({ label, accessibilityLabel = label, selected
             aria-checked={selected}
             disabled={disabled}
             onPress={onPress}
-            style={({ pressed }) => [styles.target, pressed && styles.pressed, disabled && styles.disabled]}
+            style={({ pressed }) => [styles.target, pressed && sharedStyles.pressed, disabled && styles.disabled]}
         >
             <View style={[styles.pill, { backgroundColor: selected ? colors.primary : colors.secondaryContainer }]}>
                 <Text
@@ -30,6 +30,5 @@ export default function ChoiceChip({ label, accessibilityLabel = label, selected
 const styles = StyleSheet.create({
     target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, justifyContent: 'center' },
     pill: { alignItems: 'center', borderRadius: 20, paddingHorizontal: 13, paddingVertical: 6 },
-    pressed: { opacity: 0.7 },
     disabled: { opacity: 0.35 },
 });

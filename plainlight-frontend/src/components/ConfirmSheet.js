@@ -2,10 +2,11 @@ import { Text } from 'react-native-paper';
 import ActionButton from './ActionButton';
 import BottomSheet from './BottomSheet';
 
-/** Asks before an action. `children` are further buttons, placed between the confirm and cancel buttons. */
+/** Asks before an action. `details` follow the message, and `children` are buttons between confirm and cancel. */
 export default function ConfirmSheet({
     title,
     message,
+    details,
     confirmLabel,
     cancelLabel = 'Cancel',
     onConfirm,
@@ -22,6 +23,7 @@ export default function ConfirmSheet({
     return (
         <BottomSheet title={title} onDismiss={onCancel} footer={buttons}>
             <Text variant="bodyLarge">{message}</Text>
+            {details}
         </BottomSheet>
     );
 }

@@ -1,7 +1,6 @@
 import orderBy from 'lodash/orderBy';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import ActionButton from '../components/ActionButton';
 import IconAction from '../components/IconAction';
@@ -12,11 +11,12 @@ import PurgeSheet from '../components/library/PurgeSheet';
 import SelectionHeader from '../components/library/SelectionHeader';
 import { useLibraryActions } from '../components/library/useLibraryActions';
 import { useSelection } from '../components/library/useSelection';
+import MutedText from '../components/MutedText';
 import ScreenContainer from '../components/ScreenContainer';
 import { getDaysLeft } from '../photos/library/binRetention';
 import { selectTrashedPhotos } from '../store/librarySlice';
 import { selectSettings } from '../store/settingsSlice';
-import { palette, sharedStyles } from '../styles/theme';
+import { sharedStyles } from '../styles/theme';
 import { formatCount } from '../utilities/formatCount';
 
 export default function RecycleBinScreen({ navigation }) {
@@ -61,7 +61,7 @@ export default function RecycleBinScreen({ navigation }) {
             {photos.length > 0 ? (
                 <>
                     <View style={[sharedStyles.row, styles.summary]}>
-                        <Text style={styles.retention}>{retentionMessage}</Text>
+                        <MutedText style={sharedStyles.fill}>{retentionMessage}</MutedText>
                         <ActionButton
                             variant="text"
                             label="Empty bin"
@@ -85,5 +85,4 @@ export default function RecycleBinScreen({ navigation }) {
 
 const styles = StyleSheet.create({
     summary: { paddingLeft: 15, paddingVertical: 6 },
-    retention: { flex: 1, color: palette.muted },
 });

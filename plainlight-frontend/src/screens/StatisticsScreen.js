@@ -5,13 +5,14 @@ import { useSelector } from 'react-redux';
 import BottomBar from '../components/BottomBar';
 import HeaderBand from '../components/HeaderBand';
 import LibraryPlaceholder from '../components/library/LibraryPlaceholder';
+import MutedText from '../components/MutedText';
 import ScreenContainer from '../components/ScreenContainer';
 import SectionCard from '../components/SectionCard';
 import MonthChart from '../components/statistics/MonthChart';
 import RankingChart from '../components/statistics/RankingChart';
 import { computeStatistics } from '../photos/library/computeStatistics';
 import { selectAllPhotos } from '../store/librarySlice';
-import { palette, sharedStyles } from '../styles/theme';
+import { sharedStyles } from '../styles/theme';
 
 export default function StatisticsScreen() {
     const photos = useSelector(selectAllPhotos);
@@ -32,11 +33,11 @@ export default function StatisticsScreen() {
                     </SectionCard>
                     <SectionCard title="Focal lengths">
                         <RankingChart bars={focalLengths} />
-                        <Text variant="bodySmall" style={styles.note}>
+                        <MutedText variant="bodySmall">
                             {focalLengths.length > 0
                                 ? '35 mm equivalent'
                                 : "Your camera hasn't recorded a focal length."}
-                        </Text>
+                        </MutedText>
                     </SectionCard>
                     <SectionCard title="Aspect ratios">
                         <RankingChart bars={aspects} />
@@ -60,5 +61,4 @@ export default function StatisticsScreen() {
 
 const styles = StyleSheet.create({
     cards: { padding: 12, gap: 12 },
-    note: { color: palette.muted },
 });

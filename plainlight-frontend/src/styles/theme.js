@@ -75,6 +75,7 @@ export const sharedStyles = StyleSheet.create({
     fill: { flex: 1 },
     centered: { alignItems: 'center', justifyContent: 'center' },
     row: { flexDirection: 'row', alignItems: 'center' },
+    pressed: { opacity: 0.6 },
     /** Keeps forms and cards readable on a tablet. */
     column: { width: '100%', maxWidth: 560, alignSelf: 'center' },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { palette, sharedStyles } from '../../styles/theme';
+import { sharedStyles } from '../../styles/theme';
+import MutedText from '../MutedText';
 import Slider from '../slider/Slider';
 
 /** Shows the zoom as a factor, or as a percentage of the range if the camera does not report its factors. */
@@ -26,9 +26,7 @@ export default function ZoomSlider({ zoom, capabilities: { zoomRange, isZoomCali
         <View style={[sharedStyles.column, styles.row]}>
             {sliderProps && <Slider label="Zoom" {...sliderProps} onPreview={sliderProps.onCommit} />}
             {!sliderProps && isRunning && (
-                <Text variant="bodyMedium" style={styles.unavailable}>
-                    No zoom with this camera and format
-                </Text>
+                <MutedText style={styles.unavailable}>No zoom with this camera and format</MutedText>
             )}
         </View>
     );
@@ -36,5 +34,5 @@ export default function ZoomSlider({ zoom, capabilities: { zoomRange, isZoomCali
 
 const styles = StyleSheet.create({
     row: { minHeight: 56, justifyContent: 'center', paddingHorizontal: 28 },
-    unavailable: { color: palette.mutedOnDark, textAlign: 'center' },
+    unavailable: { textAlign: 'center' },
 });

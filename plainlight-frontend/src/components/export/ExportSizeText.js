@@ -1,10 +1,10 @@
 import compact from 'lodash/compact';
 import { useEffect, useState } from 'react';
-import { Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { selectPhotoById } from '../../store/librarySlice';
 import { getUserMessage } from '../../utilities/UserError';
 import { useServices } from '../../utilities/useServices';
+import MutedText from '../MutedText';
 import { REDUCED_SIZE_MESSAGE } from './exportMessages';
 
 function describeSize({ width, height, isReduced }) {
@@ -14,7 +14,6 @@ function describeSize({ width, height, isReduced }) {
 /** States the pixel size that `job` will be exported at. A RAW preview's size is unknown until it is decoded. */
 export default function ExportSizeText({ job, longEdge }) {
     const { exporter } = useServices();
-    const { colors } = useTheme();
     const hasRawPreview = useSelector((state) => job.photoIds.some((id) => selectPhotoById(state, id)?.isRawPreview));
     const [text, setText] = useState('…');
 
@@ -30,8 +29,6 @@ export default function ExportSizeText({ job, longEdge }) {
     }, [exporter, job, longEdge]);
 
     return (
-        <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-            {hasRawPreview ? 'Made from the preview inside the RAW file, which may be small.' : text}
-        </Text>
+        <MutedText>{hasRawPreview ? 'Made from the preview inside the RAW file, which may be small.' : text}</MutedText>
     );
 }

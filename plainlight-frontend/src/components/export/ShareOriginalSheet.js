@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { sharedStyles } from '../../styles/theme';
-import ActionButton from '../ActionButton';
-import BottomSheet from '../BottomSheet';
+import ConfirmSheet from '../ConfirmSheet';
 
+const WARNING = 'An original goes without your edits and with nothing removed.';
+const CONTENTS_INTRODUCTION = 'Whoever gets it also gets:';
+const NO_CONTENTS_MESSAGE =
+    'Plainlight found no location, serial number or motion video, but cameras can store other details.';
 const CONTENT_ROWS = {
     location: { icon: 'map-marker', label: 'Location' },
     serialNumbers: { icon: 'barcode', label: 'Serial numbers of your camera or lens' },
@@ -15,32 +18,24 @@ const CONTENT_ROWS = {
 export default function ShareOriginalSheet({ fileCount, contents, onConfirm, onCancel }) {
     const { colors } = useTheme();
     const isSingle = fileCount === 1;
-    const buttons = (
-        <>
-            <ActionButton label={isSingle ? 'Share original' : 'Share originals'} onPress={onConfirm} />
-            <ActionButton variant="text" label="Cancel" onPress={onCancel} />
-        </>
-    );
-    return (
-        <BottomSheet
-            title={isSingle ? 'Share the original file?' : `Share ${fileCount} original files?`}
-            onDismiss={onCancel}
-            footer={buttons}
-        >
-            <Text variant="bodyLarge">
-                {contents.length > 0
-                    ? 'An original goes without your edits and with nothing removed. Whoever gets it also gets:'
-                    : 'An original goes without your edits and with nothing removed. Plainlight found no location, serial number or motion video, but cameras can store other details.'}
+    const contentRows = contents.map((content) => (
+        <View key={content} style={styles.contentRow}>
+            <Icon source={CONTENT_ROWS[content].icon} size={22} color={colors.primary} />
+            <Text variant="titleMedium" style={sharedStyles.fill}>
+                {CONTENT_ROWS[content].label}
             </Text>
-            {contents.map((content) => (
-                <View key={content} style={styles.contentRow}>
-                    <Icon source={CONTENT_ROWS[content].icon} size={22} color={colors.primary} />
-                    <Text variant="titleMedium" style={sharedStyles.fill}>
-                        {CONTENT_ROWS[content].label}
-                    </Text>
-                </View>
-            ))}
-        </BottomSheet>
+        </View>
+    ));
+
+    return (
+        <ConfirmSheet
+            title={isSingle ? 'Share the original file?' : `Share ${fileCount} original files?`}
+            message={`${WARNING} ${contents.length > 0 ? CONTENTS_INTRODUCTION : NO_CONTENTS_MESSAGE}`}
+            details={contentRows}
+            confirmLabel={isSingle ? 'Share original' : 'Share originals'}
+            onConfirm={onConfirm}
+            onCancel={onCancel}
+        />
     );
 }
 

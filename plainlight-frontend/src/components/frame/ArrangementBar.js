@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { LAYOUTS } from '../../engine/frames/frameOptions';
-import { palette, sharedStyles } from '../../styles/theme';
+import { sharedStyles } from '../../styles/theme';
 import ChoiceChip from '../ChoiceChip';
 import IconAction from '../IconAction';
+import MutedText from '../MutedText';
 
 function getHint(frame, photos = []) {
     const hasNoDetails = photos.some(({ details }) => !Object.values(details).some(Boolean));
@@ -20,9 +21,9 @@ export default function ArrangementBar({ draft, photos }) {
     return (
         <View style={[sharedStyles.centered, styles.bar]}>
             {pages.length === 1 && layout.photoCount === 1 && (
-                <Text variant="bodySmall" style={styles.hint}>
+                <MutedText variant="bodySmall" style={styles.hint}>
                     {getHint(frame, photos)}
-                </Text>
+                </MutedText>
             )}
             {pages.length > 1 && (
                 <>
@@ -51,5 +52,5 @@ export default function ArrangementBar({ draft, photos }) {
 
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, paddingHorizontal: 12 },
-    hint: { marginBottom: 8, color: palette.mutedOnDark, textAlign: 'center' },
+    hint: { marginBottom: 8, textAlign: 'center' },
 });

@@ -1,16 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { palette } from '../../styles/theme';
+import MutedText from '../MutedText';
 
 export default function FileProblem({ name, reason }) {
     return (
         <View>
             <Text variant="titleSmall">{name}</Text>
-            <Text style={styles.reason}>{reason}</Text>
+            <MutedText>{reason}</MutedText>
         </View>
     );
 }
-
-const styles = StyleSheet.create({
-    reason: { color: palette.muted },
-});

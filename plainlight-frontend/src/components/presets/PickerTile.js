@@ -9,7 +9,7 @@ export default function PickerTile({ caption, selected = false, children, ...pre
         <Pressable
             role="button"
             aria-label={caption}
-            style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.tile, pressed && sharedStyles.pressed]}
             {...pressableProps}
         >
             <View style={[styles.outline, selected && { borderColor: colors.primary }]}>
@@ -31,7 +31,6 @@ export default function PickerTile({ caption, selected = false, children, ...pre
 
 const styles = StyleSheet.create({
     tile: { width: 80, gap: 2 },
-    pressed: { opacity: 0.7 },
     outline: { padding: 2, borderWidth: 2, borderRadius: 16, borderColor: 'transparent' },
     square: { width: 72, height: 72, borderRadius: 12, overflow: 'hidden' },
     caption: { textAlign: 'center' },

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { FORMAT_LABELS } from '../../photos/library/formatLabels';
 import { useServices } from '../../utilities/useServices';
+import MutedText from '../MutedText';
 import SectionCard from '../SectionCard';
 import { CAMERA_MENUS } from './cameraMenus';
 import ChoiceSetting from './ChoiceSetting';
-import SettingsNote from './SettingsNote';
 import SwitchSetting from './SwitchSetting';
 import { useSettings } from './useSettings';
 
@@ -47,7 +47,7 @@ export default function CameraSettingsCard() {
                 />
             </View>
             {settings.defaultFormat !== 'jpeg' && (
-                <SettingsNote>{`A camera without ${FORMAT_LABELS[settings.defaultFormat]} uses the best format it has.`}</SettingsNote>
+                <MutedText>{`A camera without ${FORMAT_LABELS[settings.defaultFormat]} uses the best format it has.`}</MutedText>
             )}
         </SectionCard>
     );

@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
-import { palette } from '../../styles/theme';
+import { Pressable } from 'react-native';
+import { Icon } from 'react-native-paper';
+import { palette, sharedStyles } from '../../styles/theme';
 import { useMenu } from '../../utilities/useMenu';
+import MutedText from '../MutedText';
 import SettingRow from './SettingRow';
 
 /** Each of `options` is `{value, label}`. */
@@ -13,20 +14,13 @@ export default function ChoiceSetting({ icon, label, options, value, onChange })
         <Pressable
             role="button"
             aria-label={`${label}: ${valueLabel}`}
-            style={({ pressed }) => pressed && styles.pressed}
+            style={({ pressed }) => pressed && sharedStyles.pressed}
             onPress={() => showMenu(label, menuItems)}
         >
             <SettingRow icon={icon} label={label}>
-                <Text variant="bodyLarge" style={styles.value}>
-                    {valueLabel}
-                </Text>
+                <MutedText variant="bodyLarge">{valueLabel}</MutedText>
                 <Icon source="chevron-right" size={22} color={palette.muted} />
             </SettingRow>
         </Pressable>
     );
 }
-
-const styles = StyleSheet.create({
-    pressed: { opacity: 0.6 },
-    value: { color: palette.muted },
-});

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useServices } from '../../utilities/useServices';
+import MutedText from '../MutedText';
 import SectionCard from '../SectionCard';
 import RetentionSetting from './RetentionSetting';
-import SettingsNote from './SettingsNote';
 import StorageUsage from './StorageUsage';
 import SwitchSetting from './SwitchSetting';
 import { useSettings } from './useSettings';
@@ -26,10 +26,10 @@ export default function LibrarySettingsCard() {
                 <RetentionSetting />
                 <StorageUsage />
             </View>
-            <SettingsNote>
+            <MutedText>
                 Your edits live only in Plainlight. Removing the app deletes them, along with any photo you have not
                 saved to the system library.
-            </SettingsNote>
+            </MutedText>
         </SectionCard>
     );
 }

@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator, Text } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { selectAllPhotos } from '../../store/librarySlice';
-import { palette } from '../../styles/theme';
 import { useServices } from '../../utilities/useServices';
+import MutedText from '../MutedText';
 import SettingRow from './SettingRow';
 
 function formatByteCount(byteCount) {
@@ -26,16 +25,10 @@ export default function StorageUsage() {
     return (
         <SettingRow icon="database-outline" label="Storage used">
             {usageText ? (
-                <Text variant="bodyLarge" style={styles.value}>
-                    {usageText}
-                </Text>
+                <MutedText variant="bodyLarge">{usageText}</MutedText>
             ) : (
                 <ActivityIndicator size={18} aria-label="Measuring storage" />
             )}
         </SettingRow>
     );
 }
-
-const styles = StyleSheet.create({
-    value: { color: palette.muted },
-});

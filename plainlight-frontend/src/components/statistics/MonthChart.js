@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { BAR_FONT_SCALE_LIMIT, palette } from '../../styles/theme';
 import { formatCount } from '../../utilities/formatCount';
+import MutedText from '../MutedText';
 
 const MAX_BAR_HEIGHT = 88;
 
@@ -36,9 +37,9 @@ export default function MonthChart({ months }) {
                             count === 0 && styles.emptyBar,
                         ]}
                     />
-                    <Text variant="bodySmall" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT} style={styles.label}>
+                    <MutedText variant="bodySmall" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT} style={styles.label}>
                         {`${label}\n${year === months[index - 1]?.year ? ' ' : year}`}
-                    </Text>
+                    </MutedText>
                 </View>
             ))}
         </ScrollView>
@@ -50,5 +51,5 @@ const styles = StyleSheet.create({
     column: { flexGrow: 1, minWidth: 36, alignItems: 'center', justifyContent: 'flex-end', gap: 4 },
     bar: { alignSelf: 'stretch', minHeight: 3, borderRadius: 7, backgroundColor: palette.berry },
     emptyBar: { backgroundColor: palette.hairline },
-    label: { color: palette.muted, textAlign: 'center' },
+    label: { textAlign: 'center' },
 });

@@ -1,8 +1,11 @@
 import isEqual from 'lodash/isEqual';
 import { formatParamValue } from 'plainlight-params';
-import { Pressable, StyleSheet } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
-import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
+import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+import { palette } from '../../../styles/theme';
+import CheckboxRow from '../../CheckboxRow';
+
+const ROUND_ICONS = { checked: 'check-circle', unchecked: 'circle-outline' };
 
 function formatValue(definition, value) {
     if (definition.type === 'curve') {
@@ -15,26 +18,20 @@ export default function PlanChangeRow({ change: { definition, before, after }, i
     const [beforeText, afterText] = [before, after].map((value) => formatValue(definition, value));
     const color = isEnabled ? palette.mint : palette.mutedOnDark;
     return (
-        <Pressable
-            role="checkbox"
-            aria-checked={isEnabled}
+        <CheckboxRow
+            label={definition.label}
             aria-label={`${definition.label}, from ${beforeText} to ${afterText}`}
-            style={({ pressed }) => [sharedStyles.row, styles.row, pressed && styles.pressed]}
-            onPress={onToggle}
+            checked={isEnabled}
+            icons={ROUND_ICONS}
+            onChange={onToggle}
         >
-            <Icon source={isEnabled ? 'check-circle' : 'circle-outline'} size={22} color={color} />
-            <Text variant="bodyLarge" style={sharedStyles.fill}>
-                {definition.label}
-            </Text>
             <Text variant="titleSmall" style={[{ color }, !isEnabled && styles.disabledValue]}>
                 {`${beforeText} → ${afterText}`}
             </Text>
-        </Pressable>
+        </CheckboxRow>
     );
 }
 
 const styles = StyleSheet.create({
-    row: { minHeight: MIN_TARGET_SIZE, gap: 10 },
-    pressed: { opacity: 0.6 },
     disabledValue: { textDecorationLine: 'line-through' },
 });

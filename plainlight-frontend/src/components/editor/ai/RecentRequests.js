@@ -26,7 +26,7 @@ export default function RecentRequests({ onOpen }) {
                     key={aiRequest.id}
                     role="button"
                     aria-label={`Reopen ${formatRequestTitle(aiRequest)}`}
-                    style={({ pressed }) => [sharedStyles.row, styles.row, pressed && styles.pressed]}
+                    style={({ pressed }) => [sharedStyles.row, styles.row, pressed && sharedStyles.pressed]}
                     onPress={() => onOpen(aiRequest)}
                 >
                     <Icon source="history" size={20} color={palette.mutedOnDark} />
@@ -42,5 +42,4 @@ export default function RecentRequests({ onOpen }) {
 
 const styles = StyleSheet.create({
     row: { minHeight: MIN_TARGET_SIZE, gap: 10, borderTopWidth: 1, borderTopColor: palette.control },
-    pressed: { opacity: 0.6 },
 });

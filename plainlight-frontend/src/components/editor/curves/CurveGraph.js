@@ -2,9 +2,9 @@ import minBy from 'lodash/minBy';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { Text } from 'react-native-paper';
 import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
 import { useLayoutSize } from '../../../utilities/useLayoutSize';
+import MutedText from '../../MutedText';
 import { CHANNEL_COLORS } from '../histogram/histogramPath';
 import { useEditGesture } from '../useEditGesture';
 import { useEditor } from '../useEditor';
@@ -79,9 +79,9 @@ export default function CurveGraph({ channel, counts, selectedIndex, buildChange
                             color={CHANNEL_COLORS[channel] ?? palette.white}
                             plotSize={plotSize}
                         />
-                        <Text aria-hidden variant="bodySmall" style={styles.readout}>
+                        <MutedText aria-hidden variant="bodySmall" style={styles.readout}>
                             {livePoints[selectedIndex]?.map(Math.round).join(' → ')}
-                        </Text>
+                        </MutedText>
                         {livePoints.map(renderPoint)}
                     </>
                 )}
@@ -91,5 +91,5 @@ export default function CurveGraph({ channel, counts, selectedIndex, buildChange
 }
 
 const styles = StyleSheet.create({
-    readout: { position: 'absolute', top: PLOT_INSET + 4, left: PLOT_INSET + 6, color: palette.mutedOnDark },
+    readout: { position: 'absolute', top: PLOT_INSET + 4, left: PLOT_INSET + 6 },
 });

@@ -5,11 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { mergeEdit } from '../../../edits/edit';
 import { computeHistogram } from '../../../engine/analysis/computeHistogram';
 import { useServices } from '../../../utilities/useServices';
-import ChoiceChip from '../../ChoiceChip';
 import IconAction from '../../IconAction';
+import RadioChips from '../../RadioChips';
 import { useEditor } from '../useEditor';
 import CurveGraph from './CurveGraph';
 import { isRemovablePoint, removeCurvePoint, splitWidestSegment } from './curvePoints';
+
+const CHANNEL_OPTIONS = Object.entries(CURVE_CHANNELS).map(([value, name]) => ({
+    value,
+    label: value.toUpperCase(),
+    accessibilityLabel: name,
+}));
 
 export default function CurvesPanel() {
     const { engine } = useServices();
@@ -44,17 +50,13 @@ export default function CurvesPanel() {
 
     return (
         <View style={styles.panel}>
-            <View role="radiogroup" aria-label="Channel" style={styles.sideColumn}>
-                {Object.entries(CURVE_CHANNELS).map(([key, name]) => (
-                    <ChoiceChip
-                        key={key}
-                        label={key.toUpperCase()}
-                        accessibilityLabel={name}
-                        selected={key === channel}
-                        onPress={() => selectChannel(key)}
-                    />
-                ))}
-            </View>
+            <RadioChips
+                label="Channel"
+                options={CHANNEL_OPTIONS}
+                value={channel}
+                onChange={selectChannel}
+                style={styles.sideColumn}
+            />
             <CurveGraph
                 channel={channel}
                 counts={channel === 'rgb' ? histogram.luma : histogram[channel]}

@@ -1,8 +1,9 @@
 import capitalize from 'lodash/capitalize';
 import { HUE_BANDS } from 'plainlight-params';
 import { useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { palette, sharedStyles } from '../../../styles/theme';
+import ColorSwatch from '../../ColorSwatch';
 import { useEditor } from '../useEditor';
 import SliderList from './SliderList';
 import { formatHslColor } from './trackColors';
@@ -14,20 +15,16 @@ export default function HslPanel() {
     function renderSwatch([band, hue]) {
         const isChanged = Object.values(hsl[band]).some((value) => value !== 0);
         return (
-            <Pressable
+            <ColorSwatch
                 key={band}
-                role="radio"
-                aria-label={isChanged ? `${capitalize(band)}, changed` : capitalize(band)}
-                aria-checked={band === selectedBand}
-                style={({ pressed }) => [sharedStyles.centered, styles.target, pressed && styles.pressed]}
+                label={isChanged ? `${capitalize(band)}, changed` : capitalize(band)}
+                color={formatHslColor(hue)}
+                ringColor={palette.white}
+                selected={band === selectedBand}
                 onPress={() => setSelectedBand(band)}
             >
-                <View style={[styles.ring, band === selectedBand && styles.selectedRing]}>
-                    <View style={[sharedStyles.centered, styles.swatch, { backgroundColor: formatHslColor(hue) }]}>
-                        {isChanged && <View style={styles.dot} />}
-                    </View>
-                </View>
-            </Pressable>
+                {isChanged && <View style={styles.dot} />}
+            </ColorSwatch>
         );
     }
 
@@ -51,10 +48,5 @@ export default function HslPanel() {
 const styles = StyleSheet.create({
     scroller: { flexGrow: 0, flexShrink: 0 },
     bands: { flexGrow: 1, justifyContent: 'center' },
-    target: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE },
-    pressed: { opacity: 0.7 },
-    ring: { padding: 3, borderRadius: 20, borderWidth: 2, borderColor: 'transparent' },
-    selectedRing: { borderColor: palette.white },
-    swatch: { width: 28, height: 28, borderRadius: 14 },
     dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: palette.darkroom },
 });

@@ -3,6 +3,7 @@ import { Text } from 'react-native-paper';
 import { formatCaptureTime } from '../../../photos/metadata/formatExif';
 import { BAR_FONT_SCALE_LIMIT, MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
 import IconAction from '../../IconAction';
+import MutedText from '../../MutedText';
 
 export default function DetailHeader({ photo, onBack, onToggleFavorite, onOpenExportOptions }) {
     return (
@@ -18,9 +19,9 @@ export default function DetailHeader({ photo, onBack, onToggleFavorite, onOpenEx
                 >
                     {formatCaptureTime(photo, 'd MMMM yyyy')}
                 </Text>
-                <Text variant="bodySmall" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT} style={styles.time}>
+                <MutedText variant="bodySmall" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
                     {formatCaptureTime(photo, 'HH:mm')}
-                </Text>
+                </MutedText>
             </View>
             <IconAction icon="file-export-outline" label="Export options" onPress={onOpenExportOptions} />
             <IconAction
@@ -38,5 +39,4 @@ const styles = StyleSheet.create({
     // Balances the second button on the right, and gives way to a long date.
     spacer: { width: MIN_TARGET_SIZE, flexShrink: 1 },
     title: { flexGrow: 1, alignItems: 'center' },
-    time: { color: palette.mutedOnDark },
 });

@@ -12,8 +12,8 @@ import {
     formatLensName,
     formatShutter,
 } from '../../../photos/metadata/formatExif';
-import { palette } from '../../../styles/theme';
 import BottomSheet from '../../BottomSheet';
+import MutedText from '../../MutedText';
 
 const MISSING_VALUE = '—';
 
@@ -46,9 +46,7 @@ export default function ExifSheet({ photo, onDismiss }) {
         <BottomSheet title="EXIF" onDismiss={onDismiss}>
             {listRows(photo).map(([label, value]) => (
                 <View key={label} accessible testID={`exif-${label}`} style={styles.row}>
-                    <Text variant="bodyLarge" style={styles.label}>
-                        {label}
-                    </Text>
+                    <MutedText variant="bodyLarge">{label}</MutedText>
                     <Text variant="bodyLarge" selectable style={styles.value}>
                         {value ?? MISSING_VALUE}
                     </Text>
@@ -60,6 +58,5 @@ export default function ExifSheet({ photo, onDismiss }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: 16, paddingVertical: 2 },
-    label: { color: palette.mutedOnDark },
     value: { flex: 1, textAlign: 'right' },
 });

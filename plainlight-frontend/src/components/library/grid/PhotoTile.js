@@ -28,7 +28,7 @@ function PhotoTile({ photo, size, caption, isNew, isSelected, onPress, onLongPre
                 sharedStyles.centered,
                 styles.tile,
                 { width: size, height: size },
-                pressed && styles.pressed,
+                pressed && sharedStyles.pressed,
             ]}
         >
             {photo.thumbnailPath ? (
@@ -68,7 +68,6 @@ const CORNER_RADIUS = 12;
 
 const styles = StyleSheet.create({
     tile: { borderRadius: CORNER_RADIUS, overflow: 'hidden', backgroundColor: palette.hairline },
-    pressed: { opacity: 0.7 },
     overlay: {
         justifyContent: 'space-between',
         padding: 3,
