@@ -6,7 +6,7 @@ import { Skia } from '@shopify/react-native-skia';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import memoize from 'lodash/memoize';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
@@ -35,10 +35,16 @@ SplashScreen.preventAutoHideAsync();
 const Stack = createNativeStackNavigator();
 const PAPER_SETTINGS = { icon: DecorativeIcon };
 
+// Android mounts App again in the same process whenever it recreates the activity, as after a change of font size.
+// A second library would then run its recovery and its queue on files that the first is still writing.
+const getRuntimeAndStore = memoize((services) => {
+    const runtime = createRuntime({ ...services, Skia });
+    return { runtime, store: createStore(runtime) };
+});
+
 /** `services` holds the device adapters; `createPhoneServices` lists them. */
 export default function App({ services }) {
-    const [runtime] = useState(() => createRuntime({ ...services, Skia }));
-    const [store] = useState(() => createStore(runtime));
+    const { runtime, store } = getRuntimeAndStore(services);
     const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...MaterialCommunityIcons.font });
 
     if (!areFontsLoaded && !fontError) {

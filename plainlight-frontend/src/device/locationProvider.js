@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { requestUnlessGranted } from './requestUnlessGranted';
 
 const MAX_CACHED_FIX_AGE_MS = 120_000;
 const WATCH_OPTIONS = {
@@ -10,7 +11,8 @@ const WATCH_OPTIONS = {
 
 export const locationProvider = {
     getPermission: Location.getForegroundPermissionsAsync,
-    requestPermission: Location.requestForegroundPermissionsAsync,
+    requestPermission: () =>
+        requestUnlessGranted(Location.getForegroundPermissionsAsync, Location.requestForegroundPermissionsAsync),
 
     /** Calls `onLocation({lat, lon})` with a recent cached fix and each new one. Resolves with `unsubscribe`. */
     async subscribe(onLocation) {

@@ -1,11 +1,15 @@
-import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
+import { requestUnlessGranted } from './requestUnlessGranted';
 
 const IS_WRITE_ONLY = true;
 
 export const systemLibrary = {
     /** Asks for add-only access. Android 13 and later grant it without a prompt. */
     async requestPermission() {
-        const { granted } = await requestPermissionsAsync(IS_WRITE_ONLY);
+        const { granted } = await requestUnlessGranted(
+            () => getPermissionsAsync(IS_WRITE_ONLY),
+            () => requestPermissionsAsync(IS_WRITE_ONLY),
+        );
         return granted;
     },
 
