@@ -1,4 +1,5 @@
 const path = require('node:path');
+const withAndroidBackupRules = require('./plugins/withAndroidBackupRules');
 const withAndroidShortcuts = require('./plugins/withAndroidShortcuts');
 
 const CAMERA_PURPOSE = 'Plainlight uses the camera to show the viewfinder and take your photos.';
@@ -75,7 +76,7 @@ module.exports = {
             'expo-media-library',
             { photosPermission: IMPORT_PURPOSE, savePhotosPermission: SAVE_PURPOSE, granularPermissions: [] },
         ],
-        ['expo-secure-store', { faceIDPermission: false }],
+        ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
         // Only the pedometer needs the motion permission.
         ['expo-sensors', { motionPermission: false }],
         [
@@ -84,6 +85,7 @@ module.exports = {
         ],
         ['expo-sqlite', { enableFTS: false }],
         ['@bacons/apple-targets', { root: resolvePath('targets') }],
+        withAndroidBackupRules,
         withAndroidShortcuts,
     ],
     extra: { backendUrl: process.env.BACKEND_URL },

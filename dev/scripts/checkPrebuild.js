@@ -1,5 +1,5 @@
 // Generates the native projects of the app and of the dev entry in a temporary directory, and checks their
-// shortcuts, URL scheme and permissions. It needs neither Xcode nor the Android SDK.
+// shortcuts, URL scheme, permissions and backup rules. It needs neither Xcode nor the Android SDK.
 const assert = require('node:assert/strict');
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
@@ -82,6 +82,13 @@ async function checkAndroidProject(outputDirectory) {
     assert.deepEqual(await listMergedPermissions(manifest), EXPECTED_ANDROID_PERMISSIONS);
     assert.deepEqual(AndroidConfig.Scheme.getSchemesFromManifest(manifest), ['plainlight']);
     assert.equal(application.$['android:usesCleartextTraffic'], 'false');
+
+    assert.equal(application.$['android:fullBackupContent'], 'false');
+    const rulesPath = path.join(mainDirectory, `res/${application.$['android:dataExtractionRules'].slice(1)}.xml`);
+    const { 'data-extraction-rules': rules } = await XML.readXMLAsync({ path: rulesPath });
+    const listDomains = (entries) => entries.map(({ $ }) => $.domain);
+    assert.deepEqual(listDomains(rules['device-transfer'][0].include), ['file']);
+    assert.ok(listDomains(rules['cloud-backup'][0].exclude).includes('file'));
 
     const [tile] = application.service;
     const tileSourcePath = `java/${tile.$['android:name'].replaceAll('.', '/')}.kt`;
