@@ -79,7 +79,8 @@ export function createExporter(coreServices) {
     }
 
     async function shareText({ name, text, mimeType }) {
-        const fileName = name.replace(/[\\/:*?"<>|#%]/g, '_');
+        // expo-file-system leaves brackets and carets unescaped, and Android's URI parser rejects them.
+        const fileName = name.replace(/[\\/:*?"<>|#%[\]^]/g, '_');
         const path = `${createDirectoryPath()}/${fileName}`;
         await cacheFiles.writeText(path, text);
         await shareSheet.shareFiles([{ uri: cacheFiles.getUri(path), name: fileName, mimeType }]);

@@ -188,8 +188,8 @@ describe('temporary files', () => {
 
 test('shareText replaces the characters that a file name cannot hold', async () => {
     const { exporter, shares } = createTestExporter();
-    await exporter.shareText({ name: 'B/W #2.xmp', text: '<x/>', mimeType: 'application/xml' });
-    expect(shares[0][0].name).toBe('B_W _2.xmp');
+    await exporter.shareText({ name: 'B/W #2 [^].xmp', text: '<x/>', mimeType: 'application/xml' });
+    expect(shares[0][0].name).toBe('B_W _2 ___.xmp');
 });
 
 test('the original of a cropped photo is reported to hold the cropped parts', async () => {
