@@ -1,10 +1,11 @@
-import { useEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal, Text, ThemeProvider, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, sharedStyles } from '../styles/theme';
 import { useBackButton } from '../utilities/useBackButton';
 import { useNotice } from '../utilities/useNotice';
+import { useSheetRegistration } from '../utilities/useSheetRegistration';
 import IconAction from './IconAction';
 
 /** A modal panel, shown while mounted. It is not a native modal, so a share sheet or picker can open as it closes. */
@@ -15,6 +16,9 @@ export default function BottomSheet({ title, onDismiss, closesOnBackdrop = true,
     const insets = useSafeAreaInsets();
     const showNotice = useNotice();
     useBackButton(onDismiss);
+    useSheetRegistration();
+    // KeyboardAvoidingView ignores a keyboard that is open before it mounts. This precedes an autoFocus in the Portal.
+    useLayoutEffect(() => Keyboard.dismiss(), []);
     // An earlier notice would cover the sheet's buttons.
     useEffect(() => showNotice(null), [showNotice]);
     return (
@@ -23,6 +27,7 @@ export default function BottomSheet({ title, onDismiss, closesOnBackdrop = true,
                 <KeyboardAvoidingView
                     behavior="padding"
                     accessibilityViewIsModal
+                    onAccessibilityEscape={onDismiss}
                     style={[styles.overlay, { paddingTop: insets.top + 24 }]}
                 >
                     <Pressable

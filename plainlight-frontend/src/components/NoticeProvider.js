@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import uniqueId from 'lodash/uniqueId';
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
+import { Snackbar } from 'react-native-paper';
+import { useAnnouncement } from '../utilities/useAnnouncement';
 import { NoticeContext } from '../utilities/useNotice';
+import SheetHost from './SheetHost';
 
 const NOTICE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 7000;
@@ -14,6 +16,7 @@ const SHUTTER_CLEARANCE = 124;
 export default function NoticeProvider({ children }) {
     const navigation = useNavigation();
     const [notice, setNotice] = useState(null);
+    useAnnouncement(notice?.message);
     const showNotice = useCallback(
         (message, action) => {
             const bottom = navigation.getCurrentRoute()?.name === 'Camera' ? SHUTTER_CLEARANCE : BOTTOM_BAR_CLEARANCE;
@@ -34,7 +37,7 @@ export default function NoticeProvider({ children }) {
     return (
         <NoticeContext value={showNotice}>
             {/* Sheets mount in this host, so they can read NoticeContext and a notice draws above them. */}
-            <Portal.Host>{children}</Portal.Host>
+            <SheetHost>{children}</SheetHost>
             {notice && (
                 <Snackbar
                     key={notice.key}

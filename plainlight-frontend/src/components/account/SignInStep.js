@@ -1,5 +1,6 @@
 import { useController, useForm } from 'react-hook-form';
 import { Text, useTheme } from 'react-native-paper';
+import { useAnnouncement } from '../../utilities/useAnnouncement';
 import ActionButton from '../ActionButton';
 import InputRow from '../InputRow';
 import MutedText from '../MutedText';
@@ -10,6 +11,7 @@ export default function SignInStep({ title, message, defaultText = '', rules, in
     const { colors } = useTheme();
     const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { text: defaultText } });
     const { field, fieldState } = useController({ control, name: 'text', rules });
+    useAnnouncement(fieldState.error?.message);
 
     const submitForm = handleSubmit(async ({ text }) => {
         try {
@@ -32,7 +34,12 @@ export default function SignInStep({ title, message, defaultText = '', rules, in
                 onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
             />
             {fieldState.error && (
-                <Text role="alert" variant="bodyMedium" style={{ color: colors.error }}>
+                <Text
+                    role="alert"
+                    accessibilityLiveRegion="polite"
+                    variant="bodyMedium"
+                    style={{ color: colors.error }}
+                >
                     {fieldState.error.message}
                 </Text>
             )}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, sharedStyles } from '../../styles/theme';
+import { useBackButton } from '../../utilities/useBackButton';
 import ChipGroup from '../ChipGroup';
 import ChoiceChip from '../ChoiceChip';
 import IconAction from '../IconAction';
@@ -12,6 +13,7 @@ const BAR_HEIGHT = 56;
 export default function CameraTopBar({ options, capabilities, isInFront, onChangeOption }) {
     const [openMenuName, setOpenMenuName] = useState(null);
     const { isLocationOn, toggleLocation } = useLocationTagging(isInFront);
+    useBackButton(() => setOpenMenuName(null), isInFront && openMenuName !== null);
 
     function renderMenuButton([name, { label, choices }]) {
         const choice = choices.find(({ value }) => value === options[name]);
@@ -50,8 +52,9 @@ export default function CameraTopBar({ options, capabilities, isInFront, onChang
         );
     }
 
+    // The menu is the bar's sibling, because Android neither scrolls nor reads out a view outside its parent's bounds.
     return (
-        <View style={styles.container}>
+        <>
             <View style={[sharedStyles.column, sharedStyles.row, styles.bar]}>
                 {Object.entries(CAMERA_MENUS).map(renderMenuButton)}
                 <IconAction
@@ -62,15 +65,15 @@ export default function CameraTopBar({ options, capabilities, isInFront, onChang
                 />
             </View>
             {openMenuName && renderMenu(openMenuName)}
-        </View>
+        </>
     );
 }
 
 const styles = StyleSheet.create({
-    container: { zIndex: 1 },
     bar: { height: BAR_HEIGHT, justifyContent: 'space-between', paddingHorizontal: 8 },
     menu: {
         position: 'absolute',
+        zIndex: 1,
         top: BAR_HEIGHT,
         width: '100%',
         alignItems: 'center',

@@ -27,6 +27,7 @@ export default function LibraryButton() {
                 <Image
                     accessibilityLabel="Latest photo"
                     source={{ uri: files.getUri(thumbnailPath) }}
+                    cachePolicy="memory"
                     style={StyleSheet.absoluteFill}
                 />
             ) : null}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Text } from 'react-native-paper';
 import { getExposureLimits, resolveExposure, resolveZoom } from '../../photos/capture/cameraControls';
 import { palette, sharedStyles } from '../../styles/theme';
+import { useAnnouncement } from '../../utilities/useAnnouncement';
 import AspectFrame from './AspectFrame';
 import CompositionGrid from './CompositionGrid';
 import ExposureScale from './ExposureScale';
@@ -28,6 +29,7 @@ export default function Viewfinder({ cameraRef, session, options, shutter, isAct
     // Without a zoom range, each lens is a separate device, and selecting it reconfigures the camera.
     const fixedLens = capabilities.zoomRange ? null : zoom;
     const metering = useMetering(cameraRef, `${previewKey} ${options.format} ${fixedLens} ${isLive}`);
+    useAnnouncement(metering.isLocked ? 'Focus and exposure locked' : null);
 
     function addExposure(deltaEv) {
         const { min, max } = getExposureLimits(capabilities.exposureRange);
@@ -68,7 +70,13 @@ export default function Viewfinder({ cameraRef, session, options, shutter, isAct
                 <ExposureScale ev={ev} exposureRange={capabilities.exposureRange} onChange={setRequestedEv} />
                 {metering.target && <FocusReticle point={metering.target.point} isLocked={metering.isLocked} />}
                 {metering.isLocked && (
-                    <OverlayLabel role="alert" text="AE/AF LOCK" color={palette.ink} style={styles.lockBadge} />
+                    <OverlayLabel
+                        role="alert"
+                        aria-live="polite"
+                        text="AE/AF LOCK"
+                        color={palette.ink}
+                        style={styles.lockBadge}
+                    />
                 )}
                 {shutter.secondsLeft > 0 && (
                     <Text role="timer" aria-live="assertive" variant="displayLarge" style={styles.countdown}>

@@ -69,7 +69,7 @@ export default function ExportOptionsSheet({ jobs, onSubmit, onDismiss }) {
                         Include location in this share
                     </Text>
                     <Switch
-                        aria-label="Include location in this share"
+                        accessibilityLabel="Include location in this share"
                         value={keepLocation}
                         onValueChange={setKeepLocation}
                     />

@@ -4,7 +4,8 @@ import SettingRow from './SettingRow';
 export default function SwitchSetting({ icon, label, value, onChange }) {
     return (
         <SettingRow icon={icon} label={label}>
-            <Switch aria-label={label} value={value} onValueChange={onChange} />
+            {/* The native Switch ignores aria-label. */}
+            <Switch accessibilityLabel={label} value={value} onValueChange={onChange} />
         </SettingRow>
     );
 }

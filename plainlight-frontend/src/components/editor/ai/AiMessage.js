@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { palette, sharedStyles } from '../../../styles/theme';
+import { useAnnouncement } from '../../../utilities/useAnnouncement';
 import MutedText from '../../MutedText';
 
 /** A status inside the panel. `icon` is an icon name or a render function, and `children` follow the text. */
 export default function AiMessage({ icon, title, message, children }) {
+    useAnnouncement(title);
     return (
         <View style={styles.block}>
             <View role="alert" aria-live="polite" style={styles.row}>

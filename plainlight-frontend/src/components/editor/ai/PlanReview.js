@@ -6,6 +6,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { sharedStyles } from '../../../styles/theme';
+import { useAnnouncement } from '../../../utilities/useAnnouncement';
 import ActionButton from '../../ActionButton';
 import MutedText from '../../MutedText';
 import { useEditor } from '../useEditor';
@@ -23,6 +24,7 @@ export default function PlanReview({ suggestion: { request, plan, rationale }, o
     );
     const changes = listParamChanges(edit.params, plan);
     const enabledCount = listParamChanges(edit.params, params).length;
+    useAnnouncement(rationale);
 
     // `edit` is a dependency because an undo or redo ends the preview.
     useEffect(() => {
@@ -53,7 +55,7 @@ export default function PlanReview({ suggestion: { request, plan, rationale }, o
                     </Text>
                     <QuotaLabel />
                 </View>
-                <MutedText role="alert" aria-live="polite">
+                <MutedText role="alert" accessibilityLiveRegion="polite">
                     {rationale}
                 </MutedText>
                 {changes.length === 0 && <MutedText>No slider needs to change.</MutedText>}

@@ -2,6 +2,7 @@ import { PARAM_GROUPS } from 'plainlight-params';
 import { useController, useForm } from 'react-hook-form';
 import { HelperText } from 'react-native-paper';
 import { MAX_PRESET_NAME_LENGTH } from '../../../edits/presets/presetName';
+import { useAnnouncement } from '../../../utilities/useAnnouncement';
 import { getUserMessage } from '../../../utilities/UserError';
 import ActionButton from '../../ActionButton';
 import BottomSheet from '../../BottomSheet';
@@ -17,6 +18,7 @@ export default function PresetFormSheet({ title, defaultValues, onSubmit, onDism
     const { field: nameField } = useController({ control, name: 'name', rules: NAME_RULES });
     const { field: groupsField } = useController({ control, name: 'groups', rules: GROUP_RULES });
     const [firstError] = Object.values(formState.errors);
+    useAnnouncement(firstError?.message);
 
     const submitForm = handleSubmit(async (values) => {
         try {
@@ -39,13 +41,13 @@ export default function PresetFormSheet({ title, defaultValues, onSubmit, onDism
                 autoFocus
                 maxLength={MAX_PRESET_NAME_LENGTH}
                 returnKeyType="done"
-                value={nameField.value}
-
+                // A Portal passes props on one commit late, so with `value` a phone would revert each keystroke first.
+                defaultValue={defaultValues.name}
                 onChangeText={nameField.onChange}
                 onSubmitEditing={submitForm}
             />
             {firstError && (
-                <HelperText type="error" role="alert">
+                <HelperText type="error" role="alert" accessibilityLiveRegion="polite">
                     {firstError.message}
                 </HelperText>
             )}
