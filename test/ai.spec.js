@@ -28,6 +28,14 @@ test('a prompt sent while signed out is answered after the sign-in', async ({ pa
     await expect(page.getByRole('checkbox', { name: 'Temperature' })).toContainText('0 → −24');
 });
 
+test('a typed prompt survives a visit to another tab', async ({ page }) => {
+    await openAiTab(page);
+    await page.getByLabel('The look you want').fill('soft morning');
+    await openTab(page, 'Light');
+    await openTab(page, 'AI');
+    await expect(page.getByLabel('The look you want')).toHaveValue('soft morning');
+});
+
 test.describe('signed in', () => {
     test.beforeEach(async ({ page }) => {
         await openAiTab(page);
@@ -71,6 +79,13 @@ test.describe('signed in', () => {
         await getButton(page, 'Reopen “warm”').click();
         await expect(getButton(page, 'Apply')).toBeEnabled();
         await expect(page.getByText('9 left today')).toBeVisible();
+    });
+
+    test('a request stays pending while another tab is open', async ({ page }) => {
+        await sendPrompt(page, '#slow');
+        await openTab(page, 'Light');
+        await openTab(page, 'AI');
+        await expect(page.getByText('Looking at your photo…')).toBeVisible();
     });
 
     test('an exhausted quota shows the remaining count and the member benefit', async ({ page }) => {

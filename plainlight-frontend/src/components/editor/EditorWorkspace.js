@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -62,7 +62,6 @@ export default function EditorWorkspace() {
         detail: <GroupPanel group="detail" />,
         effects: <GroupPanel group="effects" />,
         crop: <CropPanel ratioId={ratioId} onRatioChange={setChosenRatioId} />,
-        ai: <AiPanel />,
     };
 
     function selectTab(nextTabId) {
@@ -107,8 +106,9 @@ export default function EditorWorkspace() {
                     </View>
                 </View>
                 <View style={[styles.panel, { height: getPanelHeight(tabId, windowHeight) }]}>
-                    <View key={panelId} style={[sharedStyles.fill, sharedStyles.column]}>
-                        {isPhotoShown && panels[panelId]}
+                    <View style={[sharedStyles.fill, sharedStyles.column]}>
+                        <Fragment key={panelId}>{isPhotoShown && panels[panelId]}</Fragment>
+                        <AiPanel isVisible={panelId === 'ai'} />
                     </View>
                 </View>
                 <EditorTabBar selectedId={panelId} onSelect={selectTab} />

@@ -1,14 +1,36 @@
+import { useEffect, useEffectEvent } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useNotice } from '../../../utilities/useNotice';
 import { useServices } from '../../../utilities/useServices';
 import { AI_UNAVAILABLE } from '../../account/quotaText';
-import { useEditor } from '../useEditor';
 import AiMessage from './AiMessage';
 import SuggestionFlow from './SuggestionFlow';
+import { useRequestForm } from './useRequestForm';
+import { useSuggestion } from './useSuggestion';
 
-export default function AiPanel() {
+const OUTCOME_MESSAGES = {
+    done: 'Your suggestion is ready in the AI tab',
+    failed: 'No suggestion this time. The AI tab says why.',
+};
+
+/** Stays mounted while another tab is open, so that the typed prompt and a pending request survive. */
+export default function AiPanel({ isVisible }) {
     const { aiService } = useServices();
-    const { photo } = useEditor();
+    const showNotice = useNotice();
+    const suggestionState = useSuggestion();
+    const form = useRequestForm(suggestionState);
+    const { status } = suggestionState.suggestion;
 
+    const announceOutcome = useEffectEvent((message) => {
+        if (message && !isVisible) {
+            showNotice(message);
+        }
+    });
+    useEffect(() => announceOutcome(OUTCOME_MESSAGES[status]), [status]);
+
+    if (!isVisible) {
+        return null;
+    }
     if (!aiService) {
         return (
             <ScrollView contentContainerStyle={styles.unavailable}>
@@ -16,8 +38,7 @@ export default function AiPanel() {
             </ScrollView>
         );
     }
-    // Unmounting aborts the request, so the key keeps a late response away from another photo.
-    return <SuggestionFlow key={photo.id} />;
+    return <SuggestionFlow form={form} {...suggestionState} />;
 }
 
 const styles = StyleSheet.create({

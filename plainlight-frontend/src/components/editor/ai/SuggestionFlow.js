@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { sharedStyles } from '../../../styles/theme';
 import { useFreshSession } from '../../account/useFreshSession';
 import ActionButton from '../../ActionButton';
@@ -12,8 +10,6 @@ import QuotaLabel from './QuotaLabel';
 import RecentRequests from './RecentRequests';
 import RequestHints from './RequestHints';
 import RequestStatus from './RequestStatus';
-import { useReferencePicker } from './useReferencePicker';
-import { useSuggestion } from './useSuggestion';
 
 const KIND_OPTIONS = [
     { value: 'describe', label: 'Describe a look' },
@@ -21,47 +17,17 @@ const KIND_OPTIONS = [
 ];
 const STEP_KINDS = { describe: 'ai', imitate: 'imitate' };
 
-export default function SuggestionFlow() {
-    const navigation = useNavigation();
+/** `form` is the result of `useRequestForm`, and the other props are those of `useSuggestion`. */
+export default function SuggestionFlow({ form, suggestion, sendRequest, clearSuggestion, reopenRequest }) {
     const session = useFreshSession();
     const { commitEdit } = useEditor();
-    const { suggestion, sendRequest, clearSuggestion, reopenRequest } = useSuggestion();
-    const [kind, setKind] = useState('describe');
-    const [prompt, setPrompt] = useState('');
+    const { kind, prompt, changeKind, changePrompt, sendPrompt, pickReference } = form;
     const isPending = suggestion.status === 'pending';
     const isIdle = suggestion.status === 'idle';
 
-    function submitRequest(request) {
-        Keyboard.dismiss();
-        // While signed out this fails as unauthorized, and `useSuggestion` resends it after the sign-in.
-        sendRequest(request);
-        if (!session) {
-            navigation.navigate('SignIn');
-        }
-    }
-
-    const pickReference = useReferencePicker((referenceFile) => submitRequest({ kind: 'imitate', referenceFile }));
-
-    // A retry repeats the failed request, so that request is dropped once the user composes another.
-    function clearFailure() {
-        if (suggestion.status === 'failed') {
-            clearSuggestion();
-        }
-    }
-
-    function changeKind(newKind) {
-        setKind(newKind);
-        clearFailure();
-    }
-
-    function changePrompt(newPrompt) {
-        setPrompt(newPrompt);
-        clearFailure();
-    }
-
     function applyPlan(params) {
         commitEdit({ params }, { kind: STEP_KINDS[suggestion.request.kind], note: suggestion.request.prompt });
-        setPrompt('');
+        changePrompt('');
         clearSuggestion();
     }
 
@@ -83,12 +49,7 @@ export default function SuggestionFlow() {
             </View>
             <View style={styles.body}>
                 {kind === 'describe' ? (
-                    <PromptField
-                        value={prompt}
-                        disabled={isPending}
-                        onChange={changePrompt}
-                        onSend={() => submitRequest({ kind, prompt: prompt.trim() })}
-                    />
+                    <PromptField value={prompt} disabled={isPending} onChange={changePrompt} onSend={sendPrompt} />
                 ) : (
                     <ActionButton
                         variant="secondary"
@@ -99,7 +60,7 @@ export default function SuggestionFlow() {
                     />
                 )}
                 {session && isIdle ? (
-                    <RequestHints kind={kind} onSelectPrompt={setPrompt} />
+                    <RequestHints kind={kind} onSelectPrompt={changePrompt} />
                 ) : (
                     <RequestStatus
                         suggestion={suggestion}
