@@ -32,7 +32,6 @@ async function applyPresetToAll(page) {
     await getOption(page, 'Clean').click();
     await getButton(page, 'Apply to 2 photos').click();
     await expect(page.getByText('Edited 2 photos')).toBeVisible();
-    await getButton(page, 'Cancel selection').click();
 }
 
 test.beforeEach(async ({ page }) => {
@@ -52,7 +51,6 @@ test('edits pasted onto a selection are one undoable step in each photo', async 
     await copyFirstPhotoEdit(page);
     await chooseSelectionAction(page, 'Paste edits');
     await expect(page.getByText('Edited 2 photos')).toBeVisible();
-    await getButton(page, 'Cancel selection').click();
     await openLightTab(page, 1);
     await expectSlider(page, 'Contrast', 20);
     await getButton(page, 'Undo').click();
@@ -64,6 +62,11 @@ test('a preset applies to every selected photo', async ({ page }) => {
     await applyPresetToAll(page);
     await openLightTab(page, 1);
     await expectSlider(page, 'Highlights', -24);
+});
+
+test('a batch edit ends the selection', async ({ page }) => {
+    await applyPresetToAll(page);
+    await expect(getButton(page, 'Select photos')).toBeVisible();
 });
 
 test("the notice's Undo reverts a batch edit", async ({ page }) => {

@@ -23,16 +23,26 @@ export default function SelectionActions({ photos, onEndSelection }) {
         trashPhotos(photoIds);
     }
 
+    function pasteOntoSelection() {
+        onEndSelection();
+        pasteEdit(photoIds);
+    }
+
+    function setSelectionFavorite(isFavorite) {
+        onEndSelection();
+        setFavorite(photoIds, isFavorite);
+    }
+
     function openMenu() {
         const areAllFavorites = photos.every((photo) => photo.favorite);
         showMenu(formatCount(photos.length, 'photo'), [
             { label: 'Export options', onPress: () => openExportOptions(photos) },
             { label: 'Frame', onPress: () => navigation.navigate('Frame', { photoIds }) },
-            { label: 'Paste edits', disabled: !canPaste, onPress: () => pasteEdit(photoIds) },
+            { label: 'Paste edits', disabled: !canPaste, onPress: pasteOntoSelection },
             { label: 'Apply a preset', onPress: () => setIsPresetSheetOpen(true) },
             {
                 label: areAllFavorites ? 'Remove from favorites' : 'Add to favorites',
-                onPress: () => setFavorite(photoIds, !areAllFavorites),
+                onPress: () => setSelectionFavorite(!areAllFavorites),
             },
         ]);
     }
@@ -48,7 +58,11 @@ export default function SelectionActions({ photos, onEndSelection }) {
             <ActionBar actions={actions} disabled={photos.length === 0} />
             {exportSheets}
             {isPresetSheetOpen && (
-                <ApplyPresetSheet photoIds={photoIds} onDismiss={() => setIsPresetSheetOpen(false)} />
+                <ApplyPresetSheet
+                    photoIds={photoIds}
+                    onApply={onEndSelection}
+                    onDismiss={() => setIsPresetSheetOpen(false)}
+                />
             )}
         </>
     );

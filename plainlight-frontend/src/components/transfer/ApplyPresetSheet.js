@@ -12,7 +12,7 @@ import PresetPicker from '../presets/PresetPicker';
 import { useBatchEdit } from './useBatchEdit';
 
 /** Offers the presets, each shown on the first of `photoIds`, and applies the chosen one to them all. */
-export default function ApplyPresetSheet({ photoIds, onDismiss }) {
+export default function ApplyPresetSheet({ photoIds, onApply, onDismiss }) {
     const editPhotos = useBatchEdit();
     const firstPhoto = useSelector((state) => selectPhotoById(state, photoIds[0]));
     const { source } = useWorkingSource(firstPhoto);
@@ -21,7 +21,7 @@ export default function ApplyPresetSheet({ photoIds, onDismiss }) {
 
     function applyPreset() {
         editPhotos(photoIds, (edit) => getPresetChanges(edit, preset), { kind: 'preset', note: preset.name });
-        onDismiss();
+        onApply();
     }
 
     return (
