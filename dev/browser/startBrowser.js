@@ -1,3 +1,5 @@
+import { acquireDatabaseLock } from './acquireDatabaseLock';
+
 // Skia tags its canvas as Display P3 although it draws sRGB values, which oversaturates every photo.
 function pinCanvasColorSpace() {
     Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', {
@@ -20,7 +22,7 @@ async function startFileServer() {
 
 export async function startBrowser() {
     pinCanvasColorSpace();
-    [globalThis.CanvasKit] = await Promise.all([globalThis.CanvasKitInit(), startFileServer()]);
+    [globalThis.CanvasKit] = await Promise.all([globalThis.CanvasKitInit(), startFileServer(), acquireDatabaseLock()]);
 
     // Required lazily, because Skia reads the CanvasKit global on import.
     if (new URLSearchParams(location.search).has('lab')) {

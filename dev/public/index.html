@@ -20,6 +20,17 @@
                 overflow: hidden;
                 user-select: none;
             }
+            #other-tab-notice {
+                padding: 24px;
+                border: none;
+                border-radius: 20px;
+                outline: none;
+                font: 16px sans-serif;
+                text-align: center;
+            }
+            #other-tab-notice h1 {
+                font-size: 20px;
+            }
             /* A desktop window shows the app at a phone's width. */
             @media (min-width: 840px) {
                 #root {
@@ -31,5 +42,9 @@
     </head>
     <body>
         <main id="root"></main>
+        <dialog id="other-tab-notice">
+            <h1>Plainlight is open in another tab</h1>
+            <p>Close that tab, and Plainlight opens here.</p>
+        </dialog>
     </body>
 </html>
