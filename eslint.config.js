@@ -23,6 +23,43 @@ const GLOBALS_MISSING_ON_PHONES = Object.keys({ ...globals.browser, ...globals.n
 );
 const TEST_FILES = ['**/*.test.js', '*/test/**'];
 
+const APP_DIRECTORY = 'plainlight-frontend/src';
+
+// Each layer of the app may import only those after it.
+const APP_LAYERS = [
+    'screens',
+    'components',
+    'store',
+    'device',
+    'api',
+    'photos',
+    'edits',
+    'engine',
+    'utilities',
+    'styles',
+].map((name) => `${APP_DIRECTORY}/${name}`);
+
+// Files under `target` may not import those under `from`.
+const FORBIDDEN_IMPORTS = [
+    ...APP_LAYERS.slice(1).map((target, index) => ({
+        target,
+        from: APP_LAYERS.slice(0, index + 1),
+        message: 'Imports follow the order of APP_LAYERS.',
+    })),
+    {
+        target: ['screens', 'components', 'store'].map((name) => `${APP_DIRECTORY}/${name}`),
+        from: `${APP_DIRECTORY}/device`,
+        message: "Take device adapters from useServices() or a thunk's third argument.",
+    },
+    {
+        target: ['plainlight-frontend', 'plainlight-backend', 'plainlight-params'],
+        from: ['dev', 'test', 'plainlight-frontend/test', 'plainlight-backend/test', 'plainlight-params/test'],
+        message: 'The product must work without dev/ and the tests.',
+    },
+    { target: ['plainlight-backend', 'plainlight-params'], from: 'plainlight-frontend' },
+    { target: ['plainlight-frontend', 'plainlight-params'], from: 'plainlight-backend' },
+];
+
 module.exports = defineConfig([
     globalIgnores(['dev/dist', 'dev/public/vendor', '**/.expo', 'test-results', '*/ios', '*/android']),
     expoConfig,
@@ -31,6 +68,15 @@ module.exports = defineConfig([
         rules: { curly: 'error', eqeqeq: ['error', 'smart'], 'prefer-const': 'error' },
     },
     { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+    {
+        files: ['plainlight-*/**/*.js'],
+        ignores: TEST_FILES,
+        rules: {
+            'import/no-restricted-paths': ['error', { basePath: __dirname, zones: FORBIDDEN_IMPORTS }],
+            // The rule above does not follow a workspace's link in node_modules.
+            'no-restricted-imports': ['error', { patterns: ['plainlight-*', '!plainlight-params'] }],
+        },
+    },
     {
         files: ['plainlight-frontend/{index,App}.js', 'plainlight-frontend/src/**', 'plainlight-params/**/*.js'],
         ignores: TEST_FILES,
