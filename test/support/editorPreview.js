@@ -37,7 +37,7 @@ export function getPreview(page) {
     return page.getByRole('img', { name: 'Preview', exact: true });
 }
 
-export async function readPreviewColor(page, point) {
+async function readPreviewColor(page, point) {
     return readImageColor(await getPreview(page).screenshot(), point);
 }
 

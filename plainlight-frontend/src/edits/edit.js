@@ -1,8 +1,9 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import { DEFAULT_PARAMS, mergeParams } from 'plainlight-params';
+import { FULL_RECT } from '../engine/geometry';
 
-export const DEFAULT_GEOMETRY = { cropRect: { x: 0, y: 0, w: 1, h: 1 }, rotationDeg: 0, flipH: false };
+export const DEFAULT_GEOMETRY = { cropRect: FULL_RECT, rotationDeg: 0, flipH: false };
 
 /** `presetBlend` is `{base, target}`, the partial Params at strength 0 and 100. It outlives a deleted preset. */
 export const DEFAULT_PRESET_STATE = { presetId: null, filterStrength: 100, presetBlend: null };

@@ -7,7 +7,7 @@ import { createId } from '../utilities/createId';
 import { DEFAULT_EDIT, getInitialEdit, mergeEdit } from './edit';
 
 export const FORMAT_VERSION = 1;
-export const RENDERING_VERSION = 1;
+const RENDERING_VERSION = 1;
 export const MAX_STEP_COUNT = 100;
 
 const EDIT_KEYS = Object.keys(DEFAULT_EDIT);

@@ -6,8 +6,11 @@ export function listChangedGroups(params) {
     return uniq(listParamChanges(DEFAULT_PARAMS, params).map(({ definition }) => definition.group));
 }
 
+export function listGroupPaths(groups) {
+    return PARAM_TABLE.filter(({ group }) => groups.includes(group)).map(({ path }) => path);
+}
+
 /** Returns partial Params that hold every param of `groups`, defaults included. */
 export function pickGroups(params, groups) {
-    const paths = PARAM_TABLE.filter(({ group }) => groups.includes(group)).map(({ path }) => path);
-    return pickParams(params, paths);
+    return pickParams(params, listGroupPaths(groups));
 }

@@ -1,5 +1,12 @@
 import { composeShader, getSwitchName, SWITCHABLE_SKSL } from './composeShader';
-import { chainMatrices, createScaleMatrix, getOutputSize, getOutputToSourceMatrix, splitRotation } from './geometry';
+import {
+    chainMatrices,
+    createScaleMatrix,
+    getLongEdge,
+    getOutputSize,
+    getOutputToSourceMatrix,
+    splitRotation,
+} from './geometry';
 import { getImageSize } from './gpu/rasterImages';
 import { scaleProgress } from './gpu/steps';
 import { loadReducedImage } from './maps/reducedImage';
@@ -12,10 +19,6 @@ import { areaSampling, createReducedSampling, cubicSampling, exactSampling } fro
 const MAX_SAMPLING_RATIO = 3;
 // No stage reads farther than this from its point, in output pixels.
 const MAX_READ_RADIUS = 12;
-
-function getLongEdge({ width, height }) {
-    return Math.max(width, height);
-}
 
 function selectExportSampling({ edit, imagePixelsPerPixel }) {
     if (imagePixelsPerPixel > 1) {

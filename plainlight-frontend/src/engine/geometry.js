@@ -1,5 +1,9 @@
 // The order is: upright original, `flipH`, `rotationDeg` clockwise about the centre, then `cropRect` in fractions of
 // the frame after the quarter turns. A matrix is the row-major affine transform [a, b, tx, c, d, ty].
+import { convertToRadians } from '../utilities/angles';
+
+/** The whole picture, as a `cropRect` or a region. */
+export const FULL_RECT = { x: 0, y: 0, w: 1, h: 1 };
 
 /** Splits `rotationDeg` into `quarterTurnCount` (0..3) and `fineDeg` (−45..45). A tie takes the turn nearer to 0°. */
 export function splitRotation(rotationDeg) {
@@ -12,10 +16,22 @@ export function getFrameSize({ width, height }, rotationDeg) {
     return splitRotation(rotationDeg).quarterTurnCount % 2 === 0 ? { width, height } : { width: height, height: width };
 }
 
-/** Scales `size` down so that its longer side is at most `longEdge`. */
-export function limitSize({ width, height }, longEdge) {
-    const scale = Math.min(1, (longEdge ?? Infinity) / Math.max(width, height));
+export function getLongEdge({ width, height }) {
+    return Math.max(width, height);
+}
+
+function scaleSize({ width, height }, scale) {
     return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+/** Scales `size` down so that its longer side is at most `longEdge`. */
+export function limitSize(size, longEdge) {
+    return scaleSize(size, Math.min(1, (longEdge ?? Infinity) / getLongEdge(size)));
+}
+
+/** Returns the largest whole size that has the aspect ratio of `size` and fits in `bounds`. */
+export function fitSize(size, bounds) {
+    return scaleSize(size, Math.min(bounds.width / size.width, bounds.height / size.height));
 }
 
 // The crop snaps to whole pixels, so that an unrotated crop copies pixels without resampling them.
@@ -40,7 +56,7 @@ function createTranslationMatrix(x, y) {
 }
 
 function createRotationMatrix(clockwiseDeg) {
-    const radians = (clockwiseDeg * Math.PI) / 180;
+    const radians = convertToRadians(clockwiseDeg);
     return [Math.cos(radians), -Math.sin(radians), 0, Math.sin(radians), Math.cos(radians), 0];
 }
 

@@ -1,10 +1,9 @@
 import { createEditPass } from './createEditPass';
 import { getLatestImage } from './createSource';
+import { FULL_RECT } from './geometry';
 import { bindImage, getSubsetRect } from './gpu/passes';
 import { copyImageRect } from './gpu/rasterImages';
 import { runSteps } from './gpu/steps';
-
-const WHOLE_REGION = { x: 0, y: 0, w: 1, h: 1 };
 
 // The source keeps the last subset, so that a slider frame at 100% zoom copies and uploads no pixels.
 function getCachedSubset(Skia, source, pass, rect) {
@@ -22,7 +21,7 @@ function getCachedSubset(Skia, source, pass, rect) {
  * to raster images, so the UI thread can play it on its own GPU context.
  */
 export function recordPreview(gpu, source, edit, { width, height, pixelRatio = 1, region, showClipping }) {
-    const { x, y, w, h } = region ?? WHOLE_REGION;
+    const { x, y, w, h } = region ?? FULL_RECT;
     const pixelSize = { width: width * pixelRatio, height: height * pixelRatio };
     const size = { width: pixelSize.width / w, height: pixelSize.height / h };
     // A whole-pixel origin keeps 100% zoom free of interpolation. The view's size is rounded too, so overfill it.

@@ -1,13 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 /** `copiedEdit` is `{edit, groups, photoSize}`, where `groups` are the keys of the parts to paste. */
-const { actions, reducer, selectors } = createSlice({
+const clipboardSlice = createSlice({
     name: 'clipboard',
     initialState: { copiedEdit: null },
-    reducers: { editCopied: (state, action) => ({ copiedEdit: action.payload }) },
-    selectors: { selectCopiedEdit: (state) => state.copiedEdit },
+    reducers: { setCopiedEdit: (state, action) => ({ copiedEdit: action.payload }) },
 });
 
-export const { editCopied } = actions;
-export const { selectCopiedEdit } = selectors;
-export default reducer;
+export const { setCopiedEdit } = clipboardSlice.actions;
+export const selectCopiedEdit = (state) => state.clipboard.copiedEdit;
+export default clipboardSlice.reducer;

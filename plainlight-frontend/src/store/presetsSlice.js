@@ -9,17 +9,19 @@ import { getUserMessage } from '../utilities/UserError';
 
 const adapter = createEntityAdapter({ sortComparer: (first, second) => first.name.localeCompare(second.name) });
 
-const { actions, reducer } = createSlice({
+const presetsSlice = createSlice({
     name: 'presets',
     initialState: adapter.getInitialState(),
-    reducers: { presetsLoaded: adapter.setAll, presetSaved: adapter.setOne, presetDeleted: adapter.removeOne },
+    reducers: { setPresets: adapter.setAll, setPreset: adapter.setOne, removePreset: adapter.removeOne },
 });
+
+const { setPresets, setPreset, removePreset } = presetsSlice.actions;
 
 export const selectUserPresets = adapter.getSelectors((state) => state.presets).selectAll;
 
 export function loadPresets() {
     return async (dispatch, getState, { database }) => {
-        dispatch(actions.presetsLoaded(await listPresetRecords(database)));
+        dispatch(setPresets(await listPresetRecords(database)));
     };
 }
 
@@ -31,7 +33,7 @@ export function savePreset({ id = createId(), name, params }) {
             .map((other) => other.name);
         const preset = { id, name: createUniquePresetName(name, takenNames), params };
         await writePresetRecord(database, preset);
-        dispatch(actions.presetSaved(preset));
+        dispatch(setPreset(preset));
         return preset;
     };
 }
@@ -39,7 +41,7 @@ export function savePreset({ id = createId(), name, params }) {
 export function deletePreset(id) {
     return async (dispatch, getState, { database }) => {
         await deletePresetRecord(database, id);
-        dispatch(actions.presetDeleted(id));
+        dispatch(removePreset(id));
     };
 }
 
@@ -63,4 +65,4 @@ export function importPreset(pickedFile) {
     };
 }
 
-export default reducer;
+export default presetsSlice.reducer;

@@ -1,8 +1,9 @@
 import isEqual from 'lodash/isEqual';
-import { DEFAULT_PARAMS, listParamChanges, PARAM_GROUPS } from 'plainlight-params';
+import { PARAM_GROUPS } from 'plainlight-params';
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getGeometry, getInitialEdit } from '../../edits/edit';
+import { listChangedGroups } from '../../edits/paramGroups';
 import { palette } from '../../styles/theme';
 import { useLayoutSize } from '../../utilities/useLayoutSize';
 import BarButton from '../BarButton';
@@ -26,7 +27,7 @@ const TAB_ICONS = {
 const TAB_WIDTH = 69;
 
 function listChangedTabIds(edit, photo) {
-    const tabIds = listParamChanges(DEFAULT_PARAMS, edit.params).map(({ definition }) => definition.group);
+    const tabIds = listChangedGroups(edit.params);
     if (edit.presetId !== null) {
         tabIds.push('presets');
     }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { FORMAT_LABELS } from '../../photos/library/formatLabels';
+import { PHOTO_FORMATS } from '../../utilities/photoFormats';
 import { useServices } from '../../utilities/useServices';
 import MutedText from '../MutedText';
 import SectionCard from '../SectionCard';
@@ -47,7 +47,7 @@ export default function CameraSettingsCard() {
                 />
             </View>
             {settings.defaultFormat !== 'jpeg' && (
-                <MutedText>{`A camera without ${FORMAT_LABELS[settings.defaultFormat]} uses the best format it has.`}</MutedText>
+                <MutedText>{`A camera without ${PHOTO_FORMATS[settings.defaultFormat].label} uses the best format it has.`}</MutedText>
             )}
         </SectionCard>
     );

@@ -1,4 +1,4 @@
-import { FORMAT_LABELS } from '../../photos/library/formatLabels';
+import { PHOTO_FORMATS } from '../../utilities/photoFormats';
 
 /** The top bar's menus, in order, by option name. A choice without an icon shows its label in the bar. */
 export const CAMERA_MENUS = {
@@ -16,7 +16,7 @@ export const CAMERA_MENUS = {
     },
     format: {
         label: 'Format',
-        choices: ['jpeg', 'heif', 'raw'].map((value) => ({ value, label: FORMAT_LABELS[value] })),
+        choices: ['jpeg', 'heif', 'raw'].map((value) => ({ value, label: PHOTO_FORMATS[value].label })),
     },
     grid: {
         label: 'Grid',

@@ -2,7 +2,7 @@ import { PARAM_GROUPS } from 'plainlight-params';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { COPY_GROUPS } from '../../edits/pasteChanges';
-import { editCopied } from '../../store/clipboardSlice';
+import { setCopiedEdit } from '../../store/clipboardSlice';
 import { useNotice } from '../../utilities/useNotice';
 import ActionButton from '../ActionButton';
 import BottomSheet from '../BottomSheet';
@@ -14,7 +14,7 @@ export default function CopyEditSheet({ photo, edit, onDismiss }) {
     const [groups, setGroups] = useState(Object.keys(PARAM_GROUPS));
 
     function copyEdit() {
-        dispatch(editCopied({ edit, groups, photoSize: { width: photo.width, height: photo.height } }));
+        dispatch(setCopiedEdit({ edit, groups, photoSize: { width: photo.width, height: photo.height } }));
         showNotice('Edits copied');
         onDismiss();
     }

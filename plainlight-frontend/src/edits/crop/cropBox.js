@@ -3,6 +3,7 @@
 import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
 import { getFrameSize, splitRotation } from '../../engine/geometry';
+import { convertToRadians } from '../../utilities/angles';
 
 const FRACTION_PRECISION = 1e10;
 // Absorbs the rounding of `cropRect`, in pixels.
@@ -10,14 +11,12 @@ const MARGIN_TOLERANCE = 1e-4;
 
 /** Returns `{width, height, cos, sin}`: the frame's size, and the cosine and sine of the photo's tilt within it. */
 export function getFrame(photoSize, rotationDeg) {
-    const tilt = (splitRotation(rotationDeg).fineDeg * Math.PI) / 180;
+    const tilt = convertToRadians(splitRotation(rotationDeg).fineDeg);
     return { ...getFrameSize(photoSize, rotationDeg), cos: Math.cos(tilt), sin: Math.sin(tilt) };
 }
 
 export function roundRect(rect) {
-    return mapValues(rect, (fraction) =>
-        Math.max(0, Math.min(1, Math.round(fraction * FRACTION_PRECISION) / FRACTION_PRECISION)),
-    );
+    return mapValues(rect, (fraction) => clamp(Math.round(fraction * FRACTION_PRECISION) / FRACTION_PRECISION, 0, 1));
 }
 
 export function convertRectToBox({ x, y, w, h }, { width, height }) {

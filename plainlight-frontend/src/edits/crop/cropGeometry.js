@@ -2,6 +2,7 @@
 // `photoSize` is the size of the upright original.
 import clamp from 'lodash/clamp';
 import { splitRotation } from '../../engine/geometry';
+import { wrapDegrees } from '../../utilities/angles';
 import { getGeometry } from '../edit';
 import {
     convertBoxToRect,
@@ -23,7 +24,7 @@ const LARGEST_BOX_TOLERANCE = 1.001;
 const ASPECT_TOLERANCE = 0.002;
 
 function normalizeRotation(rotationDeg) {
-    return Math.round((((rotationDeg + 540) % 360) - 180) * 1000) / 1000;
+    return Math.round(wrapDegrees(rotationDeg) * 1000) / 1000;
 }
 
 export function getTilt({ rotationDeg }) {

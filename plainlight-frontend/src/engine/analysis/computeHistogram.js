@@ -1,4 +1,4 @@
-import { LUMA_WEIGHTS } from './luma';
+import { INTEGER_LUMA_WEIGHTS } from './luma';
 
 // About 4,800 pixels: enough for 64 bins, and few enough to count during a slider drag without a JIT.
 const SAMPLE_LONG_EDGE = 80;
@@ -14,7 +14,7 @@ const WHITE_LEVEL = 254;
 export function computeHistogram(engine, source, edit) {
     const { pixels } = engine.renderPixels(source, edit, { longEdge: SAMPLE_LONG_EDGE });
     const [r, g, b, luma] = Array.from({ length: 4 }, () => new Array(BIN_COUNT).fill(0));
-    const [redWeight, greenWeight, blueWeight] = LUMA_WEIGHTS;
+    const [redWeight, greenWeight, blueWeight] = INTEGER_LUMA_WEIGHTS;
     const byteCount = pixels.length;
     let blackCount = 0;
     let whiteCount = 0;

@@ -1,9 +1,9 @@
 /** Rec. 709 weights in 1/256ths, applied to sRGB-encoded levels. */
-export const LUMA_WEIGHTS = [54, 183, 19];
+export const INTEGER_LUMA_WEIGHTS = [54, 183, 19];
 
 /** Returns the luma (0..255) of each RGBA pixel in `pixels`. */
 export function computeLuma(pixels) {
-    const [redWeight, greenWeight, blueWeight] = LUMA_WEIGHTS;
+    const [redWeight, greenWeight, blueWeight] = INTEGER_LUMA_WEIGHTS;
     const pixelCount = pixels.length / 4;
     const luma = new Float32Array(pixelCount);
     for (let index = 0, offset = 0; index < pixelCount; index++, offset += 4) {

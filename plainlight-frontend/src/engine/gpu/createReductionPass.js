@@ -1,3 +1,4 @@
+import { getLongEdge } from '../geometry';
 import { createUprightMapping } from '../orientation';
 import { PASS_HEADER } from './passes';
 import { getImageSize } from './rasterImages';
@@ -6,7 +7,7 @@ import { getImageSize } from './rasterImages';
 const FILTER_WIDTH = 1.5;
 const MAX_TAP_COUNT = 8;
 
-function composeShader(tapCount) {
+function buildReductionShader(tapCount) {
     return `${PASS_HEADER}
         half4 main(float2 outputPoint) {
             float2 tapSpacing = (imageStepX + imageStepY) * ${FILTER_WIDTH / tapCount};
@@ -25,8 +26,8 @@ function composeShader(tapCount) {
 export function createReductionPass(image, longEdge, orientation = 1) {
     const imageSize = getImageSize(image);
     const { width, height, matrix } = createUprightMapping(imageSize, orientation, longEdge);
-    const footprint = (FILTER_WIDTH * Math.max(imageSize.width, imageSize.height)) / Math.max(width, height);
+    const footprint = (FILTER_WIDTH * getLongEdge(imageSize)) / Math.max(width, height);
     // One bilinear tap covers two pixels on each axis.
     const tapCount = Math.min(MAX_TAP_COUNT, Math.ceil(footprint / 2));
-    return { sksl: composeShader(tapCount), image, matrix, margin: footprint, width, height };
+    return { sksl: buildReductionShader(tapCount), image, matrix, margin: footprint, width, height };
 }

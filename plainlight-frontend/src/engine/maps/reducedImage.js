@@ -1,10 +1,11 @@
 import { loadMap } from '../createSource';
+import { getLongEdge } from '../geometry';
 import { createReductionPass } from '../gpu/createReductionPass';
 import { renderPassImage } from '../gpu/passes';
 
 /** Returns the image of `source` reduced to `longEdge`. The source owns it. */
 export function* loadReducedImage(gpu, source, longEdge) {
-    if (longEdge >= Math.max(source.width, source.height)) {
+    if (longEdge >= getLongEdge(source)) {
         return source.image;
     }
     const map = yield* loadMap(source, `reduced to ${longEdge}`, function* buildMap() {

@@ -2,6 +2,7 @@
 import clamp from 'lodash/clamp';
 import sum from 'lodash/sum';
 import { GRADING_ZONES } from 'plainlight-params';
+import { wrapDegrees } from '../../utilities/angles';
 import { LUMA_WEIGHTS } from '../shaderLibrary';
 
 const ZONE_NAMES = Object.keys(GRADING_ZONES);
@@ -10,7 +11,7 @@ const PRIMARY_HUES = [0, 120, 240];
 
 function getTint({ hue, sat }) {
     const hueColor = PRIMARY_HUES.map((primaryHue) => {
-        const distanceDeg = Math.abs(((hue - primaryHue + 540) % 360) - 180);
+        const distanceDeg = Math.abs(wrapDegrees(hue - primaryHue));
         return clamp(2 - distanceDeg / 60, 0, 1);
     });
     const luma = sum(hueColor.map((value, channel) => value * LUMA_WEIGHTS[channel]));

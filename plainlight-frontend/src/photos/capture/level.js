@@ -1,13 +1,10 @@
 import mapValues from 'lodash/mapValues';
+import { convertToDegrees } from '../../utilities/angles';
 
 const LEVEL_TOLERANCE_DEG = 1;
 /** Within this angle of lying flat, gravity has too small a component in the screen's plane to give a roll. */
 const FLAT_TOLERANCE_DEG = 20;
 const SMOOTHING_WEIGHT = 0.25;
-
-function convertToDegrees(radians) {
-    return (radians * 180) / Math.PI;
-}
 
 /** Low-pass filters the gravity vector. Filtering the angle instead would break where it wraps at ±180°. */
 export function smoothGravity(previous, sample) {

@@ -1,4 +1,5 @@
 import { selectWorkingColorSpace } from '../../engine/color/colorProfiles';
+import { getLongEdge } from '../../engine/geometry';
 import { isAbortError } from '../../utilities/abort';
 import { UserError } from '../../utilities/UserError';
 import { createUndecodableError } from '../metadata/fileErrors';
@@ -33,7 +34,7 @@ export function createDecoder(context) {
         const header = readHeader(bytes);
         const colorSpace = selectWorkingColorSpace(header.profile);
         const maxLongEdge = getMaxLongEdge(header);
-        const longEdge = maxLongEdge < Math.max(header.width, header.height) ? maxLongEdge : undefined;
+        const longEdge = maxLongEdge < getLongEdge(header) ? maxLongEdge : undefined;
         const usesPreview = isRawPreview && header.previewBytes;
         let input = usesPreview ? createPreviewInput(header) : await prepareInput(context, bytes, header);
         if (longEdge || needsTranscoding(input.format)) {

@@ -1,4 +1,5 @@
 import { isSameProfile, selectWorkingColorSpace, WORKING_PROFILES } from '../../engine/color/colorProfiles';
+import { getLongEdge } from '../../engine/geometry';
 import { isAbortError } from '../../utilities/abort';
 import { readHeader } from '../metadata/readHeader';
 import { stripMetadata } from '../metadata/writeMetadata';
@@ -10,12 +11,12 @@ const WORKING_QUALITY = 95;
 // A developed DNG is within a few pixels of its declared size. Anything under this share of it is a preview.
 const MIN_DEVELOPED_SHARE = 0.9;
 
-function getWorkingLongEdge({ width, height }) {
-    return Math.min(Math.max(width, height), WORKING_LONG_EDGE);
+function getWorkingLongEdge(size) {
+    return Math.min(getLongEdge(size), WORKING_LONG_EDGE);
 }
 
 async function reduceInput(context, input, header) {
-    const isScreenSize = Math.max(header.width, header.height) <= WORKING_LONG_EDGE;
+    const isScreenSize = getLongEdge(header) <= WORKING_LONG_EDGE;
     if (isScreenSize && ['jpeg', 'png'].includes(input.format)) {
         // Decoding once makes a file with corrupt pixel data fail its import, and not later in the Editor.
         (await context.imageCodec.decode(input, {})).dispose();

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import { getCurrentEdit } from '../../edits/editStack';
 import { planFrame, scalePlan } from '../../engine/frames/planFrame';
-import { getOutputSize, limitSize } from '../../engine/geometry';
+import { getLongEdge, getOutputSize, limitSize } from '../../engine/geometry';
 import {
     formatAperture,
     formatCameraName,
@@ -13,10 +13,6 @@ import {
 } from '../metadata/formatExif';
 
 const MAX_SYSTEM_CAMERA_CROP_FACTOR = 2.2;
-
-export function getLongEdge({ width, height }) {
-    return Math.max(width, height);
-}
 
 /** Returns `{photo, edit}` with the saved edit, once a new shot has been cut to its ratio. */
 export async function loadEntry(library, photoId) {

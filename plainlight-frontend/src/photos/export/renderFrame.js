@@ -1,6 +1,5 @@
 import { composeFrame } from '../../engine/frames/composeFrame';
-import { getOutputSize } from '../../engine/geometry';
-import { getLongEdge } from './planExport';
+import { getLongEdge, getOutputSize } from '../../engine/geometry';
 
 // Shares of the progress; encoding takes the rest.
 const RENDERING_PROGRESS = 0.75;

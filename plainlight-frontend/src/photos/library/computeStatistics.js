@@ -3,7 +3,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { subMonths } from 'date-fns/subMonths';
 import countBy from 'lodash/countBy';
 import orderBy from 'lodash/orderBy';
-import { FORMAT_LABELS } from './formatLabels';
+import { PHOTO_FORMATS } from '../../utilities/photoFormats';
 
 const MIN_MONTH_COUNT = 6;
 const MAX_FOCAL_LENGTH_COUNT = 5;
@@ -36,6 +36,6 @@ export function computeStatistics(photos, now = new Date()) {
         months: countByMonth(shots, now),
         focalLengths: focalLengths.slice(0, MAX_FOCAL_LENGTH_COUNT),
         aspects: rankByLabel(shots, (shot) => shot.aspect),
-        formats: rankByLabel(shots, (shot) => FORMAT_LABELS[shot.format]),
+        formats: rankByLabel(shots, (shot) => PHOTO_FORMATS[shot.format].label),
     };
 }

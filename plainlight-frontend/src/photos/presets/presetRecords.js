@@ -1,10 +1,10 @@
-import attempt from 'lodash/attempt';
 import { sanitizePlan } from 'plainlight-params';
+import { parseStoredJson } from '../storage/parseStoredJson';
 
 /** Returns the user's presets. A row with unparseable `params` reads as empty, so it cannot hide the others. */
 export async function listPresetRecords(database) {
     const rows = await database.getAllAsync('SELECT id, name, params FROM presets');
-    return rows.map(({ id, name, params }) => ({ id, name, params: sanitizePlan(attempt(JSON.parse, params)) }));
+    return rows.map(({ id, name, params }) => ({ id, name, params: sanitizePlan(parseStoredJson(params)) }));
 }
 
 export function writePresetRecord(database, { id, name, params }) {

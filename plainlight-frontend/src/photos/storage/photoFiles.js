@@ -1,11 +1,11 @@
 import { createId } from '../../utilities/createId';
-import { FILE_TYPES } from './fileTypes';
+import { PHOTO_FORMATS } from '../../utilities/photoFormats';
 
 export const PHOTOS_DIRECTORY = 'photos';
 
 export const getPhotoDirectory = (photoId) => `${PHOTOS_DIRECTORY}/${photoId}`;
 export const getOriginalPath = (photoId, format) =>
-    `${getPhotoDirectory(photoId)}/original.${FILE_TYPES[format].extension}`;
+    `${getPhotoDirectory(photoId)}/original.${PHOTO_FORMATS[format].extension}`;
 export const getCutOriginalPath = (photoId) => `${getPhotoDirectory(photoId)}/original-cut.jpg`;
 
 /** A copy of the photo's first record, from which a lost or damaged record is rebuilt. */

@@ -1,10 +1,10 @@
-import { PARAM_TABLE } from 'plainlight-params';
 import { StyleSheet, View } from 'react-native';
+import { listGroupPaths } from '../../../edits/paramGroups';
 import SliderList from './SliderList';
 
 /** The sliders of one of PARAM_GROUPS. `children` form a row of actions above them. */
 export default function GroupPanel({ group, children }) {
-    const paths = PARAM_TABLE.filter((definition) => definition.group === group).map(({ path }) => path);
+    const paths = listGroupPaths([group]);
     return <SliderList paths={paths}>{children && <View style={styles.actions}>{children}</View>}</SliderList>;
 }
 

@@ -2,10 +2,9 @@ import inRange from 'lodash/inRange';
 import { useEffect, useRef } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
-import { getOutputSize } from '../../../engine/geometry';
+import { fitSize, getOutputSize } from '../../../engine/geometry';
 import { useEditor } from '../useEditor';
 import LivePhotoCanvas from './LivePhotoCanvas';
-import { fitSize } from './previewLayout';
 import { useZoomViewport } from './useZoomViewport';
 import ZoomDetail from './ZoomDetail';
 

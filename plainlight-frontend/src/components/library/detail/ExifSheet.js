@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { FORMAT_LABELS } from '../../../photos/library/formatLabels';
 import {
     formatAperture,
     formatCameraName,
@@ -12,6 +11,7 @@ import {
     formatLensName,
     formatShutter,
 } from '../../../photos/metadata/formatExif';
+import { PHOTO_FORMATS } from '../../../utilities/photoFormats';
 import BottomSheet from '../../BottomSheet';
 import MutedText from '../../MutedText';
 
@@ -36,7 +36,7 @@ function listRows(photo) {
         ['Exposure bias', formatEvBias(exif.evBias)],
         ['Date', photo.isUndated ? null : formatCaptureTime(photo)],
         ['Dimensions', `${photo.width} × ${photo.height}`],
-        ['Format', FORMAT_LABELS[photo.format]],
+        ['Format', PHOTO_FORMATS[photo.format].label],
         ['Coordinates', formatCoordinates(photo)],
     ];
 }

@@ -1,7 +1,7 @@
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { getOutputSize } from '../../../engine/geometry';
+import { getZoomViewport } from '../../../utilities/getZoomViewport';
 import { useFullSource } from '../../../utilities/useFullSource';
-import { getZoomViewport } from '../../editor/preview/previewLayout';
 import PhotoCanvas from '../../PhotoCanvas';
 
 /** Redraws the part in view from the original. It is scaled against the zoom, so its pixels are the screen's. */

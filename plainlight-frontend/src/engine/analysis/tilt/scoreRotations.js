@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+import { convertToDegrees } from '../../../utilities/angles';
 
 const MAX_ROTATION_DEG = 14;
 const ROTATION_STEP_DEG = 0.1;
@@ -17,7 +18,7 @@ const HALF_WEIGHT_CONVERGENCE = 0.6;
 function accumulateScores(lines, getRotationTangent, longEdge) {
     const scores = new Float32Array(ROTATION_COUNT);
     for (const line of lines) {
-        const rotationDeg = (Math.atan(getRotationTangent(line)) * 180) / Math.PI;
+        const rotationDeg = convertToDegrees(Math.atan(getRotationTangent(line)));
         const centre = (rotationDeg + MAX_ROTATION_DEG) / ROTATION_STEP_DEG;
         const radius = (MIN_SPREAD_DEG + SPREAD_DEG_PIXELS / line.length) / ROTATION_STEP_DEG;
         const weight = (line.length / longEdge) ** LENGTH_EXPONENT;

@@ -1,4 +1,4 @@
-import { getZoomViewport } from './previewLayout';
+import { getZoomViewport } from './getZoomViewport';
 
 const OUTPUT_SIZE = { width: 4000, height: 2000 };
 const PIXEL_RATIO = 2;

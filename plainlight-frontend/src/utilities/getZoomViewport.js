@@ -1,11 +1,5 @@
 import clamp from 'lodash/clamp';
 
-/** Returns the largest size in whole points that has the aspect ratio of `size` and fits in `bounds`. */
-export function fitSize(size, bounds) {
-    const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
-    return { width: Math.max(1, Math.round(size.width * scale)), height: Math.max(1, Math.round(size.height * scale)) };
-}
-
 /**
  * Returns what a zoomed preview shows: `frame`, the photo's visible rectangle in the container, in points; `region`,
  * the same in fractions of the output; and `magnification`, in screen pixels per output pixel. The region starts on a
