@@ -9,10 +9,13 @@ import { buildHistogramPath, CHANNEL_COLORS, getPeakCount } from './histogramPat
 import HistogramPlot, { PLOT_SIZE } from './HistogramPlot';
 import { useLiveHistogram } from './useLiveHistogram';
 
+// On a phone, `set` takes effect later, on the UI thread, so the plot can mount with the initial value.
+const EMPTY_CHANNEL_PATHS = { r: 'M0 0', g: 'M0 0', b: 'M0 0' };
+
 /** The live histogram above the photo, and the switch that marks clipped pixels in the preview. */
 export default function HistogramStrip({ isEnabled, showClipping, onShowClippingChange }) {
     const [hasHistogram, setHasHistogram] = useState(false);
-    const channelPaths = useSharedValue(null);
+    const channelPaths = useSharedValue(EMPTY_CHANNEL_PATHS);
     const clippedShadows = useSharedValue(0);
     const clippedHighlights = useSharedValue(0);
     const switchColor = showClipping ? palette.mint : palette.mutedOnDark;
