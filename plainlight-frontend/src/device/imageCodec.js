@@ -44,8 +44,9 @@ async function saveImage(uriOrImage, { format, quality = 100 }) {
 }
 
 // The manipulator's own resize decodes the whole photo first, and aliases on Android. expo-image subsamples in the codec.
-async function saveReducedImage(uri, options) {
-    const image = await Image.loadAsync({ uri }, { maxWidth: options.longEdge, maxHeight: options.longEdge });
+async function loadAndSaveImage(uri, options) {
+    const sizeLimit = options.longEdge ? { maxWidth: options.longEdge, maxHeight: options.longEdge } : {};
+    const image = await Image.loadAsync({ uri }, sizeLimit);
     try {
         return await saveImage(image, options);
     } finally {
@@ -64,7 +65,9 @@ async function transcode({ bytes, format }, options) {
     file.create();
     try {
         file.write(bytes);
-        return await (options.longEdge ? saveReducedImage(file.uri, options) : saveImage(file.uri, options));
+        // The manipulator's iOS loader passes no format hint, so it can return a DNG's thumbnail.
+        const needsExpoImage = options.longEdge || format === 'raw';
+        return await (needsExpoImage ? loadAndSaveImage(file.uri, options) : saveImage(file.uri, options));
     } finally {
         file.delete();
     }

@@ -58,3 +58,8 @@ test('transcode passes quality as a fraction', async () => {
     await imageCodec.transcode(INPUT, { format: 'jpeg', quality: 95 });
     expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.95 });
 });
+
+test('transcode loads a full-size DNG with its extension as the format hint', async () => {
+    await imageCodec.transcode(INPUT, { format: 'png' });
+    expect(Image.loadAsync).toHaveBeenCalledWith({ uri: expect.stringMatching(/\.dng$/) }, {});
+});
