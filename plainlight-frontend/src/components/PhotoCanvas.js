@@ -1,25 +1,10 @@
-import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
-import once from 'lodash/once';
-import { useCallback, useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { PixelRatio } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
-import { scheduleOnUI } from 'react-native-worklets';
 import { useFrameThrottle } from '../utilities/useFrameThrottle';
 import { useServices } from '../utilities/useServices';
+import PictureCanvas from './PictureCanvas';
 
 const PREPARATION_DELAY_MS = 400;
-
-const getEmptyPicture = once(() => createPicture(() => {}));
-
-// The UI thread plays the picture, so only that thread knows when the previous one is free.
-function replacePicture(sharedPicture, picture, shouldDisposePrevious) {
-    'worklet';
-    const previousPicture = sharedPicture.get();
-    sharedPicture.set(picture);
-    if (shouldDisposePrevious) {
-        previousPicture.dispose();
-    }
-}
 
 /**
  * Draws `edit` of `source`, filling `width` × `height` points. `region` (`{x, y, w, h}` in fractions of the output)
@@ -27,26 +12,17 @@ function replacePicture(sharedPicture, picture, shouldDisposePrevious) {
  */
 export default function PhotoCanvas({ ref, source, edit, width, height, region, showClipping = false }) {
     const { engine } = useServices();
-    const sharedPicture = useSharedValue(getEmptyPicture());
-    const hasPictureRef = useRef(false);
+    const canvasRef = useRef(null);
     const { x = 0, y = 0, w = 1, h = 1 } = region ?? {};
-
-    const showPicture = useCallback(
-        (picture) => {
-            scheduleOnUI(replacePicture, sharedPicture, picture ?? getEmptyPicture(), hasPictureRef.current);
-            hasPictureRef.current = picture !== null;
-        },
-        [sharedPicture],
-    );
 
     const drawEdit = useCallback(
         (drawnEdit) => {
             if (source && !source.isDisposed && width > 0 && height > 0) {
                 const options = { width, height, pixelRatio: PixelRatio.get(), region: { x, y, w, h }, showClipping };
-                showPicture(engine.recordPreview(source, drawnEdit, options));
+                canvasRef.current.showPicture(engine.recordPreview(source, drawnEdit, options));
             }
         },
-        [engine, source, width, height, x, y, w, h, showClipping, showPicture],
+        [engine, source, width, height, x, y, w, h, showClipping],
     );
 
     const { schedule: scheduleDraw, cancel: cancelDraw } = useFrameThrottle(drawEdit);
@@ -66,15 +42,5 @@ export default function PhotoCanvas({ ref, source, edit, width, height, region, 
         return () => clearTimeout(timeout);
     }, [engine, source, ref]);
 
-    useEffect(() => () => showPicture(null), [showPicture]);
-
-    // Canvas records its scene again whenever its children change identity.
-    const scene = useMemo(() => <Picture picture={sharedPicture} />, [sharedPicture]);
-
-    // On the default Display P3 canvas of iOS, Skia would colour-convert the shader's lookup tables.
-    return (
-        <Canvas colorSpace="srgb" style={{ width, height, pointerEvents: 'none' }}>
-            {scene}
-        </Canvas>
-    );
+    return <PictureCanvas ref={canvasRef} width={width} height={height} />;
 }

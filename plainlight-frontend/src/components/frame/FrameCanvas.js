@@ -1,10 +1,11 @@
-import { PaintStyle, SkiaPictureView } from '@shopify/react-native-skia';
-import { useEffect, useMemo } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { PaintStyle } from '@shopify/react-native-skia';
+import { useLayoutEffect, useRef } from 'react';
+import { PixelRatio } from 'react-native';
 import { drawFrame } from '../../engine/frames/drawFrame';
 import { planFrame, scalePlan } from '../../engine/frames/planFrame';
 import { palette } from '../../styles/theme';
 import { useServices } from '../../utilities/useServices';
+import PictureCanvas from '../PictureCanvas';
 
 /** Shows where a black frame ends on the dark screen. */
 function drawOutline(Skia, canvas, { width, height }) {
@@ -39,7 +40,9 @@ function recordFrame(Skia, { photos, images, typesetter }, frame, { width, heigh
 /** Fills its parent, whose measured `size` it is given. `content` comes from `usePreviewContent`. */
 export default function FrameCanvas({ content, frame, size }) {
     const { Skia } = useServices();
-    const picture = useMemo(() => recordFrame(Skia, content, frame, size), [Skia, content, frame, size]);
-    useEffect(() => () => picture.dispose(), [picture]);
-    return <SkiaPictureView picture={picture} colorSpace="srgb" style={StyleSheet.absoluteFill} />;
+    const canvasRef = useRef(null);
+    useLayoutEffect(() => {
+        canvasRef.current.showPicture(recordFrame(Skia, content, frame, size));
+    }, [Skia, content, frame, size]);
+    return <PictureCanvas ref={canvasRef} width={size.width} height={size.height} />;
 }

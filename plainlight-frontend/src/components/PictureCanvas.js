@@ -1,0 +1,44 @@
+import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
+import once from 'lodash/once';
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { runOnUIAsync } from 'react-native-worklets';
+
+const getEmptyPicture = once(() => createPicture(() => {}));
+
+function setSharedPicture(sharedPicture, picture) {
+    'worklet';
+    sharedPicture.set(picture);
+}
+
+/**
+ * Plays the SkPicture last passed to `ref.current.showPicture`, and takes ownership of it. SkiaPictureView does not
+ * fit: on a phone it skips the redraw for a picture that arrives while the previous one is being drawn.
+ */
+export default function PictureCanvas({ ref, width, height }) {
+    const sharedPicture = useSharedValue(getEmptyPicture());
+    const ownedPictureRef = useRef(null);
+
+    const showPicture = useCallback(
+        async (picture) => {
+            const previousPicture = ownedPictureRef.current;
+            ownedPictureRef.current = picture;
+            // Both threads read the previous picture from `sharedPicture` until the UI thread has replaced it.
+            await runOnUIAsync(setSharedPicture, sharedPicture, picture ?? getEmptyPicture());
+            previousPicture?.dispose();
+        },
+        [sharedPicture],
+    );
+    useImperativeHandle(ref, () => ({ showPicture }), [showPicture]);
+    useEffect(() => () => showPicture(null), [showPicture]);
+
+    // Canvas records its scene again whenever its children change identity.
+    const scene = useMemo(() => <Picture picture={sharedPicture} />, [sharedPicture]);
+
+    // On the default Display P3 canvas of iOS, Skia would colour-convert the shader's lookup tables.
+    return (
+        <Canvas colorSpace="srgb" style={{ width, height, pointerEvents: 'none' }}>
+            {scene}
+        </Canvas>
+    );
+}
