@@ -5,7 +5,7 @@ const NOTICE_DELAY_MS = 500;
 /** Resolves once no other tab runs the app, and says so until then: a browser lets only one tab open the database. */
 export async function acquireDatabaseLock() {
     const notice = document.getElementById('other-tab-notice');
-    const timer = setTimeout(() => notice.showModal(), NOTICE_DELAY_MS);
+    const timeoutId = setTimeout(() => notice.showModal(), NOTICE_DELAY_MS);
     await new Promise((resolve) => {
         navigator.locks.request(LOCK_NAME, () => {
             resolve();
@@ -13,6 +13,6 @@ export async function acquireDatabaseLock() {
             return new Promise(() => {});
         });
     });
-    clearTimeout(timer);
+    clearTimeout(timeoutId);
     notice.close();
 }

@@ -19,12 +19,12 @@ function normalizeAddress(text) {
 }
 
 async function waitUnlessAborted(durationMs, signal) {
-    let timer;
+    let timeoutId;
     await new Promise((resolve) => {
-        timer = setTimeout(resolve, durationMs);
+        timeoutId = setTimeout(resolve, durationMs);
         signal.addEventListener('abort', resolve);
     });
-    clearTimeout(timer);
+    clearTimeout(timeoutId);
     throwIfAborted(signal);
 }
 

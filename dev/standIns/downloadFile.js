@@ -1,12 +1,11 @@
+import { fetchBlob } from './files';
+
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
 /** Starts a browser download of a copy of the file at `uri`, so the caller may delete that file at once. */
 export async function downloadFile({ uri, name }) {
-    const response = await fetch(uri);
-    if (!response.ok) {
-        throw new Error(`Fetching ${uri} failed with status ${response.status}`);
-    }
-    const href = URL.createObjectURL(new Blob([await response.arrayBuffer()]));
+    const blob = await fetchBlob(uri);
+    const href = URL.createObjectURL(new Blob([await blob.arrayBuffer()]));
     Object.assign(document.createElement('a'), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), OBJECT_URL_LIFETIME_MS);
 }

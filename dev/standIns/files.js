@@ -1,6 +1,6 @@
 import sum from 'lodash/sum';
 
-async function fetchBlob(uri) {
+export async function fetchBlob(uri) {
     const response = await fetch(uri);
     if (!response.ok) {
         throw new Error(`Reading ${uri} failed with status ${response.status}`);

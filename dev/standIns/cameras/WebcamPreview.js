@@ -16,7 +16,14 @@ export default function WebcamPreview({ onCapabilities, onRunningChange, ...prev
     }, [adapterCapabilities, trackCapabilities, onCapabilities]);
 
     // expo-camera reports that it is ready before the video has a frame to capture, so only stops are forwarded.
-    const forwardStop = useCallback((isRunning) => isRunning || onRunningChange(false), [onRunningChange]);
+    const forwardStop = useCallback(
+        (isRunning) => {
+            if (!isRunning) {
+                onRunningChange(false);
+            }
+        },
+        [onRunningChange],
+    );
 
     function handleVideoReady({ target: video }) {
         setTrackCapabilities(video.srcObject.getVideoTracks()[0].getCapabilities());

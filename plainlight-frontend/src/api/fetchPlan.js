@@ -10,7 +10,7 @@ async function requestWithTimeout(aiService, token, request, signal) {
     throwIfAborted(signal);
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
-    const timer = setTimeout(abortRequest, PLAN_TIMEOUT_MS);
+    const timeoutId = setTimeout(abortRequest, PLAN_TIMEOUT_MS);
     signal?.addEventListener('abort', abortRequest);
     try {
         return await aiService.requestPlan(token, request, { signal: controller.signal });
@@ -18,7 +18,7 @@ async function requestWithTimeout(aiService, token, request, signal) {
         throwIfAborted(signal);
         throw controller.signal.aborted ? createAiError('timeout') : error;
     } finally {
-        clearTimeout(timer);
+        clearTimeout(timeoutId);
     }
 }
 

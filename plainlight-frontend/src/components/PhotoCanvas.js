@@ -38,8 +38,8 @@ export default function PhotoCanvas({ ref, source, edit, width, height, region, 
         if (!ref || !source) {
             return undefined;
         }
-        const timeout = setTimeout(() => engine.prepareSource(source), PREPARATION_DELAY_MS);
-        return () => clearTimeout(timeout);
+        const timeoutId = setTimeout(() => engine.prepareSource(source), PREPARATION_DELAY_MS);
+        return () => clearTimeout(timeoutId);
     }, [engine, source, ref]);
 
     return <PictureCanvas ref={canvasRef} width={width} height={height} />;

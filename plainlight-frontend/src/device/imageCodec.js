@@ -7,9 +7,7 @@ import once from 'lodash/once';
 import { Platform } from 'react-native';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 import { createId } from '../utilities/createId';
-
-// expo-image's iOS loader uses the extension as a format hint, without which a DNG can pass for a plain TIFF.
-const FILE_EXTENSIONS = { jpeg: 'jpg', png: 'png', webp: 'webp', heif: 'heic', avif: 'avif', raw: 'dng' };
+import { PHOTO_FORMATS } from '../utilities/photoFormats';
 
 const getDecoderRuntime = once(() => createWorkletRuntime({ name: 'imageDecoder' }));
 
@@ -61,7 +59,8 @@ async function loadAndSaveImage(uri, options) {
  * says, no larger than `options.longEdge`, and tagged with the profile that its values are in.
  */
 async function transcode({ bytes, format }, options) {
-    const file = new File(Paths.cache, `${createId()}.${FILE_EXTENSIONS[format]}`);
+    // expo-image's iOS loader uses the extension as a format hint, without which a DNG can pass for a plain TIFF.
+    const file = new File(Paths.cache, `${createId()}.${PHOTO_FORMATS[format].extension}`);
     file.create();
     try {
         file.write(bytes);

@@ -52,7 +52,7 @@ export const SHADER_LIBRARY = `
     float3 changeChroma(float3 rgb, float change) {
         float grey = getBrightness(rgb);
         float2 range = getChannelRange(rgb);
-        float gamutShare = max(change, 0) * (grey - range.x) / max(range.x, EPSILON);
-        float scale = 1 + change * inversesqrt(1 + gamutShare * gamutShare);
+        float gamutFraction = max(change, 0) * (grey - range.x) / max(range.x, EPSILON);
+        float scale = 1 + change * inversesqrt(1 + gamutFraction * gamutFraction);
         return (grey + (rgb - grey) * scale) * (1 / max(1, grey + (range.y - grey) * scale));
     }`;

@@ -1,7 +1,6 @@
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useDispatch } from 'react-redux';
 import ActionButton from '../components/ActionButton';
 import { useExport } from '../components/export/useExport';
 import ArrangementBar from '../components/frame/ArrangementBar';
@@ -12,14 +11,12 @@ import { usePreviewContent } from '../components/frame/usePreviewContent';
 import IconAction from '../components/IconAction';
 import MessagePanel from '../components/MessagePanel';
 import ScreenContainer from '../components/ScreenContainer';
-import { updateSettings } from '../store/settingsSlice';
+import { useSettings } from '../components/settings/useSettings';
 import { BAR_FONT_SCALE_LIMIT, palette, sharedStyles } from '../styles/theme';
-import { useNotice } from '../utilities/useNotice';
 import { getUserMessage } from '../utilities/UserError';
 
 export default function FrameScreen({ navigation, route }) {
-    const dispatch = useDispatch();
-    const showNotice = useNotice();
+    const { changeSettings } = useSettings();
     const draft = useFrameDraft(route.params.photoIds);
     const { frame, pages, pageIndex } = draft;
     const { content, error } = usePreviewContent(pages[pageIndex]);
@@ -28,9 +25,7 @@ export default function FrameScreen({ navigation, route }) {
     function startExport() {
         Keyboard.dismiss();
         openJobOptions(pages.map((photoIds) => ({ photoIds, frame })));
-        dispatch(updateSettings({ frameOptions: frame })).catch(() =>
-            showNotice('Couldn’t remember this frame for next time.'),
-        );
+        changeSettings({ frameOptions: frame }, "Couldn't remember this frame for next time.");
     }
 
     return (

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import ChipGroup from '../components/ChipGroup';
 import { useExport } from '../components/export/useExport';
 import ActionBar from '../components/library/ActionBar';
@@ -9,8 +8,8 @@ import ExifSheet from '../components/library/detail/ExifSheet';
 import PhotoPager from '../components/library/detail/PhotoPager';
 import { usePhotoSequence } from '../components/library/detail/usePhotoSequence';
 import { useLibraryActions } from '../components/library/useLibraryActions';
+import MutedText from '../components/MutedText';
 import ScreenContainer from '../components/ScreenContainer';
-import { palette } from '../styles/theme';
 
 const VERSION_OPTIONS = [
     { value: 'original', label: 'Original' },
@@ -71,9 +70,9 @@ export default function PhotoDetailScreen({ navigation, route }) {
             />
             <View style={styles.footer}>
                 {photo.isRawPreview && (
-                    <Text variant="bodySmall" style={styles.note}>
+                    <MutedText variant="bodySmall" style={styles.note}>
                         This phone can only open the preview inside this RAW file.
-                    </Text>
+                    </MutedText>
                 )}
                 {photo.isEdited && (
                     <ChipGroup label="Version" options={VERSION_OPTIONS} value={version} onChange={setVersion} />
@@ -88,5 +87,5 @@ export default function PhotoDetailScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
     footer: { minHeight: 56, alignItems: 'center', justifyContent: 'center' },
-    note: { paddingHorizontal: 20, color: palette.mutedOnDark, textAlign: 'center' },
+    note: { paddingHorizontal: 20, textAlign: 'center' },
 });

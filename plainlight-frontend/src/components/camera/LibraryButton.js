@@ -20,7 +20,7 @@ export default function LibraryButton() {
             role="button"
             aria-label="Open Library"
             onPress={() => navigation.navigate('Library')}
-            style={({ pressed }) => [sharedStyles.centered, styles.button, pressed && styles.pressed]}
+            style={({ pressed }) => [sharedStyles.centered, styles.button, pressed && sharedStyles.pressed]}
         >
             <Icon source="image-multiple" size={24} color={palette.white} />
             {thumbnailPath ? (
@@ -37,5 +37,4 @@ export default function LibraryButton() {
 
 const styles = StyleSheet.create({
     button: { width: 54, height: 54, borderRadius: 12, overflow: 'hidden', backgroundColor: palette.control },
-    pressed: { opacity: 0.7 },
 });

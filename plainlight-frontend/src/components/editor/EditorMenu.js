@@ -1,12 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
-import { useDispatch, useSelector } from 'react-redux';
-import { selectSettings, updateSettings } from '../../store/settingsSlice';
-import { useNotice } from '../../utilities/useNotice';
-import { getUserMessage } from '../../utilities/UserError';
 import BottomSheet from '../BottomSheet';
 import IconAction from '../IconAction';
+import { useSettings } from '../settings/useSettings';
 import CopyEditSheet from '../transfer/CopyEditSheet';
 import { useCopiedEdit } from '../transfer/useCopiedEdit';
 import { useEditor } from './useEditor';
@@ -14,15 +11,10 @@ import { useEditor } from './useEditor';
 export default function EditorMenu({ onOpenHistory }) {
     const { photo, edit, commitEdit } = useEditor();
     const copiedEdit = useCopiedEdit();
-    const dispatch = useDispatch();
-    const showNotice = useNotice();
-    const { showHistogram } = useSelector(selectSettings);
+    const { settings, changeSettings } = useSettings();
+    const { showHistogram } = settings;
     const [openSheet, setOpenSheet] = useState(null);
     const closeSheet = () => setOpenSheet(null);
-
-    function toggleHistogram() {
-        dispatch(updateSettings({ showHistogram: !showHistogram })).catch((error) => showNotice(getUserMessage(error)));
-    }
 
     function pasteEdit() {
         commitEdit(copiedEdit.getChanges(photo), { kind: 'manual', note: 'Paste edits' });
@@ -35,7 +27,7 @@ export default function EditorMenu({ onOpenHistory }) {
         {
             title: showHistogram ? 'Hide histogram' : 'Show histogram',
             leadingIcon: 'chart-histogram',
-            run: toggleHistogram,
+            run: () => changeSettings({ showHistogram: !showHistogram }),
         },
     ];
 

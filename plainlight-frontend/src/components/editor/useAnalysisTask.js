@@ -1,26 +1,24 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { yieldToEventLoop } from '../../utilities/abort';
 import { useNotice } from '../../utilities/useNotice';
 import { getUserMessage } from '../../utilities/UserError';
+import { useTaskSignal } from '../../utilities/useTaskSignal';
 
 /**
- * Returns `{isRunning, runTask}`. `runTask(analyze, onResult)` shows a failure as a notice, and drops a result that
- * arrives after the component unmounted, when the store may hold another photo's stack.
+ * Returns `{isRunning, runTask}`. `runTask(analyzePhoto, onResult)` shows a failure as a notice, and drops a result
+ * that arrives after the component unmounted, when the store may hold another photo's stack.
  */
 export function useAnalysisTask() {
     const showNotice = useNotice();
     const [isRunning, setIsRunning] = useState(false);
-    const controllerRef = useRef(null);
+    const { startTask } = useTaskSignal();
 
-    useEffect(() => () => controllerRef.current?.abort(), []);
-
-    async function runTask(analyze, onResult) {
-        controllerRef.current = new AbortController();
-        const { signal } = controllerRef.current;
+    async function runTask(analyzePhoto, onResult) {
+        const signal = startTask();
         setIsRunning(true);
         try {
             await yieldToEventLoop(signal);
-            const result = await analyze();
+            const result = await analyzePhoto();
             if (!signal.aborted) {
                 onResult(result);
             }

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch, Text } from 'react-native-paper';
-import { useDispatch, useSelector } from 'react-redux';
+import { Text } from 'react-native-paper';
+import { useSelector } from 'react-redux';
 import { ORIGINAL_FORMAT } from '../../photos/export/exportOptions';
 import { selectPhotoById } from '../../store/librarySlice';
-import { selectSettings, updateSettings } from '../../store/settingsSlice';
-import { MIN_TARGET_SIZE, sharedStyles } from '../../styles/theme';
-import { useNotice } from '../../utilities/useNotice';
+import { sharedStyles } from '../../styles/theme';
 import ActionButton from '../ActionButton';
 import BottomSheet from '../BottomSheet';
+import SwitchSetting from '../settings/SwitchSetting';
+import { useSettings } from '../settings/useSettings';
 import ExportSizeText from './ExportSizeText';
 import OptionChips from './OptionChips';
 
@@ -22,9 +22,8 @@ const QUALITY_OPTIONS = [60, 80, 92, 100].map((value) => ({ value, label: `${val
 
 /** `onSubmit(destination, options)` receives 'save' or 'share'. */
 export default function ExportOptionsSheet({ jobs, onSubmit, onDismiss }) {
-    const dispatch = useDispatch();
-    const showNotice = useNotice();
-    const { exportOptions } = useSelector(selectSettings);
+    const { settings, changeSettings } = useSettings();
+    const { exportOptions } = settings;
     const hasLocation = useSelector((state) =>
         jobs.some(({ photoIds }) => photoIds.length === 1 && selectPhotoById(state, photoIds[0])?.lat != null),
     );
@@ -34,9 +33,7 @@ export default function ExportOptionsSheet({ jobs, onSubmit, onDismiss }) {
     const options = isOriginal ? { format: ORIGINAL_FORMAT } : { ...exportOptions, keepLocation };
 
     function rememberOptions(changes) {
-        dispatch(updateSettings({ exportOptions: { ...exportOptions, ...changes } })).catch(() =>
-            showNotice('Couldn’t change this setting. Please try again.'),
-        );
+        changeSettings({ exportOptions: { ...exportOptions, ...changes } });
     }
 
     function changeFormat(format) {
@@ -64,16 +61,12 @@ export default function ExportOptionsSheet({ jobs, onSubmit, onDismiss }) {
             />
             {jobs.length === 1 && <ExportSizeText job={jobs[0]} longEdge={options.longEdge} />}
             {hasLocation && (
-                <View style={styles.switchRow}>
-                    <Text variant="bodyLarge" style={sharedStyles.fill}>
-                        Include location in this share
-                    </Text>
-                    <Switch
-                        accessibilityLabel="Include location in this share"
-                        value={keepLocation}
-                        onValueChange={setKeepLocation}
-                    />
-                </View>
+                <SwitchSetting
+                    icon="map-marker-outline"
+                    label="Include location in this share"
+                    value={keepLocation}
+                    onChange={setKeepLocation}
+                />
             )}
         </>
     );
@@ -111,6 +104,5 @@ export default function ExportOptionsSheet({ jobs, onSubmit, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-    switchRow: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: MIN_TARGET_SIZE },
     buttons: { flexDirection: 'row', gap: 12 },
 });

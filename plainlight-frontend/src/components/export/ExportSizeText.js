@@ -1,7 +1,8 @@
 import compact from 'lodash/compact';
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { selectPhotoById } from '../../store/librarySlice';
+import { useAsyncValue } from '../../utilities/useAsyncValue';
 import { getUserMessage } from '../../utilities/UserError';
 import { useServices } from '../../utilities/useServices';
 import MutedText from '../MutedText';
@@ -15,20 +16,13 @@ function describeSize({ width, height, isReduced }) {
 export default function ExportSizeText({ job, longEdge }) {
     const { exporter } = useServices();
     const hasRawPreview = useSelector((state) => job.photoIds.some((id) => selectPhotoById(state, id)?.isRawPreview));
-    const [text, setText] = useState('…');
-
-    useEffect(() => {
-        let isCurrent = true;
-        exporter
-            .planJob(job, longEdge)
-            .then(describeSize, getUserMessage)
-            .then((description) => isCurrent && setText(description));
-        return () => {
-            isCurrent = false;
-        };
-    }, [exporter, job, longEdge]);
+    const planJob = useCallback(() => exporter.planJob(job, longEdge), [exporter, job, longEdge]);
+    const { value: size, error } = useAsyncValue(planJob);
+    const text = error ? getUserMessage(error) : size && describeSize(size);
 
     return (
-        <MutedText>{hasRawPreview ? 'Made from the preview inside the RAW file, which may be small.' : text}</MutedText>
+        <MutedText>
+            {hasRawPreview ? 'Made from the preview inside the RAW file, which may be small.' : (text ?? '…')}
+        </MutedText>
     );
 }

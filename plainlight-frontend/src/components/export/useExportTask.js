@@ -16,23 +16,23 @@ function describeProgress({ progress, jobCount }) {
 /** Runs one task at a time behind `progressSheet`, reports its failure, and cancels it when the screen closes. */
 export function useExportTask() {
     const showNotice = useNotice();
-    const abortController = useRef(null);
+    const controllerRef = useRef(null);
     const [status, setStatus] = useState(null);
 
-    useEffect(() => () => abortController.current?.abort(), []);
+    useEffect(() => () => controllerRef.current?.abort(), []);
 
     /** `task` takes `{signal, onProgress, onReady}`, where `onReady` hides the progress early. */
     async function runTask(destination, jobCount, task) {
-        if (abortController.current) {
+        if (controllerRef.current) {
             return;
         }
         const controller = new AbortController();
-        abortController.current = controller;
+        controllerRef.current = controller;
         const startTime = Date.now();
         const onProgress = (progress) => setStatus({ destination, jobCount, progress, startTime });
         function finishTask() {
-            if (abortController.current === controller) {
-                abortController.current = null;
+            if (controllerRef.current === controller) {
+                controllerRef.current = null;
                 setStatus(null);
             }
         }
@@ -52,7 +52,7 @@ export function useExportTask() {
 
     function cancelTask() {
         if (Date.now() - status.startTime > CANCEL_DELAY_MS) {
-            abortController.current?.abort();
+            controllerRef.current?.abort();
         }
     }
 

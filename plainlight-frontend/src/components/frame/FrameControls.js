@@ -16,21 +16,21 @@ function listOptions(table) {
 
 /** `onChange` receives a partial frame. `photoCount` is the size of the whole selection. */
 export default function FrameControls({ frame, photoCount, hasUnprintableTitle, onChange }) {
-    const scrollView = useRef(null);
-    const titleInput = useRef(null);
+    const scrollViewRef = useRef(null);
+    const titleInputRef = useRef(null);
     const layoutOptions = listOptions(LAYOUTS).filter(({ value }) => isLayoutAvailable(value, photoCount));
     const changePadding = (paddingPct) => onChange({ paddingPct });
 
     // The keyboard shrinks the panel on a small screen, which would hide its last row.
     function revealFocusedTitle() {
-        if (titleInput.current?.isFocused()) {
-            scrollView.current.scrollToEnd();
+        if (titleInputRef.current?.isFocused()) {
+            scrollViewRef.current.scrollToEnd();
         }
     }
 
     return (
         <ScrollView
-            ref={scrollView}
+            ref={scrollViewRef}
             bounces={false}
             keyboardShouldPersistTaps="handled"
             style={styles.panel}
@@ -66,7 +66,7 @@ export default function FrameControls({ frame, photoCount, hasUnprintableTitle, 
                 <BorderColorPicker value={frame.borderColor} onChange={(borderColor) => onChange({ borderColor })} />
             </View>
             <TextInput
-                ref={titleInput}
+                ref={titleInputRef}
                 mode="outlined"
                 dense
                 label="Your own line (optional)"

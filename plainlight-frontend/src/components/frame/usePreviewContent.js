@@ -15,15 +15,15 @@ async function renderPreviewImage({ engine, decoder }, { photo, edit }, renderOp
 
 /**
  * Renders the saved edits of `photoIds` at screen size, once, so that changing the frame only redraws.
- * Returns `{content: {photos, images, typesetter}}`, `{error}`, or neither while loading.
+ * Returns `{content: {photos, images, typesetter}}`, `{error}`, or neither while loadPromise.
  */
 export function usePreviewContent(photoIds) {
     const services = useServices();
     const [result, setResult] = useState({});
 
     useEffect(() => {
-        const abortController = new AbortController();
-        const { signal } = abortController;
+        const controller = new AbortController();
+        const { signal } = controller;
         const renderOptions = { longEdge: Math.round(PREVIEW_LONG_EDGE / Math.sqrt(photoIds.length)), signal };
         const images = [];
 
@@ -36,15 +36,15 @@ export function usePreviewContent(photoIds) {
             return { photos: entries.map(describeEntry), images, typesetter: await services.exporter.loadTypesetter() };
         }
 
-        const loading = loadContent()
+        const loadPromise = loadContent()
             .then(
                 (content) => ({ content }),
                 (error) => ({ error }),
             )
             .then((outcome) => !signal.aborted && setResult({ ...outcome, photoIds }));
         return () => {
-            abortController.abort();
-            loading.then(() => images.forEach((image) => image.dispose()));
+            controller.abort();
+            loadPromise.then(() => images.forEach((image) => image.dispose()));
         };
     }, [services, photoIds]);
 

@@ -8,10 +8,9 @@ export function useSettings() {
     const { cameras } = useServices();
     const showNotice = useNotice();
     const settings = useSelector(selectSettings);
-    const showFailure = () => showNotice("Couldn't save that setting. Please try again.");
 
-    function changeSettings(changes) {
-        return dispatch(updateSettings(changes)).catch(showFailure);
+    function changeSettings(changes, failureMessage = "Couldn't save that setting. Please try again.") {
+        return dispatch(updateSettings(changes)).catch(() => showNotice(failureMessage));
     }
 
     /** Sets the switch `key`, which turns on only if `requestPermission()` resolves to true. */

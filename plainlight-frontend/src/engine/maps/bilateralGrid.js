@@ -44,13 +44,13 @@ function accumulateHistograms({ pixels, width, height }, gridSize) {
             const blue = pixels[offset + 2];
             const level = red * redWeight + green * greenWeight + blue * blueWeight;
             const lowerLevel = Math.min(Math.floor(level), LEVEL_COUNT - 2);
-            const upperShare = level - lowerLevel;
+            const upperFraction = level - lowerLevel;
             const dark = Math.min(red, green, blue);
             const index = (rowStart + Math.floor((x * gridSize.width) / width)) * LEVEL_COUNT + lowerLevel;
-            counts[index] += 1 - upperShare;
-            counts[index + 1] += upperShare;
-            darkSums[index] += dark * (1 - upperShare);
-            darkSums[index + 1] += dark * upperShare;
+            counts[index] += 1 - upperFraction;
+            counts[index + 1] += upperFraction;
+            darkSums[index] += dark * (1 - upperFraction);
+            darkSums[index + 1] += dark * upperFraction;
         }
     }
     return { counts, darkSums };

@@ -3,11 +3,16 @@
 const FLOOR_QUANTILE = 0.01;
 const AIRLIGHT_QUANTILE = 0.97;
 // A strongly coloured sky is not the haze alone.
-const AIRLIGHT_CHROMA_SHARE = 0.35;
+const AIRLIGHT_CHROMA_FRACTION = 0.35;
 
 function findQuantile(histogram, pixelCount, quantile) {
     let remainingCount = pixelCount * quantile;
-    return histogram.findIndex((count) => (remainingCount -= count) <= 0);
+    let level = 0;
+    while (remainingCount > histogram[level]) {
+        remainingCount -= histogram[level];
+        level++;
+    }
+    return level;
 }
 
 /** Returns `airlight`, the encoded RGB of the haze, and `darkFloor`, the level that it lifts black to. Both are 0..1. */
@@ -32,7 +37,7 @@ export function estimateHaze({ pixels, width, height }) {
     const means = sums.map((sum) => sum / count / 255);
     const highestMean = Math.max(...means);
     return {
-        airlight: means.map((mean) => highestMean - AIRLIGHT_CHROMA_SHARE * (highestMean - mean)),
+        airlight: means.map((mean) => highestMean - AIRLIGHT_CHROMA_FRACTION * (highestMean - mean)),
         darkFloor: findQuantile(histogram, width * height, FLOOR_QUANTILE) / 255,
     };
 }

@@ -60,15 +60,15 @@ export const coarseNoiseReduction = {
     name: 'coarseNoiseReduction',
     isActive: ({ params }) => params.noiseReduction > COARSE_AMOUNTS.start,
     getInputs: ({ params }) => ({
-        coarseShare: clamp(
+        coarseFraction: clamp(
             (params.noiseReduction - COARSE_AMOUNTS.start) / (COARSE_AMOUNTS.full - COARSE_AMOUNTS.start),
             0,
             1,
         ),
     }),
-    declarations: 'uniform float coarseShare;',
+    declarations: 'uniform float coarseFraction;',
     body: `
         float3 filtered = filterOuterRing(Ring(0.22, 4.2, 5), color, imagePoint, float2(2.5, -0.5) * neighborDistance);
         filtered = filterOuterRing(Ring(0.34, 6, 6), filtered, imagePoint, float2(4.5, 2.5) * neighborDistance);
-        color = mix(color, filtered, coarseShare);`,
+        color = mix(color, filtered, coarseFraction);`,
 };

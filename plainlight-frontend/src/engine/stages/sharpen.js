@@ -19,7 +19,7 @@ export const sharpen = {
     declarations: `
         uniform float sharpenGain;
         uniform float noiseVariance;
-        const float OVERSHOOT_SHARE = 0.4;`,
+        const float OVERSHOOT_FRACTION = 0.4;`,
     body: `
         float luma = getLuma(color);
         float4 lumas = float4(getLuma(left), getLuma(right), getLuma(above), getLuma(below));
@@ -28,5 +28,5 @@ export const sharpen = {
         float detail = luma - dot(lumas, float4(0.25));
         float change = sharpenGain * detail * detail * detail / (detail * detail + noiseVariance);
         float boundedChange = clamp(change, min(min(lows.x, lows.y) - luma, 0), max(max(highs.x, highs.y) - luma, 0));
-        color = saturate(color + mix(boundedChange, change, OVERSHOOT_SHARE));`,
+        color = saturate(color + mix(boundedChange, change, OVERSHOOT_FRACTION));`,
 };

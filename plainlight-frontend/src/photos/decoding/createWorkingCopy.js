@@ -9,7 +9,7 @@ import { decodeInput, encodeAndDispose, prepareInput, transcodeInput } from './d
 const WORKING_LONG_EDGE = 2048;
 const WORKING_QUALITY = 95;
 // A developed DNG is within a few pixels of its declared size. Anything under this share of it is a preview.
-const MIN_DEVELOPED_SHARE = 0.9;
+const MIN_DEVELOPED_FRACTION = 0.9;
 
 function getWorkingLongEdge(size) {
     return Math.min(getLongEdge(size), WORKING_LONG_EDGE);
@@ -41,7 +41,8 @@ async function encodeCopy(context, originalInput, header) {
 
 async function copyMainImage(context, bytes, header) {
     const copyBytes = await encodeCopy(context, await prepareInput(context, bytes, header), header);
-    const isUndersized = getWorkingLongEdge(readHeader(copyBytes)) < getWorkingLongEdge(header) * MIN_DEVELOPED_SHARE;
+    const isUndersized =
+        getWorkingLongEdge(readHeader(copyBytes)) < getWorkingLongEdge(header) * MIN_DEVELOPED_FRACTION;
     return { bytes: copyBytes, isRawPreview: header.format === 'raw' && isUndersized };
 }
 

@@ -1,9 +1,9 @@
-import noop from 'lodash/noop';
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { listDoneAiRequests } from '../../../api/aiRequestLog';
 import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
+import { useAsyncValue } from '../../../utilities/useAsyncValue';
 import { useServices } from '../../../utilities/useServices';
 import { useEditor } from '../useEditor';
 import { formatRequestTitle } from './formatRequestTitle';
@@ -12,12 +12,9 @@ import { formatRequestTitle } from './formatRequestTitle';
 export default function RecentRequests({ onOpen }) {
     const { database } = useServices();
     const { photo } = useEditor();
-    const [aiRequests, setAiRequests] = useState([]);
-
-    useEffect(() => {
-        // The list is optional, so a failed query leaves it empty.
-        listDoneAiRequests(database, photo.id).then(setAiRequests, noop);
-    }, [database, photo.id]);
+    const listRequests = useCallback(() => listDoneAiRequests(database, photo.id), [database, photo.id]);
+    // The list is optional, so a failed query leaves it empty.
+    const aiRequests = useAsyncValue(listRequests).value ?? [];
 
     return (
         <View>

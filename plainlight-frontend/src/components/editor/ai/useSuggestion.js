@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectSession } from '../../../store/sessionSlice';
 import { suggestPlan } from '../../../store/suggestPlan';
+import { useTaskSignal } from '../../../utilities/useTaskSignal';
 import { useEditor } from '../useEditor';
 
 const IDLE = { status: 'idle' };
@@ -15,12 +16,10 @@ export function useSuggestion() {
     const { photo, source, edit } = useEditor();
     const isSignedIn = useSelector(selectSession) !== null;
     const [suggestion, setSuggestion] = useState(IDLE);
-    const controllerRef = useRef(null);
+    const { startTask, abortTask } = useTaskSignal();
 
     async function sendRequest(request) {
-        controllerRef.current?.abort();
-        controllerRef.current = new AbortController();
-        const { signal } = controllerRef.current;
+        const signal = startTask();
 
         function updateSuggestion(state) {
             if (!signal.aborted) {
@@ -41,7 +40,7 @@ export function useSuggestion() {
     }
 
     function clearSuggestion() {
-        controllerRef.current?.abort();
+        abortTask();
         setSuggestion(IDLE);
     }
 
@@ -59,8 +58,6 @@ export function useSuggestion() {
             resendUnauthorizedRequest();
         }
     }, [isSignedIn]);
-
-    useEffect(() => () => controllerRef.current?.abort(), []);
 
     return { suggestion, sendRequest, clearSuggestion, reopenRequest };
 }

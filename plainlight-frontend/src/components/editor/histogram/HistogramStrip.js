@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useSharedValue } from 'react-native-reanimated';
-import { BAR_FONT_SCALE_LIMIT, MIN_TARGET_SIZE, palette } from '../../../styles/theme';
+import { BAR_FONT_SCALE_LIMIT, MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
 import ClippingIndicator from './ClippingIndicator';
 import { buildHistogramPath, CHANNEL_COLORS, getPeakCount } from './histogramPath';
 import HistogramPlot, { PLOT_SIZE } from './HistogramPlot';
@@ -41,7 +41,7 @@ export default function HistogramStrip({ isEnabled, showClipping, onShowClipping
                 role="switch"
                 aria-label="Clipping warnings"
                 aria-checked={showClipping}
-                style={({ pressed }) => [styles.clippingSwitch, pressed && styles.pressed]}
+                style={({ pressed }) => [styles.clippingSwitch, pressed && sharedStyles.pressed]}
                 onPress={() => onShowClippingChange(!showClipping)}
             >
                 <Icon source={showClipping ? 'alert' : 'alert-outline'} size={16} color={switchColor} />
@@ -63,5 +63,4 @@ const styles = StyleSheet.create({
         backgroundColor: palette.panel,
     },
     clippingSwitch: { flexDirection: 'row', alignItems: 'center', gap: 4, height: MIN_TARGET_SIZE },
-    pressed: { opacity: 0.6 },
 });

@@ -16,19 +16,19 @@ export function useLiveHistogram(isEnabled, onHistogram) {
         if (!isEnabled) {
             return undefined;
         }
-        let timeout = null;
+        let timeoutId = null;
         function updateHistogram() {
-            timeout = null;
+            timeoutId = null;
             handleHistogram(computeHistogram(engine, source, liveEdit.getEdit()));
         }
         function scheduleUpdate() {
-            timeout ??= setTimeout(updateHistogram, UPDATE_INTERVAL_MS);
+            timeoutId ??= setTimeout(updateHistogram, UPDATE_INTERVAL_MS);
         }
         scheduleUpdate();
         const unsubscribe = liveEdit.subscribe(scheduleUpdate);
         return () => {
             unsubscribe();
-            clearTimeout(timeout);
+            clearTimeout(timeoutId);
         };
     }, [engine, handleHistogram, isEnabled, liveEdit, source]);
 }

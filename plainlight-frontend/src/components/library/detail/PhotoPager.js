@@ -28,7 +28,7 @@ function getZoomLimit(photo, viewport) {
 /** Swipes through `photoIds`, as they are when it mounts, and zooms the current `photo` up to its actual size. */
 export default function PhotoPager({ photoIds, photo, showsOriginal, onPhotoChange }) {
     const galleryRef = useRef(null);
-    const [viewport, onLayout] = useLayoutSize();
+    const [viewport, handleLayout] = useLayoutSize();
     const [zoomState, setZoomState] = useState(null);
     const [pageIds] = useState(photoIds);
     const currentIndex = pageIds.indexOf(photo.id);
@@ -59,7 +59,7 @@ export default function PhotoPager({ photoIds, photo, showsOriginal, onPhotoChan
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={handleAccessibilityAction}
             style={sharedStyles.fill}
-            onLayout={onLayout}
+            onLayout={handleLayout}
         >
             {viewport.width > 0 && (
                 <PagerContext value={{ currentPhotoId, viewport, showsOriginal, zoomState }}>

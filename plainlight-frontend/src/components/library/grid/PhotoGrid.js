@@ -19,7 +19,7 @@ const MAX_TILE_SIZE = 160;
  */
 export default function PhotoGrid({ sections, selection, newIds, scrollKey, getCaption, onOpenPhoto }) {
     const listRef = useRef(null);
-    const [{ width }, onLayout] = useLayoutSize();
+    const [{ width }, handleLayout] = useLayoutSize();
     const columnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(width / MAX_TILE_SIZE));
     const tileSize = (width - 2 * GRID_PADDING - (columnCount - 1) * TILE_GAP) / columnCount;
     const rows = useMemo(() => buildGridRows(sections, columnCount), [sections, columnCount]);
@@ -63,7 +63,7 @@ export default function PhotoGrid({ sections, selection, newIds, scrollKey, getC
     }
 
     return (
-        <View style={sharedStyles.fill} onLayout={onLayout}>
+        <View style={sharedStyles.fill} onLayout={handleLayout}>
             {width > 0 && (
                 <FlashList
                     ref={listRef}

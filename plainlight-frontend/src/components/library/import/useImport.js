@@ -14,7 +14,7 @@ export function useImport({ onImported }) {
     const dispatch = useDispatch();
     const services = useServices();
     const showNotice = useNotice();
-    const abortControllerRef = useRef(null);
+    const controllerRef = useRef(null);
     const [progress, setProgress] = useState(null);
     const [summary, setSummary] = useState(null);
 
@@ -34,14 +34,14 @@ export function useImport({ onImported }) {
     }
 
     async function startImport() {
-        if (abortControllerRef.current) {
+        if (controllerRef.current) {
             return;
         }
-        abortControllerRef.current = new AbortController();
-        await importPickedFiles(abortControllerRef.current.signal).catch((error) =>
+        controllerRef.current = new AbortController();
+        await importPickedFiles(controllerRef.current.signal).catch((error) =>
             showNotice(getUserMessage(error, "Couldn't get those photos. Please try again.")),
         );
-        abortControllerRef.current = null;
+        controllerRef.current = null;
         setProgress(null);
     }
 
@@ -52,7 +52,7 @@ export function useImport({ onImported }) {
                     title="Importing"
                     detail={`Photo ${progress.fileIndex + 1} of ${progress.fileCount}`}
                     progress={progress.fileIndex / progress.fileCount}
-                    onCancel={() => abortControllerRef.current?.abort()}
+                    onCancel={() => controllerRef.current?.abort()}
                 />
             )}
             {summary && <ImportSummarySheet summary={summary} onDismiss={() => setSummary(null)} />}

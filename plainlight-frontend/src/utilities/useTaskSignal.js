@@ -1,0 +1,19 @@
+import { useEffect, useRef } from 'react';
+
+/** `startTask()` returns the signal of a new task. `abortTask()`, the next start and the unmount each abort it. */
+export function useTaskSignal() {
+    const controllerRef = useRef(null);
+    useEffect(() => () => controllerRef.current?.abort(), []);
+
+    function abortTask() {
+        controllerRef.current?.abort();
+    }
+
+    function startTask() {
+        abortTask();
+        controllerRef.current = new AbortController();
+        return controllerRef.current.signal;
+    }
+
+    return { startTask, abortTask };
+}
