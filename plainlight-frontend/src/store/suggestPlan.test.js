@@ -66,3 +66,22 @@ test("an imitation is fitted even if the model's plan is empty", async () => {
         .getColor(0, 0);
     expect(red - blue).toBeGreaterThan(25);
 });
+
+test('an imitation whose model plan arrives while the GPU is unavailable is fitted again', async () => {
+    const { gpuAccess } = testEngine;
+    let finishedFitCount = 0;
+    function onProgress(fraction) {
+        if (fraction === 1) {
+            finishedFitCount++;
+            gpuAccess.setAvailable(true);
+        }
+    }
+    async function requestPlan() {
+        gpuAccess.setAvailable(false);
+        return { plan: {}, rationale: '' };
+    }
+
+    await runSuggestPlan(requestPlan, { kind: 'imitate', onProgress });
+
+    expect(finishedFitCount).toBe(2);
+});
