@@ -1,13 +1,13 @@
 import { TEST_LOGINS } from '../dev/standIns/testLogins';
 import { signIn, submitAddress } from './support/ai';
-import { getButton } from './support/controls';
+import { getButton, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openLibrary } from './support/photos';
 
 async function launchAccount(page) {
     await page.goto('/');
     await openLibrary(page);
-    await page.getByRole('tab', { name: 'Account' }).click();
+    await openTab(page, 'Account');
 }
 
 test.beforeEach(({ page }) => launchAccount(page));

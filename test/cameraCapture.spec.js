@@ -9,7 +9,7 @@ import {
     setSimulatorState,
     takePhoto,
 } from './support/camera';
-import { getButton } from './support/controls';
+import { getButton, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createJpeg, getThumbnails, importPhotos, openFirstPhoto, openLibrary } from './support/photos';
 import { listPhotoIds } from './support/storage';
@@ -22,9 +22,9 @@ async function openNewestExif(page) {
 
 async function enableAutoSave(page) {
     await openLibrary(page);
-    await page.getByRole('tab', { name: 'Account' }).click();
+    await openTab(page, 'Account');
     await page.getByRole('switch', { name: 'Save shots to system library' }).click();
-    await page.getByRole('tab', { name: 'Camera' }).click();
+    await openTab(page, 'Camera');
 }
 
 function readSmallPixels(image) {
@@ -35,7 +35,7 @@ test.beforeEach(({ page }) => openCamera(page));
 
 test('acceptance check 2: a 1:1 shot is a square JPEG, first in the Library, with capturedAt set', async ({ page }) => {
     await importPhotos(page, [await createJpeg()]);
-    await page.getByRole('tab', { name: 'Camera' }).click();
+    await openTab(page, 'Camera');
     const startTime = Date.now();
 
     await setCameraOption(page, 'Aspect ratio', '1:1');
@@ -170,6 +170,6 @@ test('saving to the system library turns off when access is refused', async ({ p
     await expect(page.getByText('new photos stay in the app only')).toBeVisible();
 
     await openLibrary(page);
-    await page.getByRole('tab', { name: 'Account' }).click();
+    await openTab(page, 'Account');
     await expect(page.getByRole('switch', { name: 'Save shots to system library' })).not.toBeChecked();
 });

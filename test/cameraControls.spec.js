@@ -58,10 +58,14 @@ test('without a lock, exposure follows the framing', async ({ page }) => {
     expect(await measureBrightnessChangeOnPan(page)).toBeGreaterThan(1.1);
 });
 
-test('a tap releases the lock and moves the reticle', async ({ page }) => {
+test('a tap releases the lock', async ({ page }) => {
     await lockMetering(page);
     await page.mouse.click(90, 200);
     await expect(getLockBadge(page)).toBeHidden();
+});
+
+test('a tap puts the reticle at that point', async ({ page }) => {
+    await page.mouse.click(90, 200);
     const { x, y, width, height } = await page.getByTestId('focus-reticle').boundingBox();
     expect([x + width / 2, y + height / 2].map(Math.round)).toEqual([90, 200]);
 });
@@ -119,10 +123,14 @@ test('a pinch zooms and moves the slider', async ({ page, context }) => {
     await expect.poll(() => readSlider(page, 'Zoom')).toBeGreaterThan(2);
 });
 
-test('the front camera has its own lenses and no flash', async ({ page }) => {
-    await setCameraOption(page, 'Flash', 'On');
-    await page.getByRole('button', { name: 'Switch to front camera' }).click();
+test('the front camera has its own lenses', async ({ page }) => {
+    await getButton(page, 'Switch to front camera').click();
     await expect(page.getByRole('radiogroup', { name: 'Lens' }).getByRole('radio')).toHaveText(['1×']);
+});
+
+test('the flash is off and disabled on the front camera', async ({ page }) => {
+    await setCameraOption(page, 'Flash', 'On');
+    await getButton(page, 'Switch to front camera').click();
     await expect(page.getByRole('button', { name: 'Flash: Off' })).toBeDisabled();
 });
 
@@ -133,11 +141,13 @@ test('the golden ratio guide divides the frame at 0.382', async ({ page }) => {
     expect((line.x - frame.x) / frame.width).toBeCloseTo(0.382, 2);
 });
 
-test('the level shows the roll angle and turns green within 1°', async ({ page }) => {
+test('a tilted level is white and shows its angle', async ({ page }) => {
     await setSimulatorState(page, { rollDeg: 94 });
     await expect(page.getByRole('img', { name: 'Tilted: 4.0°' })).toBeVisible();
     await expect(page.getByTestId('level-line')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+});
 
+test('the level turns green within 1°', async ({ page }) => {
     await setSimulatorState(page, { rollDeg: 90.8 });
     await expect(page.getByRole('img', { name: 'Level: 0.8°' })).toBeVisible();
     await expect(page.getByTestId('level-line')).toHaveCSS('background-color', 'rgb(61, 224, 122)');

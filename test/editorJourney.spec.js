@@ -1,19 +1,18 @@
-import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { getMaxDifference } from '../plainlight-frontend/test/levelMetrics';
 import { getButton, openTab } from './support/controls';
 import { openEditor, saveEdit, startEditing } from './support/editor';
 import { drawChart, expectPreviewColor, PATCHES, pollPreview } from './support/editorPreview';
+import { exportWithOneTap } from './support/exports';
 import { expect, test } from './support/fixtures';
 import { getThumbnails, importPhotos, openFirstPhoto, openLibrary } from './support/photos';
-import { getColorDistance, readImageColor } from './support/pixels';
+import { readImageColor } from './support/pixels';
 import { expectSlider, getSlider, setSlider } from './support/sliders';
 
 const PHOTO_SIZE = { width: 4048, height: 3036 };
 
 async function sharePhoto(page) {
-    const downloadPromise = page.waitForEvent('download', { timeout: 120_000 });
-    await getButton(page, 'Share').click();
-    return readFile(await (await downloadPromise).path());
+    return (await exportWithOneTap(page, 'Share')).buffer;
 }
 
 /** Returns the stored original of the photo added last, in base64. Photo ids sort by time. */
@@ -58,7 +57,7 @@ test('shoot, import, edit, save, restart and export at full size, with the origi
 
     await test.step('the export has the full size and looks like the preview', async () => {
         expect(await sharp(exportedBytes).metadata()).toMatchObject({ format: 'jpeg', ...PHOTO_SIZE });
-        expect(getColorDistance(await readImageColor(exportedBytes, PATCHES.grey), PATCHES.grey.color)).toBeGreaterThan(
+        expect(getMaxDifference(await readImageColor(exportedBytes, PATCHES.grey), PATCHES.grey.color)).toBeGreaterThan(
             15,
         );
         await openEditor(page);

@@ -1,8 +1,9 @@
+import { getSpread } from '../plainlight-frontend/test/levelMetrics';
 import { getButton } from './support/controls';
 import { chooseEditorAction, startEditing } from './support/editor';
 import { drawPhoto, expectPreviewColor, getPreview, PATCHES, pollPreview } from './support/editorPreview';
 import { expect, test } from './support/fixtures';
-import { getChroma, measureLocalContrast, readImageColor } from './support/pixels';
+import { measureLocalContrast, readImageColor } from './support/pixels';
 import { dragPointer, startDrag, tapPoint } from './support/pointer';
 import { expectSlider, getSlider, setSlider } from './support/sliders';
 
@@ -25,7 +26,7 @@ test('the white balance picker makes the tapped area neutral', async ({ page }) 
     await expectPreviewColor(page, PATCHES.warmGrey, PATCHES.warmGrey.color);
     await tapPoint(getPreview(page), PATCHES.warmGrey);
 
-    await pollPreview(page, PATCHES.warmGrey, getChroma).toBeLessThan(5);
+    await pollPreview(page, PATCHES.warmGrey, getSpread).toBeLessThan(5);
 });
 
 test.describe('Curves', () => {
@@ -61,7 +62,7 @@ test('HSL changes the chosen band and no other', async ({ page }) => {
     await page.getByRole('radio', { name: 'Blue' }).click();
     await setSlider(page, 'Blue saturation', -100);
 
-    await pollPreview(page, PATCHES.blue, getChroma).toBeLessThan(30);
+    await pollPreview(page, PATCHES.blue, getSpread).toBeLessThan(30);
     await expectPreviewColor(page, PATCHES.red, PATCHES.red.color);
 });
 

@@ -1,9 +1,9 @@
 import sharp from 'sharp';
+import { getMaxDifference } from '../plainlight-frontend/test/levelMetrics';
 import {
     createDng,
     createQuadrants,
     encodeFile,
-    getLargestDifference,
     QUADRANT_COLORS,
     readQuadrantColors,
 } from '../plainlight-frontend/test/photoFiles';
@@ -22,7 +22,7 @@ async function expectUprightThumbnail(page, bytes, tolerance) {
         .poll(async () => {
             const screenshot = await getThumbnails(page).first().screenshot();
             const { data, info } = await sharp(screenshot).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-            return getLargestDifference(readQuadrantColors({ pixels: data, ...info }), CLOCKWISE_COLORS);
+            return getMaxDifference(readQuadrantColors({ pixels: data, ...info }), CLOCKWISE_COLORS);
         })
         .toBeLessThanOrEqual(tolerance);
 }

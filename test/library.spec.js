@@ -1,4 +1,4 @@
-import { chooseMenuItem, getButton } from './support/controls';
+import { chooseMenuItem, getButton, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createJpeg, deleteAllPhotos, getThumbnails, importPhotos, openLibrary, pickPhotos } from './support/photos';
 import { listPhotoIds, runQuery } from './support/storage';
@@ -64,19 +64,19 @@ test('the Favorites filter shows only the photos marked in a selection', async (
 
 test('Statistics counts shots but not imports', async ({ page }) => {
     await importPhotos(page, [await createJpeg()]);
-    await page.getByRole('tab', { name: 'Statistics' }).click();
+    await openTab(page, 'Statistics');
     await expect(page.getByText('Take your first photo')).toBeVisible();
     await getButton(page, 'Open Camera').click();
     await getButton(page, 'Take photo').click();
     await expect.poll(() => listPhotoIds(page)).toHaveLength(2);
     await openLibrary(page);
-    await page.getByRole('tab', { name: 'Statistics' }).click();
+    await openTab(page, 'Statistics');
     await expect(page.getByRole('img', { name: 'JPEG: 1 shot' })).toBeVisible();
 });
 
 test('a default chosen in the settings reaches Camera after a relaunch', async ({ page }) => {
     await openLibrary(page);
-    await page.getByRole('tab', { name: 'Account' }).click();
+    await openTab(page, 'Account');
     await page.getByRole('button', { name: 'Aspect ratio: 4:3' }).click();
     await chooseMenuItem(page, '16:9');
     await expect.poll(() => runQuery(page, 'SELECT value FROM settings')).toContainEqual({ value: '"16:9"' });

@@ -1,10 +1,11 @@
+import { getSpread } from '../plainlight-frontend/test/levelMetrics';
 import { chooseFiles, chooseMenuItem, getButton, getOption, openTab } from './support/controls';
 import { openEditor, saveEdit, startEditing } from './support/editor';
 import { PATCHES, pollPreview } from './support/editorPreview';
 import { collectDownloads } from './support/exports';
 import { expect, test } from './support/fixtures';
 import { openFirstPhoto, openLibrary } from './support/photos';
-import { getChroma, readImageColor } from './support/pixels';
+import { readImageColor } from './support/pixels';
 import { expectSlider, setSlider } from './support/sliders';
 
 const LIGHTROOM_XMP = `\uFEFF<x:xmpmeta xmlns:x="adobe:ns:meta/">\r
@@ -63,10 +64,10 @@ test('a colour preset replaces a monochrome one in the preview', async ({ page }
     await startEditing(page, 'Presets');
     await getOption(page, 'Mono').click();
     await getOption(page, 'Silver').click();
-    await pollPreview(page, PATCHES.red, getChroma).toBeLessThan(3);
+    await pollPreview(page, PATCHES.red, getSpread).toBeLessThan(3);
     await getOption(page, 'Everyday').click();
     await getOption(page, 'Clean').click();
-    await pollPreview(page, PATCHES.red, getChroma).toBeGreaterThan(100);
+    await pollPreview(page, PATCHES.red, getSpread).toBeGreaterThan(100);
 });
 
 test("a preset's thumbnail shows the photo with that preset", async ({ page }) => {
@@ -74,7 +75,7 @@ test("a preset's thumbnail shows the photo with that preset", async ({ page }) =
     await getOption(page, 'Mono').click();
     async function readRedPatchChroma(name) {
         const dataUri = await getOption(page, name).locator('img').getAttribute('src');
-        return getChroma(await readImageColor(Buffer.from(dataUri.split(',')[1], 'base64'), PATCHES.red));
+        return getSpread(await readImageColor(Buffer.from(dataUri.split(',')[1], 'base64'), PATCHES.red));
     }
     expect(await readRedPatchChroma('None')).toBeGreaterThan(100);
     expect(await readRedPatchChroma('Silver')).toBeLessThan(3);

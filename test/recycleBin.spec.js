@@ -1,4 +1,4 @@
-import { chooseMenuItem, getButton } from './support/controls';
+import { chooseMenuItem, getButton, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createJpeg, deleteAllPhotos, getThumbnails, importPhotos, openLibrary } from './support/photos';
 import { listPhotoIds, runQuery } from './support/storage';
@@ -56,7 +56,7 @@ test('Empty bin deletes only after confirmation', async ({ page }) => {
 
 test('a shorter retention says how many photos it removes, then removes them', async ({ page }) => {
     await relaunchAfterDaysInBin(page, 12);
-    await page.getByRole('tab', { name: 'Account' }).click();
+    await openTab(page, 'Account');
     await page.getByRole('button', { name: 'Keep in recycle bin' }).click();
     await chooseMenuItem(page, '7 days');
     await expect(page.getByText('This permanently deletes 1 photo')).toBeVisible();

@@ -1,5 +1,6 @@
 import { createAiService } from 'plainlight-frontend/src/api/aiService';
 import { fetchPlan } from 'plainlight-frontend/src/api/fetchPlan';
+import { createMemorySecrets } from 'plainlight-frontend/test/storage/createMemorySecrets';
 import { startJsonServer } from '../backend/testing/jsonServer';
 import { buildPlanRequest } from '../backend/testing/planFixtures';
 import { startTestBackend } from '../backend/testing/testBackend';
@@ -36,10 +37,7 @@ async function startCannedFixture() {
     const items = new Map();
     const codes = new Map();
     const options = {
-        storage: {
-            getItem: async (key) => items.get(key) ?? null,
-            setItem: async (key, value) => items.set(key, value),
-        },
+        storage: createMemorySecrets(items),
         deliverCode: (address, code) => codes.set(address, code),
         latencyMs: 0,
     };

@@ -48,11 +48,6 @@ export function readQuadrantColors({ pixels, width, height }) {
     );
 }
 
-export function getLargestDifference(actualColors, expectedColors) {
-    const expected = expectedColors.flat();
-    return Math.max(...actualColors.flat().map((value, index) => Math.abs(value - expected[index])));
-}
-
 function listImageFields({ subfileType, width, height, bitDepth, compression, photometric, offset, length }) {
     return [
         [254, 'long', subfileType],

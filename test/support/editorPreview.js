@@ -1,6 +1,7 @@
 import sharp from 'sharp';
+import { getMaxDifference } from '../../plainlight-frontend/test/levelMetrics';
 import { expect } from './fixtures';
-import { getColorDistance, readImageColor } from './pixels';
+import { readImageColor } from './pixels';
 
 const COLOR_TOLERANCE = 4;
 
@@ -47,5 +48,5 @@ export function pollPreview(page, point, measureColor) {
 }
 
 export async function expectPreviewColor(page, point, expectedColor) {
-    await pollPreview(page, point, (color) => getColorDistance(color, expectedColor)).toBeLessThan(COLOR_TOLERANCE);
+    await pollPreview(page, point, (color) => getMaxDifference(color, expectedColor)).toBeLessThan(COLOR_TOLERANCE);
 }

@@ -22,3 +22,9 @@ export async function collectDownloads(page, startExport, fileCount = 1) {
 export function submitSheet(page, buttonName, fileCount) {
     return collectDownloads(page, () => getButton(page.getByRole('dialog'), buttonName).click(), fileCount);
 }
+
+/** Presses Share or Save on Photo detail and returns the download. */
+export async function exportWithOneTap(page, buttonName) {
+    const [file] = await collectDownloads(page, () => getButton(page, buttonName).click());
+    return file;
+}

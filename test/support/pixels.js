@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { getMaxDifference } from '../../plainlight-frontend/test/levelMetrics';
 import { expect } from './fixtures';
 
 /** Decodes `buffer` without applying its profile, unless `ignoreIcc` is false. `getColor(x, y)` returns `[r, g, b]`. */
@@ -17,16 +18,8 @@ export async function readImageColor(buffer, { x, y }) {
     return getColor(x * width, y * height);
 }
 
-export function getChroma(color) {
-    return Math.max(...color) - Math.min(...color);
-}
-
-export function getColorDistance(first, second) {
-    return Math.max(...first.map((level, index) => Math.abs(level - second[index])));
-}
-
 export function expectColor(actualColor, expectedColor, tolerance = 3) {
-    const distance = getColorDistance(actualColor, expectedColor);
+    const distance = getMaxDifference(actualColor, expectedColor);
     expect(distance, `distance between ${actualColor} and ${expectedColor}`).toBeLessThanOrEqual(tolerance);
 }
 

@@ -1,6 +1,6 @@
 import { fetchPlan } from './fetchPlan';
 
-function fetchFrom(requestPlan) {
+function fetchStubbedPlan(requestPlan) {
     return fetchPlan({ requestPlan }, 'token', {});
 }
 
@@ -13,7 +13,7 @@ afterEach(() => jest.useRealTimers());
 
 test('an unanswered request times out after exactly 30 s', async () => {
     const onError = jest.fn();
-    fetchFrom(rejectOnAbort).catch(onError);
+    fetchStubbedPlan(rejectOnAbort).catch(onError);
     await jest.advanceTimersByTimeAsync(29_999);
     expect(onError).not.toHaveBeenCalled();
     await jest.advanceTimersByTimeAsync(1);
@@ -23,6 +23,6 @@ test('an unanswered request times out after exactly 30 s', async () => {
 test.each([['<html>Wi-Fi login</html>'], [null], [{ plan: [], rationale: '' }]])(
     'the response %j is unreadable',
     async (response) => {
-        await expect(fetchFrom(async () => response)).rejects.toThrow("Couldn't read suggestion; try again");
+        await expect(fetchStubbedPlan(async () => response)).rejects.toThrow("Couldn't read suggestion; try again");
     },
 );

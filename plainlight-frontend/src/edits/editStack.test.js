@@ -28,11 +28,17 @@ test('a change to the current value adds no step', () => {
     expect(buildStack({ exposure: 1 }, { exposure: 1 }).steps).toHaveLength(1);
 });
 
-test('dropping the oldest steps keeps their net Params', () => {
+describe('a stack with more steps than its limit', () => {
     const laterChanges = Array.from({ length: MAX_STEP_COUNT }, (_, index) => ({ contrast: index + 1 }));
     const stack = buildStack({ exposure: 2 }, ...laterChanges);
-    expect(stack.steps).toHaveLength(100);
-    expect(moveCursor(stack, 0).params).toMatchObject({ exposure: 2, contrast: 0 });
+
+    test('keeps 100 steps', () => {
+        expect(stack.steps).toHaveLength(100);
+    });
+
+    test('keeps the net Params of the dropped steps', () => {
+        expect(moveCursor(stack, 0).params).toMatchObject({ exposure: 2, contrast: 0 });
+    });
 });
 
 test('any sequence of steps and cursor moves matches a list of snapshots', () => {

@@ -1,6 +1,7 @@
 // Exports compile a program for their edit alone. Only large outputs do, so these tests request it directly.
 import { buildParams, PARAM_TABLE } from 'plainlight-params';
 import { createTestEngine } from '../../test/createTestEngine';
+import { getMaxDifference, getSpread, getRedLevels } from '../../test/levelMetrics';
 import { DEFAULT_EDIT, mergeEdit } from '../edits/edit';
 import { createEditPass } from './createEditPass';
 import { getOutputSize } from './geometry';
@@ -25,10 +26,6 @@ function renderVariant(variant, source, changes, longEdge) {
     const pass = runSteps(createEditPass(gpu, source, edit, { size: getOutputSize(source, edit, longEdge), variant }));
     return Array.from(runSteps(renderPassPixels(gpu, pass)).pixels);
 }
-
-const getMaxDifference = (first, second) => Math.max(...first.map((level, index) => Math.abs(level - second[index])));
-const getRedLevels = (pixels) => pixels.filter((_, index) => index % 4 === 0);
-const getSpread = (levels) => Math.max(...levels) - Math.min(...levels);
 
 test.each([...SLIDER_PATHS, 'hsl.blue.l', 'grading.mids.sat'])('%s exports what the preview shows', (path) => {
     const changes = { params: buildParams([[path, path === 'exposure' ? 1 : 100]]) };

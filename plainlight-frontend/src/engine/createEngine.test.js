@@ -2,6 +2,7 @@ import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import sharp from 'sharp';
 import { createTestEngine } from '../../test/createTestEngine';
+import { getMaxDifference } from '../../test/levelMetrics';
 import { DEFAULT_EDIT, mergeEdit } from '../edits/edit';
 import { getImageSize, getPixelInfo } from './gpu/rasterImages';
 
@@ -61,12 +62,8 @@ describe('pixels', () => {
 
     test('a one-pixel photo renders with every analysis map', () => {
         const params = { shadows: 100, clarity: 50, texture: 50, dehaze: 1 };
-        expect(
-            renderEdit(
-                drawSource({ width: 1, height: 1 }, () => 40),
-                { params },
-            ).getColor(0, 0)[0],
-        ).toBeGreaterThan(55);
+        const source = drawSource({ width: 1, height: 1 }, () => 40);
+        expect(renderEdit(source, { params }).getColor(0, 0)[0]).toBeGreaterThan(55);
     });
 });
 
@@ -79,10 +76,8 @@ describe('wide colour', () => {
     });
 
     test('a Display P3 source is converted for sRGB output', () => {
-        const errors = renderEdit(drawWideSource())
-            .getColor(0, 0)
-            .map((level, channel) => level - [230, 40, 30][channel]);
-        expect(Math.max(...errors.map(Math.abs))).toBeLessThanOrEqual(2);
+        const color = renderEdit(drawWideSource()).getColor(0, 0);
+        expect(getMaxDifference(color, [230, 40, 30])).toBeLessThanOrEqual(2);
     });
 });
 

@@ -9,13 +9,13 @@ function createBusyQueue(options) {
 
 test('user tasks start before background tasks, each kind in order', async () => {
     const { enqueue, finishRunningTask } = createBusyQueue();
-    const startedIndexes = [];
+    const startedIndices = [];
     const results = ['background', 'user', 'background', 'user'].map((priority, index) =>
-        enqueue(async () => startedIndexes.push(index), { priority }),
+        enqueue(async () => startedIndices.push(index), { priority }),
     );
     finishRunningTask();
     await Promise.all(results);
-    expect(startedIndexes).toEqual([1, 3, 0, 2]);
+    expect(startedIndices).toEqual([1, 3, 0, 2]);
 });
 
 test('a task that is aborted while it waits rejects at once and never runs', async () => {

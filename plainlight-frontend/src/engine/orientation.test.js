@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { createTestEngine } from '../../test/createTestEngine';
-import { createQuadrants, getLargestDifference } from '../../test/photoFiles';
+import { getMaxDifference } from '../../test/levelMetrics';
+import { createQuadrants } from '../../test/photoFiles';
 
 const EDIT = {
     params: { shadows: 60, dehaze: 40, texture: 80 },
@@ -29,6 +30,6 @@ test.each([2, 3, 4, 5, 6, 7, 8])(
         const actual = await renderPipeline(sharp(file), orientation);
         const expected = await renderPipeline(sharp(file).autoOrient(), 1);
         expect(actual.width).toBe(expected.width);
-        expect(getLargestDifference([...actual.pixels], [...expected.pixels])).toBeLessThanOrEqual(1);
+        expect(getMaxDifference([...actual.pixels], [...expected.pixels])).toBeLessThanOrEqual(1);
     },
 );

@@ -1,6 +1,7 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { createMemorySecrets } from '../../test/storage/createMemorySecrets';
 import { createAiError } from '../api/aiErrors';
-import sessionReducer, {
+import { createStore } from './createStore';
+import {
     deleteAccount,
     refreshSession,
     requestPlan,
@@ -17,16 +18,7 @@ let aiService;
 let store;
 
 function createSessionStore() {
-    const secrets = {
-        getItem: async (key) => secretItems.get(key) ?? null,
-        setItem: async (key, value) => secretItems.set(key, value),
-        removeItem: async (key) => secretItems.delete(key),
-    };
-    return configureStore({
-        reducer: { session: sessionReducer },
-        middleware: (getDefaultMiddleware) =>
-            getDefaultMiddleware({ thunk: { extraArgument: { aiService, secrets } } }),
-    });
+    return createStore({ aiService, secrets: createMemorySecrets(secretItems) });
 }
 
 function createRejection(code) {

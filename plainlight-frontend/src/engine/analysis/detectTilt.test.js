@@ -24,9 +24,14 @@ function drawTower(left, convergence = 0) {
 }
 
 function drawPebbles(count) {
-    const pebble = fc.tuple(fc.nat(SIZE.width), fc.nat(SIZE.height), fc.integer({ min: 3, max: 16 }), fc.nat(255));
+    const pebbleArbitrary = fc.tuple(
+        fc.nat(SIZE.width),
+        fc.nat(SIZE.height),
+        fc.integer({ min: 3, max: 16 }),
+        fc.nat(255),
+    );
     return fc
-        .sample(pebble, { numRuns: count, unbiased: true })
+        .sample(pebbleArbitrary, { numRuns: count, unbiased: true })
         .map(([x, y, radius, level]) => `<circle cx="${x}" cy="${y}" r="${radius}" fill="rgb(90,${level},60)"/>`)
         .join('');
 }

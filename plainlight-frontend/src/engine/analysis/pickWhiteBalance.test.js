@@ -1,4 +1,5 @@
 import { createTestEngine } from '../../../test/createTestEngine';
+import { getSpread } from '../../../test/levelMetrics';
 import { DEFAULT_EDIT, mergeEdit } from '../../edits/edit';
 import { UserError } from '../../utilities/UserError';
 import { pickWhiteBalance } from './pickWhiteBalance';
@@ -13,7 +14,7 @@ beforeAll(async () => {
     testEngine = await createTestEngine();
 });
 
-function pickAt(point, getColor, changes = {}) {
+function pickPoint(point, getColor, changes = {}) {
     const { engine, drawSource } = testEngine;
     return pickWhiteBalance(engine, drawSource(SIZE, getColor), mergeEdit(DEFAULT_EDIT, changes), point);
 }
@@ -26,43 +27,45 @@ test.each([
     ['green', [100, 112, 98]],
     ['dark magenta', [60, 54, 61]],
 ])('makes a %s grey neutral', async (_, color) => {
-    const params = await pickAt(LEFT_POINT, () => color);
+    const params = await pickPoint(LEFT_POINT, () => color);
 
     const source = testEngine.drawSource({ width: 2, height: 2 }, () => color);
     const correctedColor = testEngine.renderEdit(source, { params }).getColor(0, 0);
-    expect(Math.max(...correctedColor) - Math.min(...correctedColor)).toBeLessThanOrEqual(1);
+    expect(getSpread(correctedColor)).toBeLessThanOrEqual(1);
 });
 
 test('averages an area, so colour noise cancels', async () => {
-    expect(await pickAt(LEFT_POINT, (x) => (x % 2 === 0 ? [140, 128, 116] : [116, 128, 140]))).toEqual(NO_CORRECTION);
+    expect(await pickPoint(LEFT_POINT, (x) => (x % 2 === 0 ? [140, 128, 116] : [116, 128, 140]))).toEqual(
+        NO_CORRECTION,
+    );
 });
 
 test.each([
     ['flip', { flipH: true }],
     ['crop', { cropRect: { x: 0.5, y: 0, w: 0.5, h: 1 } }],
 ])('finds the point through a %s', async (_, geometry) => {
-    expect((await pickAt(LEFT_POINT, getWarmRightColor, geometry)).temperature).toBeLessThan(-20);
+    expect((await pickPoint(LEFT_POINT, getWarmRightColor, geometry)).temperature).toBeLessThan(-20);
 });
 
 test('accepts a point in the corner', async () => {
-    expect((await pickAt({ x: 1, y: 1 }, getWarmRightColor)).temperature).toBeLessThan(-20);
+    expect((await pickPoint({ x: 1, y: 1 }, getWarmRightColor)).temperature).toBeLessThan(-20);
 });
 
 test('ignores the current white balance and grading', async () => {
     const params = { temperature: 60, grading: { mids: { hue: 200, sat: 50 } } };
 
-    expect(await pickAt(LEFT_POINT, () => 128, { params })).toEqual(NO_CORRECTION);
+    expect(await pickPoint(LEFT_POINT, () => 128, { params })).toEqual(NO_CORRECTION);
 });
 
 test('stops at the end of the slider for a saturated colour', async () => {
-    expect((await pickAt(LEFT_POINT, () => [230, 130, 30])).temperature).toBe(-100);
+    expect((await pickPoint(LEFT_POINT, () => [230, 130, 30])).temperature).toBe(-100);
 });
 
 test.each([
     [0, 'too dark'],
     [255, 'too bright'],
 ])('rejects an area at level %i as %s', async (level, expectedText) => {
-    const result = pickAt(LEFT_POINT, () => level);
+    const result = pickPoint(LEFT_POINT, () => level);
 
     await expect(result).rejects.toThrow(UserError);
     await expect(result).rejects.toThrow(expectedText);

@@ -28,14 +28,14 @@ const SOLVER_OPTIONS = { jacobianCount: 2, stepsPerJacobian: 3 };
  */
 export async function suggestAutoTone(engine, source, edit) {
     const baseEdit = { ...edit, params: { ...DEFAULT_PARAMS, ...pick(edit.params, ['temperature', 'tint']) } };
-    const renderWith = (params, longEdge) => renderSample(engine, source, baseEdit, { params, longEdge });
+    const renderParams = (params, longEdge) => renderSample(engine, source, baseEdit, { params, longEdge });
     const targetTones = computeTargetTones(
-        measureTones(renderWith({}, FIT_LONG_EDGE)),
-        measureExtremes(renderWith({}, EXTREMES_LONG_EDGE)),
+        measureTones(renderParams({}, FIT_LONG_EDGE)),
+        measureExtremes(renderParams({}, EXTREMES_LONG_EDGE)),
     );
 
     function computeResiduals(values) {
-        const tones = measureTones(renderWith(buildSliderParams(SLIDER_PATHS, values), FIT_LONG_EDGE));
+        const tones = measureTones(renderParams(buildSliderParams(SLIDER_PATHS, values), FIT_LONG_EDGE));
         return [
             ...Object.entries(TONE_WEIGHTS).map(([name, weight]) => weight * (tones[name] - targetTones[name])),
             ...SLIDERS.map(({ cost }, index) => cost * values[index]),

@@ -60,10 +60,10 @@ describe('in any style and layout', () => {
     });
 
     test('cells do not overlap', () => {
-        const intersects = (a, b) =>
+        const areOverlapping = (a, b) =>
             a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
         assertForEveryCell(({ cell, plan }) => {
-            expect(plan.cells.filter((other) => intersects(cell, other))).toEqual([cell]);
+            expect(plan.cells.filter((other) => areOverlapping(cell, other))).toEqual([cell]);
         });
     });
 

@@ -1,6 +1,7 @@
-import { HUE_BANDS } from 'plainlight-params';
 import { convertHsvToRgb, convertRgbToHsv } from 'culori';
+import { HUE_BANDS } from 'plainlight-params';
 import { createTestEngine } from '../../../test/createTestEngine';
+import { getSpread } from '../../../test/levelMetrics';
 
 const GREY = [128, 128, 128];
 const WHITE = [255, 255, 255];
@@ -13,12 +14,11 @@ beforeAll(async () => {
     ({ drawSource, renderEdit } = await createTestEngine());
 });
 
-const renderColor = (color, params) =>
-    renderEdit(
-        drawSource({ width: 1, height: 1 }, () => color),
-        { params },
-    ).getColor(0, 0);
-const getChroma = (color) => Math.max(...color) - Math.min(...color);
+function renderColor(color, params) {
+    const source = drawSource({ width: 1, height: 1 }, () => color);
+    return renderEdit(source, { params }).getColor(0, 0);
+}
+
 const getHue = ([r, g, b]) => convertRgbToHsv({ r, g, b }).h;
 
 function createHueColor(hue) {
@@ -42,7 +42,7 @@ describe('white balance', () => {
 });
 
 test('saturation −100 leaves no chroma', () => {
-    expect(getChroma(renderColor([220, 30, 60], { saturation: -100 }))).toBe(0);
+    expect(getSpread(renderColor([220, 30, 60], { saturation: -100 }))).toBe(0);
 });
 
 test('saturation +100 keeps the hue of a colour at the gamut boundary', () => {
@@ -52,7 +52,7 @@ test('saturation +100 keeps the hue of a colour at the gamut boundary', () => {
 
 test('vibrance raises the chroma of skin less than that of an equally muted sky', () => {
     const [skinGain, skyGain] = [SKIN, SKY].map(
-        (color) => getChroma(renderColor(color, { vibrance: 100 })) - getChroma(color),
+        (color) => getSpread(renderColor(color, { vibrance: 100 })) - getSpread(color),
     );
     expect(skinGain).toBeGreaterThan(0);
     expect(skinGain).toBeLessThan(skyGain / 2);
@@ -67,7 +67,7 @@ describe.each(Object.entries(HUE_BANDS))('the %s band', (band, hue) => {
     });
 
     test('desaturates', () => {
-        expect(getChroma(renderBand(color, { s: -100 }))).toBeLessThanOrEqual(1);
+        expect(getSpread(renderBand(color, { s: -100 }))).toBeLessThanOrEqual(1);
     });
 
     test('darkens', () => {

@@ -1,5 +1,6 @@
 import mean from 'lodash/mean';
 import { createTestEngine } from '../../../test/createTestEngine';
+import { getRedLevels } from '../../../test/levelMetrics';
 
 const SIZE = { width: 32, height: 24 };
 const ROW_SIZE = { width: 384, height: 1 };
@@ -14,7 +15,7 @@ beforeAll(async () => {
 const getNoise = (x, y) => 2 * (Math.abs(Math.sin(x * 12.9898 + y * 78.233) * 43758.5453) % 1) - 1;
 
 function renderLevels(source, params) {
-    return Array.from(renderEdit(source, { params }).pixels).filter((_, index) => index % 4 === 0);
+    return getRedLevels(renderEdit(source, { params }).pixels);
 }
 
 function getDeviation(levels) {
@@ -40,42 +41,28 @@ describe.each([
     });
 
     test('leaves a flat area within one level', () => {
-        const levels = renderLevels(
-            drawSource(ROW_SIZE, () => 100),
-            { [name]: 100 },
-        );
+        const source = drawSource(ROW_SIZE, () => 100);
+        const levels = renderLevels(source, { [name]: 100 });
         expect(Math.abs(mean(levels) - 100)).toBeLessThan(1);
     });
 });
 
 describe('dehaze', () => {
     test('restores the contrast of a veiled scene', () => {
-        expect(
-            getDeviationRatio(
-                drawSource(SIZE, (x, y) => 160 + 40 * getNoise(x, y)),
-                { dehaze: 100 },
-            ),
-        ).toBeGreaterThan(1.5);
+        const source = drawSource(SIZE, (x, y) => 160 + 40 * getNoise(x, y));
+        expect(getDeviationRatio(source, { dehaze: 100 })).toBeGreaterThan(1.5);
     });
 
     test('does not clip the shadows of a clear scene', () => {
-        expect(
-            renderLevels(
-                drawSource({ width: 256, height: 1 }, (x) => x),
-                { dehaze: 100 },
-            )[20],
-        ).toBeGreaterThan(2);
+        const source = drawSource({ width: 256, height: 1 }, (x) => x);
+        expect(renderLevels(source, { dehaze: 100 })[20]).toBeGreaterThan(2);
     });
 });
 
 describe('noise reduction', () => {
     test('removes most luma noise', () => {
-        expect(
-            getDeviationRatio(
-                drawSource(SIZE, (x, y) => 128 + 8 * getNoise(x, y)),
-                { noiseReduction: 75 },
-            ),
-        ).toBeLessThan(0.5);
+        const source = drawSource(SIZE, (x, y) => 128 + 8 * getNoise(x, y));
+        expect(getDeviationRatio(source, { noiseReduction: 75 })).toBeLessThan(0.5);
     });
 
     test('removes most chroma noise', () => {
@@ -111,26 +98,25 @@ describe('sharpening', () => {
 
 test('the vignette is centred on the crop', () => {
     const changes = { params: { vignette: -100 }, cropRect: { x: 0, y: 0, w: 0.5, h: 0.5 } };
-    const { getColor } = renderEdit(
-        drawSource(SIZE, () => 150),
-        changes,
-    );
+    const source = drawSource(SIZE, () => 150);
+    const { getColor } = renderEdit(source, changes);
     expect(getColor(8, 6)[0]).toBe(150);
     expect(getColor(15, 11)[0]).toBeLessThan(60);
 });
 
 describe('grain', () => {
     // The size of the original sets how visible grain is, so this is a strip of a realistically wide photo.
-    const renderGrain = () =>
-        renderLevels(
-            drawSource({ width: 2000, height: 1 }, () => 128),
-            { grain: 100 },
-        );
+    function renderGrain() {
+        const source = drawSource({ width: 2000, height: 1 }, () => 128);
+        return renderLevels(source, { grain: 100 });
+    }
 
-    test('adds noise without changing the mean', () => {
-        const levels = renderGrain();
-        expect(getDeviation(levels)).toBeGreaterThan(8);
-        expect(Math.abs(mean(levels) - 128)).toBeLessThan(1.5);
+    test('adds noise', () => {
+        expect(getDeviation(renderGrain())).toBeGreaterThan(8);
+    });
+
+    test('keeps the mean level', () => {
+        expect(Math.abs(mean(renderGrain()) - 128)).toBeLessThan(1.5);
     });
 
     test('is the same on every render', () => {

@@ -1,5 +1,6 @@
 import range from 'lodash/range';
 import { createTestEngine } from '../../../test/createTestEngine';
+import { getSpread } from '../../../test/levelMetrics';
 
 let drawSource, renderEdit, rampSource;
 
@@ -15,7 +16,6 @@ function renderRow(source, params, channel = 1) {
 
 const renderRamp = (params, channel) => renderRow(rampSource, params, channel);
 const decodeLevel = (level) => ((level / 255 + 0.055) / 1.055) ** 2.4;
-const getSpread = (levels) => Math.max(...levels) - Math.min(...levels);
 
 test.each([-2, -1, 1])('exposure %d scales linear light by that many stops', (exposure) => {
     expect(Math.log2(decodeLevel(renderRamp({ exposure })[100]) / decodeLevel(100))).toBeCloseTo(exposure, 1);
@@ -26,17 +26,21 @@ test('raising exposure compresses highlights instead of clipping them', () => {
     expect(levels[255] - levels[220]).toBeGreaterThan(10);
 });
 
-test.each([
+describe.each([
     ['highlights', 200, 40],
     ['shadows', 45, 210],
     ['whites', 210, 30],
     ['blacks', 30, 220],
-])('%s moves level %d both ways and leaves level %d alone', (name, affectedLevel, distantLevel) => {
-    for (const sign of [-1, 1]) {
-        const levels = renderRamp({ [name]: 100 * sign });
-        expect((levels[affectedLevel] - affectedLevel) * sign).toBeGreaterThan(12);
+])('%s', (name, affectedLevel, distantLevel) => {
+    test.each([-100, 100])(`%d moves level ${affectedLevel} in that direction`, (amount) => {
+        const levels = renderRamp({ [name]: amount });
+        expect((levels[affectedLevel] - affectedLevel) * Math.sign(amount)).toBeGreaterThan(12);
+    });
+
+    test.each([-100, 100])(`%d leaves level ${distantLevel} unchanged`, (amount) => {
+        const levels = renderRamp({ [name]: amount });
         expect(Math.abs(levels[distantLevel] - distantLevel)).toBeLessThanOrEqual(1);
-    }
+    });
 });
 
 test('contrast spreads the tones about mid grey', () => {

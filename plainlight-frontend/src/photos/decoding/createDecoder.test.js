@@ -2,14 +2,8 @@ import { converter } from 'culori';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { createTestEngine } from '../../../test/createTestEngine';
-import {
-    createDng,
-    createQuadrants,
-    encodeFile,
-    getLargestDifference,
-    QUADRANT_COLORS,
-    readQuadrantColors,
-} from '../../../test/photoFiles';
+import { getMaxDifference } from '../../../test/levelMetrics';
+import { createDng, createQuadrants, encodeFile, QUADRANT_COLORS, readQuadrantColors } from '../../../test/photoFiles';
 import { DEFAULT_EDIT } from '../../edits/edit';
 import { ADOBE_RGB } from '../../engine/color/colorProfiles';
 import { inspectPhoto } from '../metadata/inspectPhoto';
@@ -81,7 +75,7 @@ async function decodeReference(bytes) {
 }
 
 function expectColors(source, expectedColors, tolerance = LOSSY_TOLERANCE) {
-    expect(getLargestDifference(readQuadrantColors(source), expectedColors)).toBeLessThanOrEqual(tolerance);
+    expect(getMaxDifference(readQuadrantColors(source), expectedColors)).toBeLessThanOrEqual(tolerance);
 }
 
 function convertFromAdobeRgb([r, g, b]) {

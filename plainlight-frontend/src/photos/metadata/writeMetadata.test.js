@@ -1,7 +1,8 @@
 import { load as loadExif } from 'exifreader';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
-import { createQuadrants, encodeFile, getLargestDifference, QUADRANT_COLORS } from '../../../test/photoFiles';
+import { getMaxDifference } from '../../../test/levelMetrics';
+import { createQuadrants, encodeFile, QUADRANT_COLORS } from '../../../test/photoFiles';
 import { inspectPhoto } from './inspectPhoto';
 import { listPrivateContents } from './listPrivateContents';
 import { stripMetadata, writeMetadata } from './writeMetadata';
@@ -36,7 +37,7 @@ const exifArbitrary = fc.record(
 
 describe.each(['jpeg', 'png'])('writeMetadata on %s', (format) => {
     let bytes;
-    const writeWith = (options) => writeMetadata(bytes, { ...OPTIONS, ...options });
+    const writeFixture = (options) => writeMetadata(bytes, { ...OPTIONS, ...options });
 
     beforeAll(async () => {
         bytes = await encodeFile(createQuadrants().withExif(PRIVATE_EXIF).toFormat(format));
@@ -45,7 +46,7 @@ describe.each(['jpeg', 'png'])('writeMetadata on %s', (format) => {
     test('round-trips any EXIF', () => {
         fc.assert(
             fc.property(exifArbitrary, (exif) => {
-                expect(inspectPhoto(writeWith({ photo: { exif } })).exif).toEqual(exif);
+                expect(inspectPhoto(writeFixture({ photo: { exif } })).exif).toEqual(exif);
             }),
         );
     });
@@ -55,23 +56,23 @@ describe.each(['jpeg', 'png'])('writeMetadata on %s', (format) => {
         fc.assert(
             fc.property(createCoordinate(90), createCoordinate(180), (lat, lon) => {
                 fc.pre(Math.hypot(lat, lon) > 1e-6);
-                const written = inspectPhoto(writeWith({ photo: { exif: {}, lat, lon }, keepLocation: true }));
+                const written = inspectPhoto(writeFixture({ photo: { exif: {}, lat, lon }, keepLocation: true }));
                 expect(written).toMatchObject({ lat: expect.closeTo(lat, 6), lon: expect.closeTo(lon, 6) });
             }),
         );
     });
 
     test('writes no location or serial number by default', () => {
-        expect(listPrivateContents(writeWith({ photo: { exif: {}, lat: 1, lon: 2 } }))).toEqual([]);
+        expect(listPrivateContents(writeFixture({ photo: { exif: {}, lat: 1, lon: 2 } }))).toEqual([]);
     });
 
     test('leaves the pixels unchanged', async () => {
         const decodePixels = (file) => sharp(file, { ignoreIcc: true }).raw().toBuffer();
-        expect(await decodePixels(writeWith({}))).toEqual(await decodePixels(bytes));
+        expect(await decodePixels(writeFixture({}))).toEqual(await decodePixels(bytes));
     });
 
     test('is idempotent', () => {
-        expect(writeMetadata(writeWith({}), OPTIONS)).toEqual(writeWith({}));
+        expect(writeMetadata(writeFixture({}), OPTIONS)).toEqual(writeFixture({}));
     });
 
     test.each([
@@ -82,20 +83,20 @@ describe.each(['jpeg', 'png'])('writeMetadata on %s', (format) => {
         const encoded = await encodeFile(format === 'jpeg' ? converted.jpeg({ quality: 100 }) : converted.png());
         const tagged = writeMetadata(encoded, { ...OPTIONS, colorSpace });
         const srgbPixels = await sharp(tagged).raw().toBuffer();
-        expect(getLargestDifference([...srgbPixels.subarray(0, 3)], QUADRANT_COLORS[0])).toBeLessThanOrEqual(2);
+        expect(getMaxDifference([...srgbPixels.subarray(0, 3)], QUADRANT_COLORS[0])).toBeLessThanOrEqual(2);
     });
 
     test('writes the shutter speed as a fraction in lowest terms', () => {
-        expect(loadExif(writeWith({ photo: { exif: { shutterS: 0.004 } } })).ExposureTime.value).toEqual([1, 250]);
+        expect(loadExif(writeFixture({ photo: { exif: { shutterS: 0.004 } } })).ExposureTime.value).toEqual([1, 250]);
     });
 
     test('leaves an undated import undated', () => {
         const photo = { exif: {}, source: 'import', capturedAt: '2025-06-01T10:20:30.000Z' };
-        expect(inspectPhoto(writeWith({ photo })).capturedAt).toBeNull();
+        expect(inspectPhoto(writeFixture({ photo })).capturedAt).toBeNull();
     });
 
     test('writes no camera fields when photo is null', () => {
-        expect(inspectPhoto(writeWith({ photo: null, keepLocation: true })).exif).toEqual({});
+        expect(inspectPhoto(writeFixture({ photo: null, keepLocation: true })).exif).toEqual({});
     });
 });
 
