@@ -5,7 +5,6 @@ const UNTRANSPILED_PACKAGES = [
     '@react-navigation',
     '@shopify',
     '@reduxjs',
-    'd3-',
     'immer',
     'p-queue',
     'p-timeout',
