@@ -1,4 +1,4 @@
-import { act, renderAsync } from '@testing-library/react-native';
+import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { hardware } from '../../../test/fakeCameraHardware';
@@ -121,6 +121,14 @@ describe('metering', () => {
         await camera.startMetering(point, { shouldLock: true });
         await new Promise((resolve) => setTimeout(resolve));
         expect(hardware.metering).toMatchObject({ adaptiveness: 'locked' });
+    });
+
+    test('a new session does not inherit the lock of an unmounted one', async () => {
+        const { camera } = await renderPreview();
+        await camera.startMetering(point, { shouldLock: true });
+        await screen.unmountAsync();
+        await renderPreview();
+        await waitFor(() => expect(hardware.metering).toBeNull());
     });
 
     test('a fixed-focus camera meters only exposure', async () => {

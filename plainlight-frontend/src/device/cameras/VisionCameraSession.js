@@ -23,6 +23,11 @@ export default function VisionCameraSession({
     const config = getSessionConfig(camera, { format, zoom, ev });
     const photoOutput = usePhotoOutput({ containerFormat: config.containerFormat, quality: 0.95 });
 
+    function resetMetering() {
+        // This rejects once the session has stopped, and the next start resets it.
+        pendingResetRef.current = cameraRef.current?.resetFocus().catch(noop);
+    }
+
     useImperativeHandle(ref, () => ({
         async capture({ location }) {
             const settings = {
@@ -44,10 +49,7 @@ export default function VisionCameraSession({
                 },
             );
         },
-        resetMetering() {
-            // This rejects once the session has stopped, and then there is nothing to reset.
-            pendingResetRef.current = cameraRef.current?.resetFocus().catch(noop);
-        },
+        resetMetering,
     }));
 
     // CameraX cancels a zoom or exposure request that a newer one replaces, or that arrives while it is stopped.
@@ -64,6 +66,8 @@ export default function VisionCameraSession({
         if (config.exposure !== undefined) {
             controller?.setExposureBias(config.exposure).catch(handleError);
         }
+        // An iOS device keeps the lock of a session that was unmounted, as by switching to the front camera.
+        resetMetering();
         onRunningChange(true);
     }
 
