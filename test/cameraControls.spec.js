@@ -21,7 +21,7 @@ const countSensorSubscribers = (page) => page.evaluate(() => globalThis.devServi
 
 async function captureBrightness(page, region) {
     const original = await readOriginal(page, await takePhoto(page));
-    const pixels = await original.extract(region).greyscale().raw().toBuffer();
+    const pixels = await original.extract(region).grayscale().raw().toBuffer();
     return pixels.reduce((sum, value) => sum + value, 0) / pixels.length;
 }
 

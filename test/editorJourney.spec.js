@@ -57,7 +57,7 @@ test('shoot, import, edit, save, restart and export at full size, with the origi
 
     await test.step('the export has the full size and looks like the preview', async () => {
         expect(await sharp(exportedBytes).metadata()).toMatchObject({ format: 'jpeg', ...PHOTO_SIZE });
-        expect(getMaxDifference(await readImageColor(exportedBytes, PATCHES.grey), PATCHES.grey.color)).toBeGreaterThan(
+        expect(getMaxDifference(await readImageColor(exportedBytes, PATCHES.gray), PATCHES.gray.color)).toBeGreaterThan(
             15,
         );
         await openEditor(page);

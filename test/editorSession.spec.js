@@ -17,7 +17,7 @@ async function expectExposureOnReopening(page, expectedExposure) {
 }
 
 async function expectBrightenedPreview(page) {
-    await pollPreview(page, PATCHES.grey, ([red]) => red).toBeGreaterThan(140);
+    await pollPreview(page, PATCHES.gray, ([red]) => red).toBeGreaterThan(140);
 }
 
 test('acceptance check 6: undo takes back contrast and leaves exposure, and redo brings it back', async ({ page }) => {
@@ -33,7 +33,7 @@ test('acceptance check 6: undo takes back contrast and leaves exposure, and redo
 
 test('Reset restores the original and can be undone', async ({ page }) => {
     await getButton(page, 'Reset').click();
-    await expectPreviewColor(page, PATCHES.grey, PATCHES.grey.color);
+    await expectPreviewColor(page, PATCHES.gray, PATCHES.gray.color);
 
     await getButton(page, 'Undo').click();
     await expectBrightenedPreview(page);
@@ -44,7 +44,7 @@ test('Compare shows the original only while it is held', async ({ page }) => {
     await getButton(page, 'Compare with original').hover();
 
     await page.mouse.down();
-    await expectPreviewColor(page, PATCHES.grey, PATCHES.grey.color);
+    await expectPreviewColor(page, PATCHES.gray, PATCHES.gray.color);
 
     await page.mouse.up();
     await expectBrightenedPreview(page);

@@ -13,7 +13,7 @@ test.beforeEach(({ page }) => startEditing(page, 'Light'));
 test('the photo follows a drag before it is released', async ({ page }) => {
     await startDrag(getSlider(page, 'Exposure'), TRACK_CENTER, TRACK_RIGHT);
 
-    await pollPreview(page, PATCHES.grey, ([red]) => red).toBeGreaterThan(180);
+    await pollPreview(page, PATCHES.gray, ([red]) => red).toBeGreaterThan(180);
     await expect(getButton(page, 'Undo')).toBeDisabled();
 });
 

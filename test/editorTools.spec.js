@@ -23,20 +23,20 @@ test('the white balance picker makes the tapped area neutral', async ({ page }) 
     await startEditing(page, 'Color');
 
     await getButton(page, 'Pick white balance').click();
-    await expectPreviewColor(page, PATCHES.warmGrey, PATCHES.warmGrey.color);
-    await tapPoint(getPreview(page), PATCHES.warmGrey);
+    await expectPreviewColor(page, PATCHES.warmGray, PATCHES.warmGray.color);
+    await tapPoint(getPreview(page), PATCHES.warmGray);
 
-    await pollPreview(page, PATCHES.warmGrey, getSpread).toBeLessThan(5);
+    await pollPreview(page, PATCHES.warmGray, getSpread).toBeLessThan(5);
 });
 
 test.describe('Curves', () => {
     test.beforeEach(({ page }) => startEditing(page, 'Curves'));
 
-    test('raising the red curve reddens a grey', async ({ page }) => {
+    test('raising the red curve reddens a gray', async ({ page }) => {
         await page.getByRole('radio', { name: 'Red' }).click();
         await dragPointer(page.getByTestId('curve-graph'), CENTER, { x: 0.5, y: 0.25 });
 
-        await pollPreview(page, PATCHES.grey, ([red, green]) => red - green).toBeGreaterThan(40);
+        await pollPreview(page, PATCHES.gray, ([red, green]) => red - green).toBeGreaterThan(40);
     });
 
     test('a double tap removes a point', async ({ page }) => {
@@ -86,7 +86,7 @@ test('a negative vignette darkens a corner', async ({ page }) => {
 });
 
 test.describe('at 100%', () => {
-    // One-pixel stripes average to flat grey in the working copy, so only the original shows them.
+    // One-pixel stripes average to flat gray in the working copy, so only the original shows them.
     const STRIPE_AMPLITUDE = 20;
     const pollStripeAmplitude = (page) =>
         expect.poll(() => measureLocalContrast(page.getByTestId('preview-area'), CENTER));

@@ -28,7 +28,7 @@ async function expectUprightThumbnail(page, bytes, tolerance) {
 }
 
 for (const format of ['jpeg', 'webp', 'avif']) {
-    test(`a rotated Display P3 ${format} appears upright and in its true colours`, async ({ page }) => {
+    test(`a rotated Display P3 ${format} appears upright and in its true colors`, async ({ page }) => {
         const image = createQuadrants({ width: 2200, height: 400 })
             .withMetadata({ orientation: CLOCKWISE_ORIENTATION, icc: 'p3' })
             .toFormat(format, { quality: 95, effort: 0 });

@@ -19,7 +19,7 @@ function computeHash(buffer) {
 }
 
 async function countDarkPixels(buffer, region) {
-    const levels = await sharp(buffer).extract(region).greyscale().raw().toBuffer();
+    const levels = await sharp(buffer).extract(region).grayscale().raw().toBuffer();
     return levels.filter((level) => level < 128).length;
 }
 
@@ -72,7 +72,7 @@ test('acceptance check 11: an edited photo exports with a border and a caption, 
     expect(computeHash(storedOriginal.buffer)).toBe(computeHash(original.buffer));
 });
 
-test('a pair of a Display P3 and an sRGB photo keeps the colour of each', async ({ page }) => {
+test('a pair of a Display P3 and an sRGB photo keeps the color of each', async ({ page }) => {
     const srgbFile = await createJpeg({ color: '#e02020' });
     const p3Buffer = await sharp(srgbFile.buffer).withIccProfile('p3').jpeg({ quality: 95 }).toBuffer();
     await openFrameScreen(page, [srgbFile, { ...srgbFile, name: 'wide.jpg', buffer: p3Buffer }]);

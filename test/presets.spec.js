@@ -60,7 +60,7 @@ test('acceptance check 7: at strength 50 each param is halfway between its base 
     await expectSlider(page, 'Vibrance', 18);
 });
 
-test('a colour preset replaces a monochrome one in the preview', async ({ page }) => {
+test('a color preset replaces a monochrome one in the preview', async ({ page }) => {
     await startEditing(page, 'Presets');
     await getOption(page, 'Mono').click();
     await getOption(page, 'Silver').click();

@@ -7,7 +7,7 @@ import { setSlider } from './support/sliders';
 
 const MAX_LEVEL_ERROR = 4;
 
-/** Opens the Editor on a photo of one sRGB colour, stored in the ICC profile `profileName`. */
+/** Opens the Editor on a photo of one sRGB color, stored in the ICC profile `profileName`. */
 async function editFlatPhoto(page, [r, g, b], profileName) {
     const image = sharp({ create: { width: 320, height: 240, channels: 3, background: { r, g, b } } });
     const buffer = await image.withIccProfile(profileName).jpeg({ quality: 100 }).toBuffer();
@@ -24,7 +24,7 @@ async function expectMeanPreviewColor(page, expectedColor) {
     await expect.poll(measureLevelError).toBeLessThanOrEqual(MAX_LEVEL_ERROR);
 }
 
-test('the preview shows a Display P3 photo in its true colour', async ({ page }) => {
+test('the preview shows a Display P3 photo in its true color', async ({ page }) => {
     await editFlatPhoto(page, [220, 60, 50], 'p3');
     await expectMeanPreviewColor(page, [220, 60, 50]);
 });

@@ -22,7 +22,7 @@ export async function createTestEngine() {
     const gpuAccess = createFakeGpuAccess();
     const engine = createEngine({ Skia, gpuAccess, imageEncoder });
 
-    /** `getColor(x, y)` returns a grey level, `[r, g, b]` or premultiplied `[r, g, b, a]`. */
+    /** `getColor(x, y)` returns a gray level, `[r, g, b]` or premultiplied `[r, g, b, a]`. */
     function drawSource({ width, height, ...sourceOptions }, getColor) {
         const pixels = new Uint8Array(width * height * 4).fill(255);
         for (let index = 0; index < width * height; index++) {

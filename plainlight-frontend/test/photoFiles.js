@@ -38,7 +38,7 @@ export async function createPngWithChunk(type, ...parts) {
     return concatBytes([bytes.subarray(0, PNG_HEADER_LENGTH), chunk, bytes.subarray(PNG_HEADER_LENGTH)]);
 }
 
-/** Returns the RGB at the centre of each quarter of RGBA `pixels`, in the order of QUADRANT_COLORS. */
+/** Returns the RGB at the center of each quarter of RGBA `pixels`, in the order of QUADRANT_COLORS. */
 export function readQuadrantColors({ pixels, width, height }) {
     return [0.25, 0.75].flatMap((y) =>
         [0.25, 0.75].map((x) => {
@@ -113,7 +113,7 @@ export const FILE_VARIANTS = {
     jpeg: () => encodeFile(createQuadrants().withMetadata().jpeg()),
     'jpeg progressive': () => encodeFile(createQuadrants().jpeg({ progressive: true })),
     png: () => encodeFile(createQuadrants().withMetadata().png()),
-    'png 16-bit': () => encodeFile(createQuadrants().toColourspace('rgb16').png()),
+    'png 16-bit': () => encodeFile(createQuadrants().toColorspace('rgb16').png()),
     'png palette': () => encodeFile(createQuadrants().png({ palette: true })),
     'webp lossy': () => encodeFile(createQuadrants().webp({ quality: 100 })),
     'webp lossless': () => encodeFile(createQuadrants().webp({ lossless: true })),

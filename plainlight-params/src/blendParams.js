@@ -30,7 +30,7 @@ function interpolateParam({ path, type }, base, target, fraction) {
         return interpolateCurve(from, to, fraction);
     }
     if (path.endsWith('.hue')) {
-        // A hue at zero saturation is arbitrary, so blending from it would pass through unrelated colours.
+        // A hue at zero saturation is arbitrary, so blending from it would pass through unrelated colors.
         const baseSaturation = get(base, path.replace('.hue', '.sat'));
         return baseSaturation === 0 ? to : interpolateHue(from, to, fraction);
     }

@@ -11,7 +11,7 @@ test('passes through every point', () => {
     );
 });
 
-test('is monotone between neighbouring points', () => {
+test('is monotone between neighboring points', () => {
     fc.assert(
         fc.property(curveArbitrary, (points) => {
             const evaluateCurve = createCurveFunction(points);

@@ -1,7 +1,7 @@
 import capitalize from 'lodash/capitalize.js';
 import set from 'lodash/set.js';
 
-/** The centre of each HSL band, in HSV degrees. */
+/** The center of each HSL band, in HSV degrees. */
 export const HUE_BANDS = {
     red: 0,
     orange: 30,

@@ -5,17 +5,17 @@ import { readImageColor } from './pixels';
 
 const COLOR_TOLERANCE = 4;
 
-/** The patches of the test chart: each one's centre in fractions of the photo, and its colour. */
+/** The patches of the test chart: each one's center in fractions of the photo, and its color. */
 export const PATCHES = {
     dark: { x: 1 / 6, y: 1 / 4, color: [48, 48, 48] },
-    grey: { x: 3 / 6, y: 1 / 4, color: [112, 112, 112] },
+    gray: { x: 3 / 6, y: 1 / 4, color: [112, 112, 112] },
     light: { x: 5 / 6, y: 1 / 4, color: [208, 208, 208] },
     red: { x: 1 / 6, y: 3 / 4, color: [180, 50, 50] },
-    warmGrey: { x: 3 / 6, y: 3 / 4, color: [142, 128, 112] },
+    warmGray: { x: 3 / 6, y: 3 / 4, color: [142, 128, 112] },
     blue: { x: 5 / 6, y: 3 / 4, color: [60, 95, 200] },
 };
 
-/** Returns a JPEG for `importPhotos` whose pixel at (x, y) has the colour `getColor(x, y)`. */
+/** Returns a JPEG for `importPhotos` whose pixel at (x, y) has the color `getColor(x, y)`. */
 export async function drawPhoto({ width, height }, getColor) {
     const pixels = Buffer.alloc(width * height * 3);
     for (let index = 0; index < width * height; index++) {

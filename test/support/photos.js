@@ -3,7 +3,7 @@ import { chooseFiles, getButton } from './controls';
 import { expect } from './fixtures';
 
 /**
- * Returns a JPEG of one colour as a file for `importPhotos`. `exif` is sharp's, such as `{IFD0: {Model: 'X100'}}`.
+ * Returns a JPEG of one color as a file for `importPhotos`. `exif` is sharp's, such as `{IFD0: {Model: 'X100'}}`.
  * Calls with the same options, `name` aside, give the same bytes, which the library imports only once.
  */
 export async function createJpeg({ name = 'photo.jpg', width = 320, height = 240, color = '#6080a0', exif } = {}) {

@@ -33,7 +33,7 @@ export default function PhotoCanvas({ ref, source, edit, width, height, region, 
         return cancelDraw;
     }, [drawEdit, edit, cancelDraw]);
 
-    // Only a canvas with a ref follows sliders. It analyses the photo after its first frame and before the first drag.
+    // Only a canvas with a ref follows sliders. It analyzes the photo after its first frame and before the first drag.
     useEffect(() => {
         if (!ref || !source) {
             return undefined;

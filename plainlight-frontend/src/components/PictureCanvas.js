@@ -35,7 +35,7 @@ export default function PictureCanvas({ ref, width, height }) {
     // Canvas records its scene again whenever its children change identity.
     const scene = useMemo(() => <Picture picture={sharedPicture} />, [sharedPicture]);
 
-    // On the default Display P3 canvas of iOS, Skia would colour-convert the shader's lookup tables.
+    // On the default Display P3 canvas of iOS, Skia would color-convert the shader's lookup tables.
     return (
         <Canvas colorSpace="srgb" style={{ width, height, pointerEvents: 'none' }}>
             {scene}

@@ -63,7 +63,7 @@ function* collectInputs(stages, context) {
  * Returns the pass that renders `edit` of `source` at `size`. `variant` selects its program:
  * - 'switchable' is shared by every edit and skips stages by uniform branches, so it never waits for the compiler.
  * - 'specialized' holds only the active stages.
- * - 'baked' is specialized, and replaces the per-colour stages by a table where that is faster.
+ * - 'baked' is specialized, and replaces the per-color stages by a table where that is faster.
  */
 export function* createEditPass(gpu, source, edit, { size, variant, colorSpace = 'srgb', showClipping = false }) {
     const sourcePixelsPerPixel = getLongEdge(getOutputSize(source, edit)) / getLongEdge(size);

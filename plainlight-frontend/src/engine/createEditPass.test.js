@@ -33,7 +33,7 @@ test.each([...SLIDER_PATHS, 'hsl.blue.l', 'grading.mids.sat'])('%s exports what 
     expect(getMaxDifference(exported, renderVariant('switchable', colorSource, changes))).toBeLessThanOrEqual(1);
 });
 
-test('the colour table matches the stages that it replaces', () => {
+test('the color table matches the stages that it replaces', () => {
     const params = {
         contrast: 30,
         vibrance: 30,

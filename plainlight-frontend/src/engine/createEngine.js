@@ -10,7 +10,7 @@ import { runSteps, runStepsAsync, scaleProgress } from './gpu/steps';
 import { PIPELINE } from './pipeline';
 import { recordPreview } from './preview';
 
-// Below these sizes, compiling a program for one edit, or rendering its colour table, takes longer than it saves.
+// Below these sizes, compiling a program for one edit, or rendering its color table, takes longer than it saves.
 const MIN_PIXEL_COUNTS = { specialized: 300_000, baked: 2_000_000 };
 const PROGRESS = { analyzed: 0.2, rendered: 0.9 };
 

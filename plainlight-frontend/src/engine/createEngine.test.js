@@ -67,7 +67,7 @@ describe('pixels', () => {
     });
 });
 
-describe('wide colour', () => {
+describe('wide color', () => {
     const drawWideSource = () => drawSource({ ...SIZE, colorSpace: 'display-p3' }, () => P3_RED);
 
     test('a Display P3 source keeps its values in Display P3 output', async () => {

@@ -1,4 +1,4 @@
-// The order is: upright original, `flipH`, `rotationDeg` clockwise about the centre, then `cropRect` in fractions of
+// The order is: upright original, `flipH`, `rotationDeg` clockwise about the center, then `cropRect` in fractions of
 // the frame after the quarter turns. A matrix is the row-major affine transform [a, b, tx, c, d, ty].
 import { convertToRadians } from '../utilities/angles';
 

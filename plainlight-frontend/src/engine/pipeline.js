@@ -25,7 +25,7 @@ import { vignette } from './stages/vignette';
 import { whiteBalance } from './stages/whiteBalance';
 import { whites } from './stages/whites';
 
-/** The stages that depend only on a pixel's colour. HSL precedes saturation, so that it mixes a monochrome photo. */
+/** The stages that depend only on a pixel's color. HSL precedes saturation, so that it mixes a monochrome photo. */
 export const COLOR_STAGES = [whites, blacks, contrast, hsl, vibrance, saturation, curves, grading];
 
 /** The stages that follow sampling, in order. docs/engine.md describes the fields of a stage. */

@@ -17,7 +17,7 @@ export const SHADER_LIBRARY = `
         return dot(rgb, LUMA_WEIGHTS);
     }
 
-    // The encoded grey of about the same luminance. Luma is too dark for saturated reds and blues.
+    // The encoded gray of about the same luminance. Luma is too dark for saturated reds and blues.
     float getBrightness(float3 rgb) {
         return sqrt(dot(rgb * rgb, LUMA_WEIGHTS));
     }
@@ -50,9 +50,9 @@ export const SHADER_LIBRARY = `
 
     // Scales chroma by 1 + change at constant brightness. An increase eases off at the gamut boundary.
     float3 changeChroma(float3 rgb, float change) {
-        float grey = getBrightness(rgb);
+        float gray = getBrightness(rgb);
         float2 range = getChannelRange(rgb);
-        float gamutFraction = max(change, 0) * (grey - range.x) / max(range.x, EPSILON);
+        float gamutFraction = max(change, 0) * (gray - range.x) / max(range.x, EPSILON);
         float scale = 1 + change * inversesqrt(1 + gamutFraction * gamutFraction);
-        return (grey + (rgb - grey) * scale) * (1 / max(1, grey + (range.y - grey) * scale));
+        return (gray + (rgb - gray) * scale) * (1 / max(1, gray + (range.y - gray) * scale));
     }`;

@@ -16,6 +16,6 @@ test('the region starts on a whole pixel', () => {
     expect(getViewport({ scale: 5, translateX: 10.3 }).region.x * OUTPUT_SIZE.width).toBeCloseTo(1579, 9);
 });
 
-test('a photo shorter than the container is centred and shown at full height', () => {
+test('a photo shorter than the container is centered and shown at full height', () => {
     expect(getViewport({ scale: 1.5 })).toMatchObject({ frame: { top: 50, height: 300 }, region: { y: 0, h: 1 } });
 });

@@ -16,7 +16,7 @@ function drawOutline(Skia, canvas, { width, height }) {
     paint.dispose();
 }
 
-/** Records the frame centred in `width` by `height` points. It is drawn in device pixels to keep edges sharp. */
+/** Records the frame centered in `width` by `height` points. It is drawn in device pixels to keep edges sharp. */
 function recordFrame(Skia, { photos, images, typesetter }, frame, { width, height }) {
     const pixelRatio = PixelRatio.get();
     const fullPlan = planFrame(photos, frame, typesetter);

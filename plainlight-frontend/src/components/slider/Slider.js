@@ -12,7 +12,7 @@ import { useAdjustableValue } from './useAdjustableValue';
 import { useSliderGesture } from './useSliderGesture';
 
 /**
- * A labelled slider for dark screens. A drag may start anywhere on the row, a tap on the track moves the thumb there,
+ * A labeled slider for dark screens. A drag may start anywhere on the row, a tap on the track moves the thumb there,
  * and a double tap restores `defaultValue`. `onPreview(value)` fires during a gesture, and `onCommit(value)` once at
  * its end. `trackColors` are gradient stops.
  */

@@ -1,4 +1,4 @@
-// The crop rules work on a box, `{left, top, right, bottom}` in pixels from the centre of the frame. The frame is the
+// The crop rules work on a box, `{left, top, right, bottom}` in pixels from the center of the frame. The frame is the
 // photo's outline after its quarter turns. A valid box lies inside both the frame and the tilted photo.
 import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
@@ -96,12 +96,12 @@ function clampCenter({ x, y }, size, frame) {
     return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
 }
 
-/** Returns a valid box of `size` times `scale`, centred near `center`. `scale` must not exceed `getMaxScale`. */
+/** Returns a valid box of `size` times `scale`, centered near `center`. `scale` must not exceed `getMaxScale`. */
 export function placeBox({ center, size, scale = 1 }, frame) {
     const scaledSize = { width: size.width * scale, height: size.height * scale };
     const centerInFrame = clampCenter(center, scaledSize, frame);
     const centerInPhoto = clampCenter(mapFrameToPhoto(centerInFrame, frame), getTiltedSize(scaledSize, frame), frame);
-    // Clamping to the photo can push the box out of the frame again, whereas the centred box is always valid.
+    // Clamping to the photo can push the box out of the frame again, whereas the centered box is always valid.
     return advanceBox(
         createBox({ x: 0, y: 0 }, scaledSize),
         createBox(mapPhotoToFrame(centerInPhoto, frame), scaledSize),

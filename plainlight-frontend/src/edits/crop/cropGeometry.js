@@ -18,7 +18,7 @@ import {
 } from './cropBox';
 
 export const MAX_TILT_DEG = 45;
-// A rotation of exactly 45° could belong to either neighbouring quarter turn, so the stored tilt stays just short.
+// A rotation of exactly 45° could belong to either neighboring quarter turn, so the stored tilt stays just short.
 const MAX_STORED_TILT_DEG = MAX_TILT_DEG - 0.001;
 const LARGEST_BOX_TOLERANCE = 1.001;
 const ASPECT_TOLERANCE = 0.002;
@@ -80,7 +80,7 @@ export function setTilt(geometry, photoSize, tiltDeg) {
     return replaceCrop({ ...geometry, rotationDeg }, { center: nextCenter, size, scale }, nextFrame);
 }
 
-/** Gives the crop the ratio `aspect` (width / height). It keeps its centre and its share of the largest size. */
+/** Gives the crop the ratio `aspect` (width / height). It keeps its center and its share of the largest size. */
 export function setCropAspect(geometry, photoSize, aspect) {
     const { frame, center, size } = measureCrop(geometry, photoSize);
     const unitSize = { width: aspect, height: 1 };
@@ -88,9 +88,9 @@ export function setCropAspect(geometry, photoSize, aspect) {
     return replaceCrop(geometry, { center, size: unitSize, scale }, frame);
 }
 
-/** Applies `levellingDeg`, measured on the unflipped photo, and takes the largest crop of the current ratio. */
-export function straightenGeometry(geometry, photoSize, levellingDeg) {
-    const tiltedGeometry = setTilt(geometry, photoSize, geometry.flipH ? -levellingDeg : levellingDeg);
+/** Applies `levelingDeg`, measured on the unflipped photo, and takes the largest crop of the current ratio. */
+export function straightenGeometry(geometry, photoSize, levelingDeg) {
+    const tiltedGeometry = setTilt(geometry, photoSize, geometry.flipH ? -levelingDeg : levelingDeg);
     const { frame, center, size } = measureCrop(tiltedGeometry, photoSize);
     return replaceCrop(tiltedGeometry, { center, size, scale: getMaxScale(size, frame) }, frame);
 }

@@ -158,7 +158,7 @@ test('tilting keeps the aspect ratio', () => {
     });
 });
 
-test('tilting and then levelling restores the whole photo', () => {
+test('tilting and then leveling restores the whole photo', () => {
     assertProperty(sizeArbitrary, tiltArbitrary, (size, tiltDeg) => {
         expect(setTilt(setTilt(DEFAULT_GEOMETRY, size, tiltDeg), size, 0)).toEqual(DEFAULT_GEOMETRY);
     });

@@ -16,7 +16,7 @@ test('a portrait frame offers portrait ratios', () => {
     expect(listLabels(turnGeometry(DEFAULT_GEOMETRY)).slice(3)).toEqual(['3:4', '2:3', '4:5', '9:16']);
 });
 
-test('a swapped ratio is labelled as the crop has it', () => {
+test('a swapped ratio is labeled as the crop has it', () => {
     expect(listLabels(setCropAspect(DEFAULT_GEOMETRY, PHOTO_SIZE, 9 / 16))).toContain('9:16');
 });
 

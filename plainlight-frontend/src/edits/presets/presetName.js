@@ -5,7 +5,7 @@ export function normalizePresetName(name) {
     return characters.slice(0, MAX_PRESET_NAME_LENGTH).join('') || 'Preset';
 }
 
-/** Normalises `requestedName`, and appends a number if it is among `takenNames`: "Dusk", "Dusk 2", "Dusk 3". */
+/** Normalizes `requestedName`, and appends a number if it is among `takenNames`: "Dusk", "Dusk 2", "Dusk 3". */
 export function createUniquePresetName(requestedName, takenNames) {
     const baseName = normalizePresetName(requestedName);
     let name = baseName;

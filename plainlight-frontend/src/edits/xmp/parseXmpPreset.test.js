@@ -31,7 +31,7 @@ test('reads a non-Latin name with character references', () => {
     expect(parseXmpPreset(buildXmp('crs:Dehaze="1"', name)).name).toBe('写真 & café');
 });
 
-test('reads black and white as zero saturation with the grey mixer as HSL luminance', () => {
+test('reads black and white as zero saturation with the gray mixer as HSL luminance', () => {
     const text = buildXmp('crs:ConvertToGrayscale="True" crs:Saturation="5" crs:GrayMixerBlue="-40"');
     expect(parseXmpPreset(text).params).toEqual({ saturation: -100, hsl: { blue: { l: -40 } } });
 });

@@ -42,7 +42,7 @@ export const PATHS_BY_SETTING = {
     GrainAmount: 'grain',
 };
 
-/** In a black and white preset, the grey mixer does the work of HSL luminance. */
+/** In a black and white preset, the gray mixer does the work of HSL luminance. */
 export const PATHS_BY_GRAY_MIXER_SETTING = Object.fromEntries(
     Object.keys(HUE_BANDS).map((band) => [`GrayMixer${capitalize(band)}`, `hsl.${band}.l`]),
 );

@@ -21,7 +21,7 @@ test.each([
     ['g', 25],
     ['b', 2],
     ['luma', 29],
-])('counts a uniform colour in one of the 64 bins of %s', (channel, expectedBin) => {
+])('counts a uniform color in one of the 64 bins of %s', (channel, expectedBin) => {
     const expectedCounts = new Array(64).fill(0);
     expectedCounts[expectedBin] = PIXEL_COUNT;
 

@@ -16,7 +16,7 @@ async function detectInDrawing(shapes, tiltDeg) {
     return detectTilt({ renderPixels: () => ({ pixels, ...SIZE }) }, null);
 }
 
-/** Draws a tower whose sides, at the top, are `convergence` of the way to the centre of the picture. */
+/** Draws a tower whose sides, at the top, are `convergence` of the way to the center of the picture. */
 function drawTower(left, convergence = 0) {
     const getTopX = (x) => x + convergence * (SIZE.width / 2 - x);
     const right = left + 30;

@@ -64,7 +64,7 @@ async function fitLook({ renderLook, variables, referenceSample, signal, onProgr
 }
 
 /**
- * Returns the plan that gives `source`, under `edit`, the tones and colours of the source `reference`. The fit sets
+ * Returns the plan that gives `source`, under `edit`, the tones and colors of the source `reference`. The fit sets
  * the Color sliders, HSL luminance and the curves. The other values of `initialPlan` stay in the plan unless they
  * move the photo away from the reference.
  */

@@ -1,5 +1,5 @@
 // Levenberg-Marquardt with box constraints. Each evaluation is a render, so the solver is asynchronous and
-// cancellable, reuses a Jacobian for several steps, and takes differences wide enough to exceed 8-bit quantisation.
+// cancellable, reuses a Jacobian for several steps, and takes differences wide enough to exceed 8-bit quantization.
 import clamp from 'lodash/clamp';
 import { Matrix, solve } from 'ml-matrix';
 import { throwIfAborted, yieldToEventLoop } from '../../utilities/abort';
@@ -88,7 +88,7 @@ function takeStep({ variables, computeResiduals }, values, { columns, normalMatr
 }
 
 /**
- * Returns the values that minimise the sum of squares of `problem.computeResiduals(values)`.
+ * Returns the values that minimize the sum of squares of `problem.computeResiduals(values)`.
  *
  * Each of `problem.variables` is `{initialValue, min, max, delta}`, where `delta` is its finite-difference step.
  * `problem.updateWeights(values)`, if given, runs before each step and may change the residual function.

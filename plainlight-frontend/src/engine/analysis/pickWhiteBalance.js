@@ -17,7 +17,7 @@ const MIN_LEVEL = 12;
 const MAX_LEVEL = 252;
 
 function getAreaRect(cropRect, point) {
-    const getStart = (centre) => clamp(centre - AREA_FRACTION / 2, 0, 1 - AREA_FRACTION);
+    const getStart = (center) => clamp(center - AREA_FRACTION / 2, 0, 1 - AREA_FRACTION);
     return {
         x: cropRect.x + getStart(point.x) * cropRect.w,
         y: cropRect.y + getStart(point.y) * cropRect.h,
@@ -31,7 +31,7 @@ function measureMeanColor({ pixels }) {
     return [0, 1, 2].map((channel) => meanBy(offsets, (offset) => pixels[offset + channel]));
 }
 
-/** Returns the blue-to-amber and green-to-magenta casts as log ratios. Both are 0 for a neutral colour. */
+/** Returns the blue-to-amber and green-to-magenta casts as log ratios. Both are 0 for a neutral color. */
 function measureCast(color) {
     const [red, green, blue] = color.map(Math.log1p);
     return [red - blue, (red + blue) / 2 - green];
@@ -39,10 +39,10 @@ function measureCast(color) {
 
 function assertMeasurableColor(color) {
     if (Math.max(...color) < MIN_LEVEL) {
-        throw new UserError('That area is too dark. Pick a lighter grey or white.');
+        throw new UserError('That area is too dark. Pick a lighter gray or white.');
     }
     if (Math.min(...color) > MAX_LEVEL) {
-        throw new UserError('That area is too bright. Pick a grey or white that still shows detail.');
+        throw new UserError('That area is too bright. Pick a gray or white that still shows detail.');
     }
 }
 

@@ -5,7 +5,7 @@ import { UserError } from '../../utilities/UserError';
 import { pickWhiteBalance } from './pickWhiteBalance';
 
 const SIZE = { width: 200, height: 4 };
-const WARM_GREY = [160, 145, 120];
+const WARM_GRAY = [160, 145, 120];
 const LEFT_POINT = { x: 0.25, y: 0.5 };
 const NO_CORRECTION = { temperature: 0, tint: 0 };
 let testEngine;
@@ -19,14 +19,14 @@ function pickPoint(point, getColor, changes = {}) {
     return pickWhiteBalance(engine, drawSource(SIZE, getColor), mergeEdit(DEFAULT_EDIT, changes), point);
 }
 
-const getWarmRightColor = (x) => (x < SIZE.width / 2 ? 128 : WARM_GREY);
+const getWarmRightColor = (x) => (x < SIZE.width / 2 ? 128 : WARM_GRAY);
 
 test.each([
-    ['warm', WARM_GREY],
+    ['warm', WARM_GRAY],
     ['cool', [150, 165, 195]],
     ['green', [100, 112, 98]],
     ['dark magenta', [60, 54, 61]],
-])('makes a %s grey neutral', async (_, color) => {
+])('makes a %s gray neutral', async (_, color) => {
     const params = await pickPoint(LEFT_POINT, () => color);
 
     const source = testEngine.drawSource({ width: 2, height: 2 }, () => color);
@@ -34,7 +34,7 @@ test.each([
     expect(getSpread(correctedColor)).toBeLessThanOrEqual(1);
 });
 
-test('averages an area, so colour noise cancels', async () => {
+test('averages an area, so color noise cancels', async () => {
     expect(await pickPoint(LEFT_POINT, (x) => (x % 2 === 0 ? [140, 128, 116] : [116, 128, 140]))).toEqual(
         NO_CORRECTION,
     );
@@ -57,7 +57,7 @@ test('ignores the current white balance and grading', async () => {
     expect(await pickPoint(LEFT_POINT, () => 128, { params })).toEqual(NO_CORRECTION);
 });
 
-test('stops at the end of the slider for a saturated colour', async () => {
+test('stops at the end of the slider for a saturated color', async () => {
     expect((await pickPoint(LEFT_POINT, () => [230, 130, 30])).temperature).toBe(-100);
 });
 

@@ -13,7 +13,7 @@ beforeAll(async () => {
     testEngine = await createTestEngine();
 });
 
-/** Draws a grey ramp whose quantiles are `tones`. */
+/** Draws a gray ramp whose quantiles are `tones`. */
 function drawRamp(tones) {
     const points = Object.entries(TONE_COLUMNS).map(([name, column]) => [column, tones[name]]);
     return testEngine.drawSource(SIZE, createCurveFunction(points));

@@ -1,4 +1,4 @@
-// HEIF, AVIF and PNG can name their colour space by the code points of ITU-T H.273 (CICP) instead of an ICC profile.
+// HEIF, AVIF and PNG can name their color space by the code points of ITU-T H.273 (CICP) instead of an ICC profile.
 import { createParametricCurve, createProfile, DISPLAY_P3, SRGB, SRGB_CURVE } from './colorProfiles';
 
 const REC_2020_COLORANTS = [

@@ -2,7 +2,7 @@
 // function for each of those channels, from an encoded value to linear light, both in 0..1.
 import range from 'lodash/range';
 
-// Vendors round the same colour space differently. Both tolerances are under one 8-bit level.
+// Vendors round the same color space differently. Both tolerances are under one 8-bit level.
 const COLORANT_TOLERANCE = 0.003;
 const CURVE_TOLERANCE = 0.002;
 const CURVE_SAMPLES = range(33).map((index) => index / 32);
@@ -46,7 +46,7 @@ export const ADOBE_RGB = createProfile(
     createParametricCurve([563 / 256]),
 );
 
-/** The profiles of the colour spaces that the engine works in. */
+/** The profiles of the color spaces that the engine works in. */
 export const WORKING_PROFILES = { srgb: SRGB, 'display-p3': DISPLAY_P3 };
 
 function hasSameColorants(first, second) {

@@ -23,7 +23,7 @@ describe('ICC profiles', () => {
     test.each([
         ['srgb', SRGB],
         ['p3', DISPLAY_P3],
-    ])("recognises another vendor's %s", async (name, expected) => {
+    ])("recognizes another vendor's %s", async (name, expected) => {
         expect(isSameProfile(parseIccProfile(await readBuiltInProfile(name)), expected)).toBe(true);
     });
 
@@ -57,15 +57,15 @@ describe('CICP codes', () => {
         expect(isSameProfile(getCicpProfile(2, 2), SRGB)).toBe(true);
     });
 
-    test('recognises Display P3', () => {
+    test('recognizes Display P3', () => {
         expect(isSameProfile(getCicpProfile(12, 13), DISPLAY_P3)).toBe(true);
     });
 
-    // ITU-R BT.2408 puts a grey card at 38% signal and 26 cd/m², against 203 cd/m² for diffuse white.
+    // ITU-R BT.2408 puts a gray card at 38% signal and 26 cd/m², against 203 cd/m² for diffuse white.
     test.each([
         ['PQ', 16],
         ['HLG', 18],
-    ])('keeps a grey card at its reference level in %s', (_, transferCode) => {
+    ])('keeps a gray card at its reference level in %s', (_, transferCode) => {
         expect(getCicpProfile(9, transferCode).curves[0](0.38)).toBeCloseTo(0.15, 1);
     });
 });

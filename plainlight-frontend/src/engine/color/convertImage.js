@@ -1,4 +1,4 @@
-// Skia cannot do this conversion on a phone, where raster and offscreen surfaces have no sRGB colour space.
+// Skia cannot do this conversion on a phone, where raster and offscreen surfaces have no sRGB color space.
 import clamp from 'lodash/clamp';
 import { inverse, Matrix } from 'ml-matrix';
 import { createScaleMatrix } from '../geometry';

@@ -70,7 +70,7 @@ function readProfile(bytes) {
 }
 
 /**
- * Parses a grey or matrix-based RGB ICC profile. Returns null for a profile that has only lookup tables, as CMYK
+ * Parses a gray or matrix-based RGB ICC profile. Returns null for a profile that has only lookup tables, as CMYK
  * profiles do. A malformed profile counts as sRGB, because the pixels beside it are still usable.
  */
 export function parseIccProfile(bytes) {

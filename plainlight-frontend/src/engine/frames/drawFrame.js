@@ -5,8 +5,8 @@ import { ClipOp, FilterMode, MipmapMode } from '../gpu/skiaEnums';
 const COLOR_CONVERTERS = { srgb: converter('rgb'), 'display-p3': converter('p3') };
 
 /**
- * Draws a plan from `scalePlan` on `canvas`, for the preview and the export alike. Skia converts no colours here:
- * `images`, one for each cell, must already be in `colorSpace`, and the frame's own colours are converted to it.
+ * Draws a plan from `scalePlan` on `canvas`, for the preview and the export alike. Skia converts no colors here:
+ * `images`, one for each cell, must already be in `colorSpace`, and the frame's own colors are converted to it.
  */
 export function drawFrame(canvas, plan, { Skia, typesetter, images, colorSpace }) {
     const convertColor = memoize((cssColor) => {

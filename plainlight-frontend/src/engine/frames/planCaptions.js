@@ -51,7 +51,7 @@ function getAlignment(columnIndex, columnCount) {
 /**
  * Typesets `captions`, a list of `{details, width}`, in one font size and returns `{height, lines}` for each.
  * Line positions are relative to the caption's top left corner. `spacing` is the free space already around a caption.
- * Text that is too wide is first scaled down, then stacked in one centred column, and truncated last.
+ * Text that is too wide is first scaled down, then stacked in one centered column, and truncated last.
  */
 export function planCaptions(captions, { preferredFontSize, spacing, isSideBySide, palette, typesetter }) {
     const inset = Math.max(0, SIDE_MARGIN * preferredFontSize - spacing);

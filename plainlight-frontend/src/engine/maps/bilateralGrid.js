@@ -1,5 +1,5 @@
 // A bilateral grid (Chen, Paris and Durand, 2007) holds an edge-aware blur at a tiny size, and a shader reads it at
-// any resolution by position and luma. The blurs are unnormalised (Aubry et al., 2014): where few neighbours are
+// any resolution by position and luma. The blurs are unnormalized (Aubry et al., 2014): where few neighbors are
 // similar, as on an edge, the result tends to the pixel itself, which avoids halos and gradient reversals.
 import range from 'lodash/range';
 import { LUMA_WEIGHTS } from '../shaderLibrary';
@@ -15,11 +15,11 @@ export const GRID_LAYERS = { base: 0, clarity: 1, darkChannel: 2 };
 const LAYER_COUNT = Object.keys(GRID_LAYERS).length;
 
 const BASE_RANGE_SIGMA = 0.16;
-// Quantising luma to the levels flattens the kernel's centre. This restores its slope to about 1.
+// Quantizing luma to the levels flattens the kernel's center. This restores its slope to about 1.
 const BASE_SLOPE = 1.2;
 const CLARITY_RANGE_SIGMA = 0.19;
 
-// Returns weights indexed by `neighbourLevel - level + LEVEL_COUNT - 1`.
+// Returns weights indexed by `neighborLevel - level + LEVEL_COUNT - 1`.
 function createRangeKernel(sigma, getValue) {
     return range(1 - LEVEL_COUNT, LEVEL_COUNT).map((levelDifference) => {
         const difference = levelDifference / (LEVEL_COUNT - 1);

@@ -1,8 +1,8 @@
 // The dark channel prior (He, Sun and Tang, 2009): a clear scene has a near-zero channel in its darkest pixels, and
-// the pixels whose lowest channel is highest show the colour of the haze itself.
+// the pixels whose lowest channel is highest show the color of the haze itself.
 const FLOOR_QUANTILE = 0.01;
 const AIRLIGHT_QUANTILE = 0.97;
-// A strongly coloured sky is not the haze alone.
+// A strongly colored sky is not the haze alone.
 const AIRLIGHT_CHROMA_FRACTION = 0.35;
 
 function findQuantile(histogram, pixelCount, quantile) {

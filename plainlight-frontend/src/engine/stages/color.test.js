@@ -3,7 +3,7 @@ import { HUE_BANDS } from 'plainlight-params';
 import { createTestEngine } from '../../../test/createTestEngine';
 import { getSpread } from '../../../test/levelMetrics';
 
-const GREY = [128, 128, 128];
+const GRAY = [128, 128, 128];
 const WHITE = [255, 255, 255];
 const SKIN = [200, 160, 130];
 const SKY = [130, 160, 200];
@@ -32,8 +32,8 @@ describe('white balance', () => {
         [{ temperature: -50 }, 220],
         [{ tint: 50 }, 295],
         [{ tint: -50 }, 115],
-    ])('%j turns grey toward hue %d', (params, expectedHue) => {
-        expect(Math.abs(getHue(renderColor(GREY, params)) - expectedHue)).toBeLessThan(12);
+    ])('%j turns gray toward hue %d', (params, expectedHue) => {
+        expect(Math.abs(getHue(renderColor(GRAY, params)) - expectedHue)).toBeLessThan(12);
     });
 
     test('a blown highlight stays white', () => {
@@ -45,7 +45,7 @@ test('saturation −100 leaves no chroma', () => {
     expect(getSpread(renderColor([220, 30, 60], { saturation: -100 }))).toBe(0);
 });
 
-test('saturation +100 keeps the hue of a colour at the gamut boundary', () => {
+test('saturation +100 keeps the hue of a color at the gamut boundary', () => {
     const orange = [250, 130, 10];
     expect(getHue(renderColor(orange, { saturation: 100 }))).toBeCloseTo(getHue(orange), 0);
 });
@@ -74,8 +74,8 @@ describe.each(Object.entries(HUE_BANDS))('the %s band', (band, hue) => {
         expect(Math.max(...renderBand(color, { l: -100 }))).toBeLessThan(0.8 * Math.max(...color));
     });
 
-    test('leaves grey and the opposite hue alone', () => {
-        const others = [GREY, createHueColor(hue + 180)];
+    test('leaves gray and the opposite hue alone', () => {
+        const others = [GRAY, createHueColor(hue + 180)];
         expect(others.map((other) => renderBand(other, { h: 100, s: 100, l: 100 }))).toEqual(others);
     });
 });
@@ -91,8 +91,8 @@ describe('grading', () => {
         expect(Math.abs(getHue(color) - expectedHue)).toBeLessThan(3);
     });
 
-    test('a positive balance extends the highlight tint to mid grey', () => {
-        const [red, , blue] = renderColor(GREY, { grading: { ...splitTone, balance: 80 } });
+    test('a positive balance extends the highlight tint to mid gray', () => {
+        const [red, , blue] = renderColor(GRAY, { grading: { ...splitTone, balance: 80 } });
         expect(red - blue).toBeGreaterThan(20);
     });
 

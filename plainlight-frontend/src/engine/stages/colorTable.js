@@ -1,11 +1,11 @@
-// Stands for the per-colour stages in a large export: they run once over a 3D table, and each pixel reads it twice.
+// Stands for the per-color stages in a large export: they run once over a 3D table, and each pixel reads it twice.
 import { composeShader } from '../composeShader';
 import { getLatestImage } from '../createSource';
 import { createScaleMatrix } from '../geometry';
 import { renderPassImage } from '../gpu/passes';
 import { runSteps } from '../gpu/steps';
 
-// The nodes are 5 levels apart, so an unchanged colour is stored exactly in 8 bits.
+// The nodes are 5 levels apart, so an unchanged color is stored exactly in 8 bits.
 const NODE_COUNT = 52;
 
 // Red runs along x and green along y, with one slice per blue node, stacked vertically.

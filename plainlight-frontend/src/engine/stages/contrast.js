@@ -1,4 +1,4 @@
-// A cubic S-curve about mid grey. It fixes black and white, and is monotone for amounts from −2 to 1.
+// A cubic S-curve about mid gray. It fixes black and white, and is monotone for amounts from −2 to 1.
 export const contrast = {
     name: 'contrast',
     isActive: ({ params }) => params.contrast !== 0,
@@ -7,7 +7,7 @@ export const contrast = {
     body: `
         float2 range = getChannelRange(color);
         float2 changes = contrastAmount * range * (1 - range) * (2 * range - 1);
-        // Lowering contrast pulls the channels together. Sharing their changes keeps skin from turning grey.
+        // Lowering contrast pulls the channels together. Sharing their changes keeps skin from turning gray.
         changes = mix(changes, changes.yx, step(contrastAmount, 0) * 0.3 * (1 - range.y + range.x));
         color = remapChannels(color, range, saturate(range + changes));`,
 };

@@ -96,7 +96,7 @@ describe('sharpening', () => {
     });
 });
 
-test('the vignette is centred on the crop', () => {
+test('the vignette is centered on the crop', () => {
     const changes = { params: { vignette: -100 }, cropRect: { x: 0, y: 0, w: 0.5, h: 0.5 } };
     const source = drawSource(SIZE, () => 150);
     const { getColor } = renderEdit(source, changes);

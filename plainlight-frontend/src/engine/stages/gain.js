@@ -30,7 +30,7 @@ export const gain = {
     body: `
         float scale = exp2(gainStops * (1 / TRANSFER_EXPONENT));
         float whiteOvershoot = max(scale - 1, 0) * (1 + TRANSFER_OFFSET);
-        // The shoulder absorbs only part of a large gain, so an overexposed photo turns white rather than grey.
+        // The shoulder absorbs only part of a large gain, so an overexposed photo turns white rather than gray.
         whiteOvershoot /= 1 + 0.3 * whiteOvershoot;
         float2 range = getChannelRange(color);
         color = remapChannels(color, range, min(applyShoulder(scaleEncodedValues(range, scale), whiteOvershoot), 1));`,

@@ -1,5 +1,5 @@
 // The eight bands blend smoothly and their weights sum to 1, so no hue falls between two sliders. Every change is
-// proportional to chroma, because the hue of a near-grey pixel is mostly noise and would show as blotches.
+// proportional to chroma, because the hue of a near-gray pixel is mostly noise and would show as blotches.
 import { HUE_BANDS } from 'plainlight-params';
 
 const BAND_NAMES = Object.keys(HUE_BANDS);

@@ -25,7 +25,7 @@ export const noiseReduction = {
             float centerChromaWeight;
         };
 
-        // Returns the filtered centre. Each float4 holds one value for each of the taps a, b, c and d.
+        // Returns the filtered center. Each float4 holds one value for each of the taps a, b, c and d.
         float3 filterRing(Ring ring, float3 center, float3 a, float3 b, float3 c, float3 d) {
             float4 red = float4(a.r, b.r, c.r, d.r) - center.r;
             float4 green = float4(a.g, b.g, c.g, d.g) - center.g;

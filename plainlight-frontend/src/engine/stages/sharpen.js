@@ -1,5 +1,5 @@
 // An unsharp mask on luma with a radius of one original pixel. It ignores differences as small as the noise, and
-// limits how far a pixel overshoots its neighbours, which is what shows as a halo.
+// limits how far a pixel overshoots its neighbors, which is what shows as a halo.
 const GAIN_AT_100 = 2;
 
 function getInputs({ params, originalPixelsPerPixel }) {

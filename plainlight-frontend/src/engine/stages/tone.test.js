@@ -43,7 +43,7 @@ describe.each([
     });
 });
 
-test('contrast spreads the tones about mid grey', () => {
+test('contrast spreads the tones about mid gray', () => {
     const levels = renderRamp({ contrast: 100 });
     expect(levels[64]).toBeLessThan(48);
     expect(levels[192]).toBeGreaterThan(208);

@@ -1,4 +1,4 @@
-// Saturation weighted toward muted colours. An increase spares skin, whose channels are ordered red, green, blue.
+// Saturation weighted toward muted colors. An increase spares skin, whose channels are ordered red, green, blue.
 export const vibrance = {
     name: 'vibrance',
     isActive: ({ params }) => params.vibrance !== 0,

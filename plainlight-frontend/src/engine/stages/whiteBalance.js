@@ -1,4 +1,4 @@
-// Channel gains, as a camera applies them, normalised so that grey keeps its luminance.
+// Channel gains, as a camera applies them, normalized so that gray keeps its luminance.
 import sum from 'lodash/sum';
 import { APPROXIMATE_GAMMA, LUMA_WEIGHTS } from '../shaderLibrary';
 

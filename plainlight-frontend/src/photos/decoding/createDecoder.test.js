@@ -68,7 +68,7 @@ async function decodeWorkingCopy(bytes, codec) {
     return { ...readSource(source), isRawPreview: copy.isRawPreview };
 }
 
-/** Returns the quadrant colours as libvips and Little CMS show them, upright and in sRGB. */
+/** Returns the quadrant colors as libvips and Little CMS show them, upright and in sRGB. */
 async function decodeReference(bytes) {
     const { data, info } = await sharp(bytes).autoOrient().ensureAlpha().raw().toBuffer({ resolveWithObject: true });
     return readQuadrantColors({ pixels: data, ...info });
@@ -93,7 +93,7 @@ describe.each([
             expectColors(await decodePhoto(bytes), await decodeReference(bytes));
         });
 
-        test('keeps Display P3 values and reports their colour space', async () => {
+        test('keeps Display P3 values and reports their color space', async () => {
             const bytes = await encodeFile(createQuadrants().withIccProfile('p3').toFormat(format));
             const pixels = await sharp(bytes, { ignoreIcc: true }).ensureAlpha().raw().toBuffer();
             const source = await decodePhoto(bytes);

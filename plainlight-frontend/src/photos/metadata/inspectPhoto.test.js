@@ -7,7 +7,7 @@ import { inspectPhoto } from './inspectPhoto';
 import { assertFileSize } from './limits';
 
 const VARIANT_NAMES = Object.keys(FILE_VARIANTS);
-// A shorter file has no recognisable signature, so it counts as unsupported.
+// A shorter file has no recognizable signature, so it counts as unsupported.
 const SIGNATURE_LENGTH = 12;
 const MAKE_TAG = 0x010f;
 

@@ -25,7 +25,7 @@ function parseContainer(bytes) {
  * Reads what a file declares without decoding its pixels, or throws a UserError. The result has:
  * - `format`, and the upright `width` and `height`
  * - `orientation`: the EXIF orientation that makes the decoded pixels upright
- * - `profile`: null where a matrix and curves cannot describe the colours, as for CMYK
+ * - `profile`: null where a matrix and curves cannot describe the colors, as for CMYK
  * - `tags`: EXIF values by name
  * - where the format has them, `hasAlpha`, `hasVideo`, and the `exifBytes`, `iptcBytes` and `xmpBytes` to search
  * - for a DNG, `sensorCrop`, `previewBytes` and `hasLeadingPreview`

@@ -40,12 +40,12 @@ export default function CropPanel({ ratioId, onRatioChange }) {
         }
     }
 
-    const applyDetectedTilt = useStableCallback((levellingDeg) => {
-        if (levellingDeg === null) {
+    const applyDetectedTilt = useStableCallback((levelingDeg) => {
+        if (levelingDeg === null) {
             showNotice("Nothing in this photo shows what's level, so it wasn't turned");
             return;
         }
-        const geometry = straightenGeometry(edit, photo, levellingDeg);
+        const geometry = straightenGeometry(edit, photo, levelingDeg);
         if (geometry.rotationDeg === edit.rotationDeg) {
             showNotice('This photo is already level');
         }

@@ -11,10 +11,10 @@ function clampLevel(level) {
     return clamp(Math.round(level), 0, maxLevel);
 }
 
-/** Returns `points` with the one at `index` moved toward `[input, output]`. It never passes a neighbour. */
+/** Returns `points` with the one at `index` moved toward `[input, output]`. It never passes a neighbor. */
 export function moveCurvePoint(points, index, [input, output]) {
     const [currentInput] = points[index];
-    // An imported curve may have closer neighbours than MIN_INPUT_GAP, so the current input always stays allowed.
+    // An imported curve may have closer neighbors than MIN_INPUT_GAP, so the current input always stays allowed.
     const minInput = index > 0 ? Math.min(currentInput, points[index - 1][0] + MIN_INPUT_GAP) : 0;
     const maxInput =
         index < points.length - 1 ? Math.max(currentInput, points[index + 1][0] - MIN_INPUT_GAP) : maxLevel;

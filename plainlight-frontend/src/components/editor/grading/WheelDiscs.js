@@ -7,7 +7,7 @@ import { HUE_CIRCLE_COLORS } from '../panels/trackColors';
 const SWEEP_COLORS = [...HUE_CIRCLE_COLORS].reverse();
 const DESATURATION_COLORS = ['#808080FF', '#80808000'];
 
-/** A row of colour discs, each centred in its column. They share one canvas, because each canvas is a GPU surface. */
+/** A row of color discs, each centered in its column. They share one canvas, because each canvas is a GPU surface. */
 function WheelDiscs({ columnCount, columnWidth, radius }) {
     return (
         <Canvas colorSpace="srgb" style={{ width: columnCount * columnWidth, height: 2 * radius }}>

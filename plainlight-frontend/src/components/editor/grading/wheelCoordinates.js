@@ -2,7 +2,7 @@ import { convertToRadians, convertToDegrees } from '../../../utilities/angles';
 
 const MAX_SATURATION = 100;
 
-/** Returns the offset of a colour from the centre of a wheel. Hue 0 points right, and hue grows counterclockwise. */
+/** Returns the offset of a color from the center of a wheel. Hue 0 points right, and hue grows counterclockwise. */
 export function getWheelOffset({ hue, sat }, radius) {
     const distance = (sat / MAX_SATURATION) * radius;
     const angle = convertToRadians(hue);

@@ -3,7 +3,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 export const PLOT_SIZE = { width: 128, height: 32 };
 
-/** `channelPaths` is a shared value of SVG paths, `{r, g, b}`. The channels' colours add up to grey. */
+/** `channelPaths` is a shared value of SVG paths, `{r, g, b}`. The channels' colors add up to gray. */
 export default function HistogramPlot({ channelPaths }) {
     const redPath = useDerivedValue(() => channelPaths.get().r);
     const greenPath = useDerivedValue(() => channelPaths.get().g);

@@ -13,7 +13,7 @@ export default function ColorPanel({ picker }) {
             {picker.isActive && (
                 <>
                     <Text role="status" variant="bodySmall" style={sharedStyles.fill}>
-                        Tap something grey or white
+                        Tap something gray or white
                     </Text>
                     <ChoiceChip label="Use center" onPress={() => picker.pickPoint({ x: 0.5, y: 0.5 })} />
                 </>

@@ -16,7 +16,7 @@ function listBandTrackEntries([band, hue]) {
     ];
 }
 
-/** The gradient stops of each slider that has a coloured track, by param path. */
+/** The gradient stops of each slider that has a colored track, by param path. */
 export const TRACK_COLORS = {
     temperature: ['#4C8DF6', '#C8C8C8', '#F5C242'],
     tint: ['#4FC76A', '#C8C8C8', '#E055CF'],

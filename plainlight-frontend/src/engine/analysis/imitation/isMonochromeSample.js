@@ -6,7 +6,7 @@ import { computeLuma } from '../luma';
 const MAX_CHROMA_DIFFERENCE = 5;
 const MAX_COLORED_FRACTION = 0.01;
 
-/** Tells whether `sample` is black and white, plain or toned: pixels of equal luma then have equal colour. */
+/** Tells whether `sample` is black and white, plain or toned: pixels of equal luma then have equal color. */
 export function isMonochromeSample({ pixels }) {
     const luma = computeLuma(pixels);
     const indices = sortBy(range(luma.length), (index) => luma[index]);

@@ -2,7 +2,7 @@ import { computeLuma } from '../luma';
 
 /**
  * Returns the share (0..1) of the contrast of `sample` that is not a linear function of `originalLuma`. It rises as
- * an edit crushes one part of the tonal range or reorders the brightness of colours.
+ * an edit crushes one part of the tonal range or reorders the brightness of colors.
  */
 export function measureToneDistortion(originalLuma, sample) {
     const luma = computeLuma(sample.pixels);

@@ -1,4 +1,4 @@
-// Viewers know what colour skin and sky are, so a cast that suits the rest of a photo looks wrong on them first.
+// Viewers know what color skin and sky are, so a cast that suits the rest of a photo looks wrong on them first.
 import { convertRgbToHsv } from 'culori';
 import inRange from 'lodash/inRange';
 import range from 'lodash/range';
@@ -7,9 +7,9 @@ const MEMORY_COLORS = {
     skin: { hueRange: [5, 45], saturationRange: [0.18, 0.7], minValue: 0.2, weight: 3 },
     sky: { hueRange: [195, 240], saturationRange: [0.15, 1], minValue: 0.45, weight: 0.8 },
 };
-/** A colour that covers this fraction of the photo is protected in full. */
+/** A color that covers this fraction of the photo is protected in full. */
 const FULL_WEIGHT_AREA = 0.03;
-/** A memory colour may fade to this fraction of its chroma at no cost. */
+/** A memory color may fade to this fraction of its chroma at no cost. */
 const MIN_CHROMA_RATIO = 0.5;
 
 /** Returns the mean chroma of the pixels at `indices`, as a vector whose angle is the hue. */
@@ -24,7 +24,7 @@ function measureChroma(pixels, indices) {
     return { x: redness / indices.length, y: ((Math.sqrt(3) / 2) * yellowness) / indices.length };
 }
 
-/** Returns the regions of `sample` that have the colour of skin or of sky. */
+/** Returns the regions of `sample` that have the color of skin or of sky. */
 export function findMemoryColorRegions({ pixels }) {
     const colors = range(0, pixels.length, 4).map((offset) =>
         convertRgbToHsv({ r: pixels[offset] / 255, g: pixels[offset + 1] / 255, b: pixels[offset + 2] / 255 }),

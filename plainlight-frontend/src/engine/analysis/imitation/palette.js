@@ -1,4 +1,4 @@
-// A palette is the quantile function of the colours along several axes. The distance between two palettes is their
+// A palette is the quantile function of the colors along several axes. The distance between two palettes is their
 // sliced Wasserstein distance, which needs no pixel of one picture to line up with a pixel of the other.
 
 const MAX_LEVEL = 255;

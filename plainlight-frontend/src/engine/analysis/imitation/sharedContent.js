@@ -1,5 +1,5 @@
 // Two views of a scene hold the same things in different amounts, and matching their whole palettes would turn that
-// difference into a colour cast. So pixels are sorted into cells by appearance, and each cell keeps only the mass
+// difference into a color cast. So pixels are sorted into cells by appearance, and each cell keeps only the mass
 // that both pictures have in it (a histogram intersection). Several shifted grids smooth the cell boundaries.
 import range from 'lodash/range';
 import sum from 'lodash/sum';
@@ -16,7 +16,7 @@ const GRID_SHIFTS = [2, 3, 5, 7, 11, 13, 17, 19].map(Math.sqrt);
 const HASH_MULTIPLIER = 421;
 const CELL_COUNT = 2 ** 16;
 
-/** Returns the features of one pixel, in cells: colour, texture, height, and what lies above, below and beside it. */
+/** Returns the features of one pixel, in cells: color, texture, height, and what lies above, below and beside it. */
 function describePixel({ pixels, width, height }, luma, index) {
     const x = index % width;
     const y = (index - x) / width;

@@ -31,7 +31,7 @@ function computeAlongGradient(luma, index, { alongStride, acrossStride }) {
 
 /**
  * Returns the points of the edges that run roughly along `axis`, as `{along, across, slope, polarity, weight}`, sorted
- * by `along`. Coordinates are sub-pixel and relative to the image centre. `axis` gives the size and array stride of
+ * by `along`. Coordinates are sub-pixel and relative to the image center. `axis` gives the size and array stride of
  * both directions, so that one function serves horizontal and vertical edges.
  */
 export function findEdgePoints(luma, axis) {

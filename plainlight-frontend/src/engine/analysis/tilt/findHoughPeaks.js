@@ -26,20 +26,20 @@ function accumulateVotes(points, offsetCount) {
     return votes;
 }
 
-function isLocalExtremum(votes, index, neighbourSteps) {
-    return neighbourSteps.every((step) => votes[index + step] / votes[index] <= 1);
+function isLocalExtremum(votes, index, neighborSteps) {
+    return neighborSteps.every((step) => votes[index + step] / votes[index] <= 1);
 }
 
 /** Returns candidate lines through `points` as `{slope, offset, polarity}`, strongest first. */
 export function findHoughPeaks(points, { alongSize, acrossSize }) {
     const offsetCount = 2 * Math.ceil((acrossSize + MAX_SLOPE * alongSize) / 2);
     const votes = accumulateVotes(points, offsetCount);
-    const neighbourSteps = [1, offsetCount - 1, offsetCount, offsetCount + 1].flatMap((step) => [step, -step]);
+    const neighborSteps = [1, offsetCount - 1, offsetCount, offsetCount + 1].flatMap((step) => [step, -step]);
     const peaks = [];
     for (let index = offsetCount + 1, end = votes.length - offsetCount - 1; index < end; index++) {
         const vote = votes[index];
         const isStrong = vote >= MIN_VOTE || vote <= -MIN_VOTE;
-        if (isStrong && isLocalExtremum(votes, index, neighbourSteps)) {
+        if (isStrong && isLocalExtremum(votes, index, neighborSteps)) {
             peaks.push({
                 slope: Math.floor(index / offsetCount) * SLOPE_STEP - MAX_SLOPE,
                 offset: (index % offsetCount) - offsetCount / 2,

@@ -19,12 +19,12 @@ function accumulateScores(lines, getRotationTangent, longEdge) {
     const scores = new Float32Array(ROTATION_COUNT);
     for (const line of lines) {
         const rotationDeg = convertToDegrees(Math.atan(getRotationTangent(line)));
-        const centre = (rotationDeg + MAX_ROTATION_DEG) / ROTATION_STEP_DEG;
+        const center = (rotationDeg + MAX_ROTATION_DEG) / ROTATION_STEP_DEG;
         const radius = (MIN_SPREAD_DEG + SPREAD_DEG_PIXELS / line.length) / ROTATION_STEP_DEG;
         const weight = (line.length / longEdge) ** LENGTH_EXPONENT;
-        const endIndex = Math.min(ROTATION_COUNT, centre + radius);
-        for (let index = Math.max(0, Math.ceil(centre - radius)); index < endIndex; index++) {
-            const distance = (index - centre) / radius;
+        const endIndex = Math.min(ROTATION_COUNT, center + radius);
+        for (let index = Math.max(0, Math.ceil(center - radius)); index < endIndex; index++) {
+            const distance = (index - center) / radius;
             const closeness = 1 - distance * distance;
             scores[index] += weight * closeness * closeness;
         }

@@ -1,4 +1,4 @@
-// Moving the median to mid grey would brighten a night scene and darken snow. So each rule corrects one fault that
+// Moving the median to mid gray would brighten a night scene and darken snow. So each rule corrects one fault that
 // the photo gives evidence of, and returns a photo without that fault unchanged. Levels are sRGB-encoded, 0..255.
 import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
@@ -58,7 +58,7 @@ function correctRaisedBlacks(tones, { floorLevel }) {
 /** Evidence: a bright median together with clipping. Well exposed snow has only the first. */
 function correctOverexposure(tones, { clippedFraction }) {
     const gain = clamp(TARGET_MEDIAN / tones.median, MIN_GAIN, 1);
-    // A clipped median is a white backdrop, which holds no detail and would only turn grey.
+    // A clipped median is a white backdrop, which holds no detail and would only turn gray.
     const fullShift = Math.min((1 - gain) * tones.median, tones.white - tones.median);
     const shift = fullShift * normalizeValue(clippedFraction, CLIPPED_FRACTION_RANGE);
     // Half of the shift is a plain gain, because no slider darkens bright midtones without moving white.
