@@ -3,34 +3,49 @@ import uniqueId from 'lodash/uniqueId';
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MIN_TARGET_SIZE, sharedStyles } from '../styles/theme';
 import { useAnnouncement } from '../utilities/useAnnouncement';
 import { NoticeContext } from '../utilities/useNotice';
 import SheetHost from './SheetHost';
 
 const NOTICE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 7000;
-// A notice must cover neither the bottom bar nor Camera's shutter.
 const BOTTOM_BAR_CLEARANCE = 64;
-const SHUTTER_CLEARANCE = 124;
+const TOOLBAR_CLEARANCE = 44;
+// These screens have a control above the usual bar: the shutter, the import button and the Original/Edited chips.
+const BOTTOM_CLEARANCES = { Camera: 180, Library: 140, PhotoDetail: 116 };
+// The lower part of these screens is a panel of controls, so a notice goes under the toolbar.
+const PANEL_ROUTE_NAMES = ['Editor', 'Frame'];
+
+function getNoticePosition(routeName, insets) {
+    return PANEL_ROUTE_NAMES.includes(routeName)
+        ? { top: insets.top + TOOLBAR_CLEARANCE }
+        : { bottom: BOTTOM_CLEARANCES[routeName] ?? BOTTOM_BAR_CLEARANCE };
+}
+
+function getCurrentScreen(navigation) {
+    return { routeName: navigation.getCurrentRoute()?.name, stackIndex: navigation.getRootState()?.index };
+}
 
 export default function NoticeProvider({ children }) {
     const navigation = useNavigation();
+    const insets = useSafeAreaInsets();
     const [notice, setNotice] = useState(null);
     useAnnouncement(notice?.message);
     const showNotice = useCallback(
-        (message, action) => {
-            const bottom = navigation.getCurrentRoute()?.name === 'Camera' ? SHUTTER_CLEARANCE : BOTTOM_BAR_CLEARANCE;
-            const stackIndex = navigation.getRootState()?.index;
-            setNotice(message && { key: uniqueId(), message, action, bottom, stackIndex });
-        },
+        (message, action) =>
+            setNotice(message && { key: uniqueId(), message, action, ...getCurrentScreen(navigation) }),
         [navigation],
     );
 
     // A notice survives going back, but not opening another screen, where its action would be out of context.
     useEffect(() => {
         return navigation.addListener('state', () => {
-            const stackIndex = navigation.getRootState()?.index;
-            setNotice((current) => (stackIndex > current?.stackIndex ? null : current));
+            const screen = getCurrentScreen(navigation);
+            setNotice((current) =>
+                !current || screen.stackIndex > current.stackIndex ? null : { ...current, ...screen },
+            );
         });
     }, [navigation]);
 
@@ -42,11 +57,11 @@ export default function NoticeProvider({ children }) {
                 <Snackbar
                     key={notice.key}
                     visible
-                    action={notice.action}
+                    action={notice.action && { ...notice.action, contentStyle: styles.action }}
                     duration={notice.action ? ACTION_DURATION_MS : NOTICE_DURATION_MS}
                     onDismiss={() => setNotice(null)}
-                    wrapperStyle={{ bottom: notice.bottom }}
-                    style={styles.snackbar}
+                    wrapperStyle={getNoticePosition(notice.routeName, insets)}
+                    style={[sharedStyles.column, styles.snackbar]}
                 >
                     {notice.message}
                 </Snackbar>
@@ -56,5 +71,6 @@ export default function NoticeProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
-    snackbar: { borderRadius: 12 },
+    snackbar: { width: '95%', borderRadius: 12 },
+    action: { minHeight: MIN_TARGET_SIZE },
 });
