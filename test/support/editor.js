@@ -1,4 +1,4 @@
-import { getButton, openTab } from './controls';
+import { chooseMenuItem, getButton, openTab } from './controls';
 import { drawChart } from './editorPreview';
 import { expect } from './fixtures';
 import { importPhotos, openFirstPhoto } from './photos';
@@ -17,7 +17,7 @@ export async function saveEdit(page) {
 
 export async function chooseEditorAction(page, name) {
     await getButton(page, 'More').click();
-    await page.getByRole('menuitem', { name }).click();
+    await chooseMenuItem(page, name);
 }
 
 /** Starts the app, imports `file` (by default the chart) and opens it on the Editor's tab `tabName`. */

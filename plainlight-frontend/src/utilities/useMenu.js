@@ -1,29 +1,44 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { StyleSheet } from 'react-native';
+import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fontFamilies, palette } from '../styles/theme';
+import { sharedStyles } from '../styles/theme';
 
-/** Returns `showMenu(title, items)`, which opens an action sheet. Each item is `{label, onPress, disabled?}`. */
+/**
+ * Returns `showMenu(title, items)`, which opens an action sheet in the screen's theme.
+ * Each item is `{icon, label, onPress, disabled?}`. iOS draws its own sheet, which has no icons.
+ */
 export function useMenu() {
     const { showActionSheetWithOptions } = useActionSheet();
+    const { colors, dark, fonts } = useTheme();
     const insets = useSafeAreaInsets();
 
     return function showMenu(title, items) {
+        const rows = [...items, { icon: 'close', label: 'Cancel' }];
         const options = {
             title,
-            options: [...items.map((item) => item.label), 'Cancel'],
+            options: rows.map((row) => row.label),
+            icons: rows.map((row) => (
+                <Icon key={row.label} source={row.icon} size={24} color={colors.onSurfaceVariant} />
+            )),
             cancelButtonIndex: items.length,
             disabledButtonIndices: items.flatMap((item, index) => (item.disabled ? [index] : [])),
-            containerStyle: { ...styles.container, paddingBottom: insets.bottom },
-            titleTextStyle: styles.title,
-            textStyle: styles.item,
+            userInterfaceStyle: dark ? 'dark' : 'light',
+            containerStyle: {
+                ...sharedStyles.column,
+                ...styles.container,
+                paddingBottom: insets.bottom,
+                backgroundColor: colors.surface,
+            },
+            titleTextStyle: { ...fonts.titleLarge, color: colors.onSurface },
+            textStyle: { ...fonts.bodyLarge, ...styles.label, color: colors.onSurface },
         };
         showActionSheetWithOptions(options, (index) => items[index]?.onPress());
     };
 }
 
 const styles = StyleSheet.create({
-    container: { borderTopLeftRadius: 20, borderTopRightRadius: 20 },
-    title: { fontFamily: fontFamilies.bold, color: palette.muted },
-    item: { fontFamily: fontFamilies.regular, color: palette.ink },
+    container: { paddingHorizontal: 4, borderTopLeftRadius: 20, borderTopRightRadius: 20 },
+    // The library leaves 32 pt after an icon, which makes large text wrap in its fixed-height rows.
+    label: { marginLeft: -18 },
 });

@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Menu } from 'react-native-paper';
-import BottomSheet from '../BottomSheet';
+import { useMenu } from '../../utilities/useMenu';
 import IconAction from '../IconAction';
 import { useSettings } from '../settings/useSettings';
 import CopyEditSheet from '../transfer/CopyEditSheet';
@@ -13,45 +11,28 @@ export default function EditorMenu({ onOpenHistory }) {
     const copiedEdit = useCopiedEdit();
     const { settings, changeSettings } = useSettings();
     const { showHistogram } = settings;
-    const [openSheet, setOpenSheet] = useState(null);
-    const closeSheet = () => setOpenSheet(null);
+    const showMenu = useMenu();
+    const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
 
     function pasteEdit() {
         commitEdit(copiedEdit.getChanges(photo), { kind: 'manual', note: 'Paste edits' });
     }
 
     const items = [
-        { title: 'History', leadingIcon: 'history', run: onOpenHistory },
-        { title: 'Copy edits', leadingIcon: 'content-copy', run: () => setOpenSheet('copy') },
-        { title: 'Paste edits', leadingIcon: 'content-paste', disabled: !copiedEdit, run: pasteEdit },
+        { icon: 'history', label: 'History', onPress: onOpenHistory },
+        { icon: 'content-copy', label: 'Copy edits', onPress: () => setIsCopySheetOpen(true) },
+        { icon: 'content-paste', label: 'Paste edits', disabled: !copiedEdit, onPress: pasteEdit },
         {
-            title: showHistogram ? 'Hide histogram' : 'Show histogram',
-            leadingIcon: 'chart-histogram',
-            run: () => changeSettings({ showHistogram: !showHistogram }),
+            icon: 'chart-histogram',
+            label: showHistogram ? 'Hide histogram' : 'Show histogram',
+            onPress: () => changeSettings({ showHistogram: !showHistogram }),
         },
     ];
 
-    function renderItem({ run, ...itemProps }) {
-        function handlePress() {
-            closeSheet();
-            run();
-        }
-        return <Menu.Item key={itemProps.title} {...itemProps} style={styles.item} onPress={handlePress} />;
-    }
-
     return (
         <>
-            <IconAction icon="dots-horizontal" label="More" onPress={() => setOpenSheet('menu')} />
-            {openSheet === 'menu' && (
-                <BottomSheet title="More" onDismiss={closeSheet}>
-                    <View role="menu">{items.map(renderItem)}</View>
-                </BottomSheet>
-            )}
-            {openSheet === 'copy' && <CopyEditSheet photo={photo} edit={edit} onDismiss={closeSheet} />}
+            <IconAction icon="dots-horizontal" label="More" onPress={() => showMenu('More', items)} />
+            {isCopySheetOpen && <CopyEditSheet photo={photo} edit={edit} onDismiss={() => setIsCopySheetOpen(false)} />}
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    item: { maxWidth: '100%', marginLeft: -12 },
-});

@@ -36,11 +36,12 @@ export default function SelectionActions({ photos, onEndSelection }) {
     function openMenu() {
         const areAllFavorites = photos.every((photo) => photo.favorite);
         showMenu(formatCount(photos.length, 'photo'), [
-            { label: 'Export options', onPress: () => openExportOptions(photos) },
-            { label: 'Frame', onPress: () => navigation.navigate('Frame', { photoIds }) },
-            { label: 'Paste edits', disabled: !canPaste, onPress: pasteOntoSelection },
-            { label: 'Apply a preset', onPress: () => setIsPresetSheetOpen(true) },
+            { icon: 'file-export-outline', label: 'Export options', onPress: () => openExportOptions(photos) },
+            { icon: 'image-frame', label: 'Frame', onPress: () => navigation.navigate('Frame', { photoIds }) },
+            { icon: 'content-paste', label: 'Paste edits', disabled: !canPaste, onPress: pasteOntoSelection },
+            { icon: 'cards', label: 'Apply a preset', onPress: () => setIsPresetSheetOpen(true) },
             {
+                icon: areAllFavorites ? 'heart-off-outline' : 'heart-outline',
                 label: areAllFavorites ? 'Remove from favorites' : 'Add to favorites',
                 onPress: () => setSelectionFavorite(!areAllFavorites),
             },

@@ -9,7 +9,11 @@ import SettingRow from './SettingRow';
 export default function ChoiceSetting({ icon, label, options, value, onChange }) {
     const showMenu = useMenu();
     const valueLabel = options.find((option) => option.value === value)?.label;
-    const menuItems = options.map((option) => ({ label: option.label, onPress: () => onChange(option.value) }));
+    const menuItems = options.map((option) => ({
+        icon: option.value === value ? 'radiobox-marked' : 'radiobox-blank',
+        label: option.label,
+        onPress: () => onChange(option.value),
+    }));
     return (
         <Pressable
             role="button"

@@ -76,9 +76,9 @@ export function useUserPresetActions() {
 
     function openPresetMenu(preset) {
         showMenu(preset.name, [
-            { label: 'Rename', onPress: () => openRenameSheet(preset) },
-            { label: 'Share as .xmp', onPress: () => sharePreset(preset).catch(showFailure) },
-            { label: 'Delete', onPress: () => deleteWithUndo(preset).catch(showFailure) },
+            { icon: 'pencil-outline', label: 'Rename', onPress: () => openRenameSheet(preset) },
+            { icon: 'share-variant', label: 'Share as .xmp', onPress: () => sharePreset(preset).catch(showFailure) },
+            { icon: 'delete-outline', label: 'Delete', onPress: () => deleteWithUndo(preset).catch(showFailure) },
         ]);
     }
 
