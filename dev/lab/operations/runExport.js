@@ -1,10 +1,10 @@
 import { getInitialEdit, mergeEdit } from 'plainlight-frontend/src/edits/edit';
-import { DEFAULT_FRAME } from 'plainlight-frontend/src/engine/frames/frameOptions';
+import { DEFAULT_FRAME, FRAMES } from 'plainlight-frontend/src/engine/frames/frameOptions';
 import { DEFAULT_EXPORT_OPTIONS } from 'plainlight-frontend/src/photos/export/exportOptions';
 
 export async function runExport({ job, runtime, photo }) {
     const edit = mergeEdit(getInitialEdit(photo), job.edit ?? {});
-    const frame = job.frame && { ...DEFAULT_FRAME, ...job.frame };
+    const frame = job.frame && { ...DEFAULT_FRAME, ...FRAMES[job.frame.style], ...job.frame };
     const options = { ...DEFAULT_EXPORT_OPTIONS, ...job.options };
     const { bytes } = await runtime.exporter.renderExport({ entries: [{ photo, edit }], frame }, options);
     return { outputBytes: bytes };

@@ -1,24 +1,27 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { HelperText, TextInput } from 'react-native-paper';
-import { DEFAULT_FRAME, FRAME_STYLES, isLayoutAvailable, LAYOUTS } from '../../engine/frames/frameOptions';
+import { HelperText } from 'react-native-paper';
+import { DEFAULT_FRAME, FRAMES, isLayoutAvailable, LAYOUTS } from '../../engine/frames/frameOptions';
 import { palette, sharedStyles } from '../../styles/theme';
 import ChipGroup from '../ChipGroup';
+import InputRow from '../InputRow';
 import Slider from '../slider/Slider';
 import BorderColorPicker from './BorderColorPicker';
 
 const MAX_PADDING_PCT = 20;
 const MAX_TITLE_LENGTH = 60;
-
-function listOptions(table) {
-    return Object.entries(table).map(([value, { label }]) => ({ value, label }));
-}
+const STYLE_OPTIONS = [
+    { value: 'white', label: 'White border' },
+    { value: 'film', label: 'Film strip' },
+    { value: 'exif', label: 'EXIF caption' },
+];
+const LAYOUT_OPTIONS = Object.entries(LAYOUTS).map(([value, { label }]) => ({ value, label }));
 
 /** `onChange` receives a partial frame. `photoCount` is the size of the whole selection. */
 export default function FrameControls({ frame, photoCount, hasUnprintableTitle, onChange }) {
     const scrollViewRef = useRef(null);
     const titleInputRef = useRef(null);
-    const layoutOptions = listOptions(LAYOUTS).filter(({ value }) => isLayoutAvailable(value, photoCount));
+    const layoutOptions = LAYOUT_OPTIONS.filter(({ value }) => isLayoutAvailable(value, photoCount));
     const changePadding = (paddingPct) => onChange({ paddingPct });
 
     // The keyboard shrinks the panel on a small screen, which would hide its last row.
@@ -34,14 +37,14 @@ export default function FrameControls({ frame, photoCount, hasUnprintableTitle, 
             bounces={false}
             keyboardShouldPersistTaps="handled"
             style={styles.panel}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[sharedStyles.column, styles.content]}
             onLayout={revealFocusedTitle}
         >
             <ChipGroup
                 label="Frame style"
-                options={listOptions(FRAME_STYLES)}
+                options={STYLE_OPTIONS}
                 value={frame.style}
-                onChange={(style) => onChange({ style })}
+                onChange={(style) => onChange({ ...FRAMES[style], paddingPct: frame.paddingPct })}
             />
             <ChipGroup
                 label="Layout"
@@ -65,19 +68,17 @@ export default function FrameControls({ frame, photoCount, hasUnprintableTitle, 
                 </View>
                 <BorderColorPicker value={frame.borderColor} onChange={(borderColor) => onChange({ borderColor })} />
             </View>
-            <TextInput
-                ref={titleInputRef}
-                mode="outlined"
-                dense
-                label="Your own line (optional)"
-                aria-label="Your own line"
-                maxLength={MAX_TITLE_LENGTH}
-                returnKeyType="done"
-                outlineColor={palette.track}
-                value={frame.title}
-                style={styles.titleInput}
-                onChangeText={(title) => onChange({ title })}
-            />
+            <View style={styles.titleRow}>
+                <InputRow
+                    ref={titleInputRef}
+                    icon="format-text"
+                    label="Your own line"
+                    maxLength={MAX_TITLE_LENGTH}
+                    returnKeyType="done"
+                    value={frame.title}
+                    onChangeText={(title) => onChange({ title })}
+                />
+            </View>
             {hasUnprintableTitle && (
                 <HelperText role="alert">Characters that can’t be printed are left out.</HelperText>
             )}
@@ -89,5 +90,5 @@ const styles = StyleSheet.create({
     panel: { flexGrow: 0, borderTopLeftRadius: 20, borderTopRightRadius: 20, backgroundColor: palette.panel },
     content: { paddingTop: 10, paddingBottom: 12 },
     borderRow: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8 },
-    titleInput: { marginHorizontal: 16, backgroundColor: palette.panel },
+    titleRow: { paddingHorizontal: 14 },
 });

@@ -1,9 +1,10 @@
 import findKey from 'lodash/findKey';
 
-export const FRAME_STYLES = {
-    white: { label: 'White border', showExif: false },
-    film: { label: 'Film strip', showExif: true },
-    exif: { label: 'EXIF caption', showExif: true },
+/** The built-in frames, by style. `paddingPct` is the border width, in percent of the photo area's short edge. */
+export const FRAMES = {
+    white: { id: 'white-border', style: 'white', paddingPct: 4, showExif: false },
+    film: { id: 'film-strip', style: 'film', paddingPct: 4, showExif: true },
+    exif: { id: 'exif-caption', style: 'exif', paddingPct: 4, showExif: true },
 };
 
 /** `aspectRatio` pads the frame to that width / height. `photoCount` photos share one frame. */
@@ -17,14 +18,10 @@ export const LAYOUTS = {
     grid: { label: 'Grid', photoCount: 4, columnCount: 2 },
 };
 
-/**
- * `paddingPct` is the border width, in percent of the photo area's short edge.
- * `isTransposed` switches a pair or strip between a row and a column. `title` is the user's own line.
- */
+/** `isTransposed` switches a pair or strip between a row and a column. `title` is the user's own line. */
 export const DEFAULT_FRAME = {
-    style: 'white',
+    ...FRAMES.white,
     layout: 'fit',
-    paddingPct: 4,
     borderColor: 'white',
     isTransposed: false,
     title: '',

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { BORDER_PALETTES, FRAME_STYLES, LAYOUTS } from './frameOptions';
+import { BORDER_PALETTES, LAYOUTS } from './frameOptions';
 import { planFilm } from './planFilm';
 import { planPrint } from './planPrint';
 
@@ -14,7 +14,7 @@ function planContent(photos, frame, typesetter) {
     const printablePhotos = photos.map((photo, index) => {
         const camera = typesetter.removeUnprintable(photo.details.camera ?? '');
         const lens = typesetter.removeUnprintable(photo.details.lens ?? '');
-        const details = FRAME_STYLES[frame.style].showExif ? { ...photo.details, camera, lens } : {};
+        const details = frame.showExif ? { ...photo.details, camera, lens } : {};
         return { ...photo, index, details };
     });
     const title = typesetter.removeUnprintable(frame.title);

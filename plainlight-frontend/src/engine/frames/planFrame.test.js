@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { loadSkia } from '../../../test/loadSkia';
 import { testTypefaces } from '../../../test/testTypefaces';
 import { createTypesetterLoader } from './createTypesetterLoader';
-import { DEFAULT_FRAME, FRAME_STYLES, LAYOUTS } from './frameOptions';
+import { DEFAULT_FRAME, FRAMES, LAYOUTS } from './frameOptions';
 import { planFrame, scalePlan } from './planFrame';
 
 const DETAILS = {
@@ -17,7 +17,7 @@ const PORTRAIT = { width: 2000, height: 3000, details: DETAILS };
 const edgeArbitrary = fc.integer({ min: 600, max: 9000 });
 const photoArbitrary = fc.record({ width: edgeArbitrary, height: edgeArbitrary, details: fc.constant(DETAILS) });
 const frameArbitrary = fc.record({
-    style: fc.constantFrom(...Object.keys(FRAME_STYLES)),
+    style: fc.constantFrom(...Object.keys(FRAMES)),
     layout: fc.constantFrom(...Object.keys(LAYOUTS)),
     paddingPct: fc.integer({ min: 0, max: 20 }),
     isTransposed: fc.boolean(),
@@ -29,7 +29,7 @@ beforeAll(async () => {
 });
 
 function createPlan(photos, frame) {
-    return scalePlan(planFrame(photos, { ...DEFAULT_FRAME, ...frame }, typesetter), 1);
+    return scalePlan(planFrame(photos, { ...DEFAULT_FRAME, ...FRAMES[frame.style], ...frame }, typesetter), 1);
 }
 
 function listLines({ shapes }) {
@@ -123,6 +123,10 @@ describe('captions', () => {
 
     test('the white border shows the title and no details', () => {
         expect(listTexts(createPlan([LANDSCAPE], { style: 'white', title: 'Lake Bled' }))).toEqual(['Lake Bled']);
+    });
+
+    test('a frame without showExif prints no details, whatever its style', () => {
+        expect(listTexts(createPlan([LANDSCAPE], { style: 'exif', showExif: false }))).toEqual([]);
     });
 
     test('the lens takes the column and weight of a missing camera', () => {
