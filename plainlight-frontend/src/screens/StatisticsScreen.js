@@ -16,7 +16,10 @@ import { sharedStyles } from '../styles/theme';
 
 export default function StatisticsScreen() {
     const photos = useSelector(selectAllPhotos);
-    const { shotCount, months, focalLengths, aspects, formats } = useMemo(() => computeStatistics(photos), [photos]);
+    const { shotCount, months, focalLengths, hasEquivalentFocalLengths, aspects, formats } = useMemo(
+        () => computeStatistics(photos),
+        [photos],
+    );
     return (
         <ScreenContainer>
             <HeaderBand title="Statistics" />
@@ -33,11 +36,10 @@ export default function StatisticsScreen() {
                     </SectionCard>
                     <SectionCard title="Focal lengths">
                         <RankingChart bars={focalLengths} />
-                        <MutedText variant="bodySmall">
-                            {focalLengths.length > 0
-                                ? '35 mm equivalent'
-                                : "Your camera hasn't recorded a focal length."}
-                        </MutedText>
+                        {hasEquivalentFocalLengths && <MutedText variant="bodySmall">35 mm equivalent</MutedText>}
+                        {focalLengths.length === 0 && (
+                            <MutedText>{"Your camera hasn't recorded a focal length."}</MutedText>
+                        )}
                     </SectionCard>
                     <SectionCard title="Aspect ratios">
                         <RankingChart bars={aspects} />

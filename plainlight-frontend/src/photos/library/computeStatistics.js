@@ -4,6 +4,7 @@ import { subMonths } from 'date-fns/subMonths';
 import countBy from 'lodash/countBy';
 import orderBy from 'lodash/orderBy';
 import { PHOTO_FORMATS } from '../../utilities/photoFormats';
+import { formatFocalLength } from '../metadata/formatExif';
 
 const MIN_MONTH_COUNT = 6;
 const MAX_FOCAL_LENGTH_COUNT = 5;
@@ -29,12 +30,15 @@ function rankByLabel(shots, getLabel) {
 /** Counts the camera's shots among `photos`, active or trashed. Each chart is a list of `{label, count}`. */
 export function computeStatistics(photos, now = new Date()) {
     const shots = photos.filter(({ source, state }) => source === 'camera' && ['active', 'trashed'].includes(state));
-    const shotsWithFocalLength = shots.filter((shot) => shot.exif.focal35Mm);
-    const focalLengths = rankByLabel(shotsWithFocalLength, (shot) => `${Math.round(shot.exif.focal35Mm)} mm`);
+    // Some cameras record only the physical focal length. The two scales are never mixed in one chart.
+    const hasEquivalentFocalLengths = shots.some((shot) => shot.exif.focal35Mm);
+    const getFocalLength = ({ exif }) => (hasEquivalentFocalLengths ? exif.focal35Mm : exif.focalMm);
+    const focalLengths = rankByLabel(shots.filter(getFocalLength), (shot) => formatFocalLength(getFocalLength(shot)));
     return {
         shotCount: shots.length,
         months: countByMonth(shots, now),
         focalLengths: focalLengths.slice(0, MAX_FOCAL_LENGTH_COUNT),
+        hasEquivalentFocalLengths,
         aspects: rankByLabel(shots, (shot) => shot.aspect),
         formats: rankByLabel(shots, (shot) => PHOTO_FORMATS[shot.format].label),
     };

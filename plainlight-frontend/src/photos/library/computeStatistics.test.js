@@ -40,3 +40,8 @@ test('ranks focal lengths by their 35 mm equivalent and leaves out shots without
         { label: '13 mm', count: 1 },
     ]);
 });
+
+test('ranks physical focal lengths when no shot has a 35 mm equivalent', () => {
+    const photos = [createShot({ exif: { focalMm: 4.7 } })];
+    expect(computeStatistics(photos, NOW).focalLengths).toEqual([{ label: '4.7 mm', count: 1 }]);
+});
