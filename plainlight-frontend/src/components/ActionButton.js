@@ -17,6 +17,7 @@ export default function ActionButton({ label, variant = 'primary', ...buttonProp
 }
 
 const styles = StyleSheet.create({
-    content: { minHeight: MIN_TARGET_SIZE },
+    // Paper offsets an icon or spinner for its own, wider label margin; the gap restores their spacing.
+    content: { minHeight: MIN_TARGET_SIZE, gap: 8 },
     label: { fontSize: 15, marginHorizontal: 16 },
 });

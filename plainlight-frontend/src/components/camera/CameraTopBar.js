@@ -9,6 +9,7 @@ import { CAMERA_MENUS } from '../settings/cameraMenus';
 import { useLocationTagging } from './useLocationTagging';
 
 const BAR_HEIGHT = 56;
+const CHIP_WIDTH = 56;
 
 export default function CameraTopBar({ options, capabilities, isInFront, onChangeOption }) {
     const [openMenuName, setOpenMenuName] = useState(null);
@@ -20,7 +21,15 @@ export default function CameraTopBar({ options, capabilities, isInFront, onChang
         const description = `${label}: ${choice.label}`;
         const toggleMenu = () => setOpenMenuName(name === openMenuName ? null : name);
         if (!choice.icon) {
-            return <ChoiceChip key={name} label={choice.label} accessibilityLabel={description} onPress={toggleMenu} />;
+            return (
+                <ChoiceChip
+                    key={name}
+                    label={choice.label}
+                    accessibilityLabel={description}
+                    width={CHIP_WIDTH}
+                    onPress={toggleMenu}
+                />
+            );
         }
         return (
             <IconAction
@@ -70,7 +79,7 @@ export default function CameraTopBar({ options, capabilities, isInFront, onChang
 }
 
 const styles = StyleSheet.create({
-    bar: { height: BAR_HEIGHT, justifyContent: 'space-between', paddingHorizontal: 8 },
+    bar: { height: BAR_HEIGHT, justifyContent: 'space-between', paddingHorizontal: 2 },
     menu: {
         position: 'absolute',
         zIndex: 1,

@@ -26,7 +26,7 @@ import PresetsPanel from './presets/PresetsPanel';
 import ZoomablePreview from './preview/ZoomablePreview';
 import { useEditor } from './useEditor';
 
-const PANEL_HEIGHT = { windowFraction: 0.31, min: 196, max: 380, aiExtra: 44 };
+const PANEL_HEIGHT = { windowFraction: 0.31, min: 204, max: 380, aiExtra: 36 };
 
 function getPanelHeight(tabId, windowHeight) {
     const { windowFraction, min, max, aiExtra } = PANEL_HEIGHT;

@@ -72,5 +72,5 @@ export default function PresetPicker({ source, edit, selectedId, onSelect, userG
 }
 
 const styles = StyleSheet.create({
-    tiles: { paddingHorizontal: 12, paddingVertical: 4 },
+    tiles: { paddingHorizontal: 12 },
 });

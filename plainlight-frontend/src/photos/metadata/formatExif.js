@@ -73,5 +73,6 @@ export function formatCoordinates({ lat, lon }) {
     if (lat == null || lon == null) {
         return null;
     }
-    return `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lon).toFixed(5)}° ${lon < 0 ? 'W' : 'E'}`;
+    // No-break spaces keep each hemisphere on the line of its angle.
+    return `${Math.abs(lat).toFixed(5)}°\u00A0${lat < 0 ? 'S' : 'N'}, ${Math.abs(lon).toFixed(5)}°\u00A0${lon < 0 ? 'W' : 'E'}`;
 }

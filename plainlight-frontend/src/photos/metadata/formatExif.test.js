@@ -46,7 +46,7 @@ test.each([
     [formatEvBias, 1, '+1 EV'],
     [formatEvBias, 0, '0 EV'],
     [formatEvBias, undefined, null],
-    [formatCoordinates, { lat: -33.8557, lon: 151.21038 }, '33.85570° S, 151.21038° E'],
+    [formatCoordinates, { lat: -33.8557, lon: 151.21038 }, '33.85570°\u00A0S, 151.21038°\u00A0E'],
     [formatCoordinates, { lat: null, lon: null }, null],
 ])('%p of %j is %j', (formatValue, value, expected) => {
     expect(formatValue(value)).toBe(expected);

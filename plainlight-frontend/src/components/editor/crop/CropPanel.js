@@ -88,6 +88,7 @@ export default function CropPanel({ ratioId, onRatioChange }) {
                 label="Aspect ratio"
                 options={ratios.map(({ id, label }) => ({ value: id, label }))}
                 value={ratioId}
+                style={styles.ratios}
                 onChange={selectRatio}
             />
             <View style={sharedStyles.row}>
@@ -101,4 +102,5 @@ export default function CropPanel({ ratioId, onRatioChange }) {
 
 const styles = StyleSheet.create({
     content: { flexGrow: 1, justifyContent: 'space-evenly' },
+    ratios: { alignSelf: 'center', maxWidth: '100%' },
 });

@@ -9,6 +9,7 @@ import WheelDiscs from './WheelDiscs';
 
 const ZONES = Object.keys(GRADING_ZONES);
 const WHEEL_MARGIN = 8;
+const CHIP_WIDTH = 96;
 
 export default function GradingPanel() {
     const [selectedZone, setSelectedZone] = useState(ZONES[0]);
@@ -29,6 +30,7 @@ export default function GradingPanel() {
                                 <GradingWheel zone={zone} radius={radius} onTouch={() => setSelectedZone(zone)} />
                                 <ChoiceChip
                                     label={GRADING_ZONES[zone]}
+                                    width={CHIP_WIDTH}
                                     selected={zone === selectedZone}
                                     onPress={() => setSelectedZone(zone)}
                                 />

@@ -1,5 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { sharedStyles } from '../../../styles/theme';
+import { palette } from '../../../styles/theme';
 import ChoiceChip from '../../ChoiceChip';
 import GroupPanel from './GroupPanel';
 
@@ -12,12 +13,16 @@ export default function ColorPanel({ picker }) {
             />
             {picker.isActive && (
                 <>
-                    <Text role="status" variant="bodySmall" style={sharedStyles.fill}>
+                    <ChoiceChip label="Use center" onPress={() => picker.pickPoint({ x: 0.5, y: 0.5 })} />
+                    <Text role="status" variant="bodyMedium" style={styles.hint}>
                         Tap something gray or white
                     </Text>
-                    <ChoiceChip label="Use center" onPress={() => picker.pickPoint({ x: 0.5, y: 0.5 })} />
                 </>
             )}
         </GroupPanel>
     );
 }
+
+const styles = StyleSheet.create({
+    hint: { width: '100%', marginBottom: 6, paddingHorizontal: 2, color: palette.mint },
+});

@@ -9,5 +9,5 @@ export default function GroupPanel({ group, children }) {
 }
 
 const styles = StyleSheet.create({
-    actions: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 8 },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, paddingHorizontal: 8 },
 });

@@ -1,16 +1,20 @@
 import capitalize from 'lodash/capitalize';
 import { HUE_BANDS } from 'plainlight-params';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { palette, sharedStyles } from '../../../styles/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
 import ColorSwatch from '../../ColorSwatch';
 import { useEditor } from '../useEditor';
 import SliderList from './SliderList';
 import { formatHslColor } from './trackColors';
 
+const BAND_ROW_WIDTH = Object.keys(HUE_BANDS).length * MIN_TARGET_SIZE;
+
+/** The bands form a row above the sliders, or two columns beside them where a row of full touch targets is too wide. */
 export default function HslPanel() {
     const { hsl } = useEditor().edit.params;
     const [selectedBand, setSelectedBand] = useState('red');
+    const isNarrow = useWindowDimensions().width < BAND_ROW_WIDTH;
 
     function renderSwatch([band, hue]) {
         const isChanged = Object.values(hsl[band]).some((value) => value !== 0);
@@ -29,24 +33,24 @@ export default function HslPanel() {
     }
 
     return (
-        <>
-            <ScrollView
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                style={styles.scroller}
-                contentContainerStyle={styles.bands}
-            >
-                <View role="radiogroup" aria-label="Color band" style={sharedStyles.row}>
-                    {Object.entries(HUE_BANDS).map(renderSwatch)}
-                </View>
-            </ScrollView>
+        <View style={[sharedStyles.fill, isNarrow && styles.sideBySide]}>
+            <View role="radiogroup" aria-label="Color band" style={isNarrow ? styles.bandGrid : styles.bandRow}>
+                {Object.entries(HUE_BANDS).map(renderSwatch)}
+            </View>
             <SliderList paths={Object.keys(hsl[selectedBand]).map((key) => `hsl.${selectedBand}.${key}`)} />
-        </>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    scroller: { flexGrow: 0, flexShrink: 0 },
-    bands: { flexGrow: 1, justifyContent: 'center' },
+    sideBySide: { flexDirection: 'row' },
+    bandRow: { flexDirection: 'row', justifyContent: 'space-evenly' },
+    bandGrid: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignContent: 'flex-start',
+        width: 2 * MIN_TARGET_SIZE,
+        marginLeft: 10,
+    },
     dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: palette.darkroom },
 });

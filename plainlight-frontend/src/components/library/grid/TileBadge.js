@@ -24,6 +24,7 @@ export default function TileBadge({ icon, text, isHighlighted = false }) {
 
 const styles = StyleSheet.create({
     badge: {
+        maxWidth: '100%',
         minHeight: 20,
         justifyContent: 'center',
         paddingHorizontal: 3,
