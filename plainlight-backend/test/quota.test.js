@@ -35,6 +35,11 @@ test('of 50 concurrent requests over two instances, 10 succeed and 10 reach the 
     expect(backend.modelServer.requestCount).toBe(10);
 });
 
+test('concurrent responses report each value of quotaUsed once', async () => {
+    const responses = await Promise.all(times(10, () => backend.postPlan(token)));
+    expect(new Set(responses.map(({ body }) => body.quotaUsed))).toEqual(new Set(times(10, (index) => index + 1)));
+});
+
 test('a member has 200 requests', async () => {
     await backend.database.queryRows('UPDATE users SET is_member = true');
     expect(await countStatuses(201)).toEqual({ 200: 200, 429: 1 });

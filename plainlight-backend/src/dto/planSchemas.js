@@ -9,9 +9,12 @@ const BASE64_JPEG_SIGNATURE = '/9j/';
 
 export const PLAN_BODY_LIMIT_BYTES = 2 * MAX_IMAGE_LENGTH + 32_000;
 
+// Reused, because allocating a buffer for each image costs more than decoding it.
+const decodeBuffer = Buffer.alloc(MAX_IMAGE_LENGTH);
+
 // Decoding skips invalid characters, which shortens its output. A regular expression over an image is much slower.
 function isBase64(text) {
-    return Buffer.from(text, 'base64').length === Buffer.byteLength(text, 'base64') && text.length % 4 === 0;
+    return decodeBuffer.write(text, 'base64') === Buffer.byteLength(text, 'base64') && text.length % 4 === 0;
 }
 
 const jpegSchema = z

@@ -1,18 +1,17 @@
 /** Returns the id of a new reservation, or null if the quota is exhausted. */
 export async function reserveEntry(database, { addressHash, quotaLimit, lifetimeMs }) {
-    const { rows } = await database.query("SELECT reserve_quota($1, $2, $3 * interval '1 ms') AS id", [
-        addressHash,
-        quotaLimit,
-        lifetimeMs,
-    ]);
+    // The commit does not wait for the disk. A reservation that a database crash loses is never charged.
+    const { rows } = await database.query(
+        "SELECT reserve_quota($1, $2, $3 * interval '1 ms') AS id, set_config('synchronous_commit', 'off', true)",
+        [addressHash, quotaLimit, lifetimeMs],
+    );
     return rows[0].id;
 }
 
-export async function chargeEntry(database, entryId, expiresAt) {
-    await database.query('UPDATE quota_entries SET is_charged = true, expires_at = $2 WHERE id = $1', [
-        entryId,
-        expiresAt,
-    ]);
+/** Returns the number of charged entries, this one included. */
+export async function chargeEntry(database, { addressHash, entryId, resetAt }) {
+    const { rows } = await database.query('SELECT charge_quota($1, $2, $3) AS count', [addressHash, entryId, resetAt]);
+    return rows[0].count;
 }
 
 export async function deleteEntry(database, entryId) {

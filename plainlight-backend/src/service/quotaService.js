@@ -14,20 +14,23 @@ export function createQuotaService({ settings, database }) {
         return { quotaLimit: getQuotaLimit(user), quotaUsed, resetAt: getQuotaResetTime() };
     }
 
-    /** Reserves one request of the user's quota, runs `task`, and charges the request only if `task` resolves. */
+    /**
+     * Reserves one request of the user's quota, runs `task`, and charges the request only if `task` resolves.
+     * Returns `{result, quota}`.
+     */
     async function chargeOnSuccess(user, task) {
-        const entryId = await reserveEntry(database, {
-            addressHash: hashAddress(user),
-            quotaLimit: getQuotaLimit(user),
-            lifetimeMs: settings.MODEL_TIMEOUT_MS + RESERVATION_MARGIN_MS,
-        });
+        const addressHash = hashAddress(user);
+        const quotaLimit = getQuotaLimit(user);
+        const lifetimeMs = settings.MODEL_TIMEOUT_MS + RESERVATION_MARGIN_MS;
+        const entryId = await reserveEntry(database, { addressHash, quotaLimit, lifetimeMs });
         if (entryId === null) {
             throw new ApiError('quota-exhausted', 'The daily quota is charged or reserved', await getQuota(user));
         }
         try {
             const result = await task();
-            await chargeEntry(database, entryId, getQuotaResetTime());
-            return result;
+            const resetAt = getQuotaResetTime();
+            const quotaUsed = await chargeEntry(database, { addressHash, entryId, resetAt });
+            return { result, quota: { quotaLimit, quotaUsed, resetAt } };
         } catch (error) {
             await deleteEntry(database, entryId);
             throw error;

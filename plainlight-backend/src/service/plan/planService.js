@@ -26,10 +26,10 @@ export function createPlanService({ settings, quotaService, visionModel }) {
 
     /** Returns `{plan, rationale}` with the updated quota. */
     async function createPlan(user, request, disconnectSignal) {
-        const suggestion = await quotaService.chargeOnSuccess(user, async () =>
+        const { result, quota } = await quotaService.chargeOnSuccess(user, async () =>
             parseReply(await callModel(request, disconnectSignal), request),
         );
-        return { ...suggestion, ...(await quotaService.getQuota(user)) };
+        return { ...result, ...quota };
     }
 
     return { createPlan };
