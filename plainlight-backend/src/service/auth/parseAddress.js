@@ -6,7 +6,11 @@ const emailSchema = z.email();
 
 /** Returns `{channel: 'mail' | 'sms', address}` with the address in canonical form, or null if `text` is invalid. */
 export function parseAddress(text) {
-    const compactText = text.normalize('NFKC').replace(/\s/g, '').toLowerCase();
+    // Text copied from a contact holds invisible format characters, such as direction marks.
+    const compactText = text
+        .normalize('NFKC')
+        .replace(/[\s\p{Cf}]/gu, '')
+        .toLowerCase();
     if (compactText.includes('@')) {
         return emailSchema.safeParse(compactText).success ? { channel: 'mail', address: compactText } : null;
     }

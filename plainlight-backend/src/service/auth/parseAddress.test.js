@@ -12,6 +12,13 @@ test.each(['+447700900123', '+44 7700 900123', '(+44) 7700-900.123', '+44 (0)770
 );
 
 test.each([
+    ['\u202d+44\u00a07700\u2011900123\u202c', '+447700900123'],
+    ['\u200eana@plainlight.test\u200b', 'ana@plainlight.test'],
+])('the invisible characters of the pasted text %j are dropped', (text, expectedAddress) => {
+    expect(parseAddress(text)?.address).toBe(expectedAddress);
+});
+
+test.each([
     '',
     'ana',
     '07700 900123',

@@ -7,6 +7,7 @@ import { useNotice } from '../../utilities/useNotice';
 import { useServices } from '../../utilities/useServices';
 import ActionButton from '../ActionButton';
 import { getAccountMessage } from './getAccountMessage';
+import { normalizeCode } from './normalizeCode';
 import SignInStep from './SignInStep';
 
 const ADDRESS_RULES = { required: 'Enter your email address or phone number.' };
@@ -32,7 +33,6 @@ const CODE_INPUT_PROPS = {
     inputMode: 'numeric',
     autoComplete: 'one-time-code',
     autoFocus: true,
-    maxLength: SIGN_IN_CODE.digitCount,
 };
 
 export default function SignInForm() {
@@ -83,6 +83,7 @@ export default function SignInForm() {
                 title="Enter your code"
                 message={`We sent it to ${address}. It lasts ${SIGN_IN_CODE.lifetimeMinutes} minutes.`}
                 rules={CODE_RULES}
+                normalizeText={normalizeCode}
                 inputProps={CODE_INPUT_PROPS}
                 submitLabel="Sign in"
                 onSubmit={(code) => dispatch(signIn(address, code))}

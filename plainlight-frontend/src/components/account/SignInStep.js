@@ -1,3 +1,4 @@
+import identity from 'lodash/identity';
 import { useController, useForm } from 'react-hook-form';
 import { Text, useTheme } from 'react-native-paper';
 import { useAnnouncement } from '../../utilities/useAnnouncement';
@@ -7,7 +8,16 @@ import MutedText from '../MutedText';
 import { getAccountMessage } from './getAccountMessage';
 
 /** A form of one field, validated by react-hook-form's `rules`. A rejection of `onSubmit(text)` shows as its error. */
-export default function SignInStep({ title, message, defaultText = '', rules, inputProps, submitLabel, onSubmit }) {
+export default function SignInStep({
+    title,
+    message,
+    defaultText = '',
+    rules,
+    normalizeText = identity,
+    inputProps,
+    submitLabel,
+    onSubmit,
+}) {
     const { colors } = useTheme();
     const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { text: defaultText } });
     const { field, fieldState } = useController({ control, name: 'text', rules });
@@ -30,7 +40,7 @@ export default function SignInStep({ title, message, defaultText = '', rules, in
             <InputRow
                 {...inputProps}
                 value={field.value}
-                onChangeText={field.onChange}
+                onChangeText={(text) => field.onChange(normalizeText(text))}
                 onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
             />
             {fieldState.error && (
