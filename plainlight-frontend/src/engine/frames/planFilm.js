@@ -13,6 +13,8 @@ const PICTURE_GAP = 1.6;
 const PICTURE_CORNER_RADIUS = 0.3;
 const REBATE_HEIGHT = 5.5;
 const HOLE = { width: 1.98, height: 2.79, radius: 0.5, pitch: 4.75, edgeDistance: 2 };
+// Bounds the number of holes and barcodes beside a very thin photo.
+const MAX_FILM_LENGTH = 1000;
 
 /** The pitch is stretched to a whole number of holes, so that the strip is cut between two of them. */
 function planHoles(strip, mm) {
@@ -32,7 +34,7 @@ function planHoles(strip, mm) {
 
 function planHorizontalStrips(rows, frame, typesetter) {
     const pictureHeight = getMaxRowHeight(rows.flat());
-    const mm = pictureHeight / PICTURE_HEIGHT;
+    const mm = Math.max(pictureHeight / PICTURE_HEIGHT, getRowWidth(rows.flat(), pictureHeight, 0) / MAX_FILM_LENGTH);
     const gap = Math.round(PICTURE_GAP * mm);
     const rebateHeight = Math.round(REBATE_HEIGHT * mm);
     const stripHeight = pictureHeight + 2 * rebateHeight;
