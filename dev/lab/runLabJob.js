@@ -37,8 +37,9 @@ async function downloadFile(url, filePath) {
 
 async function emptyLibrary() {
     await runtime.library.waitUntilIdle();
-    const photos = await runtime.library.listPhotos();
-    await runtime.library.purgePhotos(photos.map((photo) => photo.id));
+    const photoIds = (await runtime.library.listPhotos()).map((photo) => photo.id);
+    await runtime.library.trashPhotos(photoIds);
+    await runtime.library.purgePhotos(photoIds);
 }
 
 /** Runs one job on an empty library. The job's files are at `${jobUrl}/input`, `/reference` and `/output`. */

@@ -21,6 +21,7 @@ test('the store holds the same records as the database after each kind of change
     const secondPhoto = await device.importImage(library, { color: 'green' });
     await device.importImage(library, { color: 'blue' });
     await library.setFavorite([firstPhoto.id], true);
+    await library.trashPhotos([secondPhoto.id]);
     await library.purgePhotos([secondPhoto.id]);
     expect(selectAllPhotos(store.getState())).toEqual(await library.listPhotos());
 });

@@ -4,30 +4,25 @@ import { getUserMessage } from '../../utilities/UserError';
 import { useServices } from '../../utilities/useServices';
 import { useSettings } from '../settings/useSettings';
 import { useCountdown } from './useCountdown';
+import { useSystemLibrarySave } from './useSystemLibrarySave';
 
 /** A press takes a photo, or starts or cancels the self-timer. A press during a capture is queued, not dropped. */
 export function useShutter({ cameraRef, aspect, timerSeconds, isEnabled }) {
     const showNotice = useNotice();
     const { captureService } = useServices();
-    const { settings, changeSettings } = useSettings();
+    const { settings } = useSettings();
+    const saveToSystemLibrary = useSystemLibrarySave();
     const [startedCount, setStartedCount] = useState(0);
     const [finishedCount, setFinishedCount] = useState(0);
-
-    function reportSystemSaveError(error) {
-        if (error.code === 'permission-denied') {
-            changeSettings({ autoSaveToSystem: false });
-            showNotice('Plainlight can’t add to your photo library, so new photos stay in the app only.');
-        } else {
-            showNotice('The photo is in Plainlight, but couldn’t be copied to your photo library.');
-        }
-    }
 
     async function takePhoto() {
         setStartedCount((count) => count + 1);
         try {
-            const photo = await captureService.takePhoto((request) => cameraRef.current.capture(request), aspect);
-            if (settings.autoSaveToSystem) {
-                captureService.saveToSystemLibrary(photo).catch(reportSystemSaveError);
+            const shouldSaveToSystem = settings.autoSaveToSystem;
+            const captureFile = (request) => cameraRef.current.capture(request);
+            const photo = await captureService.takePhoto(captureFile, aspect, { shouldSaveToSystem });
+            if (shouldSaveToSystem) {
+                saveToSystemLibrary(photo);
             }
         } catch (error) {
             showNotice(getUserMessage(error, 'Couldn’t take the photo. Please try again.'));

@@ -5,6 +5,7 @@ import { useNotice } from '../../utilities/useNotice';
 import { getUserMessage } from '../../utilities/UserError';
 import { useServices } from '../../utilities/useServices';
 import ActionButton from '../ActionButton';
+import ConfirmSheet from '../ConfirmSheet';
 import FileProblem from './FileProblem';
 import PurgeSheet from './PurgeSheet';
 
@@ -12,6 +13,7 @@ export default function QuarantinedFile({ photo }) {
     const { files, library, shareSheet } = useServices();
     const showNotice = useNotice();
     const [isConfirmingPurge, setIsConfirmingPurge] = useState(false);
+    const [isConfirmingShare, setIsConfirmingShare] = useState(false);
     const showError = (error) => showNotice(getUserMessage(error));
 
     function retryPhoto() {
@@ -20,6 +22,7 @@ export default function QuarantinedFile({ photo }) {
 
     // The exporter would open the file, which is what failed.
     function shareFile() {
+        setIsConfirmingShare(false);
         const file = { uri: files.getUri(photo.fileUri), name: photo.fileUri.split('/').pop(), mimeType: 'image/*' };
         shareSheet.shareFiles([file]).catch(showError);
     }
@@ -32,9 +35,18 @@ export default function QuarantinedFile({ photo }) {
             />
             <View style={styles.actions}>
                 <ActionButton variant="text" label="Try again" onPress={retryPhoto} />
-                <ActionButton variant="text" label="Share original" onPress={shareFile} />
+                <ActionButton variant="text" label="Share original" onPress={() => setIsConfirmingShare(true)} />
                 <ActionButton variant="text" label="Delete" onPress={() => setIsConfirmingPurge(true)} />
             </View>
+            {isConfirmingShare && (
+                <ConfirmSheet
+                    title="Share the original file?"
+                    message="An original goes with nothing removed. Plainlight couldn't check this one, so it may hold your location, serial numbers or a motion video."
+                    confirmLabel="Share anyway"
+                    onConfirm={shareFile}
+                    onCancel={() => setIsConfirmingShare(false)}
+                />
+            )}
             {isConfirmingPurge && <PurgeSheet photos={[photo]} onClose={() => setIsConfirmingPurge(false)} />}
         </View>
     );

@@ -33,7 +33,7 @@ export function createCaptureService({ exporter, externalFiles, library, locatio
     }
 
     /** Resolves with the photo once its original is on disk. Overlapping calls run one at a time, in call order. */
-    function takePhoto(captureFile, aspect) {
+    function takePhoto(captureFile, aspect, { shouldSaveToSystem } = {}) {
         const location = currentLocation;
         return captureQueue.add(async () => {
             const uri = await captureFile({ location }).catch(async (error) => {
@@ -42,7 +42,7 @@ export function createCaptureService({ exporter, externalFiles, library, locatio
                 throw error;
             });
             try {
-                return await library.addCapture({ uri, aspect, location });
+                return await library.addCapture({ uri, aspect, location, isSystemSavePending: shouldSaveToSystem });
             } finally {
                 // A temporary file that cannot be removed does not fail the shot; the system clears it later.
                 externalFiles.release(uri).catch(noop);
@@ -50,10 +50,23 @@ export function createCaptureService({ exporter, externalFiles, library, locatio
         });
     }
 
-    /** Copies `photo` to the system library after its ratio cut. Photos arrive there in call order. */
-    function saveToSystemLibrary(photo) {
-        return systemLibraryQueue.add(async () => exporter.saveOriginal(await library.waitUntilReady(photo.id)));
+    async function runPendingSave(photoId) {
+        const photo = await library.getPhoto(photoId);
+        if (photo?.isSystemSavePending && photo.state === 'active') {
+            // The caller reports a failure, so the flag survives only if the process dies.
+            await exporter.saveOriginal(photo).finally(() => library.clearPendingSystemSave(photoId));
+        }
     }
 
-    return { saveToSystemLibrary, takePhoto, trackLocation };
+    /** Copies a shot taken with `shouldSaveToSystem`, once and after its ratio cut. Shots arrive in call order. */
+    function saveToSystemLibrary(photo) {
+        return systemLibraryQueue.add(() => runPendingSave(photo.id));
+    }
+
+    /** Copies the shots among `photos` that an earlier run did not get to. */
+    function resumeSystemLibrarySaves(photos) {
+        return Promise.all(photos.filter((photo) => photo.isSystemSavePending).map(saveToSystemLibrary));
+    }
+
+    return { resumeSystemLibrarySaves, saveToSystemLibrary, takePhoto, trackLocation };
 }

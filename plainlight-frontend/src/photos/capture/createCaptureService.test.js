@@ -5,12 +5,10 @@ const LOCATION = { lat: 46.5, lon: -7.25 };
 function createSubject({ permissionStatus = 'granted', fix = LOCATION } = {}) {
     const unsubscribe = jest.fn();
     const services = {
-        exporter: { saveOriginal: jest.fn() },
         externalFiles: { release: jest.fn(async () => {}) },
         library: {
             addCapture: jest.fn(async (capture) => capture),
             assertFreeSpace: jest.fn(),
-            waitUntilReady: async (id) => ({ id, fileUri: 'cut.jpg' }),
         },
         locationProvider: {
             getPermission: async () => ({ status: permissionStatus, granted: permissionStatus === 'granted' }),
@@ -82,10 +80,4 @@ test('rejects without a second prompt after location was denied', async () => {
     const { captureService, locationProvider } = createSubject({ permissionStatus: 'denied' });
     await expect(captureService.trackLocation(new AbortController().signal)).rejects.toThrow('Location is off');
     expect(locationProvider.requestPermission).not.toHaveBeenCalled();
-});
-
-test('saves the cut file to the system library', async () => {
-    const { captureService, exporter } = createSubject();
-    await captureService.saveToSystemLibrary({ id: 'a', fileUri: 'uncut.jpg' });
-    expect(exporter.saveOriginal).toHaveBeenCalledWith({ id: 'a', fileUri: 'cut.jpg' });
 });

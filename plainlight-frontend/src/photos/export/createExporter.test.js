@@ -36,6 +36,7 @@ afterEach(() => jest.restoreAllMocks());
 function createTestExporter({ photo = PHOTO, maxLongEdge = Infinity } = {}) {
     const { contents: cacheContents, files: memoryFiles } = createMemoryFiles();
     const readFile = ({ uri, name }) => ({ name, bytes: cacheContents.get(uri) });
+    const getPhoto = async (id) => ({ ...photo, id });
     const savedFiles = [];
     const shares = [];
 
@@ -59,7 +60,7 @@ function createTestExporter({ photo = PHOTO, maxLongEdge = Infinity } = {}) {
             getSize: async () => originalBytes.length,
             readBytes: async () => originalBytes,
         },
-        library: { waitUntilReady: async (id) => ({ ...photo, id }), loadEditStack: createEditStack },
+        library: { waitForOriginal: getPhoto, waitUntilReady: getPhoto, loadEditStack: createEditStack },
         shareSheet: { shareFiles: async (files) => shares.push(files.map(readFile)) },
         systemLibrary: {
             requestPermission: async () => true,
@@ -135,6 +136,12 @@ describe('failures', () => {
         await expect(exporter.saveOriginal({ id: 'readable' })).rejects.toMatchObject({ code: 'permission-denied' });
     });
 
+    test('a photo too long for a JPEG is refused with the limit', async () => {
+        const { exporter } = createTestExporter({ photo: { ...PHOTO, width: 70_000, height: 1 } });
+        const { errors } = await exporter.saveJobs([JOB], DEFAULT_EXPORT_OPTIONS);
+        expect(errors).toMatchObject([{ name: 'UserError', message: expect.stringContaining('65500') }]);
+    });
+
     test('low storage is reported as such', async () => {
         const { exporter, services } = createTestExporter();
         services.cacheFiles.getFreeByteCount = async () => 100;
@@ -177,10 +184,13 @@ describe('temporary files', () => {
         expect(cacheContents.size).toBe(2);
     });
 
-    test('a shared file is removed after the retention period', async () => {
+    test.each([
+        ['after the retention period', 1],
+        ['after the clock is set far back', -1],
+    ])('a shared file is removed %s', async (name, direction) => {
         const { exporter, cacheContents } = createTestExporter();
         await exporter.shareText({ name: 'Amber.xmp', text: '<x/>', mimeType: 'application/xml' });
-        jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + RETENTION_MS + 1);
+        jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + direction * 2 * RETENTION_MS);
         await exporter.removeExpiredFiles();
         expect(cacheContents.size).toBe(0);
     });

@@ -1,6 +1,5 @@
 import { yieldToEventLoop } from '../../utilities/abort';
 import { listPrivateContents } from '../metadata/listPrivateContents';
-import { loadEntry } from './planExport';
 
 /**
  * Returns what the original files of `photoIds` hold that a rendered export leaves out: any of 'location',
@@ -9,9 +8,10 @@ import { loadEntry } from './planExport';
 export async function listOriginalContents({ library, files }, photoIds, { signal, onProgress } = {}) {
     const contents = new Set();
     for (const [index, photoId] of photoIds.entries()) {
-        const { photo, edit } = await loadEntry(library, photoId);
+        const photo = await library.waitForOriginal(photoId);
+        const { cropRect } = await library.loadEditStack(photo);
         listPrivateContents(await files.readBytes(photo.fileUri)).forEach((content) => contents.add(content));
-        if (edit.cropRect.w < 1 || edit.cropRect.h < 1) {
+        if (cropRect.w < 1 || cropRect.h < 1) {
             contents.add('croppedParts');
         }
         onProgress?.((index + 1) / photoIds.length);

@@ -1,6 +1,10 @@
+import { UserError } from '../../utilities/UserError';
 import { writeMetadata } from '../metadata/writeMetadata';
 import { planExport } from './planExport';
 import { renderFrame } from './renderFrame';
+
+// libjpeg's JPEG_MAX_DIMENSION.
+const MAX_JPEG_EDGE = 65_500;
 
 async function renderPhoto({ engine, decoder }, { photo, edit }, renderOptions) {
     const source = await decoder.openFullSource(photo, { signal: renderOptions.signal });
@@ -22,7 +26,10 @@ async function renderPhoto({ engine, decoder }, { photo, edit }, renderOptions) 
 export async function renderExport(services, content, options, { signal, onProgress } = {}) {
     const { entries } = content;
     const { format, quality, longEdge, keepLocation = false } = options;
-    const { framePlan, isReduced } = await planExport(services, content, longEdge);
+    const { width, height, framePlan, isReduced } = await planExport(services, content, longEdge);
+    if (format === 'jpeg' && Math.max(width, height) > MAX_JPEG_EDGE) {
+        throw new UserError(`A JPEG can't be over ${MAX_JPEG_EDGE} pixels long. Choose a smaller size.`);
+    }
     const renderOptions = { format, quality, signal, onProgress };
     const renderContent = () =>
         framePlan

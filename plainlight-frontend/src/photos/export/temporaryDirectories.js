@@ -12,6 +12,7 @@ export function createDirectoryPath() {
 
 export async function removeExpiredDirectories(cacheFiles) {
     const names = await cacheFiles.list(ROOT_DIRECTORY);
-    const expiredNames = names.filter((name) => Date.now() - Number.parseInt(name, 10) > RETENTION_MS);
+    // A directory from a clock that has since been set back expires too.
+    const expiredNames = names.filter((name) => Math.abs(Date.now() - Number.parseInt(name, 10)) > RETENTION_MS);
     await Promise.all(expiredNames.map((name) => cacheFiles.remove(`${ROOT_DIRECTORY}/${name}`)));
 }

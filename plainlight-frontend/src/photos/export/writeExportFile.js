@@ -15,7 +15,7 @@ async function assertFreeSpace(cacheFiles, byteCount) {
 }
 
 async function prepareOriginal({ library, files, cacheFiles }, { photoIds }) {
-    const photo = await library.waitUntilReady(photoIds[0]);
+    const photo = await library.waitForOriginal(photoIds[0]);
     return {
         photo,
         format: photo.format,

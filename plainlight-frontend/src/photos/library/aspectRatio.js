@@ -22,3 +22,8 @@ export function getAspectCropRect({ width, height }, aspect) {
         h: cropHeight / height,
     };
 }
+
+/** Tells whether `photo` is a shot whose file has yet to be cut to the ratio it was framed in. */
+export function needsRatioCut(photo) {
+    return photo.source === 'camera' && !photo.initialCropRect && classifyAspect(photo) !== photo.aspect;
+}

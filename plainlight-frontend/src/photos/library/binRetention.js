@@ -1,9 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import clamp from 'lodash/clamp';
 
 /** Returns the days, rounded up, until a trashed photo expires. */
 export function getDaysLeft(photo, binDays, now = Date.now()) {
     const elapsedDays = (now - Date.parse(photo.trashedAt)) / millisecondsInDay;
-    return Math.max(0, Math.ceil(binDays - elapsedDays));
+    return clamp(Math.ceil(binDays - elapsedDays), 0, binDays);
 }
 
 export function listExpiredPhotos(photos, binDays, now = Date.now()) {

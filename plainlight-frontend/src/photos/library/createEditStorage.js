@@ -1,4 +1,5 @@
 import { parseEditStack, readEditStack, writeEditStack } from '../storage/editStackFiles';
+import { needsRatioCut } from './aspectRatio';
 
 /** Saved edit stacks, and drafts: the Editor's unsaved work, kept in case the app closes. */
 export function createEditStorage({ database, files, records, jobQueue }) {
@@ -31,6 +32,9 @@ export function createEditStorage({ database, files, records, jobQueue }) {
 
     /** Saves `transformStack(stack, photo)` for every photo or for none. An unchanged stack is not written. */
     async function updateEditStacks(photoIds, transformStack) {
+        // A pasted crop depends on the photo's size, which its ratio cut changes.
+        const uncutPhotos = (await records.getPhotos(photoIds)).filter(needsRatioCut);
+        await Promise.all(uncutPhotos.map((photo) => jobQueue.waitUntilReady(photo.id)));
         const photos = await commitChanges(photoIds, async (photo) => {
             const stack = await readEditStack(files, photo);
             const nextStack = transformStack(stack, photo);

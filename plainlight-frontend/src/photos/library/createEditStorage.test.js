@@ -94,6 +94,7 @@ describe('a draft', () => {
     });
 
     test('is deleted with its photo', async () => {
+        await library.trashPhotos([photo.id]);
         await library.purgePhotos([photo.id]);
         expect(await library.loadDraft(photo.id)).toBeNull();
     });

@@ -6,13 +6,14 @@ import { inspectPhoto } from '../metadata/inspectPhoto';
 import { assertFileSize } from '../metadata/limits';
 import { hashContent } from '../storage/hashContent';
 import { getInitialRecordPath, getOriginalPath, getPhotoDirectory, writeAtomically } from '../storage/photoFiles';
+import { getAspectCropRect, needsRatioCut } from './aspectRatio';
 import { createPhotoRecord } from './createPhotoRecord';
 
 // Room for the working copy, the thumbnail and the database's journal.
 const RESERVED_BYTE_COUNT = 10e6;
 
 /** The two ways in which a photo enters the library. */
-export function createIngestion({ files, externalFiles, records, jobQueue, recycleBin }) {
+export function createIngestion({ decoder, files, externalFiles, records, jobQueue, recycleBin }) {
     // Imports run one at a time, so that two copies of a file cannot both pass the duplicate check.
     const importQueue = new PQueue({ concurrency: 1 });
     const ingestedIds = new Set();
@@ -44,16 +45,26 @@ export function createIngestion({ files, externalFiles, records, jobQueue, recyc
         await records.insertPhoto(photo);
     }
 
+    /** Only a JPEG that fits in memory is cut. Any other shot stays whole, with its ratio as the initial crop. */
+    function addInitialCrop(photo) {
+        const fitsInMemory = decoder.getMaxLongEdge(photo) >= Math.max(photo.width, photo.height);
+        const staysWhole = photo.format !== 'jpeg' || !fitsInMemory;
+        return staysWhole && needsRatioCut(photo)
+            ? { ...photo, initialCropRect: getAspectCropRect(photo, photo.aspect) }
+            : photo;
+    }
+
     /** Resolves once the camera's file is stored; the ratio cut, working copy and thumbnail follow in the queue. */
-    async function addCapture({ uri, aspect, location }) {
+    async function addCapture({ uri, aspect, location, isSystemSavePending = false }) {
         const captureDate = new Date();
         const bytes = await externalFiles.readBytes(uri);
         const details = inspectPhoto(bytes);
-        const photo = createNewRecord({
+        const record = createNewRecord({
             ...details,
             state: 'active',
             source: 'camera',
             aspect,
+            isSystemSavePending,
             capturedAt: captureDate,
             lat: location?.lat ?? null,
             lon: location?.lon ?? null,
@@ -63,6 +74,7 @@ export function createIngestion({ files, externalFiles, records, jobQueue, recyc
                 utcOffset: formatDate(captureDate, 'xxx'),
             },
         });
+        const photo = addInitialCrop(record);
         await storePhoto(photo, uri, bytes.length);
         jobQueue.schedulePhotos([photo.id], { isUrgent: true });
         return photo;
@@ -79,6 +91,15 @@ export function createIngestion({ files, externalFiles, records, jobQueue, recyc
         return { photo: await jobQueue.retryPhoto(photo.id), outcome: 'imported' };
     }
 
+    /** A power loss can truncate an original. To call its source a duplicate would invite the user to delete it. */
+    async function repairOriginal(photo, uri, byteCount) {
+        await assertFreeSpace(byteCount);
+        await records.updatePhotos([photo.id], () =>
+            writeAtomically(files, photo.fileUri, (path) => files.copyFrom(uri, path)),
+        );
+        return { photo: await jobQueue.retryPhoto(photo.id), outcome: 'imported' };
+    }
+
     async function inspectPickedFile(uri) {
         const bytes = await externalFiles.readBytes(uri);
         return { ...inspectPhoto(bytes), contentHash: await hashContent(bytes) };
@@ -91,7 +112,8 @@ export function createIngestion({ files, externalFiles, records, jobQueue, recyc
         const matchingPhotos = await records.findPhotosByHash(details.contentHash);
         const existingPhoto = matchingPhotos.find((photo) => photo.state !== 'purging');
         if (existingPhoto) {
-            return reuseExistingPhoto(existingPhoto);
+            const isIntact = (await files.getSize(existingPhoto.fileUri)) === byteCount;
+            return isIntact ? reuseExistingPhoto(existingPhoto) : repairOriginal(existingPhoto, uri, byteCount);
         }
         const newPhoto = createNewRecord({ ...details, state: 'importing', name });
         try {

@@ -45,6 +45,14 @@ describe('import', () => {
         expect(result).toMatchObject({ outcome: 'restored', photo: { id, state: 'active', trashedAt: null } });
     });
 
+    test('repairs a truncated original instead of reporting a duplicate', async () => {
+        const photo = await device.importImage(library);
+        await device.files.writeBytes(photo.fileUri, []);
+        const { outcome } = await library.importFile(device.addExternalFile(await createImageBytes()));
+        expect(outcome).toBe('imported');
+        expect(readOriginal(photo)).toEqual(await createImageBytes());
+    });
+
     test('leaves nothing behind when the pixels cannot be decoded', async () => {
         const createWorkingCopy = () => Promise.reject(new Error('Invalid scan'));
         ({ library } = await device.launchApp({ decoderOverrides: { createWorkingCopy } }));
@@ -125,6 +133,20 @@ describe('capture', () => {
             initialCropRect: { x: 0.125, y: 0, w: 0.75, h: 1 },
             isEdited: false,
         });
+    });
+
+    test('gives the initial crop to a stack that is loaded before the shot is prepared', async () => {
+        const { uri } = device.addExternalFile(await createImageBytes({ format: 'png' }));
+        const stack = await library.loadEditStack(await library.addCapture({ uri, aspect: '1:1' }));
+        expect(stack.cropRect).toEqual({ x: 0.125, y: 0, w: 0.75, h: 1 });
+    });
+
+    test('computes a batch edit from the size after the cut', async () => {
+        const { uri } = device.addExternalFile(await createImageBytes());
+        const { id } = await library.addCapture({ uri, aspect: '1:1' });
+        const transformStack = jest.fn((stack) => stack);
+        await library.updateEditStacks([id], transformStack);
+        expect(transformStack.mock.calls[0][1]).toMatchObject({ width: 12, height: 12 });
     });
 
     test('does not cut a JPEG that memory cannot hold at full size', async () => {

@@ -11,7 +11,7 @@ export function createLibrary({ database, decoder, engine, externalFiles, files 
     const records = createPhotoRecords(database);
     const recycleBin = createRecycleBin({ files, records });
     const jobQueue = createPhotoJobQueue({ decoder, engine, files, records });
-    const ingestion = createIngestion({ externalFiles, files, jobQueue, records, recycleBin });
+    const ingestion = createIngestion({ decoder, externalFiles, files, jobQueue, records, recycleBin });
     let launchTasks = null;
 
     return {
@@ -24,8 +24,10 @@ export function createLibrary({ database, decoder, engine, externalFiles, files 
         listPhotos: records.listPhotos,
         setChangeListener: records.setChangeListener,
         retryPhoto: jobQueue.retryPhoto,
+        waitForOriginal: jobQueue.waitForOriginal,
         waitUntilReady: jobQueue.waitUntilReady,
         setFavorite: (photoIds, favorite) => records.updatePhotos(photoIds, () => ({ favorite })),
+        clearPendingSystemSave: (photoId) => records.updatePhotos([photoId], () => ({ isSystemSavePending: false })),
         getUsedByteCount: () => files.getSize(PHOTOS_DIRECTORY),
         runLaunchTasks(photos, settings) {
             launchTasks ??= runLaunchTasks({ files, ingestion, jobQueue, records, recycleBin }, photos, settings);

@@ -1,5 +1,6 @@
 import PQueue from 'p-queue';
 import { UserError } from '../../utilities/UserError';
+import { needsRatioCut } from './aspectRatio';
 import { preparePhoto } from './preparePhoto';
 import { refreshThumbnail } from './refreshThumbnail';
 
@@ -63,6 +64,12 @@ export function createPhotoJobQueue(context) {
         return preparationsById.get(photoId);
     }
 
+    /** Resolves to the record once its original is final. Only a ratio cut requires the file to decode. */
+    async function waitForOriginal(photoId) {
+        const photo = await getAvailablePhoto(photoId);
+        return needsRatioCut(photo) ? waitUntilReady(photoId) : photo;
+    }
+
     /**
      * An 'importing' photo is on no screen, so one that the decoder refuses is quarantined, where the user sees it.
      * After a storage failure it stays as it is, and the next launch tries again.
@@ -109,5 +116,5 @@ export function createPhotoJobQueue(context) {
         return photo;
     }
 
-    return { schedulePhotos, waitUntilReady, retryPhoto, waitUntilIdle: () => backlog.onIdle() };
+    return { schedulePhotos, waitForOriginal, waitUntilReady, retryPhoto, waitUntilIdle: () => backlog.onIdle() };
 }

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import { getPhotoDirectory } from '../storage/photoFiles';
 
 /** Trashing and restoring change only the record, so they cannot lose a file. */
@@ -11,13 +12,18 @@ export function createRecycleBin({ files, records }) {
         return records.updatePhotos(photoIds, () => ({ state: 'active', trashedAt: null }));
     }
 
-    // The 'purging' state hides a half-removed photo and stops recovery from taking its original back in.
+    /** Skips active photos, so that one restored after `photoIds` was collected survives. */
     async function purgePhotos(photoIds) {
-        await records.updatePhotos(photoIds, () => ({ state: 'purging' }));
-        for (const photoId of photoIds) {
+        // The 'purging' state hides a half-removed photo and stops recovery from taking its original back in.
+        const photos = await records.updatePhotos(photoIds, ({ state }) =>
+            state === 'active' ? {} : { state: 'purging' },
+        );
+        const activeIds = photos.filter((photo) => photo.state === 'active').map((photo) => photo.id);
+        const purgedIds = difference(photoIds, activeIds);
+        for (const photoId of purgedIds) {
             await files.remove(getPhotoDirectory(photoId));
         }
-        await records.deletePhotos(photoIds);
+        await records.deletePhotos(purgedIds);
     }
 
     return { trashPhotos, restorePhotos, purgePhotos };

@@ -4,7 +4,7 @@ import { inspectPhoto } from '../metadata/inspectPhoto';
 import { writeMetadata } from '../metadata/writeMetadata';
 import { hashContent } from '../storage/hashContent';
 import { createRevisionPath, getCutOriginalPath, writeAtomically } from '../storage/photoFiles';
-import { classifyAspect, getAspectCropRect } from './aspectRatio';
+import { classifyAspect, getAspectCropRect, needsRatioCut } from './aspectRatio';
 
 const CUT_QUALITY = 96;
 
@@ -20,15 +20,9 @@ async function renderCutJpeg({ decoder, engine }, photo, cropRect) {
     }
 }
 
-/** A JPEG is cut to the ratio it was framed in. Any other file stays whole and gets that ratio as its initial crop. */
-async function applyCaptureAspect(context, photo) {
-    const { decoder, files, records } = context;
+async function cutOriginal(context, photo) {
+    const { files, records } = context;
     const cropRect = getAspectCropRect(photo, photo.aspect);
-    const fitsInMemory = decoder.getMaxLongEdge(photo) >= Math.max(photo.width, photo.height);
-    if (photo.format !== 'jpeg' || !fitsInMemory) {
-        await records.updatePhotos([photo.id], () => ({ initialCropRect: cropRect }));
-        return;
-    }
     const { bytes, width, height } = await renderCutJpeg(context, photo, cropRect);
     await records.updatePhotos([photo.id], async () => {
         const fileUri = getCutOriginalPath(photo.id);
@@ -60,8 +54,8 @@ async function storeWorkingCopy({ decoder, files, records }, photoId) {
 
 /** Does the work that must precede opening `photo`. It can be repeated after an interruption at any point. */
 export async function preparePhoto(context, photo) {
-    if (photo.source === 'camera' && !photo.initialCropRect && classifyAspect(photo) !== photo.aspect) {
-        await applyCaptureAspect(context, photo);
+    if (needsRatioCut(photo)) {
+        await cutOriginal(context, photo);
     }
     await storeWorkingCopy(context, photo.id);
 }

@@ -45,6 +45,19 @@ describe('the bin at launch', () => {
         expect(await relaunchAfterDaysInBin(30)).toEqual([]);
         expect(device.contents.size).toBe(0);
     });
+
+    test('keeps an expired photo that is restored after the records were listed', async () => {
+        const { id, fileUri } = await device.importImage(library);
+        await library.trashPhotos([id]);
+        jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + 31 * millisecondsInDay);
+        ({ library } = device.createTestRuntime());
+        const listedPhotos = await library.listPhotos();
+        await library.restorePhotos([id]);
+        library.runLaunchTasks(listedPhotos, { binDays: 30 });
+        await library.waitUntilIdle();
+        expect(await library.listPhotos()).toMatchObject([{ id, state: 'active' }]);
+        expect(device.contents.has(fileUri)).toBe(true);
+    });
 });
 
 describe('recovery', () => {

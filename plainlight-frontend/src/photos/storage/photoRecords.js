@@ -36,6 +36,10 @@ export function createPhotoRecords(database) {
         return parseRows(await database.getAllAsync(`SELECT record FROM photos ${clause}`, parameters));
     }
 
+    function getPhotos(photoIds) {
+        return selectPhotos(ID_LIST_CLAUSE, [JSON.stringify(photoIds)]);
+    }
+
     /**
      * Returns every record, oldest first. It reads backward in pages and hands each to `onPage`, so the newest photos
      * show early, and a shot waits for one page at most.
@@ -67,7 +71,7 @@ export function createPhotoRecords(database) {
      */
     function updatePhotos(photoIds, getChanges) {
         return writeQueue.add(async () => {
-            const photos = await selectPhotos(ID_LIST_CLAUSE, [JSON.stringify(photoIds)]);
+            const photos = await getPhotos(photoIds);
             const updatedPhotos = await Promise.all(
                 photos
                     .filter((photo) => photo.state !== 'purging')
@@ -86,6 +90,7 @@ export function createPhotoRecords(database) {
     }
 
     return {
+        getPhotos,
         listPhotos,
         updatePhotos,
         deletePhotos,
