@@ -26,7 +26,7 @@ const OPERATIONS = {
 };
 
 /** Returns a job's file as a picker would: `{uri, name}`. */
-async function downloadFile(url, filePath) {
+async function fetchJobFile(url, filePath) {
     try {
         const response = await fetch(url);
         return { uri: URL.createObjectURL(await response.blob()), name: filePath.split(/[\\/]/).pop() };
@@ -51,9 +51,9 @@ export async function runLabJob(job, jobUrl) {
         if (!operation) {
             throw new UserError(`Unknown op "${job.op}"`);
         }
-        context.input = await downloadFile(`${jobUrl}/input`, job.input);
+        context.input = await fetchJobFile(`${jobUrl}/input`, job.input);
         if (job.reference) {
-            context.reference = await downloadFile(`${jobUrl}/reference`, job.reference);
+            context.reference = await fetchJobFile(`${jobUrl}/reference`, job.reference);
         }
         if (operation.needsPhoto) {
             context.photo = (await runImport(context)).photo;

@@ -1,20 +1,12 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useLayoutSize } from '../utilities/useLayoutSize';
+import { useCenteredScroll } from '../utilities/useCenteredScroll';
 import RadioChips from './RadioChips';
 
 /** RadioChips in a scrolling row, which keeps the selected chip in view. */
 export default function ChipGroup({ options, value, style, ...radioProps }) {
-    const scrollViewRef = useRef(null);
-    const [{ width }, handleLayout] = useLayoutSize();
     const [centersByValue, setCentersByValue] = useState({});
-    const selectedCenter = centersByValue[value];
-
-    useEffect(() => {
-        if (selectedCenter !== undefined && width > 0) {
-            scrollViewRef.current.scrollTo({ x: Math.max(0, selectedCenter - width / 2) });
-        }
-    }, [selectedCenter, width]);
+    const scrollProps = useCenteredScroll(centersByValue[value]);
 
     const measuredOptions = options.map((option) => ({
         ...option,
@@ -24,12 +16,11 @@ export default function ChipGroup({ options, value, style, ...radioProps }) {
 
     return (
         <ScrollView
-            ref={scrollViewRef}
+            {...scrollProps}
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             style={[styles.scroller, style]}
-            onLayout={handleLayout}
         >
             <RadioChips {...radioProps} options={measuredOptions} value={value} style={styles.row} />
         </ScrollView>

@@ -6,7 +6,7 @@ import ActionButton from '../components/ActionButton';
 import BottomBar from '../components/BottomBar';
 import ChipGroup from '../components/ChipGroup';
 import IconAction from '../components/IconAction';
-import { groupByDate } from '../components/library/grid/buildGridRows';
+import { groupByDate } from '../components/library/grid/groupByDate';
 import PhotoGrid from '../components/library/grid/PhotoGrid';
 import { useImport } from '../components/library/import/useImport';
 import LibraryPlaceholder from '../components/library/LibraryPlaceholder';

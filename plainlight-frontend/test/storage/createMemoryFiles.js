@@ -22,13 +22,16 @@ export function createMemoryFiles(initialContents) {
         return contents.get(path);
     }
 
+    const readUri = (uri) => externalContents.get(uri) ?? readFile(uri);
+
     const files = {
+        getUri: (path) => path,
         exists: async (path) => listTree(path).length > 0,
         readBytes: async (path) => readFile(path),
         readText: async (path) => Buffer.from(readFile(path)).toString(),
         writeBytes: async (path, bytes) => writeFile(path, bytes),
         writeText: async (path, text) => writeFile(path, text),
-        copyFrom: async (uri, path) => writeFile(path, externalContents.get(uri)),
+        copyFrom: async (uri, path) => writeFile(path, readUri(uri)),
         async move(fromPath, toPath) {
             writeFile(toPath, readFile(fromPath));
             contents.delete(fromPath);
@@ -42,7 +45,7 @@ export function createMemoryFiles(initialContents) {
     const interruptedFiles = {
         writeBytes: (path, bytes) => writeFile(path, getFirstHalf(bytes)),
         writeText: (path, text) => writeFile(path, getFirstHalf(text)),
-        copyFrom: (uri, path) => writeFile(path, getFirstHalf(externalContents.get(uri))),
+        copyFrom: (uri, path) => writeFile(path, getFirstHalf(readUri(uri))),
         move: (fromPath, toPath) => contents.delete(toPath),
         remove: (path) => removeFiles(getFirstHalf(listTree(path))),
     };

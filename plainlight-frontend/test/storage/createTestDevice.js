@@ -29,6 +29,13 @@ export function setExposure(stack, exposure) {
     return pushStep(stack, { params: { exposure } }, { kind: 'manual' });
 }
 
+/** Saves an edit of `photo`, and resolves to its record once the thumbnail shows that edit. */
+export async function saveExposure(library, photo, exposure) {
+    await library.saveEditStack(setExposure(await library.loadEditStack(photo), exposure));
+    await library.waitUntilIdle();
+    return library.getPhoto(photo.id);
+}
+
 /** Returns storage that outlives launches, on which the real library, decoder and engine run. */
 export async function createTestDevice({ contents, databaseBytes } = {}) {
     const { Skia, engine: sharedEngine } = await getTestEngine();

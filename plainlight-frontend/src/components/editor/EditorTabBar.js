@@ -1,11 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import { PARAM_GROUPS } from 'plainlight-params';
-import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getGeometry, getInitialEdit } from '../../edits/edit';
 import { listChangedGroups } from '../../edits/paramGroups';
 import { palette } from '../../styles/theme';
-import { useLayoutSize } from '../../utilities/useLayoutSize';
+import { useCenteredScroll } from '../../utilities/useCenteredScroll';
 import BarButton from '../BarButton';
 import { useEditor } from './useEditor';
 
@@ -39,26 +38,18 @@ function listChangedTabIds(edit, photo) {
 
 export default function EditorTabBar({ selectedId, onSelect }) {
     const { edit, photo } = useEditor();
-    const scrollRef = useRef(null);
-    const [{ width }, handleLayout] = useLayoutSize();
     const changedTabIds = listChangedTabIds(edit, photo);
     const selectedIndex = TAB_IDS.indexOf(selectedId);
-
-    useEffect(() => {
-        if (selectedIndex >= 0 && width > 0) {
-            scrollRef.current.scrollTo({ x: Math.max(0, (selectedIndex + 0.5) * TAB_WIDTH - width / 2) });
-        }
-    }, [selectedIndex, width]);
+    const scrollProps = useCenteredScroll(selectedIndex >= 0 ? (selectedIndex + 0.5) * TAB_WIDTH : undefined);
 
     return (
         <ScrollView
-            ref={scrollRef}
+            {...scrollProps}
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             style={styles.bar}
             contentContainerStyle={styles.content}
-            onLayout={handleLayout}
         >
             <View role="tablist" style={styles.tabList}>
                 {TAB_IDS.map((id) => (

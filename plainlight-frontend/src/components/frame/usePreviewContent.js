@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { describeEntry, loadEntry } from '../../photos/export/planExport';
+import { describeEntry } from '../../photos/export/describeEntry';
+import { loadEntry } from '../../photos/export/loadContent';
 import { useServices } from '../../utilities/useServices';
 
 const PREVIEW_LONG_EDGE = 1400;

@@ -1,3 +1,4 @@
+import { ASPECT_RATIOS } from '../../photos/library/aspectRatio';
 import { PHOTO_FORMATS } from '../../utilities/photoFormats';
 
 /** The top bar's menus, in order, by option name. A choice without an icon shows its label in the bar. */
@@ -12,7 +13,7 @@ export const CAMERA_MENUS = {
     },
     aspect: {
         label: 'Aspect ratio',
-        choices: ['1:1', '4:3', '16:9'].map((value) => ({ value, label: value })),
+        choices: Object.keys(ASPECT_RATIOS).map((value) => ({ value, label: value })),
     },
     format: {
         label: 'Format',

@@ -38,7 +38,7 @@ export function createCaptureService({ exporter, externalFiles, library, locatio
         return captureQueue.add(async () => {
             const uri = await captureFile({ location }).catch(async (error) => {
                 // On a full disk the camera fails first, with an error that differs by system.
-                await library.assertFreeSpace();
+                await library.assertSpaceForPhoto();
                 throw error;
             });
             try {

@@ -8,7 +8,7 @@ function createSubject({ permissionStatus = 'granted', fix = LOCATION } = {}) {
         externalFiles: { release: jest.fn(async () => {}) },
         library: {
             addCapture: jest.fn(async (capture) => capture),
-            assertFreeSpace: jest.fn(),
+            assertSpaceForPhoto: jest.fn(),
         },
         locationProvider: {
             getPermission: async () => ({ status: permissionStatus, granted: permissionStatus === 'granted' }),
@@ -44,7 +44,7 @@ test('takes the next shot after a failed one', async () => {
 
 test('reports low storage when that is why the camera failed', async () => {
     const { captureService, library } = createSubject();
-    library.assertFreeSpace.mockRejectedValue(new Error('Not enough space; photo not saved'));
+    library.assertSpaceForPhoto.mockRejectedValue(new Error('Not enough space; photo not saved'));
     await expect(captureService.takePhoto(failCapture, '4:3')).rejects.toThrow('Not enough space');
 });
 

@@ -25,11 +25,7 @@ afterEach(() => library.waitUntilIdle());
 /** Starts a new process, and resolves to its capture service on the real library and exporter. */
 async function launchCaptureService(options) {
     ({ library } = await device.launchApp(options));
-    const files = {
-        ...device.files,
-        getUri: (path) => path,
-        copyFrom: (uri, path) => device.files.writeBytes(path, device.contents.get(uri)),
-    };
+    const { files } = device;
     const exporter = createExporter({ library, files, cacheFiles: files, systemLibrary });
     return createCaptureService({ exporter, externalFiles: device.externalFiles, library });
 }

@@ -2,7 +2,8 @@ import { createTypesetterLoader } from '../../engine/frames/createTypesetterLoad
 import { UserError } from '../../utilities/UserError';
 import { ORIGINAL_FORMAT } from './exportOptions';
 import { listOriginalContents } from './listOriginalContents';
-import { loadContent, planExport } from './planExport';
+import { loadContent } from './loadContent';
+import { planExport } from './planExport';
 import { renderExport } from './renderExport';
 import { runBatch } from './runBatch';
 import { createDirectoryPath, removeExpiredDirectories } from './temporaryDirectories';

@@ -51,7 +51,6 @@ function createTestExporter({ photo = PHOTO, maxLongEdge = Infinity } = {}) {
         ...testEngine,
         cacheFiles: {
             ...memoryFiles,
-            getUri: (path) => path,
             copyFrom: (uri, path) => memoryFiles.writeBytes(path, originalBytes),
         },
         decoder: { openFullSource: openSource, openWorkingSource: openSource, getMaxLongEdge: () => maxLongEdge },
@@ -185,12 +184,12 @@ describe('temporary files', () => {
     });
 
     test.each([
-        ['after the retention period', 1],
-        ['after the clock is set far back', -1],
-    ])('a shared file is removed %s', async (name, direction) => {
+        ['after the retention period', RETENTION_MS + 1],
+        ['after the clock is set far back', -2 * RETENTION_MS],
+    ])('a shared file is removed %s', async (name, clockShiftMs) => {
         const { exporter, cacheContents } = createTestExporter();
         await exporter.shareText({ name: 'Amber.xmp', text: '<x/>', mimeType: 'application/xml' });
-        jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + direction * 2 * RETENTION_MS);
+        jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + clockShiftMs);
         await exporter.removeExpiredFiles();
         expect(cacheContents.size).toBe(0);
     });

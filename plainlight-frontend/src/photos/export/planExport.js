@@ -1,49 +1,6 @@
-import compact from 'lodash/compact';
-import { getCurrentEdit } from '../../edits/editStack';
 import { planFrame, scalePlan } from '../../engine/frames/planFrame';
 import { getLongEdge, getOutputSize, limitSize } from '../../engine/geometry';
-import {
-    formatAperture,
-    formatCameraName,
-    formatCaptureTime,
-    formatFocalLength,
-    formatIso,
-    formatLensName,
-    formatShutter,
-} from '../metadata/formatExif';
-
-const MAX_SYSTEM_CAMERA_CROP_FACTOR = 2.2;
-
-/** Returns `{photo, edit}` with the saved edit, once a new shot has been cut to its ratio. */
-export async function loadEntry(library, photoId) {
-    const photo = await library.waitUntilReady(photoId);
-    return { photo, edit: getCurrentEdit(await library.loadEditStack(photo)) };
-}
-
-/** Returns the content of a job's file: `{entries, frame?}`. */
-export async function loadContent(library, { photoIds, frame }) {
-    return { entries: await Promise.all(photoIds.map((photoId) => loadEntry(library, photoId))), frame };
-}
-
-/** A system camera is described by the focal length on its lens, and a phone by the 35 mm equivalent. */
-function getQuotedFocalLength({ focalMm, focal35Mm }) {
-    return !focalMm || focal35Mm / focalMm > MAX_SYSTEM_CAMERA_CROP_FACTOR ? focal35Mm : focalMm;
-}
-
-/** Returns an entry as `planFrame` takes it. */
-export function describeEntry({ photo, edit }) {
-    const { exif } = photo;
-    const exposure = compact([
-        formatFocalLength(getQuotedFocalLength(exif)),
-        formatAperture(exif.aperture),
-        formatShutter(exif.shutterS),
-        formatIso(exif.iso),
-    ]).join('   ');
-    // An import without a time in its EXIF has only the time of the import.
-    const date = exif.localTime || photo.source === 'camera' ? formatCaptureTime(photo, 'd MMMM yyyy') : null;
-    const details = { camera: formatCameraName(exif), lens: formatLensName(exif), exposure, date };
-    return { ...getOutputSize(photo, edit), details };
-}
+import { describeEntry } from './describeEntry';
 
 /**
  * Returns `{width, height, isReduced, framePlan?}` for an export of at most `longEdge` pixels, null meaning full size.

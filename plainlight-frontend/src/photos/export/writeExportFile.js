@@ -1,18 +1,12 @@
 import { throwIfAborted } from '../../utilities/abort';
-import { UserError } from '../../utilities/UserError';
+import { assertFreeSpace } from '../storage/assertFreeSpace';
 import { describeExportFile } from './exportFileNames';
 import { ORIGINAL_FORMAT } from './exportOptions';
-import { loadContent } from './planExport';
+import { loadContent } from './loadContent';
 import { renderExport } from './renderExport';
 
 // The temporary file, and the copy that the system library or the receiving app makes.
 const COPY_COUNT = 2;
-
-async function assertFreeSpace(cacheFiles, byteCount) {
-    if ((await cacheFiles.getFreeByteCount()) < byteCount * COPY_COUNT) {
-        throw new UserError('Not enough space; photo not saved', { code: 'storage-full' });
-    }
-}
 
 async function prepareOriginal({ library, files, cacheFiles }, { photoIds }) {
     const photo = await library.waitForOriginal(photoIds[0]);
@@ -41,7 +35,7 @@ export async function writeExportFile(services, job, { options, directory, seque
     const prepareContent = options.format === ORIGINAL_FORMAT ? prepareOriginal : prepareRendering;
     const { photo, format, byteCount, isReduced, writeTo } = await prepareContent(services, job, options, control);
     throwIfAborted(control.signal);
-    await assertFreeSpace(services.cacheFiles, byteCount);
+    await assertFreeSpace(services.cacheFiles, byteCount * COPY_COUNT);
     const { name, mimeType } = describeExportFile(photo, format, sequenceNumber);
     const path = `${directory}/${name}`;
     await writeTo(path);

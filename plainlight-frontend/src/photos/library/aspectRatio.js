@@ -1,4 +1,5 @@
-const ASPECT_RATIOS = { '1:1': 1, '4:3': 4 / 3, '16:9': 16 / 9 };
+/** The ratios that the camera offers, as long edge / short edge. */
+export const ASPECT_RATIOS = { '1:1': 1, '4:3': 4 / 3, '16:9': 16 / 9 };
 
 // Sensors that are sold as 4:3 miss it slightly, such as 4080×3072.
 const RATIO_TOLERANCE = 0.01;

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { createTestDevice, setExposure } from '../../../test/storage/createTestDevice';
+import { createTestDevice, saveExposure, setExposure } from '../../../test/storage/createTestDevice';
 import { FORMAT_VERSION } from '../../edits/editStack';
 
 let device;
@@ -11,12 +11,6 @@ beforeEach(async () => {
     ({ library } = await device.launchApp());
     photo = await device.importImage(library);
 });
-
-async function saveExposure(exposure) {
-    await library.saveEditStack(setExposure(await library.loadEditStack(photo), exposure));
-    await library.waitUntilIdle();
-    return library.getPhoto(photo.id);
-}
 
 async function readThumbnailLevel({ thumbnailPath }) {
     return (await sharp(device.contents.get(thumbnailPath)).greyscale().raw().toBuffer())[0];
@@ -31,38 +25,38 @@ test('a saved stack is the same after a relaunch', async () => {
 });
 
 test('a photo counts as edited only while its edit changes the picture', async () => {
-    expect((await saveExposure(1)).isEdited).toBe(true);
-    expect((await saveExposure(0)).isEdited).toBe(false);
+    expect((await saveExposure(library, photo, 1)).isEdited).toBe(true);
+    expect((await saveExposure(library, photo, 0)).isEdited).toBe(false);
 });
 
 test('the thumbnail shows the last of two saves in quick succession', async () => {
     const initialLevel = await readThumbnailLevel(photo);
     await library.updateEditStacks([photo.id], (stack) => setExposure(stack, 2));
-    expect(await readThumbnailLevel(await saveExposure(-2))).toBeLessThan(initialLevel - 30);
+    expect(await readThumbnailLevel(await saveExposure(library, photo, -2))).toBeLessThan(initialLevel - 30);
 });
 
 test('repeated saves do not accumulate files', async () => {
-    await saveExposure(1);
-    await saveExposure(2);
+    await saveExposure(library, photo, 1);
+    await saveExposure(library, photo, 2);
     const fileCount = device.contents.size;
-    await saveExposure(3);
+    await saveExposure(library, photo, 3);
     expect(device.contents.size).toBe(fileCount);
 });
 
 test('a damaged stack gives way to the previous revision', async () => {
-    await saveExposure(1);
-    const { editPaths } = await saveExposure(2);
+    await saveExposure(library, photo, 1);
+    const { editPaths } = await saveExposure(library, photo, 2);
     await device.files.writeText(editPaths[0], '{"steps": [');
     expect((await library.loadEditStack(photo)).params.exposure).toBe(1);
 });
 
 test('a photo whose only stack is missing opens unedited', async () => {
-    await device.files.remove((await saveExposure(1)).editPaths[0]);
+    await device.files.remove((await saveExposure(library, photo, 1)).editPaths[0]);
     expect((await library.loadEditStack(photo)).steps).toEqual([]);
 });
 
 test('a stack in a newer format is refused instead of replaced', async () => {
-    const { editPaths } = await saveExposure(1);
+    const { editPaths } = await saveExposure(library, photo, 1);
     await device.files.writeText(editPaths[0], JSON.stringify({ formatVersion: FORMAT_VERSION + 1 }));
     await expect(library.updateEditStacks([photo.id], (stack) => setExposure(stack, 2))).rejects.toThrow(
         'newer version',

@@ -1,9 +1,10 @@
 import { format as formatDate } from 'date-fns/format';
 import PQueue from 'p-queue';
+import { getLongEdge } from '../../engine/geometry';
 import { createId } from '../../utilities/createId';
-import { UserError } from '../../utilities/UserError';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { assertFileSize } from '../metadata/limits';
+import { assertFreeSpace } from '../storage/assertFreeSpace';
 import { hashContent } from '../storage/hashContent';
 import { getInitialRecordPath, getOriginalPath, getPhotoDirectory, writeAtomically } from '../storage/photoFiles';
 import { getAspectCropRect, needsRatioCut } from './aspectRatio';
@@ -24,22 +25,20 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         return createPhotoRecord({ ...fields, id, fileUri: getOriginalPath(id, fields.format) });
     }
 
-    async function assertFreeSpace(byteCount = 0) {
-        if ((await files.getFreeByteCount()) < byteCount + RESERVED_BYTE_COUNT) {
-            throw new UserError('Not enough space; photo not saved', { code: 'storage-full' });
-        }
+    function assertSpaceForPhoto(byteCount = 0) {
+        return assertFreeSpace(files, byteCount + RESERVED_BYTE_COUNT);
     }
 
     /** If only the record fails, the original stays, and the next launch takes it in. */
     async function storePhoto(photo, uri, byteCount) {
-        await assertFreeSpace(byteCount);
+        await assertSpaceForPhoto(byteCount);
         try {
             await files.writeText(getInitialRecordPath(photo.id), JSON.stringify(photo));
             await writeAtomically(files, photo.fileUri, (path) => files.copyFrom(uri, path));
         } catch (error) {
             await files.remove(getPhotoDirectory(photo.id));
             // Another app may have filled the disk since the first check.
-            await assertFreeSpace(byteCount);
+            await assertSpaceForPhoto(byteCount);
             throw error;
         }
         await records.insertPhoto(photo);
@@ -47,7 +46,7 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
 
     /** Only a JPEG that fits in memory is cut. Any other shot stays whole, with its ratio as the initial crop. */
     function addInitialCrop(photo) {
-        const fitsInMemory = decoder.getMaxLongEdge(photo) >= Math.max(photo.width, photo.height);
+        const fitsInMemory = decoder.getMaxLongEdge(photo) >= getLongEdge(photo);
         const staysWhole = photo.format !== 'jpeg' || !fitsInMemory;
         return staysWhole && needsRatioCut(photo)
             ? { ...photo, initialCropRect: getAspectCropRect(photo, photo.aspect) }
@@ -93,7 +92,7 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
 
     /** A power loss can truncate an original. To call its source a duplicate would invite the user to delete it. */
     async function repairOriginal(photo, uri, byteCount) {
-        await assertFreeSpace(byteCount);
+        await assertSpaceForPhoto(byteCount);
         await records.updatePhotos([photo.id], () =>
             writeAtomically(files, photo.fileUri, (path) => files.copyFrom(uri, path)),
         );
@@ -129,7 +128,7 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
 
     return {
         addCapture,
-        assertFreeSpace,
+        assertSpaceForPhoto,
         /** Resolves to `{photo, outcome}`, where `outcome` is 'imported', 'duplicate' or 'restored'. */
         importFile: (pickedFile) => importQueue.add(() => importFile(pickedFile)),
         /** Such a photo's directory may precede its record, so recovery must leave it alone. */

@@ -18,7 +18,7 @@ export function createLibrary({ database, decoder, engine, externalFiles, files 
         ...recycleBin,
         ...createEditStorage({ database, files, jobQueue, records }),
         addCapture: ingestion.addCapture,
-        assertFreeSpace: ingestion.assertFreeSpace,
+        assertSpaceForPhoto: ingestion.assertSpaceForPhoto,
         importFile: ingestion.importFile,
         getPhoto: records.getPhoto,
         listPhotos: records.listPhotos,

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { createFaultInjector } from '../../../test/storage/createFaultInjector';
-import { createImageBytes, createTestDevice, setExposure } from '../../../test/storage/createTestDevice';
+import { createImageBytes, createTestDevice, saveExposure } from '../../../test/storage/createTestDevice';
 import { UserError } from '../../utilities/UserError';
 
 let device;
@@ -21,12 +21,6 @@ afterEach(async () => {
 async function relaunchApp() {
     ({ database, library } = await device.launchApp());
     return library.listPhotos();
-}
-
-async function saveExposure(photo, exposure) {
-    const [savedPhoto] = await library.saveEditStack(setExposure(await library.loadEditStack(photo), exposure));
-    await library.waitUntilIdle();
-    return savedPhoto;
 }
 
 describe('the bin at launch', () => {
@@ -62,7 +56,7 @@ describe('the bin at launch', () => {
 
 describe('recovery', () => {
     test('takes back an original without a record, with its edit', async () => {
-        const { id } = await saveExposure(await device.importImage(library), 1);
+        const { id } = await saveExposure(library, await device.importImage(library), 1);
         await database.runAsync('DELETE FROM photos');
         const [photo] = await relaunchApp();
         expect(photo).toMatchObject({ id, state: 'active', name: 'photo.jpg', isEdited: true });

@@ -2,9 +2,8 @@ import { load as loadExif } from 'exifreader';
 import mapValues from 'lodash/mapValues';
 import omitBy from 'lodash/omitBy';
 import { hasText } from '../../utilities/bytes';
+import { EXIF_PREFIX } from './containers/jpeg';
 
-// Some PNG and WebP writers keep the prefix of the JPEG segment.
-const JPEG_PREFIX = 'Exif\0\0';
 // ExifReader's placeholder for a value whose offset lies outside the block.
 const FAULTY_VALUE = '<faulty value>';
 
@@ -39,7 +38,8 @@ const TAG_NAMES = [
 
 /** Reads EXIF values by tag name from a TIFF block, or from a whole DNG or HEIF file. */
 export function readExifTags(exifBytes, tagNames = TAG_NAMES) {
-    const bytes = hasText(exifBytes, JPEG_PREFIX) ? exifBytes.subarray(JPEG_PREFIX.length) : exifBytes;
+    // Some PNG and WebP writers keep the prefix of the JPEG segment.
+    const bytes = hasText(exifBytes, EXIF_PREFIX) ? exifBytes.subarray(EXIF_PREFIX.length) : exifBytes;
     try {
         const { exif } = loadExif(bytes, {
             expanded: true,

@@ -6,7 +6,7 @@ import { assertWithinFile, createTruncatedError } from '../fileErrors';
 const MARKER_PREFIX = 0xff;
 const MARKERS = { soi: 0xd8, eoi: 0xd9, sos: 0xda, app0: 0xe0, app1: 0xe1, app2: 0xe2, app13: 0xed, app14: 0xee };
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2, 0xc3, 0xc9, 0xca, 0xcb];
-const EXIF_PREFIX = 'Exif\0\0';
+export const EXIF_PREFIX = 'Exif\0\0';
 const ICC_PREFIX = 'ICC_PROFILE\0';
 const IPTC_PREFIX = 'Photoshop 3.0\0';
 const CMYK_COMPONENT_COUNT = 4;
