@@ -14,6 +14,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import CrashPanel from './src/components/CrashPanel';
 import DecorativeIcon from './src/components/DecorativeIcon';
+import DoubleTapGuard from './src/components/DoubleTapGuard';
 import NoticeProvider from './src/components/NoticeProvider';
 import StartupGate from './src/components/StartupGate';
 import { createRuntime } from './src/createRuntime';
@@ -81,7 +82,9 @@ export default function App({ services }) {
                                 <StartupGate>
                                     <ActionSheetProvider>
                                         <NavigationContainer documentTitle={{ enabled: false }}>
-                                            <NoticeProvider>{screens}</NoticeProvider>
+                                            <DoubleTapGuard>
+                                                <NoticeProvider>{screens}</NoticeProvider>
+                                            </DoubleTapGuard>
                                         </NavigationContainer>
                                     </ActionSheetProvider>
                                 </StartupGate>

@@ -119,8 +119,7 @@ test('Cancel stops a batch and reports how many photos were saved', async ({ pag
     await getButton(page, 'Save').click();
     await page.waitForFunction(() => globalThis.finishSave);
     const progressSheet = page.getByRole('dialog', { name: 'Saving' });
-    // The delay outlasts the period in which Cancel ignores the second tap of a double tap.
-    await progressSheet.getByRole('button', { name: 'Cancel' }).click({ delay: 450 });
+    await progressSheet.getByRole('button', { name: 'Cancel' }).click();
     await page.evaluate(() => globalThis.finishSave());
     await expect(page.getByText('Saved 1 of 2 photos.')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { Portal, Text, ThemeProvider, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, sharedStyles } from '../styles/theme';
 import { useBackButton } from '../utilities/useBackButton';
+import { useDoubleTapGuard } from '../utilities/useDoubleTapGuard';
 import { useNotice } from '../utilities/useNotice';
 import { useSheetRegistration } from '../utilities/useSheetRegistration';
 import IconAction from './IconAction';
@@ -17,6 +18,7 @@ export default function BottomSheet({ title, onDismiss, closesOnBackdrop = true,
     const showNotice = useNotice();
     useBackButton(onDismiss);
     useSheetRegistration();
+    useDoubleTapGuard();
     // KeyboardAvoidingView ignores a keyboard that is open before it mounts. This precedes an autoFocus in the Portal.
     useLayoutEffect(() => Keyboard.dismiss(), []);
     // An earlier notice would cover the sheet's buttons.

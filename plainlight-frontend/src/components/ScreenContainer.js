@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { darkTheme, palette } from '../styles/theme';
+import { useDoubleTapGuard } from '../utilities/useDoubleTapGuard';
 
 /** A screen's background and theme. On a light screen, HeaderBand and BottomBar pad for the safe area themselves. */
 export default function ScreenContainer({ dark = false, edges, children }) {
+    useDoubleTapGuard();
     if (!dark) {
         return <View style={styles.light}>{children}</View>;
     }

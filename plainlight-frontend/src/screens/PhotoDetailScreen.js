@@ -10,6 +10,7 @@ import { usePhotoSequence } from '../components/library/detail/usePhotoSequence'
 import { useLibraryActions } from '../components/library/useLibraryActions';
 import MutedText from '../components/MutedText';
 import ScreenContainer from '../components/ScreenContainer';
+import { useDoubleTapGuard } from '../utilities/useDoubleTapGuard';
 
 const VERSION_OPTIONS = [
     { value: 'original', label: 'Original' },
@@ -22,6 +23,8 @@ export default function PhotoDetailScreen({ navigation, route }) {
     const { sharePhotos, savePhotos, openExportOptions, exportSheets } = useExport();
     const [version, setVersion] = useState('edited');
     const [isExifOpen, setIsExifOpen] = useState(false);
+    // After a deletion, the same button deletes the next photo.
+    useDoubleTapGuard(photoIds.length);
 
     useEffect(() => {
         if (!photo) {

@@ -2,6 +2,7 @@ import identity from 'lodash/identity';
 import { useController, useForm } from 'react-hook-form';
 import { Text, useTheme } from 'react-native-paper';
 import { useAnnouncement } from '../../utilities/useAnnouncement';
+import { useDoubleTapGuard } from '../../utilities/useDoubleTapGuard';
 import ActionButton from '../ActionButton';
 import InputRow from '../InputRow';
 import MutedText from '../MutedText';
@@ -22,6 +23,7 @@ export default function SignInStep({
     const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { text: defaultText } });
     const { field, fieldState } = useController({ control, name: 'text', rules });
     useAnnouncement(fieldState.error?.message);
+    useDoubleTapGuard();
 
     const submitForm = handleSubmit(async ({ text }) => {
         try {

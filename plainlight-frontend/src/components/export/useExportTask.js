@@ -6,8 +6,6 @@ import ProgressSheet from '../ProgressSheet';
 import { describeFailure, getProgressTitle } from './exportMessages';
 
 const OPEN_SETTINGS_ACTION = { label: 'Open Settings', onPress: () => Linking.openSettings() };
-// Cancel appears where Share and Save were, so the second tap of a double tap would land on it.
-const CANCEL_DELAY_MS = 400;
 
 function describeProgress({ progress, jobCount }) {
     return jobCount > 1 ? `Photo ${Math.min(jobCount, Math.floor(progress * jobCount) + 1)} of ${jobCount}` : null;
@@ -28,8 +26,7 @@ export function useExportTask() {
         }
         const controller = new AbortController();
         controllerRef.current = controller;
-        const startTime = Date.now();
-        const onProgress = (progress) => setStatus({ destination, jobCount, progress, startTime });
+        const onProgress = (progress) => setStatus({ destination, jobCount, progress });
         function finishTask() {
             if (controllerRef.current === controller) {
                 controllerRef.current = null;
@@ -50,18 +47,12 @@ export function useExportTask() {
         }
     }
 
-    function cancelTask() {
-        if (Date.now() - status.startTime > CANCEL_DELAY_MS) {
-            controllerRef.current?.abort();
-        }
-    }
-
     const progressSheet = status && (
         <ProgressSheet
             title={getProgressTitle(status.destination)}
             detail={describeProgress(status)}
             progress={status.progress}
-            onCancel={cancelTask}
+            onCancel={() => controllerRef.current?.abort()}
         />
     );
     return { runTask, progressSheet };

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useBackButton } from '../../utilities/useBackButton';
+import { useDoubleTapGuard } from '../../utilities/useDoubleTapGuard';
 
 /** Multi-select over `photos`. `selectedIds` is null outside selection mode. */
 export function useSelection(photos) {
@@ -8,6 +9,7 @@ export function useSelection(photos) {
     const isSelecting = selectedIds !== null;
     const endSelection = useCallback(() => setSelectedIds(null), []);
     useBackButton(endSelection, useIsFocused() && isSelecting);
+    useDoubleTapGuard(isSelecting);
 
     /** Selects all of `toggledPhotos`, or deselects them if they already are all selected. */
     const togglePhotos = useCallback((toggledPhotos) => {

@@ -1,0 +1,38 @@
+import { getButton } from './support/controls';
+import { openEditor } from './support/editor';
+import { expect, test } from './support/fixtures';
+import { createJpeg, importPhotos, openFirstPhoto } from './support/photos';
+
+// Long enough for the first tap to take effect, as it does between a person's two taps.
+const DOUBLE_TAP_OPTIONS = { delay: 50 };
+
+test.beforeEach(({ page }) => page.goto('/'));
+
+test("a double tap on Camera's thumbnail stays in the Library", async ({ page }) => {
+    await getButton(page, 'Open Library').dblclick({ ...DOUBLE_TAP_OPTIONS, position: { x: 25, y: 45 } });
+    await expect(page.getByText('No photos yet')).toBeVisible();
+});
+
+test.describe('in Photo detail', () => {
+    test.beforeEach(async ({ page }) => {
+        await importPhotos(page, await Promise.all([100, 110, 120].map((width) => createJpeg({ width }))));
+        await openFirstPhoto(page);
+    });
+
+    test('a double tap on Export options leaves the sheet open', async ({ page }) => {
+        await getButton(page, 'Export options').dblclick(DOUBLE_TAP_OPTIONS);
+        await expect(page.getByRole('dialog')).toBeVisible();
+    });
+
+    test('a double tap on Close editor goes back one screen', async ({ page }) => {
+        await openEditor(page);
+        await getButton(page, 'Close editor').dblclick(DOUBLE_TAP_OPTIONS);
+        await expect(getButton(page, 'EXIF')).toBeVisible();
+    });
+
+    test('a double tap on Delete deletes one photo', async ({ page }) => {
+        await getButton(page, 'Delete').dblclick(DOUBLE_TAP_OPTIONS);
+        await getButton(page, 'Undo').click();
+        await expect(page.getByRole('img', { name: 'Photo 1 of 3' })).toBeVisible();
+    });
+});
