@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { completeSignIn, openAiTab, sendPrompt, signIn } from './support/ai';
 import { chooseFiles, getButton, openTab } from './support/controls';
+import { openEditor, saveEdit } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { createJpeg } from './support/photos';
 import { expectSlider } from './support/sliders';
@@ -55,6 +56,15 @@ test.describe('signed in', () => {
         await expect.poll(() => isPreviewMonochrome(page)).toBe(true);
         await getButton(page, 'Discard').click();
         await expect.poll(() => isPreviewMonochrome(page)).toBe(false);
+    });
+
+    test('Save keeps a plan that is being previewed', async ({ page }) => {
+        await sendPrompt(page, 'warm');
+        await expect(getButton(page, 'Apply')).toBeVisible();
+        await saveEdit(page);
+        await openEditor(page);
+        await openTab(page, 'Color');
+        await expectSlider(page, 'Temperature', 30);
     });
 
     test('a change that is switched off is not applied', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { mergeEdit } from '../../edits/edit';
 import { commitStep, moveToCursor, selectEdit } from '../../store/editorSlice';
@@ -13,9 +13,11 @@ export default function EditorProvider({ photo, source, children }) {
     const showNotice = useNotice();
     const edit = useSelector(selectEdit);
     const [liveEdit] = useState(() => createLiveEdit(edit));
+    const previewedStepRef = useRef(null);
 
     const previewEdit = useCallback(
-        (changes) => {
+        (changes, step) => {
+            previewedStepRef.current = step ? { changes, step } : null;
             const committedEdit = selectEdit(store.getState());
             liveEdit.setEdit(changes ? mergeEdit(committedEdit, changes) : committedEdit);
         },
@@ -27,7 +29,14 @@ export default function EditorProvider({ photo, source, children }) {
             store.dispatch(thunk).catch(() => showNotice(DRAFT_FAILURE_MESSAGE));
             previewEdit(null);
         }
+        function commitPreview() {
+            if (previewedStepRef.current) {
+                const { changes, step } = previewedStepRef.current;
+                dispatchStackUpdate(commitStep(changes, step));
+            }
+        }
         return {
+            commitPreview,
             commitEdit: (changes, step = { kind: 'manual' }) => dispatchStackUpdate(commitStep(changes, step)),
             setCursor: (cursor) => dispatchStackUpdate(moveToCursor(cursor)),
         };

@@ -4,12 +4,14 @@ import { useDispatch, useSelector } from 'react-redux';
 import { discardChanges, saveChanges, selectHasUnsavedChanges } from '../../store/editorSlice';
 import { useNotice } from '../../utilities/useNotice';
 import { getUserMessage } from '../../utilities/UserError';
+import { useEditor } from './useEditor';
 
 /** The ways out of the Editor. `isConfirming` turns true when the user goes back with unsaved changes. */
 export function useEditorExit() {
     const navigation = useNavigation();
     const dispatch = useDispatch();
     const showNotice = useNotice();
+    const { commitPreview } = useEditor();
     const hasUnsavedChanges = useSelector(selectHasUnsavedChanges);
     const [isConfirming, setIsConfirming] = useState(false);
     const [isExiting, setIsExiting] = useState(false);
@@ -40,12 +42,18 @@ export function useEditorExit() {
         }
     }
 
+    function saveAndExit() {
+        // Save keeps the photo as it looks, which includes a suggestion under review.
+        commitPreview();
+        dispatchAndExit(saveChanges(), "Couldn't save. Your changes are still here; try again.");
+    }
+
     return {
         isConfirming,
         isExiting,
         requestExit: () => navigation.goBack(),
         cancelExit: () => setIsConfirming(false),
-        saveAndExit: () => dispatchAndExit(saveChanges(), "Couldn't save. Your changes are still here; try again."),
+        saveAndExit,
         discardAndExit: () => dispatchAndExit(discardChanges()),
     };
 }

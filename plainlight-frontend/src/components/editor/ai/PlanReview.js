@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { sharedStyles } from '../../../styles/theme';
 import { useAnnouncement } from '../../../utilities/useAnnouncement';
+import { useDoubleTapGuard } from '../../../utilities/useDoubleTapGuard';
 import ActionButton from '../../ActionButton';
 import MutedText from '../../MutedText';
 import { useEditor } from '../useEditor';
@@ -14,23 +15,32 @@ import { formatRequestTitle } from './formatRequestTitle';
 import PlanChangeRow from './PlanChangeRow';
 import QuotaLabel from './QuotaLabel';
 
-/** Lists a plan's changes and previews the enabled ones on the photo. `onApply` receives them as partial Params. */
-export default function PlanReview({ suggestion: { request, plan, rationale }, onApply, onDiscard }) {
-    const { edit, previewEdit } = useEditor();
+const STEP_KINDS = { describe: 'ai', imitate: 'imitate' };
+
+/** Lists a plan's changes, previews the enabled ones on the photo, and applies them as one step. */
+export default function PlanReview({ suggestion: { request, plan, rationale }, onApplied, onDiscard }) {
+    const { edit, previewEdit, commitEdit } = useEditor();
     const [disabledPaths, setDisabledPaths] = useState([]);
     const params = useMemo(
         () => pickParams(plan, difference(listParamPaths(plan), disabledPaths)),
         [plan, disabledPaths],
     );
+    const step = useMemo(() => ({ kind: STEP_KINDS[request.kind], note: request.prompt }), [request]);
     const changes = listParamChanges(edit.params, plan);
     const enabledCount = listParamChanges(edit.params, params).length;
     useAnnouncement(rationale);
+    useDoubleTapGuard();
 
     // `edit` is a dependency because an undo or redo ends the preview.
     useEffect(() => {
-        previewEdit({ params });
+        previewEdit({ params }, step);
         return () => previewEdit(null);
-    }, [edit, params, previewEdit]);
+    }, [edit, params, previewEdit, step]);
+
+    function applyPlan() {
+        commitEdit({ params }, step);
+        onApplied();
+    }
 
     return (
         <>
@@ -75,7 +85,7 @@ export default function PlanReview({ suggestion: { request, plan, rationale }, o
                     accessibilityLabel="Apply"
                     disabled={enabledCount === 0}
                     style={sharedStyles.fill}
-                    onPress={() => onApply(params)}
+                    onPress={applyPlan}
                 />
             </View>
         </>

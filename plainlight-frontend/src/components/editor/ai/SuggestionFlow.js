@@ -3,7 +3,6 @@ import { sharedStyles } from '../../../styles/theme';
 import { useFreshSession } from '../../account/useFreshSession';
 import ActionButton from '../../ActionButton';
 import ChipGroup from '../../ChipGroup';
-import { useEditor } from '../useEditor';
 import PlanReview from './PlanReview';
 import PromptField from './PromptField';
 import QuotaLabel from './QuotaLabel';
@@ -15,24 +14,21 @@ const KIND_OPTIONS = [
     { value: 'describe', label: 'Describe a look' },
     { value: 'imitate', label: 'Imitate a photo' },
 ];
-const STEP_KINDS = { describe: 'ai', imitate: 'imitate' };
 
 /** `form` is the result of `useRequestForm`, and the other props are those of `useSuggestion`. */
 export default function SuggestionFlow({ form, suggestion, sendRequest, clearSuggestion, reopenRequest }) {
     const session = useFreshSession();
-    const { commitEdit } = useEditor();
     const { kind, prompt, changeKind, changePrompt, sendPrompt, pickReference } = form;
     const isPending = suggestion.status === 'pending';
     const isIdle = suggestion.status === 'idle';
 
-    function applyPlan(params) {
-        commitEdit({ params }, { kind: STEP_KINDS[suggestion.request.kind], note: suggestion.request.prompt });
+    function clearRequest() {
         changePrompt('');
         clearSuggestion();
     }
 
     if (suggestion.status === 'done') {
-        return <PlanReview suggestion={suggestion} onApply={applyPlan} onDiscard={clearSuggestion} />;
+        return <PlanReview suggestion={suggestion} onApplied={clearRequest} onDiscard={clearSuggestion} />;
     }
 
     return (
@@ -78,6 +74,6 @@ export default function SuggestionFlow({ form, suggestion, sendRequest, clearSug
 const styles = StyleSheet.create({
     header: { flexWrap: 'wrap' },
     kinds: { maxWidth: '100%' },
-    quota: { marginLeft: 'auto', marginRight: 16 },
+    quota: { marginLeft: 'auto', marginRight: 12 },
     body: { gap: 4, paddingHorizontal: 14, paddingTop: 4, paddingBottom: 10 },
 });
