@@ -1,5 +1,6 @@
 const path = require('node:path');
 const withAndroidBackupRules = require('./plugins/withAndroidBackupRules');
+const withAndroidLeftToRight = require('./plugins/withAndroidLeftToRight');
 const withAndroidShortcuts = require('./plugins/withAndroidShortcuts');
 
 const CAMERA_PURPOSE = 'Plainlight uses the camera to show the viewfinder and take your photos.';
@@ -48,7 +49,8 @@ module.exports = {
         blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
     },
     plugins: [
-        ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+        // The iOS 27 SDK requires the scene lifecycle, which Expo's template adopts only from SDK 58.
+        ['expo-build-properties', { android: { usesCleartextTraffic: false }, ios: { enableSceneSupport: true } }],
         [
             'expo-camera',
             {
@@ -86,6 +88,7 @@ module.exports = {
         ['expo-sqlite', { enableFTS: false }],
         ['@bacons/apple-targets', { root: resolvePath('targets') }],
         withAndroidBackupRules,
+        withAndroidLeftToRight,
         withAndroidShortcuts,
     ],
     extra: { backendUrl: process.env.BACKEND_URL },

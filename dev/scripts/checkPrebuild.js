@@ -82,6 +82,7 @@ async function checkAndroidProject(outputDirectory) {
     assert.deepEqual(await listMergedPermissions(manifest), EXPECTED_ANDROID_PERMISSIONS);
     assert.deepEqual(AndroidConfig.Scheme.getSchemesFromManifest(manifest), ['plainlight']);
     assert.equal(application.$['android:usesCleartextTraffic'], 'false');
+    assert.equal(application.$['android:supportsRtl'], 'false');
 
     assert.equal(application.$['android:fullBackupContent'], 'false');
     const rulesPath = path.join(mainDirectory, `res/${application.$['android:dataExtractionRules'].slice(1)}.xml`);
@@ -111,6 +112,7 @@ function checkIosProject(outputDirectory, expectedTransportSecurity) {
         ['plainlight', 'app.plainlight'],
     );
     assert.deepEqual({ ...infoPlist.NSAppTransportSecurity }, expectedTransportSecurity);
+    assert.ok(infoPlist.UIApplicationSceneManifest, 'Info.plist has no UIApplicationSceneManifest');
 
     const xcodeProject = readText(iosDirectory, 'Plainlight.xcodeproj/project.pbxproj');
     assert.match(xcodeProject, /CameraShortcuts\.appex in Embed Foundation Extensions/);
@@ -120,15 +122,19 @@ function checkIosProject(outputDirectory, expectedTransportSecurity) {
     assert.match(readText(iosDirectory, targetPath, '_shared/OpenCameraIntent.swift'), /plainlight:\/\/camera/);
 }
 
-function checkLocalModuleIsLinked(projectDirectory) {
-    for (const platform of ['android', 'apple']) {
+function checkAutolinking(projectDirectory) {
+    const [android, apple] = ['android', 'apple'].map((platform) => {
         const args = [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', platform, '--json'];
-        const { modules } = JSON.parse(runNodeScript(args, projectDirectory));
+        return JSON.parse(runNodeScript(args, projectDirectory));
+    });
+    for (const [platform, { modules }] of Object.entries({ android, apple })) {
         assert.ok(
             modules.some(({ packageName }) => packageName === 'camera-traits'),
             `camera-traits is not autolinked for ${platform} in ${projectDirectory}`,
         );
     }
+    // The prebuilt expo-camera library links ML Kit and the Play code scanner, whatever barcodeScannerEnabled says.
+    assert.deepEqual(android.configuration?.buildFromSource, ['expo-camera']);
 }
 
 async function checkProjects() {
@@ -139,7 +145,7 @@ async function checkProjects() {
             prebuildProject(projectDirectory, outputDirectory);
             await checkAndroidProject(outputDirectory);
             checkIosProject(outputDirectory, expectedTransportSecurity);
-            checkLocalModuleIsLinked(projectDirectory);
+            checkAutolinking(projectDirectory);
             console.log(`${name}: the native projects have the expected shortcuts, URL scheme and permissions`);
         } finally {
             fs.rmSync(outputDirectory, { recursive: true });
