@@ -12,6 +12,8 @@ const events = new EventEmitter();
 export const hardware = {
     reset: () => Object.assign(hardware, { isRunning: false, zoom: 1, exposureBias: 0, metering: null, photo: null }),
     getTraitsAsync: async (cameraId) => DEVICES.find(({ id }) => id === cameraId).traits,
+    /** Returns the path of a capture. A test that reads the file replaces this function. */
+    writePhoto: (name) => `/cache/${name}`,
     emitError: (error) => events.emit('sessionError', error),
 };
 
@@ -35,7 +37,8 @@ async function setControl(name, value, min, max) {
 function createController({ minZoom, maxZoom, minExposureBias, maxExposureBias, supportsFocusMetering }) {
     return {
         setZoom: (zoom) => setControl('zoom', zoom, minZoom, maxZoom),
-        setExposureBias: (bias) => setControl('exposureBias', IS_ANDROID ? Math.trunc(bias) : bias, minExposureBias, maxExposureBias),
+        setExposureBias: (bias) =>
+            setControl('exposureBias', IS_ANDROID ? Math.trunc(bias) : bias, minExposureBias, maxExposureBias),
         async focusTo(point, options) {
             if (options.modes.includes('AF') && !supportsFocusMetering) {
                 throw new Error('Metering Mode `AF` is not supported on this device!');
@@ -75,11 +78,14 @@ function createPhotoOutput({ containerFormat }) {
     return {
         async capturePhotoToFile(settings, callbacks) {
             const { supportsHeif, supportsRaw } = hardware.device.traits;
-            if (!callbacks || !{ jpeg: true, heic: supportsHeif, dng: supportsRaw && hardware.zoom === 1 }[containerFormat]) {
+            if (
+                !callbacks ||
+                !{ jpeg: true, heic: supportsHeif, dng: supportsRaw && hardware.zoom === 1 }[containerFormat]
+            ) {
                 throw new Error(`Cannot capture ${containerFormat} on ${hardware.device.id} at zoom ${hardware.zoom}`);
             }
             hardware.photo = { ...settings, containerFormat, orientation: this.outputOrientation };
-            return { filePath: `/cache/photo.${containerFormat}` };
+            return { filePath: hardware.writePhoto(`photo.${containerFormat}`) };
         },
     };
 }

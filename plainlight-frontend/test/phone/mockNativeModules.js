@@ -1,0 +1,87 @@
+// Mocks the third-party native modules for which jest-expo has no working mock. Nothing of the app's own is mocked.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-nitro-modules', () => require('../fakeCameraHardware').nitroModules);
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null }));
+jest.mock('expo-device', () => ({ totalMemory: 4e9 }));
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({}));
+
+jest.mock('@shopify/react-native-skia', () => {
+    const skiaModule = require('@shopify/react-native-skia/lib/commonjs/mock').Mock(global.CanvasKit);
+    const { Data } = skiaModule.Skia;
+    // The mock would fetch the fonts' data URIs, and jest-expo's fetch is inert.
+    Data.fromURI = async (uri) => Data.fromBase64(uri.split(',')[1]);
+    return skiaModule;
+});
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+    measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+    measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+}));
+
+jest.mock('expo', () => {
+    const expo = jest.requireActual('expo');
+    const { hardware } = require('../fakeCameraHardware');
+    return {
+        ...expo,
+        registerRootComponent: jest.fn(),
+        requireNativeModule: (name) => (name === 'CameraTraits' ? hardware : expo.requireNativeModule(name)),
+    };
+});
+
+// Jest replaces each font file with the same id, so every asset resolves to the regular weight.
+jest.mock('expo-asset', () => {
+    const { Asset } = jest.requireActual('expo-asset');
+    const { testTypefaces } = require('../testTypefaces');
+    jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementation(async function () {
+        return Object.assign(this, { downloaded: true, localUri: await testTypefaces.getUri('regular') });
+    });
+    return { Asset };
+});
+
+jest.mock('expo-constants', () => ({ expoConfig: { extra: { backendUrl: 'https://backend.invalid' } } }));
+
+jest.mock('expo-sensors', () => ({
+    DeviceMotion: { setUpdateInterval() {}, addListener: jest.fn(() => ({ remove() {} })) },
+}));
+
+jest.mock('expo-crypto', () => ({
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    digest: (algorithm, bytes) => require('node:crypto').subtle.digest(algorithm, bytes),
+}));
+
+jest.mock('expo-camera', () => ({
+    Camera: { getCameraPermissionsAsync: async () => ({ status: 'granted', granted: true }) },
+}));
+
+jest.mock('expo-media-library', () => {
+    const permission = { granted: false };
+    return {
+        Asset: { create: jest.fn() },
+        getPermissionsAsync: async () => permission,
+        requestPermissionsAsync: jest.fn(async () => Object.assign(permission, { granted: true })),
+    };
+});
+
+jest.mock('expo-sqlite', () => {
+    const { createMemoryDatabase } = require('../storage/createMemoryDatabase');
+    return { openDatabaseAsync: jest.fn(async () => (await createMemoryDatabase()).openDatabase()) };
+});
+
+// jest-expo keeps the files of the File and Directory classes in memory, but its legacy functions do not see them.
+jest.mock('expo-file-system/legacy', () => {
+    const { Directory, File, Paths } = require('expo-file-system');
+    const openEntry = (uri) => (Paths.info(uri).isDirectory ? new Directory(uri) : new File(uri));
+    return {
+        deleteAsync: async (uri) => Paths.info(uri).exists && openEntry(uri).delete(),
+        getInfoAsync: async (uri) => ({ size: openEntry(uri).size }),
+        readDirectoryAsync: async (uri) => new Directory(uri).list().map((entry) => entry.name),
+    };
+});

@@ -1,0 +1,89 @@
+// Drives the app that index.js registers. Its storage lasts for the whole test file, as it does in one process.
+import './mockNativeModules';
+import { act, configure, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
+import { File, Paths } from 'expo-file-system';
+import { TextDecoder } from 'node:util';
+import { DeviceEventEmitter } from 'react-native';
+import { hardware } from '../fakeCameraHardware';
+import { loadSkia } from '../loadSkia';
+import { createQuadrants, encodeFile } from '../photoFiles';
+
+// Shaders run on the CPU here, so every view is given a small size.
+const VIEW_LAYOUT = { x: 0, y: 0, width: 64, height: 64 };
+const PHOTO_SIZE = { width: 16, height: 12 };
+
+configure({ asyncUtilTimeout: 30_000 });
+
+/** Runs index.js. The app reads the Skia API when it is imported, so CanvasKit loads first. */
+export async function loadEntry() {
+    // CanvasKit needs a UTF-16 decoder while it loads, and Expo's TextDecoder has only UTF-8.
+    const ExpoTextDecoder = global.TextDecoder;
+    global.TextDecoder = TextDecoder;
+    await loadSkia();
+    global.TextDecoder = ExpoTextDecoder;
+
+    const photoBytes = await encodeFile(createQuadrants(PHOTO_SIZE).jpeg());
+    hardware.writePhoto = (name) => {
+        const file = new File(Paths.cache, name);
+        file.write(photoBytes);
+        return new URL(file.uri).pathname;
+    };
+    require('../../index');
+}
+
+// The native renderer rejects such a string, but the test renderer and a browser accept it.
+function expectNoStringOutsideText() {
+    const listBareStrings = (node) =>
+        typeof node === 'string' ? [node] : node.type === 'Text' ? [] : node.children.flatMap(listBareStrings);
+    expect(listBareStrings(screen.root)).toEqual([]);
+}
+
+/** Sends the layout events that the native renderer would. */
+export async function layOutViews() {
+    const views = screen.root.findAll(({ type, props }) => typeof type === 'string' && props.onLayout);
+    await act(async () => {
+        views.forEach(({ props }) => props.onLayout({ nativeEvent: { layout: VIEW_LAYOUT }, persist() {} }));
+    });
+    expectNoStringOutsideText();
+}
+
+export async function mountApp() {
+    hardware.reset();
+    const [RootComponent] = registerRootComponent.mock.lastCall;
+    await renderAsync(<RootComponent />);
+    await screen.findByRole('button', { name: 'Take photo', disabled: false });
+}
+
+/** Presses the first enabled control with `name`, once there is one. */
+export async function pressControl(name, role = 'button') {
+    const [control] = await screen.findAllByRole(role, { name, disabled: false });
+    await fireEventAsync.press(control);
+    expectNoStringOutsideText();
+}
+
+export async function pressBackButton() {
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+export async function takePhoto() {
+    const { Asset } = require('expo-media-library');
+    const savedCount = Asset.create.mock.calls.length;
+    await pressControl('Take photo');
+    await waitFor(() => expect(Asset.create).toHaveBeenCalledTimes(savedCount + 1));
+}
+
+export async function openNewestPhoto() {
+    await pressControl('Open Library');
+    await screen.findByRole('radio', { name: 'All' });
+    await layOutViews();
+    await pressControl(/^Photo from/);
+    await layOutViews();
+}
+
+export async function openEditor() {
+    await openNewestPhoto();
+    await pressControl('Edit');
+    await screen.findByRole('tab', { name: /^Light/ });
+    await layOutViews();
+}
