@@ -1,8 +1,17 @@
+import PQueue from 'p-queue';
 import { parseEditStack, readEditStack, writeEditStack } from '../storage/editStackFiles';
 import { needsRatioCut } from './aspectRatio';
 
 /** Saved edit stacks, and drafts: the Editor's unsaved work, kept in case the app closes. */
 export function createEditStorage({ database, files, records, jobQueue }) {
+    // Loads wait for a batch edit. Otherwise an export would miss it, and the Editor's next save would revert it.
+    const stackQueue = new PQueue({ concurrency: 1 });
+
+    // The record is read again because the caller's copy may name a revision that was since replaced.
+    async function loadEditStack(photo) {
+        return readEditStack(files, (await records.getPhoto(photo.id)) ?? photo);
+    }
+
     async function loadDraft(photoId) {
         const row = await database.getFirstAsync('SELECT stack FROM drafts WHERE photo_id = ?', [photoId]);
         return (row && parseEditStack(row.stack)) ?? null;
@@ -44,11 +53,11 @@ export function createEditStorage({ database, files, records, jobQueue }) {
     }
 
     return {
-        // The record is read again because the caller's copy may name a revision that was since replaced.
-        loadEditStack: async (photo) => readEditStack(files, (await records.getPhoto(photo.id)) ?? photo),
+        loadEditStack: (photo) => stackQueue.add(() => loadEditStack(photo)),
         saveEditStack: (stack) => commitChanges([stack.photoId], (photo) => writeEditStack(files, photo, stack)),
-        updateEditStacks,
-        loadDraft,
+        updateEditStacks: (photoIds, transformStack) =>
+            stackQueue.add(() => updateEditStacks(photoIds, transformStack)),
+        loadDraft: (photoId) => stackQueue.add(() => loadDraft(photoId)),
         saveDraft,
         discardDraft: (photoId) => database.runAsync('DELETE FROM drafts WHERE photo_id = ?', [photoId]),
     };

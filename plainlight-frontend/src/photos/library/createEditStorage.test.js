@@ -63,6 +63,15 @@ test('a stack in a newer format is refused instead of replaced', async () => {
     );
 });
 
+test('a stack that is loaded during a batch edit includes that edit', async () => {
+    const [, stack] = await Promise.all([
+        library.updateEditStacks([photo.id], (savedStack) => setExposure(savedStack, 2)),
+        library.loadEditStack(photo),
+    ]);
+    await library.waitUntilIdle();
+    expect(stack.params.exposure).toBe(2);
+});
+
 describe('a draft', () => {
     let draft;
 
@@ -80,6 +89,15 @@ describe('a draft', () => {
         await library.updateEditStacks([photo.id], (stack) => setExposure(stack, 2));
         await library.waitUntilIdle();
         expect(await library.loadDraft(photo.id)).toMatchObject({ cursor: 2, params: { exposure: 2 } });
+    });
+
+    test('that is loaded during a batch edit includes that edit', async () => {
+        const [, loadedDraft] = await Promise.all([
+            library.updateEditStacks([photo.id], (stack) => setExposure(stack, 2)),
+            library.loadDraft(photo.id),
+        ]);
+        await library.waitUntilIdle();
+        expect(loadedDraft.params.exposure).toBe(2);
     });
 
     test('is gone once discarded', async () => {
