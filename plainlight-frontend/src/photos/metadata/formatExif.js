@@ -65,8 +65,12 @@ export function formatEvBias(evBias) {
 
 /** Formats the time on the camera's clock, or `capturedAt` in the device's zone for a file without one. */
 export function formatCaptureTime({ capturedAt, exif }, pattern = 'd MMM yyyy, HH:mm') {
-    const time = exif.localTime ?? capturedAt;
-    return time ? format(parseISO(time), pattern) : null;
+    if (!exif.localTime) {
+        return capturedAt ? format(parseISO(capturedAt), pattern) : null;
+    }
+    // The hour is copied, because a Date cannot hold one that daylight saving time skips in the device's zone.
+    const [, hour] = /T(\d\d)/.exec(exif.localTime);
+    return format(parseISO(exif.localTime), pattern.replace('HH', hour));
 }
 
 export function formatCoordinates({ lat, lon }) {

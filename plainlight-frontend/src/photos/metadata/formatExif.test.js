@@ -56,3 +56,10 @@ test('formatCaptureTime shows the time where the photo was taken', () => {
     const photo = { capturedAt: '2020-09-19T10:55:57.000Z', exif: { localTime: '2020-09-19T20:55:57' } };
     expect(formatCaptureTime(photo)).toBe('19 Sep 2020, 20:55');
 });
+
+test.each(['2024-03-10T02:30:00', '2024-03-31T01:30:00', '2024-03-31T02:30:00'])(
+    "formatCaptureTime keeps %s, which daylight saving time may skip in the device's zone",
+    (localTime) => {
+        expect(formatCaptureTime({ exif: { localTime } }, "yyyy-MM-dd'T'HH:mm:ss")).toBe(localTime);
+    },
+);
