@@ -46,10 +46,11 @@ function parseGrayscaleEntries(settings) {
  * and `ignored`: the names of the settings that have no matching param.
  */
 export function parseXmpPreset(text) {
-    if (text.trim() === '') {
+    const xml = text.replaceAll('\0', '').trim();
+    if (xml === '') {
         throw new UserError('This file is empty.');
     }
-    const settings = readCameraRawSettings(text.trim());
+    const settings = readCameraRawSettings(xml);
     const params = sanitizePlan(
         buildParams([...parseEntries(settings, PATHS_BY_SETTING), ...parseGrayscaleEntries(settings)]),
     );

@@ -21,6 +21,8 @@ test.each([
     ['CRLF line endings', EXPOSURE_XMP.replaceAll('\n', '\r\n')],
     ['CR line endings', EXPOSURE_XMP.replaceAll('\n', '\r')],
     ['a byte order mark and a declaration', `\uFEFF\n<?xml version="1.0"?>\n${EXPOSURE_XMP}`],
+    ['the older xapmeta wrapper', EXPOSURE_XMP.replaceAll('xmpmeta', 'xapmeta')],
+    ['trailing null bytes', `${EXPOSURE_XMP}\0\0`],
     ['another namespace prefix', EXPOSURE_XMP.replaceAll('crs', 'ns1')],
 ])('reads %s', (_, text) => {
     expect(parseXmpPreset(text).params).toEqual({ exposure: 0.35 });

@@ -51,7 +51,7 @@ function convertFields(element, prefix) {
 /** Returns the top-level Camera Raw settings of an XMP document, by name. Masks and profiles stay nested. */
 export function readCameraRawSettings(text) {
     const root = parseXml(text);
-    const wrapper = root['x:xmpmeta'] ?? root;
+    const wrapper = root['x:xmpmeta'] ?? root['x:xapmeta'] ?? root;
     const rdf = wrapper['rdf:RDF'];
     const settingGroups = castArray(rdf?.['rdf:Description'] ?? []).map((description) => {
         const prefix = findCameraRawPrefix([wrapper, rdf, description]);
