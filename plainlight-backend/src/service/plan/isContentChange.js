@@ -15,5 +15,6 @@ const CONTENT_CHANGE_PATTERNS = [
 
 /** Detects the common English requests for a content change, so that the note does not depend on the model alone. */
 export function isContentChange(prompt) {
-    return CONTENT_CHANGE_PATTERNS.some((pattern) => pattern.test(prompt));
+    const text = prompt.replace(/\s+/g, ' ');
+    return CONTENT_CHANGE_PATTERNS.some((pattern) => pattern.test(text));
 }

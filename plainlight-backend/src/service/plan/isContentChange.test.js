@@ -21,3 +21,7 @@ test.each([
 ])('"%s" is a tonal change', (prompt) => {
     expect(isContentChange(prompt)).toBe(false);
 });
+
+test('irregular spacing does not hide a content change', () => {
+    expect(isContentChange('Replace  the\u00a0sky')).toBe(true);
+});
