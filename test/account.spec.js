@@ -1,14 +1,8 @@
 import { TEST_LOGINS } from '../dev/standIns/testLogins';
 import { signIn, submitAddress } from './support/ai';
-import { getButton, openTab } from './support/controls';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { openLibrary } from './support/photos';
-
-async function launchAccount(page) {
-    await page.goto('/');
-    await openLibrary(page);
-    await openTab(page, 'Account');
-}
+import { launchAccount } from './support/launch';
 
 test.beforeEach(({ page }) => launchAccount(page));
 
