@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import SignInForm from '../components/account/SignInForm';
 import IconAction from '../components/IconAction';
-import SectionCard from '../components/SectionCard';
 import { selectSession } from '../store/sessionSlice';
 import { palette, sharedStyles } from '../styles/theme';
 
@@ -24,14 +23,7 @@ export default function SignInScreen({ navigation }) {
             </View>
             <SafeAreaView style={sharedStyles.fill}>
                 <IconAction icon="arrow-left" label="Back" style={styles.back} onPress={() => navigation.goBack()} />
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={[sharedStyles.column, styles.content]}
-                >
-                    <SectionCard style={styles.card}>
-                        <SignInForm />
-                    </SectionCard>
-                </ScrollView>
+                <SignInForm />
             </SafeAreaView>
         </KeyboardAvoidingView>
     );
@@ -39,17 +31,17 @@ export default function SignInScreen({ navigation }) {
 
 const styles = StyleSheet.create({
     background: { overflow: 'hidden', backgroundColor: palette.mint },
+    // The edge pivots on the screen's left side, below the back button, so that the white arrow is always on berry.
     diagonal: {
         position: 'absolute',
-        left: '-50%',
-        bottom: '77%',
-        width: '200%',
+        left: '-150%',
+        bottom: '100%',
+        width: '300%',
         height: '100%',
+        minHeight: 600,
         backgroundColor: palette.berry,
         transformOrigin: 'bottom',
-        transform: [{ rotate: '20deg' }],
+        transform: [{ translateY: 128 }, { rotate: '20deg' }],
     },
     back: { marginLeft: 6, marginTop: 8 },
-    content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 20, paddingTop: 8, paddingBottom: 52 },
-    card: { gap: 14, padding: 22, boxShadow: '0 4px 14px rgba(0, 0, 0, 0.18)' },
 });

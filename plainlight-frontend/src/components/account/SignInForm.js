@@ -77,17 +77,16 @@ export default function SignInForm() {
         );
     }
     return (
-        <>
-            <SignInStep
-                key="code"
-                title="Enter your code"
-                message={`We sent it to ${address}. It lasts ${SIGN_IN_CODE.lifetimeMinutes} minutes.`}
-                rules={CODE_RULES}
-                normalizeText={normalizeCode}
-                inputProps={CODE_INPUT_PROPS}
-                submitLabel="Sign in"
-                onSubmit={(code) => dispatch(signIn(address, code))}
-            />
+        <SignInStep
+            key="code"
+            title="Enter your code"
+            message={`We sent it to ${address}. It lasts ${SIGN_IN_CODE.lifetimeMinutes} minutes.`}
+            rules={CODE_RULES}
+            normalizeText={normalizeCode}
+            inputProps={CODE_INPUT_PROPS}
+            submitLabel="Sign in"
+            onSubmit={(code) => dispatch(signIn(address, code))}
+        >
             <View style={styles.links}>
                 <ActionButton variant="text" label="Resend code" disabled={isResending} onPress={resendCode} />
                 <ActionButton
@@ -97,7 +96,7 @@ export default function SignInForm() {
                     onPress={() => setIsCodeSent(false)}
                 />
             </View>
-        </>
+        </SignInStep>
     );
 }
 
