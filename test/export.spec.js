@@ -56,8 +56,18 @@ test('format and size are remembered after a restart', async ({ page }) => {
     await page.reload();
     await openLibrary(page);
     await openFirstPhoto(page);
-    const { buffer } = await exportWithOneTap(page, 'Share');
+    await getButton(page, 'Export options').click();
+    const [{ buffer }] = await submitSheet(page, 'Share');
     expect(await sharp(buffer).metadata()).toMatchObject({ format: 'png', width: 1080, height: 180 });
+});
+
+test('a one-tap Save is full size, whatever size the last export had', async ({ page }) => {
+    await openPhoto(page, await createJpeg({ width: 1200, height: 200 }));
+    await getButton(page, 'Export options').click();
+    await getOption(page, '1080').click();
+    await submitSheet(page, 'Share');
+    const { buffer } = await exportWithOneTap(page, 'Save');
+    expect(await sharp(buffer).metadata()).toMatchObject({ width: 1200, height: 200 });
 });
 
 test('sharing an original lists what it holds, then hands over the same bytes', async ({ page }) => {

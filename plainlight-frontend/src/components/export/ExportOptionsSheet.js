@@ -27,7 +27,7 @@ export default function ExportOptionsSheet({ jobs, onSubmit, onDismiss }) {
     const hasLocation = useSelector((state) =>
         jobs.some(({ photoIds }) => photoIds.length === 1 && selectPhotoById(state, photoIds[0])?.lat != null),
     );
-    // These two apply to this export only, so that a later one-tap Share never inherits them.
+    // These two apply to this export only, so that a later share never inherits them.
     const [isOriginal, setIsOriginal] = useState(false);
     const [keepLocation, setKeepLocation] = useState(false);
     const options = isOriginal ? { format: ORIGINAL_FORMAT } : { ...exportOptions, keepLocation };

@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
-import { ORIGINAL_FORMAT } from '../../photos/export/exportOptions';
-import { selectSettings } from '../../store/settingsSlice';
+import { DEFAULT_EXPORT_OPTIONS, ORIGINAL_FORMAT } from '../../photos/export/exportOptions';
 import { useNotice } from '../../utilities/useNotice';
 import { useServices } from '../../utilities/useServices';
 import { describeOutcome } from './exportMessages';
@@ -17,7 +15,6 @@ function createJobs(photos) {
 export function useExport() {
     const { exporter } = useServices();
     const showNotice = useNotice();
-    const exportOptions = useSelector((state) => selectSettings(state).exportOptions);
     const { runTask, progressSheet } = useExportTask();
     const [optionJobs, setOptionJobs] = useState(null);
     const [originalShare, setOriginalShare] = useState(null);
@@ -71,8 +68,8 @@ export function useExport() {
     );
 
     return {
-        sharePhotos: (photos) => exportJobs('share', createJobs(photos), exportOptions),
-        savePhotos: (photos) => exportJobs('save', createJobs(photos), exportOptions),
+        sharePhotos: (photos) => exportJobs('share', createJobs(photos), DEFAULT_EXPORT_OPTIONS),
+        savePhotos: (photos) => exportJobs('save', createJobs(photos), DEFAULT_EXPORT_OPTIONS),
         openExportOptions: (photos) => setOptionJobs(createJobs(photos)),
         /** Takes the exporter's jobs, `{photoIds, frame?}`. */
         openJobOptions: setOptionJobs,

@@ -1,4 +1,7 @@
-/** The remembered options. `format` is 'jpeg' or 'png', and a null `longEdge` means full size. */
+/**
+ * What a one-tap Share or Save uses, and what the options sheet starts from. `format` is 'jpeg' or 'png', and a null
+ * `longEdge` means full size.
+ */
 export const DEFAULT_EXPORT_OPTIONS = { format: 'jpeg', quality: 92, longEdge: null };
 
 /** The `format` that copies the stored file byte for byte. It is never remembered, and neither is `keepLocation`. */
