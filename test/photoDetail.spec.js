@@ -48,6 +48,21 @@ test('the EXIF sheet writes values as photographers do, and a dash for a missing
     }
 });
 
+test('going back shows the last viewed photo in the grid', async ({ page }) => {
+    // Each month has a row and a heading of its own, so January starts below the screen.
+    const createMonthJpeg = (month) =>
+        createJpeg({ exif: { IFD2: { DateTimeOriginal: `2024:0${month}:15 12:00:00` } } });
+    await importPhotos(page, await Promise.all([1, 2, 3, 4, 5, 6].map(createMonthJpeg)));
+    await page.getByRole('button', { name: /15 Mar 2024/ }).click();
+    for (const photoNumber of [5, 6]) {
+        await page.getByRole('img', { name: `Photo ${photoNumber - 1} of 6` }).hover();
+        await swipeToNextPhoto(page);
+        await expect(page.getByRole('img', { name: `Photo ${photoNumber} of 6` })).toBeVisible();
+    }
+    await getButton(page, 'Back').click();
+    await expect(page.getByRole('button', { name: /15 Jan 2024/ })).toBeInViewport();
+});
+
 test('the toggle switches between the edit and the original', async ({ page }) => {
     await importPhotos(page, [await createJpeg({ color: '#505050' })]);
     await openFirstPhoto(page);

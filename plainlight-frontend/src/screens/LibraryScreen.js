@@ -31,7 +31,7 @@ const EMPTY_FILTER_STATES = {
     lastImport: { icon: 'delete-outline', title: 'No photos left', message: 'Your last import was deleted.' },
 };
 
-export default function LibraryScreen({ navigation }) {
+export default function LibraryScreen({ navigation, route }) {
     const [filter, setFilter] = useState('all');
     const photos = useSelector((state) => selectFilteredPhotos(state, filter));
     const hasPhotos = useSelector((state) => selectActivePhotos(state).length > 0);
@@ -75,6 +75,7 @@ export default function LibraryScreen({ navigation }) {
                             selection={selection}
                             newIds={lastImportIds}
                             scrollKey={filter}
+                            viewedId={route.params?.viewedPhotoId}
                             onOpenPhoto={(photo) => navigation.navigate('PhotoDetail', { photoId: photo.id, filter })}
                         />
                     ) : (

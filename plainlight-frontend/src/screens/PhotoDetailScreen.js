@@ -7,6 +7,7 @@ import DetailHeader from '../components/library/detail/DetailHeader';
 import ExifSheet from '../components/library/detail/ExifSheet';
 import PhotoPager from '../components/library/detail/PhotoPager';
 import { usePhotoSequence } from '../components/library/detail/usePhotoSequence';
+import { useViewedPhotoParam } from '../components/library/detail/useViewedPhotoParam';
 import { useLibraryActions } from '../components/library/useLibraryActions';
 import MutedText from '../components/MutedText';
 import ScreenContainer from '../components/ScreenContainer';
@@ -23,6 +24,7 @@ export default function PhotoDetailScreen({ navigation, route }) {
     const { sharePhotos, savePhotos, openExportOptions, exportSheets } = useExport();
     const [version, setVersion] = useState('edited');
     const [isExifOpen, setIsExifOpen] = useState(false);
+    useViewedPhotoParam(photo?.id);
     // After a deletion, the same button deletes the next photo.
     useDoubleTapGuard(photoIds.length);
 

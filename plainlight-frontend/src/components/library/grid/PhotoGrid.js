@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sharedStyles } from '../../../styles/theme';
 import { useLayoutSize } from '../../../utilities/useLayoutSize';
@@ -7,6 +7,7 @@ import { useStableCallback } from '../../../utilities/useStableCallback';
 import { buildGridRows } from './buildGridRows';
 import PhotoTile from './PhotoTile';
 import SectionHeading from './SectionHeading';
+import { useGridScroll } from './useGridScroll';
 
 const GRID_PADDING = 12;
 const TILE_GAP = 6;
@@ -14,29 +15,19 @@ const MIN_COLUMN_COUNT = 3;
 const MAX_TILE_SIZE = 160;
 
 /**
- * A recycling grid of `sections`, each `{title?, photos}`. When `scrollKey` or the set `newIds` changes, it scrolls
- * to the first new photo, or else to the top. Without `onOpenPhoto`, a tap selects.
+ * A recycling grid of `sections`, each `{title?, photos}`. Without `onOpenPhoto`, a tap selects.
+ * `useGridScroll` describes `newIds`, `scrollKey` and `viewedId`.
  */
-export default function PhotoGrid({ sections, selection, newIds, scrollKey, getCaption, onOpenPhoto }) {
-    const listRef = useRef(null);
+export default function PhotoGrid({ sections, selection, newIds, scrollKey, viewedId, getCaption, onOpenPhoto }) {
     const [{ width }, handleLayout] = useLayoutSize();
     const columnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(width / MAX_TILE_SIZE));
     const tileSize = (width - 2 * GRID_PADDING - (columnCount - 1) * TILE_GAP) / columnCount;
     const rows = useMemo(() => buildGridRows(sections, columnCount), [sections, columnCount]);
+    const { listRef, revealViewedPhoto } = useGridScroll(rows, { scrollKey, newIds, viewedId });
     const { isSelecting, selectedIds, togglePhotos } = selection;
 
     const togglePhoto = useStableCallback((photo) => togglePhotos([photo]));
     const pressPhoto = useStableCallback(isSelecting || !onOpenPhoto ? togglePhoto : onOpenPhoto);
-
-    const scrollToStart = useStableCallback(() => {
-        const rowIndex = rows.findIndex((row) => row.type === 'tiles' && row.photos.some(({ id }) => newIds?.has(id)));
-        if (rowIndex > 1) {
-            listRef.current?.scrollToIndex({ index: rowIndex - 1, animated: false });
-        } else {
-            listRef.current?.scrollToOffset({ offset: 0, animated: false });
-        }
-    });
-    useEffect(scrollToStart, [scrollToStart, scrollKey, newIds]);
 
     function renderRow({ item: { type, title, photos } }) {
         if (type === 'heading') {
@@ -73,6 +64,7 @@ export default function PhotoGrid({ sections, selection, newIds, scrollKey, getC
                     getItemType={(row) => row.type}
                     maintainVisibleContentPosition={{ disabled: true }}
                     contentContainerStyle={styles.content}
+                    onLoad={revealViewedPhoto}
                 />
             )}
         </View>
