@@ -28,9 +28,6 @@ export async function buildServer({ settings, mailSender, smsSender, visionModel
         bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
         requestTimeout: UPLOAD_TIMEOUT_MS,
         trustProxy: settings.TRUST_PROXY,
-        // Both checks scan every uploaded image. Handlers see only Zod's copy of a body, and merge none.
-        onProtoPoisoning: 'ignore',
-        onConstructorPoisoning: 'ignore',
     });
     server.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
     server.setErrorHandler(handleError);
