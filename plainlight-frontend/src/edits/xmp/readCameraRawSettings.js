@@ -13,7 +13,7 @@ const parser = new XMLParser({
 
 function parseXml(text) {
     if (!text.startsWith('<')) {
-        throw new UserError("This isn't an .xmp preset. Unzip a preset pack first, or export the preset as .xmp.");
+        throw new UserError("This isn't an .xmp preset. Export it from Lightroom as .xmp.");
     }
     try {
         return parser.parse(text, true);
