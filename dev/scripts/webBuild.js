@@ -13,7 +13,7 @@ const SOURCE_HASH_PATH = path.join(OUTPUT_DIRECTORY, 'source-hash.txt');
 function hashSources() {
     const sourcePaths = globSync(['package-lock.json', '{plainlight-frontend,plainlight-params,dev}/**'], {
         cwd: ROOT_DIRECTORY,
-        ignore: ['**/node_modules', '*/{ios,android,dist,test}', 'dev/public/vendor', '**/*.test.js'],
+        ignore: ['**/node_modules', '*/{ios,android,dist,test}', 'dev/{bench,public/vendor}', '**/*.test.js'],
     });
     const hash = createHash('sha256');
     for (const sourcePath of sourcePaths.sort()) {

@@ -7,6 +7,7 @@ export default function PresetTile({ source, edit, preset, selected, onPress, on
     const uri = usePresetThumbnail(source, edit, preset);
     return (
         <PickerTile
+            testID="preset-tile"
             role="radio"
             aria-checked={selected}
             caption={preset.name}
