@@ -1,4 +1,5 @@
 import { acquireDatabaseLock } from './acquireDatabaseLock';
+import { premultiplyRasterSurfaces } from './premultiplyRasterSurfaces';
 
 // Skia tags its canvas as Display P3 although it draws sRGB values, which oversaturates every photo.
 function pinCanvasColorSpace() {
@@ -23,6 +24,7 @@ async function startFileServer() {
 export async function startBrowser() {
     pinCanvasColorSpace();
     [globalThis.CanvasKit] = await Promise.all([globalThis.CanvasKitInit(), startFileServer(), acquireDatabaseLock()]);
+    premultiplyRasterSurfaces();
 
     // Required lazily, because Skia reads the CanvasKit global on import.
     if (new URLSearchParams(location.search).has('lab')) {

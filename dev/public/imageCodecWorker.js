@@ -1,6 +1,7 @@
 // Stands in for a phone's system codecs. Every decoder here returns an upright image with its values unconverted.
-const LIBHEIF_URL = '/vendor/libheif/libheif-bundle.mjs';
-const LIBRAW_URL = '/vendor/libraw/index.js';
+const LIBHEIF_URL = `${location.origin}/vendor/libheif/libheif-bundle.mjs`;
+const LIBRAW_URL = `${location.origin}/vendor/libraw/index.js`;
+const STRIP_ROW_COUNT = 128;
 
 async function decodeHeif({ bytes }) {
     const { default: loadLibheif } = await import(LIBHEIF_URL);
@@ -25,16 +26,34 @@ async function decodeRaw({ bytes, sensorCrop }) {
     return new ImageData(pixels, width, height);
 }
 
-const DECODERS = { heif: decodeHeif, raw: decodeRaw };
+const WEBASSEMBLY_DECODERS = { heif: decodeHeif, raw: decodeRaw };
+
+/** The JPEG has no profile. The result's buffer is resizable, so that its receiver can free it at once. */
+async function decodeJpeg({ bytes }) {
+    const bitmap = await createImageBitmap(new Blob([bytes]));
+    const { width, height } = bitmap;
+    const data = new Uint8Array(new ArrayBuffer(width * height * 4, { maxByteLength: width * height * 4 }));
+    // A VideoFrame reads the bitmap without the full-size copy that a canvas makes, but not into a resizable buffer.
+    const frame = new VideoFrame(bitmap, { timestamp: 0 });
+    const strip = new Uint8Array(width * STRIP_ROW_COUNT * 4);
+    for (let y = 0; y < height; y += STRIP_ROW_COUNT) {
+        const rect = { x: 0, y, width, height: Math.min(STRIP_ROW_COUNT, height - y) };
+        await frame.copyTo(strip, { format: 'RGBA', rect });
+        data.set(strip.subarray(0, width * rect.height * 4), width * y * 4);
+    }
+    frame.close();
+    bitmap.close();
+    return { data, width, height };
+}
 
 async function decode(request) {
-    const { data, width, height } = await DECODERS[request.format](request);
+    const { data, width, height } = await (WEBASSEMBLY_DECODERS[request.format] ?? decodeJpeg)(request);
     return { buffer: data.buffer, width, height };
 }
 
 async function transcode(request, { longEdge = Infinity, format, quality = 100 }) {
-    const source = request.format in DECODERS ? await DECODERS[request.format](request) : new Blob([request.bytes]);
-    const bitmap = await createImageBitmap(source, { colorSpaceConversion: 'none' });
+    const imageData = await WEBASSEMBLY_DECODERS[request.format]?.(request);
+    const bitmap = await createImageBitmap(imageData ?? new Blob([request.bytes]), { colorSpaceConversion: 'none' });
     const scale = Math.min(1, longEdge / Math.max(bitmap.width, bitmap.height));
     const [width, height] = [bitmap.width, bitmap.height].map((length) => Math.max(1, Math.round(length * scale)));
     const canvas = new OffscreenCanvas(width, height);
@@ -44,6 +63,8 @@ async function transcode(request, { longEdge = Infinity, format, quality = 100 }
     context.drawImage(bitmap, 0, 0, width, height);
     bitmap.close();
     const blob = await canvas.convertToBlob({ type: `image/${format}`, quality: quality / 100 });
+    // Frees the canvas's bitmap.
+    canvas.width = 0;
     return { buffer: await blob.arrayBuffer() };
 }
 

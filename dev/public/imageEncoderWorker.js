@@ -15,6 +15,8 @@ async function handleMessage({ size, tile, encodeOptions }) {
         buffer.transfer(0);
     } else {
         const blob = await context.canvas.convertToBlob(encodeOptions);
+        // Frees the bitmap.
+        context.canvas.width = 0;
         const buffer = await blob.arrayBuffer();
         self.postMessage({ buffer }, [buffer]);
     }

@@ -1,18 +1,33 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { readHeader } from 'plainlight-frontend/src/photos/metadata/readHeader';
 import { stripMetadata } from 'plainlight-frontend/src/photos/metadata/writeMetadata';
+import { rejectOnAbort } from 'plainlight-frontend/src/utilities/abort';
+import { createWorkerPool, waitForReply } from './workers';
 
-const WORKER_FORMATS = ['heif', 'raw'];
+const WEBASSEMBLY_FORMATS = ['heif', 'raw'];
+const WORKER_FORMATS = ['jpeg', ...WEBASSEMBLY_FORMATS];
 
-/** Each request gets its own worker, because only terminating one frees its WebAssembly memory. */
-function runInWorker(request, signal) {
-    const worker = new Worker('/imageCodecWorker.js', { type: 'module' });
-    return new Promise((resolve, reject) => {
-        signal?.addEventListener('abort', () => reject(signal.reason));
-        worker.onerror = (event) => reject(new Error(event.message));
-        worker.onmessage = ({ data }) => (data.error ? reject(new Error(data.error)) : resolve(data));
+const { acquireWorker, releaseWorker } = createWorkerPool('/imageCodecWorker.js');
+
+async function runInWorker(request, signal) {
+    const worker = acquireWorker();
+    let isReusable = false;
+    try {
         worker.postMessage(request);
-    }).finally(() => worker.terminate());
+        const reply = await rejectOnAbort(waitForReply(worker), signal);
+        if (reply.error) {
+            throw new Error(reply.error);
+        }
+        // Only terminating a worker frees its WebAssembly memory.
+        isReusable = !WEBASSEMBLY_FORMATS.includes(request.format);
+        return reply;
+    } finally {
+        if (isReusable) {
+            releaseWorker(worker);
+        } else {
+            worker.terminate();
+        }
+    }
 }
 
 function decodeWithSkia({ bytes }) {
@@ -24,7 +39,12 @@ async function decodeInWorker({ bytes, format }, signal) {
     const { buffer, width, height } = await runInWorker({ bytes, format, sensorCrop }, signal);
     const alphaType = hasAlpha ? AlphaType.Unpremul : AlphaType.Opaque;
     const info = { width, height, colorType: ColorType.RGBA_8888, alphaType };
-    return Skia.Image.MakeImage(info, Skia.Data.fromBytes(new Uint8Array(buffer)), width * 4);
+    const image = Skia.Image.MakeImage(info, Skia.Data.fromBytes(new Uint8Array(buffer)), width * 4);
+    // Skia has copied the pixels. This frees them now rather than at the next garbage collection.
+    if (buffer.resizable) {
+        buffer.resize(0);
+    }
+    return image;
 }
 
 async function decode(input, { signal }) {
@@ -42,7 +62,7 @@ async function transcode({ bytes, format }, { signal, ...output }) {
 }
 
 export const imageCodec = {
-    decodableFormats: ['jpeg', 'png', 'webp', ...WORKER_FORMATS],
+    decodableFormats: ['png', 'webp', ...WORKER_FORMATS],
     // The address space of 32-bit WebAssembly, where Skia keeps its images.
     memoryByteCount: 2 ** 32,
     prefersRawPreview: false,

@@ -1,20 +1,15 @@
 // A browser has no worklet runtimes, so its own encoder, in a web worker, stands in for Skia's.
 import { getPixelInfo } from 'plainlight-frontend/src/engine/gpu/rasterImages';
+import { createWorkerPool, waitForReply } from './workers';
 
 const STRIP_ROW_COUNT = 256;
 
-// A worker that starts from a blob URL needs no connection, so encoding also works offline.
-let workerUrl = '/imageEncoderWorker.js';
-fetch(workerUrl).then(async (response) => {
-    workerUrl = URL.createObjectURL(await response.blob());
-});
+const { acquireWorker, releaseWorker } = createWorkerPool('/imageEncoderWorker.js');
 
 function createTarget(size) {
-    const worker = new Worker(workerUrl);
-    const firstReply = new Promise((resolve) => {
-        worker.onmessage = ({ data }) => resolve(data);
-        worker.onerror = (event) => resolve({ error: event.message ?? 'Could not load imageEncoderWorker.js' });
-    });
+    const worker = acquireWorker();
+    const firstReply = waitForReply(worker);
+    let isEncoded = false;
     worker.postMessage({ size });
 
     return {
@@ -27,9 +22,10 @@ function createTarget(size) {
             if (error) {
                 throw new Error(error);
             }
+            isEncoded = true;
             return new Uint8Array(buffer);
         },
-        dispose: () => worker.terminate(),
+        dispose: () => (isEncoded ? releaseWorker(worker) : worker.terminate()),
     };
 }
 
