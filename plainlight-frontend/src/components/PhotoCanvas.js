@@ -9,8 +9,18 @@ const PREPARATION_DELAY_MS = 400;
 /**
  * Draws `edit` of `source`, filling `width` × `height` points. `region` (`{x, y, w, h}` in fractions of the output)
  * selects a part. `ref.current.draw(edit)` redraws without a React render, at most once a frame.
+ * `analysisSource` is a smaller source of the same photo, whose maps are used instead of analyzing `source`.
  */
-export default function PhotoCanvas({ ref, source, edit, width, height, region, showClipping = false }) {
+export default function PhotoCanvas({
+    ref,
+    source,
+    analysisSource = source,
+    edit,
+    width,
+    height,
+    region,
+    showClipping = false,
+}) {
     const { engine } = useServices();
     const canvasRef = useRef(null);
     const { x = 0, y = 0, w = 1, h = 1 } = region ?? {};
@@ -18,11 +28,18 @@ export default function PhotoCanvas({ ref, source, edit, width, height, region, 
     const drawEdit = useCallback(
         (drawnEdit) => {
             if (source && !source.isDisposed && width > 0 && height > 0) {
-                const options = { width, height, pixelRatio: PixelRatio.get(), region: { x, y, w, h }, showClipping };
+                const options = {
+                    width,
+                    height,
+                    pixelRatio: PixelRatio.get(),
+                    region: { x, y, w, h },
+                    showClipping,
+                    analysisSource,
+                };
                 canvasRef.current.showPicture(engine.recordPreview(source, drawnEdit, options));
             }
         },
-        [engine, source, width, height, x, y, w, h, showClipping],
+        [engine, source, analysisSource, width, height, x, y, w, h, showClipping],
     );
 
     const { schedule: scheduleDraw, cancel: cancelDraw } = useFrameThrottle(drawEdit);
@@ -35,12 +52,12 @@ export default function PhotoCanvas({ ref, source, edit, width, height, region, 
 
     // Only a canvas with a ref follows sliders. It analyzes the photo after its first frame and before the first drag.
     useEffect(() => {
-        if (!ref || !source) {
+        if (!ref || !analysisSource) {
             return undefined;
         }
-        const timeoutId = setTimeout(() => engine.prepareSource(source), PREPARATION_DELAY_MS);
+        const timeoutId = setTimeout(() => engine.prepareSource(analysisSource), PREPARATION_DELAY_MS);
         return () => clearTimeout(timeoutId);
-    }, [engine, source, ref]);
+    }, [engine, analysisSource, ref]);
 
     return <PictureCanvas ref={canvasRef} width={width} height={height} />;
 }

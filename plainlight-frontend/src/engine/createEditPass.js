@@ -51,7 +51,7 @@ function selectStages(variant, context) {
 function* collectInputs(stages, context) {
     const inputs = {};
     for (const [index, stage] of stages.entries()) {
-        const steps = stage.loadMap?.(context.gpu, context.source);
+        const steps = stage.loadMap?.(context.gpu, context.analysisSource);
         const map = steps && (yield* scaleProgress(steps, index / stages.length, (index + 1) / stages.length));
         Object.assign(inputs, stage.getInputs?.(context, map));
         inputs[getSwitchName(stage)] = 1;
@@ -64,8 +64,10 @@ function* collectInputs(stages, context) {
  * - 'switchable' is shared by every edit and skips stages by uniform branches, so it never waits for the compiler.
  * - 'specialized' holds only the active stages.
  * - 'baked' is specialized, and replaces the per-color stages by a table where that is faster.
+ * The maps come from `analysisSource`, which is the same photo at any size.
  */
-export function* createEditPass(gpu, source, edit, { size, variant, colorSpace = 'srgb', showClipping = false }) {
+export function* createEditPass(gpu, source, edit, options) {
+    const { size, variant, analysisSource = source, colorSpace = 'srgb', showClipping = false } = options;
     const sourcePixelsPerPixel = getLongEdge(getOutputSize(source, edit)) / getLongEdge(size);
     const halvingCount = Math.max(0, Math.ceil(Math.log2(sourcePixelsPerPixel / MAX_SAMPLING_RATIO)));
     const imageLongEdge = Math.round(getLongEdge(source) / 2 ** halvingCount);
@@ -78,6 +80,7 @@ export function* createEditPass(gpu, source, edit, { size, variant, colorSpace =
         edit,
         params: edit.params,
         source,
+        analysisSource,
         size,
         colorSpace,
         showClipping,

@@ -21,6 +21,10 @@ function selectVariant({ width, height }) {
     return width * height >= MIN_PIXEL_COUNTS.specialized ? 'specialized' : 'switchable';
 }
 
+function listMappedStages({ params }) {
+    return PIPELINE.filter((stage) => stage.loadMap && stage.isActive({ params }));
+}
+
 /** Builds the renderer of previews, thumbnails and exports. docs/engine.md describes its interface. */
 export function createEngine({ Skia, gpuAccess, imageEncoder }) {
     const gpu = createGpu(Skia);
@@ -34,7 +38,7 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
     function createOutputPass(source, edit, options) {
         const size = getOutputSize(source, edit, options.longEdge);
         const variant = selectVariant(size);
-        const steps = createEditPass(gpu, source, edit, { size, variant, colorSpace: options.colorSpace });
+        const steps = createEditPass(gpu, source, edit, { ...options, size, variant });
         return runGpuSteps(scaleProgress(steps, 0, PROGRESS.analyzed), options);
     }
 
@@ -69,6 +73,13 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
         }
     }
 
+    /** Builds the maps of `source` that `edit` reads, without blocking the event loop. */
+    async function analyzeSource(source, edit, options) {
+        for (const stage of listMappedStages(edit)) {
+            await runGpuSteps(stage.loadMap(gpu, source), options);
+        }
+    }
+
     /** Builds every map of `source` ahead of its first use, so that no slider frame has to. */
     function prepareSource(source) {
         if (!source.isDisposed && gpuAccess.isAvailable()) {
@@ -77,9 +88,11 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
     }
 
     return {
+        analyzeSource,
         createSource,
         encodeImage: (image, options) => imageEncoder.encodeImage(image, options),
         enqueue: (task, options) => enqueueJob(() => gpuMonitor.retryIfInterrupted(task, options?.signal), options),
+        needsAnalysis: (edit) => listMappedStages(edit).length > 0,
         prepareSource,
         recordPreview: (source, edit, options) => recordPreview(gpu, source, edit, options),
         renderEncoded,

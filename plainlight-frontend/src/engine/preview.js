@@ -20,7 +20,7 @@ function getCachedSubset(Skia, source, pass, rect) {
  * Returns an SkPicture of `width` × `height` points that shows `region` of the edited photo in sRGB. It refers only
  * to raster images, so the UI thread can play it on its own GPU context.
  */
-export function recordPreview(gpu, source, edit, { width, height, pixelRatio = 1, region, showClipping }) {
+export function recordPreview(gpu, source, edit, { width, height, pixelRatio = 1, region, ...passOptions }) {
     const { x, y, w, h } = region ?? FULL_RECT;
     const pixelSize = { width: width * pixelRatio, height: height * pixelRatio };
     const size = { width: pixelSize.width / w, height: pixelSize.height / h };
@@ -31,7 +31,7 @@ export function recordPreview(gpu, source, edit, { width, height, pixelRatio = 1
         width: Math.ceil(pixelSize.width + pixelRatio),
         height: Math.ceil(pixelSize.height + pixelRatio),
     };
-    const pass = runSteps(createEditPass(gpu, source, edit, { size, variant: 'switchable', showClipping }));
+    const pass = runSteps(createEditPass(gpu, source, edit, { ...passOptions, size, variant: 'switchable' }));
     const shading = bindImage(pass, getCachedSubset(gpu.Skia, source, pass, rect));
 
     const recorder = gpu.Skia.PictureRecorder();

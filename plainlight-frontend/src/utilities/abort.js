@@ -1,8 +1,22 @@
+function createAbortError() {
+    return Object.assign(new Error('The operation was aborted'), { name: 'AbortError' });
+}
+
 /** React Native's AbortSignal has neither `throwIfAborted` nor `reason`. */
 export function throwIfAborted(signal) {
     if (signal?.aborted) {
-        throw Object.assign(new Error('The operation was aborted'), { name: 'AbortError' });
+        throw createAbortError();
     }
+}
+
+/** Settles as `promise` does, or rejects as soon as `signal` is aborted. The work behind `promise` is not stopped. */
+export function rejectOnAbort(promise, signal) {
+    return new Promise((resolve, reject) => {
+        const handleAbort = () => reject(createAbortError());
+        signal?.addEventListener('abort', handleAbort);
+        promise.then(resolve, reject).finally(() => signal?.removeEventListener('abort', handleAbort));
+        throwIfAborted(signal);
+    });
 }
 
 export function isAbortError(error) {

@@ -59,7 +59,12 @@ export function drawFrame(canvas, plan, { Skia, typesetter, images, colorSpace }
         const target = createRoundedRect(cell);
         canvas.save();
         canvas.clipRRect(target, ClipOp.Intersect, true);
-        canvas.drawImageRectOptions(image, sourceRect, target.rect, FilterMode.Linear, MipmapMode.Linear, null);
+        if (scale === 1) {
+            // On a CPU surface, an unfiltered copy is many times faster.
+            canvas.drawImage(image, cell.x, cell.y);
+        } else {
+            canvas.drawImageRectOptions(image, sourceRect, target.rect, FilterMode.Linear, MipmapMode.Linear, null);
+        }
         canvas.restore();
     }
 

@@ -1,25 +1,25 @@
+import { rejectOnAbort } from '../../utilities/abort';
 import { UserError } from '../../utilities/UserError';
 import { writeMetadata } from '../metadata/writeMetadata';
 import { planExport } from './planExport';
 import { renderFrame } from './renderFrame';
+import { renderFromOriginal } from './renderFromOriginal';
 
 // libjpeg's JPEG_MAX_DIMENSION.
 const MAX_JPEG_EDGE = 65_500;
 
-async function renderPhoto({ engine, decoder }, { photo, edit }, renderOptions) {
-    const source = await decoder.openFullSource(photo, { signal: renderOptions.signal });
-    try {
+function renderPhoto(services, entry, renderOptions) {
+    return renderFromOriginal(services, entry, renderOptions, async (source, analysisSource) => {
         const { colorSpace } = source;
         // `releaseSource` frees the decoded photo before the encoder allocates its own buffer.
-        const encoded = await engine.renderEncoded(source, edit, {
+        const encoded = await services.engine.renderEncoded(source, entry.edit, {
             ...renderOptions,
+            analysisSource,
             colorSpace,
             releaseSource: source.dispose,
         });
         return { ...encoded, colorSpace };
-    } finally {
-        source.dispose();
-    }
+    });
 }
 
 /** Renders `content`, which is `{entries, frame?}`, into a JPEG or PNG with metadata. Returns `{bytes, isReduced}`. */
@@ -35,7 +35,9 @@ export async function renderExport(services, content, options, { signal, onProgr
         framePlan
             ? renderFrame(services, entries, framePlan, renderOptions)
             : renderPhoto(services, entries[0], { ...renderOptions, longEdge: longEdge ?? undefined });
-    const { bytes, ...imageInfo } = await services.engine.enqueue(renderContent, { priority: 'user', signal });
+    const rendering = services.engine.enqueue(renderContent, { priority: 'user', signal });
+    // A codec cannot be interrupted, so a canceled job finishes its current step after this has rejected.
+    const { bytes, ...imageInfo } = await rejectOnAbort(rendering, signal);
 
     // No one camera, time or position describes a collage.
     const photo = entries.length === 1 ? entries[0].photo : null;

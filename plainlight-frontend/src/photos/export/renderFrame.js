@@ -1,5 +1,6 @@
 import { composeFrame } from '../../engine/frames/composeFrame';
 import { getLongEdge, getOutputSize } from '../../engine/geometry';
+import { renderFromOriginal } from './renderFromOriginal';
 
 // Shares of the progress; encoding takes the rest.
 const RENDERING_PROGRESS = 0.75;
@@ -16,15 +17,12 @@ async function chooseColorSpace(decoder, entries) {
     return colorSpaces.includes('display-p3') ? 'display-p3' : 'srgb';
 }
 
-async function renderCell({ engine, decoder }, { photo, edit }, cell, renderOptions) {
-    const source = await decoder.openFullSource(photo, { signal: renderOptions.signal });
-    try {
-        const size = getOutputSize(source, edit);
+function renderCell(services, entry, cell, renderOptions) {
+    return renderFromOriginal(services, entry, renderOptions, (source, analysisSource) => {
+        const size = getOutputSize(source, entry.edit);
         const longEdge = Math.round(getLongEdge(size) * Math.max(cell.width / size.width, cell.height / size.height));
-        return await engine.renderImage(source, edit, { ...renderOptions, longEdge });
-    } finally {
-        source.dispose();
-    }
+        return services.engine.renderImage(source, entry.edit, { ...renderOptions, analysisSource, longEdge });
+    });
 }
 
 /** Renders the photos one at a time, so that each decoded original is released before the frame is allocated. */

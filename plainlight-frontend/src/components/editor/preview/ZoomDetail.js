@@ -24,7 +24,8 @@ function describeZoom(magnification, { source, error }) {
  * it. `viewport` is null at fit; the original stays decoded for the next zoom.
  */
 export default function ZoomDetail({ viewport, opacity, ...canvasProps }) {
-    const fullSource = useFullSource(useEditor().photo);
+    const { photo, source: workingSource } = useEditor();
+    const fullSource = useFullSource(photo);
     const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
     useEffect(() => {
@@ -42,6 +43,7 @@ export default function ZoomDetail({ viewport, opacity, ...canvasProps }) {
                     <LivePhotoCanvas
                         {...canvasProps}
                         source={fullSource.source}
+                        analysisSource={workingSource}
                         region={region}
                         width={frame.width}
                         height={frame.height}
