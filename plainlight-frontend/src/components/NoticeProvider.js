@@ -12,15 +12,14 @@ import SheetHost from './SheetHost';
 const NOTICE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 7000;
 const BOTTOM_BAR_CLEARANCE = 64;
-const TOOLBAR_CLEARANCE = 44;
-// These screens have a control above the usual bar: the shutter, the import button and the Original/Edited chips.
-const BOTTOM_CLEARANCES = { Camera: 180, Library: 140, PhotoDetail: 116 };
-// The lower part of these screens is a panel of controls, so a notice goes under the toolbar.
-const PANEL_ROUTE_NAMES = ['Editor', 'Frame'];
+// These screens have a control above the usual bar: the import button and the Original/Edited chips.
+const BOTTOM_CLEARANCES = { Library: 140, PhotoDetail: 116 };
+// Controls fill the lower part of these screens, so a notice goes under the toolbar, and under Camera's menu row.
+const TOP_CLEARANCES = { Camera: 100, Editor: 44, Frame: 44 };
 
 function getNoticePosition(routeName, insets) {
-    return PANEL_ROUTE_NAMES.includes(routeName)
-        ? { top: insets.top + TOOLBAR_CLEARANCE }
+    return routeName in TOP_CLEARANCES
+        ? { top: insets.top + TOP_CLEARANCES[routeName] }
         : { bottom: BOTTOM_CLEARANCES[routeName] ?? BOTTOM_BAR_CLEARANCE };
 }
 

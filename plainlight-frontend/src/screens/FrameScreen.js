@@ -57,12 +57,14 @@ export default function FrameScreen({ navigation, route }) {
                     <FramePreview content={content} frame={frame} />
                 )}
                 <ArrangementBar draft={draft} photos={content?.photos} />
-                <FrameControls
-                    frame={frame}
-                    photoCount={route.params.photoIds.length}
-                    hasUnprintableTitle={content?.typesetter.hasUnprintable(frame.title)}
-                    onChange={draft.changeFrame}
-                />
+                {!error && (
+                    <FrameControls
+                        frame={frame}
+                        photoCount={route.params.photoIds.length}
+                        hasUnprintableTitle={content?.typesetter.hasUnprintable(frame.title)}
+                        onChange={draft.changeFrame}
+                    />
+                )}
             </KeyboardAvoidingView>
             <SafeAreaView edges={['bottom']} style={styles.belowControls} />
             {exportSheets}
