@@ -130,7 +130,7 @@ test('low storage saves nothing and frees the shutter', async ({ page }) => {
 test('a failed capture is reported, and the next one succeeds', async ({ page }) => {
     await setSimulatorState(page, { failsToCapture: true });
     await getShutter(page).click();
-    await expect(page.getByText('Couldn’t take the photo')).toBeVisible();
+    await expect(page.getByText("Couldn't take the photo")).toBeVisible();
 
     await setSimulatorState(page, { failsToCapture: false });
     await takePhoto(page);

@@ -167,7 +167,7 @@ test('the motion sensor stops when another screen is in front', async ({ page })
 
 test('a camera that fails to start can be tried again', async ({ page }) => {
     await setSimulatorState(page, { failsToStart: true });
-    await expect(page.getByText('The camera didn’t start')).toBeVisible();
+    await expect(page.getByText("The camera didn't start")).toBeVisible();
     await expect(getShutter(page)).toBeDisabled();
 
     await setSimulatorState(page, { failsToStart: false });

@@ -55,7 +55,7 @@ test('a denied camera shows the panel, and recovers on return from the settings'
     await context.grantPermissions([]);
     await page.goto('/');
     await expect(page.getByRole('heading', { name: 'Camera access is off' })).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
     await expect(getShutter(page)).toBeDisabled();
 
     await setAppVisibility(page, 'hidden');

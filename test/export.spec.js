@@ -106,8 +106,8 @@ test('a denied permission is explained, with a way to the system settings', asyn
         globalThis.devServices.systemLibrary.requestPermission = async () => false;
     });
     await getButton(page, 'Save').click();
-    await expect(page.getByText('Plainlight isn’t allowed to add to your photo library.')).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+    await expect(page.getByText("Plainlight isn't allowed to add to your photo library.")).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
 });
 
 test('a double tap on Save does not cancel the export', async ({ page }) => {

@@ -42,7 +42,7 @@ export default function CameraScreen() {
             return (
                 <MessagePanel
                     icon="camera-off-outline"
-                    title="The camera didn’t start"
+                    title="The camera didn't start"
                     message="Another app may be using it. Close that app, then try again."
                 >
                     <ActionButton label="Try again" onPress={session.restart} />

@@ -50,7 +50,7 @@ export default function FrameScreen({ navigation, route }) {
                 {error ? (
                     <MessagePanel
                         icon="image-broken-variant"
-                        title="Couldn’t open this photo"
+                        title="Couldn't open this photo"
                         message={getUserMessage(error)}
                     />
                 ) : (

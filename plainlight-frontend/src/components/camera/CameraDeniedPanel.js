@@ -13,7 +13,7 @@ export default function CameraDeniedPanel({ canAskAgain, onRequestPermission }) 
             {canAskAgain && <ActionButton label="Allow camera" onPress={onRequestPermission} />}
             <ActionButton
                 variant={canAskAgain ? 'secondary' : 'primary'}
-                label="Open settings"
+                label="Open Settings"
                 onPress={() => cameras.openSettings()}
             />
         </MessagePanel>

@@ -4,7 +4,7 @@ import { getUserMessage } from '../../utilities/UserError';
 import { useServices } from '../../utilities/useServices';
 import { useSettings } from '../settings/useSettings';
 
-const UNAVAILABLE_MESSAGE = 'Location isn’t available, so photos are saved without it.';
+const UNAVAILABLE_MESSAGE = "Location isn't available, so photos are saved without it.";
 
 /** Tracks the location while the setting is on and `isActive`, and turns the setting off if tracking is refused. */
 export function useLocationTagging(isActive) {

@@ -29,7 +29,7 @@ export function useMetering(cameraRef, sessionKey) {
             // The camera also rejects a request that a newer one replaced.
             if (isCurrent) {
                 setTarget(null);
-                showNotice(shouldLock ? 'Couldn’t lock focus and exposure there.' : 'Couldn’t focus there.');
+                showNotice(shouldLock ? "Couldn't lock focus and exposure there." : "Couldn't focus there.");
             }
         }
 

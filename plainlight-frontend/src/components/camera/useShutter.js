@@ -25,7 +25,7 @@ export function useShutter({ cameraRef, aspect, timerSeconds, isEnabled }) {
                 saveToSystemLibrary(photo);
             }
         } catch (error) {
-            showNotice(getUserMessage(error, 'Couldn’t take the photo. Please try again.'));
+            showNotice(getUserMessage(error, "Couldn't take the photo. Please try again."));
         } finally {
             setFinishedCount((count) => count + 1);
         }

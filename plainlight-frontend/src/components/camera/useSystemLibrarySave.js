@@ -16,9 +16,9 @@ export function useSystemLibrarySave() {
     function reportSaveError(error) {
         if (error.code === 'permission-denied') {
             changeSettings({ autoSaveToSystem: false });
-            showNotice('Plainlight can’t add to your photo library, so new photos stay in the app only.');
+            showNotice("Plainlight can't add to your photo library, so new photos stay in the app only.");
         } else {
-            showNotice('The photo is in Plainlight, but couldn’t be copied to your photo library.');
+            showNotice("The photo is in Plainlight, but couldn't be copied to your photo library.");
         }
     }
 

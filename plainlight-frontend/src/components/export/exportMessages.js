@@ -3,8 +3,8 @@ import { getUserMessage } from '../../utilities/UserError';
 
 // `destination` is 'save' or 'share' throughout.
 const WORDING = {
-    save: { progress: 'Saving', success: 'Saved', failure: 'Couldn’t save. Please try again.' },
-    share: { progress: 'Preparing to share', success: 'Prepared', failure: 'Couldn’t share. Please try again.' },
+    save: { progress: 'Saving', success: 'Saved', failure: "Couldn't save. Please try again." },
+    share: { progress: 'Preparing to share', success: 'Prepared', failure: "Couldn't share. Please try again." },
 };
 
 export const REDUCED_SIZE_MESSAGE = 'Reduced to the largest size this phone can handle.';
@@ -35,7 +35,7 @@ function describeCount(destination, fileCount, jobCount) {
 
 /** Returns the notice for a finished or cancelled batch, which is empty if there is nothing to say. */
 export function describeOutcome(destination, jobCount, { results, errors }) {
-    const fallbackMessage = results.length > 0 ? `${errors.length} couldn’t be exported.` : undefined;
+    const fallbackMessage = results.length > 0 ? `${errors.length} couldn't be exported.` : undefined;
     return compact([
         describeCount(destination, results.length, jobCount),
         results.some((file) => file.isReduced) && REDUCED_SIZE_MESSAGE,

@@ -5,7 +5,7 @@ import { useNotice } from '../../utilities/useNotice';
 import ProgressSheet from '../ProgressSheet';
 import { describeFailure, getProgressTitle } from './exportMessages';
 
-const OPEN_SETTINGS_ACTION = { label: 'Open Settings', onPress: () => Linking.openSettings() };
+const OPEN_SETTINGS_ACTION = { label: 'Settings', onPress: () => Linking.openSettings() };
 
 function describeProgress({ progress, jobCount }) {
     return jobCount > 1 ? `Photo ${Math.min(jobCount, Math.floor(progress * jobCount) + 1)} of ${jobCount}` : null;

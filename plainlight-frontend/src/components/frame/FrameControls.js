@@ -80,7 +80,7 @@ export default function FrameControls({ frame, photoCount, hasUnprintableTitle, 
                 />
             </View>
             {hasUnprintableTitle && (
-                <HelperText role="alert">Characters that can’t be printed are left out.</HelperText>
+                <HelperText role="alert">{"Characters that can't be printed are left out."}</HelperText>
             )}
         </ScrollView>
     );

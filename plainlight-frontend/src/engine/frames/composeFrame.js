@@ -12,7 +12,7 @@ const BAND_PIXEL_COUNT = 2e6;
 export async function composeFrame(plan, drawOptions, { signal, onProgress }) {
     const surface = drawOptions.Skia.Surface.Make(plan.width, plan.height);
     if (!surface) {
-        throw new UserError('There isn’t enough memory for this frame. Choose a smaller size.');
+        throw new UserError("There isn't enough memory for this frame. Choose a smaller size.");
     }
     try {
         const canvas = surface.getCanvas();

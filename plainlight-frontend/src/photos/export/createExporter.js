@@ -24,7 +24,7 @@ export function createExporter(coreServices) {
 
     async function assertLibraryPermission() {
         if (!(await systemLibrary.requestPermission())) {
-            throw new UserError('Plainlight isn’t allowed to add to your photo library.', {
+            throw new UserError("Plainlight isn't allowed to add to your photo library.", {
                 code: 'permission-denied',
             });
         }
