@@ -3,10 +3,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { HelperText } from 'react-native-paper';
 import { DEFAULT_FRAME, FRAMES, isLayoutAvailable, LAYOUTS } from '../../engine/frames/frameOptions';
 import { palette, sharedStyles } from '../../styles/theme';
+import { useAnnouncement } from '../../utilities/useAnnouncement';
 import ChipGroup from '../ChipGroup';
 import InputRow from '../InputRow';
 import Slider from '../slider/Slider';
 import BorderColorPicker from './BorderColorPicker';
+
+const UNPRINTABLE_MESSAGE = "Characters that can't be printed are left out.";
 
 const MAX_PADDING_PCT = 20;
 const MAX_TITLE_LENGTH = 60;
@@ -21,6 +24,7 @@ const LAYOUT_OPTIONS = Object.entries(LAYOUTS).map(([value, { label }]) => ({ va
 export default function FrameControls({ frame, photoCount, hasUnprintableTitle, onChange }) {
     const scrollViewRef = useRef(null);
     const titleInputRef = useRef(null);
+    useAnnouncement(hasUnprintableTitle ? UNPRINTABLE_MESSAGE : null);
     const layoutOptions = LAYOUT_OPTIONS.filter(({ value }) => isLayoutAvailable(value, photoCount));
     const changePadding = (paddingPct) => onChange({ paddingPct });
 
@@ -80,7 +84,9 @@ export default function FrameControls({ frame, photoCount, hasUnprintableTitle, 
                 />
             </View>
             {hasUnprintableTitle && (
-                <HelperText role="alert">{"Characters that can't be printed are left out."}</HelperText>
+                <HelperText role="alert" accessibilityLiveRegion="polite">
+                    {UNPRINTABLE_MESSAGE}
+                </HelperText>
             )}
         </ScrollView>
     );
