@@ -98,6 +98,12 @@ test.describe('signed in', () => {
         await expect(page.getByText('Looking at your photo…')).toBeVisible();
     });
 
+    test('a double tap on Try again does not cancel the retry', async ({ page }) => {
+        await sendPrompt(page, '#offline');
+        await getButton(page, 'Try again').dblclick({ delay: 50 });
+        await expect(page.getByText('AI needs a connection')).toBeVisible();
+    });
+
     test('an exhausted quota shows the remaining count and the member benefit', async ({ page }) => {
         await sendPrompt(page, '#quota');
         await expect(page.getByText(/^0 left today\. Resets .* Members get 200 requests a day/)).toBeVisible();

@@ -1,4 +1,5 @@
-import { getButton } from './support/controls';
+import { setCameraOption } from './support/camera';
+import { getButton, getOption, openTab } from './support/controls';
 import { openEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { createJpeg, importPhotos, openFirstPhoto } from './support/photos';
@@ -13,7 +14,13 @@ test("a double tap on Camera's thumbnail stays in the Library", async ({ page })
     await expect(page.getByText('No photos yet')).toBeVisible();
 });
 
-test.describe('in Photo detail', () => {
+test('a double tap on the shutter leaves the timer running', async ({ page }) => {
+    await setCameraOption(page, 'Timer', '10 s');
+    await getButton(page, 'Take photo').dblclick(DOUBLE_TAP_OPTIONS);
+    await expect(page.getByRole('timer')).toBeVisible();
+});
+
+test.describe('with a photo open', () => {
     test.beforeEach(async ({ page }) => {
         await importPhotos(page, await Promise.all([100, 110, 120].map((width) => createJpeg({ width }))));
         await openFirstPhoto(page);
@@ -29,6 +36,21 @@ test.describe('in Photo detail', () => {
         await getButton(page, 'Close editor').dblclick(DOUBLE_TAP_OPTIONS);
         await expect(getButton(page, 'EXIF')).toBeVisible();
     });
+
+    for (const [tabName, optionName, buttonName] of [
+        ['Presets', 'Mine', /^Import/],
+        ['AI', 'Imitate a photo', 'Choose a reference photo'],
+    ]) {
+        test(`a double tap in the ${tabName} tab opens one file picker`, async ({ page }) => {
+            await openEditor(page);
+            await openTab(page, tabName);
+            await getOption(page, optionName).click();
+            // With a listener, Playwright keeps each picker open instead of cancelling it.
+            page.on('filechooser', () => {});
+            await getButton(page, buttonName).dblclick(DOUBLE_TAP_OPTIONS);
+            await expect(page.locator('input[type=file]')).toHaveCount(1);
+        });
+    }
 
     test('a double tap on Delete deletes one photo', async ({ page }) => {
         await getButton(page, 'Delete').dblclick(DOUBLE_TAP_OPTIONS);

@@ -36,6 +36,7 @@ async function createContrastPreset(page, name) {
     await getOption(page, 'Mine').click();
     await getButton(page, 'New preset from this edit').click();
     await submitPresetName(page, name);
+    await expect(page.getByText(`Added ${name} to your presets`)).toBeVisible();
     await getButton(page, 'Undo').click();
 }
 

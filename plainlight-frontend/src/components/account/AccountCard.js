@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDoubleTapGuard } from '../../utilities/useDoubleTapGuard';
 import { useServices } from '../../utilities/useServices';
 import ActionButton from '../ActionButton';
 import MutedText from '../MutedText';
@@ -12,6 +13,7 @@ export default function AccountCard() {
     const navigation = useNavigation();
     const { aiService } = useServices();
     const session = useFreshSession();
+    useDoubleTapGuard(session === null);
 
     if (!aiService) {
         return (

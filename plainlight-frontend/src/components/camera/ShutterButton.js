@@ -1,8 +1,10 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { palette, sharedStyles } from '../../styles/theme';
+import { useDoubleTapGuard } from '../../utilities/useDoubleTapGuard';
 
 export default function ShutterButton({ shutter: { isEnabled, isCapturing, secondsLeft, pressShutter } }) {
     const isCountingDown = secondsLeft > 0;
+    useDoubleTapGuard(isCountingDown);
     return (
         <Pressable
             role="button"

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useDoubleTapGuard } from '../../../utilities/useDoubleTapGuard';
 import { useNotice } from '../../../utilities/useNotice';
 import { useServices } from '../../../utilities/useServices';
 import { AI_UNAVAILABLE } from '../../account/quotaText';
@@ -20,6 +21,7 @@ export default function AiPanel({ isVisible }) {
     const suggestionState = useSuggestion();
     const form = useRequestForm(suggestionState);
     const { status } = suggestionState.suggestion;
+    useDoubleTapGuard(status);
 
     const announceOutcome = useEffectEvent((message) => {
         if (message && !isVisible) {

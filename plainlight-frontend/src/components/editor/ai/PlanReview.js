@@ -7,7 +7,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { sharedStyles } from '../../../styles/theme';
 import { useAnnouncement } from '../../../utilities/useAnnouncement';
-import { useDoubleTapGuard } from '../../../utilities/useDoubleTapGuard';
 import ActionButton from '../../ActionButton';
 import MutedText from '../../MutedText';
 import { useEditor } from '../useEditor';
@@ -29,7 +28,6 @@ export default function PlanReview({ suggestion: { request, plan, rationale }, o
     const changes = listParamChanges(edit.params, plan);
     const enabledCount = listParamChanges(edit.params, params).length;
     useAnnouncement(rationale);
-    useDoubleTapGuard();
 
     // `edit` is a dependency because an undo or redo ends the preview.
     useEffect(() => {

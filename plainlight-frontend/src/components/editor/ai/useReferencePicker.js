@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useNotice } from '../../../utilities/useNotice';
 import { getUserMessage } from '../../../utilities/UserError';
 import { useServices } from '../../../utilities/useServices';
+import { useSingleFlight } from '../../../utilities/useSingleFlight';
 
 /** Returns `pickReference()`. The picked file is kept for a retry until the next pick or the unmount. */
 export function useReferencePicker(onPick) {
@@ -19,7 +20,7 @@ export function useReferencePicker(onPick) {
         };
     }, [externalFiles, referenceUri]);
 
-    return async function pickReference() {
+    return useSingleFlight(async () => {
         try {
             const [pickedFile] = await photoPicker.pickPhotos({ multiple: false });
             if (pickedFile) {
@@ -29,5 +30,5 @@ export function useReferencePicker(onPick) {
         } catch (error) {
             showNotice(getUserMessage(error, "Couldn't open your photos. Please try again."));
         }
-    };
+    });
 }

@@ -7,6 +7,7 @@ import { useMenu } from '../../../utilities/useMenu';
 import { useNotice } from '../../../utilities/useNotice';
 import { getUserMessage } from '../../../utilities/UserError';
 import { useServices } from '../../../utilities/useServices';
+import { useSingleFlight } from '../../../utilities/useSingleFlight';
 import PresetFormSheet from './PresetFormSheet';
 import PresetImportSheet from './PresetImportSheet';
 
@@ -21,6 +22,12 @@ export function useUserPresetActions() {
     const closeSheet = () => setSheet(null);
     const showFailure = (error) => showNotice(getUserMessage(error));
 
+    // The new preset's tile may be outside the visible part of the row.
+    async function createPreset(name, params) {
+        const preset = await dispatch(savePreset({ name, params }));
+        showNotice(`Added ${preset.name} to your presets`);
+    }
+
     function openSaveSheet(params) {
         const changedGroups = listChangedGroups(params);
         if (changedGroups.length === 0) {
@@ -31,7 +38,7 @@ export function useUserPresetActions() {
             <PresetFormSheet
                 title="New preset"
                 defaultValues={{ name: '', groups: changedGroups }}
-                onSubmit={({ name, groups }) => dispatch(savePreset({ name, params: pickGroups(params, groups) }))}
+                onSubmit={({ name, groups }) => createPreset(name, pickGroups(params, groups))}
                 onDismiss={closeSheet}
             />,
         );
@@ -82,5 +89,7 @@ export function useUserPresetActions() {
         ]);
     }
 
-    return { openSaveSheet, openImportPicker: () => importPickedFiles().catch(showFailure), openPresetMenu, sheet };
+    const openImportPicker = useSingleFlight(() => importPickedFiles().catch(showFailure));
+
+    return { openSaveSheet, openImportPicker, openPresetMenu, sheet };
 }
