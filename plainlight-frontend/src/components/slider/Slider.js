@@ -44,37 +44,41 @@ export default function Slider({
             adjustableValue.commitValue(tappedValue);
         }
     });
-    const composedGesture = useMemo(
-        () => Gesture.Exclusive(gesture, createTapGesture(1, handleTap)),
+    // GestureDetector reconfigures its native handlers whenever it renders, and the slider renders for every value.
+    const touchArea = useMemo(
+        () => (
+            <GestureDetector gesture={Gesture.Exclusive(gesture, createTapGesture(1, handleTap))} touchAction="pan-y">
+                <View style={StyleSheet.absoluteFill} />
+            </GestureDetector>
+        ),
         [gesture, handleTap],
     );
 
     return (
-        <GestureDetector gesture={composedGesture} touchAction="pan-y">
-            <View {...adjustableValue.accessibilityProps} style={styles.slider} onLayout={handleLayout}>
-                <View style={styles.captions}>
-                    <Text variant="bodyMedium" style={sharedStyles.fill}>
-                        {label}
-                    </Text>
-                    <Text variant="labelLarge" style={[styles.valueText, isChanged && styles.changedValueText]}>
-                        {adjustableValue.valueText}
-                    </Text>
-                </View>
-                <View style={styles.trackArea}>
-                    {width > 0 && (
-                        <SliderTrack
-                            animatedValue={animatedValue}
-                            isDragging={isDragging}
-                            min={min}
-                            max={max}
-                            fillOrigin={fillOrigin}
-                            travel={travel}
-                            colors={trackColors}
-                        />
-                    )}
-                </View>
+        <View {...adjustableValue.accessibilityProps} style={styles.slider} onLayout={handleLayout}>
+            <View style={styles.captions}>
+                <Text variant="bodyMedium" style={sharedStyles.fill}>
+                    {label}
+                </Text>
+                <Text variant="labelLarge" style={[styles.valueText, isChanged && styles.changedValueText]}>
+                    {adjustableValue.valueText}
+                </Text>
             </View>
-        </GestureDetector>
+            <View style={styles.trackArea}>
+                {width > 0 && (
+                    <SliderTrack
+                        animatedValue={animatedValue}
+                        isDragging={isDragging}
+                        min={min}
+                        max={max}
+                        fillOrigin={fillOrigin}
+                        travel={travel}
+                        colors={trackColors}
+                    />
+                )}
+            </View>
+            {touchArea}
+        </View>
     );
 }
 
