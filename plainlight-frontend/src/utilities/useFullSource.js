@@ -1,8 +1,6 @@
 import { usePhotoSource } from './usePhotoSource';
 
-const openFullSource = (decoder, photo) => decoder.openFullSource(photo);
-
 /** Returns `{source, error}` for `photo` at full size, which is costly. Without a `photo` it loads nothing. */
 export function useFullSource(photo) {
-    return usePhotoSource(photo?.id, openFullSource);
+    return usePhotoSource(photo?.id, 'openFullSource');
 }

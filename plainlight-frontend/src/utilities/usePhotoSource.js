@@ -1,13 +1,17 @@
 import { useEffect, useState } from 'react';
+import { createSourceCache } from './createSourceCache';
 import { useServices } from './useServices';
 
 const LOADING = { source: null, error: null };
 
+// The Editor takes over the source of Photo detail, and so neither decodes nor analyzes the photo again.
+const acquireSource = createSourceCache();
+
 /**
- * Returns `{source, error}`, both null while loading, and disposes `source` when it is no longer returned.
- * `openSource(decoder, photo)` must keep its identity between renders.
+ * Returns `{source, error}` from `decoder[methodName](photo)`, both null while loading. It releases `source` when
+ * that is no longer returned.
  */
-export function usePhotoSource(photoId, openSource) {
+export function usePhotoSource(photoId, methodName) {
     const { decoder, engine, library } = useServices();
     const [result, setResult] = useState(LOADING);
 
@@ -16,13 +20,12 @@ export function usePhotoSource(photoId, openSource) {
             return undefined;
         }
         let isCurrent = true;
-        const resultPromise = library
-            .waitUntilReady(photoId)
-            .then((photo) => openSource(decoder, photo))
-            .then(
-                (source) => ({ photoId, source, error: null }),
-                (error) => ({ photoId, source: null, error }),
-            );
+        const openSource = async () => decoder[methodName](await library.waitUntilReady(photoId));
+        const { sourcePromise, releaseSource } = acquireSource(`${methodName} ${photoId}`, openSource);
+        const resultPromise = sourcePromise.then(
+            (source) => ({ photoId, source, error: null }),
+            (error) => ({ photoId, source: null, error }),
+        );
         resultPromise.then(async (loadedResult) => {
             // Decoding can finish in the background, and a source's first frame builds its maps on the GPU.
             await engine.waitUntilAvailable();
@@ -33,9 +36,9 @@ export function usePhotoSource(photoId, openSource) {
         return () => {
             isCurrent = false;
             setResult(LOADING);
-            resultPromise.then(({ source }) => source?.dispose());
+            releaseSource();
         };
-    }, [decoder, engine, library, openSource, photoId]);
+    }, [decoder, engine, library, methodName, photoId]);
 
     return result.photoId === photoId ? result : LOADING;
 }

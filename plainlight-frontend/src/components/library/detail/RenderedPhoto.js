@@ -36,7 +36,9 @@ export default function RenderedPhoto({ photo, placeholder, viewport, showsOrigi
             {/* Stays beneath the canvas, which is transparent until its first frame. */}
             <View style={StyleSheet.absoluteFill}>{placeholder}</View>
             {isReady && <PhotoCanvas source={source} edit={edit} width={size.width} height={size.height} />}
-            {isReady && zoomState && <ZoomDetail photo={photo} edit={edit} size={size} zoomState={zoomState} />}
+            {isReady && zoomState && (
+                <ZoomDetail photo={photo} workingSource={source} edit={edit} size={size} zoomState={zoomState} />
+            )}
         </View>
     );
 }

@@ -5,7 +5,7 @@ import { useFullSource } from '../../../utilities/useFullSource';
 import PhotoCanvas from '../../PhotoCanvas';
 
 /** Redraws the part in view from the original. It is scaled against the zoom, so its pixels are the screen's. */
-export default function ZoomDetail({ photo, edit, size, zoomState }) {
+export default function ZoomDetail({ photo, workingSource, edit, size, zoomState }) {
     const { source } = useFullSource(photo);
     if (!source) {
         return null;
@@ -22,7 +22,14 @@ export default function ZoomDetail({ photo, edit, size, zoomState }) {
     };
     return (
         <View testID="zoom-detail" style={[styles.detail, frame, position]}>
-            <PhotoCanvas source={source} edit={edit} region={region} width={frame.width} height={frame.height} />
+            <PhotoCanvas
+                source={source}
+                analysisSource={workingSource}
+                edit={edit}
+                region={region}
+                width={frame.width}
+                height={frame.height}
+            />
         </View>
     );
 }
