@@ -24,7 +24,7 @@ export default function PresetsPanel() {
     );
 
     return (
-        <ScrollView>
+        <ScrollView contentContainerStyle={styles.content}>
             <PresetPicker
                 source={source}
                 edit={edit}
@@ -59,5 +59,6 @@ export default function PresetsPanel() {
 }
 
 const styles = StyleSheet.create({
-    strength: { paddingHorizontal: 10 },
+    content: { flexGrow: 1 },
+    strength: { flexGrow: 1, maxHeight: 104, justifyContent: 'center', paddingHorizontal: 12 },
 });
