@@ -5,7 +5,7 @@ module.exports = defineConfig({
     testDir: 'test',
     testMatch: '*.spec.js',
     globalSetup: './test/support/serveBuild.js',
-    // WebGL runs in software here, and one browser already uses every core.
+    // Without a GPU, WebGL runs in software, and one browser already uses every core.
     workers: 1,
     timeout: 180_000,
     expect: { timeout: 30_000 },

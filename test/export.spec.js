@@ -1,7 +1,7 @@
 import { load as loadTags } from 'exifreader';
 import sharp from 'sharp';
 import { getButton, getOption } from './support/controls';
-import { collectDownloads, submitSheet } from './support/exports';
+import { collectDownloads, exportWithOneTap, submitSheet } from './support/exports';
 import { expect, test } from './support/fixtures';
 import { createJpeg, importPhotos, openFirstPhoto, openLibrary, selectAllPhotos } from './support/photos';
 import { decodePixels, expectColor } from './support/pixels';
@@ -19,11 +19,6 @@ async function openPhoto(page, file) {
     await page.goto('/');
     await importPhotos(page, [file]);
     await openFirstPhoto(page);
-}
-
-async function exportWithOneTap(page, buttonName) {
-    const [file] = await collectDownloads(page, () => getButton(page, buttonName).click());
-    return file;
 }
 
 function readLatitude({ buffer }) {
@@ -107,7 +102,7 @@ test('a denied permission is explained, with a way to the system settings', asyn
     });
     await getButton(page, 'Save').click();
     await expect(page.getByText("Plainlight isn't allowed to add to your photo library.")).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
+    await expect(getButton(page, 'Settings')).toBeVisible();
 });
 
 test('a double tap on Save does not cancel the export', async ({ page }) => {

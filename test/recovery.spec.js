@@ -1,7 +1,9 @@
 import { openCamera, takePhoto } from './support/camera';
 import { getButton } from './support/controls';
+import { collectDownloads } from './support/exports';
 import { expect, test } from './support/fixtures';
-import { createJpeg, importPhotos, openLibrary } from './support/photos';
+import { launchWithPhoto } from './support/launch';
+import { openLibrary } from './support/photos';
 import { runQuery } from './support/storage';
 
 /** Waits for the only photo's thumbnail, and then merges `changes` into its record. */
@@ -11,8 +13,7 @@ async function patchRecord(page, changes) {
 }
 
 test('a quarantined file is shared only after a warning', async ({ page }) => {
-    await page.goto('/');
-    await importPhotos(page, [await createJpeg()]);
+    await launchWithPhoto(page);
     await patchRecord(page, { state: 'quarantined', quarantineReason: 'Damaged.' });
     await page.reload();
     await openLibrary(page);
@@ -20,16 +21,14 @@ test('a quarantined file is shared only after a warning', async ({ page }) => {
     await getButton(page, 'Share original').click();
     await expect(page.getByText('it may hold your location')).toBeVisible();
 
-    const downloadPromise = page.waitForEvent('download');
-    await getButton(page, 'Share anyway').click();
-    expect((await downloadPromise).suggestedFilename()).toBe('original.jpg');
+    const [file] = await collectDownloads(page, () => getButton(page, 'Share anyway').click());
+    expect(file.name).toBe('original.jpg');
 });
 
 test('a launch completes an interrupted save to the system library', async ({ page }) => {
     await openCamera(page);
     await takePhoto(page);
     await patchRecord(page, { isSystemSavePending: true });
-    const downloadPromise = page.waitForEvent('download');
-    await page.reload();
-    expect((await downloadPromise).suggestedFilename()).toMatch(/^Plainlight_.*\.jpg$/);
+    const [file] = await collectDownloads(page, () => page.reload());
+    expect(file.name).toMatch(/^Plainlight_.*\.jpg$/);
 });

@@ -1,6 +1,7 @@
 import { chooseMenuItem, getButton, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { createJpeg, deleteAllPhotos, getThumbnails, importPhotos, openLibrary } from './support/photos';
+import { launchWithPhoto } from './support/launch';
+import { deleteAllPhotos, getThumbnails, openLibrary } from './support/photos';
 import { listPhotoIds, runQuery } from './support/storage';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
@@ -17,8 +18,7 @@ function openRecycleBin(page) {
 }
 
 test.beforeEach(async ({ page }) => {
-    await page.goto('/');
-    await importPhotos(page, [await createJpeg()]);
+    await launchWithPhoto(page);
     await expect(getThumbnails(page).locator('img')).toBeVisible();
     await deleteAllPhotos(page);
 });

@@ -15,7 +15,7 @@ function createSynchronousEncoder(Skia) {
     return { createTarget, encodeImage };
 }
 
-/** Returns the real engine on CanvasKit's CPU backend, with helpers that draw a source and read a render. */
+/** Returns the real engine on CanvasKit's CPU backend, with functions that draw a source and read a render. */
 export async function createTestEngine() {
     const Skia = await loadSkia();
     const imageEncoder = createSynchronousEncoder(Skia);

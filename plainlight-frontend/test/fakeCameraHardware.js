@@ -78,10 +78,8 @@ function createPhotoOutput({ containerFormat }) {
     return {
         async capturePhotoToFile(settings, callbacks) {
             const { supportsHeif, supportsRaw } = hardware.device.traits;
-            if (
-                !callbacks ||
-                !{ jpeg: true, heic: supportsHeif, dng: supportsRaw && hardware.zoom === 1 }[containerFormat]
-            ) {
+            const supportByFormat = { jpeg: true, heic: supportsHeif, dng: supportsRaw && hardware.zoom === 1 };
+            if (!callbacks || !supportByFormat[containerFormat]) {
                 throw new Error(`Cannot capture ${containerFormat} on ${hardware.device.id} at zoom ${hardware.zoom}`);
             }
             hardware.photo = { ...settings, containerFormat, orientation: this.outputOrientation };

@@ -22,6 +22,6 @@ export const cameras = {
 
     // A page cannot open the browser's settings.
     async openSettings() {
-        alert('Change this site’s permissions from the icon in the address bar, then reload the page.');
+        alert("Change this site's permissions from the icon in the address bar, then reload the page.");
     },
 };

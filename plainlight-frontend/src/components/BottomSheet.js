@@ -12,7 +12,7 @@ import IconAction from './IconAction';
 /** A modal panel, shown while mounted. It is not a native modal, so a share sheet or picker can open as it closes. */
 export default function BottomSheet({ title, onDismiss, closesOnBackdrop = true, footer, children }) {
     const theme = useTheme();
-    // Chips and secondary buttons are white on a light screen, which is also the sheet's own colour.
+    // Chips and secondary buttons are white on a light screen, which is also the sheet's own color.
     const colors = { ...theme.colors, secondaryContainer: theme.colors.surfaceVariant };
     const insets = useSafeAreaInsets();
     const showNotice = useNotice();

@@ -20,10 +20,11 @@ export default function DoubleTapGuard({ children }) {
     }, []);
 
     useEffect(() => {
-        if (blockedStrip) {
-            const timer = setTimeout(() => setBlockedStrip(null), DOUBLE_TAP_TIMEOUT_MS);
-            return () => clearTimeout(timer);
+        if (!blockedStrip) {
+            return undefined;
         }
+        const timeoutId = setTimeout(() => setBlockedStrip(null), DOUBLE_TAP_TIMEOUT_MS);
+        return () => clearTimeout(timeoutId);
     }, [blockedStrip]);
 
     function recordTouch({ nativeEvent }) {

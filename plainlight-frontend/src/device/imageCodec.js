@@ -41,7 +41,8 @@ async function saveImage(uriOrImage, { format, quality = 100 }) {
     return file.bytes().finally(() => file.delete());
 }
 
-// The manipulator's own resize decodes the whole photo first, and aliases on Android. expo-image subsamples in the codec.
+// The manipulator's own resize decodes the whole photo first, and aliases on Android.
+// expo-image subsamples in the codec.
 async function loadAndSaveImage(uri, options) {
     const sizeLimit = options.longEdge ? { maxWidth: options.longEdge, maxHeight: options.longEdge } : {};
     const image = await Image.loadAsync({ uri }, sizeLimit);

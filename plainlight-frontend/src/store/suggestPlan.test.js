@@ -58,12 +58,8 @@ test('a request that times out is recorded as failed', async () => {
 test("an imitation is fitted even if the model's plan is empty", async () => {
     const request = { kind: 'imitate', onProgress: () => {} };
     const { plan } = await runSuggestPlan(async () => ({ plan: {}, rationale: '' }), request);
-    const [red, , blue] = testEngine
-        .renderEdit(
-            testEngine.drawSource(SIZE, () => 128),
-            { params: plan },
-        )
-        .getColor(0, 0);
+    const graySource = testEngine.drawSource(SIZE, () => 128);
+    const [red, , blue] = testEngine.renderEdit(graySource, { params: plan }).getColor(0, 0);
     expect(red - blue).toBeGreaterThan(25);
 });
 

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 
-/** Calls `loadValue` whenever its identity changes. Returns the last `{value, error}`; both are null until the first. */
+/**
+ * Calls `loadValue` whenever its identity changes. Returns the last `{value, error}`; both are null until the first.
+ */
 export function useAsyncValue(loadValue) {
     const [result, setResult] = useState({ value: null, error: null });
 

@@ -32,10 +32,15 @@ export async function loadEntry() {
     require('../../index');
 }
 
+function listBareStrings(node) {
+    if (typeof node === 'string') {
+        return [node];
+    }
+    return node.type === 'Text' ? [] : node.children.flatMap(listBareStrings);
+}
+
 // The native renderer rejects such a string, but the test renderer and a browser accept it.
 function expectNoStringOutsideText() {
-    const listBareStrings = (node) =>
-        typeof node === 'string' ? [node] : node.type === 'Text' ? [] : node.children.flatMap(listBareStrings);
     expect(listBareStrings(screen.root)).toEqual([]);
 }
 

@@ -1,11 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
-import { Linking } from 'react-native';
 import { isAbortError } from '../../utilities/abort';
 import { useNotice } from '../../utilities/useNotice';
+import { useServices } from '../../utilities/useServices';
 import ProgressSheet from '../ProgressSheet';
 import { describeFailure, getProgressTitle } from './exportMessages';
-
-const OPEN_SETTINGS_ACTION = { label: 'Settings', onPress: () => Linking.openSettings() };
 
 function describeProgress({ progress, jobCount }) {
     return jobCount > 1 ? `Photo ${Math.min(jobCount, Math.floor(progress * jobCount) + 1)} of ${jobCount}` : null;
@@ -13,6 +11,7 @@ function describeProgress({ progress, jobCount }) {
 
 /** Runs one task at a time behind `progressSheet`, reports its failure, and cancels it when the screen closes. */
 export function useExportTask() {
+    const { cameras } = useServices();
     const showNotice = useNotice();
     const controllerRef = useRef(null);
     const [status, setStatus] = useState(null);
@@ -39,7 +38,8 @@ export function useExportTask() {
             await task({ signal: controller.signal, onProgress, onReady: finishTask });
         } catch (error) {
             if (!isAbortError(error)) {
-                const action = error.code === 'permission-denied' ? OPEN_SETTINGS_ACTION : undefined;
+                const settingsAction = { label: 'Settings', onPress: () => cameras.openSettings() };
+                const action = error.code === 'permission-denied' ? settingsAction : undefined;
                 showNotice(describeFailure(destination, error), action);
             }
         } finally {

@@ -9,7 +9,9 @@ import { measureExtremes, measureTones } from './tone/measureTones';
 const FIT_LONG_EDGE = 80;
 /** Street lamps and glints are small, and a coarser sample would average them away. */
 const EXTREMES_LONG_EDGE = 224;
-/** `cost` is the tone error, in levels, that one unit must remove. The bounds stop sliders from cancelling each other. */
+/**
+ * `cost` is the tone error, in levels, that one unit must remove. The bounds stop sliders from cancelling each other.
+ */
 const SLIDERS = [
     { path: 'exposure', min: -1, max: 2.5, cost: 1.5 },
     { path: 'contrast', min: -10, max: 70, cost: 0.1 },

@@ -24,7 +24,9 @@ function createLine(text, mm, position) {
     return { type: 'text', text, align: 'left', ...style, ...position };
 }
 
-/** Returns the data track of a DX edge barcode: start pattern, product code, half-frame number, parity, stop pattern. */
+/**
+ * Returns the data track of a DX edge barcode: start pattern, product code, half-frame number, parity, stop pattern.
+ */
 function encodeDataTrack(halfFrameNumber) {
     const data = `101001101100${(halfFrameNumber % 128).toString(2).padStart(7, '0')}0`;
     const parity = data.replaceAll('0', '').length % 2;

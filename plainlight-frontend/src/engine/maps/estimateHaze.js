@@ -15,7 +15,9 @@ function findQuantile(histogram, pixelCount, quantile) {
     return level;
 }
 
-/** Returns `airlight`, the encoded RGB of the haze, and `darkFloor`, the level that it lifts black to. Both are 0..1. */
+/**
+ * Returns `airlight`, the encoded RGB of the haze, and `darkFloor`, the level that it lifts black to. Both are 0..1.
+ */
 export function estimateHaze({ pixels, width, height }) {
     const getDarkChannel = (offset) => Math.min(pixels[offset], pixels[offset + 1], pixels[offset + 2]);
     const histogram = new Uint32Array(256);

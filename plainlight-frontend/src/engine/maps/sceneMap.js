@@ -9,7 +9,9 @@ import { estimateHaze } from './estimateHaze';
 const THUMBNAIL_LONG_EDGE = 192;
 const GRID_LONG_EDGE = 32;
 
-/** Returns the large-scale analysis of `source`: `{image, gridSize}` of its bilateral grid, `airlight` and `darkFloor`. */
+/**
+ * Returns the large-scale analysis of `source`: `{image, gridSize}` of its bilateral grid, `airlight` and `darkFloor`.
+ */
 export function loadSceneMap(gpu, source) {
     return loadMap(source, 'scene', function* buildMap() {
         const thumbnail = yield* renderPassPixels(

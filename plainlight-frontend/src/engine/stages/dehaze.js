@@ -30,7 +30,8 @@ export const dehaze = {
         uniform float localHaze;`,
     body: `
         float haze = globalHaze + localHaze * readGrid(gridPoint, ${GRID_LAYERS.darkChannel});
-        // No pixel holds more haze than its darkest channel. The smooth limit is tighter in shadows, to keep their detail.
+        // No pixel holds more haze than its darkest channel.
+        // The smooth limit is tighter in shadows, to keep their detail.
         float darkChannel = max(mix(getChannelRange(color).x, getLuma(color), 0.15), 0.002);
         float excess = max(haze, 0) / (darkChannel * (0.76 + 0.6 * darkChannel));
         haze *= inversesqrt(sqrt(1 + excess * excess * excess * excess));

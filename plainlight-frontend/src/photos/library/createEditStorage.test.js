@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 async function readThumbnailLevel({ thumbnailPath }) {
-    return (await sharp(device.contents.get(thumbnailPath)).greyscale().raw().toBuffer())[0];
+    return (await sharp(device.contents.get(thumbnailPath)).grayscale().raw().toBuffer())[0];
 }
 
 test('a saved stack is the same after a relaunch', async () => {

@@ -65,7 +65,9 @@ export function parseLocation(tags) {
     return isKnown ? { lat, lon } : { lat: null, lon: null };
 }
 
-/** Returns the Photo fields that a file declares. Throws a UserError if it is empty, truncated, oversized or foreign. */
+/**
+ * Returns the Photo fields that a file declares. Throws a UserError if it is empty, truncated, oversized or foreign.
+ */
 export function inspectPhoto(bytes) {
     assertFileSize(bytes.length);
     const { format, width, height, tags } = readHeader(bytes);

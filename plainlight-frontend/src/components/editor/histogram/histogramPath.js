@@ -1,6 +1,8 @@
 export const CHANNEL_COLORS = { r: '#FF5C5C', g: '#52D976', b: '#5C9BFF' };
 
-/** Returns the count that fills the plot's height. It skips the end bins, whose clipped pixels would flatten the rest. */
+/**
+ * Returns the count that fills the plot's height. It skips the end bins, whose clipped pixels would flatten the rest.
+ */
 export function getPeakCount(...channelCounts) {
     return Math.max(1, ...channelCounts.flatMap((counts) => Array.from(counts).slice(1, -1)));
 }

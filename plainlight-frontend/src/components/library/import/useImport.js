@@ -6,6 +6,7 @@ import { formatCount } from '../../../utilities/formatCount';
 import { useNotice } from '../../../utilities/useNotice';
 import { getUserMessage } from '../../../utilities/UserError';
 import { useServices } from '../../../utilities/useServices';
+import { useSingleFlight } from '../../../utilities/useSingleFlight';
 import ProgressSheet from '../../ProgressSheet';
 import ImportSummarySheet from './ImportSummarySheet';
 
@@ -33,17 +34,13 @@ export function useImport({ onImported }) {
         }
     }
 
-    async function startImport() {
-        if (controllerRef.current) {
-            return;
-        }
+    const startImport = useSingleFlight(async () => {
         controllerRef.current = new AbortController();
         await importPickedFiles(controllerRef.current.signal).catch((error) =>
             showNotice(getUserMessage(error, "Couldn't get those photos. Please try again.")),
         );
-        controllerRef.current = null;
         setProgress(null);
-    }
+    });
 
     const importSheets = (
         <>

@@ -27,7 +27,9 @@ function listCurvePenalties(points, { slopeWeight, curvatureWeight, endPointWeig
     ];
 }
 
-/** Returns the residuals that keep a look's sliders small and its curves smooth. They grow with `regularization` (0..1). */
+/**
+ * Returns the residuals that keep a look's sliders small and its curves smooth. They grow with `regularization` (0..1).
+ */
 export function listLookPenalties({ temperature, tint, saturation, vibrance, hsl, curves }, regularization) {
     const weights = mapValues(WEIGHT_RANGES, ([min, max]) => min * (max / min) ** regularization);
     const endPointWeight = weights.endPointOffset;

@@ -27,7 +27,9 @@ function buildHistograms(pixels, pixelWeights) {
     return histograms;
 }
 
-/** Returns the mean of each quantile interval, scaled so that its square counts in proportion to the interval's mass. */
+/**
+ * Returns the mean of each quantile interval, scaled so that its square counts in proportion to the interval's mass.
+ */
 function measureIntervals(histogram) {
     const lastBin = histogram.length - 1;
     const values = [];

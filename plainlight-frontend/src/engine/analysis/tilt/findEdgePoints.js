@@ -7,7 +7,9 @@ const MIN_GRADIENT = 2;
 const HALF_WEIGHT_GRADIENT = 4;
 const MAX_SLOPE = 0.5;
 
-/** Returns the gradient at each pixel of one cross-section, averaged over five pixels so that faint edges exceed noise. */
+/**
+ * Returns the gradient at each pixel of one cross-section, averaged over five pixels so that faint edges exceed noise.
+ */
 function computeCrossGradients(luma, along, { alongStride, acrossSize, acrossStride }) {
     const means = new Float32Array(acrossSize);
     for (let across = 0, index = along * alongStride; across < acrossSize; across++, index += acrossStride) {
