@@ -21,13 +21,27 @@ const IOS_LENSES = ['ultra-wide-angle', 'wide-angle', 'telephoto'].map((type) =>
     type,
     traits: { supportsHeif: true, supportsRaw: type !== 'ultra-wide-angle' },
 }));
-const ANDROID_TRAITS = { supportsHeif: false, supportsRaw: false, exposureStep: 0.1, focal35Mm: 25, lensFocals35Mm: [] };
+const ANDROID_TRAITS = {
+    supportsHeif: false,
+    supportsRaw: false,
+    exposureStep: 0.1,
+    focal35Mm: 25,
+    lensFocals35Mm: [],
+};
 
 /** The devices of a three-lens phone as VisionCamera reports them, each with the local module's `traits`. */
 export const FAKE_CAMERA_DEVICES = {
     ios: [
         ...IOS_LENSES,
-        { ...BASE_DEVICE, id: 'multi-lens', type: 'triple', isVirtualDevice: true, physicalDevices: IOS_LENSES, zoomLensSwitchFactors: [2, 6], traits: { supportsHeif: true, supportsRaw: false } },
+        {
+            ...BASE_DEVICE,
+            id: 'multi-lens',
+            type: 'triple',
+            isVirtualDevice: true,
+            physicalDevices: IOS_LENSES,
+            zoomLensSwitchFactors: [2, 6],
+            traits: { supportsHeif: true, supportsRaw: false },
+        },
         { ...FRONT_DEVICE, traits: { supportsHeif: true, supportsRaw: false } },
     ],
     android: [
