@@ -1,4 +1,4 @@
-import { PASS_HEADER } from './gpu/passes';
+import { buildPassHeader } from './gpu/passes';
 import { PIPELINE } from './pipeline';
 import { SHADER_LIBRARY } from './shaderLibrary';
 import { areaSampling } from './stages/sampling';
@@ -17,8 +17,8 @@ function makeSwitchable(stage) {
 }
 
 /** Returns the SkSL that runs `stages` in one pass. Surfaces are 8-bit, so a second pass would lose precision. */
-export function composeShader(stages) {
-    return `${PASS_HEADER}
+export function composeShader(stages, { isOpaque = false } = {}) {
+    return `${buildPassHeader({ isOpaque })}
         ${SHADER_LIBRARY}
         uniform float3 photoMatrix[2];
         ${stages.map((stage) => stage.declarations ?? '').join('\n')}

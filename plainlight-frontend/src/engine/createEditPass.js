@@ -7,7 +7,7 @@ import {
     getOutputToSourceMatrix,
     splitRotation,
 } from './geometry';
-import { getImageSize } from './gpu/rasterImages';
+import { getImageSize, isOpaqueImage } from './gpu/rasterImages';
 import { scaleProgress } from './gpu/steps';
 import { loadReducedImage } from './maps/reducedImage';
 import { getUprightToStoredMatrix } from './orientation';
@@ -96,7 +96,7 @@ export function* createEditPass(gpu, source, edit, options) {
 
     return {
         ...size,
-        sksl: variant === 'switchable' ? SWITCHABLE_SKSL : composeShader(stages),
+        sksl: variant === 'switchable' ? SWITCHABLE_SKSL : composeShader(stages, { isOpaque: isOpaqueImage(image) }),
         inputs: { ...inputs, photoMatrix },
         image,
         matrix: chainMatrices(

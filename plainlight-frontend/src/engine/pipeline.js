@@ -9,7 +9,7 @@ import { exposure } from './stages/exposure';
 import { gain } from './stages/gain';
 import { grading } from './stages/grading';
 import { grain } from './stages/grain';
-import { gridLookup } from './stages/gridLookup';
+import { gridLookup, rightGridLookup } from './stages/gridLookup';
 import { highlights } from './stages/highlights';
 import { hsl } from './stages/hsl';
 import { neighbors } from './stages/neighbors';
@@ -35,6 +35,7 @@ export const PIPELINE = [
     noiseReduction,
     coarseNoiseReduction,
     gridLookup,
+    rightGridLookup,
     toneBase,
     sharpen,
     texture,

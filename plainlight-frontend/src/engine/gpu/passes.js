@@ -12,24 +12,29 @@ const MAX_SUBSET_EDGE = 1536;
 // Skia reuses a freed texture only for the same size, and would otherwise fill its cache with subsets.
 const SUBSET_SIZE_STEP = 64;
 
-/** The SkSL that every pass starts with. */
-export const PASS_HEADER = `
-    uniform shader linearImage;
-    uniform float2 imageOrigin;
-    uniform float2 imageStepX;
-    uniform float2 imageStepY;
+/** Returns the SkSL that every pass starts with. With `isOpaque`, it skips the alpha arithmetic of every read. */
+export function buildPassHeader({ isOpaque }) {
+    return `
+        uniform shader linearImage;
+        uniform float2 imageOrigin;
+        uniform float2 imageStepX;
+        uniform float2 imageStepY;
 
-    float2 getImagePoint(float2 outputPoint) {
-        return imageOrigin + outputPoint.x * imageStepX + outputPoint.y * imageStepY;
-    }
+        float2 getImagePoint(float2 outputPoint) {
+            return imageOrigin + outputPoint.x * imageStepX + outputPoint.y * imageStepY;
+        }
 
-    float3 flattenOnWhite(float4 premultiplied) {
-        return premultiplied.rgb + (1 - premultiplied.a);
-    }
+        float3 flattenOnWhite(float4 premultiplied) {
+            return ${isOpaque ? 'premultiplied.rgb' : 'premultiplied.rgb + (1 - premultiplied.a)'};
+        }
 
-    float3 readImage(float2 point) {
-        return flattenOnWhite(linearImage.eval(point));
-    }`;
+        float3 readImage(float2 point) {
+            return flattenOnWhite(linearImage.eval(point));
+        }`;
+}
+
+/** The header for any image. */
+export const PASS_HEADER = buildPassHeader({ isOpaque: false });
 
 function fitsTexture(image) {
     return Math.max(image.width(), image.height()) <= MAX_TEXTURE_EDGE;

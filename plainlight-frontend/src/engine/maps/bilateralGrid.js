@@ -7,12 +7,7 @@ import { LUMA_WEIGHTS } from '../shaderLibrary';
 export const LEVEL_COUNT = 13;
 /** The offsets are stored as `128 + OFFSET_SCALE * offset`. */
 export const OFFSET_SCALE = 1000;
-/**
- * The layers, from left to right: the offset from a pixel's luma to its large-scale base, the offset to the base of
- * Clarity, and the mean dark channel of similar pixels nearby.
- */
-export const GRID_LAYERS = { base: 0, clarity: 1, darkChannel: 2 };
-const LAYER_COUNT = Object.keys(GRID_LAYERS).length;
+const LAYER_COUNT = 2;
 
 const BASE_RANGE_SIGMA = 0.16;
 // Quantizing luma to the levels flattens the kernel's center. This restores its slope to about 1.
@@ -76,7 +71,11 @@ function blurCells(values, { width, height }, distance) {
 
 /**
  * Returns the grid of `thumbnail` as RGBA8 pixels, with one slice of `gridSize` per luma level, stacked vertically.
- * Red holds a level's value and green the next level's, so that one bilinear read interpolates on all three axes.
+ * Each slice has two layers side by side, which hold a level's values together with the next level's, so that a
+ * bilinear read interpolates on all three axes:
+ * - Left: the offset from a pixel's luma to its large-scale base (red, green for the next level).
+ * - Right: the offset to the base of Clarity (red, green for the next level).
+ * - Blue: the mean dark channel of similar pixels nearby (left, right for the next level).
  */
 export function computeBilateralGrid(thumbnail, gridSize) {
     const { counts, darkSums } = accumulateHistograms(thumbnail, gridSize);
@@ -89,12 +88,16 @@ export function computeBilateralGrid(thumbnail, gridSize) {
     const sliceByteCount = cellCount * LAYER_COUNT * 4;
     const pixels = new Uint8ClampedArray(sliceByteCount * LEVEL_COUNT).fill(255);
 
-    function writeValue(cell, level, layer, value) {
-        const x = (cell % gridSize.width) + layer * gridSize.width;
-        const offset = level * sliceByteCount + (Math.floor(cell / gridSize.width) * width + x) * 4;
-        pixels[offset] = value;
+    function writeValues(cell, level, baseOffset, clarityOffset, darkChannel) {
+        const left = level * sliceByteCount + (Math.floor(cell / gridSize.width) * width + (cell % gridSize.width)) * 4;
+        const right = left + gridSize.width * 4;
+        pixels[left] = 128 + OFFSET_SCALE * baseOffset;
+        pixels[right] = 128 + OFFSET_SCALE * clarityOffset;
+        pixels[left + 2] = darkChannel;
         if (level > 0) {
-            pixels[offset - sliceByteCount + 1] = value;
+            pixels[left - sliceByteCount + 1] = pixels[left];
+            pixels[right - sliceByteCount + 1] = pixels[right];
+            pixels[right - sliceByteCount + 2] = darkChannel;
         }
     }
 
@@ -117,9 +120,7 @@ export function computeBilateralGrid(thumbnail, gridSize) {
                 darkSum += wideDarkSums[index] * HAZE_KERNEL[tap];
                 darkWeight += wideCounts[index] * HAZE_KERNEL[tap];
             }
-            writeValue(cell, level, GRID_LAYERS.base, 128 + (OFFSET_SCALE * baseSum) / wideTotal);
-            writeValue(cell, level, GRID_LAYERS.clarity, 128 + (OFFSET_SCALE * claritySum) / nearTotal);
-            writeValue(cell, level, GRID_LAYERS.darkChannel, darkSum / darkWeight);
+            writeValues(cell, level, baseSum / wideTotal, claritySum / nearTotal, darkSum / darkWeight);
         }
     }
     return { pixels: new Uint8Array(pixels.buffer), width, height: gridSize.height * LEVEL_COUNT };

@@ -1,6 +1,5 @@
 // Inverts the haze model, color = mix(scene, airlight, haze). The estimate blends the photo's overall haze with the
 // local dark channel, which alone would also darken skin and white walls. A negative amount adds haze.
-import { GRID_LAYERS } from '../maps/bilateralGrid';
 import { loadSceneMap } from '../maps/sceneMap';
 
 // A dark scene shows no true airlight, and removing a dim one would blow out everything that is brighter.
@@ -29,9 +28,14 @@ export const dehaze = {
         uniform float globalHaze;
         uniform float localHaze;`,
     body: `
+<<<<<<< Updated upstream
         float haze = globalHaze + localHaze * readGrid(gridPoint, ${GRID_LAYERS.darkChannel});
         // No pixel holds more haze than its darkest channel.
         // The smooth limit is tighter in shadows, to keep their detail.
+=======
+        float haze = globalHaze + localHaze * mix(leftGridTexel.b, rightGridTexel.b, gridPoint.z);
+        // No pixel holds more haze than its darkest channel. The smooth limit is tighter in shadows, to keep their detail.
+>>>>>>> Stashed changes
         float darkChannel = max(mix(getChannelRange(color).x, getLuma(color), 0.15), 0.002);
         float excess = max(haze, 0) / (darkChannel * (0.76 + 0.6 * darkChannel));
         haze *= inversesqrt(sqrt(1 + excess * excess * excess * excess));

@@ -6,7 +6,6 @@ export const neighbors = {
     name: 'neighbors',
     isActive: (context) => [noiseReduction, sharpen].some((stage) => stage.isActive(context)),
     getInputs: ({ imagePixelsPerPixel }) => ({ neighborDistance: Math.max(1, imagePixelsPerPixel) }),
-    declarations: 'uniform float neighborDistance;',
     variables: 'float3 left = float3(0), right = float3(0), above = float3(0), below = float3(0);',
     body: `
         left = readNeighbor(imagePoint - float2(neighborDistance, 0));

@@ -1,14 +1,19 @@
-// The first stage reads `color` and defines `readNeighbor`. A render takes the cheapest one that suits its geometry.
+// The first stage reads `color` and declares `readNeighbor` and `neighborDistance`.
+// A render takes the cheapest one that suits its geometry.
 import range from 'lodash/range';
 
 // In output pixels.
 const KERNEL_WIDTH = 3;
-const INTERPOLATED_NEIGHBOR = 'float3 readNeighbor(float2 point) { return readImage(point); }';
+const INTERPOLATED_NEIGHBOR = `
+    uniform float neighborDistance;
+    float3 readNeighbor(float2 point) { return readImage(point); }`;
 
 /** For output pixels that coincide with image pixels. */
 export const exactSampling = {
     name: 'exactSampling',
-    declarations: 'float3 readNeighbor(float2 point) { return readNearestPixel(point); }',
+    declarations: `
+        const float neighborDistance = 1;
+        float3 readNeighbor(float2 point) { return readNearestPixel(point); }`,
     body: 'color = readNearestPixel(imagePoint);',
 };
 

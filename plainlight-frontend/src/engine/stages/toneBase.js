@@ -1,5 +1,4 @@
 // The luma of the area that a pixel belongs to, without its detail. Highlights and Shadows select their zones on it.
-import { GRID_LAYERS } from '../maps/bilateralGrid';
 import { highlights } from './highlights';
 import { shadows } from './shadows';
 
@@ -15,7 +14,7 @@ export const toneBase = {
     declarations: 'uniform float detailStops;',
     variables: 'float baseLuma = 0;',
     body: `
-        float baseOffset = readGridOffset(gridPoint, ${GRID_LAYERS.base});
+        float baseOffset = getGridOffset(leftGridTexel, gridPoint);
         // By luma alone, a vivid red or blue would count as a shadow.
         baseLuma = mix(getLuma(color), getChannelRange(color).y, 0.3) + baseOffset;
         gainStops -= detailStops * baseOffset;`,
