@@ -28,14 +28,9 @@ export const dehaze = {
         uniform float globalHaze;
         uniform float localHaze;`,
     body: `
-<<<<<<< Updated upstream
-        float haze = globalHaze + localHaze * readGrid(gridPoint, ${GRID_LAYERS.darkChannel});
+        float haze = globalHaze + localHaze * mix(leftGridTexel.b, rightGridTexel.b, gridPoint.z);
         // No pixel holds more haze than its darkest channel.
         // The smooth limit is tighter in shadows, to keep their detail.
-=======
-        float haze = globalHaze + localHaze * mix(leftGridTexel.b, rightGridTexel.b, gridPoint.z);
-        // No pixel holds more haze than its darkest channel. The smooth limit is tighter in shadows, to keep their detail.
->>>>>>> Stashed changes
         float darkChannel = max(mix(getChannelRange(color).x, getLuma(color), 0.15), 0.002);
         float excess = max(haze, 0) / (darkChannel * (0.76 + 0.6 * darkChannel));
         haze *= inversesqrt(sqrt(1 + excess * excess * excess * excess));
