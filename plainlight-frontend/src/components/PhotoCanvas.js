@@ -4,7 +4,8 @@ import { useFrameThrottle } from '../utilities/useFrameThrottle';
 import { useServices } from '../utilities/useServices';
 import PictureCanvas from './PictureCanvas';
 
-const PREPARATION_DELAY_MS = 400;
+// Leaves the GPU to the first frame and the preset thumbnails.
+const PREPARATION_DELAY_MS = 1000;
 
 /**
  * Draws `edit` of `source`, filling `width` × `height` points. `region` (`{x, y, w, h}` in fractions of the output)

@@ -5,7 +5,12 @@ import { ProgressBar } from 'react-native-paper';
 export default function ProgressLine({ label, progress }) {
     return (
         <View style={styles.bar}>
-            <ProgressBar aria-label={label} progress={progress} style={styles.bar} />
+            <ProgressBar
+                aria-label={label}
+                aria-valuenow={Math.round(progress * 100)}
+                progress={progress}
+                style={styles.bar}
+            />
         </View>
     );
 }
