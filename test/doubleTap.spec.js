@@ -7,6 +7,17 @@ import { createJpeg, importPhotos, openFirstPhoto } from './support/photos';
 // Long enough for the first tap to take effect, as it does between a person's two taps.
 const DOUBLE_TAP_OPTIONS = { delay: 50 };
 
+/** Runs in the page. Taps the center of `button` as soon as an element labeled `label` appears. */
+function scheduleSecondTap(button, label) {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    new MutationObserver((mutations, observer) => {
+        if (document.querySelector(`[aria-label="${label}"]`)) {
+            observer.disconnect();
+            document.elementFromPoint(x + width / 2, y + height / 2).click();
+        }
+    }).observe(document.body, { childList: true, subtree: true });
+}
+
 test.beforeEach(({ page }) => page.goto('/'));
 
 test("a double tap on Camera's thumbnail stays in the Library", async ({ page }) => {
@@ -53,7 +64,8 @@ test.describe('with a photo open', () => {
     }
 
     test('a double tap on Delete deletes one photo', async ({ page }) => {
-        await getButton(page, 'Delete').dblclick(DOUBLE_TAP_OPTIONS);
+        await getButton(page, 'Delete').evaluate(scheduleSecondTap, 'Photo 1 of 2');
+        await getButton(page, 'Delete').click();
         await getButton(page, 'Undo').click();
         await expect(page.getByRole('img', { name: 'Photo 1 of 3' })).toBeVisible();
     });
