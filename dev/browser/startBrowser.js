@@ -9,6 +9,17 @@ function pinCanvasColorSpace() {
     });
 }
 
+// WebGL holds back an offscreen draw until its pixels are read, so the GPU would idle while the engine yields.
+function flushOffscreenDraws() {
+    const { drawArrays } = WebGL2RenderingContext.prototype;
+    WebGL2RenderingContext.prototype.drawArrays = function drawAndFlush(...args) {
+        drawArrays.apply(this, args);
+        if (this.canvas instanceof OffscreenCanvas) {
+            this.flush();
+        }
+    };
+}
+
 async function startFileServer() {
     const { serviceWorker } = navigator;
     await serviceWorker.register('/fileServer.js');
@@ -23,6 +34,7 @@ async function startFileServer() {
 
 export async function startBrowser() {
     pinCanvasColorSpace();
+    flushOffscreenDraws();
     [globalThis.CanvasKit] = await Promise.all([globalThis.CanvasKitInit(), startFileServer(), acquireDatabaseLock()]);
     premultiplyRasterSurfaces();
 
