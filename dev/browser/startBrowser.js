@@ -1,5 +1,6 @@
 import { acquireDatabaseLock } from './acquireDatabaseLock';
 import { premultiplyRasterSurfaces } from './premultiplyRasterSurfaces';
+import { scheduleOffscreenDraws } from './scheduleOffscreenDraws';
 
 // Skia tags its canvas as Display P3 although it draws sRGB values, which oversaturates every photo.
 function pinCanvasColorSpace() {
@@ -7,17 +8,6 @@ function pinCanvasColorSpace() {
         get: () => 'srgb',
         set: () => {},
     });
-}
-
-// WebGL holds back an offscreen draw until its pixels are read, so the GPU would idle while the engine yields.
-function flushOffscreenDraws() {
-    const { drawArrays } = WebGL2RenderingContext.prototype;
-    WebGL2RenderingContext.prototype.drawArrays = function drawAndFlush(...args) {
-        drawArrays.apply(this, args);
-        if (this.canvas instanceof OffscreenCanvas) {
-            this.flush();
-        }
-    };
 }
 
 async function startFileServer() {
@@ -34,7 +24,7 @@ async function startFileServer() {
 
 export async function startBrowser() {
     pinCanvasColorSpace();
-    flushOffscreenDraws();
+    scheduleOffscreenDraws();
     [globalThis.CanvasKit] = await Promise.all([globalThis.CanvasKitInit(), startFileServer(), acquireDatabaseLock()]);
     premultiplyRasterSurfaces();
 
