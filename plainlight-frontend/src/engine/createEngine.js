@@ -21,8 +21,8 @@ function selectVariant({ width, height }) {
     return width * height >= MIN_PIXEL_COUNTS.specialized ? 'specialized' : 'switchable';
 }
 
-function listMappedStages({ params }) {
-    return PIPELINE.filter((stage) => stage.loadMap && stage.isActive({ params }));
+function needsAnalysis({ params }) {
+    return PIPELINE.some((stage) => stage.loadMap && stage.isActive({ params }));
 }
 
 /** Builds the renderer of previews, thumbnails and exports. docs/engine.md describes its interface. */
@@ -73,11 +73,10 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
         }
     }
 
-    /** Builds the maps of `source` that `edit` reads, without blocking the event loop. */
+    /** Builds the maps and the color table that a large render of `edit` reads from `source` as its `analysisSource`. */
     async function analyzeSource(source, edit, options) {
-        for (const stage of listMappedStages(edit)) {
-            await runGpuSteps(stage.loadMap(gpu, source), options);
-        }
+        const size = getOutputSize(source, edit);
+        await runGpuSteps(createEditPass(gpu, source, edit, { size, variant: 'baked' }), options);
     }
 
     /** Builds every map of `source` ahead of its first use, so that no slider frame has to. */
@@ -92,7 +91,7 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
         createSource,
         encodeImage: (image, options) => imageEncoder.encodeImage(image, options),
         enqueue: (task, options) => enqueueJob(() => gpuMonitor.retryIfInterrupted(task, options?.signal), options),
-        needsAnalysis: (edit) => listMappedStages(edit).length > 0,
+        needsAnalysis,
         prepareSource,
         recordPreview: (source, edit, options) => recordPreview(gpu, source, edit, options),
         renderEncoded,

@@ -34,7 +34,7 @@ export function createColorTableStage(stages) {
     return {
         name: 'colorTable',
         getInputs(context) {
-            const image = getLatestImage(context.source, 'color table', context.params, () =>
+            const image = getLatestImage(context.analysisSource, 'color table', context.params, () =>
                 renderTable(stages, context),
             );
             return { colorTable: { image } };
