@@ -46,7 +46,12 @@ async function dragVertically(page, startY, endY) {
     await page.mouse.up();
 }
 
-test.beforeEach(({ page }) => openCamera(page));
+test.beforeEach(async ({ page }) => {
+    await openCamera(page);
+    // The gestures are enabled by an effect that runs after the shutter is. The level appears after those effects.
+    await expect(page.getByRole('img', { name: /^Level:/ })).toBeVisible();
+    await getViewfinder(page).hover();
+});
 
 test('acceptance check 4: a long press shows AE/AF LOCK and fixes the exposure across framings', async ({ page }) => {
     await lockMetering(page);
