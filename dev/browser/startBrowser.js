@@ -1,4 +1,5 @@
 import { acquireDatabaseLock } from './acquireDatabaseLock';
+import { disableOffscreenMipmaps } from './disableOffscreenMipmaps';
 import { premultiplyRasterSurfaces } from './premultiplyRasterSurfaces';
 import { scheduleOffscreenDraws } from './scheduleOffscreenDraws';
 
@@ -27,6 +28,7 @@ export async function startBrowser() {
     scheduleOffscreenDraws();
     [globalThis.CanvasKit] = await Promise.all([globalThis.CanvasKitInit(), startFileServer(), acquireDatabaseLock()]);
     premultiplyRasterSurfaces();
+    disableOffscreenMipmaps();
 
     // Required lazily, because Skia reads the CanvasKit global on import.
     if (new URLSearchParams(location.search).has('lab')) {
