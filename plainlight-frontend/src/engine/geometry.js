@@ -72,6 +72,11 @@ export function chainMatrices(...matrices) {
     ]);
 }
 
+export function invertMatrix([a, b, tx, c, d, ty]) {
+    const determinant = a * d - b * c;
+    return [d, -b, b * ty - d * tx, -c, a, c * tx - a * ty].map((value) => value / determinant);
+}
+
 export function transformPoint([a, b, tx, c, d, ty], { x, y }) {
     return { x: a * x + b * y + tx, y: c * x + d * y + ty };
 }

@@ -1,19 +1,22 @@
+import { invertMatrix } from '../geometry';
 import { FilterMode, MipmapMode, TileMode } from './skiaEnums';
 
 const CHILD_DECLARATION = /uniform shader (\w+);/g;
 const CATMULL_ROM = { b: 0, c: 0.5 };
 
-function createImageShader({ image, filter = 'linear' }) {
+function createImageShader({ image, filter = 'linear', matrix }) {
     if (filter === 'cubic') {
         return image.makeShaderCubic(TileMode.Clamp, TileMode.Clamp, CATMULL_ROM.b, CATMULL_ROM.c);
     }
     const filterMode = filter === 'linear' ? FilterMode.Linear : FilterMode.Nearest;
-    return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None);
+    const localMatrix = matrix && [...invertMatrix(matrix), 0, 0, 1];
+    return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None, localMatrix);
 }
 
 /**
  * Compiles `sksl`. `createShader(inputs)` binds its uniforms by name: a number, an array of numbers, or
- * `{image, filter}` for a child shader. A missing number is 0, and a missing child reads `fallbackImage`.
+ * `{image, filter, matrix?}` for a child shader, where `matrix` maps the evaluated point to pixels of `image`.
+ * A missing number is 0, and a missing child reads `fallbackImage`.
  */
 export function createProgram(Skia, sksl, fallbackImage) {
     const effect = Skia.RuntimeEffect.Make(sksl);
