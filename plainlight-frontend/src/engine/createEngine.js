@@ -8,7 +8,7 @@ import { createGpuMonitor } from './gpu/createGpuMonitor';
 import { renderPassImage, renderPassPixels, renderTiles } from './gpu/passes';
 import { runSteps, runStepsAsync, scaleProgress } from './gpu/steps';
 import { PIPELINE } from './pipeline';
-import { recordPreview } from './preview';
+import { createPreviewPass, recordPreview } from './preview';
 
 // Below these sizes, compiling a program for one edit, or rendering its color table, takes longer than it saves.
 const MIN_PIXEL_COUNTS = { specialized: 300_000, baked: 2_000_000 };
@@ -79,6 +79,11 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
         await runGpuSteps(createEditPass(gpu, source, edit, { size, variant: 'baked' }), options);
     }
 
+    /** Builds the maps that `recordPreview` reads for the same arguments, letting the event loop run meanwhile. */
+    async function preparePreview(source, edit, options) {
+        await runGpuSteps(createPreviewPass(gpu, source, edit, options), options);
+    }
+
     /** Builds every map of `source` ahead of its first use, so that no slider frame has to. */
     function prepareSource(source) {
         if (!source.isDisposed && gpuAccess.isAvailable()) {
@@ -92,6 +97,7 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
         encodeImage: (image, options) => imageEncoder.encodeImage(image, options),
         enqueue: (task, options) => enqueueJob(() => gpuMonitor.retryIfInterrupted(task, options?.signal), options),
         needsAnalysis,
+        preparePreview,
         prepareSource,
         recordPreview: (source, edit, options) => recordPreview(gpu, source, edit, options),
         renderEncoded,

@@ -152,6 +152,17 @@ describe('previews', () => {
         spies.forEach((spy) => expect(spy).not.toHaveBeenCalled());
     });
 
+    test('after preparePreview, recording that preview builds no map', async () => {
+        const source = drawSource(SIZE, getPositionColor);
+        const edit = mergeEdit(DEFAULT_EDIT, { params: { texture: 30 } });
+        const options = { width: 4, height: 3 };
+        await engine.preparePreview(source, edit, options);
+        const preparedMapNames = [...source.maps.keys()];
+        engine.recordPreview(source, edit, options);
+        expect(preparedMapNames).not.toEqual([]);
+        expect([...source.maps.keys()]).toEqual(preparedMapNames);
+    });
+
     test('disposing a source disposes its maps', () => {
         const source = drawSource(SIZE, getPositionColor);
         engine.prepareSource(source);

@@ -16,11 +16,8 @@ function getCachedSubset(Skia, source, pass, rect) {
     return { ...subsetRect, image };
 }
 
-/**
- * Returns an SkPicture of `width` × `height` points that shows `region` of the edited photo in sRGB. It refers only
- * to raster images, so the UI thread can play it on its own GPU context.
- */
-export function recordPreview(gpu, source, edit, { width, height, pixelRatio = 1, region, ...passOptions }) {
+/** Returns `{pass, rect, pixelRatio}`. `rect` is the part of the pass's output that the view shows. */
+export function* createPreviewPass(gpu, source, edit, { width, height, pixelRatio = 1, region, ...passOptions }) {
     const { x, y, w, h } = region ?? FULL_RECT;
     const pixelSize = { width: width * pixelRatio, height: height * pixelRatio };
     const size = { width: pixelSize.width / w, height: pixelSize.height / h };
@@ -31,7 +28,16 @@ export function recordPreview(gpu, source, edit, { width, height, pixelRatio = 1
         width: Math.ceil(pixelSize.width + pixelRatio),
         height: Math.ceil(pixelSize.height + pixelRatio),
     };
-    const pass = runSteps(createEditPass(gpu, source, edit, { ...passOptions, size, variant: 'switchable' }));
+    const pass = yield* createEditPass(gpu, source, edit, { ...passOptions, size, variant: 'switchable' });
+    return { pass, rect, pixelRatio };
+}
+
+/**
+ * Returns an SkPicture of `width` × `height` points that shows `region` of the edited photo in sRGB. It refers only
+ * to raster images, so the UI thread can play it on its own GPU context.
+ */
+export function recordPreview(gpu, source, edit, options) {
+    const { pass, rect, pixelRatio } = runSteps(createPreviewPass(gpu, source, edit, options));
     const shading = bindImage(pass, getCachedSubset(gpu.Skia, source, pass, rect));
 
     const recorder = gpu.Skia.PictureRecorder();
