@@ -1,17 +1,13 @@
 import { useEffect, useState } from 'react';
-import { createSourceCache } from './createSourceCache';
 import { useServices } from './useServices';
 
 const LOADING = { source: null, error: null };
 
-// The Editor takes over the source of Photo detail, and so neither decodes nor analyzes the photo again.
-const acquireSource = createSourceCache();
-
 /**
- * Returns `{source, error}` from `decoder[methodName](photo)`, both null while loading. It releases `source` when
- * that is no longer returned.
+ * Returns `{source, error}` from `openSource(decoder, photo)`, both null while loading. It holds `source` in the cache
+ * of `acquireSource` until that is no longer returned. Both functions must be stable.
  */
-export function usePhotoSource(photoId, methodName) {
+export function usePhotoSource(photoId, { openSource, acquireSource }) {
     const { decoder, engine, library } = useServices();
     const [result, setResult] = useState(LOADING);
 
@@ -20,8 +16,8 @@ export function usePhotoSource(photoId, methodName) {
             return undefined;
         }
         let isCurrent = true;
-        const openSource = async () => decoder[methodName](await library.waitUntilReady(photoId));
-        const { sourcePromise, releaseSource } = acquireSource(`${methodName} ${photoId}`, openSource);
+        const loadSource = async () => openSource(decoder, await library.waitUntilReady(photoId));
+        const { sourcePromise, releaseSource } = acquireSource(photoId, loadSource);
         const resultPromise = sourcePromise.then(
             (source) => ({ photoId, source, error: null }),
             (error) => ({ photoId, source: null, error }),
@@ -38,7 +34,7 @@ export function usePhotoSource(photoId, methodName) {
             setResult(LOADING);
             releaseSource();
         };
-    }, [decoder, engine, library, methodName, photoId]);
+    }, [acquireSource, decoder, engine, library, openSource, photoId]);
 
     return result.photoId === photoId ? result : LOADING;
 }
