@@ -1,10 +1,18 @@
 import get from 'lodash/get.js';
 import isEqual from 'lodash/isEqual.js';
+import isPlainObject from 'lodash/isPlainObject.js';
+import mapValues from 'lodash/mapValues.js';
 import { buildParams, PARAM_TABLE } from './paramTable.js';
 
-/** Returns complete Params: `partial` where it names a value, `base` elsewhere. A curve is replaced whole. */
+/**
+ * Returns the complete Params `base` with the values that `partial` names. A curve is replaced whole. A group that
+ * `partial` omits is shared with `base`, because a drag merges on every frame.
+ */
 export function mergeParams(base, partial) {
-    return buildParams(PARAM_TABLE.map(({ path }) => [path, get(partial, path) ?? get(base, path)]));
+    return mapValues(base, (baseValue, key) => {
+        const value = partial?.[key] ?? baseValue;
+        return value !== baseValue && isPlainObject(baseValue) ? mergeParams(baseValue, value) : value;
+    });
 }
 
 /** Returns the paths that `partial` names, in table order. */

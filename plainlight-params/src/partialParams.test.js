@@ -16,3 +16,11 @@ test('a diff converts either Params into the other', () => {
         }),
     );
 });
+
+test('merging ignores unknown keys', () => {
+    expect(mergeParams(DEFAULT_PARAMS, { sky: 1, hsl: { teal: { h: 5 } } })).toEqual(DEFAULT_PARAMS);
+});
+
+test('merging shares the groups that it does not change', () => {
+    expect(mergeParams(DEFAULT_PARAMS, { exposure: 1 }).hsl).toBe(DEFAULT_PARAMS.hsl);
+});
