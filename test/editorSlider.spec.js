@@ -8,6 +8,8 @@ import { expectSlider, getSlider, readSlider, setSlider } from './support/slider
 const TRACK_CENTER = { x: 0.5, y: 0.7 };
 const TRACK_RIGHT = { x: 0.75, y: 0.7 };
 
+const getExposureText = (page) => getSlider(page, 'Exposure').getByTestId('slider-value');
+
 test.beforeEach(({ page }) => startEditing(page, 'Light'));
 
 test('the photo follows a drag before it is released', async ({ page }) => {
@@ -15,6 +17,19 @@ test('the photo follows a drag before it is released', async ({ page }) => {
 
     await pollPreview(page, PATCHES.gray, ([red]) => red).toBeGreaterThan(180);
     await expect(getButton(page, 'Undo')).toBeDisabled();
+});
+
+test('the number follows a drag before it is released', async ({ page }) => {
+    await startDrag(getSlider(page, 'Exposure'), TRACK_CENTER, TRACK_RIGHT);
+
+    await expect(getExposureText(page)).toHaveValue(/^\+2\.\d\d$/);
+});
+
+test('Undo after a drag restores the number', async ({ page }) => {
+    await dragPointer(getSlider(page, 'Exposure'), TRACK_CENTER, TRACK_RIGHT);
+    await getButton(page, 'Undo').click();
+
+    await expect(getExposureText(page)).toHaveValue('0');
 });
 
 test('a drag is one undo step', async ({ page }) => {

@@ -2,9 +2,11 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from 'react-native-paper';
+import { useAnimatedStyle } from 'react-native-reanimated';
 import { palette, sharedStyles } from '../../styles/theme';
 import { useLayoutSize } from '../../utilities/useLayoutSize';
 import { useStableCallback } from '../../utilities/useStableCallback';
+import AnimatedValueText from './AnimatedValueText';
 import { createTapGesture } from './createTapGesture';
 import SliderTrack, { THUMB_SIZE } from './SliderTrack';
 import { snapToStep } from './snapToStep';
@@ -34,8 +36,15 @@ export default function Slider({
     const unitsPerPoint = (max - min) / travel;
     const range = { min, max, step, defaultValue };
     const adjustableValue = useAdjustableValue({ ...range, label, value, unit, onPreview, onCommit });
-    const { gesture, animatedValue, isDragging } = useSliderGesture(adjustableValue, { ...range, unitsPerPoint });
-    const isChanged = adjustableValue.displayedValue !== defaultValue;
+    const { gesture, animatedValue, renderedValue, isDragging } = useSliderGesture(adjustableValue, {
+        ...range,
+        unitsPerPoint,
+        onPreview,
+    });
+    const { mint, mutedOnDark } = palette;
+    const valueColorStyle = useAnimatedStyle(() => ({
+        color: animatedValue.get() === defaultValue ? mutedOnDark : mint,
+    }));
 
     const handleTap = useStableCallback(({ x, y }) => {
         const tappedValue = snapToStep(min + (x - THUMB_SIZE / 2) * unitsPerPoint, range);
@@ -44,7 +53,7 @@ export default function Slider({
             adjustableValue.commitValue(tappedValue);
         }
     });
-    // GestureDetector reconfigures its native handlers whenever it renders, and the slider renders for every value.
+    // GestureDetector reconfigures its native handlers whenever it renders, and every commit renders every slider.
     const touchArea = useMemo(
         () => (
             <GestureDetector gesture={Gesture.Exclusive(gesture, createTapGesture(1, handleTap))} touchAction="pan-y">
@@ -60,9 +69,15 @@ export default function Slider({
                 <Text variant="bodyMedium" style={sharedStyles.fill}>
                     {label}
                 </Text>
-                <Text variant="labelLarge" style={[styles.valueText, isChanged && styles.changedValueText]}>
-                    {adjustableValue.valueText}
-                </Text>
+                <AnimatedValueText
+                    animatedValue={animatedValue}
+                    value={renderedValue}
+                    min={min}
+                    step={step}
+                    unit={unit}
+                    textAlign="right"
+                    style={valueColorStyle}
+                />
             </View>
             <View style={styles.trackArea}>
                 {width > 0 && (
@@ -85,7 +100,5 @@ export default function Slider({
 const styles = StyleSheet.create({
     slider: { paddingVertical: 5 },
     captions: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: THUMB_SIZE / 2 },
-    valueText: { color: palette.mutedOnDark, fontVariant: ['tabular-nums'] },
-    changedValueText: { color: palette.mint },
     trackArea: { height: 26 },
 });

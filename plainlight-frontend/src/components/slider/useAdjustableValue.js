@@ -28,10 +28,6 @@ export function useAdjustableValue({
     const displayedValue = pendingValue ?? value;
     const valueText = formatParamValue({ min, step, unit }, displayedValue);
 
-    const previewValue = useStableCallback((nextValue) => {
-        setPendingValue(nextValue);
-        onPreview?.(nextValue);
-    });
     const commitValue = useStableCallback((nextValue) => {
         onCommit(nextValue);
         setPendingValue(null);
@@ -53,7 +49,8 @@ export function useAdjustableValue({
             customAction.run();
         } else if (nextValue !== undefined) {
             event.preventDefault();
-            previewValue(nextValue);
+            setPendingValue(nextValue);
+            onPreview?.(nextValue);
         }
     }
 
@@ -89,5 +86,5 @@ export function useAdjustableValue({
         onBlur: commitPendingValue,
     };
 
-    return { displayedValue, valueText, previewValue, commitValue, accessibilityProps };
+    return { displayedValue, valueText, commitValue, accessibilityProps };
 }

@@ -1,5 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
-import { useLayoutEffect, useMemo, useRef } from 'react';
+import debounce from 'lodash/debounce';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -10,6 +11,7 @@ import { snapToStep } from './snapToStep';
 // A touch that travels vertically first belongs to the enclosing list.
 const HORIZONTAL_ACTIVATION_DISTANCE = 5;
 const VERTICAL_FAILURE_DISTANCE = 8;
+const DRAG_PAUSE_MS = 300;
 
 function playHapticTick() {
     // A device without a haptic engine rejects, and the drag works without the tick.
@@ -18,29 +20,32 @@ function playHapticTick() {
 
 /**
  * A relative horizontal drag, and a double tap that resets. `unitsPerPoint` is the value change per point of travel.
- * `animatedValue` follows the finger on the UI thread, however busy the JavaScript thread is.
+ * `animatedValue` follows the finger on the UI thread, however busy the JavaScript thread is. Each move calls
+ * `onPreview(value)`, but React gets a new `renderedValue` only when a drag starts, pauses or ends.
  */
-export function useSliderGesture(adjustableValue, { min, max, step, defaultValue, unitsPerPoint }) {
-    const { displayedValue, previewValue, commitValue } = adjustableValue;
+export function useSliderGesture(adjustableValue, { min, max, step, defaultValue, unitsPerPoint, onPreview }) {
+    const { displayedValue, commitValue } = adjustableValue;
     const animatedValue = useSharedValue(displayedValue);
     const dragOrigin = useSharedValue({ x: 0, value: 0 });
     const isDragging = useSharedValue(false);
 
-    // The JavaScript thread lags behind the finger, so the values that it previews must not be written back.
-    const isPreviewingDragRef = useRef(false);
+    const [draggedValue, setDraggedValue] = useState(null);
+    const renderDraggedValue = useMemo(() => debounce(setDraggedValue, DRAG_PAUSE_MS, { leading: true }), []);
     const previewDrag = useStableCallback((value) => {
-        isPreviewingDragRef.current = true;
-        previewValue(value);
+        renderDraggedValue(value);
+        onPreview?.(value);
     });
     const commitDrag = useStableCallback((value) => {
-        isPreviewingDragRef.current = false;
+        renderDraggedValue.cancel();
         commitValue(value);
+        setDraggedValue(null);
     });
+    // The JavaScript thread lags behind the finger, so the values that it previews must not be written back.
     useLayoutEffect(() => {
-        if (!isPreviewingDragRef.current) {
+        if (draggedValue === null) {
             animatedValue.set(displayedValue);
         }
-    }, [animatedValue, displayedValue]);
+    }, [animatedValue, displayedValue, draggedValue]);
 
     const gesture = useMemo(() => {
         const drag = Gesture.Pan()
@@ -91,5 +96,5 @@ export function useSliderGesture(adjustableValue, { min, max, step, defaultValue
         unitsPerPoint,
     ]);
 
-    return { gesture, animatedValue, isDragging };
+    return { gesture, animatedValue, renderedValue: draggedValue ?? displayedValue, isDragging };
 }

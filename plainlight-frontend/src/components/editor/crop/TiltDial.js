@@ -1,14 +1,14 @@
 import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { Text } from 'react-native-paper';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MAX_TILT_DEG } from '../../../edits/crop/cropGeometry';
 import { palette } from '../../../styles/theme';
+import AnimatedValueText from '../../slider/AnimatedValueText';
 import { useAdjustableValue } from '../../slider/useAdjustableValue';
 import { useSliderGesture } from '../../slider/useSliderGesture';
 
-const TILT_RANGE = { min: -MAX_TILT_DEG, max: MAX_TILT_DEG, step: 0.1, defaultValue: 0 };
+const TILT_RANGE = { min: -MAX_TILT_DEG, max: MAX_TILT_DEG, step: 0.1, defaultValue: 0, unit: '°' };
 const POINTS_PER_DEGREE = 8;
 const TICK_WIDTH = 1;
 
@@ -17,14 +17,14 @@ export default function TiltDial({ value, onPreview, onCommit }) {
     const adjustableValue = useAdjustableValue({
         ...TILT_RANGE,
         label: 'Straighten',
-        unit: '°',
         value,
         onPreview,
         onCommit,
     });
-    const { gesture, animatedValue } = useSliderGesture(adjustableValue, {
+    const { gesture, animatedValue, renderedValue } = useSliderGesture(adjustableValue, {
         ...TILT_RANGE,
         unitsPerPoint: -1 / POINTS_PER_DEGREE,
+        onPreview,
     });
     const rulerStyle = useAnimatedStyle(() => ({
         transform: [{ translateX: -animatedValue.get() * POINTS_PER_DEGREE }],
@@ -33,9 +33,13 @@ export default function TiltDial({ value, onPreview, onCommit }) {
     return (
         <GestureDetector gesture={gesture} touchAction="pan-y">
             <View {...adjustableValue.accessibilityProps} style={styles.dial}>
-                <Text variant="labelLarge" style={styles.valueText}>
-                    {adjustableValue.valueText}
-                </Text>
+                <AnimatedValueText
+                    {...TILT_RANGE}
+                    animatedValue={animatedValue}
+                    value={renderedValue}
+                    textAlign="center"
+                    style={styles.valueText}
+                />
                 <Animated.View style={[styles.ruler, rulerStyle]}>{TICKS}</Animated.View>
                 <View style={styles.needle} />
             </View>
@@ -45,7 +49,7 @@ export default function TiltDial({ value, onPreview, onCommit }) {
 
 const styles = StyleSheet.create({
     dial: { alignItems: 'center', marginHorizontal: 16, paddingTop: 4, overflow: 'hidden' },
-    valueText: { color: palette.mint, fontVariant: ['tabular-nums'] },
+    valueText: { color: palette.mint },
     ruler: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -59,7 +63,7 @@ const styles = StyleSheet.create({
     needle: { position: 'absolute', bottom: 4, width: 3, height: 28, borderRadius: 2, backgroundColor: palette.mint },
 });
 
-// Constant elements, so React skips them on each render of a drag.
+// Constant elements, so React skips them on each render.
 const TICKS = range(-MAX_TILT_DEG, MAX_TILT_DEG + 1).map((degrees) => (
     <View
         key={degrees}

@@ -1,0 +1,40 @@
+import { formatParamValue } from 'plainlight-params';
+import { memo } from 'react';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import { fontFamilies } from '../../styles/theme';
+
+// In points at the default font scale. A TextInput does not resize reliably for text that the UI thread sets.
+const TEXT_SIZE = { width: 56, height: 20 };
+
+// The content of a Text is its children, which only React can change.
+const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
+
+/** Shows `value`, and between React's renders follows `animatedValue` on the UI thread. */
+function AnimatedValueText({ animatedValue, value, min, step, unit, textAlign, style }) {
+    const { fontScale } = useWindowDimensions();
+    const layoutStyle = { width: TEXT_SIZE.width * fontScale, minHeight: TEXT_SIZE.height * fontScale, textAlign };
+    const format = { min, step, unit };
+    const animatedProps = useAnimatedProps(() => ({ text: formatParamValue(format, animatedValue.get()) }));
+
+    return (
+        <View aria-hidden style={styles.container}>
+            <AnimatedTextInput
+                testID="slider-value"
+                readOnly
+                aria-disabled
+                value={formatParamValue(format, value)}
+                animatedProps={animatedProps}
+                style={[styles.text, layoutStyle, style]}
+            />
+        </View>
+    );
+}
+
+// A render during a drag would replace the text by the older `value`.
+export default memo(AnimatedValueText);
+
+const styles = StyleSheet.create({
+    container: { pointerEvents: 'none' },
+    text: { padding: 0, fontFamily: fontFamilies.bold, fontSize: 14, fontVariant: ['tabular-nums'] },
+});
