@@ -2,11 +2,11 @@ import { registerRootComponent } from 'expo';
 import App from 'plainlight-frontend/App';
 import { BackHandler } from 'react-native';
 import { createBrowserServices } from './browserServices';
-import { releaseSkiaContexts } from './releaseSkiaContexts';
 import { releaseSkiaPictures } from './releaseSkiaPictures';
+import { shareViewContext } from './shareViewContext';
 
 export function registerBrowserApp() {
-    releaseSkiaContexts();
+    shareViewContext();
     releaseSkiaPictures();
     // The action sheet library subscribes to the back button, for which react-native-web logs an error.
     BackHandler.addEventListener = () => ({ remove() {} });
