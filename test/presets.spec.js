@@ -74,12 +74,14 @@ test('a color preset replaces a monochrome one in the preview', async ({ page })
 test("a preset's thumbnail shows the photo with that preset", async ({ page }) => {
     await startEditing(page, 'Presets');
     await getOption(page, 'Mono').click();
-    async function readRedPatchChroma(name) {
-        const dataUri = await getOption(page, name).locator('img').getAttribute('src');
-        return getSpread(await readImageColor(Buffer.from(dataUri.split(',')[1], 'base64'), PATCHES.red));
+    function pollRedPatch(name, measureColor) {
+        const thumbnail = getOption(page, name).locator('canvas');
+        return expect.poll(async () => measureColor(await readImageColor(await thumbnail.screenshot(), PATCHES.red)));
     }
-    expect(await readRedPatchChroma('None')).toBeGreaterThan(100);
-    expect(await readRedPatchChroma('Silver')).toBeLessThan(3);
+    await pollRedPatch('None', getSpread).toBeGreaterThan(100);
+    // An empty tile is gray too, but darker.
+    await pollRedPatch('Silver', ([red]) => red).toBeGreaterThan(60);
+    await pollRedPatch('Silver', getSpread).toBeLessThan(3);
 });
 
 test('a saved preset applies after a relaunch', async ({ page }) => {

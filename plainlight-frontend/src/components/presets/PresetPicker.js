@@ -64,6 +64,8 @@ export default function PresetPicker({ source, edit, selectedId, onSelect, userG
                 renderItem={renderTile}
                 ListHeaderComponent={group === USER_GROUP ? userGroupTiles : null}
                 windowSize={3}
+                // Android would destroy the GPU surface of each tile that scrolls out of view.
+                removeClippedSubviews={false}
                 showsHorizontalScrollIndicator={false}
                 contentContainerStyle={styles.tiles}
             />

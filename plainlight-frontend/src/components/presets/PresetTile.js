@@ -1,10 +1,17 @@
-import { Image } from 'expo-image';
-import { StyleSheet } from 'react-native';
-import PickerTile from './PickerTile';
-import { usePresetThumbnail } from './usePresetThumbnail';
+import { useState } from 'react';
+import { isSameRendering, mergeEdit } from '../../edits/edit';
+import { getPresetChanges } from '../../edits/presets/presetChanges';
+import EditThumbnail from './EditThumbnail';
+import PickerTile, { SQUARE_EDGE } from './PickerTile';
 
 export default function PresetTile({ source, edit, preset, selected, onPress, onLongPress }) {
-    const uri = usePresetThumbnail(source, edit, preset);
+    // Choosing another preset changes `edit` but not this thumbnail, so keep the previous object while it is equal.
+    const latestEdit = mergeEdit(edit, getPresetChanges(edit, preset));
+    const [thumbnailEdit, setThumbnailEdit] = useState(latestEdit);
+    if (!isSameRendering(thumbnailEdit, latestEdit)) {
+        setThumbnailEdit(latestEdit);
+    }
+
     return (
         <PickerTile
             testID="preset-tile"
@@ -15,7 +22,7 @@ export default function PresetTile({ source, edit, preset, selected, onPress, on
             onPress={onPress}
             onLongPress={onLongPress}
         >
-            {uri && <Image source={{ uri }} accessibilityLabel="" cachePolicy="none" style={StyleSheet.absoluteFill} />}
+            {source && <EditThumbnail source={source} edit={thumbnailEdit} edge={SQUARE_EDGE} />}
         </PickerTile>
     );
 }

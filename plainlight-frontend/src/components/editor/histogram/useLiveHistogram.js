@@ -5,6 +5,8 @@ import { useStableCallback } from '../../../utilities/useStableCallback';
 import { useEditor } from '../useEditor';
 
 const UPDATE_INTERVAL_MS = 150;
+// Leaves the GPU to the preset thumbnails.
+const FIRST_UPDATE_DELAY_MS = 400;
 
 /** Calls `onHistogram` as the edit on screen changes. It trails each change, so the photo is always drawn first. */
 export function useLiveHistogram(isEnabled, onHistogram) {
@@ -16,7 +18,7 @@ export function useLiveHistogram(isEnabled, onHistogram) {
         if (!isEnabled) {
             return undefined;
         }
-        let timeoutId = null;
+        let timeoutId = setTimeout(updateHistogram, FIRST_UPDATE_DELAY_MS);
         function updateHistogram() {
             timeoutId = null;
             handleHistogram(computeHistogram(engine, source, liveEdit.getEdit()));
@@ -24,7 +26,6 @@ export function useLiveHistogram(isEnabled, onHistogram) {
         function scheduleUpdate() {
             timeoutId ??= setTimeout(updateHistogram, UPDATE_INTERVAL_MS);
         }
-        scheduleUpdate();
         const unsubscribe = liveEdit.subscribe(scheduleUpdate);
         return () => {
             unsubscribe();
