@@ -3,13 +3,10 @@ import { totalMemory } from 'expo-device';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
-import once from 'lodash/once';
 import { Platform } from 'react-native';
-import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 import { createId } from '../utilities/createId';
 import { PHOTO_FORMATS } from '../utilities/photoFormats';
-
-const getDecoderRuntime = once(() => createWorkletRuntime({ name: 'imageDecoder' }));
+import { runInBackground } from './runInBackground';
 
 // MakeImageFromEncoded only reads the header. This call decodes the pixels, into an image that any thread can use.
 function rasterizeImage(deferredImage) {
@@ -22,7 +19,7 @@ async function decode({ bytes, format }) {
     const data = Skia.Data.fromBytes(bytes);
     const deferredImage = Skia.Image.MakeImageFromEncoded(data);
     try {
-        const image = deferredImage && (await runOnRuntimeAsync(getDecoderRuntime(), rasterizeImage, deferredImage));
+        const image = deferredImage && (await runInBackground(rasterizeImage, deferredImage));
         if (!image) {
             throw new Error(`Skia could not decode ${bytes.length} bytes of ${format}`);
         }

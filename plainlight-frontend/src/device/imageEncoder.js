@@ -1,9 +1,6 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
-import once from 'lodash/once';
-import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 import { createRasterTarget } from '../engine/gpu/rasterImages';
-
-const getEncoderRuntime = once(() => createWorkletRuntime({ name: 'imageEncoder' }));
+import { runInBackground } from './runInBackground';
 
 // `image` is a raster image, so encoding needs no GPU context on the worklet's thread.
 function encodeToBuffer(image, imageFormat, quality) {
@@ -14,7 +11,7 @@ function encodeToBuffer(image, imageFormat, quality) {
 
 async function encodeImage(image, { format, quality = 100 }) {
     const imageFormat = format === 'png' ? ImageFormat.PNG : ImageFormat.JPEG;
-    const buffer = await runOnRuntimeAsync(getEncoderRuntime(), encodeToBuffer, image, imageFormat, quality);
+    const buffer = await runInBackground(encodeToBuffer, image, imageFormat, quality);
     if (!buffer) {
         throw new Error(`Could not encode a ${image.width()}×${image.height()} image as ${format}`);
     }
