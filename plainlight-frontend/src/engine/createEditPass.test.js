@@ -1,10 +1,11 @@
 // Exports compile a program for their edit alone. Only large outputs do, so these tests request it directly.
+import * as fc from 'fast-check';
 import { buildParams, PARAM_TABLE } from 'plainlight-params';
 import { createTestEngine } from '../../test/createTestEngine';
 import { getMaxDifference, getSpread, getRedLevels } from '../../test/levelMetrics';
 import { DEFAULT_EDIT, mergeEdit } from '../edits/edit';
 import { createEditPass } from './createEditPass';
-import { getOutputSize } from './geometry';
+import { FULL_RECT, getOutputSize } from './geometry';
 import { createGpu } from './gpu/createGpu';
 import { renderPassPixels } from './gpu/passes';
 import { runSteps } from './gpu/steps';
@@ -14,11 +15,15 @@ const SLIDER_PATHS = PARAM_TABLE.map(({ path }) => path).filter((path) => !path.
 
 let gpu, drawSource, colorSource;
 
+function getDetailedColor(x, y) {
+    return [x * 16, y * 21 + 8 * (x % 2), 240 - x * y];
+}
+
 beforeAll(async () => {
     const testEngine = await createTestEngine();
     gpu = createGpu(testEngine.Skia);
     drawSource = testEngine.drawSource;
-    colorSource = drawSource(SIZE, (x, y) => [x * 16, y * 21 + 8 * (x % 2), 240 - x * y]);
+    colorSource = drawSource(SIZE, getDetailedColor);
 });
 
 function renderVariant(variant, source, changes, longEdge) {
@@ -31,6 +36,33 @@ test.each([...SLIDER_PATHS, 'hsl.blue.l', 'grading.mids.sat'])('%s exports what 
     const changes = { params: buildParams([[path, path === 'exposure' ? 1 : 100]]) };
     const exported = renderVariant('specialized', colorSource, changes);
     expect(getMaxDifference(exported, renderVariant('switchable', colorSource, changes))).toBeLessThanOrEqual(1);
+});
+
+test('any geometry of a sharpened photo exports what the preview shows', () => {
+    const geometries = fc.record({
+        orientation: fc.integer({ min: 1, max: 8 }),
+        rotationDeg: fc.constantFrom(0, 90, 180, 270),
+        flipH: fc.boolean(),
+        cropRect: fc.constantFrom(FULL_RECT, { x: 0.25, y: 0.5, w: 0.5, h: 0.25 }),
+    });
+    const property = fc.property(geometries, ({ orientation, ...geometry }) => {
+        const source = drawSource({ ...SIZE, orientation }, getDetailedColor);
+        const changes = { ...geometry, params: { sharpen: 150 } };
+        const exported = renderVariant('baked', source, changes);
+        expect(getMaxDifference(exported, renderVariant('switchable', source, changes))).toBeLessThanOrEqual(1);
+    });
+    fc.assert(property, { numRuns: 25 });
+});
+
+test('constants render as the uniforms that they replace', () => {
+    const sliders = PARAM_TABLE.filter(({ path }) => SLIDER_PATHS.includes(path) || path.startsWith('grading.'));
+    const entries = sliders.map(({ path, min, max }) => fc.tuple(fc.constant(path), fc.integer({ min, max })));
+    const property = fc.property(fc.tuple(...entries), (pathValues) => {
+        const changes = { params: buildParams(pathValues) };
+        const baked = renderVariant('baked', colorSource, changes);
+        expect(getMaxDifference(baked, renderVariant('specialized', colorSource, changes))).toBeLessThanOrEqual(1);
+    });
+    fc.assert(property, { numRuns: 25 });
 });
 
 test('the color table matches the stages that it replaces', () => {

@@ -1,18 +1,21 @@
 import { throwIfAborted } from '../utilities/abort';
+import { estimateCodecProgress, mapProgress } from '../utilities/progress';
 import { createEditPass } from './createEditPass';
+import { createEditShading } from './createEditShading';
 import { createJobQueue } from './createJobQueue';
 import { createSource } from './createSource';
-import { getOutputSize } from './geometry';
+import { createScaleMatrix, getOutputSize } from './geometry';
 import { createGpu } from './gpu/createGpu';
 import { createGpuMonitor } from './gpu/createGpuMonitor';
 import { renderPassImage, renderPassPixels, renderTiles } from './gpu/passes';
+import { getImageSize } from './gpu/rasterImages';
 import { runSteps, runStepsAsync, scaleProgress } from './gpu/steps';
 import { PIPELINE } from './pipeline';
 import { createPreviewPass, recordPreview } from './preview';
 
 // Below these sizes, compiling a program for one edit, or rendering its color table, takes longer than it saves.
 const MIN_PIXEL_COUNTS = { specialized: 300_000, baked: 2_000_000 };
-const PROGRESS = { analyzed: 0.2, rendered: 0.9 };
+const PROGRESS = { analyzed: 0.1, rendered: 0.6 };
 
 function selectVariant({ width, height }) {
     if (width * height >= MIN_PIXEL_COUNTS.baked) {
@@ -21,8 +24,9 @@ function selectVariant({ width, height }) {
     return width * height >= MIN_PIXEL_COUNTS.specialized ? 'specialized' : 'switchable';
 }
 
-function needsAnalysis({ params }) {
-    return PIPELINE.some((stage) => stage.loadMap && stage.isActive({ params }));
+function getPassOptions(source, edit, options) {
+    const size = getOutputSize(source, edit, options.longEdge);
+    return { ...options, size, variant: selectVariant(size) };
 }
 
 /** Builds the renderer of previews, thumbnails and exports. docs/engine.md describes its interface. */
@@ -36,9 +40,7 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
     }
 
     function createOutputPass(source, edit, options) {
-        const size = getOutputSize(source, edit, options.longEdge);
-        const variant = selectVariant(size);
-        const steps = createEditPass(gpu, source, edit, { ...options, size, variant });
+        const steps = createEditPass(gpu, source, edit, getPassOptions(source, edit, options));
         return runGpuSteps(scaleProgress(steps, 0, PROGRESS.analyzed), options);
     }
 
@@ -55,6 +57,10 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
         return image;
     }
 
+    function encodeImage(image, { onProgress, ...options }) {
+        return estimateCodecProgress(imageEncoder.encodeImage(image, options), getImageSize(image), onProgress);
+    }
+
     /** Calls `releaseSource` once it no longer reads `source`. Disposing it then leaves that memory to the encoder. */
     async function renderEncoded(source, edit, { format, quality, releaseSource, ...options }) {
         const pass = await createOutputPass(source, edit, options);
@@ -64,7 +70,11 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
             const steps = renderTiles(gpu, pass, target.writeTile);
             await runGpuSteps(scaleProgress(steps, PROGRESS.analyzed, PROGRESS.rendered), options);
             releaseSource?.();
-            const bytes = await target.encode({ format, quality });
+            const bytes = await estimateCodecProgress(
+                target.encode({ format, quality }),
+                size,
+                mapProgress(options.onProgress, PROGRESS.rendered, 1),
+            );
             throwIfAborted(options.signal);
             options.onProgress?.(1);
             return { bytes, ...size };
@@ -73,10 +83,16 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
         }
     }
 
-    /** Builds the maps and the color table that a large render of `edit` reads from `source` as its `analysisSource`. */
-    async function analyzeSource(source, edit, options) {
-        const size = getOutputSize(source, edit);
-        await runGpuSteps(createEditPass(gpu, source, edit, { size, variant: 'baked' }), options);
+    /**
+     * Does the work of rendering the original that needs only `analysisSource`, a smaller source of the same photo:
+     * it builds the maps and the color table, and has the GPU compile the program by drawing one pixel with it.
+     */
+    async function prepareRender(analysisSource, edit, options) {
+        const source = { ...analysisSource, width: analysisSource.fullWidth, height: analysisSource.fullHeight };
+        const passOptions = { ...getPassOptions(source, edit, options), analysisSource };
+        const shading = await runGpuSteps(createEditShading(gpu, source, edit, passOptions), options);
+        const pass = { ...shading, image: analysisSource.image, matrix: createScaleMatrix(1, 1), width: 1, height: 1 };
+        await runGpuSteps(renderPassPixels(gpu, pass), options);
     }
 
     /** Builds the maps that `recordPreview` reads for the same arguments, letting the event loop run meanwhile. */
@@ -92,12 +108,11 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
     }
 
     return {
-        analyzeSource,
         createSource,
-        encodeImage: (image, options) => imageEncoder.encodeImage(image, options),
+        encodeImage,
         enqueue: (task, options) => enqueueJob(() => gpuMonitor.retryIfInterrupted(task, options?.signal), options),
-        needsAnalysis,
         preparePreview,
+        prepareRender,
         prepareSource,
         recordPreview: (source, edit, options) => recordPreview(gpu, source, edit, options),
         renderEncoded,

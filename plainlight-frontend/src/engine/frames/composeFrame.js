@@ -18,7 +18,7 @@ export async function composeFrame(plan, drawOptions, { signal, onProgress }) {
         const canvas = surface.getCanvas();
         const bandHeight = Math.ceil(BAND_PIXEL_COUNT / plan.width);
         for (let y = 0; y < plan.height; y += bandHeight) {
-            onProgress(y / plan.height);
+            onProgress?.(y / plan.height);
             canvas.save();
             canvas.clipRect({ x: 0, y, width: plan.width, height: bandHeight }, ClipOp.Intersect, false);
             drawFrame(canvas, plan, drawOptions);

@@ -4,13 +4,15 @@ import { FilterMode, MipmapMode, TileMode } from './skiaEnums';
 const CHILD_DECLARATION = /uniform shader (\w+);/g;
 const CATMULL_ROM = { b: 0, c: 0.5 };
 
-function createImageShader({ image, filter = 'linear', matrix }) {
+function createImageShader(Skia, { image, filter = 'linear', matrix }) {
     if (filter === 'cubic') {
         return image.makeShaderCubic(TileMode.Clamp, TileMode.Clamp, CATMULL_ROM.b, CATMULL_ROM.c);
     }
     const filterMode = filter === 'linear' ? FilterMode.Linear : FilterMode.Nearest;
-    const localMatrix = matrix && [...invertMatrix(matrix), 0, 0, 1];
-    return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None, localMatrix);
+    const localMatrix = matrix && Skia.Matrix([...invertMatrix(matrix), 0, 0, 1]);
+    const shader = image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None, localMatrix);
+    localMatrix?.dispose();
+    return shader;
 }
 
 /**
@@ -42,7 +44,9 @@ export function createProgram(Skia, sksl, fallbackImage) {
 
     return {
         createShader(inputs) {
-            const children = childNames.map((name) => createImageShader(inputs[name] ?? { image: fallbackImage }));
+            const children = childNames.map((name) =>
+                createImageShader(Skia, inputs[name] ?? { image: fallbackImage }),
+            );
             const shader = effect.makeShaderWithChildren(packUniforms(inputs), children);
             children.forEach((child) => child.dispose());
             return shader;

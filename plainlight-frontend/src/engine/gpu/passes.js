@@ -1,6 +1,9 @@
 // A pass runs one shader over an image. It is `{sksl, inputs, image, matrix, margin, width, height}`: `matrix` maps
 // output pixels to pixels of `image`, and `margin` is how many image pixels the shader reads around that point.
+// Its optional `taps` maps names of child shaders to offsets. Evaluated at the unmodified output point, each reads
+// the pixel at its offset, and Skia computes that pixel's coordinates for each vertex rather than for each pixel.
 import clamp from 'lodash/clamp';
+import mapValues from 'lodash/mapValues';
 import range from 'lodash/range';
 import { transformPoint } from '../geometry';
 import { MAX_TILE_EDGE } from './createGpu';
@@ -65,6 +68,11 @@ export function bindImage(pass, subset) {
     const [a, b, tx, c, d, ty] = pass.matrix;
     const inputs = {
         ...pass.inputs,
+        ...mapValues(pass.taps, (offset) => ({
+            image,
+            filter: 'nearest',
+            matrix: [a, b, tx - x + offset.x, c, d, ty - y + offset.y],
+        })),
         nearestImage: { image, filter: 'nearest' },
         linearImage: { image, filter: 'linear' },
         cubicImage: { image, filter: 'cubic' },

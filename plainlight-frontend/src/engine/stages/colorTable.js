@@ -20,7 +20,7 @@ function renderTable(stages, context) {
         sksl: composeShader([nodeSampling, ...stages]),
         inputs: Object.assign({}, ...stages.map((stage) => stage.getInputs(context))),
         // The shader reads no image, so every point maps to one pixel of the source.
-        image: context.source.image,
+        image: context.analysisSource.image,
         matrix: createScaleMatrix(0, 0),
         margin: 0,
         width: NODE_COUNT,

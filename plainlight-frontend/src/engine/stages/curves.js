@@ -29,9 +29,11 @@ export const curves = {
     name: 'curves',
     isSlowerThanTable: true,
     isActive: ({ params }) => !Object.values(params.curves).every(isIdentity),
-    getInputs: ({ gpu, source, params }) => ({
+    getInputs: ({ gpu, analysisSource, params }) => ({
         curveTable: {
-            image: getLatestImage(source, 'curve table', params.curves, () => createTable(gpu.Skia, params.curves)),
+            image: getLatestImage(analysisSource, 'curve table', params.curves, () =>
+                createTable(gpu.Skia, params.curves),
+            ),
         },
     }),
     declarations: 'uniform shader curveTable;',

@@ -6,10 +6,32 @@ export const neighbors = {
     name: 'neighbors',
     isActive: (context) => [noiseReduction, sharpen].some((stage) => stage.isActive(context)),
     getInputs: ({ imagePixelsPerPixel }) => ({ neighborDistance: Math.max(1, imagePixelsPerPixel) }),
+    declarations: 'uniform float neighborDistance;',
     variables: 'float3 left = float3(0), right = float3(0), above = float3(0), below = float3(0);',
     body: `
-        left = readNeighbor(imagePoint - float2(neighborDistance, 0));
-        right = readNeighbor(imagePoint + float2(neighborDistance, 0));
-        above = readNeighbor(imagePoint - float2(0, neighborDistance));
-        below = readNeighbor(imagePoint + float2(0, neighborDistance));`,
+        left = readImage(imagePoint - float2(neighborDistance, 0));
+        right = readImage(imagePoint + float2(neighborDistance, 0));
+        above = readImage(imagePoint - float2(0, neighborDistance));
+        below = readImage(imagePoint + float2(0, neighborDistance));`,
+};
+
+/** Replaces `neighbors` after `exactSampling`, where each read is one pixel at a fixed offset. */
+export const exactNeighbors = {
+    ...neighbors,
+    taps: {
+        leftTap: { x: -1, y: 0 },
+        rightTap: { x: 1, y: 0 },
+        aboveTap: { x: 0, y: -1 },
+        belowTap: { x: 0, y: 1 },
+    },
+    declarations: `${neighbors.declarations}
+        uniform shader leftTap;
+        uniform shader rightTap;
+        uniform shader aboveTap;
+        uniform shader belowTap;`,
+    body: `
+        left = flattenOnWhite(leftTap.eval(outputPoint));
+        right = flattenOnWhite(rightTap.eval(outputPoint));
+        above = flattenOnWhite(aboveTap.eval(outputPoint));
+        below = flattenOnWhite(belowTap.eval(outputPoint));`,
 };

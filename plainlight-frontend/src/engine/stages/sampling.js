@@ -1,26 +1,21 @@
-// The first stage reads `color` and declares `readNeighbor` and `neighborDistance`.
-// A render takes the cheapest one that suits its geometry.
+// The first stage reads `color`. A render takes the cheapest one that suits its geometry.
 import range from 'lodash/range';
 
 // In output pixels.
 const KERNEL_WIDTH = 3;
-const INTERPOLATED_NEIGHBOR = `
-    uniform float neighborDistance;
-    float3 readNeighbor(float2 point) { return readImage(point); }`;
 
 /** For output pixels that coincide with image pixels. */
 export const exactSampling = {
     name: 'exactSampling',
-    declarations: `
-        const float neighborDistance = 1;
-        float3 readNeighbor(float2 point) { return readNearestPixel(point); }`,
-    body: 'color = readNearestPixel(imagePoint);',
+    taps: { centerTap: { x: 0, y: 0 } },
+    declarations: 'uniform shader centerTap;',
+    body: 'color = flattenOnWhite(centerTap.eval(outputPoint));',
 };
 
 /** For a straightened photo at full size, where bilinear interpolation would blur. */
 export const cubicSampling = {
     name: 'cubicSampling',
-    declarations: `uniform shader cubicImage; ${INTERPOLATED_NEIGHBOR}`,
+    declarations: 'uniform shader cubicImage;',
     body: 'color = flattenOnWhite(cubicImage.eval(imagePoint));',
 };
 
@@ -31,7 +26,7 @@ export function createReducedSampling(imagePixelsPerPixel) {
     const rowTaps = offsets.map((x) => `getKernelWeight(${x}) * linearImage.eval(rowPoint + ${x} * imageStepX)`);
     return {
         name: 'reducedSampling',
-        declarations: `${INTERPOLATED_NEIGHBOR}
+        declarations: `
             float getKernelWeight(float offset) {
                 float x = abs(offset);
                 return mix((1.5 * x - 2.5) * x * x + 1, ((2.5 - 0.5 * x) * x - 4) * x + 2, step(1, x));
@@ -54,7 +49,7 @@ export const areaSampling = {
     getInputs: ({ imagePixelsPerPixel }) => ({
         tapOffset: Math.max(0, Math.min(imagePixelsPerPixel / 4, (imagePixelsPerPixel - 1) / 2)),
     }),
-    declarations: `uniform float tapOffset; ${INTERPOLATED_NEIGHBOR}`,
+    declarations: 'uniform float tapOffset;',
     body: `
         float2 mirroredOffset = float2(tapOffset, -tapOffset);
         color = (readImage(imagePoint - tapOffset) + readImage(imagePoint + tapOffset) +

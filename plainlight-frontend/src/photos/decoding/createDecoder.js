@@ -53,6 +53,11 @@ export function createDecoder(context) {
         return openSource(await files.readBytes(photo.workingCopyPath), photo);
     }
 
+    /** Returns the `colorSpace` that the sources of `photo` have, without decoding one. */
+    async function readColorSpace(photo) {
+        return selectWorkingColorSpace(readHeader(await files.readBytes(photo.workingCopyPath)).profile);
+    }
+
     async function openFullSource(photo, { signal } = {}) {
         return openSource(await files.readBytes(photo.fileUri), photo, { isRawPreview: photo.isRawPreview, signal });
     }
@@ -71,5 +76,6 @@ export function createDecoder(context) {
         openFullSource,
         openPickedSource,
         openWorkingSource,
+        readColorSpace,
     };
 }

@@ -53,7 +53,12 @@ function createTestExporter({ photo = PHOTO, maxLongEdge = Infinity } = {}) {
             ...memoryFiles,
             copyFrom: (uri, path) => memoryFiles.writeBytes(path, originalBytes),
         },
-        decoder: { openFullSource: openSource, openWorkingSource: openSource, getMaxLongEdge: () => maxLongEdge },
+        decoder: {
+            openFullSource: openSource,
+            openWorkingSource: openSource,
+            readColorSpace: async () => 'srgb',
+            getMaxLongEdge: () => maxLongEdge,
+        },
         files: {
             getUri: (path) => path,
             getSize: async () => originalBytes.length,

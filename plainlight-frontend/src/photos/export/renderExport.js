@@ -8,17 +8,16 @@ import { renderFromOriginal } from './renderFromOriginal';
 // libjpeg's JPEG_MAX_DIMENSION.
 const MAX_JPEG_EDGE = 65_500;
 
-function renderPhoto(services, entry, renderOptions) {
-    return renderFromOriginal(services, entry, renderOptions, async (source, analysisSource) => {
-        const { colorSpace } = source;
+function renderPhoto(services, entry, { format, quality, ...options }) {
+    return renderFromOriginal(services, entry, options, async (source, renderOptions) => {
         // `releaseSource` frees the decoded photo before the encoder allocates its own buffer.
         const encoded = await services.engine.renderEncoded(source, entry.edit, {
             ...renderOptions,
-            analysisSource,
-            colorSpace,
+            format,
+            quality,
             releaseSource: source.dispose,
         });
-        return { ...encoded, colorSpace };
+        return { ...encoded, colorSpace: renderOptions.colorSpace };
     });
 }
 

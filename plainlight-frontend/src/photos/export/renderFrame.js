@@ -1,28 +1,22 @@
 import { composeFrame } from '../../engine/frames/composeFrame';
 import { getLongEdge, getOutputSize } from '../../engine/geometry';
+import { mapProgress } from '../../utilities/progress';
 import { renderFromOriginal } from './renderFromOriginal';
 
-// Shares of the progress; encoding takes the rest.
-const RENDERING_PROGRESS = 0.75;
-const COMPOSING_PROGRESS = 0.15;
+const PROGRESS = { rendered: 0.65, composed: 0.75 };
 
 /** One Display P3 photo makes the frame Display P3, which holds the sRGB photos beside it without clipping either. */
 async function chooseColorSpace(decoder, entries) {
-    const colorSpaces = [];
-    for (const { photo } of entries) {
-        const source = await decoder.openWorkingSource(photo);
-        colorSpaces.push(source.colorSpace);
-        source.dispose();
-    }
+    const colorSpaces = await Promise.all(entries.map(({ photo }) => decoder.readColorSpace(photo)));
     return colorSpaces.includes('display-p3') ? 'display-p3' : 'srgb';
 }
 
-function renderCell(services, entry, cell, renderOptions) {
-    return renderFromOriginal(services, entry, renderOptions, (source, analysisSource) => {
-        const size = getOutputSize(source, entry.edit);
-        const longEdge = Math.round(getLongEdge(size) * Math.max(cell.width / size.width, cell.height / size.height));
-        return services.engine.renderImage(source, entry.edit, { ...renderOptions, analysisSource, longEdge });
-    });
+function renderCell(services, entry, cell, options) {
+    const size = getOutputSize(entry.photo, entry.edit);
+    const longEdge = Math.round(getLongEdge(size) * Math.max(cell.width / size.width, cell.height / size.height));
+    return renderFromOriginal(services, entry, { ...options, longEdge }, (source, renderOptions) =>
+        services.engine.renderImage(source, entry.edit, renderOptions),
+    );
 }
 
 /** Renders the photos one at a time, so that each decoded original is released before the frame is allocated. */
@@ -32,11 +26,11 @@ async function renderFrameImage(services, entries, plan, { colorSpace, signal, o
     try {
         for (const [index, entry] of entries.entries()) {
             const reportProgress = (fraction) =>
-                onProgress?.((RENDERING_PROGRESS * (index + fraction)) / entries.length);
+                onProgress?.((PROGRESS.rendered * (index + fraction)) / entries.length);
             const renderOptions = { colorSpace, signal, onProgress: reportProgress };
             images.push(await renderCell(services, entry, plan.cells[index], renderOptions));
         }
-        const reportProgress = (fraction) => onProgress?.(RENDERING_PROGRESS + COMPOSING_PROGRESS * fraction);
+        const reportProgress = mapProgress(onProgress, PROGRESS.rendered, PROGRESS.composed);
         const drawOptions = { Skia: services.Skia, typesetter, images, colorSpace };
         return await composeFrame(plan, drawOptions, { signal, onProgress: reportProgress });
     } finally {
@@ -48,6 +42,7 @@ async function renderFrameImage(services, entries, plan, { colorSpace, signal, o
 export async function renderFrame(services, entries, plan, { format, quality, signal, onProgress }) {
     const colorSpace = await chooseColorSpace(services.decoder, entries);
     const image = await renderFrameImage(services, entries, plan, { colorSpace, signal, onProgress });
-    const bytes = await services.engine.encodeImage(image, { format, quality }).finally(() => image.dispose());
+    const encodeOptions = { format, quality, onProgress: mapProgress(onProgress, PROGRESS.composed, 1) };
+    const bytes = await services.engine.encodeImage(image, encodeOptions).finally(() => image.dispose());
     return { bytes, width: plan.width, height: plan.height, colorSpace };
 }

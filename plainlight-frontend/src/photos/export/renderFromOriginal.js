@@ -1,26 +1,35 @@
+import { estimateCodecProgress, mapProgress } from '../../utilities/progress';
+
+const DECODED_PROGRESS = 0.3;
+
 /**
- * Calls `renderSource(source, analysisSource)` with the photo at full size, and disposes both afterward.
- * `analysisSource` is the working copy, which is analyzed while the original decodes and gives the Editor's own maps.
+ * Calls `renderSource(source, renderOptions)` with the photo at full size, and disposes it afterward. `colorSpace`
+ * defaults to the photo's own. While the original decodes, the engine prepares the render from the working copy, which
+ * also gives it the Editor's own maps.
  */
-export async function renderFromOriginal({ engine, decoder }, { photo, edit }, { signal }, renderSource) {
+export async function renderFromOriginal({ engine, decoder }, { photo, edit }, options, renderSource) {
+    const { longEdge, colorSpace, signal, onProgress } = options;
     let source;
     let analysisSource;
 
-    async function analyzeWorkingCopy() {
-        if (engine.needsAnalysis(edit)) {
-            analysisSource = await decoder.openWorkingSource(photo);
-            await engine.analyzeSource(analysisSource, edit, { signal });
-        }
+    function getRenderOptions() {
+        return { longEdge, colorSpace: colorSpace ?? analysisSource.colorSpace, signal };
+    }
+
+    async function prepareFromWorkingCopy() {
+        analysisSource = await decoder.openWorkingSource(photo);
+        await engine.prepareRender(analysisSource, edit, getRenderOptions());
     }
 
     async function decodeOriginal() {
         source = await decoder.openFullSource(photo, { signal });
     }
 
-    const tasks = [analyzeWorkingCopy(), decodeOriginal()];
+    const tasks = [decodeOriginal(), prepareFromWorkingCopy()];
     try {
-        await Promise.all(tasks);
-        return await renderSource(source, analysisSource);
+        await estimateCodecProgress(Promise.all(tasks), photo, mapProgress(onProgress, 0, DECODED_PROGRESS));
+        const onRenderProgress = mapProgress(onProgress, DECODED_PROGRESS, 1);
+        return await renderSource(source, { ...getRenderOptions(), analysisSource, onProgress: onRenderProgress });
     } finally {
         // If one task failed, the other may still be opening its source.
         await Promise.allSettled(tasks);
