@@ -32,6 +32,15 @@ test('the model receives a chat-completions request', async () => {
     });
 });
 
+test('the model receives the photo and a non-ASCII prompt unchanged', async () => {
+    const body = await buildPlanRequest({ prompt: '温かい夕日' });
+    await backend.postPlan(token, body);
+    expect(backend.modelServer.lastRequest.body.messages[1].content).toMatchObject([
+        { image_url: { url: `data:image/jpeg;base64,${body.image}` } },
+        { text: expect.stringContaining(body.prompt) },
+    ]);
+});
+
 test('a request without a token does not reach the model', async () => {
     expect((await backend.postPlan()).status).toBe(401);
     expect(backend.modelServer.requestCount).toBe(0);
@@ -44,6 +53,7 @@ test.each([
     ['an imitation without a reference', { kind: 'imitate' }],
     ['a PNG image', { image: 'iVBORw0KGgo=' }],
     ['an image that is not base64', { image: '/9j/ not base64!' }],
+    ['an image that contains a quote', { image: '/9j/AA"A' }],
     ['a histogram of the wrong length', { histogram: { r: [1], g: [1], b: [1], luma: [1] } }],
     ['params that are not an object', { params: 'warm' }],
 ])('%s answers 400', async (name, overrides) => {

@@ -1,5 +1,7 @@
 import http from 'node:http';
 import https from 'node:https';
+import sumBy from 'lodash/sumBy.js';
+import { encodeJson } from './encodeJson.js';
 
 const TRANSPORTS = { 'http:': http, 'https:': https };
 
@@ -8,13 +10,17 @@ const TRANSPORTS = { 'http:': http, 'https:': https };
  * It uses node:http because `fetch` takes more CPU time for a body that holds photos.
  */
 export async function postJson(url, body, { bearerToken, signal }) {
+    const chunks = encodeJson(body);
     const headers = {
         'content-type': 'application/json',
+        'content-length': sumBy(chunks, 'length'),
         ...(bearerToken && { authorization: `Bearer ${bearerToken}` }),
     };
     const response = await new Promise((resolve, reject) => {
         const request = TRANSPORTS[url.protocol].request(url, { method: 'POST', headers, signal }, resolve);
-        request.on('error', reject).end(Buffer.from(JSON.stringify(body)));
+        request.on('error', reject);
+        chunks.forEach((chunk) => request.write(chunk));
+        request.end();
     });
     const text = Buffer.concat(await response.toArray()).toString();
     return { ok: response.statusCode < 300, status: response.statusCode, text };
