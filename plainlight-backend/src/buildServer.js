@@ -3,7 +3,7 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { openDatabase } from './config/database.js';
+import { createPool, openDatabase } from './config/database.js';
 import { registerAuthRoutes } from './controller/authRoutes.js';
 import { handleError } from './controller/handleError.js';
 import { registerPlanRoutes } from './controller/planRoutes.js';
@@ -17,6 +17,7 @@ import { createQuotaService } from './service/quotaService.js';
 const DEFAULT_BODY_LIMIT_BYTES = 4096;
 const UPLOAD_TIMEOUT_MS = 30_000;
 const CLEANUP_INTERVAL_MS = 10 * 60_000;
+const AUTHENTICATION_CONNECTION_COUNT = 2;
 
 /**
  * Returns the Fastify instance. `mailSender` and `smsSender` (null disables phone sign-in) implement
@@ -40,14 +41,17 @@ export async function buildServer({ settings, mailSender, smsSender, visionModel
 
     const logDatabaseError = (error) => server.log.error(`Database error: ${error.message}`);
     const database = await openDatabase(settings.DATABASE_URL, logDatabaseError);
+    // A pool serves queries in order. With only one, the first request of a burst would reserve its quota only after
+    // every other request was authenticated and parsed.
+    const authenticationPool = createPool(settings.DATABASE_URL, logDatabaseError, AUTHENTICATION_CONNECTION_COUNT);
     const cleanupTimer = setInterval(() => deleteExpiredRows(database).catch(logDatabaseError), CLEANUP_INTERVAL_MS);
     server.addHook('onClose', async () => {
         clearInterval(cleanupTimer);
-        await database.end();
+        await Promise.all([database.end(), authenticationPool.end()]);
     });
 
     const signInService = createSignInService({ settings, database, mailSender, smsSender });
-    const sessionService = await createSessionService({ settings, database });
+    const sessionService = await createSessionService({ settings, database, authenticationPool });
     const quotaService = createQuotaService({ settings, database });
     const planService = createPlanService({ settings, quotaService, visionModel });
 

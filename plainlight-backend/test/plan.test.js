@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { buildPlanRequest, sendCompletion } from '../../dev/backend/testing/planFixtures.js';
 import { ADDRESS, setUpBackend } from './setUpBackend.js';
 
@@ -39,6 +40,24 @@ test('the model receives the photo and a non-ASCII prompt unchanged', async () =
         { image_url: { url: `data:image/jpeg;base64,${body.image}` } },
         { text: expect.stringContaining(body.prompt) },
     ]);
+});
+
+test('a request in progress completes while many others wait for authentication', async () => {
+    const heldResponse = backend.modelServer.holdRequests();
+    const request = backend.postPlan(token);
+    const modelResponse = await heldResponse;
+    const countSessionRequests = () => backend.getLog().split('/auth/session').length - 1;
+    await backend.database.queryRows('BEGIN; LOCK sessions');
+    const waitingRequests = Array.from({ length: 20 }, () => backend.getSession(token));
+    while (countSessionRequests() < waitingRequests.length) {
+        await sleep(10);
+    }
+    sendCompletion(modelResponse, VALID_REPLY);
+
+    const { status } = await request;
+    await backend.database.queryRows('COMMIT');
+    const waitingStatuses = (await Promise.all(waitingRequests)).map((response) => response.status);
+    expect(new Set([status, ...waitingStatuses])).toEqual(new Set([200]));
 });
 
 test('a request without a token does not reach the model', async () => {

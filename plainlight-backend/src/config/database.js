@@ -5,12 +5,22 @@ import { Pool } from 'pg';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 const DATABASE_TIMEOUT_MS = 5000;
+const MAIN_CONNECTION_COUNT = 8;
 
-/** Applies pending migrations and returns a connection pool. `onIdleError` receives errors of idle connections. */
+function getConnectionOptions(connectionString) {
+    return { connectionString, connectionTimeoutMillis: DATABASE_TIMEOUT_MS };
+}
+
+/** Returns a pool of at most `connectionCount` connections. `onIdleError` receives errors of idle connections. */
+export function createPool(connectionString, onIdleError, connectionCount) {
+    const options = { ...getConnectionOptions(connectionString), query_timeout: DATABASE_TIMEOUT_MS };
+    return new Pool({ ...options, max: connectionCount }).on('error', onIdleError);
+}
+
+/** Applies pending migrations and returns a connection pool. */
 export async function openDatabase(connectionString, onIdleError) {
-    const connection = { connectionString, connectionTimeoutMillis: DATABASE_TIMEOUT_MS };
     await runMigrations({
-        databaseUrl: connection,
+        databaseUrl: getConnectionOptions(connectionString),
         dir: MIGRATIONS_DIRECTORY,
         direction: 'up',
         migrationsTable: 'migrations',
@@ -18,5 +28,5 @@ export async function openDatabase(connectionString, onIdleError) {
         advisoryLockMode: 'wait',
         log: noop,
     });
-    return new Pool({ ...connection, query_timeout: DATABASE_TIMEOUT_MS }).on('error', onIdleError);
+    return createPool(connectionString, onIdleError, MAIN_CONNECTION_COUNT);
 }

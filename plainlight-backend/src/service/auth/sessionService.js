@@ -13,7 +13,7 @@ function importSigningKey(secret) {
 }
 
 /** A session is `{id, token, user}`. The token is a JWT whose `jti` names a row, so deleting the row revokes it. */
-export async function createSessionService({ settings, database }) {
+export async function createSessionService({ settings, database, authenticationPool }) {
     const signingKey = await importSigningKey(settings.TOKEN_SECRET);
 
     async function createSession(user) {
@@ -30,7 +30,7 @@ export async function createSessionService({ settings, database }) {
         const { payload } = await jwtVerify(token, signingKey, { algorithms: [TOKEN_ALGORITHM] }).catch((error) => {
             throw new ApiError('unauthorized', `Bearer token rejected: ${error.code}`);
         });
-        const user = await findUserBySession(database, payload.jti);
+        const user = await findUserBySession(authenticationPool, payload.jti);
         if (!user) {
             throw new ApiError('unauthorized', "The bearer token's session is revoked or expired");
         }
