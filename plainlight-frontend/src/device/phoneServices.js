@@ -6,6 +6,7 @@ import { cacheFiles, externalFiles, files } from './files';
 import { gpuAccess } from './gpuAccess';
 import { imageCodec } from './imageCodec';
 import { imageEncoder } from './imageEncoder';
+import { limitThumbnailCache } from './limitThumbnailCache';
 import { locationProvider } from './locationProvider';
 import { motionSensor } from './motionSensor';
 import { photoPicker } from './photoPicker';
@@ -16,6 +17,7 @@ import { typefaces } from './typefaces';
 
 /** Everything that App needs from the phone. `aiService` is null in a build without a backend address. */
 export function createPhoneServices() {
+    limitThumbnailCache();
     return {
         aiService: createConfiguredAiService(),
         cacheFiles,
