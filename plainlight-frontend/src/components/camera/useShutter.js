@@ -20,14 +20,13 @@ export function useShutter({ cameraRef, aspect, timerSeconds, isEnabled }) {
         try {
             const shouldSaveToSystem = settings.autoSaveToSystem;
             const captureFile = (request) => cameraRef.current.capture(request);
-            const photo = await captureService.takePhoto(captureFile, aspect, { shouldSaveToSystem });
+            const onShutterReady = () => setFinishedCount((count) => count + 1);
+            const photo = await captureService.takePhoto(captureFile, aspect, { shouldSaveToSystem, onShutterReady });
             if (shouldSaveToSystem) {
                 saveToSystemLibrary(photo);
             }
         } catch (error) {
             showNotice(getUserMessage(error, "Couldn't take the photo. Please try again."));
-        } finally {
-            setFinishedCount((count) => count + 1);
         }
     }
 

@@ -32,22 +32,28 @@ export function createCaptureService({ exporter, externalFiles, library, locatio
         }
     }
 
-    /** Resolves with the photo once its original is on disk. Overlapping calls run one at a time, in call order. */
-    function takePhoto(captureFile, aspect, { shouldSaveToSystem } = {}) {
-        const location = currentLocation;
-        return captureQueue.add(async () => {
-            const uri = await captureFile({ location }).catch(async (error) => {
-                // On a full disk the camera fails first, with an error that differs by system.
-                await library.assertSpaceForPhoto();
-                throw error;
-            });
-            try {
-                return await library.addCapture({ uri, aspect, location, isSystemSavePending: shouldSaveToSystem });
-            } finally {
-                // A temporary file that cannot be removed does not fail the shot; the system clears it later.
-                externalFiles.release(uri).catch(noop);
-            }
+    async function captureOriginal(captureFile, shot) {
+        const uri = await captureFile({ location: shot.location }).catch(async (error) => {
+            // On a full disk the camera fails first, with an error that differs by system.
+            await library.assertSpaceForPhoto();
+            throw error;
         });
+        try {
+            return await library.storeCapture({ ...shot, uri });
+        } finally {
+            // A temporary file that cannot be removed does not fail the shot; the system clears it later.
+            externalFiles.release(uri).catch(noop);
+        }
+    }
+
+    /**
+     * Resolves with the photo once it is in the Library. `onShutterReady` is called before that, as soon as the
+     * original is on disk or the shot has failed. Overlapping calls capture one at a time, in call order.
+     */
+    async function takePhoto(captureFile, aspect, { shouldSaveToSystem, onShutterReady } = {}) {
+        const shot = { aspect, location: currentLocation, isSystemSavePending: shouldSaveToSystem };
+        const photo = await captureQueue.add(() => captureOriginal(captureFile, shot)).finally(onShutterReady);
+        return library.commitCapture(photo);
     }
 
     async function runPendingSave(photoId) {

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../utilities/abort';
 import { createCaptureService } from './createCaptureService';
 
 const LOCATION = { lat: 46.5, lon: -7.25 };
@@ -7,7 +8,8 @@ function createSubject({ permissionStatus = 'granted', fix = LOCATION } = {}) {
     const services = {
         externalFiles: { release: jest.fn(async () => {}) },
         library: {
-            addCapture: jest.fn(async (capture) => capture),
+            storeCapture: jest.fn(async (capture) => capture),
+            commitCapture: jest.fn(async (photo) => photo),
             assertSpaceForPhoto: jest.fn(),
         },
         locationProvider: {
@@ -25,6 +27,7 @@ function createSubject({ permissionStatus = 'granted', fix = LOCATION } = {}) {
 }
 
 const captureFile = async () => 'file:///shot.jpg';
+const waitForever = () => new Promise(() => {});
 const failCapture = () => Promise.reject(new Error('Capture failed'));
 
 test('stores overlapping shots in call order when the first is slower', async () => {
@@ -33,7 +36,39 @@ test('stores overlapping shots in call order when the first is slower', async ()
         captureService.takePhoto(() => new Promise((resolve) => setTimeout(resolve, 20, 'first')), '4:3'),
         captureService.takePhoto(async () => 'second', '4:3'),
     ]);
-    expect(library.addCapture.mock.calls.map(([{ uri }]) => uri)).toEqual(['first', 'second']);
+    expect(library.storeCapture.mock.calls.map(([{ uri }]) => uri)).toEqual(['first', 'second']);
+});
+
+test('does not free the shutter until the original is stored', async () => {
+    const { captureService, library } = createSubject();
+    const onShutterReady = jest.fn();
+    library.storeCapture.mockImplementation(waitForever);
+    captureService.takePhoto(captureFile, '4:3', { onShutterReady });
+    await yieldToEventLoop();
+    expect(onShutterReady).not.toHaveBeenCalled();
+});
+
+test('frees the shutter before the record is committed', async () => {
+    const { captureService, library } = createSubject();
+    const onShutterReady = jest.fn();
+    library.commitCapture.mockImplementation(waitForever);
+    captureService.takePhoto(captureFile, '4:3', { onShutterReady });
+    await yieldToEventLoop();
+    expect(onShutterReady).toHaveBeenCalledTimes(1);
+});
+
+test('frees the shutter after a failed shot', async () => {
+    const { captureService } = createSubject();
+    const onShutterReady = jest.fn();
+    await expect(captureService.takePhoto(failCapture, '4:3', { onShutterReady })).rejects.toThrow('Capture failed');
+    expect(onShutterReady).toHaveBeenCalledTimes(1);
+});
+
+test('takes the next shot while the previous record is being committed', async () => {
+    const { captureService, library } = createSubject();
+    library.commitCapture.mockImplementationOnce(waitForever);
+    captureService.takePhoto(captureFile, '4:3');
+    await expect(captureService.takePhoto(captureFile, '1:1')).resolves.toMatchObject({ aspect: '1:1' });
 });
 
 test('takes the next shot after a failed one', async () => {
@@ -50,7 +85,7 @@ test('reports low storage when that is why the camera failed', async () => {
 
 test('releases the temporary file when the library refuses it', async () => {
     const { captureService, externalFiles, library } = createSubject();
-    library.addCapture.mockRejectedValue(new Error('Write failed'));
+    library.storeCapture.mockRejectedValue(new Error('Write failed'));
     await expect(captureService.takePhoto(captureFile, '4:3')).rejects.toThrow('Write failed');
     expect(externalFiles.release).toHaveBeenCalledWith('file:///shot.jpg');
 });

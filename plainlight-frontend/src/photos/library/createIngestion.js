@@ -2,6 +2,7 @@ import { format as formatDate } from 'date-fns/format';
 import PQueue from 'p-queue';
 import { getLongEdge } from '../../engine/geometry';
 import { createId } from '../../utilities/createId';
+import { UserError } from '../../utilities/UserError';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { assertFileSize } from '../metadata/limits';
 import { assertFreeSpace } from '../storage/assertFreeSpace';
@@ -29,8 +30,8 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         return assertFreeSpace(files, byteCount + RESERVED_BYTE_COUNT);
     }
 
-    /** If only the record fails, the original stays, and the next launch takes it in. */
-    async function storePhoto(photo, uri, byteCount) {
+    /** After this the photo survives a crash, because the next launch rebuilds a missing record from its files. */
+    async function storeOriginal(photo, uri, byteCount) {
         await assertSpaceForPhoto(byteCount);
         try {
             await files.writeText(getInitialRecordPath(photo.id), JSON.stringify(photo));
@@ -41,7 +42,6 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
             await assertSpaceForPhoto(byteCount);
             throw error;
         }
-        await records.insertPhoto(photo);
     }
 
     /** Only a JPEG that fits in memory is cut. Any other shot stays whole, with its ratio as the initial crop. */
@@ -53,8 +53,8 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
             : photo;
     }
 
-    /** Resolves once the camera's file is stored; the ratio cut, working copy and thumbnail follow in the queue. */
-    async function addCapture({ uri, aspect, location, isSystemSavePending = false }) {
+    /** Stores the camera's file, and resolves to the record to pass to `commitCapture`. */
+    async function storeCapture({ uri, aspect, location, isSystemSavePending = false }) {
         const captureDate = new Date();
         const bytes = await externalFiles.readBytes(uri);
         const details = inspectPhoto(bytes);
@@ -74,7 +74,17 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
             },
         });
         const photo = addInitialCrop(record);
-        await storePhoto(photo, uri, bytes.length);
+        await storeOriginal(photo, uri, bytes.length);
+        return photo;
+    }
+
+    /** Adds a stored shot to the Library. Its ratio cut, working copy and thumbnail follow in the queue. */
+    async function commitCapture(photo) {
+        await records.insertPhoto(photo).catch((cause) => {
+            throw new UserError('The photo is saved, and will appear in your Library when you restart Plainlight.', {
+                cause,
+            });
+        });
         jobQueue.schedulePhotos([photo.id], { isUrgent: true });
         return photo;
     }
@@ -116,7 +126,8 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         }
         const newPhoto = createNewRecord({ ...details, state: 'importing', name });
         try {
-            await storePhoto(newPhoto, uri, byteCount);
+            await storeOriginal(newPhoto, uri, byteCount);
+            await records.insertPhoto(newPhoto);
             const photo = await jobQueue.waitUntilReady(newPhoto.id);
             jobQueue.schedulePhotos([photo.id], { isUrgent: true });
             return { photo, outcome: 'imported' };
@@ -127,8 +138,9 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
     }
 
     return {
-        addCapture,
         assertSpaceForPhoto,
+        storeCapture,
+        commitCapture,
         /** Resolves to `{photo, outcome}`, where `outcome` is 'imported', 'duplicate' or 'restored'. */
         importFile: (pickedFile) => importQueue.add(() => importFile(pickedFile)),
         /** Such a photo's directory may precede its record, so recovery must leave it alone. */

@@ -93,8 +93,12 @@ describe('batch import', () => {
 });
 
 describe('capture', () => {
+    async function addCapture(capture) {
+        return library.commitCapture(await library.storeCapture(capture));
+    }
+
     async function capturePhoto(bytes, options) {
-        const { id } = await library.addCapture({ uri: device.addExternalFile(bytes).uri, ...options });
+        const { id } = await addCapture({ uri: device.addExternalFile(bytes).uri, ...options });
         return library.waitUntilReady(id);
     }
 
@@ -137,13 +141,13 @@ describe('capture', () => {
 
     test('gives the initial crop to a stack that is loaded before the shot is prepared', async () => {
         const { uri } = device.addExternalFile(await createImageBytes({ format: 'png' }));
-        const stack = await library.loadEditStack(await library.addCapture({ uri, aspect: '1:1' }));
+        const stack = await library.loadEditStack(await addCapture({ uri, aspect: '1:1' }));
         expect(stack.cropRect).toEqual({ x: 0.125, y: 0, w: 0.75, h: 1 });
     });
 
     test('computes a batch edit from the size after the cut', async () => {
         const { uri } = device.addExternalFile(await createImageBytes());
-        const { id } = await library.addCapture({ uri, aspect: '1:1' });
+        const { id } = await addCapture({ uri, aspect: '1:1' });
         const transformStack = jest.fn((stack) => stack);
         await library.updateEditStacks([id], transformStack);
         expect(transformStack.mock.calls[0][1]).toMatchObject({ width: 12, height: 12 });
@@ -160,6 +164,22 @@ describe('capture', () => {
         await capturePhoto(bytes, { aspect: '4:3' });
         await capturePhoto(bytes, { aspect: '4:3' });
         expect(await library.listPhotos()).toHaveLength(2);
+    });
+
+    test('recovers at the next launch a shot that was stored but not committed', async () => {
+        const { uri } = device.addExternalFile(await createImageBytes());
+        const photo = await library.storeCapture({ uri, aspect: '1:1', location: { lat: 48.5, lon: -3.25 } });
+        ({ library } = await device.launchApp());
+        expect(await library.listPhotos()).toMatchObject([
+            { id: photo.id, capturedAt: photo.capturedAt, state: 'active', source: 'camera', width: 12, lat: 48.5 },
+        ]);
+    });
+
+    test('says that the photo is saved when only its commit fails', async () => {
+        const runtime = await device.launchApp();
+        ({ library } = runtime);
+        await runtime.database.runAsync('PRAGMA query_only = ON');
+        await expect(capturePhoto(await createImageBytes(), { aspect: '4:3' })).rejects.toThrow('The photo is saved');
     });
 
     test('is refused when storage is low', async () => {

@@ -17,7 +17,8 @@ export function createLibrary({ database, decoder, engine, externalFiles, files 
     return {
         ...recycleBin,
         ...createEditStorage({ database, files, jobQueue, records }),
-        addCapture: ingestion.addCapture,
+        storeCapture: ingestion.storeCapture,
+        commitCapture: ingestion.commitCapture,
         assertSpaceForPhoto: ingestion.assertSpaceForPhoto,
         importFile: ingestion.importFile,
         getPhoto: records.getPhoto,

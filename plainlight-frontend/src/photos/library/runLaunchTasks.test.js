@@ -99,10 +99,11 @@ describe('recovery', () => {
     test('leaves alone a shot that is taken after the records were listed', async () => {
         ({ library } = device.createTestRuntime());
         const listedPhotos = await library.listPhotos();
-        const { id } = await library.addCapture({
+        const photo = await library.storeCapture({
             uri: device.addExternalFile(await createImageBytes()).uri,
             aspect: '4:3',
         });
+        const { id } = await library.commitCapture(photo);
         await library.setFavorite([id], true);
         library.runLaunchTasks(listedPhotos, { binDays: 30 });
         await library.waitUntilIdle();

@@ -6,9 +6,12 @@ import { createImageBytes, createTestDevice, setExposure } from '../../../test/s
 
 // Each acts on a library that holds `activeIds`, two edited photos, and `trashedIds`, one photo.
 const ACTIONS = {
-    async capture({ device, library }) {
+    async capture({ device, library, acknowledgeAction }) {
         const { uri } = device.addExternalFile(await createImageBytes({ color: 'teal' }));
-        await library.addCapture({ uri, aspect: '1:1', location: { lat: 48.2, lon: 16.4 } });
+        const photo = await library.storeCapture({ uri, aspect: '1:1', location: { lat: 48.2, lon: 16.4 } });
+        // The shutter is free from here on.
+        acknowledgeAction();
+        await library.commitCapture(photo);
     },
     async import({ device, library }) {
         await library.importFile(device.addExternalFile(await createImageBytes({ color: 'teal' })));
@@ -74,11 +77,15 @@ async function runWithFault(runAction, fault, initialDevice = template.device) {
     const faultInjector = createFaultInjector(fault);
     let wasAcknowledged = false;
 
+    function acknowledgeAction() {
+        wasAcknowledged = true;
+    }
+
     async function runSession() {
         const { library } = await device.launchApp({ faultInjector });
         try {
-            await runAction({ ...template, device, library });
-            wasAcknowledged = true;
+            await runAction({ ...template, device, library, acknowledgeAction });
+            acknowledgeAction();
         } finally {
             await library.waitUntilIdle();
         }
