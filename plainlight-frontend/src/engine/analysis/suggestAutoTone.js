@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
 import { DEFAULT_PARAMS } from 'plainlight-params';
 import { fitLeastSquares } from './fitLeastSquares';
@@ -45,6 +46,7 @@ export async function suggestAutoTone(engine, source, edit) {
     }
 
     const variables = SLIDERS.map(({ path, min, max }) => ({ ...defineSliderVariable(path), min, max }));
-    const values = await fitLeastSquares({ variables, computeResiduals }, SOLVER_OPTIONS);
+    // The solver evaluates each accepted array of values again, which would cost a render.
+    const values = await fitLeastSquares({ variables, computeResiduals: memoize(computeResiduals) }, SOLVER_OPTIONS);
     return buildSliderParams(SLIDER_PATHS, values);
 }

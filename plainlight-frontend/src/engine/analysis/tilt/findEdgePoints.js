@@ -42,15 +42,19 @@ export function findEdgePoints(luma, axis) {
     for (let along = MARGIN; along < alongSize - MARGIN; along += POINT_SPACING) {
         const gradients = computeCrossGradients(luma, along, axis);
         for (let across = MARGIN; across < acrossSize - MARGIN; across++) {
-            const polarity = gradients[across] < 0 ? -1 : 1;
-            const magnitude = polarity * gradients[across];
+            const gradient = gradients[across];
+            if (gradient < MIN_GRADIENT && gradient > -MIN_GRADIENT) {
+                continue;
+            }
+            const polarity = gradient < 0 ? -1 : 1;
+            const magnitude = polarity * gradient;
             const previous = polarity * gradients[across - 1];
             const next = polarity * gradients[across + 1];
-            if (magnitude < MIN_GRADIENT || magnitude <= previous || magnitude < next) {
+            if (magnitude <= previous || magnitude < next) {
                 continue;
             }
             const index = across * acrossStride + along * alongStride;
-            const slope = -computeAlongGradient(luma, index, axis) / gradients[across];
+            const slope = -computeAlongGradient(luma, index, axis) / gradient;
             if (Math.abs(slope) <= MAX_SLOPE) {
                 const subPixelOffset = (next - previous) / (2 * (2 * magnitude - previous - next));
                 points.push({
