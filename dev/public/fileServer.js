@@ -8,8 +8,9 @@ async function respondWithFile(pathname) {
     for (const segment of segments) {
         directory = await directory.getDirectoryHandle(segment);
     }
-    const handle = await directory.getFileHandle(fileName);
-    return new Response(await handle.getFile());
+    const file = await (await directory.getFileHandle(fileName)).getFile();
+    // With the File as the body, this worker allocates too little to collect garbage, and retains 35 kB a request.
+    return new Response(await file.arrayBuffer(), { headers: { 'content-type': file.type } });
 }
 
 self.addEventListener('install', () => self.skipWaiting());
