@@ -11,8 +11,6 @@ async function handleMessage({ size, tile, encodeOptions }) {
     } else if (tile) {
         const { buffer, x, y, width, height } = tile;
         context.putImageData(new ImageData(new Uint8ClampedArray(buffer), width, height), x, y);
-        // Frees the tile now rather than at the next garbage collection.
-        buffer.transfer(0);
     } else {
         const blob = await context.canvas.convertToBlob(encodeOptions);
         // Frees the bitmap.
