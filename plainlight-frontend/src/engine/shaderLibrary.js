@@ -4,8 +4,14 @@ export const APPROXIMATE_GAMMA = 2.2;
 
 /** The SkSL that stages share. All arithmetic is `float`: `half` has 11 bits on phone GPUs, which bands skies. */
 export const SHADER_LIBRARY = `
+    uniform shader nearestImage;
+
     const float EPSILON = 0.00001;
     const float3 LUMA_WEIGHTS = float3(${LUMA_WEIGHTS.join(', ')});
+
+    float3 readNearestPixel(float2 point) {
+        return flattenOnWhite(nearestImage.eval(point));
+    }
 
     float getLuma(float3 rgb) {
         return dot(rgb, LUMA_WEIGHTS);

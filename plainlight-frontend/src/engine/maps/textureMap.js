@@ -12,7 +12,6 @@ const MAP_LONG_EDGE = 768;
 
 const SKSL = `${PASS_HEADER}
     ${SHADER_LIBRARY}
-    uniform shader nearestImage;
     const float EDGE_GRADIENT = 0.035;
 
     half4 main(float2 outputPoint) {
@@ -20,7 +19,7 @@ const SKSL = `${PASS_HEADER}
         float2 gradient = float2(0);
         for (float y = -1; y <= 1; y++) {
             for (float x = -1; x <= 1; x++) {
-                float luma = getLuma(flattenOnWhite(nearestImage.eval(getImagePoint(outputPoint) + float2(x, y))));
+                float luma = getLuma(readNearestPixel(getImagePoint(outputPoint) + float2(x, y)));
                 mean += luma / 9;
                 gradient += luma * float2(x, y) / (6 * EDGE_GRADIENT);
             }
