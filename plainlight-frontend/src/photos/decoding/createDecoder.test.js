@@ -226,3 +226,12 @@ test('openPickedSource opens a picked file at screen size', async () => {
     const source = await createTestDecoder({ storedFiles }).openPickedSource({ uri: 'picked' });
     expect(readSource(source)).toMatchObject({ width: 2048, fullWidth: 2560 });
 });
+
+test.each([
+    ['p3', 'display-p3'],
+    ['srgb', 'srgb'],
+])('readColorSpace reads the profile %s as %s', async (profileName, expectedColorSpace) => {
+    const storedFiles = { workingCopy: await encodeFile(createQuadrants().withIccProfile(profileName).jpeg()) };
+    const colorSpace = await createTestDecoder({ storedFiles }).readColorSpace({ workingCopyPath: 'workingCopy' });
+    expect(colorSpace).toBe(expectedColorSpace);
+});
