@@ -111,6 +111,20 @@ test('a double tap on Save does not cancel the export', async ({ page }) => {
     await expect(page.getByText('Saved to your photo library.')).toBeVisible();
 });
 
+test('the progress sheet stays closed while a canceled export still decodes', async ({ page }) => {
+    await page.clock.install();
+    await openPhoto(page, await createJpeg());
+    await page.evaluate(() => {
+        globalThis.devServices.imageCodec.decode = () => new Promise(() => (globalThis.isDecoding = true));
+    });
+    await getButton(page, 'Save').click();
+    await page.waitForFunction(() => globalThis.isDecoding);
+    const progressSheet = page.getByRole('dialog', { name: 'Saving' });
+    await progressSheet.getByRole('button', { name: 'Cancel' }).click();
+    await page.clock.runFor(1000);
+    await expect(progressSheet).toBeHidden();
+});
+
 test('Cancel stops a batch and reports how many photos were saved', async ({ page }) => {
     await page.goto('/');
     await importPhotos(page, [await createJpeg({ width: 100 }), await createJpeg({ width: 200 })]);

@@ -1,9 +1,13 @@
+import throttle from 'lodash/throttle';
 import { useEffect, useRef, useState } from 'react';
 import { isAbortError } from '../../utilities/abort';
 import { useNotice } from '../../utilities/useNotice';
 import { useServices } from '../../utilities/useServices';
 import ProgressSheet from '../ProgressSheet';
 import { describeFailure, getProgressTitle } from './exportMessages';
+
+// Each update renders the screen, on the thread that also submits the export's tiles.
+const PROGRESS_INTERVAL_MS = 200;
 
 function describeProgress({ progress, jobCount }) {
     return jobCount > 1 ? `Photo ${Math.min(jobCount, Math.floor(progress * jobCount) + 1)} of ${jobCount}` : null;
@@ -25,14 +29,21 @@ export function useExportTask() {
         }
         const controller = new AbortController();
         controllerRef.current = controller;
-        const onProgress = (progress) => setStatus({ destination, jobCount, progress });
+        // A canceled codec keeps running, and reporting progress, after its task has finished.
+        const isRunning = () => controllerRef.current === controller;
+        function showProgress(progress) {
+            if (isRunning()) {
+                setStatus({ destination, jobCount, progress });
+            }
+        }
         function finishTask() {
-            if (controllerRef.current === controller) {
+            if (isRunning()) {
                 controllerRef.current = null;
                 setStatus(null);
             }
         }
 
+        const onProgress = throttle(showProgress, PROGRESS_INTERVAL_MS);
         onProgress(0);
         try {
             await task({ signal: controller.signal, onProgress, onReady: finishTask });
