@@ -1,7 +1,6 @@
 import round from 'lodash/round.js';
 import sum from 'lodash/sum.js';
 import { DEFAULT_PARAMS, diffParams, sanitizePlan } from 'plainlight-params';
-import { VerbatimString } from '../../client/encodeJson.js';
 import { SYSTEM_PROMPT } from './systemPrompt.js';
 
 function getBinLevel(counts, binIndex) {
@@ -36,7 +35,7 @@ function summarizeHistogram({ r, g, b, luma }) {
 }
 
 function buildImagePart(base64Jpeg) {
-    return { type: 'image_url', image_url: { url: new VerbatimString('data:image/jpeg;base64,', base64Jpeg) } };
+    return { type: 'image_url', image_url: { url: `data:image/jpeg;base64,${base64Jpeg}` } };
 }
 
 /** Returns the chat messages for a plan request. The user's prompt appears only as a JSON string value. */

@@ -1,12 +1,10 @@
 import { DEFAULT_PARAMS } from 'plainlight-params';
 import { buildPlanRequest } from '../../../../dev/backend/testing/planFixtures.js';
-import { encodeJson } from '../../client/encodeJson.js';
 import { buildMessages } from './buildMessages.js';
 import { SYSTEM_PROMPT } from './systemPrompt.js';
 
 async function buildUserContent(overrides) {
-    const messages = buildMessages(await buildPlanRequest(overrides));
-    return JSON.parse(Buffer.concat(encodeJson(messages)))[1].content;
+    return buildMessages(await buildPlanRequest(overrides))[1].content;
 }
 
 async function buildUserText(overrides) {
