@@ -32,6 +32,13 @@ test('Undo after a drag restores the number', async ({ page }) => {
     await expect(getExposureText(page)).toHaveValue('0');
 });
 
+test('a key press after a drag updates the number', async ({ page }) => {
+    await dragPointer(getSlider(page, 'Exposure'), TRACK_CENTER, TRACK_RIGHT);
+    await getSlider(page, 'Exposure').press('Home');
+
+    await expect(getExposureText(page)).toHaveValue('−5.00');
+});
+
 test('a drag is one undo step', async ({ page }) => {
     await dragPointer(getSlider(page, 'Exposure'), TRACK_CENTER, TRACK_RIGHT);
     await getButton(page, 'Undo').click();

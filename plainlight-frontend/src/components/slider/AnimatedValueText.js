@@ -23,7 +23,8 @@ function AnimatedValueText({ animatedValue, value, min, step, unit, textAlign, s
                 testID="slider-value"
                 readOnly
                 aria-disabled
-                value={formatParamValue(format, value)}
+                // A controlled input would write each rendered `value` over the UI thread's newer text.
+                defaultValue={formatParamValue(format, value)}
                 animatedProps={animatedProps}
                 style={[styles.text, layoutStyle, style]}
             />
@@ -31,7 +32,7 @@ function AnimatedValueText({ animatedValue, value, min, step, unit, textAlign, s
     );
 }
 
-// A render during a drag would replace the text by the older `value`.
+// Every commit renders every slider.
 export default memo(AnimatedValueText);
 
 const styles = StyleSheet.create({

@@ -12,6 +12,14 @@ test('reports a fractional value as text and whole steps, because the native pro
     expect(renderExposureSlider(0.45)).toHaveAccessibilityValue({ min: -500, max: 500, now: 45, text: '+0.45' });
 });
 
+test('the number is an uncontrolled input, which sends no text command to the native view', () => {
+    renderExposureSlider(0.45);
+
+    const { value, defaultValue } = screen.getByTestId('slider-value', { includeHiddenElements: true }).props;
+
+    expect({ value, defaultValue }).toEqual({ value: undefined, defaultValue: '+0.45' });
+});
+
 test.each([
     ['increment', 0.45, 0.55],
     ['decrement', 0.45, 0.35],

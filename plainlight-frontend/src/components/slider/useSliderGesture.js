@@ -11,6 +11,7 @@ import { snapToStep } from './snapToStep';
 // A touch that travels vertically first belongs to the enclosing list.
 const HORIZONTAL_ACTIVATION_DISTANCE = 5;
 const VERTICAL_FAILURE_DISTANCE = 8;
+// Reanimated drops an animated `text` after 2 s without a change, so React must have a paused value by then.
 const DRAG_PAUSE_MS = 300;
 
 function playHapticTick() {
