@@ -65,6 +65,11 @@ test('constants render as the uniforms that they replace', () => {
     fc.assert(property, { numRuns: 25 });
 });
 
+test.each(SLIDER_PATHS)('a value of 1e-30 for %s, which a plan may hold, exports as 0 does', (path) => {
+    const exported = renderVariant('baked', colorSource, { params: { [path]: 1e-30 } });
+    expect(getMaxDifference(exported, renderVariant('baked', colorSource, {}))).toBeLessThanOrEqual(1);
+});
+
 test('the color table matches the stages that it replaces', () => {
     const params = {
         contrast: 30,

@@ -3,13 +3,15 @@
 import clamp from 'lodash/clamp';
 
 const MAX_NOISE_SIGMA = 16 / 255;
+// Keeps the inverse variance finite as a 32-bit float.
+const MIN_NOISE_SIGMA = 1e-6;
 // The two widest rings fade in between these amounts.
 const COARSE_AMOUNTS = { start: 30, full: 55 };
 
 function getInputs({ params, originalPixelsPerPixel }) {
     // Reducing a photo averages most of its noise away.
     const noiseSigma = (MAX_NOISE_SIGMA * params.noiseReduction) / 100 / Math.max(1, originalPixelsPerPixel);
-    return { inverseNoiseVariance: 1 / noiseSigma ** 2 };
+    return { inverseNoiseVariance: 1 / Math.max(noiseSigma, MIN_NOISE_SIGMA) ** 2 };
 }
 
 export const noiseReduction = {
