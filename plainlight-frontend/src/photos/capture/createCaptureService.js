@@ -50,7 +50,7 @@ export function createCaptureService({ exporter, externalFiles, library, locatio
      * Resolves with the photo once it is in the Library. `onShutterReady` is called before that, as soon as the
      * original is on disk or the shot has failed. Overlapping calls capture one at a time, in call order.
      */
-    async function takePhoto(captureFile, aspect, { shouldSaveToSystem, onShutterReady } = {}) {
+    async function takePhoto(captureFile, aspect, { shouldSaveToSystem, onShutterReady = noop } = {}) {
         const shot = { aspect, location: currentLocation, isSystemSavePending: shouldSaveToSystem };
         const photo = await captureQueue.add(() => captureOriginal(captureFile, shot)).finally(onShutterReady);
         return library.commitCapture(photo);
