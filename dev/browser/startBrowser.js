@@ -1,7 +1,7 @@
 import { acquireDatabaseLock } from './acquireDatabaseLock';
 import { disableOffscreenMipmaps } from './disableOffscreenMipmaps';
+import { flushOffscreenDraws } from './flushOffscreenDraws';
 import { premultiplyRasterSurfaces } from './premultiplyRasterSurfaces';
-import { scheduleOffscreenDraws } from './scheduleOffscreenDraws';
 
 // Skia tags its canvas as Display P3 although it draws sRGB values, which oversaturates every photo.
 function pinCanvasColorSpace() {
@@ -25,7 +25,7 @@ async function startFileServer() {
 
 export async function startBrowser() {
     pinCanvasColorSpace();
-    scheduleOffscreenDraws();
+    flushOffscreenDraws();
     [globalThis.CanvasKit] = await Promise.all([globalThis.CanvasKitInit(), startFileServer(), acquireDatabaseLock()]);
     premultiplyRasterSurfaces();
     disableOffscreenMipmaps();
