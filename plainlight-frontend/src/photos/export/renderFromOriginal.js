@@ -28,8 +28,8 @@ export async function renderFromOriginal({ engine, decoder }, { photo, edit }, o
     const tasks = [decodeOriginal(), prepareFromWorkingCopy()];
     try {
         await estimateCodecProgress(Promise.all(tasks), photo, mapProgress(onProgress, 0, DECODED_PROGRESS));
-        const onRenderProgress = mapProgress(onProgress, DECODED_PROGRESS, 1);
-        return await renderSource(source, { ...getRenderOptions(), analysisSource, onProgress: onRenderProgress });
+        const reportProgress = mapProgress(onProgress, DECODED_PROGRESS, 1);
+        return await renderSource(source, { ...getRenderOptions(), analysisSource, onProgress: reportProgress });
     } finally {
         // If one task failed, the other may still be opening its source.
         await Promise.allSettled(tasks);
