@@ -1,4 +1,5 @@
 import { diffParams, mergeParams } from 'plainlight-params';
+import { mapProgress } from '../../utilities/progress';
 import { fitLeastSquares } from './fitLeastSquares';
 import { createObjective } from './imitation/createObjective';
 import { isMonochromeSample } from './imitation/isMonochromeSample';
@@ -40,12 +41,11 @@ async function fitLook({ renderLook, variables, referenceSample, signal, onProgr
                 return compare(params, sample);
             },
         };
-        const reportProgress = (fraction) => onProgress?.(start + (end - start) * fraction);
         return fitLeastSquares(problem, {
             jacobianCount: 1,
             stepsPerJacobian: stepCount,
             signal,
-            onProgress: reportProgress,
+            onProgress: mapProgress(onProgress, start, end),
         });
     }
 

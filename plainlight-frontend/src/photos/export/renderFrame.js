@@ -22,11 +22,11 @@ function renderCell(services, entry, cell, options) {
 /** Renders the photos one at a time, so that each decoded original is released before the frame is allocated. */
 async function renderFrameImage(services, entries, plan, { colorSpace, signal, onProgress }) {
     const typesetter = await services.loadTypesetter();
+    const progressPerCell = PROGRESS.rendered / entries.length;
     const images = [];
     try {
         for (const [index, entry] of entries.entries()) {
-            const reportProgress = (fraction) =>
-                onProgress?.((PROGRESS.rendered * (index + fraction)) / entries.length);
+            const reportProgress = mapProgress(onProgress, index * progressPerCell, (index + 1) * progressPerCell);
             const renderOptions = { colorSpace, signal, onProgress: reportProgress };
             images.push(await renderCell(services, entry, plan.cells[index], renderOptions));
         }

@@ -1,4 +1,5 @@
 import { isAbortError } from '../../utilities/abort';
+import { mapProgress } from '../../utilities/progress';
 
 /**
  * Calls `runItem(item, index, {signal, onProgress})` for each item in turn and returns `{results, errors}`.
@@ -11,7 +12,7 @@ export async function runBatch(items, runItem, { signal, onProgress } = {}) {
         if (signal?.aborted) {
             break;
         }
-        const reportProgress = (fraction) => onProgress?.((index + fraction) / items.length);
+        const reportProgress = mapProgress(onProgress, index / items.length, (index + 1) / items.length);
         try {
             results.push(await runItem(item, index, { signal, onProgress: reportProgress }));
         } catch (error) {
@@ -19,7 +20,7 @@ export async function runBatch(items, runItem, { signal, onProgress } = {}) {
                 errors.push(error);
             }
         }
-        reportProgress(1);
+        reportProgress?.(1);
     }
     return { results, errors };
 }
