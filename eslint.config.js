@@ -29,10 +29,14 @@ const APP_DIRECTORY = 'plainlight-frontend/src';
 const APP_LAYERS = [
     'screens',
     'components',
+    'hooks',
     'store',
     'device',
     'api',
+    'ai',
+    'camera',
     'photos',
+    'database',
     'edits',
     'engine',
     'utilities',
@@ -47,7 +51,7 @@ const FORBIDDEN_IMPORTS = [
         message: 'Imports follow the order of APP_LAYERS.',
     })),
     {
-        target: ['screens', 'components', 'store'].map((name) => `${APP_DIRECTORY}/${name}`),
+        target: ['screens', 'components', 'hooks', 'store'].map((name) => `${APP_DIRECTORY}/${name}`),
         from: `${APP_DIRECTORY}/device`,
         message: "Take device adapters from useServices() or a thunk's third argument.",
     },

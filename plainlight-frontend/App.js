@@ -18,6 +18,7 @@ import DoubleTapGuard from './src/components/DoubleTapGuard';
 import NoticeProvider from './src/components/NoticeProvider';
 import StartupGate from './src/components/StartupGate';
 import { createRuntime } from './src/createRuntime';
+import { ServicesContext } from './src/hooks/useServices';
 import AccountScreen from './src/screens/AccountScreen';
 import CameraScreen from './src/screens/CameraScreen';
 import EditorScreen from './src/screens/EditorScreen';
@@ -29,7 +30,6 @@ import SignInScreen from './src/screens/SignInScreen';
 import StatisticsScreen from './src/screens/StatisticsScreen';
 import { createStore } from './src/store/createStore';
 import { fontAssets, lightTheme } from './src/styles/theme';
-import { ServicesContext } from './src/utilities/useServices';
 
 SplashScreen.preventAutoHideAsync();
 

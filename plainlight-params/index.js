@@ -4,4 +4,4 @@ export * from './src/curveFunction.js';
 export * from './src/formatParamValue.js';
 export * from './src/paramTable.js';
 export * from './src/partialParams.js';
-export * from './src/sanitizePlan.js';
+export * from './src/sanitizeParams.js';

@@ -93,7 +93,7 @@ test('a zoomed 16:9 photo shows what the viewfinder framed', async ({ page }) =>
     expect(matchingValues.length / photoPixels.length).toBeGreaterThan(0.8);
 });
 
-test('a photo taken with the phone on its side is cut to a landscape ratio', async ({ page }) => {
+test('a photo taken with the phone on its side is cropped to a landscape ratio', async ({ page }) => {
     await setCameraOption(page, 'Aspect ratio', '16:9');
     await setSimulatorState(page, { rollDeg: -90 });
     const original = await readOriginal(page, await takePhoto(page));

@@ -115,7 +115,7 @@ test('the progress sheet stays closed while a canceled export still decodes', as
     await page.clock.install();
     await openPhoto(page, await createJpeg());
     await page.evaluate(() => {
-        globalThis.devServices.imageCodec.decode = () => new Promise(() => (globalThis.isDecoding = true));
+        globalThis.devServices.imageCodec.decodeImage = () => new Promise(() => (globalThis.isDecoding = true));
     });
     await getButton(page, 'Save').click();
     await page.waitForFunction(() => globalThis.isDecoding);

@@ -46,12 +46,12 @@ async function decodeJpeg({ bytes }) {
     return { data, width, height };
 }
 
-async function decode(request) {
+async function decodeImage(request) {
     const { data, width, height } = await (WEBASSEMBLY_DECODERS[request.format] ?? decodeJpeg)(request);
     return { buffer: data.buffer, width, height };
 }
 
-async function transcode(request, { longEdge = Infinity, format, quality = 100 }) {
+async function transcodeImage(request, { longEdge = Infinity, format, quality = 100 }) {
     const imageData = await WEBASSEMBLY_DECODERS[request.format]?.(request);
     const bitmap = await createImageBitmap(imageData ?? new Blob([request.bytes]), { colorSpaceConversion: 'none' });
     const scale = Math.min(1, longEdge / Math.max(bitmap.width, bitmap.height));
@@ -70,7 +70,7 @@ async function transcode(request, { longEdge = Infinity, format, quality = 100 }
 
 self.onmessage = async ({ data: request }) => {
     try {
-        const result = await (request.output ? transcode(request, request.output) : decode(request));
+        const result = await (request.output ? transcodeImage(request, request.output) : decodeImage(request));
         self.postMessage(result, [result.buffer]);
     } catch (error) {
         self.postMessage({ error: String(error) });

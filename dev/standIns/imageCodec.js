@@ -47,7 +47,7 @@ async function decodeInWorker({ bytes, format }, signal) {
     return image;
 }
 
-async function decode(input, { signal }) {
+async function decodeImage(input, { signal }) {
     const image = WORKER_FORMATS.includes(input.format) ? await decodeInWorker(input, signal) : decodeWithSkia(input);
     if (!image) {
         throw new Error(`Could not decode ${input.bytes.length} bytes of ${input.format}`);
@@ -55,7 +55,7 @@ async function decode(input, { signal }) {
     return image;
 }
 
-async function transcode({ bytes, format }, { signal, ...output }) {
+async function transcodeImage({ bytes, format }, { signal, ...output }) {
     const { sensorCrop, profile } = readHeader(bytes);
     const { buffer } = await runInWorker({ bytes, format, sensorCrop, output }, signal);
     return stripMetadata(new Uint8Array(buffer), { profile });
@@ -66,6 +66,6 @@ export const imageCodec = {
     // The address space of 32-bit WebAssembly, where Skia keeps its images.
     memoryByteCount: 2 ** 32,
     prefersRawPreview: false,
-    decode,
-    transcode,
+    decodeImage,
+    transcodeImage,
 };

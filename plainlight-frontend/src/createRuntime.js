@@ -1,9 +1,9 @@
+import { createCaptureService } from './camera/createCaptureService';
+import { createDatabase } from './database/createDatabase';
 import { createEngine } from './engine/createEngine';
-import { createCaptureService } from './photos/capture/createCaptureService';
 import { createDecoder } from './photos/decoding/createDecoder';
 import { createExporter } from './photos/export/createExporter';
 import { createLibrary } from './photos/library/createLibrary';
-import { createDatabase } from './photos/storage/createDatabase';
 
 /** Builds the app's long-lived objects on the device adapters in `services`. It performs no I/O. */
 export function createRuntime(services) {

@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq.js';
 import { createCurveFunction } from './curveFunction.js';
 import { buildParams, PARAM_TABLE } from './paramTable.js';
 import { mergeParams } from './partialParams.js';
-import { limitCurvePoints } from './sanitizePlan.js';
+import { limitCurvePoints } from './sanitizeParams.js';
 
 function interpolateNumber(from, to, fraction) {
     return from + (to - from) * fraction;

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { blendParams, DEFAULT_PARAMS, mergeParams, sanitizePlan } from '../index.js';
+import { blendParams, DEFAULT_PARAMS, mergeParams, sanitizeParams } from '../index.js';
 import { paramsArbitrary, partialParamsArbitrary } from '../test/arbitraries.js';
 
 test('strength 50 is halfway between the base and the preset', () => {
@@ -46,7 +46,7 @@ test('every blend is valid Params', () => {
             fc.integer({ min: 0, max: 100 }),
             (base, preset, strength) => {
                 const blended = blendParams(base, preset, strength);
-                expect(sanitizePlan(blended)).toEqual(blended);
+                expect(sanitizeParams(blended)).toEqual(blended);
             },
         ),
     );

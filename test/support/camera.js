@@ -37,7 +37,7 @@ export async function readCaptureRecord(page, photoId) {
     return JSON.parse(await page.evaluate((recordPath) => globalThis.devServices.files.readText(recordPath), path));
 }
 
-/** Returns a photo's original as a sharp image, after its ratio cut. */
+/** Returns a photo's original as a sharp image, after its ratio crop. */
 export async function readOriginal(page, photoId) {
     const directory = `photos/${photoId}`;
     const listFileNames = () => page.evaluate((path) => globalThis.devServices.files.list(path), directory);

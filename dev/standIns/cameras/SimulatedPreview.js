@@ -39,7 +39,7 @@ export default function SimulatedPreview({
     const exposureEv = meteredEv + ev;
 
     useImperativeHandle(ref, () => ({
-        async capture({ location }) {
+        async capturePhoto({ location }) {
             if (failsToCapture) {
                 throw new Error('Capture failed because failsToCapture is set');
             }

@@ -23,7 +23,7 @@ const jpegSchema = z
     .startsWith(BASE64_JPEG_SIGNATURE, 'Expected a JPEG')
     .refine(isBase64, 'Expected base64');
 const binCountsSchema = z.array(z.number().nonnegative()).length(HISTOGRAM_BIN_COUNT);
-// The ranges and keys of Params are enforced by `sanitizePlan`.
+// The ranges and keys of Params are enforced by `sanitizeParams`.
 const paramsSchema = z.record(z.string(), z.unknown());
 const promptSchema = z.string().trim().max(MAX_PROMPT_LENGTH);
 

@@ -1,5 +1,5 @@
 import isPlainObject from 'lodash/isPlainObject';
-import { sanitizePlan } from 'plainlight-params';
+import { sanitizeParams } from 'plainlight-params';
 import { throwIfAborted } from '../utilities/abort';
 import { createAiError } from './aiErrors';
 import { pickQuota } from './quota';
@@ -28,5 +28,5 @@ export async function fetchPlan(aiService, token, request, { signal } = {}) {
     if (!isPlainObject(response?.plan) || typeof response.rationale !== 'string') {
         throw createAiError('unreadable-plan');
     }
-    return { plan: sanitizePlan(response.plan), rationale: response.rationale, quota: pickQuota(response) };
+    return { plan: sanitizeParams(response.plan), rationale: response.rationale, quota: pickQuota(response) };
 }

@@ -2,11 +2,11 @@ import { useEffect, useLayoutEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal, Text, ThemeProvider, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../hooks/useBackButton';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
+import { useNotice } from '../hooks/useNotice';
+import { useSheetRegistration } from '../hooks/useSheetRegistration';
 import { palette, sharedStyles } from '../styles/theme';
-import { useBackButton } from '../utilities/useBackButton';
-import { useDoubleTapGuard } from '../utilities/useDoubleTapGuard';
-import { useNotice } from '../utilities/useNotice';
-import { useSheetRegistration } from '../utilities/useSheetRegistration';
 import IconAction from './IconAction';
 
 /** A modal panel, shown while mounted. It is not a native modal, so a share sheet or picker can open as it closes. */

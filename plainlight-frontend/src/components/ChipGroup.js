@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useCenteredScroll } from '../utilities/useCenteredScroll';
+import { useCenteredScroll } from '../hooks/useCenteredScroll';
 import RadioChips from './RadioChips';
 
 /** RadioChips in a scrolling row, which keeps the selected chip in view. */

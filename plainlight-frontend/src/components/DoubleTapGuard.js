@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { DoubleTapGuardContext } from '../hooks/useDoubleTapGuard';
 import { MIN_TARGET_SIZE, sharedStyles } from '../styles/theme';
-import { DoubleTapGuardContext } from '../utilities/useDoubleTapGuard';
 
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 

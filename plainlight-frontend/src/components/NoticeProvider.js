@@ -4,9 +4,9 @@ import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { NoticeContext } from '../hooks/useNotice';
 import { MIN_TARGET_SIZE, sharedStyles } from '../styles/theme';
-import { useAnnouncement } from '../utilities/useAnnouncement';
-import { NoticeContext } from '../utilities/useNotice';
 import SheetHost from './SheetHost';
 
 const NOTICE_DURATION_MS = 3500;

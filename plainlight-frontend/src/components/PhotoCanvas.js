@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { PixelRatio } from 'react-native';
-import { useFrameThrottle } from '../utilities/useFrameThrottle';
-import { useServices } from '../utilities/useServices';
+import { useFrameThrottle } from '../hooks/useFrameThrottle';
+import { useServices } from '../hooks/useServices';
 import PictureCanvas from './PictureCanvas';
 
 // Leaves the GPU to the first frame and the preset thumbnails.

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { darkTheme, palette } from '../styles/theme';
-import { useDoubleTapGuard } from '../utilities/useDoubleTapGuard';
 
 /** A screen's background and theme. On a light screen, HeaderBand and BottomBar pad for the safe area themselves. */
 export default function ScreenContainer({ dark = false, edges, children }) {

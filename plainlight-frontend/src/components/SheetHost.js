@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { SheetCountContext } from '../hooks/useSheetRegistration';
 import { sharedStyles } from '../styles/theme';
-import { SheetCountContext } from '../utilities/useSheetRegistration';
 
 /** Draws sheets over `children`, which it hides from VoiceOver and TalkBack while one is open. */
 export default function SheetHost({ children }) {

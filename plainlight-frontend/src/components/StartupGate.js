@@ -2,11 +2,11 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useDispatch } from 'react-redux';
+import { useServices } from '../hooks/useServices';
 import { loadLibrary } from '../store/librarySlice';
 import { loadPresets } from '../store/presetsSlice';
 import { restoreSession } from '../store/sessionSlice';
 import { loadSettings } from '../store/settingsSlice';
-import { useServices } from '../utilities/useServices';
 
 /** Keeps the splash screen up until settings and presets are read. The library and the session load behind Camera. */
 export default function StartupGate({ children }) {

@@ -15,7 +15,7 @@ function rasterizeImage(deferredImage) {
 }
 
 /** Decodes a file in one of `decodableFormats` to a raster image, off the JavaScript thread. */
-async function decode({ bytes, format }) {
+async function decodeImage({ bytes, format }) {
     const data = Skia.Data.fromBytes(bytes);
     const deferredImage = Skia.Image.MakeImageFromEncoded(data);
     try {
@@ -56,7 +56,7 @@ async function loadAndSaveImage(uri, options) {
  * Re-encodes a file of any format with the system's codecs. The result is an upright JPEG or PNG, as `options.format`
  * says, no larger than `options.longEdge`, and tagged with the profile that its values are in.
  */
-async function transcode({ bytes, format }, options) {
+async function transcodeImage({ bytes, format }, options) {
     // expo-image's iOS loader uses the extension as a format hint, without which a DNG can pass for a plain TIFF.
     const file = new File(Paths.cache, `${createId()}.${PHOTO_FORMATS[format].extension}`);
     file.create();
@@ -74,6 +74,6 @@ export const imageCodec = {
     decodableFormats: ['jpeg', 'png', 'webp'],
     memoryByteCount: totalMemory,
     prefersRawPreview: Platform.OS === 'android',
-    decode,
-    transcode,
+    decodeImage,
+    transcodeImage,
 };

@@ -37,29 +37,31 @@ beforeEach(() => {
     });
 });
 
-test('transcode returns the saved file and leaves no temporary file', async () => {
-    expect(await imageCodec.transcode(INPUT, { format: 'png' })).toBe(OUTPUT_BYTES);
+test('transcodeImage returns the saved file and leaves no temporary file', async () => {
+    expect(await imageCodec.transcodeImage(INPUT, { format: 'png' })).toBe(OUTPUT_BYTES);
     expect(mockFiles.size).toBe(0);
 });
 
-test('transcode leaves no temporary file after a failure', async () => {
+test('transcodeImage leaves no temporary file after a failure', async () => {
     Image.loadAsync.mockRejectedValue(new Error('Failed to load an image'));
-    await expect(imageCodec.transcode(INPUT, { format: 'jpeg', longEdge: 2048 })).rejects.toThrow('Failed to load');
+    await expect(imageCodec.transcodeImage(INPUT, { format: 'jpeg', longEdge: 2048 })).rejects.toThrow(
+        'Failed to load',
+    );
     expect(mockFiles.size).toBe(0);
 });
 
-test('transcode subsamples in the codec when given longEdge', async () => {
-    await imageCodec.transcode(INPUT, { format: 'jpeg', longEdge: 2048 });
+test('transcodeImage subsamples in the codec when given longEdge', async () => {
+    await imageCodec.transcodeImage(INPUT, { format: 'jpeg', longEdge: 2048 });
     const expectedSource = { uri: expect.stringMatching(/\.dng$/) };
     expect(Image.loadAsync).toHaveBeenCalledWith(expectedSource, { maxWidth: 2048, maxHeight: 2048 });
 });
 
-test('transcode passes quality as a fraction', async () => {
-    await imageCodec.transcode(INPUT, { format: 'jpeg', quality: 95 });
+test('transcodeImage passes quality as a fraction', async () => {
+    await imageCodec.transcodeImage(INPUT, { format: 'jpeg', quality: 95 });
     expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.95 });
 });
 
-test('transcode loads a full-size DNG with its extension as the format hint', async () => {
-    await imageCodec.transcode(INPUT, { format: 'png' });
+test('transcodeImage loads a full-size DNG with its extension as the format hint', async () => {
+    await imageCodec.transcodeImage(INPUT, { format: 'png' });
     expect(Image.loadAsync).toHaveBeenCalledWith({ uri: expect.stringMatching(/\.dng$/) }, {});
 });

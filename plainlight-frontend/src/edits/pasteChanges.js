@@ -1,7 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
 import pick from 'lodash/pick';
 import { PARAM_GROUPS } from 'plainlight-params';
-import { transferGeometry } from './crop/transferGeometry';
+import { transferGeometry } from './crop/cropGeometry';
 import { DEFAULT_PRESET_STATE, getGeometry } from './edit';
 import { pickGroups } from './paramGroups';
 

@@ -5,8 +5,8 @@ import BottomBar from '../components/BottomBar';
 import HeaderBand from '../components/HeaderBand';
 import ScreenContainer from '../components/ScreenContainer';
 import SettingsCards from '../components/settings/SettingsCards';
+import { useServices } from '../hooks/useServices';
 import { sharedStyles } from '../styles/theme';
-import { useServices } from '../utilities/useServices';
 
 export default function AccountScreen() {
     const { aiService } = useServices();

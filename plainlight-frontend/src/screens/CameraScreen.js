@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { resolveFormat } from '../camera/cameraControls';
 import ActionButton from '../components/ActionButton';
 import CameraBottomBar from '../components/camera/CameraBottomBar';
 import CameraDeniedPanel from '../components/camera/CameraDeniedPanel';
@@ -8,25 +9,24 @@ import { useCameraAccess } from '../components/camera/useCameraAccess';
 import { useCameraOptions } from '../components/camera/useCameraOptions';
 import { useCameraSession } from '../components/camera/useCameraSession';
 import { useCameraShortcut } from '../components/camera/useCameraShortcut';
-import { useIsInFront } from '../components/camera/useIsInFront';
+import { useIsScreenActive } from '../components/camera/useIsScreenActive';
 import { useShutter } from '../components/camera/useShutter';
 import Viewfinder from '../components/camera/Viewfinder';
 import MessagePanel from '../components/MessagePanel';
 import ScreenContainer from '../components/ScreenContainer';
-import { resolveFormat } from '../photos/capture/cameraControls';
 import { sharedStyles } from '../styles/theme';
 
 export default function CameraScreen() {
     useCameraShortcut();
     const cameraRef = useRef(null);
-    const isInFront = useIsInFront();
-    const { permission, requestPermission } = useCameraAccess(isInFront);
+    const isScreenActive = useIsScreenActive();
+    const { permission, requestPermission } = useCameraAccess(isScreenActive);
     const [selectedOptions, setOption] = useCameraOptions();
     const { aspect, format, flash, position, timerSeconds } = selectedOptions;
-    const session = useCameraSession({ position, format, isInFront });
+    const session = useCameraSession({ position, format, isScreenActive });
     const { capabilities } = session;
     const isGranted = Boolean(permission?.granted);
-    const canShoot = isGranted && isInFront && session.isRunning;
+    const canShoot = isGranted && isScreenActive && session.isRunning;
     const shutter = useShutter({ cameraRef, aspect, timerSeconds, isEnabled: canShoot });
     const options = {
         ...selectedOptions,
@@ -54,7 +54,7 @@ export default function CameraScreen() {
                 <CameraTopBar
                     options={options}
                     capabilities={capabilities}
-                    isInFront={isInFront}
+                    isScreenActive={isScreenActive}
                     onChangeOption={setOption}
                 />
                 <Viewfinder
@@ -64,7 +64,7 @@ export default function CameraScreen() {
                     options={options}
                     shutter={shutter}
                     // Stopping the camera would abort a shot that was taken just before leaving.
-                    isActive={isInFront || shutter.isCapturing}
+                    isActive={isScreenActive || shutter.isCapturing}
                 />
             </>
         );

@@ -8,10 +8,10 @@ import { useStackLoader } from '../components/editor/useStackLoader';
 import IconAction from '../components/IconAction';
 import MessagePanel from '../components/MessagePanel';
 import ScreenContainer from '../components/ScreenContainer';
+import { useWorkingSource } from '../hooks/usePhotoSource';
 import { selectPhotoById } from '../store/librarySlice';
 import { sharedStyles } from '../styles/theme';
 import { getUserMessage } from '../utilities/UserError';
-import { useWorkingSource } from '../utilities/useWorkingSource';
 
 export default function EditorScreen({ navigation, route }) {
     const photo = useSelector((state) => selectPhotoById(state, route.params.photoId));

@@ -6,12 +6,11 @@ import ActionBar from '../components/library/ActionBar';
 import DetailHeader from '../components/library/detail/DetailHeader';
 import ExifSheet from '../components/library/detail/ExifSheet';
 import PhotoPager from '../components/library/detail/PhotoPager';
-import { usePhotoSequence } from '../components/library/detail/usePhotoSequence';
-import { useViewedPhotoParam } from '../components/library/detail/useViewedPhotoParam';
+import { usePhotoSequence, useViewedPhotoParam } from '../components/library/detail/usePhotoSequence';
 import { useLibraryActions } from '../components/library/useLibraryActions';
 import MutedText from '../components/MutedText';
 import ScreenContainer from '../components/ScreenContainer';
-import { useDoubleTapGuard } from '../utilities/useDoubleTapGuard';
+import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 
 const VERSION_OPTIONS = [
     { value: 'original', label: 'Original' },

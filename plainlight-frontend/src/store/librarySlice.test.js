@@ -1,6 +1,6 @@
 import { createTestDevice } from '../../test/storage/createTestDevice';
+import { createPhotoRecords } from '../database/photoRecords';
 import { createPhotoRecord } from '../photos/library/createPhotoRecord';
-import { createPhotoRecords } from '../photos/storage/photoRecords';
 import { createStore } from './createStore';
 import { loadLibrary, selectActivePhotos, selectAllPhotos, selectLibraryStatus } from './librarySlice';
 

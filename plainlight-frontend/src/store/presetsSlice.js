@@ -1,8 +1,8 @@
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
+import { deletePresetRecord, listPresetRecords, writePresetRecord } from '../database/presetRecords';
 import { createUniquePresetName, normalizePresetName } from '../edits/presets/presetName';
-import { deletePresetRecord, listPresetRecords, writePresetRecord } from '../photos/presets/presetRecords';
 import { readPresetFile } from '../photos/presets/readPresetFile';
 import { createId } from '../utilities/createId';
 import { getUserMessage } from '../utilities/UserError';

@@ -1,7 +1,7 @@
 import { createMemoryDatabase } from '../../test/storage/createMemoryDatabase';
 import { createMemoryFiles } from '../../test/storage/createMemoryFiles';
+import { createDatabase } from '../database/createDatabase';
 import { formatXmpPreset } from '../edits/xmp/formatXmpPreset';
-import { createDatabase } from '../photos/storage/createDatabase';
 import { createStore } from './createStore';
 import { importPreset, selectUserPresets } from './presetsSlice';
 

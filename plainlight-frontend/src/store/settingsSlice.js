@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import pick from 'lodash/pick';
+import { readSettings, writeSettings } from '../database/settingRecords';
 import { DEFAULT_EXPORT_OPTIONS } from '../photos/export/exportOptions';
-import { readSettings, writeSettings } from '../photos/storage/settingsTable';
 
 const DEFAULT_SETTINGS = {
     defaultFormat: 'jpeg',

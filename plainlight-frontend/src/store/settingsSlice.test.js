@@ -1,5 +1,5 @@
 import { createMemoryDatabase } from '../../test/storage/createMemoryDatabase';
-import { createDatabase } from '../photos/storage/createDatabase';
+import { createDatabase } from '../database/createDatabase';
 import { createStore } from './createStore';
 import { loadSettings, selectSettings, updateSettings } from './settingsSlice';
 

@@ -1,6 +1,6 @@
+import { buildPlanBody } from '../ai/buildPlanBody';
 import { createAiError } from '../api/aiErrors';
-import { insertAiRequest, markAiRequestDone, markAiRequestFailed } from '../api/aiRequestLog';
-import { buildPlanBody } from '../api/buildPlanBody';
+import { insertAiRequest, markAiRequestDone, markAiRequestFailed } from '../database/aiRequestRecords';
 import { fitImitation } from '../engine/analysis/fitImitation';
 import { throwIfAborted } from '../utilities/abort';
 import { requestPlan, selectSession } from './sessionSlice';

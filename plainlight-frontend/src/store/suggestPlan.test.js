@@ -2,8 +2,8 @@ import { configureStore } from '@reduxjs/toolkit';
 import { createTestEngine } from '../../test/createTestEngine';
 import { createMemoryDatabase } from '../../test/storage/createMemoryDatabase';
 import { createAiError } from '../api/aiErrors';
+import { createDatabase } from '../database/createDatabase';
 import { DEFAULT_EDIT } from '../edits/edit';
-import { createDatabase } from '../photos/storage/createDatabase';
 import sessionReducer from './sessionSlice';
 import { suggestPlan } from './suggestPlan';
 

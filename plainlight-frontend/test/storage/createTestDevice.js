@@ -1,10 +1,10 @@
 import once from 'lodash/once';
 import sharp from 'sharp';
+import { createDatabase } from '../../src/database/createDatabase';
 import { pushStep } from '../../src/edits/editStack';
 import { createJobQueue } from '../../src/engine/createJobQueue';
 import { createDecoder } from '../../src/photos/decoding/createDecoder';
 import { createLibrary } from '../../src/photos/library/createLibrary';
-import { createDatabase } from '../../src/photos/storage/createDatabase';
 import { createTestEngine } from '../createTestEngine';
 import { createFaultInjector } from './createFaultInjector';
 import { createMemoryDatabase } from './createMemoryDatabase';
@@ -44,7 +44,7 @@ export async function createTestDevice({ contents, databaseBytes } = {}) {
     const imageCodec = {
         decodableFormats: ['jpeg', 'png'],
         memoryByteCount: 4e9,
-        decode: async ({ bytes }) => Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)),
+        decodeImage: async ({ bytes }) => Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)),
     };
 
     /** Returns the objects of a new process. `decoderOverrides` replaces methods of the decoder. */

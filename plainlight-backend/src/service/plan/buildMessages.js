@@ -1,6 +1,6 @@
 import round from 'lodash/round.js';
 import sum from 'lodash/sum.js';
-import { DEFAULT_PARAMS, diffParams, sanitizePlan } from 'plainlight-params';
+import { DEFAULT_PARAMS, diffParams, sanitizeParams } from 'plainlight-params';
 import { SYSTEM_PROMPT } from './systemPrompt.js';
 
 function getBinLevel(counts, binIndex) {
@@ -43,7 +43,7 @@ export function buildMessages({ kind, prompt, params, histogram, image, referenc
     const json = JSON.stringify({
         task: kind,
         look: prompt,
-        currentParams: diffParams(DEFAULT_PARAMS, sanitizePlan(params)).after,
+        currentParams: diffParams(DEFAULT_PARAMS, sanitizeParams(params)).after,
         levels: summarizeHistogram(histogram),
     });
     // Model servers tokenize chat template markers, such as <|im_end|>, even inside a message.

@@ -1,6 +1,6 @@
 import isEmpty from 'lodash/isEmpty.js';
 import truncate from 'lodash/truncate.js';
-import { CONTENT_CHANGE_NOTE, sanitizePlan } from 'plainlight-params';
+import { CONTENT_CHANGE_NOTE, sanitizeParams } from 'plainlight-params';
 import { z } from 'zod';
 import { ApiError } from '../ApiError.js';
 import { isContentChange } from './isContentChange.js';
@@ -26,7 +26,7 @@ function extractReply(text) {
 /** Turns the model's reply to a plan request into `{plan, rationale}`. */
 export function parseReply(text, { kind, prompt = '' }) {
     const reply = extractReply(text);
-    const plan = sanitizePlan(reply.plan);
+    const plan = sanitizeParams(reply.plan);
     const rationale = truncate(reply.rationale, { length: MAX_RATIONALE_LENGTH, separator: ' ', omission: '…' });
     if (reply.contentChangeRequested || isContentChange(prompt)) {
         return { plan, rationale: `${CONTENT_CHANGE_NOTE}. ${rationale}`.trim() };

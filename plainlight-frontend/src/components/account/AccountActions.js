@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useNotice } from '../../hooks/useNotice';
 import { deleteAccount, signOut } from '../../store/sessionSlice';
 import { palette, sharedStyles } from '../../styles/theme';
-import { useNotice } from '../../utilities/useNotice';
 import ActionButton from '../ActionButton';
 import ConfirmSheet from '../ConfirmSheet';
 import { getAccountMessage } from './getAccountMessage';

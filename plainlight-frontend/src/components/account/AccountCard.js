@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDoubleTapGuard } from '../../utilities/useDoubleTapGuard';
-import { useServices } from '../../utilities/useServices';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useServices } from '../../hooks/useServices';
 import ActionButton from '../ActionButton';
 import MutedText from '../MutedText';
 import SectionCard from '../SectionCard';

@@ -2,9 +2,9 @@ import { MAX_ADDRESS_LENGTH, SIGN_IN_CODE, SIGN_IN_CODE_PATTERN } from 'plainlig
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useNotice } from '../../hooks/useNotice';
+import { useServices } from '../../hooks/useServices';
 import { signIn } from '../../store/sessionSlice';
-import { useNotice } from '../../utilities/useNotice';
-import { useServices } from '../../utilities/useServices';
 import ActionButton from '../ActionButton';
 import { getAccountMessage } from './getAccountMessage';
 import { normalizeCode } from './normalizeCode';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { ASPECT_RATIOS } from '../../photos/library/aspectRatio';
 import { palette, sharedStyles } from '../../styles/theme';
-import { useLayoutSize } from '../../utilities/useLayoutSize';
 
 /** Centers the largest portrait box of `aspect` ('4:3') in the free space. `children` is a function of its size. */
 export default function AspectFrame({ aspect, children }) {

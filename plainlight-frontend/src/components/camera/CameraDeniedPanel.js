@@ -1,4 +1,4 @@
-import { useServices } from '../../utilities/useServices';
+import { useServices } from '../../hooks/useServices';
 import ActionButton from '../ActionButton';
 import MessagePanel from '../MessagePanel';
 

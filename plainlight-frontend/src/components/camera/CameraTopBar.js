@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { palette, sharedStyles } from '../../styles/theme';
-import { useBackButton } from '../../utilities/useBackButton';
 import ChipGroup from '../ChipGroup';
 import ChoiceChip from '../ChoiceChip';
 import IconAction from '../IconAction';
@@ -11,10 +11,10 @@ import { useLocationTagging } from './useLocationTagging';
 const BAR_HEIGHT = 56;
 const CHIP_WIDTH = 56;
 
-export default function CameraTopBar({ options, capabilities, isInFront, onChangeOption }) {
+export default function CameraTopBar({ options, capabilities, isScreenActive, onChangeOption }) {
     const [openMenuName, setOpenMenuName] = useState(null);
-    const { isLocationOn, toggleLocation } = useLocationTagging(isInFront);
-    useBackButton(() => setOpenMenuName(null), isInFront && openMenuName !== null);
+    const { isLocationOn, toggleLocation } = useLocationTagging(isScreenActive);
+    useBackButton(() => setOpenMenuName(null), isScreenActive && openMenuName !== null);
 
     function renderMenuButton([name, { label, choices }]) {
         const choice = choices.find(({ value }) => value === options[name]);

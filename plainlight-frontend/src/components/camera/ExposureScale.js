@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
-import { getExposureLimits, MAX_EXPOSURE_EV, STEPS_PER_EV } from '../../photos/capture/cameraControls';
+import { getExposureLimits, MAX_EXPOSURE_EV, STEPS_PER_EV } from '../../camera/cameraControls';
 import { palette } from '../../styles/theme';
 import { useAdjustableValue } from '../slider/useAdjustableValue';
 import OverlayLabel from './OverlayLabel';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { computeLevel, smoothGravity } from '../../photos/capture/level';
+import { computeLevel, smoothGravity } from '../../camera/level';
+import { useServices } from '../../hooks/useServices';
 import { palette, sharedStyles } from '../../styles/theme';
-import { useServices } from '../../utilities/useServices';
 import OverlayLabel from './OverlayLabel';
 import { OVERLAY_SHADOW } from './overlayShadow';
 

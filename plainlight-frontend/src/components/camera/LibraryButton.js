@@ -3,9 +3,9 @@ import { Image } from 'expo-image';
 import { Pressable, StyleSheet } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import { useServices } from '../../hooks/useServices';
 import { selectActivePhotos } from '../../store/librarySlice';
 import { palette, sharedStyles } from '../../styles/theme';
-import { useServices } from '../../utilities/useServices';
 
 // A new photo has no thumbnail at first, and the previous one stays until it does.
 const selectNewestThumbnailPath = (state) =>

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { palette, sharedStyles } from '../../styles/theme';
-import { useDoubleTapGuard } from '../../utilities/useDoubleTapGuard';
 
 export default function ShutterButton({ shutter: { isEnabled, isCapturing, secondsLeft, pressShutter } }) {
     const isCountingDown = secondsLeft > 0;

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
-import { BASE_CAPABILITIES } from '../../photos/capture/cameraControls';
-import { useServices } from '../../utilities/useServices';
+import { BASE_CAPABILITIES } from '../../camera/cameraControls';
+import { useServices } from '../../hooks/useServices';
 
 const INITIAL_STATUS = { capabilities: BASE_CAPABILITIES, isRunning: false };
 
@@ -9,12 +9,12 @@ const INITIAL_STATUS = { capabilities: BASE_CAPABILITIES, isRunning: false };
  * failed. A failure can be temporary or specific to one configuration, so each return to the screen and each
  * change of `position` or `format` tries them again.
  */
-export function useCameraSession({ position, format, isInFront }) {
+export function useCameraSession({ position, format, isScreenActive }) {
     const { cameras } = useServices();
-    const configuration = `${position} ${format} ${isInFront}`;
+    const configuration = `${position} ${format} ${isScreenActive}`;
     const [attempt, setAttempt] = useState({ configuration, previewIndex: 0 });
     if (attempt.configuration !== configuration) {
-        setAttempt({ configuration, previewIndex: isInFront ? 0 : attempt.previewIndex });
+        setAttempt({ configuration, previewIndex: isScreenActive ? 0 : attempt.previewIndex });
     }
 
     const previewKey = `${attempt.previewIndex} ${position}`;

@@ -1,9 +1,9 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { ServicesContext } from '../../utilities/useServices';
+import { ServicesContext } from '../../hooks/useServices';
 import { useCameraSession } from './useCameraSession';
 
 const SERVICES = { cameras: { previews: ['MainPreview', 'FallbackPreview'] } };
-const CONFIGURATION = { position: 'back', format: 'raw', isInFront: true };
+const CONFIGURATION = { position: 'back', format: 'raw', isScreenActive: true };
 
 function renderSessionAfterFailure() {
     const { result, rerender } = renderHook(useCameraSession, {
@@ -22,7 +22,7 @@ test('a failed preview is replaced by the next, without its capabilities', () =>
 
 test('the fallback stays mounted on leaving the screen, where a capture may be pending', () => {
     const { result, rerender } = renderSessionAfterFailure();
-    rerender({ ...CONFIGURATION, isInFront: false });
+    rerender({ ...CONFIGURATION, isScreenActive: false });
     expect(result.current.Preview).toBe('FallbackPreview');
 });
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useNotice } from '../../utilities/useNotice';
+import { useNotice } from '../../hooks/useNotice';
+import { useServices } from '../../hooks/useServices';
 import { getUserMessage } from '../../utilities/UserError';
-import { useServices } from '../../utilities/useServices';
 import { useSettings } from '../settings/useSettings';
 
 const UNAVAILABLE_MESSAGE = "Location isn't available, so photos are saved without it.";

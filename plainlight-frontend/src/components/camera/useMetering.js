@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useNotice } from '../../utilities/useNotice';
+import { useNotice } from '../../hooks/useNotice';
 
 /** How long a tapped point is metered before the camera meters the whole frame again. */
 const TAP_DURATION_MS = 6000;

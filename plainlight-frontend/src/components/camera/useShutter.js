@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useNotice } from '../../utilities/useNotice';
+import { useNotice } from '../../hooks/useNotice';
+import { useServices } from '../../hooks/useServices';
 import { getUserMessage } from '../../utilities/UserError';
-import { useServices } from '../../utilities/useServices';
 import { useSettings } from '../settings/useSettings';
 import { useCountdown } from './useCountdown';
 import { useSystemLibrarySave } from './useSystemLibrarySave';
@@ -19,7 +19,7 @@ export function useShutter({ cameraRef, aspect, timerSeconds, isEnabled }) {
         setStartedCount((count) => count + 1);
         try {
             const shouldSaveToSystem = settings.autoSaveToSystem;
-            const captureFile = (request) => cameraRef.current.capture(request);
+            const captureFile = (request) => cameraRef.current.capturePhoto(request);
             const onShutterReady = () => setFinishedCount((count) => count + 1);
             const photo = await captureService.takePhoto(captureFile, aspect, { shouldSaveToSystem, onShutterReady });
             if (shouldSaveToSystem) {

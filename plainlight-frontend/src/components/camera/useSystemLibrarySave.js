@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useSelector, useStore } from 'react-redux';
+import { useNotice } from '../../hooks/useNotice';
+import { useServices } from '../../hooks/useServices';
 import { selectAllPhotos, selectLibraryStatus } from '../../store/librarySlice';
-import { useNotice } from '../../utilities/useNotice';
-import { useServices } from '../../utilities/useServices';
 import { useSettings } from '../settings/useSettings';
 
 /** Returns `saveToSystemLibrary(photo)`. Once the library has loaded, it resumes the saves that a closed app left. */

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useMenu } from '../../utilities/useMenu';
+import { useMenu } from '../../hooks/useMenu';
 import IconAction from '../IconAction';
 import { useSettings } from '../settings/useSettings';
 import CopyEditSheet from '../transfer/CopyEditSheet';
-import { useCopiedEdit } from '../transfer/useCopiedEdit';
+import { useCopiedEdit } from '../transfer/usePasteEdit';
 import { useEditor } from './useEditor';
 
 export default function EditorMenu({ onOpenHistory }) {

@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { mergeEdit } from '../../edits/edit';
+import { useNotice } from '../../hooks/useNotice';
 import { commitStep, moveToCursor, selectEdit } from '../../store/editorSlice';
-import { useNotice } from '../../utilities/useNotice';
 import { createLiveEdit } from './createLiveEdit';
 import { EditorContext } from './useEditor';
 

@@ -3,8 +3,8 @@ import { PARAM_GROUPS } from 'plainlight-params';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getGeometry, getInitialEdit } from '../../edits/edit';
 import { listChangedGroups } from '../../edits/paramGroups';
+import { useCenteredScroll } from '../../hooks/useCenteredScroll';
 import { palette } from '../../styles/theme';
-import { useCenteredScroll } from '../../utilities/useCenteredScroll';
 import BarButton from '../BarButton';
 import { useEditor } from './useEditor';
 

@@ -4,9 +4,9 @@ import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { FREE_RATIO_ID, getActiveRatioId } from '../../edits/crop/cropRatios';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { selectSettings } from '../../store/settingsSlice';
 import { palette, sharedStyles } from '../../styles/theme';
-import { useLayoutSize } from '../../utilities/useLayoutSize';
 import AiPanel from './ai/AiPanel';
 import CropPanel from './crop/CropPanel';
 import CropPreview from './crop/CropPreview';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { useNotice } from '../../hooks/useNotice';
+import { useTaskSignal } from '../../hooks/useTaskSignal';
 import { yieldToEventLoop } from '../../utilities/abort';
-import { useNotice } from '../../utilities/useNotice';
 import { getUserMessage } from '../../utilities/UserError';
-import { useTaskSignal } from '../../utilities/useTaskSignal';
 
 /**
  * Returns `{isRunning, runTask}`. `runTask(analyzePhoto, onResult)` shows a failure as a notice, and drops a result

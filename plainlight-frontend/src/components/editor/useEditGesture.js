@@ -1,6 +1,6 @@
 import { useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { useStableCallback } from '../../utilities/useStableCallback';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { createTapGesture } from '../slider/createTapGesture';
 import { useEditor } from './useEditor';
 

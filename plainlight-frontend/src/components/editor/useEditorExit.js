@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useNotice } from '../../hooks/useNotice';
 import { discardChanges, saveChanges, selectHasUnsavedChanges } from '../../store/editorSlice';
-import { useNotice } from '../../utilities/useNotice';
 import { getUserMessage } from '../../utilities/UserError';
 import { useEditor } from './useEditor';
 

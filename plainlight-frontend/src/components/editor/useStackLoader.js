@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { useNotice } from '../../hooks/useNotice';
 import { loadStack } from '../../store/editorSlice';
-import { useNotice } from '../../utilities/useNotice';
 
 /** Loads the edit stack of `photo` into the store once, on mount. Returns `{isLoaded, error}`. */
 export function useStackLoader(photo) {

@@ -1,10 +1,10 @@
 import compact from 'lodash/compact';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useServices } from '../../hooks/useServices';
 import { selectPhotoById } from '../../store/librarySlice';
-import { useAsyncValue } from '../../utilities/useAsyncValue';
 import { getUserMessage } from '../../utilities/UserError';
-import { useServices } from '../../utilities/useServices';
 import MutedText from '../MutedText';
 import { REDUCED_SIZE_MESSAGE } from './exportMessages';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { useNotice } from '../../hooks/useNotice';
+import { useServices } from '../../hooks/useServices';
 import { DEFAULT_EXPORT_OPTIONS, ORIGINAL_FORMAT } from '../../photos/export/exportOptions';
-import { useNotice } from '../../utilities/useNotice';
-import { useServices } from '../../utilities/useServices';
 import { describeOutcome } from './exportMessages';
 import ExportOptionsSheet from './ExportOptionsSheet';
 import ShareOriginalSheet from './ShareOriginalSheet';

@@ -1,8 +1,8 @@
 import throttle from 'lodash/throttle';
 import { useEffect, useRef, useState } from 'react';
+import { useNotice } from '../../hooks/useNotice';
+import { useServices } from '../../hooks/useServices';
 import { isAbortError } from '../../utilities/abort';
-import { useNotice } from '../../utilities/useNotice';
-import { useServices } from '../../utilities/useServices';
 import ProgressSheet from '../ProgressSheet';
 import { describeFailure, getProgressTitle } from './exportMessages';
 

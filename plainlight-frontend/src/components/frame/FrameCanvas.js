@@ -3,8 +3,8 @@ import { useLayoutEffect, useRef } from 'react';
 import { PixelRatio } from 'react-native';
 import { drawFrame } from '../../engine/frames/drawFrame';
 import { planFrame, scalePlan } from '../../engine/frames/planFrame';
+import { useServices } from '../../hooks/useServices';
 import { palette } from '../../styles/theme';
-import { useServices } from '../../utilities/useServices';
 import PictureCanvas from '../PictureCanvas';
 
 /** Shows where a black frame ends on the dark screen. */

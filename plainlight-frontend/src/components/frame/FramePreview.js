@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { sharedStyles } from '../../styles/theme';
-import { useLayoutSize } from '../../utilities/useLayoutSize';
 import FrameCanvas from './FrameCanvas';
 
 export default function FramePreview({ content, frame }) {

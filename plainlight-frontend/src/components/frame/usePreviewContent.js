@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
+import { useServices } from '../../hooks/useServices';
 import { describeEntry } from '../../photos/export/describeEntry';
 import { loadEntry } from '../../photos/export/loadContent';
-import { useServices } from '../../utilities/useServices';
 
 const PREVIEW_LONG_EDGE = 1400;
 

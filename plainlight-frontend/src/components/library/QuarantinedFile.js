@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useNotice } from '../../hooks/useNotice';
+import { useServices } from '../../hooks/useServices';
 import { formatCaptureTime } from '../../photos/metadata/formatExif';
-import { useNotice } from '../../utilities/useNotice';
 import { getUserMessage } from '../../utilities/UserError';
-import { useServices } from '../../utilities/useServices';
 import ActionButton from '../ActionButton';
 import ConfirmSheet from '../ConfirmSheet';
 import FileProblem from './FileProblem';

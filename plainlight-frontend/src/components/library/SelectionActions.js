@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useMenu } from '../../hooks/useMenu';
 import { formatCount } from '../../utilities/formatCount';
-import { useMenu } from '../../utilities/useMenu';
 import { useExport } from '../export/useExport';
 import ApplyPresetSheet from '../transfer/ApplyPresetSheet';
 import { usePasteEdit } from '../transfer/usePasteEdit';

@@ -1,7 +1,7 @@
+import { useNotice } from '../../hooks/useNotice';
+import { useServices } from '../../hooks/useServices';
 import { formatCount } from '../../utilities/formatCount';
-import { useNotice } from '../../utilities/useNotice';
 import { getUserMessage } from '../../utilities/UserError';
-import { useServices } from '../../utilities/useServices';
 
 /** The library's changes as the user sees them: each takes photo ids and reports its outcome in a notice. */
 export function useLibraryActions() {

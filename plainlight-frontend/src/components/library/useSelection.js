@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { useBackButton } from '../../utilities/useBackButton';
-import { useDoubleTapGuard } from '../../utilities/useDoubleTapGuard';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 
 /** Multi-select over `photos`. `selectedIds` is null outside selection mode. */
 export function useSelection(photos) {

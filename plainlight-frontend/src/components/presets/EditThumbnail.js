@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { getOutputSize } from '../../engine/geometry';
+import { useServices } from '../../hooks/useServices';
 import { isAbortError } from '../../utilities/abort';
-import { useServices } from '../../utilities/useServices';
 import PhotoCanvas from '../PhotoCanvas';
 
 function getCenterSquareView(source, edit, edge) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
+import { useServices } from '../../hooks/useServices';
 import { PHOTO_FORMATS } from '../../utilities/photoFormats';
-import { useServices } from '../../utilities/useServices';
 import MutedText from '../MutedText';
 import SectionCard from '../SectionCard';
 import { CAMERA_MENUS } from './cameraMenus';

@@ -1,7 +1,7 @@
 import { Pressable } from 'react-native';
 import { Icon } from 'react-native-paper';
+import { useMenu } from '../../hooks/useMenu';
 import { palette, sharedStyles } from '../../styles/theme';
-import { useMenu } from '../../utilities/useMenu';
 import MutedText from '../MutedText';
 import SettingRow from './SettingRow';
 

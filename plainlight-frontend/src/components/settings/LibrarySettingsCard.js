@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useServices } from '../../utilities/useServices';
+import { useServices } from '../../hooks/useServices';
 import MutedText from '../MutedText';
 import SectionCard from '../SectionCard';
 import RetentionSetting from './RetentionSetting';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import { useServices } from '../../hooks/useServices';
 import { selectAllPhotos } from '../../store/librarySlice';
-import { useServices } from '../../utilities/useServices';
 import MutedText from '../MutedText';
 import SettingRow from './SettingRow';
 

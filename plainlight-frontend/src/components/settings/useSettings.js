@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { useNotice } from '../../hooks/useNotice';
+import { useServices } from '../../hooks/useServices';
 import { selectSettings, updateSettings } from '../../store/settingsSlice';
-import { useNotice } from '../../utilities/useNotice';
-import { useServices } from '../../utilities/useServices';
 
 export function useSettings() {
     const dispatch = useDispatch();

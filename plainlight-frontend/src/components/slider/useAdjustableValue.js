@@ -1,7 +1,7 @@
 import pick from 'lodash/pick';
 import { formatParamValue } from 'plainlight-params';
 import { useState } from 'react';
-import { useStableCallback } from '../../utilities/useStableCallback';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { snapToStep } from './snapToStep';
 
 const STEP_COUNT_BY_KEY = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1, PageUp: 10, PageDown: -10 };

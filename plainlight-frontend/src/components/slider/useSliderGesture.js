@@ -4,7 +4,7 @@ import { useLayoutEffect, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useStableCallback } from '../../utilities/useStableCallback';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { createTapGesture } from './createTapGesture';
 import { snapToStep } from './snapToStep';
 

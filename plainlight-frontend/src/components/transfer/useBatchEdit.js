@@ -1,8 +1,8 @@
 import { getCurrentEdit, moveCursor, pushStep } from '../../edits/editStack';
+import { useNotice } from '../../hooks/useNotice';
+import { useServices } from '../../hooks/useServices';
 import { formatCount } from '../../utilities/formatCount';
-import { useNotice } from '../../utilities/useNotice';
 import { getUserMessage } from '../../utilities/UserError';
-import { useServices } from '../../utilities/useServices';
 
 /** Returns `editPhotos(photoIds, getChanges(edit, photo), {kind, note})`, which adds one step to each photo. */
 export function useBatchEdit() {

@@ -21,7 +21,7 @@ export default function ExpoCameraPreview({
     const cameraRef = useRef(null);
 
     useImperativeHandle(ref, () => ({
-        async capture({ location }) {
+        async capturePhoto({ location }) {
             const additionalExif = location ? { GPSLatitude: location.lat, GPSLongitude: location.lon } : undefined;
             const picture = await cameraRef.current.takePictureAsync({ ...PICTURE_OPTIONS, additionalExif });
             return picture.uri;

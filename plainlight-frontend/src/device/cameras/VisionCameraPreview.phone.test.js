@@ -141,25 +141,25 @@ describe('metering', () => {
 describe('capture', () => {
     test('resolves with a URI instead of a path', async () => {
         const { camera } = await renderPreview();
-        expect(await camera.capture({ location: null })).toBe('file:///cache/photo.jpeg');
+        expect(await camera.capturePhoto({ location: null })).toBe('file:///cache/photo.jpeg');
     });
 
     test('passes the flash mode and the location', async () => {
         const { camera } = await renderPreview({ flash: 'auto' });
-        await camera.capture({ location: { lat: 46.5, lon: -7.25 } });
+        await camera.capturePhoto({ location: { lat: 46.5, lon: -7.25 } });
         expect(hardware.photo).toMatchObject({ flashMode: 'auto', location: { latitude: 46.5, longitude: -7.25 } });
     });
 
     test('follows the orientation of the device', async () => {
         const { camera } = await renderPreview();
         await act(async () => hardware.rotateDevice('left'));
-        await camera.capture({ location: null });
+        await camera.capturePhoto({ location: null });
         expect(hardware.photo.orientation).toBe('left');
     });
 
     test('RAW comes unzoomed from a device that supports it', async () => {
         const { camera } = await renderPreview({ format: 'raw' });
-        expect(await camera.capture({ location: null })).toBe('file:///cache/photo.dng');
+        expect(await camera.capturePhoto({ location: null })).toBe('file:///cache/photo.dng');
         expect(hardware.device.id).toBe(Platform.select({ ios: 'wide-angle', android: 'multi-lens' }));
     });
 

@@ -29,7 +29,7 @@ export default function VisionCameraSession({
     }
 
     useImperativeHandle(ref, () => ({
-        async capture({ location }) {
+        async capturePhoto({ location }) {
             const settings = {
                 flashMode: flash,
                 location: location ? createLocation(location.lat, location.lon) : undefined,

@@ -9,7 +9,7 @@ import VisionCameraPreview from './VisionCameraPreview';
  * within the capabilities that the preview has reported.
  * Callbacks: `onCapabilities(differences from BASE_CAPABILITIES)`, `onRunningChange(isRunning)`, and `onError(error)`,
  * after which the screen mounts the next preview.
- * Ref: `capture({location})` resolves with a file URI. With `canMeter`, `startMetering({x, y}, {shouldLock})` takes a
+ * Ref: `capturePhoto({location})` resolves with a file URI. With `canMeter`, `startMetering({x, y}, {shouldLock})` takes a
  * point of the view and resolves once the camera has settled there, and `resetMetering()` undoes it.
  */
 export const cameras = { ...cameraPermission, previews: [VisionCameraPreview, ExpoCameraPreview] };

@@ -10,10 +10,10 @@ import {
     setCropAspect,
     setTilt,
     straightenGeometry,
+    transferGeometry,
     turnGeometry,
 } from './cropGeometry';
 import { resizeCrop } from './resizeCrop';
-import { transferGeometry } from './transferGeometry';
 
 const PHOTO_SIZE = { width: 4000, height: 3000 };
 const CORNERS = [

@@ -1,6 +1,6 @@
 import castArray from 'lodash/castArray';
 import isEmpty from 'lodash/isEmpty';
-import { buildParams, PARAMS_BY_PATH, sanitizePlan } from 'plainlight-params';
+import { buildParams, PARAMS_BY_PATH, sanitizeParams } from 'plainlight-params';
 import { UserError } from '../../utilities/UserError';
 import { listIgnoredSettings } from './listIgnoredSettings';
 import { readCameraRawSettings } from './readCameraRawSettings';
@@ -51,7 +51,7 @@ export function parseXmpPreset(text) {
         throw new UserError('This file is empty.');
     }
     const settings = readCameraRawSettings(xml);
-    const params = sanitizePlan(
+    const params = sanitizeParams(
         buildParams([...parseEntries(settings, PATHS_BY_SETTING), ...parseGrayscaleEntries(settings)]),
     );
     const unmatchedNames = Object.keys(settings).filter((name) => !MATCHED_SETTINGS.has(name));

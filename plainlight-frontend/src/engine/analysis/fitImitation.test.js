@@ -1,7 +1,7 @@
 import meanBy from 'lodash/meanBy';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
-import { sanitizePlan } from 'plainlight-params';
+import { sanitizeParams } from 'plainlight-params';
 import { createTestEngine } from '../../../test/createTestEngine';
 import { DEFAULT_EDIT, mergeEdit } from '../../edits/edit';
 import { fitImitation } from './fitImitation';
@@ -134,7 +134,7 @@ describe('with an unrelated green reference', () => {
     });
 
     test('returns a valid plan', () => {
-        expect(sanitizePlan(result.plan)).toEqual(result.plan);
+        expect(sanitizeParams(result.plan)).toEqual(result.plan);
     });
 
     test('reports progress that rises to 1', () => {

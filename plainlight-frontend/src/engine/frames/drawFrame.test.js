@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { loadSkia } from '../../../test/loadSkia';
 import { testTypefaces } from '../../../test/testTypefaces';
-import { createTypesetterLoader } from './createTypesetterLoader';
+import { createTypesetterLoader } from './createTypesetter';
 import { drawFrame } from './drawFrame';
 import { DEFAULT_FRAME } from './frameOptions';
 import { planFrame, scalePlan } from './planFrame';

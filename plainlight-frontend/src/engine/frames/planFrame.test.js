@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { loadSkia } from '../../../test/loadSkia';
 import { testTypefaces } from '../../../test/testTypefaces';
-import { createTypesetterLoader } from './createTypesetterLoader';
+import { createTypesetterLoader } from './createTypesetter';
 import { DEFAULT_FRAME, FRAMES, LAYOUTS } from './frameOptions';
 import { planFrame, scalePlan } from './planFrame';
 

@@ -27,8 +27,8 @@ const IMAGE_CODEC = {
     decodableFormats: ['jpeg', 'png', 'webp'],
     memoryByteCount: 4e9,
     prefersRawPreview: false,
-    decode: async ({ bytes }) => Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)),
-    transcode: ({ bytes }, { longEdge, format }) =>
+    decodeImage: async ({ bytes }) => Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)),
+    transcodeImage: ({ bytes }, { longEdge, format }) =>
         encodeFile(
             sharp(bytes)
                 .autoOrient()
@@ -131,14 +131,16 @@ describe.each([
     });
 
     test("uses a DNG's preview, upright, when the codec cannot develop it", async () => {
-        const transcode = (input, options) =>
-            input.format === 'raw' ? Promise.reject(new Error('Unsupported')) : IMAGE_CODEC.transcode(input, options);
-        const source = await decodePhoto(await createDng({ orientation: 3 }), { transcode });
+        const transcodeImage = (input, options) =>
+            input.format === 'raw'
+                ? Promise.reject(new Error('Unsupported'))
+                : IMAGE_CODEC.transcodeImage(input, options);
+        const source = await decodePhoto(await createDng({ orientation: 3 }), { transcodeImage });
         expectColors(source, QUADRANT_COLORS.toReversed());
     });
 
     test('fails with a UserError when the codec rejects the file', async () => {
-        const codec = { transcode: () => Promise.reject(new Error('Loading bitmap failed')) };
+        const codec = { transcodeImage: () => Promise.reject(new Error('Loading bitmap failed')) };
         const decoding = decodePhoto(await encodeFile(createQuadrants().avif()), codec);
         await expect(decoding).rejects.toMatchObject({ name: 'UserError', code: 'undecodable' });
     });
@@ -165,15 +167,15 @@ describe('a DNG', () => {
     const createDeveloper = (size) => jest.fn(() => encodeFile(createQuadrants(size).jpeg()));
 
     test('reaches the codec without its preview', async () => {
-        const transcode = createDeveloper();
-        await decodeWorkingCopy(await createDng({ isPreviewFirst: false }), { transcode });
-        expect(readHeader(transcode.mock.calls[0][0].bytes)).toMatchObject({ width: 64, previewBytes: undefined });
+        const transcodeImage = createDeveloper();
+        await decodeWorkingCopy(await createDng({ isPreviewFirst: false }), { transcodeImage });
+        expect(readHeader(transcodeImage.mock.calls[0][0].bytes)).toMatchObject({ width: 64, previewBytes: undefined });
     });
 
     test('that was developed at import never falls back to its preview at export', async () => {
         const storedFiles = { original: await createDng() };
         const decoder = createTestDecoder({
-            codec: { transcode: () => Promise.reject(new Error('OOM')) },
+            codec: { transcodeImage: () => Promise.reject(new Error('OOM')) },
             storedFiles,
         });
         const opening = decoder.openFullSource({ fileUri: 'original', isRawPreview: false });
@@ -181,17 +183,17 @@ describe('a DNG', () => {
     });
 
     test('is not marked as a preview once developed', async () => {
-        const source = await decodeWorkingCopy(await createDng(), { transcode: createDeveloper() });
+        const source = await decodeWorkingCopy(await createDng(), { transcodeImage: createDeveloper() });
         expect(source.isRawPreview).toBe(false);
     });
 
     test('is marked as a preview when the codec returns a smaller image', async () => {
-        const transcode = createDeveloper({ width: 32, height: 16 });
-        expect((await decodeWorkingCopy(await createDng(), { transcode })).isRawPreview).toBe(true);
+        const transcodeImage = createDeveloper({ width: 32, height: 16 });
+        expect((await decodeWorkingCopy(await createDng(), { transcodeImage })).isRawPreview).toBe(true);
     });
 
     test('is marked as a preview when the codec prefers a large one in the first directory', async () => {
-        const codec = { transcode: createDeveloper(), prefersRawPreview: true };
+        const codec = { transcodeImage: createDeveloper(), prefersRawPreview: true };
         expect((await decodeWorkingCopy(await createDng({ previewWidth: 640 }), codec)).isRawPreview).toBe(true);
     });
 });

@@ -19,7 +19,7 @@ async function reduceInput(context, input, header) {
     const isScreenSize = getLongEdge(header) <= WORKING_LONG_EDGE;
     if (isScreenSize && ['jpeg', 'png'].includes(input.format)) {
         // Decoding once makes a file with corrupt pixel data fail its import, and not later in the Editor.
-        (await context.imageCodec.decode(input, {})).dispose();
+        (await context.imageCodec.decodeImage(input, {})).dispose();
         return input;
     }
     const format = header.hasAlpha ? 'png' : 'jpeg';

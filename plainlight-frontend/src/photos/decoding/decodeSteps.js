@@ -25,13 +25,13 @@ export async function prepareInput(context, bytes, header) {
 }
 
 export async function transcodeInput({ imageCodec }, input, options) {
-    return createTranscodedInput(await imageCodec.transcode(input, options), input);
+    return createTranscodedInput(await imageCodec.transcodeImage(input, options), input);
 }
 
 /** Returns an untagged raster image whose values are in `colorSpace`. `input.orientation` still applies to it. */
 export async function decodeInput(context, input, { colorSpace, signal }) {
     throwIfAborted(signal);
-    const image = await context.imageCodec.decode(input, { signal });
+    const image = await context.imageCodec.decodeImage(input, { signal });
     const targetProfile = WORKING_PROFILES[colorSpace];
     return isSameProfile(input.profile, targetProfile)
         ? image

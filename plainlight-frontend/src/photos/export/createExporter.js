@@ -1,4 +1,4 @@
-import { createTypesetterLoader } from '../../engine/frames/createTypesetterLoader';
+import { createTypesetterLoader } from '../../engine/frames/createTypesetter';
 import { UserError } from '../../utilities/UserError';
 import { ORIGINAL_FORMAT } from './exportOptions';
 import { listOriginalContents } from './listOriginalContents';

@@ -1,6 +1,6 @@
 import { getCurrentEdit } from '../../edits/editStack';
 
-/** Returns `{photo, edit}` with the saved edit, once a new shot has been cut to its ratio. */
+/** Returns `{photo, edit}` with the saved edit, once a new shot has been cropped to its ratio. */
 export async function loadEntry(library, photoId) {
     const photo = await library.waitUntilReady(photoId);
     return { photo, edit: getCurrentEdit(await library.loadEditStack(photo)) };

@@ -1,12 +1,23 @@
 import { throwIfAborted } from '../../utilities/abort';
-import { assertFreeSpace } from '../storage/assertFreeSpace';
-import { describeExportFile } from './exportFileNames';
+import { PHOTO_FORMATS } from '../../utilities/photoFormats';
+import { formatCaptureTime } from '../metadata/formatExif';
+import { assertFreeSpace } from '../storage/photoFiles';
 import { ORIGINAL_FORMAT } from './exportOptions';
 import { loadContent } from './loadContent';
 import { renderExport } from './renderExport';
 
 // The temporary file, and the copy that the system library or the receiving app makes.
 const COPY_COUNT = 2;
+
+/**
+ * Returns `{name, mimeType}` for an export of `photo`. `sequenceNumber` keeps the names in a batch distinct.
+ * Names hold no spaces, because Android's MimeTypeMap finds no extension in a name that does.
+ */
+function describeExportFile(photo, format, sequenceNumber) {
+    const { extension, mimeType } = PHOTO_FORMATS[format];
+    const parts = ['Plainlight', formatCaptureTime(photo, 'yyyyMMdd_HHmmss'), sequenceNumber];
+    return { name: `${parts.filter(Boolean).join('_')}.${extension}`, mimeType };
+}
 
 async function prepareOriginal({ library, files, cacheFiles }, { photoIds }) {
     const photo = await library.waitForOriginal(photoIds[0]);

@@ -24,7 +24,7 @@ export function getAspectCropRect({ width, height }, aspect) {
     };
 }
 
-/** Tells whether `photo` is a shot whose file has yet to be cut to the ratio it was framed in. */
-export function needsRatioCut(photo) {
+/** Tells whether `photo` is a shot whose file has yet to be cropped to the ratio it was framed in. */
+export function needsRatioCrop(photo) {
     return photo.source === 'camera' && !photo.initialCropRect && classifyAspect(photo) !== photo.aspect;
 }

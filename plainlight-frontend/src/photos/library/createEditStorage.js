@@ -1,6 +1,8 @@
+import keyBy from 'lodash/keyBy';
 import PQueue from 'p-queue';
+import { deleteDraftRecord, listDraftRecords, writeDraftRecord } from '../../database/draftRecords';
 import { parseEditStack, readEditStack, writeEditStack } from '../storage/editStackFiles';
-import { needsRatioCut } from './aspectRatio';
+import { needsRatioCrop } from './aspectRatio';
 
 /** Saved edit stacks, and drafts: the Editor's unsaved work, kept in case the app closes. */
 export function createEditStorage({ database, files, records, jobQueue }) {
@@ -13,22 +15,17 @@ export function createEditStorage({ database, files, records, jobQueue }) {
     }
 
     async function loadDraft(photoId) {
-        const row = await database.getFirstAsync('SELECT stack FROM drafts WHERE photo_id = ?', [photoId]);
-        return (row && parseEditStack(row.stack)) ?? null;
-    }
-
-    function saveDraft(stack) {
-        const parameters = [stack.photoId, JSON.stringify(stack)];
-        return database.runAsync('REPLACE INTO drafts (photo_id, stack) VALUES (?, ?)', parameters);
+        const [record] = await listDraftRecords(database, [photoId]);
+        return (record && parseEditStack(record.text)) ?? null;
     }
 
     // The Editor reopens on a draft, so a draft without the change would revert it at the next save.
     async function updateDrafts(photos, transformStack) {
-        for (const row of await database.getAllAsync('SELECT photo_id, stack FROM drafts')) {
-            const photo = photos.find(({ id }) => id === row.photo_id);
-            const draft = photo && parseEditStack(row.stack);
+        const photosById = keyBy(photos, 'id');
+        for (const { photoId, text } of await listDraftRecords(database, Object.keys(photosById))) {
+            const draft = parseEditStack(text);
             if (draft) {
-                await saveDraft(transformStack(draft, photo));
+                await writeDraftRecord(database, transformStack(draft, photosById[photoId]));
             }
         }
     }
@@ -41,9 +38,9 @@ export function createEditStorage({ database, files, records, jobQueue }) {
 
     /** Saves `transformStack(stack, photo)` for every photo or for none. An unchanged stack is not written. */
     async function updateEditStacks(photoIds, transformStack) {
-        // A pasted crop depends on the photo's size, which its ratio cut changes.
-        const uncutPhotos = (await records.getPhotos(photoIds)).filter(needsRatioCut);
-        await Promise.all(uncutPhotos.map((photo) => jobQueue.waitUntilReady(photo.id)));
+        // A pasted crop depends on the photo's size, which its ratio crop changes.
+        const uncroppedPhotos = (await records.getPhotos(photoIds)).filter(needsRatioCrop);
+        await Promise.all(uncroppedPhotos.map((photo) => jobQueue.waitUntilReady(photo.id)));
         const photos = await commitChanges(photoIds, async (photo) => {
             const stack = await readEditStack(files, photo);
             const nextStack = transformStack(stack, photo);
@@ -58,7 +55,7 @@ export function createEditStorage({ database, files, records, jobQueue }) {
         updateEditStacks: (photoIds, transformStack) =>
             stackQueue.add(() => updateEditStacks(photoIds, transformStack)),
         loadDraft: (photoId) => stackQueue.add(() => loadDraft(photoId)),
-        saveDraft,
-        discardDraft: (photoId) => database.runAsync('DELETE FROM drafts WHERE photo_id = ?', [photoId]),
+        saveDraft: (stack) => writeDraftRecord(database, stack),
+        discardDraft: (photoId) => deleteDraftRecord(database, photoId),
     };
 }

@@ -5,10 +5,15 @@ import { createId } from '../../utilities/createId';
 import { UserError } from '../../utilities/UserError';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { assertFileSize } from '../metadata/limits';
-import { assertFreeSpace } from '../storage/assertFreeSpace';
 import { hashContent } from '../storage/hashContent';
-import { getInitialRecordPath, getOriginalPath, getPhotoDirectory, writeAtomically } from '../storage/photoFiles';
-import { getAspectCropRect, needsRatioCut } from './aspectRatio';
+import {
+    assertFreeSpace,
+    getInitialRecordPath,
+    getOriginalPath,
+    getPhotoDirectory,
+    writeAtomically,
+} from '../storage/photoFiles';
+import { getAspectCropRect, needsRatioCrop } from './aspectRatio';
 import { createPhotoRecord } from './createPhotoRecord';
 
 // Room for the working copy, the thumbnail and the database's journal.
@@ -44,11 +49,11 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         }
     }
 
-    /** Only a JPEG that fits in memory is cut. Any other shot stays whole, with its ratio as the initial crop. */
+    /** Only a JPEG that fits in memory is cropped. For any other shot, the ratio becomes the initial crop. */
     function addInitialCrop(photo) {
         const fitsInMemory = decoder.getMaxLongEdge(photo) >= getLongEdge(photo);
-        const staysWhole = photo.format !== 'jpeg' || !fitsInMemory;
-        return staysWhole && needsRatioCut(photo)
+        const keepsFullFrame = photo.format !== 'jpeg' || !fitsInMemory;
+        return keepsFullFrame && needsRatioCrop(photo)
             ? { ...photo, initialCropRect: getAspectCropRect(photo, photo.aspect) }
             : photo;
     }
@@ -78,7 +83,7 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         return photo;
     }
 
-    /** Adds a stored shot to the Library. Its ratio cut, working copy and thumbnail follow in the queue. */
+    /** Adds a stored shot to the Library. Its ratio crop, working copy and thumbnail follow in the queue. */
     async function commitCapture(photo) {
         await records.insertPhoto(photo).catch((cause) => {
             throw new UserError('The photo is saved, and will appear in your Library when you restart Plainlight.', {

@@ -117,7 +117,7 @@ describe('capture', () => {
         expect(await sharp(readOriginal(photo)).metadata()).toMatchObject(expectedSize);
     });
 
-    test('writes the EXIF and the location into the cut file', async () => {
+    test('writes the EXIF and the location into the cropped file', async () => {
         const photo = await capturePhoto(await createImageBytes(), {
             aspect: '1:1',
             location: { lat: 48.5, lon: -3.25 },
@@ -145,7 +145,7 @@ describe('capture', () => {
         expect(stack.cropRect).toEqual({ x: 0.125, y: 0, w: 0.75, h: 1 });
     });
 
-    test('computes a batch edit from the size after the cut', async () => {
+    test('computes a batch edit from the size after the crop', async () => {
         const { uri } = device.addExternalFile(await createImageBytes());
         const { id } = await addCapture({ uri, aspect: '1:1' });
         const transformStack = jest.fn((stack) => stack);
@@ -153,7 +153,7 @@ describe('capture', () => {
         expect(transformStack.mock.calls[0][1]).toMatchObject({ width: 12, height: 12 });
     });
 
-    test('does not cut a JPEG that memory cannot hold at full size', async () => {
+    test('does not crop a JPEG that memory cannot hold at full size', async () => {
         ({ library } = await device.launchApp({ decoderOverrides: { getMaxLongEdge: () => 8 } }));
         const photo = await capturePhoto(await createImageBytes(), { aspect: '1:1' });
         expect(photo).toMatchObject({ width: 16, initialCropRect: { w: 0.75 } });

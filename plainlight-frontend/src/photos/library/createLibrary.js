@@ -1,5 +1,5 @@
+import { createPhotoRecords } from '../../database/photoRecords';
 import { PHOTOS_DIRECTORY } from '../storage/photoFiles';
-import { createPhotoRecords } from '../storage/photoRecords';
 import { createEditStorage } from './createEditStorage';
 import { createIngestion } from './createIngestion';
 import { createPhotoJobQueue } from './createPhotoJobQueue';

@@ -1,6 +1,6 @@
 import PQueue from 'p-queue';
 import { UserError } from '../../utilities/UserError';
-import { needsRatioCut } from './aspectRatio';
+import { needsRatioCrop } from './aspectRatio';
 import { preparePhoto } from './preparePhoto';
 import { refreshThumbnail } from './refreshThumbnail';
 
@@ -64,10 +64,10 @@ export function createPhotoJobQueue(context) {
         return preparationsById.get(photoId);
     }
 
-    /** Resolves to the record once its original is final. Only a ratio cut requires the file to decode. */
+    /** Resolves to the record once its original is final. Only a ratio crop requires the file to decode. */
     async function waitForOriginal(photoId) {
         const photo = await getAvailablePhoto(photoId);
-        return needsRatioCut(photo) ? waitUntilReady(photoId) : photo;
+        return needsRatioCrop(photo) ? waitUntilReady(photoId) : photo;
     }
 
     /**

@@ -3,12 +3,12 @@ import { DEFAULT_EDIT } from '../../edits/edit';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { writeMetadata } from '../metadata/writeMetadata';
 import { hashContent } from '../storage/hashContent';
-import { createRevisionPath, getCutOriginalPath, writeAtomically } from '../storage/photoFiles';
-import { classifyAspect, getAspectCropRect, needsRatioCut } from './aspectRatio';
+import { createRevisionPath, getCroppedOriginalPath, writeAtomically } from '../storage/photoFiles';
+import { classifyAspect, getAspectCropRect, needsRatioCrop } from './aspectRatio';
 
 const CUT_QUALITY = 96;
 
-async function renderCutJpeg({ decoder, engine }, photo, cropRect) {
+async function renderCroppedJpeg({ decoder, engine }, photo, cropRect) {
     const source = await decoder.openFullSource(photo);
     try {
         const { colorSpace } = source;
@@ -20,12 +20,12 @@ async function renderCutJpeg({ decoder, engine }, photo, cropRect) {
     }
 }
 
-async function cutOriginal(context, photo) {
+async function cropOriginal(context, photo) {
     const { files, records } = context;
     const cropRect = getAspectCropRect(photo, photo.aspect);
-    const { bytes, width, height } = await renderCutJpeg(context, photo, cropRect);
+    const { bytes, width, height } = await renderCroppedJpeg(context, photo, cropRect);
     await records.updatePhotos([photo.id], async () => {
-        const fileUri = getCutOriginalPath(photo.id);
+        const fileUri = getCroppedOriginalPath(photo.id);
         await writeAtomically(files, fileUri, (path) => files.writeBytes(path, bytes));
         return { fileUri, width, height };
     });
@@ -54,8 +54,8 @@ async function storeWorkingCopy({ decoder, files, records }, photoId) {
 
 /** Does the work that must precede opening `photo`. It can be repeated after an interruption at any point. */
 export async function preparePhoto(context, photo) {
-    if (needsRatioCut(photo)) {
-        await cutOriginal(context, photo);
+    if (needsRatioCrop(photo)) {
+        await cropOriginal(context, photo);
     }
     await storeWorkingCopy(context, photo.id);
 }

@@ -1,8 +1,8 @@
+import { parsePhotoRecord } from '../../database/photoRecords';
 import { getUserMessage } from '../../utilities/UserError';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { KEPT_REVISION_COUNT, readEditStack, summarizeEditStack } from '../storage/editStackFiles';
-import { getCutOriginalPath, getInitialRecordPath, getPhotoDirectory, listPhotoFiles } from '../storage/photoFiles';
-import { parsePhotoRecord } from '../storage/photoRecords';
+import { getCroppedOriginalPath, getInitialRecordPath, getPhotoDirectory, listPhotoFiles } from '../storage/photoFiles';
 import { createPhotoRecord } from './createPhotoRecord';
 
 async function readInitialRecord(files, photoId) {
@@ -25,7 +25,7 @@ export async function recoverPhoto({ files, records, jobQueue }, photoId) {
         await files.remove(getPhotoDirectory(photoId));
         return;
     }
-    const fileUri = originalPaths.find((path) => path === getCutOriginalPath(photoId)) ?? originalPaths[0];
+    const fileUri = originalPaths.find((path) => path === getCroppedOriginalPath(photoId)) ?? originalPaths[0];
     const { state, width, height, ...details } = inspectOriginal(await files.readBytes(fileUri));
     const initialRecord = await readInitialRecord(files, photoId);
     const editPaths = (await listPhotoFiles(files, photoId, 'edit')).reverse().slice(0, KEPT_REVISION_COUNT);

@@ -1,8 +1,8 @@
-import { DEFAULT_PARAMS, mergeParams, sanitizePlan } from 'plainlight-params';
+import { DEFAULT_PARAMS, mergeParams, sanitizeParams } from 'plainlight-params';
 import { getInitialEdit, isSameRendering } from '../../edits/edit';
 import { createEditStack, FORMAT_VERSION } from '../../edits/editStack';
+import { parseStoredJson } from '../../utilities/parseStoredJson';
 import { UserError } from '../../utilities/UserError';
-import { parseStoredJson } from './parseStoredJson';
 import { createRevisionPath } from './photoFiles';
 
 // The previous revision is kept because a power loss can truncate a file that was written but not yet flushed.
@@ -16,7 +16,7 @@ export function parseEditStack(text) {
     }
     const { x, y, w, h } = stack?.cropRect ?? {};
     const isValid = Array.isArray(stack?.steps) && [x, y, w, h, stack.rotationDeg, stack.cursor].every(Number.isFinite);
-    return isValid ? { ...stack, params: mergeParams(DEFAULT_PARAMS, sanitizePlan(stack.params)) } : undefined;
+    return isValid ? { ...stack, params: mergeParams(DEFAULT_PARAMS, sanitizeParams(stack.params)) } : undefined;
 }
 
 /** Returns the newest undamaged revision of `photo`'s stack, or a new stack if there is none. */

@@ -1,12 +1,13 @@
 import { createId } from '../../utilities/createId';
 import { PHOTO_FORMATS } from '../../utilities/photoFormats';
+import { UserError } from '../../utilities/UserError';
 
 export const PHOTOS_DIRECTORY = 'photos';
 
 export const getPhotoDirectory = (photoId) => `${PHOTOS_DIRECTORY}/${photoId}`;
 export const getOriginalPath = (photoId, format) =>
     `${getPhotoDirectory(photoId)}/original.${PHOTO_FORMATS[format].extension}`;
-export const getCutOriginalPath = (photoId) => `${getPhotoDirectory(photoId)}/original-cut.jpg`;
+export const getCroppedOriginalPath = (photoId) => `${getPhotoDirectory(photoId)}/original-cut.jpg`;
 
 /** A copy of the photo's first record, from which a lost or damaged record is rebuilt. */
 export const getInitialRecordPath = (photoId) => `${getPhotoDirectory(photoId)}/initial-record.json`;
@@ -46,5 +47,11 @@ export async function removeUnreferencedFiles(files, photo) {
         if (!referencedPaths.includes(path)) {
             await files.remove(path);
         }
+    }
+}
+
+export async function assertFreeSpace(files, byteCount) {
+    if ((await files.getFreeByteCount()) < byteCount) {
+        throw new UserError('Not enough space; photo not saved', { code: 'storage-full' });
     }
 }

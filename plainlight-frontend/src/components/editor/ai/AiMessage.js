@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { palette, sharedStyles } from '../../../styles/theme';
-import { useAnnouncement } from '../../../utilities/useAnnouncement';
 import MutedText from '../../MutedText';
 
 /** A status inside the panel. `icon` is an icon name or a render function, and `children` follow the text. */

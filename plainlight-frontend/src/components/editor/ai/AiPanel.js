@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useDoubleTapGuard } from '../../../utilities/useDoubleTapGuard';
-import { useNotice } from '../../../utilities/useNotice';
-import { useServices } from '../../../utilities/useServices';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
+import { useNotice } from '../../../hooks/useNotice';
+import { useServices } from '../../../hooks/useServices';
 import { AI_UNAVAILABLE } from '../../account/quotaText';
 import AiMessage from './AiMessage';
 import SuggestionFlow from './SuggestionFlow';

@@ -5,8 +5,8 @@ import { listParamChanges, listParamPaths, pickParams } from 'plainlight-params'
 import { useEffect, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { sharedStyles } from '../../../styles/theme';
-import { useAnnouncement } from '../../../utilities/useAnnouncement';
 import ActionButton from '../../ActionButton';
 import MutedText from '../../MutedText';
 import { useEditor } from '../useEditor';

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { listDoneAiRequests } from '../../../api/aiRequestLog';
+import { listDoneAiRequests } from '../../../database/aiRequestRecords';
+import { useAsyncValue } from '../../../hooks/useAsyncValue';
+import { useServices } from '../../../hooks/useServices';
 import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
-import { useAsyncValue } from '../../../utilities/useAsyncValue';
-import { useServices } from '../../../utilities/useServices';
 import { useEditor } from '../useEditor';
 import { formatRequestTitle } from './formatRequestTitle';
 

@@ -1,9 +1,9 @@
 import noop from 'lodash/noop';
 import { useEffect, useState } from 'react';
-import { useNotice } from '../../../utilities/useNotice';
+import { useNotice } from '../../../hooks/useNotice';
+import { useServices } from '../../../hooks/useServices';
+import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { getUserMessage } from '../../../utilities/UserError';
-import { useServices } from '../../../utilities/useServices';
-import { useSingleFlight } from '../../../utilities/useSingleFlight';
 
 /** Returns `pickReference()`. The picked file is kept for a retry until the next pick or the unmount. */
 export function useReferencePicker(onPick) {

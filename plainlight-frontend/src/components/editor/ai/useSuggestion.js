@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useTaskSignal } from '../../../hooks/useTaskSignal';
 import { selectSession } from '../../../store/sessionSlice';
 import { suggestPlan } from '../../../store/suggestPlan';
-import { useTaskSignal } from '../../../utilities/useTaskSignal';
 import { useEditor } from '../useEditor';
 
 const IDLE = { status: 'idle' };

@@ -12,10 +12,10 @@ import {
 import { listCropRatios } from '../../../edits/crop/cropRatios';
 import { getGeometry, getInitialEdit } from '../../../edits/edit';
 import { detectTilt } from '../../../engine/analysis/detectTilt';
+import { useNotice } from '../../../hooks/useNotice';
+import { useServices } from '../../../hooks/useServices';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { palette, sharedStyles } from '../../../styles/theme';
-import { useNotice } from '../../../utilities/useNotice';
-import { useServices } from '../../../utilities/useServices';
-import { useStableCallback } from '../../../utilities/useStableCallback';
 import BarButton from '../../BarButton';
 import ChipGroup from '../../ChipGroup';
 import { useAnalysisTask } from '../useAnalysisTask';

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mergeEdit } from '../../../edits/edit';
 import { computeHistogram } from '../../../engine/analysis/computeHistogram';
-import { useServices } from '../../../utilities/useServices';
+import { useServices } from '../../../hooks/useServices';
 import IconAction from '../../IconAction';
 import RadioChips from '../../RadioChips';
 import { useEditor } from '../useEditor';

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { DEFAULT_PARAMS, sanitizePlan } from 'plainlight-params';
+import { DEFAULT_PARAMS, sanitizeParams } from 'plainlight-params';
 import { curveArbitrary } from '../../../../../plainlight-params/test/arbitraries';
 import { insertCurvePoint, moveCurvePoint, removeCurvePoint, splitWidestSegment } from './curvePoints';
 
@@ -8,7 +8,7 @@ const levelArbitrary = fc.double({ min: -100, max: 400, noNaN: true });
 const levelsArbitrary = fc.tuple(levelArbitrary, levelArbitrary);
 
 function expectValidCurve(points) {
-    expect(sanitizePlan({ curves: { rgb: points } })).toEqual({ curves: { rgb: points } });
+    expect(sanitizeParams({ curves: { rgb: points } })).toEqual({ curves: { rgb: points } });
 }
 
 test('moving a point anywhere leaves a valid curve', () => {

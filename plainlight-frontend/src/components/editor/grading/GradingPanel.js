@@ -1,7 +1,7 @@
 import { GRADING_ZONES } from 'plainlight-params';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayoutSize } from '../../../utilities/useLayoutSize';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import ChoiceChip from '../../ChoiceChip';
 import SliderList from '../panels/SliderList';
 import GradingWheel from './GradingWheel';

@@ -4,11 +4,28 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
+import { convertToRadians, convertToDegrees } from '../../../utilities/angles';
 import { formatHslColor } from '../panels/trackColors';
 import { useEditGesture } from '../useEditGesture';
 import { useEditor } from '../useEditor';
 import { useLiveSharedValue } from '../useLiveSharedValue';
-import { getWheelColor, getWheelOffset } from './wheelCoordinates';
+
+const MAX_SATURATION = 100;
+
+/** Returns the offset of a color from the center of a wheel. Hue 0 points right, and hue grows counterclockwise. */
+function getWheelOffset({ hue, sat }, radius) {
+    const distance = (sat / MAX_SATURATION) * radius;
+    const angle = convertToRadians(hue);
+    return { x: distance * Math.cos(angle), y: -distance * Math.sin(angle) };
+}
+
+/** The inverse of `getWheelOffset`. An offset beyond the rim gives full saturation. */
+function getWheelColor({ x, y }, radius) {
+    return {
+        hue: Math.round(convertToDegrees(Math.atan2(-y, x)) + 360) % 360,
+        sat: Math.round(Math.min(1, Math.hypot(x, y) / radius) * MAX_SATURATION),
+    };
+}
 
 /** The touch area and thumb of one zone's wheel. Keyboards and screen readers use the sliders beneath it. */
 export default function GradingWheel({ zone, radius, onTouch }) {

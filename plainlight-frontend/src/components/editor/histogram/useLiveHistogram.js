@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { computeHistogram } from '../../../engine/analysis/computeHistogram';
-import { useServices } from '../../../utilities/useServices';
-import { useStableCallback } from '../../../utilities/useStableCallback';
+import { useServices } from '../../../hooks/useServices';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useEditor } from '../useEditor';
 
 const UPDATE_INTERVAL_MS = 150;

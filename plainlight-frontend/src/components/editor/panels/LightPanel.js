@@ -1,7 +1,7 @@
 import { listParamChanges } from 'plainlight-params';
 import { suggestAutoTone } from '../../../engine/analysis/suggestAutoTone';
-import { useNotice } from '../../../utilities/useNotice';
-import { useServices } from '../../../utilities/useServices';
+import { useNotice } from '../../../hooks/useNotice';
+import { useServices } from '../../../hooks/useServices';
 import ChoiceChip from '../../ChoiceChip';
 import { useAnalysisTask } from '../useAnalysisTask';
 import { useEditor } from '../useEditor';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { pickWhiteBalance } from '../../../engine/analysis/pickWhiteBalance';
-import { useBackButton } from '../../../utilities/useBackButton';
-import { useServices } from '../../../utilities/useServices';
+import { useBackButton } from '../../../hooks/useBackButton';
+import { useServices } from '../../../hooks/useServices';
 import { useAnalysisTask } from '../useAnalysisTask';
 import { useEditor } from '../useEditor';
 

@@ -2,7 +2,7 @@ import { PARAM_GROUPS } from 'plainlight-params';
 import { useController, useForm } from 'react-hook-form';
 import { HelperText } from 'react-native-paper';
 import { MAX_PRESET_NAME_LENGTH } from '../../../edits/presets/presetName';
-import { useAnnouncement } from '../../../utilities/useAnnouncement';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getUserMessage } from '../../../utilities/UserError';
 import ActionButton from '../../ActionButton';
 import BottomSheet from '../../BottomSheet';

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { listChangedGroups, pickGroups } from '../../../edits/paramGroups';
 import { formatXmpPreset } from '../../../edits/xmp/formatXmpPreset';
+import { useMenu } from '../../../hooks/useMenu';
+import { useNotice } from '../../../hooks/useNotice';
+import { useServices } from '../../../hooks/useServices';
+import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { deletePreset, importPreset, savePreset } from '../../../store/presetsSlice';
-import { useMenu } from '../../../utilities/useMenu';
-import { useNotice } from '../../../utilities/useNotice';
 import { getUserMessage } from '../../../utilities/UserError';
-import { useServices } from '../../../utilities/useServices';
-import { useSingleFlight } from '../../../utilities/useSingleFlight';
 import PresetFormSheet from './PresetFormSheet';
 import PresetImportSheet from './PresetImportSheet';
 

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Animated, { useAnimatedStyle, withDelay, withTiming } from 'react-native-reanimated';
+import { useFullSource } from '../../../hooks/usePhotoSource';
 import { palette } from '../../../styles/theme';
-import { useFullSource } from '../../../utilities/useFullSource';
 import { useEditor } from '../useEditor';
 import LivePhotoCanvas from './LivePhotoCanvas';
 

@@ -3,8 +3,8 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getZoomViewport } from '../../../utilities/getZoomViewport';
-import { useStableCallback } from '../../../utilities/useStableCallback';
+import { useStableCallback } from '../../../hooks/useStableCallback';
+import { getZoomViewport } from '../../zoom/getZoomViewport';
 
 const IDLE_DELAY_MS = 120;
 const MIN_ZOOMED_SCALE = 1.02;

@@ -3,9 +3,9 @@ import { useContext } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import { useServices } from '../../../hooks/useServices';
 import { selectPhotoById } from '../../../store/librarySlice';
 import { sharedStyles } from '../../../styles/theme';
-import { useServices } from '../../../utilities/useServices';
 import { PagerContext } from './PagerContext';
 import RenderedPhoto from './RenderedPhoto';
 

@@ -3,9 +3,9 @@ import identity from 'lodash/identity';
 import { memo, useCallback, useRef, useState } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { sharedStyles } from '../../../styles/theme';
-import { useLayoutSize } from '../../../utilities/useLayoutSize';
-import { useStableCallback } from '../../../utilities/useStableCallback';
 import { PagerContext } from './PagerContext';
 import PhotoPage from './PhotoPage';
 

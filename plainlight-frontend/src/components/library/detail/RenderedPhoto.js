@@ -1,14 +1,24 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { getInitialEdit } from '../../../edits/edit';
+import { getCurrentEdit } from '../../../edits/editStack';
 import { getOutputSize } from '../../../engine/geometry';
+import { useAsyncValue } from '../../../hooks/useAsyncValue';
+import { useWorkingSource } from '../../../hooks/usePhotoSource';
+import { useServices } from '../../../hooks/useServices';
 import { getUserMessage } from '../../../utilities/UserError';
-import { useWorkingSource } from '../../../utilities/useWorkingSource';
 import MessagePanel from '../../MessagePanel';
 import PhotoCanvas from '../../PhotoCanvas';
-import { useSavedEdit } from './useSavedEdit';
 import ZoomDetail from './ZoomDetail';
+
+/** Returns `{edit, error}` for the saved edit of `photo`; both are null until it is first loaded. */
+export function useSavedEdit(photo) {
+    const { library } = useServices();
+    const loadEdit = useCallback(() => library.loadEditStack(photo).then(getCurrentEdit), [library, photo]);
+    const { value: edit, error } = useAsyncValue(loadEdit);
+    return { edit, error };
+}
 
 export default function RenderedPhoto({ photo, placeholder, viewport, showsOriginal, zoomState }) {
     const { source, error: sourceError } = useWorkingSource(photo);

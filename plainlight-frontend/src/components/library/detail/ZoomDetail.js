@@ -1,8 +1,8 @@
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { getOutputSize } from '../../../engine/geometry';
-import { getZoomViewport } from '../../../utilities/getZoomViewport';
-import { useFullSource } from '../../../utilities/useFullSource';
+import { useFullSource } from '../../../hooks/usePhotoSource';
 import PhotoCanvas from '../../PhotoCanvas';
+import { getZoomViewport } from '../../zoom/getZoomViewport';
 
 /** Redraws the part in view from the original. It is scaled against the zoom, so its pixels are the screen's. */
 export default function ZoomDetail({ photo, workingSource, edit, size, zoomState }) {

@@ -1,6 +1,18 @@
-import { useMemo, useState } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { selectFilteredPhotos, selectPhotosById } from '../../../store/librarySlice';
+
+/** Sets `viewedPhotoId` on the Library's route below, so that going back returns to that photo in the grid. */
+export function useViewedPhotoParam(viewedPhotoId) {
+    const navigation = useNavigation();
+    useEffect(() => {
+        const libraryRoute = navigation.getState().routes.find(({ name }) => name === 'Library');
+        if (libraryRoute && viewedPhotoId) {
+            navigation.dispatch({ ...CommonActions.setParams({ viewedPhotoId }), source: libraryRoute.key });
+        }
+    }, [navigation, viewedPhotoId]);
+}
 
 const isActive = (photo) => photo?.state === 'active';
 

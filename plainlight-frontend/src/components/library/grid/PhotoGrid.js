@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { sharedStyles } from '../../../styles/theme';
-import { useLayoutSize } from '../../../utilities/useLayoutSize';
-import { useStableCallback } from '../../../utilities/useStableCallback';
 import { buildGridRows } from './buildGridRows';
 import PhotoTile from './PhotoTile';
 import SectionHeading from './SectionHeading';

@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
+import { useServices } from '../../../hooks/useServices';
 import { formatCaptureTime } from '../../../photos/metadata/formatExif';
 import { palette, sharedStyles } from '../../../styles/theme';
-import { useServices } from '../../../utilities/useServices';
 import TileBadge from './TileBadge';
 
 function describePhoto(photo, caption) {

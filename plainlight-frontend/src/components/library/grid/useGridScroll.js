@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { useStableCallback } from '../../../utilities/useStableCallback';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 
 function findRowIndex(rows, matchesId) {
     return rows.findIndex((row) => row.type === 'tiles' && row.photos.some(({ id }) => matchesId(id)));

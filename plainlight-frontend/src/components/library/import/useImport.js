@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { useNotice } from '../../../hooks/useNotice';
+import { useServices } from '../../../hooks/useServices';
+import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { importBatch } from '../../../photos/library/importBatch';
 import { setLastImportIds } from '../../../store/librarySlice';
 import { formatCount } from '../../../utilities/formatCount';
-import { useNotice } from '../../../utilities/useNotice';
 import { getUserMessage } from '../../../utilities/UserError';
-import { useServices } from '../../../utilities/useServices';
-import { useSingleFlight } from '../../../utilities/useSingleFlight';
 import ProgressSheet from '../../ProgressSheet';
 import ImportSummarySheet from './ImportSummarySheet';
 

@@ -1,4 +1,4 @@
-import { parseStoredJson } from './parseStoredJson';
+import { parseStoredJson } from '../utilities/parseStoredJson';
 
 /** Returns only the settings that the user has changed. */
 export async function readSettings(database) {

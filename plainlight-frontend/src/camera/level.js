@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues';
-import { convertToDegrees } from '../../utilities/angles';
+import { convertToDegrees } from '../utilities/angles';
 
 const LEVEL_TOLERANCE_DEG = 1;
 /** Within this angle of lying flat, gravity has too small a component in the screen's plane to give a roll. */

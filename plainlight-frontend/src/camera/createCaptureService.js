@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
 import PQueue from 'p-queue';
-import { UserError } from '../../utilities/UserError';
+import { UserError } from '../utilities/UserError';
 import { resolvePermission } from './resolvePermission';
 
 export function createCaptureService({ exporter, externalFiles, library, locationProvider }) {
@@ -64,7 +64,7 @@ export function createCaptureService({ exporter, externalFiles, library, locatio
         }
     }
 
-    /** Copies a shot taken with `shouldSaveToSystem`, once and after its ratio cut. Shots arrive in call order. */
+    /** Copies a shot taken with `shouldSaveToSystem`, once and after its ratio crop. Shots arrive in call order. */
     function saveToSystemLibrary(photo) {
         return systemLibraryQueue.add(() => runPendingSave(photo.id));
     }

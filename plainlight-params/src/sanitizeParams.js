@@ -41,7 +41,7 @@ export function limitCurvePoints(points) {
 }
 
 /** Turns untrusted input into partial Params: values are clamped, and unknown keys and wrong types are dropped. */
-export function sanitizePlan(plan) {
+export function sanitizeParams(plan) {
     const entries = PARAM_TABLE.map((definition) => {
         const value = get(plan, definition.path);
         return [

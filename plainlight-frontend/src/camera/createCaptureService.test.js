@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '../../utilities/abort';
+import { yieldToEventLoop } from '../utilities/abort';
 import { createCaptureService } from './createCaptureService';
 
 const LOCATION = { lat: 46.5, lon: -7.25 };

@@ -1,5 +1,5 @@
 import PQueue from 'p-queue';
-import { parseStoredJson } from './parseStoredJson';
+import { parseStoredJson } from '../utilities/parseStoredJson';
 
 const PHOTO_STATES = ['importing', 'active', 'trashed', 'quarantined', 'purging'];
 const PAGE_ROW_COUNT = 500;

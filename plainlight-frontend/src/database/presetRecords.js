@@ -1,10 +1,10 @@
-import { sanitizePlan } from 'plainlight-params';
-import { parseStoredJson } from '../storage/parseStoredJson';
+import { sanitizeParams } from 'plainlight-params';
+import { parseStoredJson } from '../utilities/parseStoredJson';
 
 /** Returns the user's presets. A row with unparseable `params` reads as empty, so it cannot hide the others. */
 export async function listPresetRecords(database) {
     const rows = await database.getAllAsync('SELECT id, name, params FROM presets');
-    return rows.map(({ id, name, params }) => ({ id, name, params: sanitizePlan(parseStoredJson(params)) }));
+    return rows.map(({ id, name, params }) => ({ id, name, params: sanitizeParams(parseStoredJson(params)) }));
 }
 
 export function writePresetRecord(database, { id, name, params }) {

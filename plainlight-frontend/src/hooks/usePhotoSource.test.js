@@ -1,4 +1,4 @@
-import { createSourceCache } from './createSourceCache';
+import { createSourceCache } from './usePhotoSource';
 
 const openSource = async () => ({ dispose: jest.fn() });
 

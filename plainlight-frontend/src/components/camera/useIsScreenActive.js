@@ -8,7 +8,7 @@ function subscribeToAppState(onChange) {
 }
 
 /** Whether the screen is focused and the app is visible. iOS's `inactive` state, as under a prompt, is visible. */
-export function useIsInFront() {
+export function useIsScreenActive() {
     const isFocused = useIsFocused();
     const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
     return isFocused && appState !== 'background';

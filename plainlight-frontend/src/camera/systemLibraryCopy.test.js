@@ -1,8 +1,8 @@
 import noop from 'lodash/noop';
 import sharp from 'sharp';
-import { createImageBytes, createTestDevice } from '../../../test/storage/createTestDevice';
-import { UserError } from '../../utilities/UserError';
-import { createExporter } from '../export/createExporter';
+import { createImageBytes, createTestDevice } from '../../test/storage/createTestDevice';
+import { createExporter } from '../photos/export/createExporter';
+import { UserError } from '../utilities/UserError';
 import { createCaptureService } from './createCaptureService';
 
 let device;
@@ -41,7 +41,7 @@ async function relaunchAndResume() {
     await captureService.resumeSystemLibrarySaves(await library.listPhotos());
 }
 
-test('saves the cut file', async () => {
+test('saves the cropped file', async () => {
     const captureService = await launchCaptureService();
     await captureService.saveToSystemLibrary(await takePhoto(captureService, { aspect: '1:1' }));
     expect(await sharp(savedFiles[0]).metadata()).toMatchObject({ width: 12, height: 12 });
