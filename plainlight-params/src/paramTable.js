@@ -27,8 +27,8 @@ export const PARAM_GROUPS = {
 
 const HSL_COMPONENTS = { h: 'hue', s: 'saturation', l: 'luminance' };
 
-function defineNumber(group, path, label, { min = -100, max = 100, step = 1, unit = '' } = {}) {
-    return { type: 'number', group, path, label, min, max, step, unit, defaultValue: 0 };
+function defineNumber(group, path, label, { min = -100, max = 100, step = 1, unit = '', isSuggestible = true } = {}) {
+    return { type: 'number', group, path, label, min, max, step, unit, defaultValue: 0, isSuggestible };
 }
 
 function defineCurve([channel, label]) {
@@ -36,10 +36,14 @@ function defineCurve([channel, label]) {
         [0, 0],
         [CURVE_LIMITS.maxLevel, CURVE_LIMITS.maxLevel],
     ];
-    return { type: 'curve', group: 'curves', path: `curves.${channel}`, label: `${label} curve`, defaultValue };
+    const path = `curves.${channel}`;
+    return { type: 'curve', group: 'curves', path, label: `${label} curve`, defaultValue, isSuggestible: true };
 }
 
-/** Every param's range, default and label. `path` is its lodash path in a Params object. */
+/**
+ * Every param's range, default and label. `path` is its lodash path in a Params object. The AI model sees and sets
+ * only the params with `isSuggestible`, and the backend's system prompt must explain each of them.
+ */
 export const PARAM_TABLE = [
     defineNumber('light', 'exposure', 'Exposure', { min: -5, max: 5, step: 0.01 }),
     defineNumber('light', 'contrast', 'Contrast'),
