@@ -40,6 +40,7 @@ export async function saveExposure(library, photo, exposure) {
 export async function createTestDevice({ contents, databaseBytes } = {}) {
     const { Skia, engine: sharedEngine } = await getTestEngine();
     const storage = createMemoryFiles(contents);
+    const { files: cacheFiles } = createMemoryFiles();
     const { openDatabase, exportBytes } = await createMemoryDatabase(databaseBytes);
     const imageCodec = {
         decodableFormats: ['jpeg', 'png'],
@@ -54,7 +55,8 @@ export async function createTestDevice({ contents, databaseBytes } = {}) {
         const database = createDatabase({ openDatabase: async () => faultInjector.wrapAdapter(await openDatabase()) });
         const engine = { ...sharedEngine, enqueue: createJobQueue() };
         const decoder = { ...createDecoder({ Skia, engine, imageCodec, files }), ...decoderOverrides };
-        return { database, externalFiles, library: createLibrary({ database, decoder, engine, externalFiles, files }) };
+        const library = createLibrary({ cacheFiles, database, decoder, engine, externalFiles, files });
+        return { database, externalFiles, library };
     }
 
     /** Starts a new process and resolves to its runtime once the launch tasks are done. */
@@ -74,5 +76,5 @@ export async function createTestDevice({ contents, databaseBytes } = {}) {
 
     const copyDevice = () => createTestDevice({ contents: storage.contents, databaseBytes: exportBytes() });
 
-    return { ...storage, copyDevice, createTestRuntime, launchApp, importImage };
+    return { ...storage, cacheFiles, copyDevice, createTestRuntime, launchApp, importImage };
 }

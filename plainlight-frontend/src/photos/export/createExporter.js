@@ -6,7 +6,7 @@ import { loadContent } from './loadContent';
 import { planExport } from './planExport';
 import { renderExport } from './renderExport';
 import { runBatch } from './runBatch';
-import { createDirectoryPath, removeExpiredDirectories } from './temporaryDirectories';
+import { createExportDirectory, removeExpiredDirectories } from './temporaryDirectories';
 import { writeExportFile } from './writeExportFile';
 
 function getSequenceNumber(jobs, index) {
@@ -31,7 +31,7 @@ export function createExporter(coreServices) {
     }
 
     async function saveJob(job, { options, sequenceNumber, control }) {
-        const directory = createDirectoryPath();
+        const directory = await createExportDirectory(cacheFiles, job.photoIds);
         try {
             const file = await writeExportFile(services, job, { options, directory, sequenceNumber, control });
             await systemLibrary.saveFile(file);
@@ -61,7 +61,8 @@ export function createExporter(coreServices) {
      */
     async function shareJobs(jobs, options, batchControl = {}) {
         await removeExpiredDirectories(cacheFiles);
-        const directory = createDirectoryPath();
+        const photoIds = jobs.flatMap((job) => job.photoIds);
+        const directory = await createExportDirectory(cacheFiles, photoIds);
         const runJob = (job, index, control) =>
             writeExportFile(services, job, {
                 options,
@@ -82,7 +83,7 @@ export function createExporter(coreServices) {
     async function shareText({ name, text, mimeType }) {
         // expo-file-system leaves brackets and carets unescaped, and Android's URI parser rejects them.
         const fileName = name.replace(/[\\/:*?"<>|#%[\]^]/g, '_');
-        const path = `${createDirectoryPath()}/${fileName}`;
+        const path = `${await createExportDirectory(cacheFiles, [])}/${fileName}`;
         await cacheFiles.writeText(path, text);
         await shareSheet.shareFiles([{ uri: cacheFiles.getUri(path), name: fileName, mimeType }]);
     }

@@ -185,7 +185,7 @@ describe('temporary files', () => {
         await exporter.shareJobs([JOB], DEFAULT_EXPORT_OPTIONS);
         await exporter.shareJobs([JOB], DEFAULT_EXPORT_OPTIONS);
         await exporter.removeExpiredFiles();
-        expect(cacheContents.size).toBe(2);
+        expect([...cacheContents.keys()].filter((path) => path.endsWith('.jpg'))).toHaveLength(2);
     });
 
     test.each([

@@ -1,8 +1,9 @@
 import difference from 'lodash/difference';
+import { removePhotoExports } from '../export/temporaryDirectories';
 import { getPhotoDirectory } from '../storage/photoFiles';
 
 /** Trashing and restoring change only the record, so they cannot lose a file. */
-export function createRecycleBin({ files, records }) {
+export function createRecycleBin({ cacheFiles, files, records }) {
     function trashPhotos(photoIds) {
         const trashedAt = new Date().toISOString();
         return records.updatePhotos(photoIds, () => ({ state: 'trashed', trashedAt }));
@@ -23,6 +24,7 @@ export function createRecycleBin({ files, records }) {
         for (const photoId of purgedIds) {
             await files.remove(getPhotoDirectory(photoId));
         }
+        await removePhotoExports(cacheFiles, purgedIds);
         await records.deletePhotos(purgedIds);
     }
 
