@@ -3,6 +3,7 @@ import PQueue from 'p-queue';
 import { getLongEdge } from '../../engine/geometry';
 import { createId } from '../../utilities/createId';
 import { UserError } from '../../utilities/UserError';
+import { findContainer } from '../metadata/containers/findContainer';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { assertFileSize } from '../metadata/limits';
 import { hashContent } from '../storage/hashContent';
@@ -116,7 +117,9 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
 
     async function inspectPickedFile(uri) {
         const bytes = await externalFiles.readBytes(uri);
-        return { ...inspectPhoto(bytes), contentHash: await hashContent(bytes) };
+        const details = inspectPhoto(bytes);
+        await findContainer(bytes).verifyChecksums?.(bytes);
+        return { ...details, contentHash: await hashContent(bytes) };
     }
 
     async function importFile({ uri, name }) {

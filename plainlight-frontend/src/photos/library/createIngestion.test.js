@@ -53,6 +53,18 @@ describe('import', () => {
         expect(readOriginal(photo)).toEqual(await createImageBytes());
     });
 
+    test('refuses a PNG whose pixel data fails its checksum', async () => {
+        const bytes = await createImageBytes({ format: 'png' });
+        const dataOffset = bytes.indexOf('IDAT') + 4;
+        const pickedFile = device.addExternalFile(bytes.fill(0, dataOffset + 4, dataOffset + 12));
+        await expect(library.importFile(pickedFile)).rejects.toThrow('This photo is damaged');
+    });
+
+    test('accepts a JPEG that lacks only its end marker', async () => {
+        const pickedFile = device.addExternalFile((await createImageBytes()).subarray(0, -2));
+        expect((await library.importFile(pickedFile)).outcome).toBe('imported');
+    });
+
     test('leaves nothing behind when the pixels cannot be decoded', async () => {
         const createWorkingCopy = () => Promise.reject(new Error('Invalid scan'));
         ({ library } = await device.launchApp({ decoderOverrides: { createWorkingCopy } }));

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 import { parseIccProfile } from '../../../engine/color/parseIccProfile';
 import { concatBytes, createView, encodeText, encodeUint16, hasText } from '../../../utilities/bytes';
 import { assertWithinFile, createTruncatedError } from '../fileErrors';
+import { assertCompleteScans } from './jpegScans';
 
 const MARKER_PREFIX = 0xff;
 const MARKERS = { soi: 0xd8, eoi: 0xd9, sos: 0xda, app0: 0xe0, app1: 0xe1, app2: 0xe2, app13: 0xed, app14: 0xee };
@@ -27,21 +28,29 @@ function findMarker(bytes, startOffset) {
     return offset;
 }
 
+/** Returns the first segment at or after `startOffset`. */
+function readSegment(bytes, startOffset) {
+    const offset = findMarker(bytes, startOffset);
+    assertWithinFile(bytes, offset + 4);
+    const end = offset + 2 + createView(bytes).getUint16(offset + 2);
+    assertWithinFile(bytes, end);
+    return {
+        marker: bytes[offset + 1],
+        bytes: bytes.subarray(offset, end),
+        payload: bytes.subarray(offset + 4, end),
+        end,
+    };
+}
+
 /** Splits a file into the segments before the first scan, and `scanBytes`, which is all the rest. */
 function splitSegments(bytes) {
     const segments = [];
-    let offset = findMarker(bytes, 2);
-    while (bytes[offset + 1] !== MARKERS.sos) {
-        assertWithinFile(bytes, offset + 4);
-        const end = offset + 2 + createView(bytes).getUint16(offset + 2);
-        segments.push({
-            marker: bytes[offset + 1],
-            bytes: bytes.subarray(offset, end),
-            payload: bytes.subarray(offset + 4, end),
-        });
-        offset = findMarker(bytes, end);
+    let segment = readSegment(bytes, 2);
+    while (segment.marker !== MARKERS.sos) {
+        segments.push(segment);
+        segment = readSegment(bytes, segment.end);
     }
-    return { segments, scanBytes: bytes.subarray(offset) };
+    return { segments, scanBytes: bytes.subarray(segment.end - segment.bytes.length) };
 }
 
 // Entropy-coded data cannot contain FF D9, so any occurrence proves that the image ended. Searching backwards stops
@@ -69,7 +78,7 @@ function readProfile(segments) {
 function parseFile(bytes) {
     const { segments, scanBytes } = splitSegments(bytes);
     if (!hasEndMarker(scanBytes)) {
-        throw createTruncatedError();
+        assertCompleteScans(bytes, (offset) => readSegment(bytes, offset));
     }
     const frame = createView(segments.find(({ marker }) => FRAME_MARKERS.includes(marker)).payload);
     return {
@@ -99,6 +108,8 @@ function replaceMetadata(bytes, { exifBytes, iccBytes }) {
         iccBytes ? encodeSegment(MARKERS.app2, encodeText(ICC_PREFIX), [1, 1], iccBytes) : [],
         ...imageSegments.map((segment) => segment.bytes),
         scanBytes,
+        // Some codecs refuse a file that lacks only its end marker.
+        hasEndMarker(scanBytes) ? [] : [MARKER_PREFIX, MARKERS.eoi],
     ]);
 }
 

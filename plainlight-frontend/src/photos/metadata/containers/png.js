@@ -1,17 +1,21 @@
+import { buf as computeCrc } from 'crc-32';
 import { unzlibSync, zlibSync } from 'fflate';
 import { getCicpProfile } from '../../../engine/color/cicpProfile';
 import { parseIccProfile } from '../../../engine/color/parseIccProfile';
+import { yieldToEventLoop } from '../../../utilities/abort';
 import { concatBytes, createView, encodeText, encodeUint32, readText } from '../../../utilities/bytes';
-import { assertWithinFile } from '../fileErrors';
+import { assertWithinFile, createUndecodableError } from '../fileErrors';
 
 const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const IMAGE_CHUNK_TYPES = ['IHDR', 'PLTE', 'tRNS', 'IDAT', 'IEND'];
+const CRITICAL_CHUNK_TYPES = ['IHDR', 'PLTE', 'IDAT'];
 const TEXT_CHUNK_TYPES = ['tEXt', 'zTXt', 'iTXt'];
 const XMP_KEYWORD = /^XML:com\.adobe\.xmp\0/;
 const LEGACY_XMP_KEYWORD = /^Raw profile type xmp\0/;
 const LEGACY_EXIF_KEYWORD = /^Raw profile type (exif|APP1)\0/;
 const ALPHA_FLAG = 4;
-const CRC_POLYNOMIAL = 0xedb88320;
+// The bytes that are checksummed between two turns of the event loop.
+const CRC_SLICE_LENGTH = 2 ** 20;
 // Caps the memory that a compressed metadata chunk can expand into.
 const MAX_INFLATED_LENGTH = 2 ** 21;
 
@@ -97,15 +101,25 @@ function parseFile(bytes) {
     };
 }
 
-function computeCrc(bytes) {
-    let crc = ~0;
-    for (const byte of bytes) {
-        crc ^= byte;
-        for (let bit = 0; bit < 8; bit++) {
-            crc = crc & 1 ? (crc >>> 1) ^ CRC_POLYNOMIAL : crc >>> 1;
+/** Rejects if the pixels are damaged. Like viewers, it accepts a wrong CRC on any other chunk. */
+async function verifyChecksums(bytes) {
+    let byteCountSinceYield = 0;
+    for (const chunk of splitChunks(bytes).filter(({ type }) => CRITICAL_CHUNK_TYPES.includes(type))) {
+        const body = chunk.bytes.subarray(4, -4);
+        let crc = 0;
+        for (let offset = 0; offset < body.length; offset += CRC_SLICE_LENGTH) {
+            const slice = body.subarray(offset, offset + CRC_SLICE_LENGTH);
+            crc = computeCrc(slice, crc);
+            byteCountSinceYield += slice.length;
+            if (byteCountSinceYield >= CRC_SLICE_LENGTH) {
+                byteCountSinceYield = 0;
+                await yieldToEventLoop();
+            }
+        }
+        if (crc !== createView(chunk.bytes).getInt32(chunk.bytes.length - 4)) {
+            throw createUndecodableError(new Error(`CRC mismatch in the ${chunk.type} chunk`));
         }
     }
-    return ~crc;
 }
 
 function encodeChunk(type, ...parts) {
@@ -124,4 +138,4 @@ function replaceMetadata(bytes, { exifBytes, iccBytes }) {
     ]);
 }
 
-export const png = { hasSignature, parseFile, replaceMetadata };
+export const png = { hasSignature, parseFile, replaceMetadata, verifyChecksums };
