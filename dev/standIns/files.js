@@ -60,12 +60,22 @@ export function createFileStore(rootName) {
         await stream.close();
     }
 
+    async function appendBytes(path, bytes) {
+        const handle = await getFileHandle(path, { create: true });
+        const { size } = await handle.getFile();
+        const stream = await handle.createWritable({ keepExistingData: true });
+        await stream.write({ type: 'write', position: size, data: bytes });
+        await stream.close();
+    }
+
     return {
         getUri: (path) => `${location.origin}/opfs/${rootName}/${path.split('/').map(encodeURIComponent).join('/')}`,
         exists: async (path) => Boolean(await findEntry(path)),
         readBytes: async (path) => readBlobBytes(await readFile(path)),
+        readRange: async (path, offset, length) => readBlobBytes((await readFile(path)).slice(offset, offset + length)),
         readText: async (path) => (await readFile(path)).text(),
         writeBytes: writeFile,
+        appendBytes,
         writeText: writeFile,
         copyFrom: async (uri, path) => writeFile(path, await fetchBlob(uri)),
         async move(fromPath, toPath) {
@@ -94,5 +104,6 @@ export function createFileStore(rootName) {
 export const externalFiles = {
     getSize: async (uri) => (await fetchBlob(uri)).size,
     readBytes: async (uri) => readBlobBytes(await fetchBlob(uri)),
+    readRange: async (uri, offset, length) => readBlobBytes((await fetchBlob(uri)).slice(offset, offset + length)),
     release: async (uri) => URL.revokeObjectURL(uri),
 };

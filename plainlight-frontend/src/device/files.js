@@ -1,6 +1,35 @@
-import { File, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 // The File and Directory classes list, measure and delete synchronously, which would block with 10,000 photos.
 import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+import { yieldToEventLoop } from '../utilities/abort';
+
+// On Android `bytes()` takes twice the file's size on the Java heap, which can be as small as 192 MB.
+const MAX_WHOLE_READ_BYTE_COUNT = 32e6;
+// A file handle reads on the JavaScript thread, so a chunk must be short enough not to drop frames.
+const CHUNK_BYTE_COUNT = 4e6;
+
+function readFileRange(file, offset, length) {
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+        handle.offset = offset;
+        return handle.readBytes(length);
+    } finally {
+        handle.close();
+    }
+}
+
+async function readFile(file) {
+    const { size } = file;
+    if (size <= MAX_WHOLE_READ_BYTE_COUNT) {
+        return file.bytes();
+    }
+    const bytes = new Uint8Array(size);
+    for (let offset = 0; offset < size; offset += CHUNK_BYTE_COUNT) {
+        bytes.set(readFileRange(file, offset, CHUNK_BYTE_COUNT), offset);
+        await yieldToEventLoop();
+    }
+    return bytes;
+}
 
 /** Returns file primitives on paths relative to `rootDirectory`, whose URI changes when iOS updates the app. */
 function createFileStore(rootDirectory) {
@@ -17,9 +46,12 @@ function createFileStore(rootDirectory) {
     return {
         getUri,
         exists,
-        readBytes: async (path) => getFile(path).bytes(),
+        readBytes: async (path) => readFile(getFile(path)),
+        /** Returns `length` bytes from `offset`, or fewer at the end of the file. */
+        readRange: async (path, offset, length) => readFileRange(getFile(path), offset, length),
         readText: async (path) => getFile(path).text(),
         writeBytes: async (path, bytes) => prepareDestination(path).write(bytes),
+        appendBytes: async (path, bytes) => prepareDestination(path).write(bytes, { append: true }),
         writeText: async (path, text) => prepareDestination(path).write(text),
         copyFrom: async (uri, path) => new File(uri).copy(prepareDestination(path), { overwrite: true }),
         move: async (fromPath, toPath) => getFile(fromPath).move(prepareDestination(toPath), { overwrite: true }),
@@ -38,6 +70,7 @@ export const cacheFiles = createFileStore(Paths.cache);
 /** The temporary copies that pickers and cameras hand over. */
 export const externalFiles = {
     getSize: async (uri) => new File(uri).size,
-    readBytes: async (uri) => new File(uri).bytes(),
+    readBytes: async (uri) => readFile(new File(uri)),
+    readRange: async (uri, offset, length) => readFileRange(new File(uri), offset, length),
     release: async (uri) => new File(uri).delete(),
 };

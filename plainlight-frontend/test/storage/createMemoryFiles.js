@@ -13,6 +13,7 @@ export function createMemoryFiles(initialContents) {
 
     const listTree = (path) => [...contents.keys()].filter((key) => key === path || key.startsWith(`${path}/`));
     const writeFile = (path, content) => contents.set(path, Uint8Array.from(Buffer.from(content)));
+    const appendToFile = (path, bytes) => writeFile(path, Buffer.concat([contents.get(path) ?? Buffer.of(), bytes]));
     const removeFiles = (paths) => paths.forEach((path) => contents.delete(path));
 
     function readFile(path) {
@@ -28,8 +29,10 @@ export function createMemoryFiles(initialContents) {
         getUri: (path) => path,
         exists: async (path) => listTree(path).length > 0,
         readBytes: async (path) => readFile(path),
+        readRange: async (path, offset, length) => readFile(path).slice(offset, offset + length),
         readText: async (path) => Buffer.from(readFile(path)).toString(),
         writeBytes: async (path, bytes) => writeFile(path, bytes),
+        appendBytes: async (path, bytes) => appendToFile(path, bytes),
         writeText: async (path, text) => writeFile(path, text),
         copyFrom: async (uri, path) => writeFile(path, readUri(uri)),
         async move(fromPath, toPath) {
@@ -44,6 +47,7 @@ export function createMemoryFiles(initialContents) {
 
     const interruptedFiles = {
         writeBytes: (path, bytes) => writeFile(path, getFirstHalf(bytes)),
+        appendBytes: (path, bytes) => appendToFile(path, getFirstHalf(bytes)),
         writeText: (path, text) => writeFile(path, getFirstHalf(text)),
         copyFrom: (uri, path) => writeFile(path, getFirstHalf(readUri(uri))),
         move: (fromPath, toPath) => contents.delete(toPath),
@@ -53,6 +57,7 @@ export function createMemoryFiles(initialContents) {
     const externalFiles = {
         getSize: async (uri) => externalContents.get(uri).length,
         readBytes: async (uri) => externalContents.get(uri),
+        readRange: async (uri, offset, length) => externalContents.get(uri).slice(offset, offset + length),
         release: async (uri) => externalContents.delete(uri),
     };
 

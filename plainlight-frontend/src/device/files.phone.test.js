@@ -1,0 +1,30 @@
+import { File } from 'expo-file-system';
+import { randomFillSync } from 'node:crypto';
+import { externalFiles, files } from './files';
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+    ['files', (path) => files.readBytes(path)],
+    ['externalFiles', (path) => externalFiles.readBytes(files.getUri(path))],
+])('%s.readBytes returns a file that does not fit the Java heap', async (_, readBytes) => {
+    const content = randomFillSync(new Uint8Array(40e6 + 1));
+    await files.writeBytes('large', content);
+    jest.spyOn(File.prototype, 'bytes').mockRejectedValue(new Error('java.lang.OutOfMemoryError'));
+    expect(Buffer.compare(await readBytes('large'), content)).toBe(0);
+});
+
+test.each([
+    [1, 2, [11, 12]],
+    [2, 9, [12, 13]],
+    [4, 1, []],
+])('readRange at offset %i with length %i returns %j', async (offset, length, expectedBytes) => {
+    await files.writeBytes('small', Uint8Array.of(10, 11, 12, 13));
+    expect([...(await files.readRange('small', offset, length))]).toEqual(expectedBytes);
+});
+
+test('appendBytes creates a file and then extends it', async () => {
+    await files.appendBytes('directory/appended', Uint8Array.of(1));
+    await files.appendBytes('directory/appended', Uint8Array.of(2, 3));
+    expect([...(await files.readBytes('directory/appended'))]).toEqual([1, 2, 3]);
+});
