@@ -28,9 +28,9 @@ async function decodeRaw({ bytes, sensorCrop }) {
 
 const WEBASSEMBLY_DECODERS = { heif: decodeHeif, raw: decodeRaw };
 
-/** The JPEG has no profile. The result's buffer is resizable, so that its receiver can free it at once. */
-async function decodeJpeg({ bytes }) {
-    const bitmap = await createImageBitmap(new Blob([bytes]));
+/** The result's buffer is resizable, so that its receiver can free it at once. */
+async function decodeWithBrowser({ bytes }) {
+    const bitmap = await createImageBitmap(new Blob([bytes]), { colorSpaceConversion: 'none' });
     const { width, height } = bitmap;
     const data = new Uint8Array(new ArrayBuffer(width * height * 4, { maxByteLength: width * height * 4 }));
     // A VideoFrame reads the bitmap without the full-size copy that a canvas makes, but not into a resizable buffer.
@@ -47,7 +47,7 @@ async function decodeJpeg({ bytes }) {
 }
 
 async function decodeImage(request) {
-    const { data, width, height } = await (WEBASSEMBLY_DECODERS[request.format] ?? decodeJpeg)(request);
+    const { data, width, height } = await (WEBASSEMBLY_DECODERS[request.format] ?? decodeWithBrowser)(request);
     return { buffer: data.buffer, width, height };
 }
 

@@ -1,11 +1,13 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { SRGB } from 'plainlight-frontend/src/engine/color/colorProfiles';
+import { canDecodeDirectly, SYSTEM_DECODED_FORMATS } from 'plainlight-frontend/src/photos/decoding/codecInput';
 import { readHeader } from 'plainlight-frontend/src/photos/metadata/readHeader';
 import { stripMetadata } from 'plainlight-frontend/src/photos/metadata/writeMetadata';
 import { rejectOnAbort } from 'plainlight-frontend/src/utilities/abort';
 import { createWorkerPool, waitForReply } from './workers';
 
 const WEBASSEMBLY_FORMATS = ['heif', 'raw'];
-const WORKER_FORMATS = ['jpeg', ...WEBASSEMBLY_FORMATS];
+const WORKER_FORMATS = ['jpeg', ...SYSTEM_DECODED_FORMATS];
 
 const { acquireWorker, releaseWorker } = createWorkerPool('/imageCodecWorker.js');
 
@@ -35,8 +37,8 @@ function decodeWithSkia({ bytes }) {
 }
 
 async function decodeInWorker({ bytes, format }, signal) {
-    const { sensorCrop, hasAlpha } = readHeader(bytes);
-    const { buffer, width, height } = await runInWorker({ bytes, format, sensorCrop }, signal);
+    const { hasAlpha } = readHeader(bytes);
+    const { buffer, width, height } = await runInWorker({ bytes, format }, signal);
     const alphaType = hasAlpha ? AlphaType.Unpremul : AlphaType.Opaque;
     const info = { width, height, colorType: ColorType.RGBA_8888, alphaType };
     const image = Skia.Image.MakeImage(info, Skia.Data.fromBytes(new Uint8Array(buffer)), width * 4);
@@ -47,7 +49,10 @@ async function decodeInWorker({ bytes, format }, signal) {
     return image;
 }
 
-async function decodeImage(input, { signal }) {
+async function decodeImage(input, { signal } = {}) {
+    if (!canDecodeDirectly({ profile: SRGB, ...input })) {
+        throw new Error(`A phone's decodeImage does not take this ${input.format} input`);
+    }
     const image = WORKER_FORMATS.includes(input.format) ? await decodeInWorker(input, signal) : decodeWithSkia(input);
     if (!image) {
         throw new Error(`Could not decode ${input.bytes.length} bytes of ${input.format}`);
@@ -62,7 +67,6 @@ async function transcodeImage({ bytes, format }, { signal, ...output }) {
 }
 
 export const imageCodec = {
-    decodableFormats: ['png', 'webp', ...WORKER_FORMATS],
     // The address space of 32-bit WebAssembly, where Skia keeps its images.
     memoryByteCount: 2 ** 32,
     prefersRawPreview: false,

@@ -1,67 +1,90 @@
+import { Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { ImageManipulator } from 'expo-image-manipulator';
-import { imageCodec } from './imageCodec';
+import sharp from 'sharp';
+import { getMaxDifference } from '../../test/levelMetrics';
+import { unreleasedImages } from '../../test/phone/fakeSystemCodec';
+import { loadCanvasKit } from '../../test/phone/phoneApp';
+import { createQuadrants, encodeFile, QUADRANT_COLORS, readQuadrantColors } from '../../test/photoFiles';
+import { getImageSize, getPixelInfo } from '../engine/gpu/rasterImages';
+import { createInput } from '../photos/decoding/codecInput';
 
-const mockFiles = new Map();
-
-jest.mock('@shopify/react-native-skia', () => ({}));
-jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }));
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
-jest.mock('expo-file-system', () => ({
-    Paths: { cache: 'file:///cache' },
-    File: function (...segments) {
-        const uri = segments.join('/');
-        return {
-            uri,
-            create: () => mockFiles.set(uri, null),
-            write: (bytes) => mockFiles.set(uri, bytes),
-            bytes: async () => mockFiles.get(uri),
-            delete: () => mockFiles.delete(uri),
-        };
-    },
+jest.mock('expo-image', () => ({
+    Image: { loadAsync: jest.fn(require('../../test/phone/fakeSystemCodec').loadImage), clearDiskCache() {} },
 }));
 
-const INPUT = { bytes: Uint8Array.of(1), format: 'raw' };
-const OUTPUT_BYTES = Uint8Array.of(2);
-const saveAsync = jest.fn(async () => {
-    mockFiles.set('file:///cache/saved', OUTPUT_BYTES);
-    return { uri: 'file:///cache/saved' };
+const ROUNDING_TOLERANCE = 3;
+
+let imageCodec;
+beforeAll(async () => {
+    await loadCanvasKit();
+    ({ imageCodec } = require('./imageCodec'));
 });
 
-beforeEach(() => {
-    jest.clearAllMocks();
-    Image.loadAsync.mockResolvedValue({ release() {} });
-    ImageManipulator.manipulate.mockReturnValue({
-        renderAsync: async () => ({ saveAsync, release() {} }),
-        release() {},
+// sharp cannot encode HEIC, and AVIF takes the same path.
+async function createAvifInput(image = createQuadrants()) {
+    return createInput(await encodeFile(image.avif({ lossless: true, effort: 0 })));
+}
+
+async function decodeQuadrantColors(input) {
+    const image = await imageCodec.decodeImage(input);
+    const size = getImageSize(image);
+    return readQuadrantColors({ ...size, pixels: image.readPixels(0, 0, getPixelInfo(size)) });
+}
+
+function expectNothingLeft() {
+    expect({ files: Paths.cache.list(), imageCount: unreleasedImages.size }).toEqual({ files: [], imageCount: 0 });
+}
+
+describe('decodeImage, for a format that the system decodes,', () => {
+    test('returns upright pixels', async () => {
+        const colors = await decodeQuadrantColors(
+            await createAvifInput(createQuadrants().withMetadata({ orientation: 3 })),
+        );
+        expect(getMaxDifference(colors, QUADRANT_COLORS.toReversed())).toBeLessThanOrEqual(ROUNDING_TOLERANCE);
+    });
+
+    test('keeps Display P3 values', async () => {
+        const input = await createAvifInput(createQuadrants().withIccProfile('p3'));
+        const stored = sharp(input.bytes, { ignoreIcc: true }).ensureAlpha().raw();
+        const { data: pixels, info } = await stored.toBuffer({ resolveWithObject: true });
+        const difference = getMaxDifference(await decodeQuadrantColors(input), readQuadrantColors({ pixels, ...info }));
+        expect(difference).toBeLessThanOrEqual(ROUNDING_TOLERANCE);
+    });
+
+    test('joins the strips of a large photo', async () => {
+        // The system goes by a file's content, and a JPEG is much faster to make.
+        const bytes = await encodeFile(createQuadrants().resize(3000, 2000).jpeg({ quality: 100 }));
+        const colors = await decodeQuadrantColors({ bytes, format: 'heif' });
+        expect(getMaxDifference(colors, QUADRANT_COLORS)).toBeLessThanOrEqual(ROUNDING_TOLERANCE);
+    });
+
+    test('frees the native image and its file when it is aborted', async () => {
+        const decoding = imageCodec.decodeImage(await createAvifInput(), { signal: AbortSignal.abort() });
+        await expect(decoding).rejects.toMatchObject({ name: 'AbortError' });
+        expectNothingLeft();
     });
 });
 
-test('transcodeImage returns the saved file and leaves no temporary file', async () => {
-    expect(await imageCodec.transcodeImage(INPUT, { format: 'png' })).toBe(OUTPUT_BYTES);
-    expect(mockFiles.size).toBe(0);
-});
+describe('transcodeImage', () => {
+    test('returns the requested format within longEdge', async () => {
+        const options = { format: 'jpeg', quality: 95, longEdge: 32 };
+        const bytes = await imageCodec.transcodeImage(await createAvifInput(), options);
+        expect(await sharp(bytes).metadata()).toMatchObject({ format: 'jpeg', width: 32, height: 16 });
+    });
 
-test('transcodeImage leaves no temporary file after a failure', async () => {
-    Image.loadAsync.mockRejectedValue(new Error('Failed to load an image'));
-    await expect(imageCodec.transcodeImage(INPUT, { format: 'jpeg', longEdge: 2048 })).rejects.toThrow(
-        'Failed to load',
-    );
-    expect(mockFiles.size).toBe(0);
-});
+    test('leaves no temporary file or native image', async () => {
+        await imageCodec.transcodeImage(await createAvifInput(), { format: 'png', longEdge: 32 });
+        expectNothingLeft();
+    });
 
-test('transcodeImage subsamples in the codec when given longEdge', async () => {
-    await imageCodec.transcodeImage(INPUT, { format: 'jpeg', longEdge: 2048 });
-    const expectedSource = { uri: expect.stringMatching(/\.dng$/) };
-    expect(Image.loadAsync).toHaveBeenCalledWith(expectedSource, { maxWidth: 2048, maxHeight: 2048 });
-});
+    test('leaves no temporary file after a failure', async () => {
+        const transcoding = imageCodec.transcodeImage({ bytes: Uint8Array.of(1), format: 'heif' }, { format: 'png' });
+        await expect(transcoding).rejects.toMatchObject({ message: expect.stringContaining('unsupported') });
+        expectNothingLeft();
+    });
 
-test('transcodeImage passes quality as a fraction', async () => {
-    await imageCodec.transcodeImage(INPUT, { format: 'jpeg', quality: 95 });
-    expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.95 });
-});
-
-test('transcodeImage loads a full-size DNG with its extension as the format hint', async () => {
-    await imageCodec.transcodeImage(INPUT, { format: 'png' });
-    expect(Image.loadAsync).toHaveBeenCalledWith({ uri: expect.stringMatching(/\.dng$/) }, {});
+    test('loads a full-size DNG with its extension as the format hint', async () => {
+        await imageCodec.transcodeImage({ ...(await createAvifInput()), format: 'raw' }, { format: 'png' });
+        expect(Image.loadAsync).toHaveBeenLastCalledWith({ uri: expect.stringMatching(/\.dng$/) }, {});
+    });
 });

@@ -9,7 +9,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null }));
 jest.mock('expo-device', () => ({ totalMemory: 4e9 }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('expo-image-manipulator', () => require('./fakeSystemCodec'));
 
 jest.mock('@shopify/react-native-skia', () => {
     const skiaModule = require('@shopify/react-native-skia/lib/commonjs/mock').Mock(global.CanvasKit);
@@ -28,11 +28,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 jest.mock('expo', () => {
     const expo = jest.requireActual('expo');
-    const { hardware } = require('../fakeCameraHardware');
+    const localModuleGetters = {
+        CameraTraits: () => require('../fakeCameraHardware').hardware,
+        ImagePixels: () => require('./fakeSystemCodec').imagePixelsModule,
+    };
     return {
         ...expo,
         registerRootComponent: jest.fn(),
-        requireNativeModule: (name) => (name === 'CameraTraits' ? hardware : expo.requireNativeModule(name)),
+        requireNativeModule: (name) => localModuleGetters[name]?.() ?? expo.requireNativeModule(name),
     };
 });
 

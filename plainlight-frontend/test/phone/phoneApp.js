@@ -15,14 +15,18 @@ const PHOTO_SIZE = { width: 16, height: 12 };
 
 configure({ asyncUtilTimeout: 30_000 });
 
-/** Runs index.js. The app reads the Skia API when it is imported, so CanvasKit loads first. */
-export async function loadEntry() {
+/** The app reads the Skia API when it is imported, so this comes first. */
+export async function loadCanvasKit() {
     // CanvasKit needs a UTF-16 decoder while it loads, and Expo's TextDecoder has only UTF-8.
     const ExpoTextDecoder = global.TextDecoder;
     global.TextDecoder = TextDecoder;
     await loadSkia();
     global.TextDecoder = ExpoTextDecoder;
+}
 
+/** Runs index.js. */
+export async function loadEntry() {
+    await loadCanvasKit();
     const photoBytes = await encodeFile(createQuadrants(PHOTO_SIZE).jpeg());
     hardware.writePhoto = (name) => {
         const file = new File(Paths.cache, name);

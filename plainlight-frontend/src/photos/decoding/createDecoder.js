@@ -6,7 +6,7 @@ import { createUndecodableError } from '../metadata/fileErrors';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { assertFileSize } from '../metadata/limits';
 import { readHeader } from '../metadata/readHeader';
-import { createPreviewInput } from './codecInput';
+import { canDecodeDirectly, createPreviewInput, hasSkiaCodec } from './codecInput';
 import { createWorkingCopy } from './createWorkingCopy';
 import { decodeInput, prepareInput, transcodeInput } from './decodeSteps';
 
@@ -14,12 +14,12 @@ import { decodeInput, prepareInput, transcodeInput } from './decodeSteps';
 const USABLE_MEMORY_FRACTION = 0.4;
 // An export holds the decoded photo and the rendered one at 4 bytes a pixel each, plus both encoded files.
 const EXPORT_BYTES_PER_PIXEL = 10;
-// The system's codecs hold a decoded copy and a rotated one, which iOS makes at 16 bits for wide color, plus the PNG.
-const TRANSCODE_BYTES_PER_PIXEL = 16;
+// The system's codecs hold a decoded copy and a rotated one, which iOS makes at 16 bits for wide color, beside Skia's.
+const SYSTEM_CODEC_BYTES_PER_PIXEL = 16;
 
 /** Returns the long edge of the largest version of a photo that can be decoded and exported in `memoryByteCount`. */
-function getLongEdgeLimit({ width, height }, { memoryByteCount, needsTranscoding }) {
-    const bytesPerPixel = needsTranscoding ? TRANSCODE_BYTES_PER_PIXEL : EXPORT_BYTES_PER_PIXEL;
+function getLongEdgeLimit({ width, height, format }, memoryByteCount) {
+    const bytesPerPixel = hasSkiaCodec(format) ? EXPORT_BYTES_PER_PIXEL : SYSTEM_CODEC_BYTES_PER_PIXEL;
     const maxPixelCount = (memoryByteCount * USABLE_MEMORY_FRACTION) / bytesPerPixel;
     return Math.floor(Math.max(width, height) * Math.min(1, Math.sqrt(maxPixelCount / (width * height))));
 }
@@ -32,14 +32,9 @@ function throwAsUserError(error) {
 export function createDecoder(context) {
     const { engine, imageCodec, files, externalFiles } = context;
 
-    function needsTranscoding(format) {
-        return !imageCodec.decodableFormats.includes(format);
-    }
-
     /** Returns the long edge of the largest export that the device's memory allows. */
     function getMaxLongEdge({ width, height, format = 'jpeg' }) {
-        const { memoryByteCount } = imageCodec;
-        return getLongEdgeLimit({ width, height }, { memoryByteCount, needsTranscoding: needsTranscoding(format) });
+        return getLongEdgeLimit({ width, height, format }, imageCodec.memoryByteCount);
     }
 
     /** Decodes a file at the largest size that fits memory. */
@@ -50,7 +45,7 @@ export function createDecoder(context) {
         const longEdge = maxLongEdge < getLongEdge(header) ? maxLongEdge : undefined;
         const usesPreview = isRawPreview && header.previewBytes;
         let input = usesPreview ? createPreviewInput(header) : await prepareInput(context, bytes, header);
-        if (longEdge || needsTranscoding(input.format)) {
+        if (longEdge || !canDecodeDirectly(input)) {
             input = await transcodeInput(context, input, { longEdge, format: 'png', signal });
         }
         const image = await decodeInput(context, input, { colorSpace, signal });

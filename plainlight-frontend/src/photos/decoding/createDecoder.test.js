@@ -24,10 +24,12 @@ beforeAll(async () => {
 
 /** Behaves as a phone's codec does, with sharp in place of the system's codecs. */
 const IMAGE_CODEC = {
-    decodableFormats: ['jpeg', 'png', 'webp'],
     memoryByteCount: 4e9,
     prefersRawPreview: false,
-    decodeImage: async ({ bytes }) => Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)),
+    async decodeImage({ bytes, format }) {
+        const skiaBytes = format === 'avif' ? await encodeFile(sharp(bytes, { ignoreIcc: true }).png()) : bytes;
+        return Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(skiaBytes));
+    },
     transcodeImage: ({ bytes }, { longEdge, format }) =>
         encodeFile(
             sharp(bytes)
@@ -216,6 +218,15 @@ test('createWorkingCopy refuses a small file whose header is valid but whose pix
     const bitDepthOffset = 24;
     bytes[bitDepthOffset] = 3;
     await expect(createTestDecoder().createWorkingCopy({ bytes })).rejects.toMatchObject({ code: 'undecodable' });
+});
+
+test('openFullSource decodes a Display P3 AVIF without transcoding it', async () => {
+    const storedFiles = { original: await encodeFile(createQuadrants().withIccProfile('p3').avif()) };
+    const decoder = createTestDecoder({ codec: { transcodeImage: undefined }, storedFiles });
+    expect(await decoder.openFullSource({ fileUri: 'original' })).toMatchObject({
+        width: 64,
+        colorSpace: 'display-p3',
+    });
 });
 
 test('openFullSource rejects with AbortError once its signal is aborted', async () => {
