@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -12,20 +13,22 @@ import IconAction from '../components/IconAction';
 import MessagePanel from '../components/MessagePanel';
 import ScreenContainer from '../components/ScreenContainer';
 import { useSettings } from '../components/settings/useSettings';
+import { LAYOUTS } from '../engine/frames/frameOptions';
 import { BAR_FONT_SCALE_LIMIT, palette, sharedStyles } from '../styles/theme';
 import { getUserMessage } from '../utilities/UserError';
 
 export default function FrameScreen({ navigation, route }) {
     const { changeSettings } = useSettings();
-    const draft = useFrameDraft(route.params.photoIds);
+    const { photoIds, isUnedited = false } = route.params;
+    const draft = useFrameDraft(photoIds);
     const { frame, pages, pageIndex } = draft;
-    const { content, error } = usePreviewContent(pages[pageIndex]);
+    const { content, error } = usePreviewContent(pages[pageIndex].photoIds, { isUnedited });
     const { openJobOptions, exportSheets } = useExport();
 
     function startExport() {
         Keyboard.dismiss();
-        openJobOptions(pages.map((photoIds) => ({ photoIds, frame })));
-        changeSettings({ frameOptions: frame }, "Couldn't remember this frame for next time.");
+        openJobOptions(pages.map((page) => ({ ...page, isUnedited })));
+        changeSettings({ frameOptions: omit(frame, 'title') }, "Couldn't remember this frame for next time.");
     }
 
     return (
@@ -54,15 +57,18 @@ export default function FrameScreen({ navigation, route }) {
                         message={getUserMessage(error)}
                     />
                 ) : (
-                    <FramePreview content={content} frame={frame} />
+                    <FramePreview
+                        content={content}
+                        frame={pages[pageIndex].frame}
+                        selectedPhotoId={draft.swapSourceId}
+                        onPressPhoto={LAYOUTS[frame.layout].photoCount > 1 ? draft.selectForSwap : undefined}
+                    />
                 )}
                 <ArrangementBar draft={draft} photos={content?.photos} />
                 {!error && (
                     <FrameControls
-                        frame={frame}
-                        photoCount={route.params.photoIds.length}
+                        draft={draft}
                         hasUnprintableTitle={content?.typesetter.hasUnprintable(frame.title)}
-                        onChange={draft.changeFrame}
                     />
                 )}
             </KeyboardAvoidingView>

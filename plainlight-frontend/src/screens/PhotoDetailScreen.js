@@ -20,8 +20,9 @@ const VERSION_OPTIONS = [
 export default function PhotoDetailScreen({ navigation, route }) {
     const { photoIds, photo, showPhoto } = usePhotoSequence(route.params.photoId, route.params.filter ?? 'all');
     const { setFavorite, trashPhotos } = useLibraryActions();
-    const { sharePhotos, savePhotos, openExportOptions, exportSheets } = useExport();
     const [version, setVersion] = useState('edited');
+    const isUnedited = version === 'original';
+    const { sharePhotos, savePhotos, openExportOptions, exportSheets } = useExport({ isUnedited });
     const [isExifOpen, setIsExifOpen] = useState(false);
     useViewedPhotoParam(photo?.id);
     // After a deletion, the same button deletes the next photo.
@@ -49,10 +50,14 @@ export default function PhotoDetailScreen({ navigation, route }) {
 
     const actions = [
         { icon: 'tune-variant', label: 'Edit', onPress: openEditor },
-        { icon: 'image-frame', label: 'Frame', onPress: () => navigation.navigate('Frame', { photoIds: [photo.id] }) },
+        {
+            icon: 'image-frame',
+            label: 'Frame',
+            onPress: () => navigation.navigate('Frame', { photoIds: [photo.id], isUnedited }),
+        },
         { icon: 'information-outline', label: 'EXIF', onPress: () => setIsExifOpen(true) },
-        { icon: 'share-variant', label: 'Share', onPress: () => sharePhotos([photo]) },
-        { icon: 'download', label: 'Save', onPress: () => savePhotos([photo]) },
+        { icon: 'share-variant', label: 'Share', onPress: () => sharePhotos([photo.id]) },
+        { icon: 'download', label: 'Save', onPress: () => savePhotos([photo.id]) },
         { icon: 'delete-outline', label: 'Delete', onPress: () => trashPhotos([photo.id]) },
     ];
 
@@ -62,14 +67,14 @@ export default function PhotoDetailScreen({ navigation, route }) {
                 photo={photo}
                 onBack={() => navigation.goBack()}
                 onToggleFavorite={() => setFavorite([photo.id], !photo.favorite)}
-                onOpenExportOptions={() => openExportOptions([photo])}
+                onOpenExportOptions={() => openExportOptions([photo.id])}
             />
             {/* The pager tracks an index, so it restarts when a deletion shifts the photos. */}
             <PhotoPager
                 key={photoIds.length}
                 photoIds={photoIds}
                 photo={photo}
-                showsOriginal={version === 'original'}
+                showsOriginal={isUnedited}
                 onPhotoChange={changePhoto}
             />
             <View style={styles.footer}>

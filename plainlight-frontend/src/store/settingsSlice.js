@@ -12,6 +12,7 @@ const DEFAULT_SETTINGS = {
     binDays: 30,
     exportOptions: DEFAULT_EXPORT_OPTIONS,
     frameOptions: {},
+    frameSignature: '',
     showHistogram: true,
 };
 

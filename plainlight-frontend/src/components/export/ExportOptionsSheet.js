@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import isMatch from 'lodash/isMatch';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useSelector } from 'react-redux';
-import { ORIGINAL_FORMAT } from '../../photos/export/exportOptions';
-import { selectPhotoById } from '../../store/librarySlice';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useServices } from '../../hooks/useServices';
+import { DEFAULT_EXPORT_OPTIONS, ORIGINAL_FORMAT } from '../../photos/export/exportOptions';
 import { sharedStyles } from '../../styles/theme';
 import ActionButton from '../ActionButton';
 import BottomSheet from '../BottomSheet';
@@ -17,16 +18,21 @@ const RENDERED_FORMAT_OPTIONS = [
     { value: 'png', label: 'PNG' },
 ];
 const FORMAT_OPTIONS = [...RENDERED_FORMAT_OPTIONS, { value: ORIGINAL_FORMAT, label: 'Original file' }];
-const SIZE_OPTIONS = [null, 4096, 2048, 1080].map((value) => ({ value, label: `${value ?? 'Full'}` }));
+const SIZES = [
+    { label: 'Full', limits: { longEdge: null, maxWidth: null } },
+    ...[4096, 2048, 1080].map((longEdge) => ({ label: `${longEdge}`, limits: { longEdge, maxWidth: null } })),
+    // Social apps fix the width: a 4:5 post is 1080 × 1350, and a story 1080 × 1920.
+    { label: '1080 wide', limits: { longEdge: null, maxWidth: 1080 } },
+];
+const SIZE_OPTIONS = SIZES.map(({ label }, index) => ({ value: index, label }));
 const QUALITY_OPTIONS = [60, 80, 92, 100].map((value) => ({ value, label: `${value}` }));
 
 /** `onSubmit(destination, options)` receives 'save' or 'share'. */
 export default function ExportOptionsSheet({ jobs, onSubmit, onDismiss }) {
     const { settings, changeSettings } = useSettings();
-    const { exportOptions } = settings;
-    const hasLocation = useSelector((state) =>
-        jobs.some(({ photoIds }) => photoIds.length === 1 && selectPhotoById(state, photoIds[0])?.lat != null),
-    );
+    const exportOptions = { ...DEFAULT_EXPORT_OPTIONS, ...settings.exportOptions };
+    const { exporter } = useServices();
+    const { value: traits } = useAsyncValue(useCallback(() => exporter.summarizeJobs(jobs), [exporter, jobs]));
     // These two apply to this export only, so that a later share never inherits them.
     const [isOriginal, setIsOriginal] = useState(false);
     const [keepLocation, setKeepLocation] = useState(false);
@@ -56,11 +62,13 @@ export default function ExportOptionsSheet({ jobs, onSubmit, onDismiss }) {
             <OptionChips
                 label="Size (long edge)"
                 options={SIZE_OPTIONS}
-                value={options.longEdge}
-                onChange={(longEdge) => rememberOptions({ longEdge })}
+                value={SIZES.findIndex(({ limits }) => isMatch(exportOptions, limits))}
+                onChange={(index) => rememberOptions(SIZES[index].limits)}
             />
-            {jobs.length === 1 && <ExportSizeText job={jobs[0]} longEdge={options.longEdge} />}
-            {hasLocation && (
+            {jobs.length === 1 && (
+                <ExportSizeText job={jobs[0]} options={exportOptions} hasRawPreview={traits?.hasRawPreview} />
+            )}
+            {traits?.hasLocation && (
                 <SwitchSetting
                     icon="map-marker-outline"
                     label="Include location in this share"

@@ -13,11 +13,11 @@ export function getProgressTitle(destination) {
     return WORDING[destination].progress;
 }
 
-export function describeFailure(destination, error, fallbackMessage = WORDING[destination].failure) {
+export function describeFailure(destination, error) {
     if (destination === 'share' && error.code === 'storage-full') {
         return 'Not enough space to share. Free some storage and try again.';
     }
-    return getUserMessage(error, fallbackMessage);
+    return getUserMessage(error, WORDING[destination].failure);
 }
 
 function describeCount(destination, fileCount, jobCount) {
@@ -33,12 +33,14 @@ function describeCount(destination, fileCount, jobCount) {
     return fileCount === 1 ? 'Saved to your photo library.' : `Saved ${fileCount} photos to your photo library.`;
 }
 
-/** Returns the notice for a finished or cancelled batch, which is empty if there is nothing to say. */
-export function describeOutcome(destination, jobCount, { results, errors }) {
-    const fallbackMessage = results.length > 0 ? `${errors.length} couldn't be exported.` : undefined;
+/**
+ * Returns the summary of a finished or cancelled export, which is empty if there is nothing to say. The failures of a
+ * batch are left to ExportFailuresSheet.
+ */
+export function describeOutcome(destination, jobCount, { results, failures }) {
     return compact([
         describeCount(destination, results.length, jobCount),
         results.some((file) => file.isReduced) && REDUCED_SIZE_MESSAGE,
-        errors.length > 0 && describeFailure(destination, errors[0], fallbackMessage),
+        jobCount === 1 && failures.length > 0 && describeFailure(destination, failures[0].error),
     ]).join(' ');
 }

@@ -2,29 +2,51 @@ import { useState } from 'react';
 import { useNotice } from '../../hooks/useNotice';
 import { useServices } from '../../hooks/useServices';
 import { DEFAULT_EXPORT_OPTIONS, ORIGINAL_FORMAT } from '../../photos/export/exportOptions';
-import { describeOutcome } from './exportMessages';
+import ExportFailuresSheet from './ExportFailuresSheet';
+import { describeFailure, describeOutcome } from './exportMessages';
 import ExportOptionsSheet from './ExportOptionsSheet';
 import ShareOriginalSheet from './ShareOriginalSheet';
 import { useExportTask } from './useExportTask';
 
-function createJobs(photos) {
-    return photos.map((photo) => ({ photoIds: [photo.id] }));
-}
-
-/** Share, Save and the export options for a screen, which must render `exportSheets`. */
-export function useExport() {
-    const { exporter } = useServices();
+/**
+ * Share, Save and the export options for a screen, which must render `exportSheets`. `isUnedited` tells that the
+ * screen shows the photos without their edits.
+ */
+export function useExport({ isUnedited = false } = {}) {
+    const { exporter, library } = useServices();
     const showNotice = useNotice();
     const { runTask, progressSheet } = useExportTask();
     const [optionJobs, setOptionJobs] = useState(null);
     const [originalShare, setOriginalShare] = useState(null);
+    const [failureSheetProps, setFailureSheetProps] = useState(null);
+
+    function createJobs(photoIds) {
+        return photoIds.map((photoId) => ({ photoIds: [photoId], isUnedited }));
+    }
+
+    async function showFailures(failures, { destination, options, summary }) {
+        const describeJobFailure = async ({ job, error }) => ({
+            photos: await Promise.all(job.photoIds.map((photoId) => library.getPhoto(photoId))),
+            reason: describeFailure(destination, error),
+        });
+        function retryFailedJobs() {
+            const failedJobs = failures.map(({ job }) => job);
+            setFailureSheetProps(null);
+            exportJobs(destination, failedJobs, options);
+        }
+        const describedFailures = await Promise.all(failures.map(describeJobFailure));
+        setFailureSheetProps({ summary, failures: describedFailures, onRetry: retryFailedJobs });
+    }
 
     function exportJobs(destination, jobs, options) {
         const runJobs = destination === 'save' ? exporter.saveJobs : exporter.shareJobs;
         return runTask(destination, jobs.length, async (control) => {
-            const message = describeOutcome(destination, jobs.length, await runJobs(jobs, options, control));
-            if (message) {
-                showNotice(message);
+            const outcome = await runJobs(jobs, options, control);
+            const summary = describeOutcome(destination, jobs.length, outcome);
+            if (jobs.length > 1 && outcome.failures.length > 0) {
+                await showFailures(outcome.failures, { destination, options, summary });
+            } else if (summary) {
+                showNotice(summary);
             }
         });
     }
@@ -63,15 +85,18 @@ export function useExport() {
                     onCancel={() => setOriginalShare(null)}
                 />
             )}
+            {failureSheetProps && (
+                <ExportFailuresSheet {...failureSheetProps} onDismiss={() => setFailureSheetProps(null)} />
+            )}
             {progressSheet}
         </>
     );
 
     return {
-        sharePhotos: (photos) => exportJobs('share', createJobs(photos), DEFAULT_EXPORT_OPTIONS),
-        savePhotos: (photos) => exportJobs('save', createJobs(photos), DEFAULT_EXPORT_OPTIONS),
-        openExportOptions: (photos) => setOptionJobs(createJobs(photos)),
-        /** Takes the exporter's jobs, `{photoIds, frame?}`. */
+        sharePhotos: (photoIds) => exportJobs('share', createJobs(photoIds), DEFAULT_EXPORT_OPTIONS),
+        savePhotos: (photoIds) => exportJobs('save', createJobs(photoIds), DEFAULT_EXPORT_OPTIONS),
+        openExportOptions: (photoIds) => setOptionJobs(createJobs(photoIds)),
+        /** Takes the exporter's jobs, `{photoIds, frame?, isUnedited?}`. */
         openJobOptions: setOptionJobs,
         exportSheets,
     };

@@ -6,25 +6,24 @@ import ChoiceChip from '../ChoiceChip';
 import IconAction from '../IconAction';
 import MutedText from '../MutedText';
 
-function getHint(frame, photos = []) {
-    const hasNoDetails = photos.some(({ details }) => !Object.values(details).some(Boolean));
-    return frame.style === 'exif' && hasNoDetails
-        ? 'This photo has no camera details to show.'
-        : 'To combine photos, select 2 to 4 in the Library.';
+function getHint({ frame, photoCount, swapSourceId }, photos = []) {
+    if (LAYOUTS[frame.layout].photoCount > 1) {
+        return swapSourceId ? 'Now tap the photo to swap it with.' : 'Tap two photos to swap them.';
+    }
+    if (frame.style === 'exif' && photos.some(({ details }) => !Object.values(details).some(Boolean))) {
+        return 'This photo has no camera details to show.';
+    }
+    return photoCount === 1 ? 'To combine photos, select several in the Library.' : null;
 }
 
-/** Pages through the frames of a selection and rearranges a collage. `draft` comes from `useFrameDraft`. */
+/** Pages through the frames of a selection and turns a collage. `draft` comes from `useFrameDraft`. */
 export default function ArrangementBar({ draft, photos }) {
-    const { frame, pages, pageIndex, setPageIndex, changeFrame, rotatePhotoOrder } = draft;
-    const layout = LAYOUTS[frame.layout];
+    const { frame, pages, pageIndex, setPageIndex, changeFrame } = draft;
+    const layout = LAYOUTS[pages[pageIndex].frame.layout];
+    const hint = getHint(draft, photos);
 
     return (
         <View style={[sharedStyles.centered, styles.bar]}>
-            {pages.length === 1 && layout.photoCount === 1 && (
-                <MutedText variant="bodySmall" style={styles.hint}>
-                    {getHint(frame, photos)}
-                </MutedText>
-            )}
             {pages.length > 1 && (
                 <>
                     <IconAction
@@ -42,9 +41,13 @@ export default function ArrangementBar({ draft, photos }) {
                     />
                 </>
             )}
-            {layout.photoCount > 1 && <ChoiceChip label="Reorder" onPress={rotatePhotoOrder} />}
             {layout.canTranspose && (
                 <ChoiceChip label="Row / column" onPress={() => changeFrame({ isTransposed: !frame.isTransposed })} />
+            )}
+            {hint && (
+                <MutedText variant="bodySmall" style={styles.hint}>
+                    {hint}
+                </MutedText>
             )}
         </View>
     );
@@ -52,5 +55,5 @@ export default function ArrangementBar({ draft, photos }) {
 
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, paddingHorizontal: 12 },
-    hint: { marginBottom: 8, textAlign: 'center' },
+    hint: { width: '100%', marginBottom: 8, textAlign: 'center' },
 });

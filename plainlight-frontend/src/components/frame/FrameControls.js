@@ -1,9 +1,10 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { HelperText } from 'react-native-paper';
-import { DEFAULT_FRAME, FRAMES, isLayoutAvailable, LAYOUTS } from '../../engine/frames/frameOptions';
+import { DEFAULT_FRAME, FRAMES, LAYOUTS } from '../../engine/frames/frameOptions';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { palette, sharedStyles } from '../../styles/theme';
+import CheckboxRow from '../CheckboxRow';
 import ChipGroup from '../ChipGroup';
 import InputRow from '../InputRow';
 import Slider from '../slider/Slider';
@@ -18,15 +19,22 @@ const STYLE_OPTIONS = [
     { value: 'film', label: 'Film strip' },
     { value: 'exif', label: 'EXIF caption' },
 ];
-const LAYOUT_OPTIONS = Object.entries(LAYOUTS).map(([value, { label }]) => ({ value, label }));
 
-/** `onChange` receives a partial frame. `photoCount` is the size of the whole selection. */
-export default function FrameControls({ frame, photoCount, hasUnprintableTitle, onChange }) {
+function listLayoutOptions(selectedCount) {
+    return Object.entries(LAYOUTS).map(([value, { label, photoCount }]) =>
+        photoCount > selectedCount
+            ? { value, label: `${label} (needs ${photoCount})`, disabled: true }
+            : { value, label },
+    );
+}
+
+/** `draft` comes from `useFrameDraft`. */
+export default function FrameControls({ draft, hasUnprintableTitle }) {
+    const { frame, changeFrame } = draft;
     const scrollViewRef = useRef(null);
     const titleInputRef = useRef(null);
     useAnnouncement(hasUnprintableTitle ? UNPRINTABLE_MESSAGE : null);
-    const layoutOptions = LAYOUT_OPTIONS.filter(({ value }) => isLayoutAvailable(value, photoCount));
-    const changePadding = (paddingPct) => onChange({ paddingPct });
+    const changePadding = (paddingPct) => changeFrame({ paddingPct });
 
     // The keyboard shrinks the panel on a small screen, which would hide its last row.
     function revealFocusedTitle() {
@@ -48,13 +56,13 @@ export default function FrameControls({ frame, photoCount, hasUnprintableTitle, 
                 label="Frame style"
                 options={STYLE_OPTIONS}
                 value={frame.style}
-                onChange={(style) => onChange({ ...FRAMES[style], paddingPct: frame.paddingPct })}
+                onChange={(style) => changeFrame({ ...FRAMES[style], paddingPct: frame.paddingPct })}
             />
             <ChipGroup
                 label="Layout"
-                options={layoutOptions}
+                options={listLayoutOptions(draft.photoCount)}
                 value={frame.layout}
-                onChange={(layout) => onChange({ layout })}
+                onChange={(layout) => changeFrame({ layout })}
             />
             <View style={styles.borderRow}>
                 <View style={sharedStyles.fill}>
@@ -70,7 +78,7 @@ export default function FrameControls({ frame, photoCount, hasUnprintableTitle, 
                         onCommit={changePadding}
                     />
                 </View>
-                <BorderColorPicker value={frame.borderColor} onChange={(borderColor) => onChange({ borderColor })} />
+                <BorderColorPicker value={frame.borderColor} onChange={(borderColor) => changeFrame({ borderColor })} />
             </View>
             <View style={styles.titleRow}>
                 <InputRow
@@ -80,8 +88,15 @@ export default function FrameControls({ frame, photoCount, hasUnprintableTitle, 
                     maxLength={MAX_TITLE_LENGTH}
                     returnKeyType="done"
                     value={frame.title}
-                    onChangeText={(title) => onChange({ title })}
+                    onChangeText={draft.changeTitle}
                 />
+                {frame.title.trim() !== '' && (
+                    <CheckboxRow
+                        label="Keep as my signature"
+                        checked={draft.isSignature}
+                        onChange={draft.changeIsSignature}
+                    />
+                )}
             </View>
             {hasUnprintableTitle && (
                 <HelperText role="alert" accessibilityLiveRegion="polite">

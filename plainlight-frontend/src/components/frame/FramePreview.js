@@ -4,14 +4,13 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { sharedStyles } from '../../styles/theme';
 import FrameCanvas from './FrameCanvas';
 
-export default function FramePreview({ content, frame }) {
+/** `canvasProps` are those of FrameCanvas. */
+export default function FramePreview({ content, ...canvasProps }) {
     const [size, handleLayout] = useLayoutSize();
     return (
         <View style={[sharedStyles.centered, styles.preview]} onLayout={handleLayout}>
             {content && size.width > 0 ? (
-                <View accessible role="img" aria-label="Frame preview" style={StyleSheet.absoluteFill}>
-                    <FrameCanvas content={content} frame={frame} size={size} />
-                </View>
+                <FrameCanvas {...canvasProps} content={content} size={size} />
             ) : (
                 <ActivityIndicator aria-label="Loading the preview" />
             )}

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
+import map from 'lodash/map';
+import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
-import { describeEntry } from '../../photos/export/describeEntry';
-import { loadEntry } from '../../photos/export/loadContent';
+import { describeEntry, loadContent } from '../../photos/export/exportContent';
 
 const PREVIEW_LONG_EDGE = 1400;
 
@@ -15,39 +15,46 @@ async function renderPreviewImage({ engine, decoder }, { photo, edit }, renderOp
 }
 
 /**
- * Renders the saved edits of `photoIds` at screen size, once, so that changing the frame only redraws.
- * Returns `{content: {photos, images, typesetter}}`, `{error}`, or neither while loadPromise.
+ * Renders `photoIds` at screen size, once, so that changing the frame or their order only redraws.
+ * Returns `{content: {photoIds, photos, images, typesetter, colorSpace}}`, `{error}`, or neither while it loads.
  */
-export function usePreviewContent(photoIds) {
+export function usePreviewContent(photoIds, { isUnedited }) {
     const services = useServices();
     const [result, setResult] = useState({});
+    const selectionKey = [...photoIds].sort().join();
 
     useEffect(() => {
         const controller = new AbortController();
         const { signal } = controller;
-        const renderOptions = { longEdge: Math.round(PREVIEW_LONG_EDGE / Math.sqrt(photoIds.length)), signal };
-        const images = [];
+        const sortedIds = selectionKey.split(',');
+        const colorSpace = 'srgb';
+        const longEdge = Math.round(PREVIEW_LONG_EDGE / Math.sqrt(sortedIds.length));
+        const cellsById = new Map();
 
-        async function loadContent() {
-            const entries = await Promise.all(photoIds.map((photoId) => loadEntry(services.library, photoId)));
+        async function loadCells() {
+            const { entries } = await loadContent(services, { photoIds: sortedIds, isUnedited });
             for (const entry of entries) {
-                const renderEntry = () => renderPreviewImage(services, entry, renderOptions);
-                images.push(await services.engine.enqueue(renderEntry, { priority: 'user' }));
+                const renderEntry = () => renderPreviewImage(services, entry, { longEdge, colorSpace, signal });
+                const image = await services.engine.enqueue(renderEntry, { priority: 'user' });
+                cellsById.set(entry.photo.id, { image, photo: describeEntry(entry) });
             }
-            return { photos: entries.map(describeEntry), images, typesetter: await services.exporter.loadTypesetter() };
+            return { cellsById, colorSpace, typesetter: await services.exporter.loadTypesetter() };
         }
 
-        const loadPromise = loadContent()
-            .then(
-                (content) => ({ content }),
-                (error) => ({ error }),
-            )
-            .then((outcome) => !signal.aborted && setResult({ ...outcome, photoIds }));
+        const loadPromise = loadCells()
+            .catch((error) => ({ error }))
+            .then((outcome) => !signal.aborted && setResult({ ...outcome, selectionKey }));
         return () => {
             controller.abort();
-            loadPromise.then(() => images.forEach((image) => image.dispose()));
+            setResult({});
+            loadPromise.then(() => cellsById.forEach(({ image }) => image.dispose()));
         };
-    }, [services, photoIds]);
+    }, [services, selectionKey, isUnedited]);
 
-    return result.photoIds === photoIds ? result : {};
+    return useMemo(() => {
+        const { cellsById, typesetter, colorSpace, error } = result.selectionKey === selectionKey ? result : {};
+        const cells = cellsById && photoIds.map((photoId) => cellsById.get(photoId));
+        const [photos, images] = [map(cells, 'photo'), map(cells, 'image')];
+        return { content: cells && { photoIds, photos, images, typesetter, colorSpace }, error };
+    }, [result, selectionKey, photoIds]);
 }

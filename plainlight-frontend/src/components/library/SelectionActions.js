@@ -36,7 +36,7 @@ export default function SelectionActions({ photos, onEndSelection }) {
     function openMenu() {
         const areAllFavorites = photos.every((photo) => photo.favorite);
         showMenu(formatCount(photos.length, 'photo'), [
-            { icon: 'file-export-outline', label: 'Export options', onPress: () => openExportOptions(photos) },
+            { icon: 'file-export-outline', label: 'Export options', onPress: () => openExportOptions(photoIds) },
             { icon: 'image-frame', label: 'Frame', onPress: () => navigation.navigate('Frame', { photoIds }) },
             { icon: 'content-paste', label: 'Paste edits', disabled: !canPaste, onPress: pasteOntoSelection },
             { icon: 'cards', label: 'Apply a preset', onPress: () => setIsPresetSheetOpen(true) },
@@ -49,8 +49,8 @@ export default function SelectionActions({ photos, onEndSelection }) {
     }
 
     const actions = [
-        { icon: 'share-variant', label: 'Share', onPress: () => sharePhotos(photos) },
-        { icon: 'download', label: 'Save', onPress: () => savePhotos(photos) },
+        { icon: 'share-variant', label: 'Share', onPress: () => sharePhotos(photoIds) },
+        { icon: 'download', label: 'Save', onPress: () => savePhotos(photoIds) },
         { icon: 'delete-outline', label: 'Delete', onPress: deleteSelection },
         { icon: 'dots-horizontal', label: 'More', onPress: openMenu },
     ];

@@ -10,29 +10,24 @@ export function getMeanOrientation(photos) {
     return Math.sign(sumBy(photos, ({ width, height }) => Math.sign(width - height)));
 }
 
-/** Returns the greatest row height at which none of `photos` is enlarged. */
-export function getMaxRowHeight(photos) {
-    return minBy(photos, 'height').height;
+function getRowWidth(items, height, gap) {
+    return sumBy(items, getAspectRatio) * height + gap * (items.length - 1);
 }
 
-export function getRowWidth(photos, height, gap) {
-    return sumBy(photos, getAspectRatio) * height + gap * (photos.length - 1);
-}
-
-/** Places `photos` side by side from `x`, uncropped, and returns a cell `{photo, x, y, width, height}` for each. */
-export function arrangeRow(photos, { x, y, height, gap }) {
-    return photos.map((photo, index) => ({
-        photo,
-        x: x + getRowWidth(photos.slice(0, index), height, gap) + gap,
+/** Places `items` side by side from `x`, uncropped, and returns a box `{item, x, y, width, height}` for each. */
+export function arrangeRow(items, { x, y, height, gap }) {
+    return items.map((item, index) => ({
+        item,
+        x: x + getRowWidth(items.slice(0, index), height, gap) + gap,
         y,
-        width: getAspectRatio(photo) * height,
+        width: getAspectRatio(item) * height,
         height,
     }));
 }
 
 /** Scales each of `rows` to the greatest common width that enlarges no photo. Returns `{width, rowHeights}`. */
 export function justifyRows(rows, gap) {
-    const width = Math.min(...rows.map((row) => getRowWidth(row, getMaxRowHeight(row), gap)));
+    const width = Math.min(...rows.map((row) => getRowWidth(row, minBy(row, 'height').height, gap)));
     const rowHeights = rows.map((row) => (width - gap * (row.length - 1)) / sumBy(row, getAspectRatio));
     return { width, rowHeights };
 }

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import findKey from 'lodash/findKey';
 
 /** The built-in frames, by style. `paddingPct` is the border width, in percent of the photo area's short edge. */
@@ -32,15 +33,29 @@ export const BORDER_PALETTES = {
     black: { background: '#000000', primaryText: '#F2F2F2', secondaryText: '#9A9A9A' },
 };
 
-/** A selection is split into frames of one layout, and must fill the last of them. */
-export function isLayoutAvailable(layout, selectedCount) {
-    return selectedCount % LAYOUTS[layout].photoCount === 0;
+function findLayout(photoCount) {
+    return findKey(LAYOUTS, { photoCount });
 }
 
-/** Returns the frame that was last exported, in a layout that suits a selection of `selectedCount` photos. */
-export function getInitialFrame(rememberedFrame, selectedCount) {
-    const frame = { ...DEFAULT_FRAME, ...rememberedFrame, isTransposed: false };
-    const collageLayout = selectedCount > 1 && findKey(LAYOUTS, { photoCount: selectedCount });
+/**
+ * Splits a selection into the `{photoIds, frame}` of each file. The photos that are left over share the last frame, in
+ * the layout for their number.
+ */
+export function splitIntoFrames(photoIds, frame) {
+    const { photoCount } = LAYOUTS[frame.layout];
+    return chunk(photoIds, photoCount).map((ids) => ({
+        photoIds: ids,
+        frame: ids.length === photoCount ? frame : { ...frame, layout: findLayout(ids.length) },
+    }));
+}
+
+/**
+ * Returns the frame that was last exported, in a layout that suits a selection of `selectedCount` photos. Its line
+ * described that photo, so only the user's `signature` is filled in.
+ */
+export function getInitialFrame(rememberedFrame, selectedCount, signature = '') {
+    const frame = { ...DEFAULT_FRAME, ...rememberedFrame, isTransposed: false, title: signature };
+    const collageLayout = selectedCount > 1 && findLayout(selectedCount);
     const singleLayout = LAYOUTS[frame.layout].photoCount === 1 ? frame.layout : DEFAULT_FRAME.layout;
     return { ...frame, layout: collageLayout || singleLayout };
 }

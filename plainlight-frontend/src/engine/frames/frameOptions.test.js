@@ -1,4 +1,4 @@
-import { getInitialFrame } from './frameOptions';
+import { getInitialFrame, splitIntoFrames } from './frameOptions';
 
 test.each([
     [2, 'pair'],
@@ -14,4 +14,17 @@ test.each([1, 5])('a selection of %i starts in the remembered single-photo layou
 
 test('a remembered collage layout is not applied to a single photo', () => {
     expect(getInitialFrame({ layout: 'grid' }, 1).layout).toBe('fit');
+});
+
+test('the line of the last export is not filled in', () => {
+    expect(getInitialFrame({ title: 'Lake Bled' }, 1).title).toBe('');
+});
+
+test.each([
+    ['pair', ['pair', 'pair', 'fit']],
+    ['strip', ['strip', 'pair']],
+    ['grid', ['grid', 'fit']],
+])('five photos in the %s layout make the frames %j', (layout, expectedLayouts) => {
+    const frames = splitIntoFrames(['a', 'b', 'c', 'd', 'e'], { layout });
+    expect(frames.map(({ frame }) => frame.layout)).toEqual(expectedLayouts);
 });

@@ -36,6 +36,10 @@ function composeOneColumn({ title, camera, lens, exposure, date }) {
     return [[title, joinTexts(camera, lens), joinTexts(exposure, date)]];
 }
 
+function composeOneDetailPerLine({ title, camera, lens, exposure, date }) {
+    return [[title, camera, lens, exposure, date]];
+}
+
 function styleColumn(texts, fontSize, palette) {
     return texts.map((text, index) =>
         index === 0
@@ -51,9 +55,12 @@ function getAlignment(columnIndex, columnCount) {
 /**
  * Typesets `captions`, a list of `{details, width}`, in one font size and returns `{height, lines}` for each.
  * Line positions are relative to the caption's top left corner. `spacing` is the free space already around a caption.
- * Text that is too wide is first scaled down, then stacked in one centered column, and truncated last.
+ * Text that is too wide is first scaled down, to `minFontSize` at most, then stacked in one centered column, and
+ * truncated last.
  */
-export function planCaptions(captions, { preferredFontSize, spacing, isSideBySide, palette, typesetter }) {
+export function planCaptions(captions, { minFontSize = 0, spacing, isSideBySide, palette, typesetter, ...options }) {
+    const preferredFontSize = Math.max(options.preferredFontSize, minFontSize);
+    const minScale = Math.max(MIN_FONT_SCALE, minFontSize / preferredFontSize);
     const inset = Math.max(0, SIDE_MARGIN * preferredFontSize - spacing);
 
     function getFittingScale({ columns, width }) {
@@ -74,10 +81,10 @@ export function planCaptions(captions, { preferredFontSize, spacing, isSideBySid
     }
 
     // Beside another caption, a right column would read as part of that one.
-    const twoColumns = fitBlocks(composeTwoColumns);
-    const { blocks, scale } =
-        !isSideBySide && twoColumns.scale >= MIN_FONT_SCALE ? twoColumns : fitBlocks(composeOneColumn);
-    const fontSize = preferredFontSize * clamp(scale, MIN_FONT_SCALE, 1);
+    const layouts = compact([!isSideBySide && composeTwoColumns, composeOneColumn, composeOneDetailPerLine]);
+    const candidates = layouts.map(fitBlocks);
+    const { blocks, scale } = candidates.find((candidate) => candidate.scale >= minScale) ?? candidates.at(-1);
+    const fontSize = preferredFontSize * clamp(scale, minScale, 1);
     const maxColumnCount = Math.max(...blocks.map(({ columns }) => columns.length));
     const margin = VERTICAL_MARGIN * preferredFontSize;
 

@@ -1,6 +1,6 @@
-import clamp from 'lodash/clamp';
 import times from 'lodash/times';
 
+const FILM_NAME = 'PLAINLIGHT';
 const INK_COLOR = '#EDA744';
 const BARCODE_COLOR = '#B9772C';
 
@@ -11,6 +11,7 @@ const TOP_BASELINE = 1.42;
 const BOTTOM_BASELINE = 0.55;
 const MAX_HALF_FRAME_LENGTH = 20;
 const NUMBER_LENGTH = 6;
+const MIN_NAME_LENGTH = 8;
 const TEXT_GAP = 2;
 const ARROW_SIZE = 0.84;
 // The tracks overlap slightly, or anti-aliasing would leave a seam between them.
@@ -77,21 +78,39 @@ export function planBottomEdgePrint(strip, mm) {
     ).flat();
 }
 
-/** Plans the text above `cell`: the title or a film name, then the exposure where both fit. */
-export function planTopEdgePrint(strip, cell, { frame, mm, typesetter }) {
-    const box = { x: cell.x, width: cell.width, baseline: strip.y + TOP_BASELINE * mm };
-    const fullSizeName = createLine(frame.title || 'PLAINLIGHT', mm, box);
-    const fittingFontSize = (FONT_SIZE * cell.width) / typesetter.measureWidth(fullSizeName);
-    const name = { ...fullSizeName, fontSize: clamp(fittingFontSize, SMALL_FONT_SIZE, FONT_SIZE) * mm };
-    if (!cell.photo.details.exposure) {
-        return [name];
+/** Returns `text` as a line from the left edge of `box`, scaled down if it is wider. */
+function createFittedLine(text, box, { mm, typesetter }) {
+    const line = createLine(text, mm, box);
+    return { ...line, fontSize: line.fontSize * Math.min(1, box.width / typesetter.measureWidth(line)) };
+}
+
+/**
+ * Plans the text along the top edge of `strip`. The title appears once, and may run above all of `cells`. Each cell
+ * also gets the film's name and its exposure, where the text before them leaves room.
+ */
+export function planTopEdgePrint(strip, cells, { title, mm, typesetter }) {
+    const baseline = strip.y + TOP_BASELINE * mm;
+    const lines = [];
+    let freeX = 0;
+
+    function addLeftAlignedLine(text, box) {
+        const line = createFittedLine(text, { ...box, baseline }, { mm, typesetter });
+        lines.push(line);
+        freeX = line.x + typesetter.measureWidth(line) + TEXT_GAP * mm;
     }
-    const exposure = createLine(cell.photo.details.exposure, mm, {
-        ...box,
-        align: 'right',
-        fontSize: SMALL_FONT_SIZE * mm,
-        letterSpacing: 0.04,
-    });
-    const requiredWidth = typesetter.measureWidth(name) + TEXT_GAP * mm + typesetter.measureWidth(exposure);
-    return requiredWidth <= cell.width ? [name, exposure] : [name];
+
+    if (title) {
+        addLeftAlignedLine(title, { x: cells[0].x, width: cells.at(-1).x + cells.at(-1).width - cells[0].x });
+    }
+    for (const { photo, x, width } of cells) {
+        if (x >= freeX && width >= MIN_NAME_LENGTH * mm) {
+            addLeftAlignedLine(FILM_NAME, { x, width });
+        }
+        const style = { align: 'right', fontSize: SMALL_FONT_SIZE * mm, letterSpacing: 0.04 };
+        const exposure = createLine(photo.details.exposure, mm, { x, width, baseline, ...style });
+        if (exposure.text && x + width - typesetter.measureWidth(exposure) >= Math.max(x, freeX)) {
+            lines.push(exposure);
+        }
+    }
+    return lines;
 }

@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
+import mean from 'lodash/mean';
 import times from 'lodash/times';
-import { arrangeRow, getMaxRowHeight, getMeanOrientation, getPadding, getRowWidth } from './arrangePhotos';
+import { arrangeRow, getMeanOrientation, getPadding, justifyRows } from './arrangePhotos';
 import { LAYOUTS } from './frameOptions';
 import { planBottomEdgePrint, planTopEdgePrint } from './planEdgePrint';
 
@@ -32,30 +33,31 @@ function planHoles(strip, mm) {
     );
 }
 
+/** Each strip has its own picture height, so that photos of any shapes fill strips of one length. */
 function planHorizontalStrips(rows, frame, typesetter) {
-    const pictureHeight = getMaxRowHeight(rows.flat());
-    const mm = Math.max(pictureHeight / PICTURE_HEIGHT, getRowWidth(rows.flat(), pictureHeight, 0) / MAX_FILM_LENGTH);
+    const gapless = justifyRows(rows, 0);
+    const mm = Math.max(mean(gapless.rowHeights) / PICTURE_HEIGHT, (rows.length * gapless.width) / MAX_FILM_LENGTH);
     const gap = Math.round(PICTURE_GAP * mm);
     const rebateHeight = Math.round(REBATE_HEIGHT * mm);
-    const stripHeight = pictureHeight + 2 * rebateHeight;
-    const rowWidths = rows.map((row) => getRowWidth(row, pictureHeight, gap));
-    const width = Math.max(...rowWidths) + 2 * gap;
+    const { width: rowWidth, rowHeights } = justifyRows(rows, gap);
+    const width = rowWidth + 2 * gap;
 
     const cells = [];
     const shapes = [];
+    let height = -gap;
     for (const [index, row] of rows.entries()) {
-        const strip = { index, x: 0, y: index * (stripHeight + gap), width, height: stripHeight };
-        const rowBox = { x: (width - rowWidths[index]) / 2, y: strip.y + rebateHeight, height: pictureHeight, gap };
-        const rowCells = arrangeRow(row, rowBox).map((cell) => ({ ...cell, radius: PICTURE_CORNER_RADIUS * mm }));
+        const strip = { index, x: 0, y: height + gap, width, height: rowHeights[index] + 2 * rebateHeight };
+        const boxes = arrangeRow(row, { x: gap, y: strip.y + rebateHeight, height: rowHeights[index], gap });
+        const rowCells = boxes.map(({ item, ...box }) => ({ ...box, photo: item, radius: PICTURE_CORNER_RADIUS * mm }));
         cells.push(...rowCells);
         shapes.push(
             { ...strip, type: 'rect', color: BASE_COLOR },
             ...planHoles(strip, mm),
             ...planBottomEdgePrint(strip, mm),
-            ...rowCells.flatMap((cell) => planTopEdgePrint(strip, cell, { frame, mm, typesetter })),
+            ...planTopEdgePrint(strip, rowCells, { title: index === 0 ? frame.title : '', mm, typesetter }),
         );
+        height = strip.y + strip.height;
     }
-    const height = rows.length * (stripHeight + gap) - gap;
     return { width, height, padding: getPadding({ width, height }, frame), cells, shapes };
 }
 

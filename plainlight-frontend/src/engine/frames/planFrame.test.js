@@ -16,6 +16,7 @@ const PORTRAIT = { width: 2000, height: 3000, details: DETAILS };
 
 const edgeArbitrary = fc.integer({ min: 600, max: 9000 });
 const photoArbitrary = fc.record({ width: edgeArbitrary, height: edgeArbitrary, details: fc.constant(DETAILS) });
+const photosArbitrary = fc.array(photoArbitrary, { minLength: 4, maxLength: 4 });
 const frameArbitrary = fc.record({
     style: fc.constantFrom(...Object.keys(FRAMES)),
     layout: fc.constantFrom(...Object.keys(LAYOUTS)),
@@ -41,7 +42,6 @@ function listTexts(plan) {
 }
 
 function assertForEveryCell(assertCell) {
-    const photosArbitrary = fc.array(photoArbitrary, { minLength: 4, maxLength: 4 });
     fc.assert(
         fc.property(photosArbitrary, frameArbitrary, (allPhotos, frame) => {
             const photos = allPhotos.slice(0, LAYOUTS[frame.layout].photoCount);
@@ -153,11 +153,43 @@ describe('captions', () => {
         );
     });
 
+    test("a collage's captions are at least 8 px tall at 1080 px, whatever the shapes of its photos", () => {
+        const collageArbitrary = frameArbitrary.filter(({ layout }) => LAYOUTS[layout].photoCount > 1);
+        fc.assert(
+            fc.property(photosArbitrary, collageArbitrary, (photos, frame) => {
+                const plan = createPlan(photos.slice(0, LAYOUTS[frame.layout].photoCount), { ...frame, style: 'exif' });
+                const minFontSize = Math.min(...listLines(plan).map((line) => line.fontSize));
+                expect((minFontSize * 1080) / Math.max(plan.width, plan.height)).toBeGreaterThanOrEqual(8);
+            }),
+        );
+    });
+
     test('characters that no font has are left out of the title', () => {
         expect(listTexts(createPlan([LANDSCAPE], { title: '© Zoe\u0308 写真 😀 Müller' }))).toEqual(['© Zoë Müller']);
     });
 
     test('a title of only missing characters adds no caption', () => {
         expect(listTexts(createPlan([LANDSCAPE], { title: '🏳️‍🌈' }))).toEqual([]);
+    });
+});
+
+describe('film', () => {
+    const LONG_TITLE = 'Three days on the lake with Anna, Tom and a very wet spaniel';
+
+    test('a collage prints the title once, whole', () => {
+        const plan = createPlan(Array(4).fill(LANDSCAPE), { style: 'film', layout: 'grid', title: LONG_TITLE });
+        const titleLines = listLines(plan).filter(({ text }) => text === LONG_TITLE);
+        expect(titleLines.map((line) => typesetter.measureWidth(line) <= line.width + 1)).toEqual([true]);
+    });
+
+    test('photos of mixed shapes fill both strips of a grid', () => {
+        const panorama = { ...LANDSCAPE, width: 9000 };
+        const { cells } = createPlan([panorama, LANDSCAPE, PORTRAIT, PORTRAIT], { style: 'film', layout: 'grid' });
+        expect([cells[2].x, cells[3].x + cells[3].width]).toEqual([cells[0].x, cells[1].x + cells[1].width]);
+    });
+
+    test('the number of shapes is bounded for a very thin photo', () => {
+        const plan = createPlan([{ width: 9000, height: 1, details: {} }], { style: 'film' });
+        expect(plan.shapes[0].shapes.length).toBeLessThan(5000);
     });
 });

@@ -1,21 +1,19 @@
 import { createTypesetterLoader } from '../../engine/frames/createTypesetter';
 import { UserError } from '../../utilities/UserError';
+import { loadContent, planExport, summarizeJobs } from './exportContent';
+import { listOriginalContents, prepareExportFile, writeExportFile } from './exportFiles';
 import { ORIGINAL_FORMAT } from './exportOptions';
-import { listOriginalContents } from './listOriginalContents';
-import { loadContent } from './loadContent';
-import { planExport } from './planExport';
 import { renderExport } from './renderExport';
 import { runBatch } from './runBatch';
 import { createExportDirectory, removeExpiredDirectories } from './temporaryDirectories';
-import { writeExportFile } from './writeExportFile';
 
 function getSequenceNumber(jobs, index) {
     return jobs.length > 1 ? index + 1 : undefined;
 }
 
 /**
- * A job is `{photoIds, frame?}` and produces one file. `options` is `{format, quality, longEdge, keepLocation?}`,
- * and `control` is `{signal, onProgress}`.
+ * A job is `{photoIds, frame?, isUnedited?}` and produces one file. `options` has the fields of DEFAULT_EXPORT_OPTIONS
+ * and `keepLocation?`, and `control` is `{signal, onProgress}`.
  */
 export function createExporter(coreServices) {
     const loadTypesetter = createTypesetterLoader(coreServices);
@@ -30,10 +28,10 @@ export function createExporter(coreServices) {
         }
     }
 
-    async function saveJob(job, { options, sequenceNumber, control }) {
+    async function saveFile(preparedFile, job, sequenceNumber) {
         const directory = await createExportDirectory(cacheFiles, job.photoIds);
         try {
-            const file = await writeExportFile(services, job, { options, directory, sequenceNumber, control });
+            const file = await writeExportFile(cacheFiles, preparedFile, { directory, sequenceNumber });
             await systemLibrary.saveFile(file);
             return file;
         } finally {
@@ -41,36 +39,33 @@ export function createExporter(coreServices) {
         }
     }
 
-    /** Adds a file for each job to the user's own system library, location included. Returns `{results, errors}`. */
+    /** Adds a file for each job to the user's own system library, location included. Returns `{results, failures}`. */
     async function saveJobs(jobs, options, batchControl) {
         await assertLibraryPermission();
-        const saveOptions = { ...options, keepLocation: true };
-        const runJob = (job, index, control) =>
-            saveJob(job, { options: saveOptions, sequenceNumber: getSequenceNumber(jobs, index), control });
-        return runBatch(jobs, runJob, batchControl);
+        const prepareJob = (job, control) =>
+            prepareExportFile(services, job, { ...options, keepLocation: true }, control);
+        const finishJob = (preparedFile, index) => saveFile(preparedFile, jobs[index], getSequenceNumber(jobs, index));
+        return runBatch(jobs, { prepareJob, finishJob }, batchControl);
     }
 
     async function saveOriginal(photo) {
         await assertLibraryPermission();
-        await saveJob({ photoIds: [photo.id] }, { options: { format: ORIGINAL_FORMAT } });
+        const job = { photoIds: [photo.id] };
+        await saveFile(await prepareExportFile(services, job, { format: ORIGINAL_FORMAT }), job);
     }
 
     /**
-     * Hands the files of all jobs to one share sheet, and returns `{results, errors}` when it closes.
+     * Hands the files of all jobs to one share sheet, and returns `{results, failures}` when it closes.
      * `batchControl.onReady` is called just before it opens. The files stay until `removeExpiredFiles` takes them.
      */
     async function shareJobs(jobs, options, batchControl = {}) {
         await removeExpiredDirectories(cacheFiles);
         const photoIds = jobs.flatMap((job) => job.photoIds);
         const directory = await createExportDirectory(cacheFiles, photoIds);
-        const runJob = (job, index, control) =>
-            writeExportFile(services, job, {
-                options,
-                directory,
-                sequenceNumber: getSequenceNumber(jobs, index),
-                control,
-            });
-        const outcome = await runBatch(jobs, runJob, batchControl);
+        const prepareJob = (job, control) => prepareExportFile(services, job, options, control);
+        const finishJob = (preparedFile, index) =>
+            writeExportFile(cacheFiles, preparedFile, { directory, sequenceNumber: getSequenceNumber(jobs, index) });
+        const outcome = await runBatch(jobs, { prepareJob, finishJob }, batchControl);
         if (batchControl.signal?.aborted || outcome.results.length === 0) {
             await cacheFiles.remove(directory);
             return { ...outcome, results: [] };
@@ -91,12 +86,13 @@ export function createExporter(coreServices) {
     return {
         listOriginalContents: (photoIds, control) => listOriginalContents(services, photoIds, control),
         loadTypesetter,
-        planJob: async (job, longEdge) => planExport(services, await loadContent(services.library, job), longEdge),
+        planJob: async (job, options) => planExport(services, await loadContent(services, job), options),
         removeExpiredFiles: () => removeExpiredDirectories(cacheFiles),
         renderExport: (content, options, control) => renderExport(services, content, options, control),
         saveJobs,
         saveOriginal,
         shareJobs,
         shareText,
+        summarizeJobs: (jobs) => summarizeJobs(services, jobs),
     };
 }

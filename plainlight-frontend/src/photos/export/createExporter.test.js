@@ -114,16 +114,18 @@ describe('batches', () => {
         ]);
     });
 
-    test('one failure does not stop the remaining jobs', async () => {
+    test('a failure names its job, and does not stop the remaining jobs', async () => {
         const { exporter, savedFiles } = createTestExporter();
-        const { errors } = await exporter.saveJobs([JOB, FAILING_JOB, JOB], DEFAULT_EXPORT_OPTIONS);
-        expect([savedFiles.length, errors.length]).toEqual([2, 1]);
+        const { failures } = await exporter.saveJobs([JOB, FAILING_JOB, JOB], DEFAULT_EXPORT_OPTIONS);
+        expect([savedFiles.length, failures.map(({ job }) => job)]).toEqual([2, [FAILING_JOB]]);
     });
 
     test('cancelling a save keeps the finished photos and reports no error', async () => {
-        const { exporter, savedFiles } = createTestExporter();
-        const { errors } = await exporter.saveJobs([JOB, JOB, JOB], DEFAULT_EXPORT_OPTIONS, createAbortingControl(0.4));
-        expect([savedFiles.length, errors.length]).toEqual([1, 0]);
+        const { exporter, services } = createTestExporter();
+        const controller = new AbortController();
+        services.systemLibrary.saveFile = async () => controller.abort();
+        const { results, failures } = await exporter.saveJobs([JOB, JOB, JOB], DEFAULT_EXPORT_OPTIONS, controller);
+        expect([results.length, failures.length]).toEqual([1, 0]);
     });
 
     test('cancelling a share opens no share sheet and leaves no file', async () => {
@@ -142,27 +144,36 @@ describe('failures', () => {
 
     test('a photo too long for a JPEG is refused with the limit', async () => {
         const { exporter } = createTestExporter({ photo: { ...PHOTO, width: 70_000, height: 1 } });
-        const { errors } = await exporter.saveJobs([JOB], DEFAULT_EXPORT_OPTIONS);
-        expect(errors).toMatchObject([{ name: 'UserError', message: expect.stringContaining('65500') }]);
+        const { failures } = await exporter.saveJobs([JOB], DEFAULT_EXPORT_OPTIONS);
+        expect(failures).toMatchObject([{ error: { name: 'UserError', message: expect.stringContaining('65500') } }]);
     });
 
     test('low storage is reported as such', async () => {
         const { exporter, services } = createTestExporter();
         services.cacheFiles.getFreeByteCount = async () => 100;
-        const { errors } = await exporter.saveJobs([JOB], DEFAULT_EXPORT_OPTIONS);
-        expect(errors.map((error) => error.message)).toEqual(['Not enough space; photo not saved']);
+        const { failures } = await exporter.saveJobs([JOB], DEFAULT_EXPORT_OPTIONS);
+        expect(failures.map(({ error }) => error.message)).toEqual(['Not enough space; photo not saved']);
     });
+});
+
+test.each([
+    ['portrait', 1350],
+    ['story', 1920],
+])('a %s frame that is 1080 wide is %i high', async (layout, expectedHeight) => {
+    const { exporter } = createTestExporter({ photo: { ...PHOTO, width: 4032, height: 3024 } });
+    const plan = await exporter.planJob({ ...JOB, frame: { ...DEFAULT_FRAME, layout } }, { maxWidth: 1080 });
+    expect(plan).toMatchObject({ width: 1080, height: expectedHeight });
 });
 
 describe('memory limit', () => {
     test('a photo over the limit is planned at the largest size that fits', async () => {
         const { exporter } = createTestExporter({ maxLongEdge: 12 });
-        expect(await exporter.planJob(JOB, null)).toMatchObject({ width: 12, height: 8, isReduced: true });
+        expect(await exporter.planJob(JOB, {})).toMatchObject({ width: 12, height: 8, isReduced: true });
     });
 
     test('a requested size within the limit is not reported as reduced', async () => {
         const { exporter } = createTestExporter({ maxLongEdge: 12 });
-        expect(await exporter.planJob(JOB, 6)).toMatchObject({ width: 6, height: 4, isReduced: false });
+        expect(await exporter.planJob(JOB, { longEdge: 6 })).toMatchObject({ width: 6, height: 4, isReduced: false });
     });
 
     test('a frame whose padding exceeds the limit is exported at the limit', async () => {
@@ -176,8 +187,8 @@ describe('temporary files', () => {
     test('a save leaves none, even if the system library rejects the file', async () => {
         const { exporter, services, cacheContents } = createTestExporter();
         services.systemLibrary.saveFile = jest.fn().mockRejectedValueOnce(new Error('Injected save failure'));
-        const { results, errors } = await exporter.saveJobs([JOB, JOB], DEFAULT_EXPORT_OPTIONS);
-        expect([results.length, errors.length, cacheContents.size]).toEqual([1, 1, 0]);
+        const { results, failures } = await exporter.saveJobs([JOB, JOB], DEFAULT_EXPORT_OPTIONS);
+        expect([results.length, failures.length, cacheContents.size]).toEqual([1, 1, 0]);
     });
 
     test('a shared file survives the next share and a clean-up, because its receiver may still read it', async () => {

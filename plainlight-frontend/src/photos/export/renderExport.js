@@ -1,7 +1,7 @@
 import { rejectOnAbort } from '../../utilities/abort';
 import { UserError } from '../../utilities/UserError';
 import { writeMetadata } from '../metadata/writeMetadata';
-import { planExport } from './planExport';
+import { planExport } from './exportContent';
 import { renderFrame } from './renderFrame';
 import { renderFromOriginal } from './renderFromOriginal';
 
@@ -24,8 +24,8 @@ function renderPhoto(services, entry, { format, quality, ...options }) {
 /** Renders `content`, which is `{entries, frame?}`, into a JPEG or PNG with metadata. Returns `{bytes, isReduced}`. */
 export async function renderExport(services, content, options, { signal, onProgress } = {}) {
     const { entries } = content;
-    const { format, quality, longEdge, keepLocation = false } = options;
-    const { width, height, framePlan, isReduced } = await planExport(services, content, longEdge);
+    const { format, quality, keepLocation = false } = options;
+    const { width, height, framePlan, isReduced } = await planExport(services, content, options);
     if (format === 'jpeg' && Math.max(width, height) > MAX_JPEG_EDGE) {
         throw new UserError(`A JPEG can't be over ${MAX_JPEG_EDGE} pixels long. Choose a smaller size.`);
     }
@@ -33,7 +33,7 @@ export async function renderExport(services, content, options, { signal, onProgr
     const renderContent = () =>
         framePlan
             ? renderFrame(services, entries, framePlan, renderOptions)
-            : renderPhoto(services, entries[0], { ...renderOptions, longEdge: longEdge ?? undefined });
+            : renderPhoto(services, entries[0], { ...renderOptions, longEdge: Math.max(width, height) });
     const rendering = services.engine.enqueue(renderContent, { priority: 'user', signal });
     // A codec cannot be interrupted, so a canceled job finishes its current step after this has rejected.
     const { bytes, ...imageInfo } = await rejectOnAbort(rendering, signal);

@@ -1,26 +1,50 @@
-import { isAbortError } from '../../utilities/abort';
-import { mapProgress } from '../../utilities/progress';
+import mean from 'lodash/mean';
+import noop from 'lodash/noop';
+import { isAbortError, throwIfAborted } from '../../utilities/abort';
+
+// One photo decodes while another renders and a third encodes.
+const MAX_PREPARATION_COUNT = 3;
 
 /**
- * Calls `runItem(item, index, {signal, onProgress})` for each item in turn and returns `{results, errors}`.
- * An error does not stop the remaining items. Aborting `signal` does, and keeps what was collected so far.
+ * Calls `prepareJob(job, {signal, onProgress})` for a few jobs at a time, and `finishJob(prepared, index)` for each in
+ * order. Returns `{results, failures}`, where a failure is `{job, error}`. A failure does not stop the remaining jobs.
+ * Aborting `signal` does, and keeps what was collected so far.
  */
-export async function runBatch(items, runItem, { signal, onProgress } = {}) {
+export async function runBatch(jobs, { prepareJob, finishJob }, { signal, onProgress } = {}) {
     const results = [];
-    const errors = [];
-    for (const [index, item] of items.entries()) {
-        if (signal?.aborted) {
-            break;
+    const failures = [];
+    const progressByIndex = jobs.map(() => 0);
+    const preparations = [];
+
+    function reportProgress(index, progress) {
+        progressByIndex[index] = progress;
+        onProgress?.(mean(progressByIndex));
+    }
+
+    function startPreparation(index) {
+        const preparation = prepareJob(jobs[index], {
+            signal,
+            onProgress: (progress) => reportProgress(index, progress),
+        });
+        // It may reject before the loop below awaits it.
+        preparation.catch(noop);
+        return preparation;
+    }
+
+    for (let index = 0; index < jobs.length && !signal?.aborted; index++) {
+        while (preparations.length < Math.min(MAX_PREPARATION_COUNT, jobs.length - index)) {
+            preparations.push(startPreparation(index + preparations.length));
         }
-        const reportProgress = mapProgress(onProgress, index / items.length, (index + 1) / items.length);
         try {
-            results.push(await runItem(item, index, { signal, onProgress: reportProgress }));
+            const prepared = await preparations.shift();
+            throwIfAborted(signal);
+            results.push(await finishJob(prepared, index));
         } catch (error) {
             if (!isAbortError(error)) {
-                errors.push(error);
+                failures.push({ job: jobs[index], error });
             }
         }
-        reportProgress?.(1);
+        reportProgress(index, 1);
     }
-    return { results, errors };
+    return { results, failures };
 }

@@ -1,5 +1,5 @@
 import { DEFAULT_EDIT } from '../../edits/edit';
-import { describeEntry } from './describeEntry';
+import { describeEntry } from './exportContent';
 
 function describeDetails(exif, source = 'import') {
     const photo = { width: 4000, height: 3000, capturedAt: '2027-01-08T12:00:00', source, exif };

@@ -1,9 +1,10 @@
-import { throwIfAborted } from '../../utilities/abort';
+import { yieldToEventLoop } from '../../utilities/abort';
 import { PHOTO_FORMATS } from '../../utilities/photoFormats';
 import { formatCaptureTime } from '../metadata/formatExif';
+import { listPrivateContents } from '../metadata/listPrivateContents';
 import { assertFreeSpace } from '../storage/photoFiles';
+import { loadContent } from './exportContent';
 import { ORIGINAL_FORMAT } from './exportOptions';
-import { loadContent } from './loadContent';
 import { renderExport } from './renderExport';
 
 // The temporary file, and the copy that the system library or the receiving app makes.
@@ -30,7 +31,7 @@ async function prepareOriginal({ library, files, cacheFiles }, { photoIds }) {
 }
 
 async function prepareRendering(services, job, options, control) {
-    const content = await loadContent(services.library, job);
+    const content = await loadContent(services, job);
     const { bytes, isReduced } = await renderExport(services, content, options, control);
     return {
         photo: content.entries[0].photo,
@@ -41,14 +42,37 @@ async function prepareRendering(services, job, options, control) {
     };
 }
 
-/** Writes the file for `job` into `directory` and returns `{uri, name, mimeType, isReduced}`. */
-export async function writeExportFile(services, job, { options, directory, sequenceNumber, control = {} }) {
-    const prepareContent = options.format === ORIGINAL_FORMAT ? prepareOriginal : prepareRendering;
-    const { photo, format, byteCount, isReduced, writeTo } = await prepareContent(services, job, options, control);
-    throwIfAborted(control.signal);
-    await assertFreeSpace(services.cacheFiles, byteCount * COPY_COUNT);
+/** Does the slow part of `job`, and returns the file for `writeExportFile`. */
+export function prepareExportFile(services, job, options, control) {
+    const prepareFile = options.format === ORIGINAL_FORMAT ? prepareOriginal : prepareRendering;
+    return prepareFile(services, job, options, control);
+}
+
+/** Writes a prepared file into `directory` and returns `{uri, name, mimeType, isReduced}`. */
+export async function writeExportFile(cacheFiles, preparedFile, { directory, sequenceNumber }) {
+    const { photo, format, byteCount, isReduced, writeTo } = preparedFile;
+    await assertFreeSpace(cacheFiles, byteCount * COPY_COUNT);
     const { name, mimeType } = describeExportFile(photo, format, sequenceNumber);
     const path = `${directory}/${name}`;
     await writeTo(path);
-    return { uri: services.cacheFiles.getUri(path), name, mimeType, isReduced };
+    return { uri: cacheFiles.getUri(path), name, mimeType, isReduced };
+}
+
+/**
+ * Returns what the original files of `photoIds` hold that a rendered export leaves out: any of 'location',
+ * 'serialNumbers', 'motionVideo' and 'croppedParts'.
+ */
+export async function listOriginalContents({ library, files }, photoIds, { signal, onProgress } = {}) {
+    const contents = new Set();
+    for (const [index, photoId] of photoIds.entries()) {
+        const photo = await library.waitForOriginal(photoId);
+        const { cropRect } = await library.loadEditStack(photo);
+        listPrivateContents(await files.readBytes(photo.fileUri)).forEach((content) => contents.add(content));
+        if (cropRect.w < 1 || cropRect.h < 1) {
+            contents.add('croppedParts');
+        }
+        onProgress?.((index + 1) / photoIds.length);
+        await yieldToEventLoop(signal);
+    }
+    return [...contents];
 }
