@@ -11,7 +11,7 @@ import {
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openLibrary } from './support/photos';
-import { expectSlider, getSlider, readSlider } from './support/sliders';
+import { expectSlider, readSlider } from './support/sliders';
 
 const LEFT_HALF = { left: 0, top: 0, width: 756, height: 2016 };
 const RIGHT_HALF = { ...LEFT_HALF, left: 756 };
@@ -94,13 +94,6 @@ test('exposure compensation stops at the last third within the range of the devi
     await setSimulatorState(page, { capabilities: { exposureRange: { min: -1.5, max: 1.5 } } });
     await dragVertically(page, 520, 150);
     await expectSlider(page, 'Exposure compensation', 1.3);
-});
-
-test('an arrow key changes exposure compensation by a third of a stop', async ({ page }) => {
-    for (const expectedEv of [0.3, 0.7, 1]) {
-        await getSlider(page, 'Exposure compensation').press('ArrowUp');
-        await expectSlider(page, 'Exposure compensation', expectedEv);
-    }
 });
 
 test('acceptance check 5: RAW is disabled on a device without RAW', async ({ page }) => {

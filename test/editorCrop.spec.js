@@ -36,13 +36,6 @@ test.describe('on the chart', () => {
         await expectTopLeftPatch(page, PATCHES.blue);
     });
 
-    test('a free edge can be moved without a pointer', async ({ page }) => {
-        await page.getByRole('radio', { name: 'Free' }).click();
-        await getSlider(page, 'Crop left edge').press('PageUp');
-
-        await expectCroppedAspect(page, 0.9 * (4 / 3));
-    });
-
     test('Rotate turns the photo clockwise', async ({ page }) => {
         await getButton(page, 'Rotate').click();
 

@@ -7,7 +7,7 @@ import { exportWithOneTap } from './support/exports';
 import { expect, test } from './support/fixtures';
 import { getThumbnails, importPhotos, openFirstPhoto, openLibrary } from './support/photos';
 import { readImageColor } from './support/pixels';
-import { expectSlider, getSlider, setSlider } from './support/sliders';
+import { expectSlider, setSlider } from './support/sliders';
 
 const PHOTO_SIZE = { width: 4048, height: 3036 };
 
@@ -83,8 +83,8 @@ test('shoot, import, edit, save, restart and export at full size, with the origi
 
 test('clipping warnings show in the preview and never reach an export', async ({ page }) => {
     await startEditing(page, 'Light');
-    await getSlider(page, 'Exposure').press('End');
-    await getSlider(page, 'Whites').press('End');
+    await setSlider(page, 'Exposure', 5);
+    await setSlider(page, 'Whites', 100);
     await page.getByRole('switch', { name: 'Clipping warnings' }).click();
     await pollPreview(page, PATCHES.light, ([red, green]) => red - green).toBeGreaterThan(100);
     await saveEdit(page);

@@ -32,9 +32,9 @@ test('Undo after a drag restores the number', async ({ page }) => {
     await expect(getExposureText(page)).toHaveValue('0');
 });
 
-test('a key press after a drag updates the number', async ({ page }) => {
+test('a typed value after a drag updates the number', async ({ page }) => {
     await dragPointer(getSlider(page, 'Exposure'), TRACK_CENTER, TRACK_RIGHT);
-    await getSlider(page, 'Exposure').press('Home');
+    await setSlider(page, 'Exposure', -5);
 
     await expect(getExposureText(page)).toHaveValue('−5.00');
 });

@@ -48,12 +48,6 @@ test.describe('Curves', () => {
 
         await expect(points).toHaveCount(2);
     });
-
-    test('a point can be moved without a pointer', async ({ page }) => {
-        await getSlider(page, 'Point 1, input 0').press('End');
-
-        await expectPreviewColor(page, PATCHES.dark, [255, 255, 255]);
-    });
 });
 
 test('HSL changes the chosen band and no other', async ({ page }) => {

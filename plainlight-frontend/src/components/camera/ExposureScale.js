@@ -2,7 +2,7 @@ import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
 import { getExposureLimits, MAX_EXPOSURE_EV, STEPS_PER_EV } from '../../camera/cameraControls';
 import { palette } from '../../styles/theme';
-import { useAdjustableValue } from '../slider/useAdjustableValue';
+import { formatControlValue, getAdjustableProps } from '../slider/adjustableValue';
 import OverlayLabel from './OverlayLabel';
 import { OVERLAY_SHADOW } from './overlayShadow';
 
@@ -12,7 +12,7 @@ const TICK_VALUES_EV = range(MAX_STEP, -MAX_STEP - 1).map((step) => step / STEPS
 /** Shows the exposure compensation. Touches pass through to the viewfinder, whose vertical drag changes the value. */
 export default function ExposureScale({ ev, exposureRange, onChange }) {
     const { min, max } = getExposureLimits(exposureRange);
-    const { valueText, accessibilityProps } = useAdjustableValue({
+    const control = {
         label: 'Exposure compensation',
         value: ev,
         min,
@@ -20,13 +20,12 @@ export default function ExposureScale({ ev, exposureRange, onChange }) {
         step: 1 / STEPS_PER_EV,
         defaultValue: 0,
         unit: ' EV',
-        onPreview: onChange,
-        onCommit: onChange,
-    });
+    };
+    const valueText = formatControlValue(control, ev);
 
     return (
         <View
-            {...accessibilityProps}
+            {...getAdjustableProps({ ...control, onCommit: onChange })}
             aria-disabled={!exposureRange}
             style={[styles.scale, !exposureRange && styles.unavailable]}
         >

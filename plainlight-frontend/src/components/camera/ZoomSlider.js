@@ -24,7 +24,7 @@ export default function ZoomSlider({ zoom, capabilities: { zoomRange, isZoomCali
     const sliderProps = zoomRange && getSliderProps();
     return (
         <View style={[sharedStyles.column, styles.row]}>
-            {sliderProps && <Slider label="Zoom" {...sliderProps} onPreview={sliderProps.onCommit} />}
+            {sliderProps && <Slider label="Zoom" canType={false} {...sliderProps} onPreview={sliderProps.onCommit} />}
             {!sliderProps && isRunning && (
                 <MutedText style={styles.unavailable}>No zoom with this camera and format</MutedText>
             )}

@@ -1,21 +1,21 @@
-import { formatParamValue } from 'plainlight-params';
 import { memo } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { fontFamilies } from '../../styles/theme';
+import { formatControlValue } from './adjustableValue';
 
 // In points at the default font scale. A TextInput does not resize reliably for text that the UI thread sets.
-const TEXT_SIZE = { width: 56, height: 20 };
+const TEXT_SIZE = { width: 72, height: 20 };
 
 // The content of a Text is its children, which only React can change.
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
 /** Shows `value`, and between React's renders follows `animatedValue` on the UI thread. */
-function AnimatedValueText({ animatedValue, value, min, step, unit, textAlign, style }) {
+function AnimatedValueText({ animatedValue, value, min, step, unit, formatValue, textAlign, style }) {
     const { fontScale } = useWindowDimensions();
     const layoutStyle = { width: TEXT_SIZE.width * fontScale, minHeight: TEXT_SIZE.height * fontScale, textAlign };
-    const format = { min, step, unit };
-    const animatedProps = useAnimatedProps(() => ({ text: formatParamValue(format, animatedValue.get()) }));
+    const format = { min, step, unit, formatValue };
+    const animatedProps = useAnimatedProps(() => ({ text: formatControlValue(format, animatedValue.get()) }));
 
     return (
         <View aria-hidden style={styles.container}>
@@ -24,7 +24,7 @@ function AnimatedValueText({ animatedValue, value, min, step, unit, textAlign, s
                 readOnly
                 aria-disabled
                 // A controlled input would write each rendered `value` over the UI thread's newer text.
-                defaultValue={formatParamValue(format, value)}
+                defaultValue={formatControlValue(format, value)}
                 animatedProps={animatedProps}
                 style={[styles.text, layoutStyle, style]}
             />

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import identity from 'lodash/identity';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from 'react-native-paper';
@@ -6,40 +7,41 @@ import { useAnimatedStyle } from 'react-native-reanimated';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { palette, sharedStyles } from '../../styles/theme';
+import { getAdjustableProps, snapToStep } from './adjustableValue';
 import AnimatedValueText from './AnimatedValueText';
 import { createTapGesture } from './createTapGesture';
 import SliderTrack, { THUMB_SIZE } from './SliderTrack';
-import { snapToStep } from './snapToStep';
-import { useAdjustableValue } from './useAdjustableValue';
+import TypedValueRow from './TypedValueRow';
 import { useSliderGesture } from './useSliderGesture';
 
+// The number's touch target spans the row's height, as the number alone is too small for a finger.
+const NUMBER_TARGET_WIDTH = 56;
+
 /**
- * A labeled slider for dark screens. A drag may start anywhere on the row, a tap on the track moves the thumb there,
- * and a double tap restores `defaultValue`. `onPreview(value)` fires during a gesture, and `onCommit(value)` once at
- * its end. `trackColors` are gradient stops.
+ * A labeled slider for dark screens; `adjustableValue.js` lists the props of `control`. A drag may start anywhere on
+ * the row, a tap on the track moves the thumb there, a tap on the number opens a text field, and a double tap restores
+ * `defaultValue`. `onPreview(value)` fires during a gesture, and `onCommit(value)` once at its end. `trackColors` are
+ * gradient stops. `convertTypedNumber` inverts a `formatValue` that shows another scale than the value's.
  */
 export default function Slider({
-    label,
-    value,
-    min,
-    max,
-    step,
-    defaultValue,
-    fillOrigin = defaultValue,
-    unit,
+    fillOrigin,
     trackColors,
+    disabled = false,
+    canType = true,
+    convertTypedNumber = identity,
     onPreview,
     onCommit,
+    ...control
 }) {
+    const { label, value, min, max, step, defaultValue, unit, formatValue } = control;
+    const [isTyping, setIsTyping] = useState(false);
     const [{ width, height }, handleLayout] = useLayoutSize();
     const travel = Math.max(1, width - THUMB_SIZE);
     const unitsPerPoint = (max - min) / travel;
-    const range = { min, max, step, defaultValue };
-    const adjustableValue = useAdjustableValue({ ...range, label, value, unit, onPreview, onCommit });
-    const { gesture, animatedValue, renderedValue, isDragging } = useSliderGesture(adjustableValue, {
-        ...range,
+    const { gesture, animatedValue, renderedValue, isDragging } = useSliderGesture(control, {
         unitsPerPoint,
         onPreview,
+        onCommit,
     });
     const { mint, mutedOnDark } = palette;
     const valueColorStyle = useAnimatedStyle(() => ({
@@ -47,10 +49,12 @@ export default function Slider({
     }));
 
     const handleTap = useStableCallback(({ x, y }) => {
-        const tappedValue = snapToStep(min + (x - THUMB_SIZE / 2) * unitsPerPoint, range);
+        const tappedValue = snapToStep(min + (x - THUMB_SIZE / 2) * unitsPerPoint, control);
         const isOnThumb = Math.abs(tappedValue - value) < THUMB_SIZE * unitsPerPoint;
-        if (y > height / 2 && !isOnThumb) {
-            adjustableValue.commitValue(tappedValue);
+        if (canType && x > width - NUMBER_TARGET_WIDTH) {
+            setIsTyping(true);
+        } else if (y > height / 2 && !isOnThumb) {
+            onCommit(tappedValue);
         }
     });
     // GestureDetector reconfigures its native handlers whenever it renders, and every commit renders every slider.
@@ -63,8 +67,23 @@ export default function Slider({
         [gesture, handleTap],
     );
 
+    function finishTyping(number) {
+        setIsTyping(false);
+        if (number !== null) {
+            onCommit(snapToStep(convertTypedNumber(number), control));
+        }
+    }
+
+    if (isTyping) {
+        return <TypedValueRow control={control} onFinish={finishTyping} />;
+    }
+
+    const customActions = canType ? [{ name: 'Type a value', run: () => setIsTyping(true) }] : [];
+    const accessibilityProps = disabled
+        ? { 'aria-hidden': true, 'aria-disabled': true }
+        : getAdjustableProps({ ...control, customActions, onCommit });
     return (
-        <View {...adjustableValue.accessibilityProps} style={styles.slider} onLayout={handleLayout}>
+        <View {...accessibilityProps} style={[styles.slider, disabled && styles.disabled]} onLayout={handleLayout}>
             <View style={styles.captions}>
                 <Text variant="bodyMedium" style={sharedStyles.fill}>
                     {label}
@@ -75,6 +94,7 @@ export default function Slider({
                     min={min}
                     step={step}
                     unit={unit}
+                    formatValue={formatValue}
                     textAlign="right"
                     style={valueColorStyle}
                 />
@@ -86,19 +106,20 @@ export default function Slider({
                         isDragging={isDragging}
                         min={min}
                         max={max}
-                        fillOrigin={fillOrigin}
+                        fillOrigin={fillOrigin ?? defaultValue}
                         travel={travel}
                         colors={trackColors}
                     />
                 )}
             </View>
-            {touchArea}
+            {!disabled && touchArea}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    slider: { paddingVertical: 5 },
+    slider: { paddingTop: 3 },
+    disabled: { opacity: 0.35 },
     captions: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: THUMB_SIZE / 2 },
-    trackArea: { height: 26 },
+    trackArea: { height: 25 },
 });

@@ -32,3 +32,35 @@ test.each([
 
     expect(onCommit).toHaveBeenCalledWith(expectedValue);
 });
+
+describe('typing a value', () => {
+    let onCommit;
+
+    function typeText(text, eventName = 'submitEditing') {
+        onCommit = jest.fn();
+        const slider = renderExposureSlider(0.45, onCommit);
+        fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'Type a value' } });
+        fireEvent.changeText(screen.getByLabelText('Exposure'), text);
+        fireEvent(screen.getByLabelText('Exposure'), eventName);
+    }
+
+    test.each(['submitEditing', 'blur'])('commits on %s', (eventName) => {
+        typeText('-1,25', eventName);
+        expect(onCommit.mock.calls).toEqual([[-1.25]]);
+    });
+
+    test('clamps to the range', () => {
+        typeText('9');
+        expect(onCommit).toHaveBeenCalledWith(5);
+    });
+
+    test('keeps the value if the field is empty', () => {
+        typeText('');
+        expect(onCommit).not.toHaveBeenCalled();
+    });
+
+    test('names the range if the text is not a number', () => {
+        typeText('bright');
+        expect(screen.getByText('Type a number, −5.00 to +5.00')).toBeOnTheScreen();
+    });
+});

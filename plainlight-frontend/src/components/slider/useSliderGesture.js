@@ -5,8 +5,8 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { snapToStep } from './adjustableValue';
 import { createTapGesture } from './createTapGesture';
-import { snapToStep } from './snapToStep';
 
 // A touch that travels vertically first belongs to the enclosing list.
 const HORIZONTAL_ACTIVATION_DISTANCE = 5;
@@ -24,29 +24,28 @@ function playHapticTick() {
  * `animatedValue` follows the finger on the UI thread, however busy the JavaScript thread is. Each move calls
  * `onPreview(value)`, but React gets a new `renderedValue` only when a drag starts, pauses or ends.
  */
-export function useSliderGesture(adjustableValue, { min, max, step, defaultValue, unitsPerPoint, onPreview }) {
-    const { displayedValue, commitValue } = adjustableValue;
-    const animatedValue = useSharedValue(displayedValue);
+export function useSliderGesture({ value, min, max, step, defaultValue }, { unitsPerPoint, onPreview, onCommit }) {
+    const animatedValue = useSharedValue(value);
     const dragOrigin = useSharedValue({ x: 0, value: 0 });
     const isDragging = useSharedValue(false);
 
     const [draggedValue, setDraggedValue] = useState(null);
     const renderDraggedValue = useMemo(() => debounce(setDraggedValue, DRAG_PAUSE_MS, { leading: true }), []);
-    const previewDrag = useStableCallback((value) => {
-        renderDraggedValue(value);
-        onPreview?.(value);
+    const previewDrag = useStableCallback((nextValue) => {
+        renderDraggedValue(nextValue);
+        onPreview?.(nextValue);
     });
-    const commitDrag = useStableCallback((value) => {
+    const commitValue = useStableCallback((nextValue) => {
         renderDraggedValue.cancel();
-        commitValue(value);
+        onCommit(nextValue);
         setDraggedValue(null);
     });
     // The JavaScript thread lags behind the finger, so the values that it previews must not be written back.
     useLayoutEffect(() => {
         if (draggedValue === null) {
-            animatedValue.set(displayedValue);
+            animatedValue.set(value);
         }
-    }, [animatedValue, displayedValue, draggedValue]);
+    }, [animatedValue, value, draggedValue]);
 
     const gesture = useMemo(() => {
         const drag = Gesture.Pan()
@@ -63,9 +62,13 @@ export function useSliderGesture(adjustableValue, { min, max, step, defaultValue
             })
             .onUpdate((event) => {
                 'worklet';
-                const { x, value } = dragOrigin.get();
+                const origin = dragOrigin.get();
                 const previousValue = animatedValue.get();
-                const nextValue = snapToStep(value + (event.absoluteX - x) * unitsPerPoint, { min, max, step });
+                const nextValue = snapToStep(origin.value + (event.absoluteX - origin.x) * unitsPerPoint, {
+                    min,
+                    max,
+                    step,
+                });
                 if (nextValue === previousValue) {
                     return;
                 }
@@ -79,23 +82,11 @@ export function useSliderGesture(adjustableValue, { min, max, step, defaultValue
             .onEnd(() => {
                 'worklet';
                 isDragging.set(false);
-                scheduleOnRN(commitDrag, animatedValue.get());
+                scheduleOnRN(commitValue, animatedValue.get());
             });
         const doubleTap = createTapGesture(2, () => commitValue(defaultValue));
         return Gesture.Race(drag, doubleTap);
-    }, [
-        animatedValue,
-        commitDrag,
-        commitValue,
-        defaultValue,
-        dragOrigin,
-        isDragging,
-        max,
-        min,
-        previewDrag,
-        step,
-        unitsPerPoint,
-    ]);
+    }, [animatedValue, commitValue, defaultValue, dragOrigin, isDragging, max, min, previewDrag, step, unitsPerPoint]);
 
-    return { gesture, animatedValue, renderedValue: draggedValue ?? displayedValue, isDragging };
+    return { gesture, animatedValue, renderedValue: draggedValue ?? value, isDragging };
 }

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
-import { useAdjustableValue } from '../../slider/useAdjustableValue';
+import { getAdjustableProps } from '../../slider/adjustableValue';
 import { useEditor } from '../useEditor';
 import { getEdgePositions } from './cropHandles';
 
-/** The handle in the middle of `edge`, which is a slider to keyboards and screen readers. */
+/** The handle in the middle of `edge`, which is a slider to screen readers. */
 export default function CropEdgeHandle({ edge, getResizedGeometry }) {
-    const { edit, previewEdit, commitEdit } = useEditor();
+    const { edit, commitEdit } = useEditor();
     const positionPct = getEdgePositions(edit.cropRect, { width: 100, height: 100 })[edge];
     const isVertical = edge === 'left' || edge === 'right';
 
@@ -15,7 +15,7 @@ export default function CropEdgeHandle({ edge, getResizedGeometry }) {
         return getResizedGeometry([edge], isVertical ? { x: distance, y: 0 } : { x: 0, y: distance });
     }
 
-    const { accessibilityProps } = useAdjustableValue({
+    const accessibilityProps = getAdjustableProps({
         label: `Crop ${edge} edge`,
         value: positionPct,
         min: 0,
@@ -23,7 +23,6 @@ export default function CropEdgeHandle({ edge, getResizedGeometry }) {
         step: 1,
         unit: '%',
         defaultValue: edge === 'left' || edge === 'top' ? 0 : 100,
-        onPreview: (value) => previewEdit(moveEdge(value)),
         onCommit: (value) => commitEdit(moveEdge(value), { kind: 'crop' }),
     });
 

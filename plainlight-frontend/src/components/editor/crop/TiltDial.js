@@ -4,8 +4,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MAX_TILT_DEG } from '../../../edits/crop/cropGeometry';
 import { palette } from '../../../styles/theme';
+import { getAdjustableProps } from '../../slider/adjustableValue';
 import AnimatedValueText from '../../slider/AnimatedValueText';
-import { useAdjustableValue } from '../../slider/useAdjustableValue';
 import { useSliderGesture } from '../../slider/useSliderGesture';
 
 const TILT_RANGE = { min: -MAX_TILT_DEG, max: MAX_TILT_DEG, step: 0.1, defaultValue: 0, unit: '°' };
@@ -14,17 +14,11 @@ const TICK_WIDTH = 1;
 
 /** A ruler that slides under a fixed needle. */
 export default function TiltDial({ value, onPreview, onCommit }) {
-    const adjustableValue = useAdjustableValue({
-        ...TILT_RANGE,
-        label: 'Straighten',
-        value,
-        onPreview,
-        onCommit,
-    });
-    const { gesture, animatedValue, renderedValue } = useSliderGesture(adjustableValue, {
-        ...TILT_RANGE,
+    const control = { ...TILT_RANGE, label: 'Straighten', value };
+    const { gesture, animatedValue, renderedValue } = useSliderGesture(control, {
         unitsPerPoint: -1 / POINTS_PER_DEGREE,
         onPreview,
+        onCommit,
     });
     const rulerStyle = useAnimatedStyle(() => ({
         transform: [{ translateX: -animatedValue.get() * POINTS_PER_DEGREE }],
@@ -32,7 +26,7 @@ export default function TiltDial({ value, onPreview, onCommit }) {
 
     return (
         <GestureDetector gesture={gesture} touchAction="pan-y">
-            <View {...adjustableValue.accessibilityProps} style={styles.dial}>
+            <View {...getAdjustableProps({ ...control, onCommit })} style={styles.dial}>
                 <AnimatedValueText
                     {...TILT_RANGE}
                     animatedValue={animatedValue}

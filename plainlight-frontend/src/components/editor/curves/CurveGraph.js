@@ -15,7 +15,7 @@ import { getPlotLevels, getPlotPosition, PLOT_INSET } from './plotCoordinates';
 
 /** A touch on a point drags it, a touch elsewhere adds one, and a double tap removes one. */
 export default function CurveGraph({ channel, counts, selectedIndex, buildChanges, onSelect, onRemove }) {
-    const { edit, liveEdit, previewEdit, commitEdit } = useEditor();
+    const { edit, liveEdit, commitEdit } = useEditor();
     const livePoints = useSyncExternalStore(liveEdit.subscribe, () => liveEdit.getEdit().params.curves[channel]);
     const [size, handleLayout] = useLayoutSize();
     const plotSize = { width: size.width - 2 * PLOT_INSET, height: size.height - 2 * PLOT_INSET };
@@ -60,8 +60,6 @@ export default function CurveGraph({ channel, counts, selectedIndex, buildChange
                 point={point}
                 position={getPlotPosition(point, plotSize)}
                 isSelected={index === selectedIndex}
-                onSelect={() => onSelect(index)}
-                onPreview={(levels) => previewEdit(buildChanges(moveCurvePoint(points, index, levels)))}
                 onCommit={(levels) => commitEdit(buildChanges(moveCurvePoint(points, index, levels)))}
                 onRemove={isRemovablePoint(points, index) ? () => onRemove(index) : null}
             />
