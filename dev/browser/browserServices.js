@@ -1,6 +1,6 @@
-import { documentPicker } from 'plainlight-frontend/src/device/documentPicker';
+import { documentPicker } from 'plainlight-frontend/src/device/pickers';
 import { openDatabase } from 'plainlight-frontend/src/device/database';
-import { gpuAccess } from 'plainlight-frontend/src/device/gpuAccess';
+import { appLifecycle, gpuAccess } from 'plainlight-frontend/src/device/appState';
 import { locationProvider } from 'plainlight-frontend/src/device/locationProvider';
 import { typefaces } from 'plainlight-frontend/src/device/typefaces';
 import { createBrowserAiService } from '../standIns/browserAiService';
@@ -18,6 +18,7 @@ import { systemLibrary } from '../standIns/systemLibrary';
 export function createBrowserServices() {
     return {
         aiService: createBrowserAiService(),
+        appLifecycle,
         cacheFiles: createFileStore('cache'),
         cameras,
         documentPicker,

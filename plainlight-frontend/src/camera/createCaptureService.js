@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
 import PQueue from 'p-queue';
 import { UserError } from '../utilities/UserError';
-import { resolvePermission } from './resolvePermission';
+import { resolvePermission } from './permissions';
 
 export function createCaptureService({ exporter, externalFiles, library, locationProvider }) {
     const captureQueue = new PQueue({ concurrency: 1 });

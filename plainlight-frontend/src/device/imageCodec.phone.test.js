@@ -1,16 +1,13 @@
+// phoneApp comes first, because it installs the native mocks that the other imports must receive.
+import { loadCanvasKit } from '../../test/phone/phoneApp';
 import { Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import sharp from 'sharp';
 import { getMaxDifference } from '../../test/levelMetrics';
 import { unreleasedImages } from '../../test/phone/fakeSystemCodec';
-import { loadCanvasKit } from '../../test/phone/phoneApp';
 import { createQuadrants, encodeFile, QUADRANT_COLORS, readQuadrantColors } from '../../test/photoFiles';
 import { getImageSize, getPixelInfo } from '../engine/gpu/rasterImages';
 import { createInput } from '../photos/decoding/codecInput';
-
-jest.mock('expo-image', () => ({
-    Image: { loadAsync: jest.fn(require('../../test/phone/fakeSystemCodec').loadImage), clearDiskCache() {} },
-}));
 
 const ROUNDING_TOLERANCE = 3;
 

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { requestUnlessGranted } from './requestUnlessGranted';
+import { requestUnlessGranted } from '../camera/permissions';
 
 const MAX_CACHED_FIX_AGE_MS = 120_000;
 const WATCH_OPTIONS = {

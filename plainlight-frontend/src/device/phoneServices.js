@@ -1,25 +1,36 @@
+import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 import { createConfiguredAiService } from '../api/configuredAiService';
+import { appLifecycle, gpuAccess } from './appState';
 import { cameras } from './cameras';
 import { openDatabase } from './database';
-import { documentPicker } from './documentPicker';
 import { cacheFiles, externalFiles, files } from './files';
-import { gpuAccess } from './gpuAccess';
 import { imageCodec } from './imageCodec';
 import { imageEncoder } from './imageEncoder';
-import { limitThumbnailCache } from './limitThumbnailCache';
 import { locationProvider } from './locationProvider';
 import { motionSensor } from './motionSensor';
-import { photoPicker } from './photoPicker';
+import { documentPicker, photoPicker } from './pickers';
 import { secrets } from './secrets';
 import { shareSheet } from './shareSheet';
 import { systemLibrary } from './systemLibrary';
 import { typefaces } from './typefaces';
+
+// About 120 decoded thumbnails, which is five screens of the grid.
+const MAX_THUMBNAIL_CACHE_BYTE_COUNT = 96e6;
+
+/** By default iOS keeps every decoded image until memory runs low. Android's cache has a limit, and no such setting. */
+function limitThumbnailCache() {
+    if (Platform.OS === 'ios') {
+        Image.configureCache({ maxMemoryCost: MAX_THUMBNAIL_CACHE_BYTE_COUNT });
+    }
+}
 
 /** Everything that App needs from the phone. `aiService` is null in a build without a backend address. */
 export function createPhoneServices() {
     limitThumbnailCache();
     return {
         aiService: createConfiguredAiService(),
+        appLifecycle,
         cacheFiles,
         cameras,
         documentPicker,

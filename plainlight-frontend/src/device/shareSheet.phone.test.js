@@ -1,18 +1,43 @@
-import { shareAsync } from 'expo-sharing';
-import Share from 'react-native-share';
 import { shareSheet } from './shareSheet';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
+/** The system's share sheet: what the chosen app received from each one, unless the user dismisses it. */
+const mockSystem = { deliveries: [], isDismissed: false };
 
-const FILES = ['a.jpg', 'b.jpg'].map((name) => ({ uri: `file:///cache/${name}`, name, mimeType: 'image/jpeg' }));
+jest.mock('expo-sharing', () => ({
+    async shareAsync(url) {
+        if (typeof url !== 'string') {
+            throw new TypeError('url must be one string');
+        }
+        if (!mockSystem.isDismissed) {
+            mockSystem.deliveries.push([url]);
+        }
+    },
+}));
 
-test('one file is shared with its MIME type', async () => {
-    await shareSheet.shareFiles(FILES.slice(0, 1));
-    expect(shareAsync).toHaveBeenCalledWith('file:///cache/a.jpg', { mimeType: 'image/jpeg' });
+jest.mock('react-native-share', () => ({
+    async open({ urls, failOnCancel = true }) {
+        if (!mockSystem.isDismissed) {
+            mockSystem.deliveries.push(urls);
+        } else if (failOnCancel) {
+            throw new Error('User did not share');
+        }
+    },
+}));
+
+beforeEach(() => {
+    Object.assign(mockSystem, { deliveries: [], isDismissed: false });
 });
 
-test('several files open one share sheet, whose dismissal is not an error', async () => {
-    await shareSheet.shareFiles(FILES);
-    expect(Share.open.mock.calls).toEqual([[{ urls: FILES.map((file) => file.uri), failOnCancel: false }]]);
+describe.each([[['file:///cache/a.jpg']], [['file:///cache/a.jpg', 'file:///cache/b.jpg']]])('sharing %j', (uris) => {
+    const files = uris.map((uri) => ({ uri, mimeType: 'image/jpeg' }));
+
+    test('delivers every file through one sheet', async () => {
+        await shareSheet.shareFiles(files);
+        expect(mockSystem.deliveries).toEqual([uris]);
+    });
+
+    test('does not fail when the user dismisses the sheet', async () => {
+        mockSystem.isDismissed = true;
+        await expect(shareSheet.shareFiles(files)).resolves.toBeUndefined();
+    });
 });

@@ -1,5 +1,5 @@
 import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
-import { requestUnlessGranted } from './requestUnlessGranted';
+import { requestUnlessGranted } from '../camera/permissions';
 
 const IS_WRITE_ONLY = true;
 

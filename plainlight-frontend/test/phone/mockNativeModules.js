@@ -49,6 +49,16 @@ jest.mock('expo-asset', () => {
     return { Asset };
 });
 
+jest.mock('expo-image', () => {
+    const expoImage = jest.requireActual('expo-image');
+    expoImage.Image.loadAsync = jest.fn(require('./fakeSystemCodec').loadImage);
+    // Android's native module lacks configureCache, so a call there would stop the app as it starts.
+    if (require('react-native').Platform.OS === 'android') {
+        expoImage.Image.configureCache = undefined;
+    }
+    return expoImage;
+});
+
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { backendUrl: 'https://backend.invalid' } } }));
 
 jest.mock('expo-sensors', () => ({

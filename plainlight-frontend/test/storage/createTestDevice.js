@@ -1,4 +1,5 @@
 import once from 'lodash/once';
+import { EventEmitter } from 'node:events';
 import sharp from 'sharp';
 import { createDatabase } from '../../src/database/createDatabase';
 import { pushStep } from '../../src/edits/editStack';
@@ -42,8 +43,15 @@ export async function createTestDevice({ contents, databaseBytes } = {}) {
     const storage = createMemoryFiles(contents);
     const { files: cacheFiles } = createMemoryFiles();
     const { openDatabase, exportBytes } = await createMemoryDatabase(databaseBytes);
+    const appEvents = new EventEmitter();
+    const appLifecycle = {
+        addLeaveListener(listener) {
+            appEvents.on('leave', listener);
+            return { remove: () => appEvents.off('leave', listener) };
+        },
+    };
+    const leaveForeground = () => appEvents.emit('leave');
     const imageCodec = {
-        decodableFormats: ['jpeg', 'png'],
         memoryByteCount: 4e9,
         decodeImage: async ({ bytes }) => Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)),
     };
@@ -55,7 +63,7 @@ export async function createTestDevice({ contents, databaseBytes } = {}) {
         const database = createDatabase({ openDatabase: async () => faultInjector.wrapAdapter(await openDatabase()) });
         const engine = { ...sharedEngine, enqueue: createJobQueue() };
         const decoder = { ...createDecoder({ Skia, engine, imageCodec, files }), ...decoderOverrides };
-        const library = createLibrary({ cacheFiles, database, decoder, engine, externalFiles, files });
+        const library = createLibrary({ appLifecycle, cacheFiles, database, decoder, engine, externalFiles, files });
         return { database, externalFiles, library };
     }
 
@@ -76,5 +84,5 @@ export async function createTestDevice({ contents, databaseBytes } = {}) {
 
     const copyDevice = () => createTestDevice({ contents: storage.contents, databaseBytes: exportBytes() });
 
-    return { ...storage, cacheFiles, copyDevice, createTestRuntime, launchApp, importImage };
+    return { ...storage, cacheFiles, copyDevice, createTestRuntime, launchApp, leaveForeground, importImage };
 }

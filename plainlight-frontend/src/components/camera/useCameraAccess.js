@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { resolvePermission } from '../../camera/resolvePermission';
+import { resolvePermission } from '../../camera/permissions';
 import { useServices } from '../../hooks/useServices';
 
 /** Returns the camera's `permission` (null until known). It is read again on each return, such as from Settings. */

@@ -7,10 +7,10 @@ import { createRecycleBin } from './createRecycleBin';
 import { runLaunchTasks } from './runLaunchTasks';
 
 /** The photos on this device. docs/storage.md describes the files, the records and the order of writes. */
-export function createLibrary({ cacheFiles, database, decoder, engine, externalFiles, files }) {
+export function createLibrary({ appLifecycle, cacheFiles, database, decoder, engine, externalFiles, files }) {
     const records = createPhotoRecords(database);
     const recycleBin = createRecycleBin({ cacheFiles, files, records });
-    const jobQueue = createPhotoJobQueue({ decoder, engine, files, records });
+    const jobQueue = createPhotoJobQueue({ appLifecycle, decoder, engine, files, records });
     const ingestion = createIngestion({ decoder, externalFiles, files, jobQueue, records, recycleBin });
     let launchTasks = null;
 

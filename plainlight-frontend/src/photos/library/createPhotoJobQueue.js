@@ -1,16 +1,17 @@
+import noop from 'lodash/noop';
 import PQueue from 'p-queue';
 import { UserError } from '../../utilities/UserError';
 import { needsRatioCrop } from './aspectRatio';
 import { preparePhoto } from './preparePhoto';
 import { refreshThumbnail } from './refreshThumbnail';
 
-// One unfinished job may only mean that the user closed the app, so a photo gets a second attempt.
-const MAX_UNFINISHED_JOB_COUNT = 2;
+// By a photo's source. A process can die for other reasons, and the camera's own file is hardly ever the cause.
+const MAX_UNFINISHED_JOB_COUNTS = { import: 2, camera: 5 };
 const CRASH_REASON = 'Plainlight closed while opening this file.';
 
 /** Prepares photos and renders thumbnails. The records say what is still to do, so the work resumes after a crash. */
 export function createPhotoJobQueue(context) {
-    const { engine, files, records } = context;
+    const { appLifecycle, engine, files, records } = context;
     // Hands the engine one photo at a time, so that a backlog never delays an export.
     const backlog = new PQueue({ concurrency: 1 });
     const preparationsById = new Map();
@@ -19,18 +20,21 @@ export function createPhotoJobQueue(context) {
         return records.updatePhotos([photoId], () => ({ state: 'quarantined', quarantineReason }));
     }
 
-    /** The count is raised on disk while `runJob` runs, so it survives only if the process dies. */
+    /** The count is raised on disk while `runJob` runs, so it survives only if the process dies in the foreground. */
     async function runWithCrashGuard(photo, runJob) {
         const unfinishedJobCount = await records.getUnfinishedJobCount(photo.id);
-        if (unfinishedJobCount >= MAX_UNFINISHED_JOB_COUNT) {
+        if (unfinishedJobCount >= MAX_UNFINISHED_JOB_COUNTS[photo.source]) {
             await quarantinePhoto(photo.id, CRASH_REASON);
             throw new UserError(CRASH_REASON);
         }
         await records.setUnfinishedJobCount(photo.id, unfinishedJobCount + 1);
+        const clearCount = () => records.setUnfinishedJobCount(photo.id, 0);
+        const subscription = appLifecycle.addLeaveListener(() => clearCount().catch(noop));
         try {
             await runJob(context, photo);
         } finally {
-            await records.setUnfinishedJobCount(photo.id, 0);
+            subscription.remove();
+            await clearCount();
         }
     }
 

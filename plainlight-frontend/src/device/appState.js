@@ -8,3 +8,8 @@ export const gpuAccess = {
     /** Calls `listener` whenever `isAvailable()` may have changed. */
     addListener: (listener) => AppState.addEventListener('change', listener),
 };
+
+export const appLifecycle = {
+    /** Calls `listener` when the app leaves the foreground, as it does before a user can close it. */
+    addLeaveListener: (listener) => AppState.addEventListener('change', (state) => state !== 'active' && listener()),
+};

@@ -1,3 +1,4 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 export const photoPicker = {
@@ -12,5 +13,13 @@ export const photoPicker = {
             preferredAssetRepresentationMode: 'current',
         });
         return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? uri.split('/').pop() }));
+    },
+};
+
+export const documentPicker = {
+    /** Resolves to `{uri, name}` for each picked file. No type filter: neither system has a MIME type for .xmp. */
+    async pickDocuments() {
+        const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+        return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
     },
 };

@@ -1,5 +1,5 @@
 import { AppState, Platform } from 'react-native';
-import { gpuAccess } from './gpuAccess';
+import { gpuAccess } from './appState';
 
 test.each([
     ['active', { ios: true, android: true }],
