@@ -37,8 +37,8 @@ const APP_LAYERS = [
     'camera',
     'photos',
     'database',
-    'edits',
     'engine',
+    'edits',
     'utilities',
     'styles',
 ].map((name) => `${APP_DIRECTORY}/${name}`);

@@ -30,9 +30,12 @@ function interpolateParam({ path, type }, base, target, fraction) {
         return interpolateCurve(from, to, fraction);
     }
     if (path.endsWith('.hue')) {
-        // A hue at zero saturation is arbitrary, so blending from it would pass through unrelated colors.
-        const baseSaturation = get(base, path.replace('.hue', '.sat'));
-        return baseSaturation === 0 ? to : interpolateHue(from, to, fraction);
+        // A hue at zero saturation is arbitrary, so blending from or to it would pass through unrelated colors.
+        const saturationPath = path.replace('.hue', '.sat');
+        if (get(base, saturationPath) === 0) {
+            return to;
+        }
+        return get(target, saturationPath) === 0 ? from : interpolateHue(from, to, fraction);
     }
     return interpolateNumber(from, to, fraction);
 }

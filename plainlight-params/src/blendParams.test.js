@@ -21,6 +21,14 @@ test('a grading hue is the preset hue where the base has no saturation', () => {
     expect(blendParams(DEFAULT_PARAMS, preset, 25).grading.highs).toEqual({ hue: 200, sat: 10 });
 });
 
+test('a grading hue stays where the preset has no saturation', () => {
+    const base = mergeParams(DEFAULT_PARAMS, { grading: { highs: { hue: 200, sat: 40 } } });
+    expect(blendParams(base, { grading: { highs: { hue: 0, sat: 0 } } }, 50).grading.highs).toEqual({
+        hue: 200,
+        sat: 20,
+    });
+});
+
 test('curves blend point by point', () => {
     const preset = {
         curves: {

@@ -1,9 +1,9 @@
-import { getInitialEdit, mergeEdit } from 'plainlight-frontend/src/edits/edit';
 import { DEFAULT_FRAME, FRAMES } from 'plainlight-frontend/src/engine/frames/frameOptions';
 import { DEFAULT_EXPORT_OPTIONS } from 'plainlight-frontend/src/photos/export/exportOptions';
+import { parseJobEdit } from '../parseJobEdit';
 
 export async function runExport({ job, runtime, photo }) {
-    const edit = mergeEdit(getInitialEdit(photo), job.edit ?? {});
+    const edit = parseJobEdit(job, photo);
     const frame = job.frame && { ...DEFAULT_FRAME, ...FRAMES[job.frame.style], ...job.frame };
     const options = { ...DEFAULT_EXPORT_OPTIONS, ...job.options };
     const { bytes } = await runtime.exporter.renderExport({ entries: [{ photo, edit }], frame }, options);

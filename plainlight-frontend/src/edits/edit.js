@@ -1,15 +1,19 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import { DEFAULT_PARAMS, mergeParams } from 'plainlight-params';
-import { FULL_RECT } from '../engine/geometry';
+import { EDIT_GROUPS, editSchema, listEditKeys, RENDERING_VERSION } from './editSchema';
+import { listChangedGroups } from './paramGroups';
 
-export const DEFAULT_GEOMETRY = { cropRect: FULL_RECT, rotationDeg: 0, flipH: false };
+const RENDERED_KEYS = listEditKeys(({ isRendered }) => isRendered);
+const GEOMETRY_KEYS = listEditKeys(({ group }) => group === 'crop');
+const PRESET_KEYS = listEditKeys(({ group }) => group === 'preset');
 
-/** `presetBlend` is `{base, target}`, the partial Params at strength 0 and 100. It outlives a deleted preset. */
-export const DEFAULT_PRESET_STATE = { presetId: null, filterStrength: 100, presetBlend: null };
+// Sensor data has had none of the sharpening and noise reduction that a camera gives its JPEGs.
+const SENSOR_PARAMS = mergeParams(DEFAULT_PARAMS, { sharpen: 40, colorNoiseReduction: 25 });
 
-/** An edit is everything that undo restores: complete Params, geometry and the applied preset. */
-export const DEFAULT_EDIT = { params: DEFAULT_PARAMS, ...DEFAULT_GEOMETRY, ...DEFAULT_PRESET_STATE };
+export const DEFAULT_EDIT = editSchema.parse({});
+export const DEFAULT_GEOMETRY = pick(DEFAULT_EDIT, GEOMETRY_KEYS);
+export const DEFAULT_PRESET_STATE = pick(DEFAULT_EDIT, PRESET_KEYS);
 
 /** Returns `edit` with `changes` applied. `changes` is a partial edit, and its `params` is partial at any depth. */
 export function mergeEdit(edit, changes) {
@@ -17,15 +21,48 @@ export function mergeEdit(edit, changes) {
 }
 
 export function getGeometry(edit) {
-    return pick(edit, Object.keys(DEFAULT_GEOMETRY));
+    return pick(edit, GEOMETRY_KEYS);
+}
+
+/** Returns the Params of an untouched photo. Rendering 1 shows a DNG as the system developed it. */
+export function getInitialParams(photo, renderingVersion = RENDERING_VERSION) {
+    return photo.asShotWhiteBalance && renderingVersion > 1 ? SENSOR_PARAMS : DEFAULT_PARAMS;
 }
 
 /** Returns the edit of an untouched photo. A HEIF or RAW shot starts cropped to the ratio it was framed in. */
-export function getInitialEdit(photo) {
-    return { ...DEFAULT_EDIT, cropRect: photo.initialCropRect ?? DEFAULT_GEOMETRY.cropRect };
+export function getInitialEdit(photo, renderingVersion = RENDERING_VERSION) {
+    return {
+        ...DEFAULT_EDIT,
+        renderingVersion,
+        params: getInitialParams(photo, renderingVersion),
+        cropRect: photo.initialCropRect ?? DEFAULT_EDIT.cropRect,
+    };
+}
+
+/** Returns what Compare shows: the untouched photo in the geometry of `edit`. */
+export function getComparisonEdit(edit, photo) {
+    return { ...getInitialEdit(photo, edit.renderingVersion), ...getGeometry(edit) };
+}
+
+function areFieldsEqual(first, second, keys) {
+    return keys.every((key) => isEqual(first[key], second[key]));
 }
 
 /** Tells whether two edits render the same picture. */
 export function isSameRendering(first, second) {
-    return isEqual(first.params, second.params) && isEqual(getGeometry(first), getGeometry(second));
+    return areFieldsEqual(first, second, RENDERED_KEYS);
+}
+
+export function isEdited(edit, photo) {
+    return !isSameRendering(edit, getInitialEdit(photo, edit.renderingVersion));
+}
+
+/** Returns the keys of EDIT_GROUPS in which `edit` differs from the untouched photo. */
+export function listEditedGroups(edit, photo) {
+    const initialEdit = getInitialEdit(photo, edit.renderingVersion);
+    const changedParamGroups = listChangedGroups(edit.params, initialEdit.params);
+    return Object.keys(EDIT_GROUPS).filter((group) => {
+        const keys = listEditKeys((field) => field.group === group && field.isRendered);
+        return changedParamGroups.includes(group) || !areFieldsEqual(edit, initialEdit, keys);
+    });
 }

@@ -1,23 +1,22 @@
 import clamp from 'lodash/clamp';
 import isEmpty from 'lodash/isEmpty';
-import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
+import without from 'lodash/without';
 import { diffParams } from 'plainlight-params';
 import { createId } from '../utilities/createId';
-import { DEFAULT_EDIT, getInitialEdit, mergeEdit } from './edit';
+import { getInitialEdit, mergeEdit } from './edit';
+import { EDIT_KEYS } from './editSchema';
+import { applyPatches, createPatches, revertPatches } from './patches';
 
-export const FORMAT_VERSION = 1;
-const RENDERING_VERSION = 1;
+export const FORMAT_VERSION = 2;
 export const MAX_STEP_COUNT = 100;
 
-const EDIT_KEYS = Object.keys(DEFAULT_EDIT);
-const STATE_KEYS = EDIT_KEYS.filter((key) => key !== 'params');
+const PATCHED_KEYS = without(EDIT_KEYS, 'params');
 
 /** `cursor` counts the applied steps; the steps from that index on can be redone. */
 export function createEditStack(photo) {
     return {
         formatVersion: FORMAT_VERSION,
-        renderingVersion: RENDERING_VERSION,
         id: createId(),
         photoId: photo.id,
         steps: [],
@@ -31,34 +30,32 @@ export function getCurrentEdit(stack) {
     return pick(stack, EDIT_KEYS);
 }
 
+/** Returns what a step records: the changed Params `before` and `after` it, and `patches` for every other field. */
+export function diffEdits(previousEdit, nextEdit) {
+    return {
+        ...diffParams(previousEdit.params, nextEdit.params),
+        patches: createPatches(pick(previousEdit, PATCHED_KEYS), pick(nextEdit, PATCHED_KEYS)),
+    };
+}
+
 /** Records the partial edit `changes` as one step and discards the redo steps. Returns `stack` if nothing changes. */
 export function pushStep(stack, changes, { kind, note = null }) {
-    const previousEdit = getCurrentEdit(stack);
-    const nextEdit = getCurrentEdit(mergeEdit(previousEdit, changes));
-    const { before, after } = diffParams(previousEdit.params, nextEdit.params);
-    const changedStateKeys = STATE_KEYS.filter((key) => !isEqual(previousEdit[key], nextEdit[key]));
-    if (isEmpty(after) && isEmpty(changedStateKeys)) {
+    const nextEdit = getCurrentEdit(mergeEdit(stack, changes));
+    const difference = diffEdits(stack, nextEdit);
+    if (isEmpty(difference.after) && isEmpty(difference.patches)) {
         return stack;
     }
-    const step = {
-        id: createId(),
-        kind,
-        note,
-        before,
-        after,
-        stateBefore: pick(previousEdit, changedStateKeys),
-        stateAfter: pick(nextEdit, changedStateKeys),
-    };
+    const step = { id: createId(), kind, note, ...difference };
     const steps = [...stack.steps.slice(0, stack.cursor), step].slice(-MAX_STEP_COUNT);
     return { ...stack, ...nextEdit, steps, cursor: steps.length, updatedAt: new Date().toISOString() };
 }
 
 function revertStep(edit, step) {
-    return mergeEdit(edit, { ...step.stateBefore, params: step.before });
+    return mergeEdit(revertPatches(edit, step.patches), { params: step.before });
 }
 
 function applyStep(edit, step) {
-    return mergeEdit(edit, { ...step.stateAfter, params: step.after });
+    return mergeEdit(applyPatches(edit, step.patches), { params: step.after });
 }
 
 /** Undoes or redoes steps until `requestedCursor` of them are applied. */

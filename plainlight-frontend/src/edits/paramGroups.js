@@ -1,9 +1,9 @@
 import uniq from 'lodash/uniq';
 import { DEFAULT_PARAMS, listParamChanges, PARAM_TABLE, pickParams } from 'plainlight-params';
 
-/** Returns the keys of PARAM_GROUPS in which `params` differs from the defaults. */
-export function listChangedGroups(params) {
-    return uniq(listParamChanges(DEFAULT_PARAMS, params).map(({ definition }) => definition.group));
+/** Returns the keys of PARAM_GROUPS in which `params` differs from `baseParams`. */
+export function listChangedGroups(params, baseParams = DEFAULT_PARAMS) {
+    return uniq(listParamChanges(baseParams, params).map(({ definition }) => definition.group));
 }
 
 export function listGroupPaths(groups) {

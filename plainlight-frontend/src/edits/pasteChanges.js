@@ -1,24 +1,52 @@
-import isEmpty from 'lodash/isEmpty';
+import get from 'lodash/get';
+import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
-import { PARAM_GROUPS } from 'plainlight-params';
+import union from 'lodash/union';
+import without from 'lodash/without';
+import { mergeParams, PARAM_GROUPS, PARAMS_BY_PATH, pickParams } from 'plainlight-params';
 import { transferGeometry } from './crop/cropGeometry';
-import { DEFAULT_PRESET_STATE, getGeometry } from './edit';
+import { getInitialParams, listEditedGroups } from './edit';
+import { listEditKeys } from './editSchema';
 import { pickGroups } from './paramGroups';
+import { transferPresetState } from './presets/presetChanges';
 
-export const COPY_GROUPS = { ...PARAM_GROUPS, crop: 'Crop' };
-
-// The preset and its strength travel only with the whole look. A partial paste leaves neither photo's preset intact.
-function getPresetState({ edit, groups }) {
-    const hasAllParams = Object.keys(PARAM_GROUPS).every((group) => groups.includes(group));
-    return hasAllParams ? pick(edit, Object.keys(DEFAULT_PRESET_STATE)) : DEFAULT_PRESET_STATE;
+/**
+ * Returns `{photo, edit, groups}`, where `groups` are the keys of EDIT_GROUPS to paste. By default a paste leaves the
+ * other photo's crop alone, and also its masks unless `edit` has some.
+ */
+export function createCopiedEdit(photo, edit) {
+    return { photo, edit, groups: union(Object.keys(PARAM_GROUPS), without(listEditedGroups(edit, photo), 'crop')) };
 }
 
-/** Returns the partial edit that pastes `copiedEdit`, which is `{edit, groups, photoSize}`, onto `photo`. */
-export function getPasteChanges(copiedEdit, photo) {
-    const { edit, groups, photoSize } = copiedEdit;
-    const params = pickGroups(edit.params, groups);
+/** A param at the copied photo's initial value, such as a RAW's sharpening, stands for `photo`'s own initial value. */
+function adaptParams(copiedEdit, photo, renderingVersion) {
+    const { params } = copiedEdit.edit;
+    const copiedInitialParams = getInitialParams(copiedEdit.photo, copiedEdit.edit.renderingVersion);
+    const untouchedPaths = Object.keys(PARAMS_BY_PATH).filter((path) =>
+        isEqual(get(params, path), get(copiedInitialParams, path)),
+    );
+    return mergeParams(params, pickParams(getInitialParams(photo, renderingVersion), untouchedPaths));
+}
+
+/** The preset and a later rendering travel only with all the Params. */
+function getWholeLookChanges(copiedEdit, photo, edit) {
+    const renderingVersion = Math.max(copiedEdit.edit.renderingVersion, edit.renderingVersion);
+    const pastedEdit = { ...copiedEdit.edit, params: adaptParams(copiedEdit, photo, renderingVersion) };
+    const hasSameLook = ['params', 'presetId', 'filterStrength'].every((key) => isEqual(pastedEdit[key], edit[key]));
+    return { renderingVersion, params: pastedEdit.params, ...(!hasSameLook && transferPresetState(pastedEdit, edit)) };
+}
+
+/** Returns the partial edit that pastes `copiedEdit` onto `photo`, whose current edit is `edit`. */
+export function getPasteChanges(copiedEdit, photo, edit) {
+    const { groups } = copiedEdit;
+    const copiedKeys = listEditKeys(({ group }) => groups.includes(group));
+    const hasAllParams = Object.keys(PARAM_GROUPS).every((group) => groups.includes(group));
+    const lookChanges = hasAllParams
+        ? getWholeLookChanges(copiedEdit, photo, edit)
+        : { params: pickGroups(adaptParams(copiedEdit, photo, edit.renderingVersion), groups) };
     return {
-        ...(!isEmpty(params) && { params, ...getPresetState(copiedEdit) }),
-        ...(groups.includes('crop') && transferGeometry(getGeometry(edit), photoSize, photo)),
+        ...pick(copiedEdit.edit, copiedKeys),
+        ...lookChanges,
+        ...(groups.includes('crop') && transferGeometry(copiedEdit.edit, copiedEdit.photo, photo)),
     };
 }

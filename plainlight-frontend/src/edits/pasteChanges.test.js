@@ -1,33 +1,85 @@
-import { PARAM_GROUPS } from 'plainlight-params';
-import { DEFAULT_EDIT, DEFAULT_GEOMETRY, getGeometry, mergeEdit } from './edit';
-import { getPasteChanges } from './pasteChanges';
+import { sanitizeMasks } from 'plainlight-params';
+import { DEFAULT_EDIT, DEFAULT_GEOMETRY, getGeometry, getInitialEdit, mergeEdit } from './edit';
+import { createCopiedEdit, getPasteChanges } from './pasteChanges';
+import { getPresetChanges, getStrengthChanges } from './presets/presetChanges';
 
-const PHOTO_SIZE = { width: 400, height: 300 };
-const COPIED_EDIT = mergeEdit(DEFAULT_EDIT, {
-    params: { exposure: 1, tint: 20 },
-    cropRect: { x: 0.25, y: 0.25, w: 0.5, h: 0.5 },
-    flipH: true,
-    presetId: 'amber',
-});
+const PHOTO = { width: 400, height: 300 };
+const RAW_PHOTO = { ...PHOTO, asShotWhiteBalance: { kelvin: 5000, tint: 0 } };
+const AMBER = { id: 'amber', params: { exposure: 0.1, temperature: 28 } };
+const SILVER = { id: 'silver', params: { saturation: -100 } };
+const SKY_MASKS = sanitizeMasks([{ params: { exposure: -1 }, components: [{ type: 'sky' }] }]);
 
-function pasteGroups(groups) {
-    const targetEdit = mergeEdit(DEFAULT_EDIT, { params: { contrast: 30, tint: -5 } });
-    return mergeEdit(targetEdit, getPasteChanges({ edit: COPIED_EDIT, groups, photoSize: PHOTO_SIZE }, PHOTO_SIZE));
+const createEdit = (changes) => mergeEdit(DEFAULT_EDIT, changes);
+const applyPreset = (edit, preset) => mergeEdit(edit, getPresetChanges(edit, preset));
+
+function pasteEdit(sourceEdit, targetEdit, copyOptions) {
+    const copiedEdit = { ...createCopiedEdit(PHOTO, sourceEdit), ...copyOptions };
+    return mergeEdit(targetEdit, getPasteChanges(copiedEdit, PHOTO, targetEdit));
 }
 
 test('a pasted group replaces that whole group and no other', () => {
-    expect(pasteGroups(['light']).params).toMatchObject({ exposure: 1, contrast: 0, tint: -5 });
+    const sourceEdit = createEdit({ params: { exposure: 1, tint: 20 } });
+    const targetEdit = createEdit({ params: { contrast: 30, tint: -5 } });
+    const { params } = pasteEdit(sourceEdit, targetEdit, { groups: ['light'] });
+    expect(params).toMatchObject({ exposure: 1, contrast: 0, tint: -5 });
 });
 
-test('geometry is unchanged without the crop group', () => {
-    expect(getGeometry(pasteGroups(Object.keys(PARAM_GROUPS)))).toEqual(DEFAULT_GEOMETRY);
+describe('geometry', () => {
+    const sourceEdit = createEdit({ cropRect: { x: 0.25, y: 0.25, w: 0.5, h: 0.5 }, flipH: true });
+
+    test('is not pasted by default', () => {
+        expect(getGeometry(pasteEdit(sourceEdit, DEFAULT_EDIT))).toEqual(DEFAULT_GEOMETRY);
+    });
+
+    test('is pasted with the crop group', () => {
+        expect(getGeometry(pasteEdit(sourceEdit, DEFAULT_EDIT, { groups: ['crop'] }))).toEqual(getGeometry(sourceEdit));
+    });
 });
 
-test('the crop group pastes the geometry', () => {
-    expect(getGeometry(pasteGroups(['crop']))).toEqual(getGeometry(COPIED_EDIT));
+describe('by default', () => {
+    test('masks are pasted', () => {
+        expect(pasteEdit(createEdit({ masks: SKY_MASKS }), DEFAULT_EDIT).masks).toEqual(SKY_MASKS);
+    });
+
+    test("an edit without masks leaves the other photo's masks", () => {
+        expect(pasteEdit(DEFAULT_EDIT, createEdit({ masks: SKY_MASKS })).masks).toEqual(SKY_MASKS);
+    });
 });
 
-test('the preset is pasted only with every param group', () => {
-    expect(pasteGroups(Object.keys(PARAM_GROUPS)).presetId).toBe('amber');
-    expect(pasteGroups(['light']).presetId).toBeNull();
+describe('a partial paste onto a preset', () => {
+    const sourceEdit = applyPreset(createEdit({ params: { sharpen: 60 } }), AMBER);
+    const pasted = pasteEdit(sourceEdit, applyPreset(DEFAULT_EDIT, SILVER), { groups: ['detail'] });
+
+    test('keeps that preset selected', () => {
+        expect(pasted.presetId).toBe('silver');
+    });
+
+    test('stays when another preset replaces it', () => {
+        expect(applyPreset(pasted, AMBER).params).toMatchObject({ saturation: 0, sharpen: 60 });
+    });
+});
+
+describe('a paste of every param group', () => {
+    const sourceEdit = applyPreset(createEdit({ params: { exposure: 2 } }), AMBER);
+    const pasted = pasteEdit(sourceEdit, createEdit({ params: { exposure: -0.5 }, renderingVersion: 1 }));
+
+    test('brings the preset and the Params', () => {
+        expect(pasted).toMatchObject({ presetId: 'amber', params: sourceEdit.params });
+    });
+
+    test("blends the preset from the other photo's own Params", () => {
+        expect(getStrengthChanges(pasted, 50).params).toMatchObject({ exposure: -0.2, temperature: 14 });
+    });
+
+    test('brings a later rendering version', () => {
+        expect(pasted.renderingVersion).toBe(2);
+    });
+
+    test('never brings an earlier rendering version', () => {
+        expect(pasteEdit({ ...sourceEdit, renderingVersion: 1 }, DEFAULT_EDIT).renderingVersion).toBe(2);
+    });
+});
+
+test("a RAW's initial sharpening is not pasted onto a JPEG", () => {
+    expect(pasteEdit(getInitialEdit(RAW_PHOTO), DEFAULT_EDIT, { photo: RAW_PHOTO }).params.sharpen).toBe(0);
 });

@@ -1,5 +1,5 @@
+import { chainMatrices, createScaleMatrix } from '../utilities/matrices';
 import { createEditShading } from './createEditShading';
-import { chainMatrices, createScaleMatrix } from './geometry';
 import { getImageSize } from './gpu/rasterImages';
 import { scaleProgress } from './gpu/steps';
 import { loadReducedImage } from './maps/reducedImage';

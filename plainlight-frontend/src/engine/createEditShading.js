@@ -1,12 +1,7 @@
+import { getOutputSize, getOutputToSourceMatrix, splitRotation } from '../edits/geometry';
+import { chainMatrices, createScaleMatrix } from '../utilities/matrices';
+import { getLongEdge } from '../utilities/sizes';
 import { composeShader, getSwitchName, inlineUniforms, SWITCHABLE_SKSL } from './composeShader';
-import {
-    chainMatrices,
-    createScaleMatrix,
-    getLongEdge,
-    getOutputSize,
-    getOutputToSourceMatrix,
-    splitRotation,
-} from './geometry';
 import { isOpaqueImage } from './gpu/rasterImages';
 import { scaleProgress } from './gpu/steps';
 import { COLOR_STAGES, PIPELINE } from './pipeline';
@@ -102,7 +97,7 @@ export function* createEditShading(gpu, source, edit, options) {
     const inputs = {
         ...(yield* collectInputs(stages, context)),
         photoMatrixX: photoMatrix.slice(0, 3),
-        photoMatrixY: photoMatrix.slice(3),
+        photoMatrixY: photoMatrix.slice(3, 6),
     };
 
     return {

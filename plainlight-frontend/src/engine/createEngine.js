@@ -1,10 +1,11 @@
+import { getOutputSize } from '../edits/geometry';
 import { throwIfAborted } from '../utilities/abort';
+import { createScaleMatrix } from '../utilities/matrices';
 import { estimateCodecProgress, mapProgress } from '../utilities/progress';
 import { createEditPass } from './createEditPass';
 import { createEditShading } from './createEditShading';
 import { createJobQueue } from './createJobQueue';
 import { createSource } from './createSource';
-import { createScaleMatrix, getOutputSize } from './geometry';
 import { createGpu } from './gpu/createGpu';
 import { createGpuMonitor } from './gpu/createGpuMonitor';
 import { renderPassImage, renderPassPixels, renderTiles } from './gpu/passes';

@@ -1,16 +1,17 @@
 // A source keeps its pixels as the file stores them, and the engine applies the EXIF orientation while it samples.
 // Letting Skia's codec rotate them takes three times the memory and several times the decode time.
-import { chainMatrices, createScaleMatrix, limitSize } from './geometry';
+import { chainMatrices, createScaleMatrix } from '../utilities/matrices';
+import { limitSize } from '../utilities/sizes';
 
 const UPRIGHT_TO_STORED_MATRICES = {
-    1: [1, 0, 0, 0, 1, 0],
-    2: [-1, 0, 1, 0, 1, 0],
-    3: [-1, 0, 1, 0, -1, 1],
-    4: [1, 0, 0, 0, -1, 1],
-    5: [0, 1, 0, 1, 0, 0],
-    6: [0, 1, 0, -1, 0, 1],
-    7: [0, -1, 1, -1, 0, 1],
-    8: [0, -1, 1, 1, 0, 0],
+    1: [1, 0, 0, 0, 1, 0, 0, 0, 1],
+    2: [-1, 0, 1, 0, 1, 0, 0, 0, 1],
+    3: [-1, 0, 1, 0, -1, 1, 0, 0, 1],
+    4: [1, 0, 0, 0, -1, 1, 0, 0, 1],
+    5: [0, 1, 0, 1, 0, 0, 0, 0, 1],
+    6: [0, 1, 0, -1, 0, 1, 0, 0, 1],
+    7: [0, -1, 1, -1, 0, 1, 0, 0, 1],
+    8: [0, -1, 1, 1, 0, 0, 0, 0, 1],
 };
 
 /** Returns the matrix from fractions of the upright photo to fractions of its stored pixels. */

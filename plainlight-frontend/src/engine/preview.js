@@ -1,6 +1,6 @@
+import { FULL_RECT } from '../edits/geometry';
 import { createEditPass } from './createEditPass';
 import { getLatestImage } from './createSource';
-import { FULL_RECT } from './geometry';
 import { bindImage, getSubsetRect } from './gpu/passes';
 import { copyImageRect } from './gpu/rasterImages';
 import { runSteps } from './gpu/steps';

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** `copiedEdit` is `{edit, groups, photoSize}`, where `groups` are the keys of the parts to paste. */
+/** `copiedEdit` is null, or has the form that `createCopiedEdit` returns. */
 const clipboardSlice = createSlice({
     name: 'clipboard',
     initialState: { copiedEdit: null },

@@ -15,7 +15,7 @@ export default function EditorMenu({ onOpenHistory }) {
     const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
 
     function pasteEdit() {
-        commitEdit(copiedEdit.getChanges(photo), { kind: 'manual', note: 'Paste edits' });
+        commitEdit(copiedEdit.getChanges(edit, photo), { kind: 'manual', note: 'Paste edits' });
     }
 
     const items = [

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { PixelRatio } from 'react-native';
-import { getOutputSize } from '../../engine/geometry';
+import { getOutputSize } from '../../edits/geometry';
 import { useServices } from '../../hooks/useServices';
 import { isAbortError } from '../../utilities/abort';
 import PhotoCanvas from '../PhotoCanvas';

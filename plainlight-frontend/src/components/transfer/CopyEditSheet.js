@@ -1,7 +1,7 @@
-import { PARAM_GROUPS } from 'plainlight-params';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { COPY_GROUPS } from '../../edits/pasteChanges';
+import { EDIT_GROUPS } from '../../edits/editSchema';
+import { createCopiedEdit } from '../../edits/pasteChanges';
 import { useNotice } from '../../hooks/useNotice';
 import { setCopiedEdit } from '../../store/clipboardSlice';
 import ActionButton from '../ActionButton';
@@ -11,10 +11,11 @@ import GroupChecklist from './GroupChecklist';
 export default function CopyEditSheet({ photo, edit, onDismiss }) {
     const dispatch = useDispatch();
     const showNotice = useNotice();
-    const [groups, setGroups] = useState(Object.keys(PARAM_GROUPS));
+    const copiedEdit = createCopiedEdit(photo, edit);
+    const [groups, setGroups] = useState(copiedEdit.groups);
 
     function copyEdit() {
-        dispatch(setCopiedEdit({ edit, groups, photoSize: { width: photo.width, height: photo.height } }));
+        dispatch(setCopiedEdit({ ...copiedEdit, groups }));
         showNotice('Edits copied');
         onDismiss();
     }
@@ -25,7 +26,7 @@ export default function CopyEditSheet({ photo, edit, onDismiss }) {
             onDismiss={onDismiss}
             footer={<ActionButton label="Copy" disabled={groups.length === 0} onPress={copyEdit} />}
         >
-            <GroupChecklist labels={COPY_GROUPS} value={groups} onChange={setGroups} />
+            <GroupChecklist labels={EDIT_GROUPS} value={groups} onChange={setGroups} />
         </BottomSheet>
     );
 }

@@ -3,10 +3,10 @@ import { getPasteChanges } from '../../edits/pasteChanges';
 import { selectCopiedEdit } from '../../store/clipboardSlice';
 import { useBatchEdit } from './useBatchEdit';
 
-/** Returns null until an edit is copied, then `{getChanges(photo)}`. */
+/** Returns null until an edit is copied, then `{getChanges(edit, photo)}`. */
 export function useCopiedEdit() {
     const copiedEdit = useSelector(selectCopiedEdit);
-    return copiedEdit && { getChanges: (photo) => getPasteChanges(copiedEdit, photo) };
+    return copiedEdit && { getChanges: (edit, photo) => getPasteChanges(copiedEdit, photo, edit) };
 }
 
 export function usePasteEdit() {
@@ -14,10 +14,7 @@ export function usePasteEdit() {
     const editPhotos = useBatchEdit();
 
     function pasteEdit(photoIds) {
-        return editPhotos(photoIds, (edit, photo) => copiedEdit.getChanges(photo), {
-            kind: 'manual',
-            note: 'Paste edits',
-        });
+        return editPhotos(photoIds, copiedEdit.getChanges, { kind: 'manual', note: 'Paste edits' });
     }
 
     return { canPaste: copiedEdit !== null, pasteEdit };

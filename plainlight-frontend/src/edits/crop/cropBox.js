@@ -1,22 +1,52 @@
-// The crop rules work on a box, `{left, top, right, bottom}` in pixels from the center of the frame. The frame is the
-// photo's outline after its quarter turns. A valid box lies inside both the frame and the tilted photo.
+// The crop rules work on a box, `{left, top, right, bottom}` in pixels from the center of the frame. A valid box lies
+// inside both the frame and the photo, which tilt and perspective make any convex quadrilateral. So it is bounded by
+// eight lines. A boundary is `{normalX, normalY, offset}`, with a unit normal that points inward.
 import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
-import { getFrameSize, splitRotation } from '../../engine/geometry';
-import { convertToRadians } from '../../utilities/angles';
+import maxBy from 'lodash/maxBy';
+import minBy from 'lodash/minBy';
+import { invertMatrix, transformPoint } from '../../utilities/matrices';
+import { getFrameSize, getSourceToFrameMatrix } from '../geometry';
 
 const FRACTION_PRECISION = 1e10;
 // Absorbs the rounding of `cropRect`, in pixels.
 const MARGIN_TOLERANCE = 1e-4;
+const UNIT_BOX = { left: 0, top: 0, right: 1, bottom: 1 };
 
-/** Returns `{width, height, cos, sin}`: the frame's size, and the cosine and sine of the photo's tilt within it. */
-export function getFrame(photoSize, rotationDeg) {
-    const tilt = convertToRadians(splitRotation(rotationDeg).fineDeg);
-    return { ...getFrameSize(photoSize, rotationDeg), cos: Math.cos(tilt), sin: Math.sin(tilt) };
+function createBox({ x, y }, { width, height }) {
+    return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
+}
+
+function listCorners({ left, top, right, bottom }) {
+    return [
+        { x: left, y: top },
+        { x: right, y: top },
+        { x: right, y: bottom },
+        { x: left, y: bottom },
+    ];
+}
+
+/** `corners` are those of a convex polygon that contains the origin, in either winding order. */
+function listBoundaries(corners) {
+    return corners.map((start, index) => {
+        const end = corners[(index + 1) % corners.length];
+        const crossProduct = start.x * end.y - start.y * end.x;
+        const scale = Math.sign(crossProduct) / Math.hypot(end.x - start.x, end.y - start.y);
+        return { normalX: (start.y - end.y) * scale, normalY: (end.x - start.x) * scale, offset: crossProduct * scale };
+    });
+}
+
+/** Returns `{width, height, sourceMatrix, boundaries}`. `sourceMatrix` maps fractions of the photo into the frame. */
+export function getFrame(photoSize, geometry) {
+    const size = getFrameSize(photoSize, geometry.rotationDeg);
+    const sourceMatrix = getSourceToFrameMatrix(photoSize, geometry);
+    const frameCorners = listCorners(createBox({ x: 0, y: 0 }, size));
+    const photoCorners = listCorners(UNIT_BOX).map((corner) => transformPoint(sourceMatrix, corner));
+    return { ...size, sourceMatrix, boundaries: [frameCorners, photoCorners].flatMap(listBoundaries) };
 }
 
 export function roundRect(rect) {
-    return mapValues(rect, (fraction) => clamp(Math.round(fraction * FRACTION_PRECISION) / FRACTION_PRECISION, 0, 1));
+    return mapValues(rect, (fraction) => Math.round(clamp(fraction, 0, 1) * FRACTION_PRECISION) / FRACTION_PRECISION);
 }
 
 export function convertRectToBox({ x, y, w, h }, { width, height }) {
@@ -45,25 +75,13 @@ export function getBoxCenter({ left, top, right, bottom }) {
     return { x: (left + right) / 2, y: (top + bottom) / 2 };
 }
 
-function createBox({ x, y }, { width, height }) {
-    return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
+/** Returns the distance of a point inside a boundary, which is negative outside it. */
+function getMargin({ normalX, normalY, offset }, { x, y }) {
+    return normalX * x + normalY * y + offset;
 }
 
-export function mapFrameToPhoto({ x, y }, { cos, sin }) {
-    return { x: x * cos + y * sin, y: y * cos - x * sin };
-}
-
-export function mapPhotoToFrame(point, { cos, sin }) {
-    return mapFrameToPhoto(point, { cos, sin: -sin });
-}
-
-/** Returns the signed distance of each corner of `box` from each edge of the frame and of the photo. */
-function listMargins({ left, top, right, bottom }, frame) {
-    const [halfWidth, halfHeight] = [frame.width / 2, frame.height / 2];
-    return [left, right]
-        .flatMap((x) => [top, bottom].map((y) => ({ x, y })))
-        .flatMap((corner) => [corner, mapFrameToPhoto(corner, frame)])
-        .flatMap(({ x, y }) => [halfWidth - x, halfWidth + x, halfHeight - y, halfHeight + y]);
+function listMargins(box, { boundaries }) {
+    return listCorners(box).flatMap((corner) => boundaries.map((boundary) => getMargin(boundary, corner)));
 }
 
 /** Returns the last valid box on the way from the valid `startBox` to `targetBox`. Margins are linear along it. */
@@ -76,35 +94,79 @@ export function advanceBox(startBox, targetBox, frame) {
     return mapValues(startBox, (start, edge) => start + (targetBox[edge] - start) * fraction);
 }
 
-/** Returns the size of the bounding box, along the photo's axes, of a box of the given size. */
-function getTiltedSize({ width, height }, frame) {
-    const [cos, sin] = [frame.cos, Math.abs(frame.sin)];
-    return { width: width * cos + height * sin, height: width * sin + height * cos };
+/** Returns the margin that the center of a box of the given size needs from a boundary. */
+function getRequiredMargin({ normalX, normalY }, { width, height }) {
+    return (Math.abs(normalX) * width + Math.abs(normalY) * height) / 2;
+}
+
+function isValidPlacement({ center, size, scale }, { boundaries }) {
+    return boundaries.every(
+        (boundary) => getMargin(boundary, center) >= scale * getRequiredMargin(boundary, size) - MARGIN_TOLERANCE,
+    );
+}
+
+function listCombinations(items, count) {
+    if (count === 0) {
+        return [[]];
+    }
+    return items.flatMap((item, index) =>
+        listCombinations(items.slice(index + 1), count - 1).map((otherItems) => [item, ...otherItems]),
+    );
+}
+
+/** Solves for the `{center, size, scale}` of the box that touches three boundaries. It is not finite if none does. */
+function getTouchingPlacement(boundaries, size) {
+    const inverse = invertMatrix(
+        boundaries.flatMap((boundary) => [-boundary.normalX, -boundary.normalY, getRequiredMargin(boundary, size)]),
+    );
+    const [x, y, scale] = [0, 3, 6].map((rowStart) =>
+        boundaries.reduce((sum, { offset }, column) => sum + inverse[rowStart + column] * offset, 0),
+    );
+    return { center: { x, y }, size, scale };
+}
+
+// A linear program in the center and the scale, so an optimum touches three boundaries.
+function getLargestPlacement(size, frame) {
+    const placements = listCombinations(frame.boundaries, 3)
+        .map((boundaries) => getTouchingPlacement(boundaries, size))
+        .filter((placement) => isValidPlacement(placement, frame));
+    return maxBy(placements, 'scale');
 }
 
 /** Returns the factor that scales `size` to the largest valid box of its aspect ratio. */
 export function getMaxScale(size, frame) {
-    const scales = [size, getTiltedSize(size, frame)].flatMap(({ width, height }) => [
-        frame.width / width,
-        frame.height / height,
-    ]);
-    return Math.min(...scales);
+    return getLargestPlacement(size, frame).scale;
 }
 
-function clampCenter({ x, y }, size, frame) {
-    const [maxX, maxY] = [(frame.width - size.width) / 2, (frame.height - size.height) / 2];
-    return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
+function projectOntoBoundary(point, boundary) {
+    const margin = getMargin(boundary, point);
+    return { x: point.x - margin * boundary.normalX, y: point.y - margin * boundary.normalY };
 }
 
-/** Returns a valid box of `size` times `scale`, centered near `center`. `scale` must not exceed `getMaxScale`. */
-export function placeBox({ center, size, scale = 1 }, frame) {
-    const scaledSize = { width: size.width * scale, height: size.height * scale };
-    const centerInFrame = clampCenter(center, scaledSize, frame);
-    const centerInPhoto = clampCenter(mapFrameToPhoto(centerInFrame, frame), getTiltedSize(scaledSize, frame), frame);
-    // Clamping to the photo can push the box out of the frame again, whereas the centered box is always valid.
-    return advanceBox(
-        createBox({ x: 0, y: 0 }, scaledSize),
-        createBox(mapPhotoToFrame(centerInPhoto, frame), scaledSize),
-        frame,
+function intersectBoundaries([first, second]) {
+    const determinant = first.normalX * second.normalY - first.normalY * second.normalX;
+    return {
+        x: (first.normalY * second.offset - second.normalY * first.offset) / determinant,
+        y: (second.normalX * first.offset - first.normalX * second.offset) / determinant,
+    };
+}
+
+/** Returns the valid box of `size` times `scale` that is nearest to `center`, or the largest one if that can't fit. */
+export function placeBox({ center, size, scale: requestedScale = 1 }, frame) {
+    const largestPlacement = getLargestPlacement(size, frame);
+    const scale = Math.min(requestedScale, largestPlacement.scale);
+    const centerBoundaries = frame.boundaries.map((boundary) => ({
+        ...boundary,
+        offset: boundary.offset - scale * getRequiredMargin(boundary, size),
+    }));
+    // The valid centers form a convex polygon, so the nearest is `center` itself, on a side or at a vertex.
+    const validCenters = [
+        center,
+        ...centerBoundaries.map((boundary) => projectOntoBoundary(center, boundary)),
+        ...listCombinations(centerBoundaries, 2).map(intersectBoundaries),
+    ].filter((candidate) => isValidPlacement({ center: candidate, size, scale }, frame));
+    const nearestCenter = minBy([...validCenters, largestPlacement.center], ({ x, y }) =>
+        Math.hypot(x - center.x, y - center.y),
     );
+    return createBox(nearestCenter, { width: size.width * scale, height: size.height * scale });
 }

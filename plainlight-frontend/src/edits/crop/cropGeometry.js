@@ -1,9 +1,11 @@
-// Each operation maps a valid geometry, `{cropRect, rotationDeg, flipH}`, to a valid one: no empty corner shows.
+// Each operation maps a valid geometry, the fields of an edit's crop group, to a valid one: no empty corner shows.
 // `photoSize` is the size of the upright original.
 import clamp from 'lodash/clamp';
-import { splitRotation } from '../../engine/geometry';
+import isEqual from 'lodash/isEqual';
 import { wrapDegrees } from '../../utilities/angles';
+import { chainMatrices, invertMatrix, transformPoint } from '../../utilities/matrices';
 import { getGeometry } from '../edit';
+import { splitRotation } from '../geometry';
 import {
     convertBoxToRect,
     convertRectToBox,
@@ -11,8 +13,6 @@ import {
     getBoxSize,
     getFrame,
     getMaxScale,
-    mapFrameToPhoto,
-    mapPhotoToFrame,
     placeBox,
     roundRect,
 } from './cropBox';
@@ -24,22 +24,26 @@ const LARGEST_BOX_TOLERANCE = 1.001;
 const ASPECT_TOLERANCE = 0.002;
 
 function normalizeRotation(rotationDeg) {
-    return Math.round(wrapDegrees(rotationDeg) * 1000) / 1000;
+    return Math.round(wrapDegrees(rotationDeg) * 1000) / 1000 || 0;
 }
 
 export function getTilt({ rotationDeg }) {
     return splitRotation(rotationDeg).fineDeg;
 }
 
-export function measureCrop({ cropRect, rotationDeg }, photoSize) {
-    const frame = getFrame(photoSize, rotationDeg);
-    const box = convertRectToBox(cropRect, frame);
+function measureCrop(geometry, photoSize) {
+    const frame = getFrame(photoSize, geometry);
+    const box = convertRectToBox(geometry.cropRect, frame);
     return { frame, center: getBoxCenter(box), size: getBoxSize(box) };
 }
 
-/** Returns `geometry` with the crop that `placeBox` makes of `placement`. */
-export function replaceCrop(geometry, placement, frame) {
-    return { ...getGeometry(geometry), cropRect: convertBoxToRect(placeBox(placement, frame), frame) };
+/** Returns `geometry` with `box` as the crop that the user has chosen. */
+export function setCropBox(geometry, box, frame) {
+    return { ...getGeometry(geometry), cropRect: convertBoxToRect(box, frame), cropBase: null };
+}
+
+function placeCrop(geometry, placement, frame) {
+    return setCropBox(geometry, placeBox(placement, frame), frame);
 }
 
 export function getCropAspect(geometry, photoSize) {
@@ -47,37 +51,66 @@ export function getCropAspect(geometry, photoSize) {
     return width / height;
 }
 
-/** Mirrors the result left to right, whichever way it is turned. */
-export function flipGeometry({ cropRect, rotationDeg, flipH }) {
+/** Applies the fields that `getChanges(geometry)` returns, and does the same to its `cropBase`. */
+function updateWithCropBase(geometry, getChanges) {
+    const { cropBase } = geometry;
     return {
+        ...getGeometry(geometry),
+        ...getChanges(geometry),
+        cropBase: cropBase && { ...cropBase, ...getChanges(cropBase) },
+    };
+}
+
+/** Mirrors the result left to right, whichever way it is turned. */
+export function flipGeometry(geometry) {
+    return updateWithCropBase(geometry, ({ cropRect, rotationDeg, flipH }) => ({
         cropRect: roundRect({ ...cropRect, x: 1 - cropRect.x - cropRect.w }),
         rotationDeg: normalizeRotation(-rotationDeg),
         flipH: !flipH,
-    };
+    }));
 }
 
 /** Turns the result 90° clockwise. */
-export function turnGeometry({ cropRect: { x, y, w, h }, rotationDeg, flipH }) {
-    return {
+export function turnGeometry(geometry) {
+    return updateWithCropBase(geometry, ({ cropRect: { x, y, w, h }, rotationDeg }) => ({
         cropRect: roundRect({ x: 1 - y - h, y: x, w: h, h: w }),
         rotationDeg: normalizeRotation(rotationDeg + 90),
-        flipH,
-    };
+    }));
 }
 
-/** Keeps the crop on its subject and shrinks it only as needed. A crop that was as large as possible stays so. */
-export function setTilt(geometry, photoSize, tiltDeg) {
-    const { frame, center, size } = measureCrop(geometry, photoSize);
+/**
+ * Sets `tiltDeg` or `perspective`, and fits the crop that the user last chose, so that going back restores it. The
+ * crop stays on its subject and shrinks only as needed. One that was as large as possible stays so.
+ */
+export function transformPhoto(
+    geometry,
+    photoSize,
+    { tiltDeg = getTilt(geometry), perspective = geometry.perspective },
+) {
     const quarterTurnsDeg = geometry.rotationDeg - getTilt(geometry);
     const rotationDeg = normalizeRotation(quarterTurnsDeg + clamp(tiltDeg, -MAX_STORED_TILT_DEG, MAX_STORED_TILT_DEG));
-    if (rotationDeg === geometry.rotationDeg) {
+    const hasSameTransform = (other) => other.rotationDeg === rotationDeg && isEqual(other.perspective, perspective);
+    if (hasSameTransform(geometry)) {
         return getGeometry(geometry);
     }
-    const nextFrame = getFrame(photoSize, rotationDeg);
-    const maxScale = getMaxScale(size, nextFrame);
-    const scale = getMaxScale(size, frame) < LARGEST_BOX_TOLERANCE ? maxScale : Math.min(1, maxScale);
-    const nextCenter = mapPhotoToFrame(mapFrameToPhoto(center, frame), nextFrame);
-    return replaceCrop({ ...geometry, rotationDeg }, { center: nextCenter, size, scale }, nextFrame);
+    const { cropBase: previousCropBase, ...currentGeometry } = getGeometry(geometry);
+    const cropBase = previousCropBase ?? currentGeometry;
+    if (hasSameTransform(cropBase)) {
+        return { ...cropBase, cropBase: null };
+    }
+    const { frame: baseFrame, center, size } = measureCrop(cropBase, photoSize);
+    const nextGeometry = { ...geometry, rotationDeg, perspective };
+    const frame = getFrame(photoSize, nextGeometry);
+    const placement = {
+        center: transformPoint(chainMatrices(invertMatrix(baseFrame.sourceMatrix), frame.sourceMatrix), center),
+        size,
+        scale: getMaxScale(size, baseFrame) < LARGEST_BOX_TOLERANCE ? Infinity : 1,
+    };
+    return { ...placeCrop(nextGeometry, placement, frame), cropBase };
+}
+
+export function setTilt(geometry, photoSize, tiltDeg) {
+    return transformPhoto(geometry, photoSize, { tiltDeg });
 }
 
 /** Gives the crop the ratio `aspect` (width / height). It keeps its center and its share of the largest size. */
@@ -85,21 +118,27 @@ export function setCropAspect(geometry, photoSize, aspect) {
     const { frame, center, size } = measureCrop(geometry, photoSize);
     const unitSize = { width: aspect, height: 1 };
     const scale = getMaxScale(unitSize, frame) / Math.max(1, getMaxScale(size, frame));
-    return replaceCrop(geometry, { center, size: unitSize, scale }, frame);
+    return placeCrop(geometry, { center, size: unitSize, scale }, frame);
 }
 
-/** Applies `levelingDeg`, measured on the unflipped photo, and takes the largest crop of the current ratio. */
+/**
+ * Applies `levelingDeg`, measured on the unflipped photo, and takes the largest crop of the current ratio. A photo
+ * that is level already keeps its crop.
+ */
 export function straightenGeometry(geometry, photoSize, levelingDeg) {
     const tiltedGeometry = setTilt(geometry, photoSize, geometry.flipH ? -levelingDeg : levelingDeg);
+    if (tiltedGeometry.rotationDeg === geometry.rotationDeg) {
+        return tiltedGeometry;
+    }
     const { frame, center, size } = measureCrop(tiltedGeometry, photoSize);
-    return replaceCrop(tiltedGeometry, { center, size, scale: getMaxScale(size, frame) }, frame);
+    return placeCrop(tiltedGeometry, { center, size, scale: Infinity }, frame);
 }
 
 /** Moves the crop by `translation`, in fractions of the frame. It slides along any edge that it meets. */
 export function moveCrop(geometry, photoSize, translation) {
     const { frame, center, size } = measureCrop(geometry, photoSize);
     const nextCenter = { x: center.x + translation.x * frame.width, y: center.y + translation.y * frame.height };
-    return replaceCrop(geometry, { center: nextCenter, size }, frame);
+    return placeCrop(geometry, { center: nextCenter, size }, frame);
 }
 
 export function isSameAspect(first, second) {
@@ -113,5 +152,5 @@ export function transferGeometry(geometry, fromSize, toSize) {
     const hasOriginalRatio = isSameAspect(size.width / size.height, frame.width / frame.height);
     const targetSize = hasOriginalRatio ? target.size : size;
     const scale = getMaxScale(targetSize, target.frame) / Math.max(1, getMaxScale(size, frame));
-    return replaceCrop(geometry, { center: target.center, size: targetSize, scale }, target.frame);
+    return placeCrop(geometry, { center: target.center, size: targetSize, scale }, target.frame);
 }

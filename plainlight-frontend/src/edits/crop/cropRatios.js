@@ -1,4 +1,4 @@
-import { getFrame } from './cropBox';
+import { getFrameSize } from '../geometry';
 import { getCropAspect, isSameAspect } from './cropGeometry';
 
 export const FREE_RATIO_ID = 'free';
@@ -15,7 +15,7 @@ const FIXED_RATIOS = [
  * the crop if it matches the crop, and otherwise upright in an upright frame.
  */
 export function listCropRatios(geometry, photoSize) {
-    const frame = getFrame(photoSize, geometry.rotationDeg);
+    const frame = getFrameSize(photoSize, geometry.rotationDeg);
     const cropAspect = getCropAspect(geometry, photoSize);
 
     function orientRatio([width, height]) {

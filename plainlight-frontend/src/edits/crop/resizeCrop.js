@@ -1,6 +1,6 @@
 import meanBy from 'lodash/meanBy';
-import { getGeometry } from '../edit';
-import { advanceBox, convertBoxToRect, convertRectToBox, getBoxCenter, getBoxSize, getFrame } from './cropBox';
+import { advanceBox, convertRectToBox, getBoxCenter, getBoxSize, getFrame } from './cropBox';
+import { setCropBox } from './cropGeometry';
 
 /** The shortest side that a drag leaves, as a fraction of the frame's shorter side. */
 const MIN_SIDE_FRACTION = 0.1;
@@ -59,8 +59,8 @@ function resizeProportionally(box, { edges, translation }, frame) {
  * for a side or two for a corner, and the movement in fractions of the frame.
  */
 export function resizeCrop(geometry, photoSize, drag) {
-    const frame = getFrame(photoSize, geometry.rotationDeg);
+    const frame = getFrame(photoSize, geometry);
     const resizeBox = drag.isAspectLocked ? resizeProportionally : resizeFreely;
     const box = resizeBox(convertRectToBox(geometry.cropRect, frame), drag, frame);
-    return { ...getGeometry(geometry), cropRect: convertBoxToRect(box, frame) };
+    return setCropBox(geometry, box, frame);
 }

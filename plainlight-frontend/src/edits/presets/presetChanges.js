@@ -1,33 +1,75 @@
-import get from 'lodash/get';
-import isEqual from 'lodash/isEqual';
-import { blendParams, diffParams, listParamPaths, mergeParams, pickParams } from 'plainlight-params';
+import difference from 'lodash/difference';
+import union from 'lodash/union';
+import {
+    blendParams,
+    listParamChanges,
+    listParamPaths,
+    mergeParams,
+    PARAMS_BY_PATH,
+    pickParams,
+} from 'plainlight-params';
+import { DEFAULT_PRESET_STATE } from '../edit';
 
 /** Applying this takes the applied preset off. */
 export const NO_PRESET = { id: null, name: 'None', params: {} };
 
-/** Returns the part of the applied preset that is still in effect. A param changed afterwards has left the preset. */
-function getActiveBlend({ params, presetBlend, filterStrength }) {
-    const { base, target } = presetBlend ?? { base: {}, target: {} };
-    const blended = blendParams(mergeParams(params, base), target, filterStrength);
-    const paths = listParamPaths(target).filter((path) => isEqual(get(params, path), get(blended, path)));
-    return { base: pickParams(base, paths), target: pickParams(target, paths) };
+// A grading wheel's hue and saturation are one color, so they leave a preset together.
+function listLinkedPaths(path) {
+    const [, wheelPath] = path.match(/^(grading\.\w+)\.(?:hue|sat)$/) ?? [];
+    return wheelPath ? [`${wheelPath}.hue`, `${wheelPath}.sat`] : [path];
 }
 
-/** Returns the partial edit that applies `preset` at full strength, in place of the applied preset. */
-export function getPresetChanges(edit, preset) {
-    const baseParams = mergeParams(edit.params, getActiveBlend(edit).base);
-    const { before, after } = diffParams(baseParams, preset.params);
+function omitParams(params, paths) {
+    return pickParams(params, difference(listParamPaths(params), paths));
+}
+
+/** Returns the edit's `presetBlend` brought up to date: a param that has changed since has left the preset. */
+function getActiveBlend({ params, presetBlend, filterStrength }) {
+    if (!presetBlend) {
+        return { base: params, target: {}, manualPaths: [] };
+    }
+    const changes = listParamChanges(blendParams(presetBlend.base, presetBlend.target, filterStrength), params);
+    const changedPaths = changes.flatMap(({ definition }) => listLinkedPaths(definition.path));
+    const manualPaths = union(presetBlend.manualPaths, changedPaths);
     return {
-        params: mergeParams(baseParams, after),
-        presetId: preset.id,
-        filterStrength: 100,
-        presetBlend: preset === NO_PRESET ? null : { base: before, target: after },
+        base: mergeParams(presetBlend.base, pickParams(params, manualPaths)),
+        target: omitParams(presetBlend.target, manualPaths),
+        manualPaths,
     };
+}
+
+function getBlendChanges(presetBlend, filterStrength) {
+    return { params: blendParams(presetBlend.base, presetBlend.target, filterStrength), filterStrength, presetBlend };
+}
+
+/** Returns the partial edit that applies `preset` at full strength, in place of a different applied preset. */
+export function getPresetChanges(edit, preset) {
+    if (preset.id === edit.presetId) {
+        return {};
+    }
+    const { base, manualPaths: movedPaths } = getActiveBlend(edit);
+    if (preset === NO_PRESET) {
+        return { params: base, ...DEFAULT_PRESET_STATE };
+    }
+    // A black and white preset would stay in color if it gave way to a moved Saturation.
+    const isMonochrome = preset.params.saturation === PARAMS_BY_PATH.saturation.min;
+    const manualPaths = difference(movedPaths, isMonochrome ? ['saturation'] : []);
+    const target = omitParams(preset.params, manualPaths);
+    return { presetId: preset.id, ...getBlendChanges({ base, target, manualPaths }, 100) };
 }
 
 /** Returns the partial edit that sets the applied preset to `filterStrength` percent. */
 export function getStrengthChanges(edit, filterStrength) {
-    const presetBlend = getActiveBlend(edit);
-    const params = blendParams(mergeParams(edit.params, presetBlend.base), presetBlend.target, filterStrength);
-    return { params, filterStrength, presetBlend };
+    return getBlendChanges(getActiveBlend(edit), filterStrength);
+}
+
+/** Returns the preset state of `edit` once it has all the Params of `pastedEdit`. Strength blends from its own. */
+export function transferPresetState(pastedEdit, edit) {
+    const { params, presetId, filterStrength, presetBlend } = pastedEdit;
+    if (!presetBlend) {
+        return DEFAULT_PRESET_STATE;
+    }
+    const { target, manualPaths } = getActiveBlend(pastedEdit);
+    const base = mergeParams(params, pickParams(getActiveBlend(edit).base, listParamPaths(target)));
+    return { presetId, filterStrength, presetBlend: { base, target, manualPaths } };
 }

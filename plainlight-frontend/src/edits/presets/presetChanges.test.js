@@ -30,6 +30,47 @@ test('a manual change made after the preset survives a strength change', () => {
     expect(applyStrength(adjusted, 50).params).toMatchObject({ temperature: 10, contrast: -5 });
 });
 
+describe('a slider that was moved after a preset', () => {
+    const BRIGHT_PRESET = { id: 'bright', params: { exposure: 0.1, contrast: 8 } };
+    const adjusted = mergeEdit(applyPreset(DEFAULT_EDIT, WARM_PRESET), {
+        params: { exposure: 1.5, contrast: 0, saturation: 10 },
+    });
+
+    test('stays under the next preset, although the first did not set it', () => {
+        expect(applyPreset(adjusted, BRIGHT_PRESET).params.exposure).toBe(1.5);
+    });
+
+    test('stays under a third preset, even at its default', () => {
+        expect(applyPreset(applyPreset(adjusted, FADED_PRESET), BRIGHT_PRESET).params.contrast).toBe(0);
+    });
+
+    test('gives way to black and white, and returns after it', () => {
+        const monochrome = applyPreset(adjusted, { id: 'mono', params: { saturation: -100 } });
+        expect(monochrome.params.saturation).toBe(-100);
+        expect(applyPreset(monochrome, FADED_PRESET).params.saturation).toBe(10);
+    });
+});
+
+describe('a grading wheel whose saturation was raised after the preset', () => {
+    const tealPreset = { id: 'teal', params: { grading: { shadows: { hue: 190, sat: 34 } } } };
+    const adjusted = mergeEdit(applyPreset(DEFAULT_EDIT, tealPreset), {
+        params: { grading: { shadows: { sat: 50 } } },
+    });
+
+    test('keeps its hue at a lower strength', () => {
+        expect(applyStrength(adjusted, 50).params.grading.shadows).toEqual({ hue: 190, sat: 50 });
+    });
+
+    test('keeps its hue when the preset is removed', () => {
+        expect(applyPreset(adjusted, NO_PRESET).params.grading.shadows).toEqual({ hue: 190, sat: 50 });
+    });
+});
+
+test('choosing the applied preset again keeps its strength', () => {
+    const edit = applyStrength(applyPreset(BASE_EDIT, WARM_PRESET), 40);
+    expect(applyPreset(edit, WARM_PRESET)).toEqual(edit);
+});
+
 test('removing a preset restores the base Params after any strengths', () => {
     const strengthsArbitrary = fc.array(fc.integer({ min: 0, max: 100 }), { maxLength: 4 });
     fc.assert(

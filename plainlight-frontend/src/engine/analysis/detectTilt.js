@@ -1,9 +1,9 @@
 import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
 import round from 'lodash/round';
+import { DEFAULT_EDIT } from '../../edits/edit';
 import { yieldToEventLoop } from '../../utilities/abort';
 import { computeLuma } from './luma';
-import { NEUTRAL_EDIT } from './renderSample';
 import { findEdgePoints } from './tilt/findEdgePoints';
 import { findLines } from './tilt/findLines';
 import { scoreRotations } from './tilt/scoreRotations';
@@ -37,7 +37,7 @@ function selectRotation(candidates) {
 
 /** Returns the `rotationDeg` that levels the unflipped photo, or null where its lines are too short or disagree. */
 export async function detectTilt(engine, source) {
-    const { pixels, width, height } = engine.renderPixels(source, NEUTRAL_EDIT, { longEdge: SAMPLE_LONG_EDGE });
+    const { pixels, width, height } = engine.renderPixels(source, DEFAULT_EDIT, { longEdge: SAMPLE_LONG_EDGE });
     const luma = computeLuma(pixels);
     const horizontalAxis = { alongSize: width, alongStride: 1, acrossSize: height, acrossStride: width };
     const verticalAxis = { alongSize: height, alongStride: width, acrossSize: width, acrossStride: 1 };

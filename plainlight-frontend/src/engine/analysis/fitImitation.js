@@ -1,11 +1,12 @@
 import { diffParams, mergeParams } from 'plainlight-params';
+import { DEFAULT_EDIT } from '../../edits/edit';
 import { mapProgress } from '../../utilities/progress';
 import { fitLeastSquares } from './fitLeastSquares';
 import { createObjective } from './imitation/createObjective';
 import { isMonochromeSample } from './imitation/isMonochromeSample';
 import { buildFinalParams, buildLookParams, defineLookVariables } from './imitation/lookModel';
 import { measurePalette, measurePaletteDistance } from './imitation/palette';
-import { NEUTRAL_EDIT, renderSample } from './renderSample';
+import { renderSample } from './renderSample';
 
 const SAMPLE_LONG_EDGE = 56;
 const COARSE_PHASE = { stepCount: 3, progressRange: [0, 0.25] };
@@ -69,7 +70,7 @@ async function fitLook({ renderLook, variables, referenceSample, signal, onProgr
  * move the photo away from the reference.
  */
 export async function fitImitation(engine, { source, reference, edit, initialPlan = {}, signal, onProgress }) {
-    const referenceSample = renderSample(engine, reference, NEUTRAL_EDIT, { longEdge: SAMPLE_LONG_EDGE });
+    const referenceSample = renderSample(engine, reference, DEFAULT_EDIT, { longEdge: SAMPLE_LONG_EDGE });
     const referencePalette = measurePalette(referenceSample);
     const variables = defineLookVariables({ isMonochrome: isMonochromeSample(referenceSample) });
     const neutralLook = variables.map(({ initialValue }) => initialValue);

@@ -1,7 +1,7 @@
 // Skia cannot do this conversion on a phone, where raster and offscreen surfaces have no sRGB color space.
 import clamp from 'lodash/clamp';
 import { inverse, Matrix } from 'ml-matrix';
-import { createScaleMatrix } from '../geometry';
+import { createScaleMatrix } from '../../utilities/matrices';
 import { PASS_HEADER } from '../gpu/passes';
 import { createImageFromPixels, getImageSize } from '../gpu/rasterImages';
 import { SHADER_LIBRARY } from '../shaderLibrary';

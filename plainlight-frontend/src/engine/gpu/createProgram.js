@@ -1,4 +1,4 @@
-import { invertMatrix } from '../geometry';
+import { invertMatrix } from '../../utilities/matrices';
 import { FilterMode, MipmapMode, TileMode } from './skiaEnums';
 
 const CHILD_DECLARATION = /uniform shader (\w+);/g;
@@ -9,7 +9,7 @@ function createImageShader(Skia, { image, filter = 'linear', matrix }) {
         return image.makeShaderCubic(TileMode.Clamp, TileMode.Clamp, CATMULL_ROM.b, CATMULL_ROM.c);
     }
     const filterMode = filter === 'linear' ? FilterMode.Linear : FilterMode.Nearest;
-    const localMatrix = matrix && Skia.Matrix([...invertMatrix(matrix), 0, 0, 1]);
+    const localMatrix = matrix && Skia.Matrix(invertMatrix(matrix));
     const shader = image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None, localMatrix);
     localMatrix?.dispose();
     return shader;

@@ -1,4 +1,4 @@
-import { getLongEdge } from '../geometry';
+import { getLongEdge } from '../../utilities/sizes';
 import { createUprightMapping } from '../orientation';
 import { PASS_HEADER } from './passes';
 import { getImageSize } from './rasterImages';

@@ -5,7 +5,7 @@
 import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
 import range from 'lodash/range';
-import { transformPoint } from '../geometry';
+import { transformPoint } from '../../utilities/matrices';
 import { MAX_TILE_EDGE } from './createGpu';
 import { copyImageRect, createRasterTarget } from './rasterImages';
 
@@ -71,7 +71,7 @@ export function bindImage(pass, subset) {
         ...mapValues(pass.taps, (offset) => ({
             image,
             filter: 'nearest',
-            matrix: [a, b, tx - x + offset.x, c, d, ty - y + offset.y],
+            matrix: [a, b, tx - x + offset.x, c, d, ty - y + offset.y, 0, 0, 1],
         })),
         nearestImage: { image, filter: 'nearest' },
         linearImage: { image, filter: 'linear' },

@@ -1,5 +1,5 @@
+import { getLongEdge } from '../../utilities/sizes';
 import { loadMap } from '../createSource';
-import { getLongEdge } from '../geometry';
 import { createReductionPass } from '../gpu/createReductionPass';
 import { renderPassImage } from '../gpu/passes';
 

@@ -1,5 +1,5 @@
+import { limitSize } from '../../utilities/sizes';
 import { loadMap } from '../createSource';
-import { limitSize } from '../geometry';
 import { createReductionPass } from '../gpu/createReductionPass';
 import { renderPassPixels } from '../gpu/passes';
 import { createImageFromPixels } from '../gpu/rasterImages';

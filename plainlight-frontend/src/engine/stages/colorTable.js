@@ -1,7 +1,7 @@
 // Stands for the per-color stages in a large export: they run once over a 3D table, and each pixel reads it twice.
+import { createScaleMatrix } from '../../utilities/matrices';
 import { composeShader } from '../composeShader';
 import { getLatestImage } from '../createSource';
-import { createScaleMatrix } from '../geometry';
 import { renderPassImage } from '../gpu/passes';
 import { runSteps } from '../gpu/steps';
 

@@ -1,6 +1,6 @@
 import { selectWorkingColorSpace } from '../../engine/color/colorProfiles';
-import { getLongEdge } from '../../engine/geometry';
 import { isAbortError } from '../../utilities/abort';
+import { getLongEdge } from '../../utilities/sizes';
 import { UserError } from '../../utilities/UserError';
 import { createUndecodableError } from '../metadata/fileErrors';
 import { inspectPhoto } from '../metadata/inspectPhoto';

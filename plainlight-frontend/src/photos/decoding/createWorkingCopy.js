@@ -1,6 +1,6 @@
 import { isSameProfile, selectWorkingColorSpace, WORKING_PROFILES } from '../../engine/color/colorProfiles';
-import { getLongEdge } from '../../engine/geometry';
 import { isAbortError } from '../../utilities/abort';
+import { getLongEdge } from '../../utilities/sizes';
 import { readHeader } from '../metadata/readHeader';
 import { stripMetadata } from '../metadata/writeMetadata';
 import { createPreviewInput } from './codecInput';

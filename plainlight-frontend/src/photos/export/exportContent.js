@@ -2,8 +2,9 @@
 import compact from 'lodash/compact';
 import { getInitialEdit } from '../../edits/edit';
 import { getCurrentEdit } from '../../edits/editStack';
+import { getOutputSize } from '../../edits/geometry';
 import { planFrame, scalePlan } from '../../engine/frames/planFrame';
-import { getLongEdge, getOutputSize, limitSize } from '../../engine/geometry';
+import { getLongEdge, limitSize } from '../../utilities/sizes';
 import {
     formatAperture,
     formatCameraName,

@@ -1,6 +1,7 @@
+import { getOutputSize } from '../../edits/geometry';
 import { composeFrame } from '../../engine/frames/composeFrame';
-import { getLongEdge, getOutputSize } from '../../engine/geometry';
 import { mapProgress } from '../../utilities/progress';
+import { getLongEdge } from '../../utilities/sizes';
 import { renderFromOriginal } from './renderFromOriginal';
 
 const PROGRESS = { rendered: 0.65, composed: 0.75 };

@@ -1,7 +1,8 @@
 import keyBy from 'lodash/keyBy';
 import PQueue from 'p-queue';
 import { deleteDraftRecord, listDraftRecords, writeDraftRecord } from '../../database/draftRecords';
-import { parseEditStack, readEditStack, writeEditStack } from '../storage/editStackFiles';
+import { parseEditStack } from '../../edits/parseEditStack';
+import { readEditStack, writeEditStack } from '../storage/editStackFiles';
 import { needsRatioCrop } from './aspectRatio';
 
 /** Saved edit stacks, and drafts: the Editor's unsaved work, kept in case the app closes. */

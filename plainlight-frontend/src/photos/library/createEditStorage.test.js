@@ -43,6 +43,13 @@ test('repeated saves do not accumulate files', async () => {
     expect(device.contents.size).toBe(fileCount);
 });
 
+test('clean-up keeps a file that an edit may refer to', async () => {
+    const path = `photos/${photo.id}/look.cube`;
+    await device.files.writeText(path, 'LUT_3D_SIZE 2');
+    await saveExposure(library, photo, 1);
+    expect(await device.files.exists(path)).toBe(true);
+});
+
 test('a damaged stack gives way to the previous revision', async () => {
     await saveExposure(library, photo, 1);
     const { editPaths } = await saveExposure(library, photo, 2);

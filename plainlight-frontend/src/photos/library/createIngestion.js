@@ -1,7 +1,7 @@
 import { format as formatDate } from 'date-fns/format';
 import PQueue from 'p-queue';
-import { getLongEdge } from '../../engine/geometry';
 import { createId } from '../../utilities/createId';
+import { getLongEdge } from '../../utilities/sizes';
 import { UserError } from '../../utilities/UserError';
 import { findContainer } from '../metadata/containers/findContainer';
 import { inspectPhoto } from '../metadata/inspectPhoto';

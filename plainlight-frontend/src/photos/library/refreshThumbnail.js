@@ -1,5 +1,5 @@
 import { getCurrentEdit } from '../../edits/editStack';
-import { getOutputSize } from '../../engine/geometry';
+import { getOutputSize } from '../../edits/geometry';
 import { readEditStack } from '../storage/editStackFiles';
 import { createRevisionPath, removeUnreferencedFiles } from '../storage/photoFiles';
 

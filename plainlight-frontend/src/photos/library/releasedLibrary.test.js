@@ -82,6 +82,22 @@ describe('a library that release 1.0 stored', () => {
         });
     });
 
+    test.each([
+        ['edited', 1],
+        ['editedDng', 1],
+        ['reset', 2],
+        ['favorite', 2],
+    ])('gives its %s photo rendering version %d', async (name, expected) => {
+        expect((await loadStack(name)).renderingVersion).toBe(expected);
+    });
+
+    test('returns to rendering version 1 when its Reset is undone', async () => {
+        expect(moveCursor(await loadStack('reset'), 1)).toMatchObject({
+            renderingVersion: 1,
+            params: { exposure: -1 },
+        });
+    });
+
     test('undoes its steps back to the original', async () => {
         expect(moveCursor(await loadStack('edited'), 0)).toMatchObject({
             params: DEFAULT_PARAMS,

@@ -4,6 +4,9 @@ import { UserError } from '../../utilities/UserError';
 
 export const PHOTOS_DIRECTORY = 'photos';
 
+// The files of which the record names the current one. Any other file stays, because an edit may refer to it.
+const REPLACEABLE_FILE_PATTERN = /\/(original|edit-|working-|thumbnail-|partial\.tmp)[^/]*$/;
+
 export const getPhotoDirectory = (photoId) => `${PHOTOS_DIRECTORY}/${photoId}`;
 export const getOriginalPath = (photoId, format) =>
     `${getPhotoDirectory(photoId)}/original.${PHOTO_FORMATS[format].extension}`;
@@ -36,15 +39,9 @@ export async function listPhotoFiles(files, photoId, prefix = '') {
 
 /** Removes superseded revisions and the leftovers of interrupted writes. `photo` must be the committed record. */
 export async function removeUnreferencedFiles(files, photo) {
-    const referencedPaths = [
-        getInitialRecordPath(photo.id),
-        photo.fileUri,
-        photo.workingCopyPath,
-        photo.thumbnailPath,
-        ...photo.editPaths,
-    ];
+    const referencedPaths = [photo.fileUri, photo.workingCopyPath, photo.thumbnailPath, ...photo.editPaths];
     for (const path of await listPhotoFiles(files, photo.id)) {
-        if (!referencedPaths.includes(path)) {
+        if (REPLACEABLE_FILE_PATTERN.test(path) && !referencedPaths.includes(path)) {
             await files.remove(path);
         }
     }

@@ -1,13 +1,13 @@
-import { DEFAULT_PARAMS } from 'plainlight-params';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getTilt, moveCrop } from '../../../edits/crop/cropGeometry';
 import { resizeCrop } from '../../../edits/crop/resizeCrop';
-import { DEFAULT_GEOMETRY, mergeEdit } from '../../../edits/edit';
-import { fitSize, getFrameSize } from '../../../engine/geometry';
+import { DEFAULT_GEOMETRY, getComparisonEdit, mergeEdit } from '../../../edits/edit';
+import { getFrameSize } from '../../../edits/geometry';
 import { sharedStyles } from '../../../styles/theme';
+import { fitSize } from '../../../utilities/sizes';
 import PhotoCanvas from '../../PhotoCanvas';
 import { useEditGesture } from '../useEditGesture';
 import { useEditor } from '../useEditor';
@@ -30,13 +30,13 @@ export default function CropPreview({ size, isAspectLocked, isComparing }) {
 
     const uncroppedEdit = useMemo(
         () =>
-            mergeEdit(edit, {
+            mergeEdit(isComparing ? getComparisonEdit(edit, photo) : edit, {
                 cropRect: DEFAULT_GEOMETRY.cropRect,
                 rotationDeg: Math.round(edit.rotationDeg - getTilt(edit)),
                 // The vignette follows the crop, so it would be misplaced on the whole photo.
-                params: isComparing ? DEFAULT_PARAMS : { vignette: 0 },
+                params: { vignette: 0 },
             }),
-        [edit, isComparing],
+        [edit, isComparing, photo],
     );
     const tiltDeg = useLiveSharedValue(getTilt);
     const tiltStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${tiltDeg.get().toFixed(3)}deg` }] }));

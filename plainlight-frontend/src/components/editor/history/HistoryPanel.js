@@ -1,7 +1,7 @@
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { getInitialEdit, isSameRendering } from '../../../edits/edit';
+import { isEdited } from '../../../edits/edit';
 import { moveCursor } from '../../../edits/editStack';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { selectStack } from '../../../store/editorSlice';
@@ -17,7 +17,7 @@ export default function HistoryPanel({ onClose }) {
     useBackButton(onClose);
 
     // A full stack drops its oldest steps, after which undo no longer reaches the original.
-    const startsAtOriginal = isSameRendering(moveCursor(stack, 0), getInitialEdit(photo));
+    const startsAtOriginal = !isEdited(moveCursor(stack, 0), photo);
     const entries = [
         { title: startsAtOriginal ? 'Original' : 'Earlier edits', detail: '' },
         ...stack.steps.map(describeStep),

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { getInitialEdit } from '../../../edits/edit';
 import { getCurrentEdit } from '../../../edits/editStack';
-import { getOutputSize } from '../../../engine/geometry';
+import { getOutputSize } from '../../../edits/geometry';
 import { useAsyncValue } from '../../../hooks/useAsyncValue';
 import { useWorkingSource } from '../../../hooks/usePhotoSource';
 import { useServices } from '../../../hooks/useServices';

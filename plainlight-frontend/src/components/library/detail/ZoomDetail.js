@@ -1,5 +1,5 @@
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import { getOutputSize } from '../../../engine/geometry';
+import { getOutputSize } from '../../../edits/geometry';
 import { useFullSource } from '../../../hooks/usePhotoSource';
 import PhotoCanvas from '../../PhotoCanvas';
 import { getZoomViewport } from '../../zoom/getZoomViewport';

@@ -1,0 +1,47 @@
+import { sanitizeMasks } from 'plainlight-params';
+import { DEFAULT_EDIT, getComparisonEdit, getInitialEdit, isEdited, listEditedGroups, mergeEdit } from './edit';
+
+const PHOTO = { width: 400, height: 300 };
+const RAW_SHOT = {
+    ...PHOTO,
+    asShotWhiteBalance: { kelvin: 5000, tint: 0 },
+    initialCropRect: { x: 0.125, y: 0, w: 0.75, h: 1 },
+};
+const MASKS = sanitizeMasks([{ params: { exposure: -1 }, components: [{ type: 'sky' }] }]);
+
+describe.each([
+    ['light', { params: { exposure: 1 } }],
+    ['masks', { masks: MASKS }],
+    ['crop', { perspective: { vertical: -20, horizontal: 0, focal35Mm: 28 } }],
+])('a change in the %s group', (group, changes) => {
+    const edit = mergeEdit(DEFAULT_EDIT, changes);
+
+    test('makes the photo edited', () => {
+        expect(isEdited(edit, PHOTO)).toBe(true);
+    });
+
+    test('marks only that group', () => {
+        expect(listEditedGroups(edit, PHOTO)).toEqual([group]);
+    });
+});
+
+test("a tool's own state does not make the photo edited", () => {
+    expect(isEdited({ ...DEFAULT_EDIT, presetId: 'amber', filterStrength: 0 }, PHOTO)).toBe(false);
+});
+
+test("a RAW shot's initial crop and sharpening are not an edit", () => {
+    const edit = getInitialEdit(RAW_SHOT);
+    expect(edit).toMatchObject({ params: { sharpen: 40 }, cropRect: RAW_SHOT.initialCropRect });
+    expect(listEditedGroups(edit, RAW_SHOT)).toEqual([]);
+});
+
+test('an earlier rendering version alone is not an edit', () => {
+    expect(isEdited({ ...DEFAULT_EDIT, cropRect: RAW_SHOT.initialCropRect, renderingVersion: 1 }, RAW_SHOT)).toBe(
+        false,
+    );
+});
+
+test('Compare keeps the geometry and no adjustment', () => {
+    const edit = mergeEdit(DEFAULT_EDIT, { params: { exposure: 1 }, masks: MASKS, rotationDeg: 90 });
+    expect(getComparisonEdit(edit, PHOTO)).toEqual({ ...DEFAULT_EDIT, rotationDeg: 90 });
+});
