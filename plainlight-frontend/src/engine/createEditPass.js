@@ -1,20 +1,132 @@
+import { DEFAULT_EDIT } from '../edits/edit';
+import { getOutputSize, getOutputToSourceMatrix } from '../edits/geometry';
 import { chainMatrices, createScaleMatrix } from '../utilities/matrices';
-import { createEditShading } from './createEditShading';
-import { getImageSize } from './gpu/rasterImages';
-import { scaleProgress } from './gpu/steps';
+import { getLongEdge } from '../utilities/sizes';
+import { composeShader, getSwitchName, makeSwitchable } from './composeShader';
+import { transposeMatrix } from './gpu/passes';
 import { loadReducedImage } from './maps/reducedImage';
 import { getUprightToStoredMatrix } from './orientation';
+import { COLOR_STAGES, PIPELINE } from './pipeline';
+import { RENDERINGS } from './renderings';
+import { createColorTableStage } from './stages/colorTable';
+import { areaSampling, selectExportSampling } from './stages/sampling';
 
-/** Returns the pass that renders `edit` of `source`. It takes the options of `createEditShading`. */
+// The sampling filters cover this many image pixels per output pixel. A smaller output reads a reduced image.
+const MAX_SAMPLING_RATIO = 3;
+// No stage reads farther than this from its point, in output pixels.
+const MAX_READ_RADIUS = 12;
+// Far above any encoded value of sensor data, which the detail stages must not clip.
+const MAX_SENSOR_VALUE = 100;
+
+/** Returns what the stages' `isActive`, `getInputs` and `loadInputs` receive. It includes every render option. */
+function createStageContext(gpu, source, edit, options) {
+    const { size, analysisSource = source, colorSpace = 'srgb' } = options;
+    const sourcePixelsPerPixel = getLongEdge(getOutputSize(source, edit)) / getLongEdge(size);
+    const reduction = 2 ** Math.max(0, Math.ceil(Math.log2(sourcePixelsPerPixel / MAX_SAMPLING_RATIO)));
+    const originalLongEdge = Math.max(source.fullWidth, source.fullHeight);
+    const isMasked = (path) => edit.masks.some((mask) => !mask.hidden && mask.params[path]);
+    return {
+        ...options,
+        gpu,
+        edit,
+        params: edit.params,
+        rendering: RENDERINGS[edit.renderingVersion],
+        source,
+        analysisSource,
+        colorSpace,
+        isMasked,
+        isAdjusted: (path) => edit.params[path] !== 0 || isMasked(path),
+        createUneditedPass: (longEdge) => createUneditedPass(gpu, analysisSource, longEdge),
+        imageLongEdge: Math.round(getLongEdge(source) / reduction),
+        imagePixelsPerPixel: sourcePixelsPerPixel / reduction,
+        originalPixelsPerPixel: (sourcePixelsPerPixel * originalLongEdge) / getLongEdge(source),
+        // From output pixels to fractions of the upright photo.
+        photoMatrix: chainMatrices(
+            createScaleMatrix(1 / size.width, 1 / size.height),
+            getOutputToSourceMatrix(source, edit),
+        ),
+    };
+}
+
+function resolvePipeline(context) {
+    const entries = context.pipeline ?? PIPELINE;
+    return entries.map((entry) => (typeof entry === 'function' ? entry(context) : entry)).filter(Boolean);
+}
+
+// A stage that a mask varies is no function of the color alone, so the table starts after the last such stage.
+function bakeColorStages(stages, { isMasked }) {
+    const colorStages = stages.filter((stage) => COLOR_STAGES.includes(stage));
+    const bakedStages = colorStages.slice(colorStages.findLastIndex((stage) => isMasked(stage.name)) + 1);
+    if (!bakedStages.some((stage) => stage.isSlowerThanTable)) {
+        return stages;
+    }
+    const startIndex = stages.indexOf(bakedStages[0]);
+    return [
+        ...stages.slice(0, startIndex),
+        createColorTableStage(bakedStages),
+        ...stages.slice(startIndex + bakedStages.length),
+    ];
+}
+
+function* collectInputs(stages, context) {
+    const inputs = {
+        photoMatrix: transposeMatrix(context.photoMatrix),
+        outputSize: [context.size.width, context.size.height],
+        maxSourceValue: context.source.sensor ? MAX_SENSOR_VALUE : 1,
+    };
+    for (const stage of stages) {
+        Object.assign(inputs, stage.getInputs?.(context), stage.loadInputs && (yield* stage.loadInputs(context)));
+        inputs[getSwitchName(stage)] = 1;
+    }
+    return inputs;
+}
+
+function* createShading(context) {
+    const pipeline = resolvePipeline(context);
+    const activeStages = pipeline.filter((stage) => stage.isActive(context));
+    if (context.variant === 'switchable') {
+        return {
+            sksl: composeShader({ sampling: areaSampling, stages: pipeline.map(makeSwitchable), pipeline }),
+            inputs: yield* collectInputs([areaSampling, ...activeStages], context),
+        };
+    }
+    const sampling = selectExportSampling(context);
+    const stages = context.variant === 'baked' ? bakeColorStages(activeStages, context) : activeStages;
+    return {
+        sksl: composeShader({ sampling, stages, pipeline }),
+        inputs: yield* collectInputs([sampling, ...stages], context),
+    };
+}
+
+/**
+ * Returns the pass that renders `edit` of `source` at `options.size`. The maps come from `options.analysisSource`,
+ * which is the same photo at any size. `options.variant` selects the program:
+ * - 'switchable' skips stages by uniform branches, so no slider waits for the compiler.
+ * - 'specialized' holds only the active stages.
+ * - 'baked' also replaces the per-color stages by a table where that is faster.
+ */
 export function* createEditPass(gpu, source, edit, options) {
-    const shadingSteps = createEditShading(gpu, source, edit, options);
-    const { imageLongEdge, photoMatrix, ...shading } = yield* scaleProgress(shadingSteps, 0, 0.5);
-    const image = yield* scaleProgress(loadReducedImage(gpu, source, imageLongEdge), 0.5, 1);
-    const { width, height } = getImageSize(image);
+    const context = createStageContext(gpu, source, edit, options);
+    const shading = yield* createShading(context);
+    const image = yield* loadReducedImage(gpu, source, context.imageLongEdge, options.onProgress);
     const matrix = chainMatrices(
-        photoMatrix,
+        context.photoMatrix,
         getUprightToStoredMatrix(source.orientation),
-        createScaleMatrix(width, height),
+        createScaleMatrix(image.width(), image.height()),
     );
-    return { ...options.size, ...shading, image, matrix };
+    const margin = MAX_READ_RADIUS * Math.max(1, context.imagePixelsPerPixel);
+    return { ...options.size, ...shading, image, matrix, margin };
+}
+
+/** Returns the pass that renders the upright, unedited photo in its own color space, as `sourceColor` holds it. */
+export function createUneditedPass(gpu, source, longEdge) {
+    const size = getOutputSize(source, DEFAULT_EDIT, longEdge);
+    return createEditPass(gpu, source, DEFAULT_EDIT, { size, variant: 'switchable', colorSpace: source.colorSpace });
+}
+
+/** Builds the maps of `source` that a render of `edit` reads. */
+export function* loadEditMaps(gpu, source, edit) {
+    const context = createStageContext(gpu, source, edit, { size: getOutputSize(source, edit) });
+    const activeStages = resolvePipeline(context).filter((stage) => stage.isActive(context));
+    yield* collectInputs(activeStages, context);
 }

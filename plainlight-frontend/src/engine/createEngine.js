@@ -1,20 +1,19 @@
 import { getOutputSize } from '../edits/geometry';
 import { throwIfAborted } from '../utilities/abort';
-import { createScaleMatrix } from '../utilities/matrices';
 import { estimateCodecProgress, mapProgress } from '../utilities/progress';
-import { createEditPass } from './createEditPass';
-import { createEditShading } from './createEditShading';
+import { createEditPass, loadEditMaps } from './createEditPass';
 import { createJobQueue } from './createJobQueue';
 import { createSource } from './createSource';
 import { createGpu } from './gpu/createGpu';
 import { createGpuMonitor } from './gpu/createGpuMonitor';
 import { renderPassImage, renderPassPixels, renderTiles } from './gpu/passes';
 import { getImageSize } from './gpu/rasterImages';
-import { runSteps, runStepsAsync, scaleProgress } from './gpu/steps';
-import { PIPELINE } from './pipeline';
+import { runSteps, runStepsAsync } from './gpu/steps';
+import { loadSceneMap } from './maps/sceneMap';
+import { loadTextureMap } from './maps/textureMap';
 import { createPreviewPass, recordPreview } from './preview';
 
-// Below these sizes, compiling a program for one edit, or rendering its color table, takes longer than it saves.
+// Below these sizes, compiling a program for an edit's stages, or rendering its color table, takes longer than it saves.
 const MIN_PIXEL_COUNTS = { specialized: 300_000, baked: 2_000_000 };
 const PROGRESS = { analyzed: 0.1, rendered: 0.6 };
 
@@ -23,11 +22,6 @@ function selectVariant({ width, height }) {
         return 'baked';
     }
     return width * height >= MIN_PIXEL_COUNTS.specialized ? 'specialized' : 'switchable';
-}
-
-function getPassOptions(source, edit, options) {
-    const size = getOutputSize(source, edit, options.longEdge);
-    return { ...options, size, variant: selectVariant(size) };
 }
 
 /** Builds the renderer of previews, thumbnails and exports. docs/engine.md describes its interface. */
@@ -41,19 +35,22 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
     }
 
     function createOutputPass(source, edit, options) {
-        const steps = createEditPass(gpu, source, edit, getPassOptions(source, edit, options));
-        return runGpuSteps(scaleProgress(steps, 0, PROGRESS.analyzed), options);
+        const size = getOutputSize(source, edit, options.longEdge);
+        const onProgress = mapProgress(options.onProgress, 0, PROGRESS.analyzed);
+        const passOptions = { ...options, size, variant: selectVariant(size), onProgress };
+        return runGpuSteps(createEditPass(gpu, source, edit, passOptions), options);
     }
 
-    function renderPixels(source, edit, { longEdge } = {}) {
-        const size = getOutputSize(source, edit, longEdge);
-        const pass = runSteps(createEditPass(gpu, source, edit, { size, variant: 'switchable' }));
+    function renderPixels(source, edit, options = {}) {
+        const size = getOutputSize(source, edit, options.longEdge);
+        const pass = runSteps(createEditPass(gpu, source, edit, { ...options, size, variant: 'switchable' }));
         return runSteps(renderPassPixels(gpu, pass));
     }
 
     async function renderImage(source, edit, options = {}) {
         const pass = await createOutputPass(source, edit, options);
-        const image = await runGpuSteps(scaleProgress(renderPassImage(gpu, pass), PROGRESS.analyzed, 1), options);
+        const reportProgress = mapProgress(options.onProgress, PROGRESS.analyzed, 1);
+        const image = await runGpuSteps(renderPassImage(gpu, pass, reportProgress), options);
         options.onProgress?.(1);
         return image;
     }
@@ -68,8 +65,8 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
         const size = { width: pass.width, height: pass.height };
         const target = imageEncoder.createTarget(size);
         try {
-            const steps = renderTiles(gpu, pass, target.writeTile);
-            await runGpuSteps(scaleProgress(steps, PROGRESS.analyzed, PROGRESS.rendered), options);
+            const reportProgress = mapProgress(options.onProgress, PROGRESS.analyzed, PROGRESS.rendered);
+            await runGpuSteps(renderTiles(gpu, pass, target.writeTile, reportProgress), options);
             releaseSource?.();
             const bytes = await estimateCodecProgress(
                 target.encode({ format, quality }),
@@ -84,16 +81,9 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
         }
     }
 
-    /**
-     * Does the work of rendering the original that needs only `analysisSource`, a smaller source of the same photo:
-     * it builds the maps and the color table, and has the GPU compile the program by drawing one pixel with it.
-     */
-    async function prepareRender(analysisSource, edit, options) {
-        const source = { ...analysisSource, width: analysisSource.fullWidth, height: analysisSource.fullHeight };
-        const passOptions = { ...getPassOptions(source, edit, options), analysisSource };
-        const shading = await runGpuSteps(createEditShading(gpu, source, edit, passOptions), options);
-        const pass = { ...shading, image: analysisSource.image, matrix: createScaleMatrix(1, 1), width: 1, height: 1 };
-        await runGpuSteps(renderPassPixels(gpu, pass), options);
+    /** Builds the maps that a render of `edit` reads from `analysisSource`, which needs no pixel of the original. */
+    function prepareRender(analysisSource, edit, { signal } = {}) {
+        return runGpuSteps(loadEditMaps(gpu, analysisSource, edit), { signal });
     }
 
     /** Builds the maps that `recordPreview` reads for the same arguments, letting the event loop run meanwhile. */
@@ -101,10 +91,11 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
         await runGpuSteps(createPreviewPass(gpu, source, edit, options), options);
     }
 
-    /** Builds every map of `source` ahead of its first use, so that no slider frame has to. */
+    /** Builds the maps that sliders read ahead of their first use, so that no slider frame has to. */
     function prepareSource(source) {
         if (!source.isDisposed && gpuAccess.isAvailable()) {
-            PIPELINE.filter((stage) => stage.loadMap).forEach((stage) => runSteps(stage.loadMap(gpu, source)));
+            runSteps(loadSceneMap(gpu, source));
+            runSteps(loadTextureMap(gpu, source));
         }
     }
 

@@ -6,8 +6,12 @@ import { getUprightSize } from './orientation';
  * Wraps a decoded photo and takes ownership of `image`, a raster SkImage that Skia treats as sRGB while its values
  * are in `colorSpace`, and that the EXIF `orientation` makes upright. All sizes of a source are upright. `fullWidth`
  * and `fullHeight` are the size of the original, which may be larger.
+ *
+ * With `sensor`, `image` holds sensor data: camera RGB, balanced as shot, in the sRGB transfer function.
+ * `sensor.exposureStops` is its baseline exposure, and `sensor.getColorMatrix({temperature, tint})` returns the
+ * column-major matrix from its linear values to those of `colorSpace`.
  */
-export function createSource({ image, orientation = 1, colorSpace = 'srgb', fullWidth, fullHeight }) {
+export function createSource({ image, orientation = 1, colorSpace = 'srgb', fullWidth, fullHeight, sensor }) {
     const { width, height } = getUprightSize(getImageSize(image), orientation);
     const source = {
         image,
@@ -15,6 +19,7 @@ export function createSource({ image, orientation = 1, colorSpace = 'srgb', full
         width,
         height,
         colorSpace,
+        sensor,
         fullWidth: fullWidth ?? width,
         fullHeight: fullHeight ?? height,
         maps: new Map(),

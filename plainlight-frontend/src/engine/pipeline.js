@@ -1,36 +1,37 @@
+import { amountLimits, amounts } from './stages/amounts';
 import { blacks } from './stages/blacks';
 import { clarity } from './stages/clarity';
-import { clippingOverlay } from './stages/clippingOverlay';
 import { contrast } from './stages/contrast';
 import { curves } from './stages/curves';
 import { dehaze } from './stages/dehaze';
-import { dither } from './stages/dither';
 import { exposure } from './stages/exposure';
-import { gain } from './stages/gain';
 import { grading } from './stages/grading';
 import { grain } from './stages/grain';
-import { gridLookup, rightGridLookup } from './stages/gridLookup';
+import { gridLookup, rightGridLookup, toneBase } from './stages/gridLookup';
 import { highlights } from './stages/highlights';
 import { hsl } from './stages/hsl';
 import { neighbors } from './stages/neighbors';
 import { coarseNoiseReduction, noiseReduction } from './stages/noiseReduction';
-import { outputColorSpace } from './stages/outputColorSpace';
+import { clippingOverlay, dither, outputColorSpace } from './stages/output';
 import { saturation } from './stages/saturation';
+import { displayTransform, inverseShoulder, sensorLight, sensorSourceColor } from './stages/sceneLight';
 import { shadows } from './stages/shadows';
 import { sharpen } from './stages/sharpen';
 import { texture } from './stages/texture';
-import { toneBase } from './stages/toneBase';
 import { vibrance } from './stages/vibrance';
-import { vignette } from './stages/vignette';
+import { vignette, vignetteOverlay } from './stages/vignette';
 import { whiteBalance } from './stages/whiteBalance';
 import { whites } from './stages/whites';
 
 /** The stages that depend only on a pixel's color. HSL precedes saturation, so that it mixes a monochrome photo. */
 export const COLOR_STAGES = [whites, blacks, contrast, hsl, vibrance, saturation, curves, grading];
 
-/** The stages that follow sampling, in order. docs/engine.md describes the fields of a stage. */
-export const PIPELINE = [
-    // Restoration and detail.
+export const EDIT_STAGES = [
+    // The amount of each slider at this pixel.
+    sensorSourceColor,
+    amounts,
+    amountLimits,
+    // Restoration and local contrast compare the pixel with its neighbors and the maps, so they take the source's values.
     neighbors,
     noiseReduction,
     coarseNoiseReduction,
@@ -41,17 +42,26 @@ export const PIPELINE = [
     texture,
     clarity,
     dehaze,
-    // Light. The vignette precedes the curves, so matte blacks stay matte in the corners.
+    // Into scene light.
+    inverseShoulder,
+    sensorLight,
+    // Light, unclamped.
     whiteBalance,
     exposure,
     highlights,
     shadows,
-    gain,
     vignette,
+    // To the display.
+    displayTransform,
+    // Look. The vignette precedes the curves, so matte blacks stay matte in the corners.
+    vignetteOverlay,
     ...COLOR_STAGES,
-    // Output.
-    grain,
-    outputColorSpace,
-    dither,
-    clippingOverlay,
 ];
+
+export const OUTPUT_STAGES = [grain, outputColorSpace, dither, clippingOverlay];
+
+/**
+ * The stages that follow sampling, in order. An entry may also be a function from the stage context to a stage or
+ * null. docs/engine.md describes the fields of a stage.
+ */
+export const PIPELINE = [...EDIT_STAGES, ...OUTPUT_STAGES];

@@ -1,16 +1,32 @@
 export const LUMA_WEIGHTS = [0.2126, 0.7152, 0.0722];
 /** The exponent of the pure power law that is closest to the sRGB transfer function. */
 export const APPROXIMATE_GAMMA = 2.2;
+/** Above its linear toe, the sRGB transfer function is a power law with this exponent and offset. */
+export const TRANSFER_EXPONENT = 2.4;
+export const TRANSFER_OFFSET = 0.055;
 
 /** The SkSL that stages share. All arithmetic is `float`: `half` has 11 bits on phone GPUs, which bands skies. */
 export const SHADER_LIBRARY = `
     uniform shader nearestImage;
+    uniform float maxSourceValue;
 
     const float EPSILON = 0.00001;
     const float3 LUMA_WEIGHTS = float3(${LUMA_WEIGHTS.join(', ')});
+    const float SHOULDER_START = 0.6;
+    // The default tone curve takes the sensor's white to 1 + SENSOR_HEADROOM.
+    const float SENSOR_HEADROOM = 0.8;
 
     float3 readNearestPixel(float2 point) {
         return flattenOnWhite(nearestImage.eval(point));
+    }
+
+    // A rendered photo ends at white. Sensor data does not.
+    float3 clampToSourceRange(float3 rgb) {
+        return clamp(rgb, 0, maxSourceValue);
+    }
+
+    float scaleBySign(float amount, float negativeScale, float positiveScale) {
+        return amount * (amount > 0 ? positiveScale : negativeScale);
     }
 
     float getLuma(float3 rgb) {
@@ -41,11 +57,37 @@ export const SHADER_LIBRARY = `
         return newRange.x + (rgb - range.x) * ((newRange.y - newRange.x) / max(range.y - range.x, EPSILON));
     }
 
+    float getShoulderCurvature(float headroom) {
+        return headroom / ((1 - SHOULDER_START) * (1 - SHOULDER_START + headroom));
+    }
+
+    // Negating the curvature gives the inverse function.
+    float2 bendHighlights(float2 values, float curvature) {
+        float2 excess = max(values - SHOULDER_START, 0);
+        return values - excess + excess / (1 + curvature * excess);
+    }
+
+    // Compresses SHOULDER_START..1 + headroom into SHOULDER_START..1. Without headroom it only clips.
+    float2 applyShoulder(float2 values, float headroom) {
+        return min(bendHighlights(values, getShoulderCurvature(headroom)), 1);
+    }
+
+    // Returns the scene light of encoded camera RGB.
+    float3 convertSensorColor(float3 rgb, float3x3 colorMatrix) {
+        return pow(max(colorMatrix * decodeTransfer(rgb), 0), float3(${1 / TRANSFER_EXPONENT}));
+    }
+
+    // A camera's contrast, with a toe. It takes 18% gray to level 153.
+    float2 applySensorToneCurve(float2 values) {
+        float2 steepened = 1.83 * values * sqrt(values);
+        return steepened * steepened / (steepened + 0.03);
+    }
+
     // Adds a luma difference. It fades toward black and white, and chroma follows it in part, as under real light.
     float3 addDetail(float3 rgb, float difference) {
         float luma = getLuma(rgb);
         float change = difference * sqrt(4 * max(luma * (1 - luma), 0));
-        return saturate(rgb + change * (rgb + 0.3) / (luma + 0.3));
+        return clampToSourceRange(rgb + change * (rgb + 0.3) / (luma + 0.3));
     }
 
     // Scales chroma by 1 + change at constant brightness. An increase eases off at the gamut boundary.

@@ -1,24 +1,19 @@
-import { invertMatrix } from '../../utilities/matrices';
 import { FilterMode, MipmapMode, TileMode } from './skiaEnums';
 
 const CHILD_DECLARATION = /uniform shader (\w+);/g;
 const CATMULL_ROM = { b: 0, c: 0.5 };
 
-function createImageShader(Skia, { image, filter = 'linear', matrix }) {
+function createImageShader({ image, filter = 'linear' }) {
     if (filter === 'cubic') {
         return image.makeShaderCubic(TileMode.Clamp, TileMode.Clamp, CATMULL_ROM.b, CATMULL_ROM.c);
     }
     const filterMode = filter === 'linear' ? FilterMode.Linear : FilterMode.Nearest;
-    const localMatrix = matrix && Skia.Matrix(invertMatrix(matrix));
-    const shader = image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None, localMatrix);
-    localMatrix?.dispose();
-    return shader;
+    return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None);
 }
 
 /**
  * Compiles `sksl`. `createShader(inputs)` binds its uniforms by name: a number, an array of numbers, or
- * `{image, filter, matrix?}` for a child shader, where `matrix` maps the evaluated point to pixels of `image`.
- * A missing number is 0, and a missing child reads `fallbackImage`.
+ * `{image, filter}` for a child shader. A missing number is 0, and a missing child reads `fallbackImage`.
  */
 export function createProgram(Skia, sksl, fallbackImage) {
     const effect = Skia.RuntimeEffect.Make(sksl);
@@ -44,9 +39,7 @@ export function createProgram(Skia, sksl, fallbackImage) {
 
     return {
         createShader(inputs) {
-            const children = childNames.map((name) =>
-                createImageShader(Skia, inputs[name] ?? { image: fallbackImage }),
-            );
+            const children = childNames.map((name) => createImageShader(inputs[name] ?? { image: fallbackImage }));
             const shader = effect.makeShaderWithChildren(packUniforms(inputs), children);
             children.forEach((child) => child.dispose());
             return shader;

@@ -10,7 +10,7 @@ const MAX_TAP_COUNT = 8;
 function buildReductionShader(tapCount) {
     return `${PASS_HEADER}
         half4 main(float2 outputPoint) {
-            float2 tapSpacing = (imageStepX + imageStepY) * ${FILTER_WIDTH / tapCount};
+            float2 tapSpacing = getImageSteps(outputPoint) * float2(${FILTER_WIDTH / tapCount});
             float2 corner = getImagePoint(outputPoint - ${FILTER_WIDTH / 2});
             float4 sum = float4(0);
             for (float row = 0.5; row < ${tapCount}; row++) {

@@ -1,11 +1,9 @@
-// A pass runs one shader over an image. It is `{sksl, inputs, image, matrix, margin, width, height}`: `matrix` maps
-// output pixels to pixels of `image`, and `margin` is how many image pixels the shader reads around that point.
-// Its optional `taps` maps names of child shaders to offsets. Evaluated at the unmodified output point, each reads
-// the pixel at its offset, and Skia computes that pixel's coordinates for each vertex rather than for each pixel.
+// A pass runs one shader over an image. It is `{sksl, inputs, image, matrix, margin, width, height}`: the projective
+// `matrix` maps output pixels to pixels of `image`, and `margin` is how many image pixels the shader reads around that
+// point.
 import clamp from 'lodash/clamp';
-import mapValues from 'lodash/mapValues';
 import range from 'lodash/range';
-import { transformPoint } from '../../utilities/matrices';
+import { chainMatrices, createTranslationMatrix, transformPoint } from '../../utilities/matrices';
 import { MAX_TILE_EDGE } from './createGpu';
 import { copyImageRect, createRasterTarget } from './rasterImages';
 
@@ -15,42 +13,55 @@ const MAX_SUBSET_EDGE = 1536;
 // Skia reuses a freed texture only for the same size, and would otherwise fill its cache with subsets.
 const SUBSET_SIZE_STEP = 64;
 
-/** Returns the SkSL that every pass starts with. With `isOpaque`, it skips the alpha arithmetic of every read. */
-export function buildPassHeader({ isOpaque }) {
-    return `
-        uniform shader linearImage;
-        uniform float2 imageOrigin;
-        uniform float2 imageStepX;
-        uniform float2 imageStepY;
+/** The SkSL that every pass starts with. */
+export const PASS_HEADER = `
+    uniform shader linearImage;
+    uniform float3x3 imageMatrix;
 
-        float2 getImagePoint(float2 outputPoint) {
-            return imageOrigin + outputPoint.x * imageStepX + outputPoint.y * imageStepY;
-        }
+    float2 transformPoint(float3x3 transform, float2 point) {
+        float3 homogeneous = transform * point.xy1;
+        return homogeneous.xy / homogeneous.z;
+    }
 
-        float3 flattenOnWhite(float4 premultiplied) {
-            return ${isOpaque ? 'premultiplied.rgb' : 'premultiplied.rgb + (1 - premultiplied.a)'};
-        }
+    float2 getImagePoint(float2 outputPoint) {
+        return transformPoint(imageMatrix, outputPoint);
+    }
 
-        float3 readImage(float2 point) {
-            return flattenOnWhite(linearImage.eval(point));
-        }`;
+    // The Jacobian of getImagePoint. Its columns are the steps in the image for one output pixel along x and y.
+    float2x2 getImageSteps(float2 outputPoint) {
+        float2 point = getImagePoint(outputPoint);
+        float2 stepX = imageMatrix[0].xy - point * imageMatrix[0].z;
+        float2 stepY = imageMatrix[1].xy - point * imageMatrix[1].z;
+        return float2x2(stepX, stepY) / (imageMatrix * outputPoint.xy1).z;
+    }
+
+    float3 flattenOnWhite(float4 premultiplied) {
+        return premultiplied.rgb + (1 - premultiplied.a);
+    }
+
+    float3 readImage(float2 point) {
+        return flattenOnWhite(linearImage.eval(point));
+    }`;
+
+/** Turns a row-major matrix of the geometry into the column-major value of a `float3x3` uniform. */
+export function transposeMatrix([a, b, c, d, e, f, g, h, i]) {
+    return [a, d, g, b, e, h, c, f, i];
 }
 
-/** The header for any image. */
-export const PASS_HEADER = buildPassHeader({ isOpaque: false });
+function listCorners({ x = 0, y = 0, width, height }) {
+    return [x, x + width].flatMap((cornerX) => [y, y + height].map((cornerY) => ({ x: cornerX, y: cornerY })));
+}
 
 function fitsTexture(image) {
     return Math.max(image.width(), image.height()) <= MAX_TEXTURE_EDGE;
 }
 
 /** Returns the rectangle of `pass.image` that the output rectangle reads, or null if the whole image fits a texture. */
-export function getSubsetRect({ image, matrix, margin }, { x, y, width, height }) {
+export function getSubsetRect({ image, matrix, margin }, rect) {
     if (fitsTexture(image)) {
         return null;
     }
-    const corners = [x, x + width].flatMap((cornerX) =>
-        [y, y + height].map((cornerY) => transformPoint(matrix, { x: cornerX, y: cornerY })),
-    );
+    const corners = listCorners(rect).map((corner) => transformPoint(matrix, corner));
     const getInterval = (axis, limit) => {
         const values = corners.map((corner) => corner[axis]);
         const start = clamp(Math.floor(Math.min(...values) - margin), 0, limit - 1);
@@ -65,27 +76,29 @@ export function getSubsetRect({ image, matrix, margin }, { x, y, width, height }
 /** Returns the `{sksl, inputs}` of `pass`, reading from `subset` (`{image, x, y}`) if that is given. */
 export function bindImage(pass, subset) {
     const { image, x, y } = subset ?? { image: pass.image, x: 0, y: 0 };
-    const [a, b, tx, c, d, ty] = pass.matrix;
     const inputs = {
         ...pass.inputs,
-        ...mapValues(pass.taps, (offset) => ({
-            image,
-            filter: 'nearest',
-            matrix: [a, b, tx - x + offset.x, c, d, ty - y + offset.y, 0, 0, 1],
-        })),
         nearestImage: { image, filter: 'nearest' },
         linearImage: { image, filter: 'linear' },
         cubicImage: { image, filter: 'cubic' },
-        imageOrigin: [tx - x, ty - y],
-        imageStepX: [a, c],
-        imageStepY: [b, d],
+        imageMatrix: transposeMatrix(chainMatrices(pass.matrix, createTranslationMatrix(-x, -y))),
     };
     return { sksl: pass.sksl, inputs };
 }
 
-function listTileRects({ image, matrix: [a, b, , c, d], width, height }) {
-    const imagePixelsPerPixel = Math.max(Math.abs(a) + Math.abs(b), Math.abs(c) + Math.abs(d));
-    const subsetTileEdge = clamp(Math.floor(MAX_SUBSET_EDGE / imagePixelsPerPixel), 1, MAX_TILE_EDGE);
+/** Returns the longer side, in image pixels, of the bounding box of the output pixel at `point`. */
+function measurePixelFootprint(matrix, point) {
+    const corners = listCorners({ ...point, width: 1, height: 1 }).map((corner) => transformPoint(matrix, corner));
+    const [width, height] = ['x', 'y'].map((axis) => {
+        const values = corners.map((corner) => corner[axis]);
+        return Math.max(...values) - Math.min(...values);
+    });
+    return Math.max(width, height);
+}
+
+function listTileRects({ image, matrix, width, height }) {
+    const footprints = listCorners({ width, height }).map((corner) => measurePixelFootprint(matrix, corner));
+    const subsetTileEdge = clamp(Math.floor(MAX_SUBSET_EDGE / Math.max(...footprints)), 1, MAX_TILE_EDGE);
     const edge = fitsTexture(image) ? MAX_TILE_EDGE : subsetTileEdge;
     return range(0, height, edge).flatMap((y) =>
         range(0, width, edge).map((x) => ({
@@ -108,7 +121,7 @@ function submitPassTile(gpu, pass, rect) {
 }
 
 /** Calls `writeTile({pixels, x, y, width, height})` for each tile, while the GPU renders the next one. */
-export function* renderTiles(gpu, pass, writeTile) {
+export function* renderTiles(gpu, pass, writeTile, onProgress) {
     const rects = listTileRects(pass);
     let finishedTile = null;
     for (const [index, rect] of rects.entries()) {
@@ -116,7 +129,8 @@ export function* renderTiles(gpu, pass, writeTile) {
         if (finishedTile) {
             writeTile(finishedTile);
         }
-        yield index / rects.length;
+        onProgress?.(index / rects.length);
+        yield;
         finishedTile = { ...rect, pixels: readPixels() };
         // Every pass is opaque, so any other alpha means that the GPU context was lost or suspended.
         if (finishedTile.pixels?.[3] !== 255) {
@@ -127,10 +141,10 @@ export function* renderTiles(gpu, pass, writeTile) {
 }
 
 /** Returns the output of `pass` as a raster SkImage. */
-export function* renderPassImage(gpu, pass) {
+export function* renderPassImage(gpu, pass, onProgress) {
     const target = createRasterTarget(gpu.Skia, pass);
     try {
-        yield* renderTiles(gpu, pass, target.writeTile);
+        yield* renderTiles(gpu, pass, target.writeTile, onProgress);
         return target.takeSnapshot();
     } finally {
         target.dispose();

@@ -11,10 +11,6 @@ export function getImageSize(image) {
     return { width: image.width(), height: image.height() };
 }
 
-export function isOpaqueImage(image) {
-    return image.getImageInfo().alphaType === AlphaType.Opaque;
-}
-
 export function createImageFromPixels(Skia, { pixels, width, height }) {
     const data = Skia.Data.fromBytes(pixels);
     const image = Skia.Image.MakeImage(getPixelInfo({ width, height }), data, width * BYTES_PER_PIXEL);

@@ -1,4 +1,4 @@
-// Long work is written once, as a generator that yields its progress (0..1) between tiles, and is run either way.
+// Long work is written once, as a generator that yields while the GPU works, and is run either way.
 import { throwIfAborted, yieldToEventLoop } from '../../utilities/abort';
 
 export function runSteps(steps) {
@@ -10,13 +10,12 @@ export function runSteps(steps) {
 }
 
 /** Lets the event loop run between steps, and stops if the caller's `signal` or `gpuSignal` is aborted. */
-export async function runStepsAsync(steps, { signal, gpuSignal, onProgress }) {
+export async function runStepsAsync(steps, { signal, gpuSignal }) {
     throwIfAborted(signal);
     throwIfAborted(gpuSignal);
     try {
         let step = steps.next();
         while (!step.done) {
-            onProgress?.(step.value);
             await yieldToEventLoop(signal);
             throwIfAborted(gpuSignal);
             step = steps.next();
@@ -24,20 +23,6 @@ export async function runStepsAsync(steps, { signal, gpuSignal, onProgress }) {
         return step.value;
     } finally {
         // After an abort, this runs the generator's `finally` blocks.
-        steps.return();
-    }
-}
-
-/** Runs `steps` with its progress mapped to the range from `start` to `end`. */
-export function* scaleProgress(steps, start, end) {
-    try {
-        let step = steps.next();
-        while (!step.done) {
-            yield start + (end - start) * step.value;
-            step = steps.next();
-        }
-        return step.value;
-    } finally {
         steps.return();
     }
 }

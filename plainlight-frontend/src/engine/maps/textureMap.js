@@ -3,7 +3,6 @@
 import { loadMap } from '../createSource';
 import { PASS_HEADER, renderPassImage } from '../gpu/passes';
 import { getImageSize } from '../gpu/rasterImages';
-import { scaleProgress } from '../gpu/steps';
 import { createUprightMapping } from '../orientation';
 import { SHADER_LIBRARY } from '../shaderLibrary';
 import { loadReducedImage } from './reducedImage';
@@ -31,8 +30,8 @@ const SKSL = `${PASS_HEADER}
 /** Returns `{image}`, whose local mean luma is red + green / 255, and whose blue falls from 1 to 0 near an edge. */
 export function loadTextureMap(gpu, source) {
     return loadMap(source, 'texture', function* buildMap() {
-        const image = yield* scaleProgress(loadReducedImage(gpu, source, MAP_LONG_EDGE), 0, 0.9);
+        const image = yield* loadReducedImage(gpu, source, MAP_LONG_EDGE);
         const pass = { sksl: SKSL, image, margin: 1, ...createUprightMapping(getImageSize(image), source.orientation) };
-        return { image: yield* scaleProgress(renderPassImage(gpu, pass), 0.9, 1) };
+        return { image: yield* renderPassImage(gpu, pass) };
     });
 }

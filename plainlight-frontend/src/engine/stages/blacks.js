@@ -2,16 +2,11 @@
 // only slightly, since a matte black is the job of the curves.
 export const blacks = {
     name: 'blacks',
-    isActive: ({ params }) => params.blacks !== 0,
-    getInputs: ({ params }) => ({
-        blackOffset: (params.blacks / 100) * (params.blacks > 0 ? 0.04 : 0.2),
-        blackSlope: (params.blacks / 100) * (params.blacks > 0 ? 0.75 : 0.2),
-    }),
-    declarations: `
-        uniform float blackOffset;
-        uniform float blackSlope;`,
+    isActive: ({ isAdjusted }) => isAdjusted('blacks'),
     body: `
+        float offset = scaleBySign(amounts.blacks, 0.2, 0.04);
+        float slope = scaleBySign(amounts.blacks, 0.2, 0.75);
         float2 range = getChannelRange(color);
         float2 darkness = (1 - range) * (1 - range);
-        color = remapChannels(color, range, max(range + (blackOffset + blackSlope * range) * darkness * darkness, 0));`,
+        color = remapChannels(color, range, max(range + (offset + slope * range) * darkness * darkness, 0));`,
 };

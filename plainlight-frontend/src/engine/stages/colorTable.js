@@ -4,6 +4,7 @@ import { composeShader } from '../composeShader';
 import { getLatestImage } from '../createSource';
 import { renderPassImage } from '../gpu/passes';
 import { runSteps } from '../gpu/steps';
+import { amounts } from './amounts';
 
 // The nodes are 5 levels apart, so an unchanged color is stored exactly in 8 bits.
 const NODE_COUNT = 52;
@@ -15,10 +16,11 @@ const nodeSampling = {
         color = float3(floor(outputPoint) - float2(0, blue * ${NODE_COUNT}), blue) / ${NODE_COUNT - 1};`,
 };
 
-function renderTable(stages, context) {
+function renderTable(colorStages, context) {
+    const stages = [amounts, ...colorStages];
     const pass = {
-        sksl: composeShader([nodeSampling, ...stages]),
-        inputs: Object.assign({}, ...stages.map((stage) => stage.getInputs(context))),
+        sksl: composeShader({ sampling: nodeSampling, stages, pipeline: stages }),
+        inputs: Object.assign({}, ...stages.map((stage) => stage.getInputs?.(context))),
         // The shader reads no image, so every point maps to one pixel of the source.
         image: context.analysisSource.image,
         matrix: createScaleMatrix(0, 0),
@@ -34,7 +36,8 @@ export function createColorTableStage(stages) {
     return {
         name: 'colorTable',
         getInputs(context) {
-            const image = getLatestImage(context.analysisSource, 'color table', context.params, () =>
+            const key = { params: context.params, stageNames: stages.map((stage) => stage.name) };
+            const image = getLatestImage(context.analysisSource, 'color table', key, () =>
                 renderTable(stages, context),
             );
             return { colorTable: { image } };

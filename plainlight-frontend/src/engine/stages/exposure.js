@@ -2,17 +2,10 @@ import { APPROXIMATE_GAMMA } from '../shaderLibrary';
 
 export const exposure = {
     name: 'exposure',
-    isActive: ({ params }) => params.exposure !== 0,
-    getInputs: ({ params }) => ({
-        exposureStops: params.exposure,
-        encodedExposureGain: 2 ** (params.exposure / APPROXIMATE_GAMMA),
-    }),
-    declarations: `
-        uniform float exposureStops;
-        uniform float encodedExposureGain;`,
+    isActive: ({ isAdjusted }) => isAdjusted('exposure'),
     // Highlights and Shadows select their zones on `baseLuma * baseExposure`: the photo as it is exposed.
     variables: 'float baseExposure = 1;',
     body: `
-        gainStops += exposureStops;
-        baseExposure = encodedExposureGain;`,
+        gainStops += amounts.exposure;
+        baseExposure *= exp2(amounts.exposure * ${1 / APPROXIMATE_GAMMA});`,
 };

@@ -1,20 +1,31 @@
 // A gain that depends on the edge-aware base, so detail inside a bright area keeps its contrast.
+import { APPROXIMATE_GAMMA } from '../shaderLibrary';
+
 export const highlights = {
     name: 'highlights',
-    isActive: ({ params }) => params.highlights !== 0,
-    getInputs: ({ params }) => ({
-        highlightStops: (params.highlights / 100) * (params.highlights > 0 ? 1.1 : 0.85),
-        // A clipped area holds nothing to recover and would only turn gray, so darkening eases off toward white.
-        whiteProtection: params.highlights < 0 ? 0.75 : 0,
+    isActive: ({ isAdjusted }) => isAdjusted('highlights'),
+    getInputs: ({ rendering: { highlightRecovery } }) => ({
+        recoveryStops: highlightRecovery.stops,
+        whiteProtection: highlightRecovery.whiteProtection,
+        recoveryChromaGain: highlightRecovery.chromaGain,
+        overexposureFraction: highlightRecovery.overexposureFraction,
     }),
     declarations: `
-        uniform float highlightStops;
-        uniform float whiteProtection;`,
+        uniform float recoveryStops;
+        uniform float whiteProtection;
+        uniform float recoveryChromaGain;
+        uniform float overexposureFraction;`,
     body: `
+        float exposedBase = baseLuma * baseExposure;
+        float zoneWeight = smoothstep(0.4, 0.95, exposedBase);
+        gainStops += 1.1 * max(amounts.highlights, 0) * zoneWeight;
+
+        float recovery = max(-amounts.highlights, 0);
+        float zoneStops = recovery * recoveryStops * zoneWeight;
+        // A clipped area holds nothing to recover and would only turn gray, so darkening eases off toward white.
         float whiteness = saturate((baseLuma - 0.75) * 4);
-        float zoneWeight = smoothstep(0.4, 0.95, baseLuma * baseExposure);
-        float stops = highlightStops * zoneWeight;
-        gainStops += stops * (1 - whiteProtection * whiteness * whiteness);
+        gainStops -= zoneStops * (1 - whiteProtection * whiteness * whiteness);
+        gainStops -= recovery * overexposureFraction * ${APPROXIMATE_GAMMA} * log2(max(exposedBase, 1));
         // The camera's own shoulder bleached these colors. Darkening alone would leave them muddy.
-        color += 0.6 * min(stops, 0) * (getChannelRange(color).y - color) * color;`,
+        color -= recoveryChromaGain * zoneStops * min(getChannelRange(color).y - color, 1) * color;`,
 };

@@ -14,24 +14,3 @@ export const neighbors = {
         above = readImage(imagePoint - float2(0, neighborDistance));
         below = readImage(imagePoint + float2(0, neighborDistance));`,
 };
-
-/** Replaces `neighbors` after `exactSampling`, where each read is one pixel at a fixed offset. */
-export const exactNeighbors = {
-    ...neighbors,
-    taps: {
-        leftTap: { x: -1, y: 0 },
-        rightTap: { x: 1, y: 0 },
-        aboveTap: { x: 0, y: -1 },
-        belowTap: { x: 0, y: 1 },
-    },
-    declarations: `${neighbors.declarations}
-        uniform shader leftTap;
-        uniform shader rightTap;
-        uniform shader aboveTap;
-        uniform shader belowTap;`,
-    body: `
-        left = flattenOnWhite(leftTap.eval(outputPoint));
-        right = flattenOnWhite(rightTap.eval(outputPoint));
-        above = flattenOnWhite(aboveTap.eval(outputPoint));
-        below = flattenOnWhite(belowTap.eval(outputPoint));`,
-};

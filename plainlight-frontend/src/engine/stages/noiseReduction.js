@@ -50,7 +50,7 @@ export const noiseReduction = {
 
         float3 filterOuterRing(Ring ring, float3 center, float2 point, float2 offset) {
             float2 normal = float2(-offset.y, offset.x);
-            return saturate(filterRing(ring, center, readImage(point + offset), readImage(point - offset),
+            return clampToSourceRange(filterRing(ring, center, readImage(point + offset), readImage(point - offset),
                 readImage(point + normal), readImage(point - normal)));
         }`,
     body: `

@@ -1,7 +1,5 @@
 export const saturation = {
     name: 'saturation',
-    isActive: ({ params }) => params.saturation !== 0,
-    getInputs: ({ params }) => ({ saturationAmount: params.saturation / 100 }),
-    declarations: 'uniform float saturationAmount;',
-    body: 'color = changeChroma(color, saturationAmount);',
+    isActive: ({ isAdjusted }) => isAdjusted('saturation'),
+    body: 'color = changeChroma(color, amounts.saturation);',
 };

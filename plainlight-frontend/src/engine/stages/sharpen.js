@@ -28,5 +28,5 @@ export const sharpen = {
         float detail = luma - dot(lumas, float4(0.25));
         float change = sharpenGain * detail * detail * detail / (detail * detail + noiseVariance);
         float boundedChange = clamp(change, min(min(lows.x, lows.y) - luma, 0), max(max(highs.x, highs.y) - luma, 0));
-        color = saturate(color + mix(boundedChange, change, OVERSHOOT_FRACTION));`,
+        color = clampToSourceRange(color + mix(boundedChange, change, OVERSHOOT_FRACTION));`,
 };

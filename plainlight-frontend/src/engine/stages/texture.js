@@ -3,19 +3,17 @@ import { loadTextureMap } from '../maps/textureMap';
 
 export const texture = {
     name: 'texture',
-    isActive: ({ params }) => params.texture !== 0,
-    loadMap: loadTextureMap,
-    getInputs: ({ params }, { image }) => ({
-        textureGain: (params.texture / 100) * (params.texture > 0 ? 1.7 : 0.95),
-        textureMap: { image },
-        textureMapSize: [image.width(), image.height()],
-    }),
+    isActive: ({ isAdjusted }) => isAdjusted('texture'),
+    *loadInputs({ gpu, analysisSource }) {
+        const { image } = yield* loadTextureMap(gpu, analysisSource);
+        return { textureMap: { image }, textureMapSize: [image.width(), image.height()] };
+    },
     declarations: `
-        uniform float textureGain;
         uniform shader textureMap;
         uniform float2 textureMapSize;`,
     body: `
         float3 values = textureMap.eval(photoPoint * textureMapSize).rgb;
         float detail = getLuma(color) - values.r - values.g * (1.0 / 255);
-        color = addDetail(color, textureGain * values.b * detail / (1 + 4 * abs(detail)));`,
+        float gain = scaleBySign(amounts.texture, 0.95, 1.7);
+        color = addDetail(color, gain * values.b * detail / (1 + 4 * abs(detail)));`,
 };

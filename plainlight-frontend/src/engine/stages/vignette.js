@@ -1,17 +1,25 @@
-// An ellipse that follows the crop. Darkening is a gain, as in a lens, and it spares the brightest highlights.
+// An ellipse that follows the crop.
+const EDGE_WEIGHT = 'smoothstep(0.4, 1.45, length(2 * outputPoint / outputSize - 1))';
+const MAX_DARKENING = 0.87;
+
+/** Darkens scene light, as a lens does, so a bright corner deepens in color. */
 export const vignette = {
     name: 'vignette',
-    isActive: ({ params }) => params.vignette !== 0,
-    getInputs: ({ params, size }) => ({
-        vignetteAmount: params.vignette / 100,
-        inverseHalfSize: [2 / size.width, 2 / size.height],
-    }),
-    declarations: `
-        uniform float vignetteAmount;
-        uniform float2 inverseHalfSize;`,
+    isActive: ({ params, rendering }) => params.vignette < 0 && rendering.isVignetteInSceneLight,
+    getInputs: ({ params }) => ({ vignetteAmount: params.vignette / 100 }),
+    declarations: 'uniform float vignetteAmount;',
+    body: `color *= 1 + ${MAX_DARKENING} * vignetteAmount * ${EDGE_WEIGHT};`,
+};
+
+/** Fades the displayed color toward white, or toward black where the rendering has no vignette in scene light. */
+export const vignetteOverlay = {
+    name: 'vignetteOverlay',
+    isActive: (context) => context.params.vignette !== 0 && !vignette.isActive(context),
+    getInputs: ({ params }) => ({ vignetteOverlayAmount: params.vignette / 100 }),
+    declarations: 'uniform float vignetteOverlayAmount;',
     body: `
-        float strength = vignetteAmount * smoothstep(0.4, 1.45, length(outputPoint * inverseHalfSize - 1));
+        float strength = vignetteOverlayAmount * ${EDGE_WEIGHT};
         float luma = getLuma(color);
-        float darkening = min(strength, 0) * (0.87 - 0.3 * luma * luma * luma);
+        float darkening = min(strength, 0) * (${MAX_DARKENING} - 0.3 * luma * luma * luma);
         color += darkening * color + 0.85 * max(strength, 0) * (1 - color);`,
 };
