@@ -1,13 +1,10 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 /** `startTask()` returns the signal of a new task. `abortTask()`, the next start and the unmount each abort it. */
 export function useTaskSignal() {
     const controllerRef = useRef(null);
-    useEffect(() => () => controllerRef.current?.abort(), []);
-
-    function abortTask() {
-        controllerRef.current?.abort();
-    }
+    const abortTask = useCallback(() => controllerRef.current?.abort(), []);
+    useEffect(() => abortTask, [abortTask]);
 
     function startTask() {
         abortTask();

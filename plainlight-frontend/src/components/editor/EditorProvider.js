@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSelector, useStore } from 'react-redux';
 import { mergeEdit } from '../../edits/edit';
 import { useNotice } from '../../hooks/useNotice';
@@ -13,6 +14,7 @@ export default function EditorProvider({ photo, source, children }) {
     const showNotice = useNotice();
     const edit = useSelector(selectEdit);
     const [liveEdit] = useState(() => createLiveEdit(edit));
+    const photoRect = useSharedValue({ left: 0, top: 0, width: 1, height: 1 });
     const previewedStepRef = useRef(null);
 
     const previewEdit = useCallback(
@@ -43,8 +45,8 @@ export default function EditorProvider({ photo, source, children }) {
     }, [previewEdit, showNotice, store]);
 
     const editor = useMemo(
-        () => ({ photo, source, edit, liveEdit, previewEdit, ...stackActions }),
-        [edit, liveEdit, photo, previewEdit, source, stackActions],
+        () => ({ photo, source, edit, liveEdit, photoRect, previewEdit, ...stackActions }),
+        [edit, liveEdit, photo, photoRect, previewEdit, source, stackActions],
     );
 
     return <EditorContext value={editor}>{children}</EditorContext>;

@@ -1,88 +1,72 @@
-import isEqual from 'lodash/isEqual';
-import { PARAM_GROUPS } from 'plainlight-params';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { getGeometry, getInitialEdit } from '../../edits/edit';
-import { listChangedGroups } from '../../edits/paramGroups';
+import clamp from 'lodash/clamp';
+import partition from 'lodash/partition';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { listEditedGroups } from '../../edits/edit';
 import { useCenteredScroll } from '../../hooks/useCenteredScroll';
-import { palette } from '../../styles/theme';
+import { BAR_FONT_SCALE_LIMIT, palette, sharedStyles } from '../../styles/theme';
 import BarButton from '../BarButton';
+import { EDITOR_TABS, TAB_BAR_HEIGHT } from './editorTabs';
 import { useEditor } from './useEditor';
 
-const TAB_LABELS = { presets: 'Presets', ...PARAM_GROUPS, crop: 'Crop', ai: 'AI' };
-const TAB_IDS = Object.keys(TAB_LABELS);
-const TAB_ICONS = {
-    presets: 'cards',
-    light: 'white-balance-sunny',
-    color: 'thermometer',
-    curves: 'chart-bell-curve-cumulative',
-    hsl: 'palette',
-    grading: 'circle-multiple-outline',
-    detail: 'triangle-outline',
-    effects: 'blur-radial',
-    crop: 'crop-rotate',
-    ai: 'creation',
-};
-// This width leaves part of a tab showing on common screens, which tells that the bar scrolls.
-const TAB_WIDTH = 69;
-
-function listChangedTabIds(edit, photo) {
-    const tabIds = listChangedGroups(edit.params);
-    if (edit.presetId !== null) {
-        tabIds.push('presets');
-    }
-    if (!isEqual(getGeometry(edit), getGeometry(getInitialEdit(photo)))) {
-        tabIds.push('crop');
-    }
-    return tabIds;
-}
+const [PINNED_TAB_IDS, SCROLLING_TAB_IDS] = partition(Object.keys(EDITOR_TABS), (id) => EDITOR_TABS[id].isPinned);
+// This width leaves part of a tab showing on common screens, which tells that the tabs scroll.
+const SCROLLING_TAB_WIDTH = 53;
 
 export default function EditorTabBar({ selectedId, onSelect }) {
     const { edit, photo } = useEditor();
-    const changedTabIds = listChangedTabIds(edit, photo);
-    const selectedIndex = TAB_IDS.indexOf(selectedId);
-    const scrollProps = useCenteredScroll(selectedIndex >= 0 ? (selectedIndex + 0.5) * TAB_WIDTH : undefined);
+    const changedTabIds = [...listEditedGroups(edit, photo), ...(edit.presetId === null ? [] : ['presets'])];
+    const tabWidth = SCROLLING_TAB_WIDTH * clamp(useWindowDimensions().fontScale, 1, BAR_FONT_SCALE_LIMIT);
+    const selectedIndex = SCROLLING_TAB_IDS.indexOf(selectedId);
+    const scrollProps = useCenteredScroll(selectedIndex >= 0 ? (selectedIndex + 0.5) * tabWidth : undefined);
+
+    function renderTab(id) {
+        const { label, icon, isPinned } = EDITOR_TABS[id];
+        return (
+            <BarButton
+                key={id}
+                role="tab"
+                aria-selected={id === selectedId}
+                aria-label={changedTabIds.includes(id) ? `${label}, changed` : label}
+                icon={icon}
+                label={label}
+                bold={id === selectedId}
+                color={id === selectedId ? palette.mint : palette.mutedOnDark}
+                style={[styles.tab, isPinned ? styles.pinnedTab : { width: tabWidth }]}
+                onPress={() => onSelect(id)}
+            >
+                {changedTabIds.includes(id) && <View style={styles.dot} />}
+            </BarButton>
+        );
+    }
 
     return (
-        <ScrollView
-            {...scrollProps}
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.bar}
-            contentContainerStyle={styles.content}
-        >
-            <View role="tablist" style={styles.tabList}>
-                {TAB_IDS.map((id) => (
-                    <BarButton
-                        key={id}
-                        role="tab"
-                        aria-selected={id === selectedId}
-                        aria-label={changedTabIds.includes(id) ? `${TAB_LABELS[id]}, changed` : TAB_LABELS[id]}
-                        icon={TAB_ICONS[id]}
-                        label={TAB_LABELS[id]}
-                        bold={id === selectedId}
-                        color={id === selectedId ? palette.mint : palette.mutedOnDark}
-                        style={styles.tab}
-                        onPress={() => onSelect(id)}
-                    >
-                        {changedTabIds.includes(id) && <View style={styles.dot} />}
-                    </BarButton>
-                ))}
-            </View>
-        </ScrollView>
+        <View role="tablist" style={styles.bar}>
+            <ScrollView
+                {...scrollProps}
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps="handled"
+                style={styles.scrollingTabs}
+            >
+                {SCROLLING_TAB_IDS.map(renderTab)}
+            </ScrollView>
+            <View style={[sharedStyles.row, styles.pinnedTabs]}>{PINNED_TAB_IDS.map(renderTab)}</View>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
     bar: {
-        flexGrow: 0,
-        flexShrink: 0,
+        flexDirection: 'row',
+        justifyContent: 'center',
+        minHeight: TAB_BAR_HEIGHT,
         borderTopWidth: 1,
         borderTopColor: palette.control,
         backgroundColor: palette.panel,
     },
-    content: { flexGrow: 1, justifyContent: 'center' },
-    tabList: { flexDirection: 'row' },
-    tab: { width: TAB_WIDTH, paddingTop: 7, paddingBottom: 10 },
-    dot: { position: 'absolute', bottom: 4, width: 4, height: 4, borderRadius: 2, backgroundColor: palette.mint },
+    scrollingTabs: { flexGrow: 0 },
+    pinnedTabs: { borderLeftWidth: 1, borderLeftColor: palette.control, backgroundColor: palette.darkroom },
+    tab: { paddingTop: 4, paddingBottom: 8 },
+    pinnedTab: { paddingHorizontal: 4 },
+    dot: { position: 'absolute', bottom: 3, width: 4, height: 4, borderRadius: 2, backgroundColor: palette.mint },
 });

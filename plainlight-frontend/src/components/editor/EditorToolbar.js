@@ -1,12 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { getInitialEdit, isSameRendering } from '../../edits/edit';
 import { selectStack } from '../../store/editorSlice';
-import { BAR_FONT_SCALE_LIMIT, sharedStyles } from '../../styles/theme';
+import { BAR_FONT_SCALE_LIMIT, palette, sharedStyles } from '../../styles/theme';
 import ActionButton from '../ActionButton';
 import ConfirmSheet from '../ConfirmSheet';
 import IconAction from '../IconAction';
 import CompareButton from './CompareButton';
+import { TOOLBAR_HEIGHT } from './editorTabs';
 import { useEditor } from './useEditor';
 import { useEditorExit } from './useEditorExit';
 
@@ -37,14 +39,18 @@ export default function EditorToolbar({ isComparing, onComparingChange, menu }) 
                 <CompareButton isComparing={isComparing} onComparingChange={onComparingChange} />
                 {menu}
             </View>
-            <ActionButton
-                label="Save"
+            <Pressable
+                role="button"
                 disabled={exit.isExiting}
-                maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
-                style={styles.saveButton}
-                labelStyle={styles.saveLabel}
+                style={({ pressed }) => [styles.saveTarget, (pressed || exit.isExiting) && sharedStyles.pressed]}
                 onPress={exit.saveAndExit}
-            />
+            >
+                <View style={[sharedStyles.centered, styles.saveButton]}>
+                    <Text variant="labelLarge" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
+                        Save
+                    </Text>
+                </View>
+            </Pressable>
             {exit.isConfirming && (
                 <ConfirmSheet
                     title="Save your changes?"
@@ -62,8 +68,8 @@ export default function EditorToolbar({ isComparing, onComparingChange, menu }) 
 }
 
 const styles = StyleSheet.create({
-    toolbar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingVertical: 4 },
+    toolbar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', minHeight: TOOLBAR_HEIGHT },
     // Save shrinks so that the six icons keep their full touch targets on a 320 pt screen.
-    saveButton: { flexBasis: 72, flexShrink: 1, minWidth: 48, marginRight: '2%' },
-    saveLabel: { fontSize: 15, marginHorizontal: 0 },
+    saveTarget: { flexBasis: 68, flexShrink: 1, minWidth: 48, height: TOOLBAR_HEIGHT, marginRight: '2%' },
+    saveButton: { flex: 1, marginVertical: 5, borderRadius: 10, backgroundColor: palette.berry },
 });

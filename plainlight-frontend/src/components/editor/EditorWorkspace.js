@@ -1,9 +1,10 @@
-import clamp from 'lodash/clamp';
 import { Fragment, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { FREE_RATIO_ID, getActiveRatioId } from '../../edits/crop/cropRatios';
+import { getOutputSize } from '../../edits/geometry';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { selectSettings } from '../../store/settingsSlice';
 import { palette, sharedStyles } from '../../styles/theme';
@@ -13,6 +14,7 @@ import CropPreview from './crop/CropPreview';
 import CurvesPanel from './curves/CurvesPanel';
 import EditorMenu from './EditorMenu';
 import EditorTabBar from './EditorTabBar';
+import { getEditorLayout } from './editorTabs';
 import EditorToolbar from './EditorToolbar';
 import GradingPanel from './grading/GradingPanel';
 import HistogramStrip from './histogram/HistogramStrip';
@@ -26,34 +28,40 @@ import PresetsPanel from './presets/PresetsPanel';
 import ZoomablePreview from './preview/ZoomablePreview';
 import { useEditor } from './useEditor';
 
-const PANEL_HEIGHT = { windowFraction: 0.31, min: 204, max: 380, aiExtra: 36 };
-
-function getPanelHeight(tabId, windowHeight) {
-    const { windowFraction, min, max, aiExtra } = PANEL_HEIGHT;
-    return clamp(Math.round(windowHeight * windowFraction), min, max) + (tabId === 'ai' ? aiExtra : 0);
-}
-
 /** Lays out the Editor, and holds the view state that the toolbar, the preview and the panels share. */
 export default function EditorWorkspace() {
     const { photo, edit } = useEditor();
     const { showHistogram } = useSelector(selectSettings);
-    const { height: windowHeight } = useWindowDimensions();
+    const windowSize = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const [previewSize, handlePreviewLayout] = useLayoutSize();
     // The preset thumbnails and the histogram wait for the photo, so that they do not delay its first frame.
-    const [isPhotoShown, setIsPhotoShown] = useState(false);
+    const [shownPhotoId, setShownPhotoId] = useState(null);
     const [tabId, setTabId] = useState('presets');
     const [isHistoryOpen, setIsHistoryOpen] = useState(false);
+    const [areControlsHidden, setAreControlsHidden] = useState(false);
     const [isComparing, setIsComparing] = useState(false);
     const [showClipping, setShowClipping] = useState(false);
     const [chosenRatioId, setChosenRatioId] = useState(null);
     const picker = useWhiteBalancePicker();
+    useBackButton(() => setAreControlsHidden(false), areControlsHidden);
+
+    const isPhotoShown = shownPhotoId === photo.id;
     const ratioId = getActiveRatioId(edit, photo, chosenRatioId);
     const panelId = isHistoryOpen ? 'history' : tabId;
+    const outputSize = getOutputSize(photo, edit);
+    const { hasHistogram, panelStyle } = getEditorLayout(panelId, {
+        windowSize,
+        reservedHeight: insets.top + insets.bottom,
+        photoAspect: outputSize.width / outputSize.height,
+        showHistogram,
+    });
+    // Hidden controls stay mounted, so they keep their state.
+    const controlsStyle = areControlsHidden && styles.hidden;
 
     const panels = {
         history: <HistoryPanel onClose={() => setIsHistoryOpen(false)} />,
-        presets: <PresetsPanel />,
+        presets: <PresetsPanel showsThumbnails={isPhotoShown} />,
         light: <LightPanel />,
         color: <ColorPanel picker={picker} />,
         curves: <CurvesPanel />,
@@ -63,13 +71,22 @@ export default function EditorWorkspace() {
         effects: <GroupPanel group="effects" />,
         crop: <CropPanel ratioId={ratioId} onRatioChange={setChosenRatioId} />,
     };
+    const tools = {
+        color: picker.isActive ? { onTapPoint: picker.pickPoint } : null,
+    };
 
     function selectTab(nextTabId) {
         setTabId(nextTabId);
-        // Crop can replace the preview before its first layout.
-        setIsPhotoShown(true);
         setIsHistoryOpen(false);
         picker.setIsActive(false);
+    }
+
+    function handlePhotoTap() {
+        if (Keyboard.isVisible()) {
+            Keyboard.dismiss();
+        } else {
+            setAreControlsHidden(!areControlsHidden);
+        }
     }
 
     const preview =
@@ -78,23 +95,27 @@ export default function EditorWorkspace() {
         ) : (
             <ZoomablePreview
                 size={previewSize}
+                tool={areControlsHidden ? null : tools[panelId]}
                 isComparing={isComparing}
-                showClipping={showHistogram && showClipping}
-                onPhotoLayout={() => setIsPhotoShown(true)}
-                onTapPoint={picker.isActive && panelId === 'color' ? picker.pickPoint : null}
+                showClipping={hasHistogram && showClipping && !areControlsHidden}
+                onPhotoLayout={() => setShownPhotoId(photo.id)}
+                onTap={handlePhotoTap}
+                onComparingChange={setIsComparing}
             />
         );
 
     return (
         <>
             <KeyboardAvoidingView behavior="padding" style={sharedStyles.fill}>
-                <EditorToolbar
-                    isComparing={isComparing}
-                    onComparingChange={setIsComparing}
-                    menu={<EditorMenu onOpenHistory={() => setIsHistoryOpen(true)} />}
-                />
+                <View style={controlsStyle}>
+                    <EditorToolbar
+                        isComparing={isComparing}
+                        onComparingChange={setIsComparing}
+                        menu={<EditorMenu onOpenHistory={() => setIsHistoryOpen(true)} />}
+                    />
+                </View>
                 <View style={styles.stage}>
-                    {showHistogram && panelId !== 'crop' && (
+                    {hasHistogram && !areControlsHidden && (
                         <HistogramStrip
                             isEnabled={isPhotoShown}
                             showClipping={showClipping}
@@ -102,18 +123,20 @@ export default function EditorWorkspace() {
                         />
                     )}
                     <View testID="preview-area" style={styles.stage} onLayout={handlePreviewLayout}>
-                        {previewSize.width > 0 && preview}
+                        <Fragment key={photo.id}>{previewSize.width > 0 && preview}</Fragment>
                     </View>
                 </View>
-                <View style={[styles.panel, { height: getPanelHeight(tabId, windowHeight) }]}>
-                    <View style={[sharedStyles.fill, sharedStyles.column]}>
-                        <Fragment key={panelId}>{isPhotoShown && panels[panelId]}</Fragment>
-                        <AiPanel isVisible={panelId === 'ai'} />
+                <View style={[styles.panel, panelStyle, controlsStyle]}>
+                    <View style={[styles.panelContent, sharedStyles.column]}>
+                        <Fragment key={panelId}>{panels[panelId]}</Fragment>
+                        <AiPanel key={photo.id} isVisible={panelId === 'ai'} />
                     </View>
                 </View>
-                <EditorTabBar selectedId={panelId} onSelect={selectTab} />
+                <View style={controlsStyle}>
+                    <EditorTabBar selectedId={panelId} onSelect={selectTab} />
+                </View>
             </KeyboardAvoidingView>
-            <View style={[styles.bottomInset, { height: insets.bottom }]} />
+            <View style={[!areControlsHidden && styles.bottomInset, { height: insets.bottom }]} />
         </>
     );
 }
@@ -123,11 +146,12 @@ const styles = StyleSheet.create({
     stage: { flex: 1, overflow: 'hidden' },
     panel: {
         flexShrink: 1,
-        marginTop: 6,
-        paddingTop: 8,
+        paddingTop: 2,
         borderTopLeftRadius: 18,
         borderTopRightRadius: 18,
         backgroundColor: palette.panel,
     },
+    panelContent: { flexGrow: 1, flexShrink: 1 },
+    hidden: { display: 'none' },
     bottomInset: { backgroundColor: palette.panel },
 });

@@ -1,17 +1,20 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useNotice } from '../../hooks/useNotice';
 import { useTaskSignal } from '../../hooks/useTaskSignal';
 import { yieldToEventLoop } from '../../utilities/abort';
 import { getUserMessage } from '../../utilities/UserError';
+import { useEditor } from './useEditor';
 
 /**
  * Returns `{isRunning, runTask}`. `runTask(analyzePhoto, onResult)` shows a failure as a notice, and drops a result
- * that arrives after the component unmounted, when the store may hold another photo's stack.
+ * that arrives after the component unmounted or the Editor moved to another photo.
  */
 export function useAnalysisTask() {
     const showNotice = useNotice();
     const [isRunning, setIsRunning] = useState(false);
-    const { startTask } = useTaskSignal();
+    const { startTask, abortTask } = useTaskSignal();
+    const photoId = useEditor().photo.id;
+    useEffect(() => abortTask, [abortTask, photoId]);
 
     async function runTask(analyzePhoto, onResult) {
         const signal = startTask();

@@ -2,7 +2,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { BAR_FONT_SCALE_LIMIT, sharedStyles } from '../../styles/theme';
 
-export const SQUARE_EDGE = 72;
+export const SQUARE_EDGE = 68;
+export const TILE_WIDTH = 76;
 
 /** A rounded square that holds `children`, over a caption. */
 export default function PickerTile({ caption, selected = false, children, ...pressableProps }) {
@@ -32,7 +33,7 @@ export default function PickerTile({ caption, selected = false, children, ...pre
 }
 
 const styles = StyleSheet.create({
-    tile: { width: 80, gap: 2 },
+    tile: { width: TILE_WIDTH, gap: 2 },
     outline: { padding: 2, borderWidth: 2, borderRadius: 16, borderColor: 'transparent' },
     square: { width: SQUARE_EDGE, height: SQUARE_EDGE, borderRadius: 12, overflow: 'hidden' },
     caption: { textAlign: 'center' },

@@ -1,3 +1,4 @@
+import findIndex from 'lodash/findIndex';
 import findKey from 'lodash/findKey';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { selectUserPresets } from '../../store/presetsSlice';
 import { sharedStyles } from '../../styles/theme';
 import ChipGroup from '../ChipGroup';
 import IconAction from '../IconAction';
+import { TILE_WIDTH } from './PickerTile';
 import PresetTile from './PresetTile';
 
 const USER_GROUP = 'Mine';
@@ -16,12 +18,20 @@ const USER_GROUP = 'Mine';
  * The presets by group, each shown on `source` over `edit`. `userGroupTiles` go before the user's own presets,
  * and `onManage(preset)` opens the options of one of those.
  */
-export default function PresetPicker({ source, edit, selectedId, onSelect, userGroupTiles, onManage }) {
+export default function PresetPicker({ source, edit, selectedId, onSelect, userGroupTiles = [], onManage }) {
     const userPresets = useSelector(selectUserPresets);
     const groups = { ...BUILT_IN_PRESET_GROUPS, [USER_GROUP]: userPresets };
     const isSelected = (preset) => preset.id === selectedId;
     const [group, setGroup] = useState(findKey(groups, (presets) => presets.some(isSelected)) ?? 'Everyday');
     const selectedUserPreset = userPresets.find(isSelected);
+    const leadingTiles = group === USER_GROUP ? userGroupTiles : [];
+    // The list starts with None, so this index leaves one tile in view before the preset that was applied on opening.
+    const [initialId] = useState(selectedId);
+    const initialScrollIndex = Math.max(0, findIndex(groups[group], { id: initialId }));
+
+    function getItemLayout(presets, index) {
+        return { index, length: TILE_WIDTH, offset: (leadingTiles.length + index) * TILE_WIDTH };
+    }
 
     function renderTile({ item: preset }) {
         const isManageable = onManage && userPresets.includes(preset);
@@ -62,7 +72,9 @@ export default function PresetPicker({ source, edit, selectedId, onSelect, userG
                 data={[NO_PRESET, ...groups[group]]}
                 keyExtractor={(preset) => String(preset.id)}
                 renderItem={renderTile}
-                ListHeaderComponent={group === USER_GROUP ? userGroupTiles : null}
+                getItemLayout={getItemLayout}
+                initialScrollIndex={initialScrollIndex}
+                ListHeaderComponent={<View style={sharedStyles.row}>{leadingTiles}</View>}
                 windowSize={3}
                 // Android would destroy the GPU surface of each tile that scrolls out of view.
                 removeClippedSubviews={false}

@@ -22,8 +22,10 @@ const NUMBER_TARGET_WIDTH = 56;
  * the row, a tap on the track moves the thumb there, a tap on the number opens a text field, and a double tap restores
  * `defaultValue`. `onPreview(value)` fires during a gesture, and `onCommit(value)` once at its end. `trackColors` are
  * gradient stops. `convertTypedNumber` inverts a `formatValue` that shows another scale than the value's.
+ * `caption` is a shorter text to show in place of `label`.
  */
 export default function Slider({
+    caption,
     fillOrigin,
     trackColors,
     disabled = false,
@@ -86,7 +88,7 @@ export default function Slider({
         <View {...accessibilityProps} style={[styles.slider, disabled && styles.disabled]} onLayout={handleLayout}>
             <View style={styles.captions}>
                 <Text variant="bodyMedium" style={sharedStyles.fill}>
-                    {label}
+                    {caption ?? label}
                 </Text>
                 <AnimatedValueText
                     animatedValue={animatedValue}

@@ -1,9 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { getInitialEdit } from '../../edits/edit';
+import { DEFAULT_EDIT } from '../../edits/edit';
 import { getPresetChanges } from '../../edits/presets/presetChanges';
 import { useWorkingSource } from '../../hooks/usePhotoSource';
+import { useSavedEdit } from '../../hooks/useSavedEdit';
 import { selectPhotoById } from '../../store/librarySlice';
 import { formatCount } from '../../utilities/formatCount';
 import ActionButton from '../ActionButton';
@@ -16,7 +17,7 @@ export default function ApplyPresetSheet({ photoIds, onApply, onDismiss }) {
     const editPhotos = useBatchEdit();
     const firstPhoto = useSelector((state) => selectPhotoById(state, photoIds[0]));
     const { source } = useWorkingSource(firstPhoto);
-    const initialEdit = useMemo(() => getInitialEdit(firstPhoto), [firstPhoto]);
+    const { edit: savedEdit } = useSavedEdit(firstPhoto);
     const [preset, setPreset] = useState(null);
 
     function applyPreset() {
@@ -37,7 +38,12 @@ export default function ApplyPresetSheet({ photoIds, onApply, onDismiss }) {
             }
         >
             <View style={styles.fullWidth}>
-                <PresetPicker source={source} edit={initialEdit} selectedId={preset?.id} onSelect={setPreset} />
+                <PresetPicker
+                    source={savedEdit && source}
+                    edit={savedEdit ?? DEFAULT_EDIT}
+                    selectedId={preset?.id}
+                    onSelect={setPreset}
+                />
             </View>
         </BottomSheet>
     );

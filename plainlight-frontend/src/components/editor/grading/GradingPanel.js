@@ -1,49 +1,37 @@
 import { GRADING_ZONES } from 'plainlight-params';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import ChoiceChip from '../../ChoiceChip';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import ChipGroup from '../../ChipGroup';
 import SliderList from '../panels/SliderList';
 import GradingWheel from './GradingWheel';
-import WheelDiscs from './WheelDiscs';
 
-const ZONES = Object.keys(GRADING_ZONES);
-const WHEEL_MARGIN = 8;
-const CHIP_WIDTH = 96;
+const ZONE_OPTIONS = Object.entries(GRADING_ZONES).map(([value, label]) => ({ value, label }));
+const MAX_WHEEL_RADIUS = 64;
 
+/** The wheel stands beside the scrolling sliders, so no scroll can start on it. */
 export default function GradingPanel() {
-    const [selectedZone, setSelectedZone] = useState(ZONES[0]);
-    const [{ width }, handleLayout] = useLayoutSize();
-    const columnWidth = width / ZONES.length;
-    const radius = Math.floor(columnWidth / 2) - WHEEL_MARGIN;
+    const [zone, setZone] = useState(ZONE_OPTIONS[0].value);
+    const radius = Math.min(MAX_WHEEL_RADIUS, Math.floor(useWindowDimensions().width / 6));
+    const captionsByPath = {
+        [`grading.${zone}.hue`]: 'Hue',
+        [`grading.${zone}.sat`]: 'Saturation',
+        'grading.balance': 'Balance',
+    };
 
     return (
-        <SliderList paths={[`grading.${selectedZone}.hue`, `grading.${selectedZone}.sat`, 'grading.balance']}>
-            <View role="radiogroup" aria-label="Tonal range" style={styles.wheels} onLayout={handleLayout}>
-                {radius > 0 && (
-                    <>
-                        <View style={StyleSheet.absoluteFill}>
-                            <WheelDiscs columnCount={ZONES.length} columnWidth={columnWidth} radius={radius} />
-                        </View>
-                        {ZONES.map((zone) => (
-                            <View key={zone} style={styles.column}>
-                                <GradingWheel zone={zone} radius={radius} onTouch={() => setSelectedZone(zone)} />
-                                <ChoiceChip
-                                    label={GRADING_ZONES[zone]}
-                                    width={CHIP_WIDTH}
-                                    selected={zone === selectedZone}
-                                    onPress={() => setSelectedZone(zone)}
-                                />
-                            </View>
-                        ))}
-                    </>
-                )}
+        <>
+            <ChipGroup label="Tonal range" options={ZONE_OPTIONS} value={zone} onChange={setZone} />
+            <View style={styles.controls}>
+                <View style={styles.wheel}>
+                    <GradingWheel zone={zone} radius={radius} />
+                </View>
+                <SliderList paths={Object.keys(captionsByPath)} captionsByPath={captionsByPath} />
             </View>
-        </SliderList>
+        </>
     );
 }
 
 const styles = StyleSheet.create({
-    wheels: { flexDirection: 'row', marginTop: 10 },
-    column: { flex: 1, alignItems: 'center', gap: 2 },
+    controls: { flexDirection: 'row', flexShrink: 1 },
+    wheel: { justifyContent: 'center', paddingLeft: 16 },
 });

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
-import { convertToRadians, convertToDegrees } from '../../../utilities/angles';
+import { convertToDegrees, convertToRadians } from '../../../utilities/angles';
 import { formatHslColor } from '../panels/trackColors';
 import { useEditGesture } from '../useEditGesture';
 import { useEditor } from '../useEditor';
 import { useLiveSharedValue } from '../useLiveSharedValue';
+import WheelDisc from './WheelDisc';
 
 const MAX_SATURATION = 100;
 
@@ -27,15 +28,14 @@ function getWheelColor({ x, y }, radius) {
     };
 }
 
-/** The touch area and thumb of one zone's wheel. Keyboards and screen readers use the sliders beneath it. */
-export default function GradingWheel({ zone, radius, onTouch }) {
+/** The color wheel of one zone. Screen readers use the sliders beside it. */
+export default function GradingWheel({ zone, radius }) {
     const { edit, commitEdit } = useEditor();
     const step = { kind: 'manual', note: `${GRADING_ZONES[zone]} color` };
     const buildChanges = (color) => ({ params: { grading: { [zone]: color } } });
 
     // A touch near the thumb moves it from where it is, so the finger need not hide it. Any other touch places it.
     function startDrag({ x, y }) {
-        onTouch();
         const thumbOffset = getWheelOffset(edit.params.grading[zone], radius);
         const touchOffset = { x: x - radius, y: y - radius };
         const isNearThumb =
@@ -73,6 +73,7 @@ export default function GradingWheel({ zone, radius, onTouch }) {
     return (
         <GestureDetector gesture={gesture}>
             <View testID={`wheel-${zone}`} style={[sharedStyles.centered, { width: 2 * radius, height: 2 * radius }]}>
+                <WheelDisc radius={radius} />
                 <Animated.View style={[styles.thumb, thumbStyle]} />
             </View>
         </GestureDetector>

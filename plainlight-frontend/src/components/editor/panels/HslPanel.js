@@ -2,7 +2,7 @@ import capitalize from 'lodash/capitalize';
 import { HUE_BANDS } from 'plainlight-params';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
+import { MIN_TARGET_SIZE, palette } from '../../../styles/theme';
 import ColorSwatch from '../../ColorSwatch';
 import { useEditor } from '../useEditor';
 import SliderList from './SliderList';
@@ -33,7 +33,7 @@ export default function HslPanel() {
     }
 
     return (
-        <View style={[sharedStyles.fill, isNarrow && styles.sideBySide]}>
+        <View style={[styles.panel, isNarrow && styles.sideBySide]}>
             <View role="radiogroup" aria-label="Color band" style={isNarrow ? styles.bandGrid : styles.bandRow}>
                 {Object.entries(HUE_BANDS).map(renderSwatch)}
             </View>
@@ -43,6 +43,7 @@ export default function HslPanel() {
 }
 
 const styles = StyleSheet.create({
+    panel: { flexShrink: 1 },
     sideBySide: { flexDirection: 'row' },
     bandRow: { flexDirection: 'row', justifyContent: 'space-evenly' },
     bandGrid: {

@@ -2,17 +2,17 @@ import { ScrollView, StyleSheet } from 'react-native';
 import ParamSlider from './ParamSlider';
 
 /** A scrolling list of the sliders for `paths`. `children` scroll with it, above the first slider. */
-export default function SliderList({ paths, children }) {
+export default function SliderList({ paths, captionsByPath, children }) {
     return (
-        <ScrollView indicatorStyle="white" contentContainerStyle={styles.content}>
+        <ScrollView indicatorStyle="white" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
             {paths.map((path) => (
-                <ParamSlider key={path} path={path} />
+                <ParamSlider key={path} path={path} caption={captionsByPath?.[path]} />
             ))}
         </ScrollView>
     );
 }
 
 const styles = StyleSheet.create({
-    content: { paddingHorizontal: 12, paddingBottom: 4 },
+    content: { paddingHorizontal: 12 },
 });

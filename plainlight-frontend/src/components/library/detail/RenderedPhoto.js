@@ -1,24 +1,14 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { getInitialEdit } from '../../../edits/edit';
-import { getCurrentEdit } from '../../../edits/editStack';
 import { getOutputSize } from '../../../edits/geometry';
-import { useAsyncValue } from '../../../hooks/useAsyncValue';
 import { useWorkingSource } from '../../../hooks/usePhotoSource';
-import { useServices } from '../../../hooks/useServices';
+import { useSavedEdit } from '../../../hooks/useSavedEdit';
 import { getUserMessage } from '../../../utilities/UserError';
 import MessagePanel from '../../MessagePanel';
 import PhotoCanvas from '../../PhotoCanvas';
-import ZoomDetail from './ZoomDetail';
-
-/** Returns `{edit, error}` for the saved edit of `photo`; both are null until it is first loaded. */
-export function useSavedEdit(photo) {
-    const { library } = useServices();
-    const loadEdit = useCallback(() => library.loadEditStack(photo).then(getCurrentEdit), [library, photo]);
-    const { value: edit, error } = useAsyncValue(loadEdit);
-    return { edit, error };
-}
+import ZoomDetail from '../../zoom/ZoomDetail';
 
 export default function RenderedPhoto({ photo, placeholder, viewport, showsOriginal, zoomState }) {
     const { source, error: sourceError } = useWorkingSource(photo);
@@ -47,7 +37,13 @@ export default function RenderedPhoto({ photo, placeholder, viewport, showsOrigi
             <View style={StyleSheet.absoluteFill}>{placeholder}</View>
             {isReady && <PhotoCanvas source={source} edit={edit} width={size.width} height={size.height} />}
             {isReady && zoomState && (
-                <ZoomDetail photo={photo} workingSource={source} edit={edit} size={size} zoomState={zoomState} />
+                <ZoomDetail
+                    photo={photo}
+                    workingSource={source}
+                    outputSize={getOutputSize(photo, edit)}
+                    zoomState={{ ...zoomState, childSize: size }}
+                    renderCanvas={(props) => <PhotoCanvas edit={edit} {...props} />}
+                />
             )}
         </View>
     );
