@@ -11,6 +11,7 @@ const DEFAULT_SETTINGS = {
     autoSaveToSystem: true,
     binDays: 30,
     exportOptions: DEFAULT_EXPORT_OPTIONS,
+    credit: { artist: '', copyright: '' },
     frameOptions: {},
     frameSignature: '',
     showHistogram: true,

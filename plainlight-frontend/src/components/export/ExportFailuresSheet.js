@@ -4,7 +4,6 @@ import { Text } from 'react-native-paper';
 import { useServices } from '../../hooks/useServices';
 import { formatCaptureTime } from '../../photos/metadata/formatExif';
 import { sharedStyles } from '../../styles/theme';
-import { formatCount } from '../../utilities/formatCount';
 import ActionButton from '../ActionButton';
 import BottomSheet from '../BottomSheet';
 import MutedText from '../MutedText';
@@ -16,14 +15,13 @@ function describePhoto(photo) {
 /** Names the files of a batch that failed. Each of `failures` is `{photos, reason}`. */
 export default function ExportFailuresSheet({ summary, failures, onRetry, onDismiss }) {
     const { files } = useServices();
-    const photoCount = failures.flatMap(({ photos }) => photos).length;
     return (
         <BottomSheet
-            title={`Couldn't export ${formatCount(photoCount, 'photo')}`}
+            title="Not exported"
             onDismiss={onDismiss}
             footer={<ActionButton label="Try again" onPress={onRetry} />}
         >
-            {summary ? <Text variant="bodyLarge">{summary}</Text> : null}
+            <Text variant="bodyLarge">{summary}</Text>
             {failures.map(({ photos, reason }, index) => (
                 <View key={index} accessible style={[sharedStyles.row, styles.row]}>
                     {photos[0]?.thumbnailPath ? (

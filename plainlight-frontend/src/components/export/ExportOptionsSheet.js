@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import isMatch from 'lodash/isMatch';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -27,12 +28,19 @@ const SIZES = [
 const SIZE_OPTIONS = SIZES.map(({ label }, index) => ({ value: index, label }));
 const QUALITY_OPTIONS = [60, 80, 92, 100].map((value) => ({ value, label: `${value}` }));
 
+/** A caption or a keyword may name the place, so a share leaves them out along with the location. */
+function getLocationSwitchLabel({ hasLocation, hasDescription }) {
+    const subjects = compact([hasLocation && 'location', hasDescription && 'caption and keywords']);
+    return subjects.length > 0 ? `Include ${subjects.join(', ')} in this share` : null;
+}
+
 /** `onSubmit(destination, options)` receives 'save' or 'share'. */
 export default function ExportOptionsSheet({ jobs, onSubmit, onDismiss }) {
     const { settings, changeSettings } = useSettings();
     const exportOptions = { ...DEFAULT_EXPORT_OPTIONS, ...settings.exportOptions };
     const { exporter } = useServices();
     const { value: traits } = useAsyncValue(useCallback(() => exporter.summarizeJobs(jobs), [exporter, jobs]));
+    const locationSwitchLabel = traits && getLocationSwitchLabel(traits);
     // These two apply to this export only, so that a later share never inherits them.
     const [isOriginal, setIsOriginal] = useState(false);
     const [keepLocation, setKeepLocation] = useState(false);
@@ -68,10 +76,10 @@ export default function ExportOptionsSheet({ jobs, onSubmit, onDismiss }) {
             {jobs.length === 1 && (
                 <ExportSizeText job={jobs[0]} options={exportOptions} hasRawPreview={traits?.hasRawPreview} />
             )}
-            {traits?.hasLocation && (
+            {locationSwitchLabel && (
                 <SwitchSetting
                     icon="map-marker-outline"
-                    label="Include location in this share"
+                    label={locationSwitchLabel}
                     value={keepLocation}
                     onChange={setKeepLocation}
                 />

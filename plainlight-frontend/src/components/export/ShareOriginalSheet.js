@@ -9,6 +9,7 @@ const NO_CONTENTS_MESSAGE =
     'Plainlight found no location, serial number or motion video, but cameras can store other details.';
 const CONTENT_ROWS = {
     location: { icon: 'map-marker', label: 'Location' },
+    description: { icon: 'text', label: 'Title, caption or keywords' },
     serialNumbers: { icon: 'barcode', label: 'Serial numbers of your camera or lens' },
     motionVideo: { icon: 'motion-play-outline', label: 'Motion video' },
     croppedParts: { icon: 'crop', label: 'The parts that are cropped away' },

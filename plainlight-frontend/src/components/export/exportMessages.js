@@ -35,12 +35,15 @@ function describeCount(destination, fileCount, jobCount) {
 
 /**
  * Returns the summary of a finished or cancelled export, which is empty if there is nothing to say. The failures of a
- * batch are left to ExportFailuresSheet.
+ * batch are only counted, because ExportFailuresSheet names them.
  */
 export function describeOutcome(destination, jobCount, { results, failures }) {
     return compact([
         describeCount(destination, results.length, jobCount),
         results.some((file) => file.isReduced) && REDUCED_SIZE_MESSAGE,
-        jobCount === 1 && failures.length > 0 && describeFailure(destination, failures[0].error),
+        failures.length > 0 &&
+            (jobCount === 1
+                ? describeFailure(destination, failures[0].error)
+                : `${failures.length} couldn't be exported.`),
     ]).join(' ');
 }

@@ -11,7 +11,7 @@ test.each([
     ['share', 1, [{ isReduced: true }], [], 'Reduced to the largest size this phone can handle.'],
     ['save', 2, [FILE, FILE], [], 'Saved 2 photos to your photo library.'],
     ['save', 3, [FILE], [], 'Saved 1 of 3 photos.'],
-    ['save', 2, [FILE], [TECHNICAL_ERROR], 'Saved 1 of 2 photos.'],
+    ['save', 2, [FILE], [TECHNICAL_ERROR], "Saved 1 of 2 photos. 1 couldn't be exported."],
     ['save', 1, [], [STORAGE_ERROR], 'Not enough space; photo not saved'],
     ['save', 1, [], [TECHNICAL_ERROR], "Couldn't save. Please try again."],
 ])('%s of %i with results %j and errors %p reads "%s"', (destination, jobCount, results, errors, expectedMessage) => {

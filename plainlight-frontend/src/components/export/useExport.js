@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { useNotice } from '../../hooks/useNotice';
 import { useServices } from '../../hooks/useServices';
 import { DEFAULT_EXPORT_OPTIONS, ORIGINAL_FORMAT } from '../../photos/export/exportOptions';
+import { selectSettings } from '../../store/settingsSlice';
 import ExportFailuresSheet from './ExportFailuresSheet';
 import { describeFailure, describeOutcome } from './exportMessages';
 import ExportOptionsSheet from './ExportOptionsSheet';
@@ -14,8 +16,9 @@ import { useExportTask } from './useExportTask';
  */
 export function useExport({ isUnedited = false } = {}) {
     const { exporter, library } = useServices();
+    const { credit } = useSelector(selectSettings);
     const showNotice = useNotice();
-    const { runTask, progressSheet } = useExportTask();
+    const { runTask, progressSheet, isScreenOpen } = useExportTask();
     const [optionJobs, setOptionJobs] = useState(null);
     const [originalShare, setOriginalShare] = useState(null);
     const [failureSheetProps, setFailureSheetProps] = useState(null);
@@ -41,9 +44,9 @@ export function useExport({ isUnedited = false } = {}) {
     function exportJobs(destination, jobs, options) {
         const runJobs = destination === 'save' ? exporter.saveJobs : exporter.shareJobs;
         return runTask(destination, jobs.length, async (control) => {
-            const outcome = await runJobs(jobs, options, control);
+            const outcome = await runJobs(jobs, { ...options, credit }, control);
             const summary = describeOutcome(destination, jobs.length, outcome);
-            if (jobs.length > 1 && outcome.failures.length > 0) {
+            if (jobs.length > 1 && outcome.failures.length > 0 && isScreenOpen()) {
                 await showFailures(outcome.failures, { destination, options, summary });
             } else if (summary) {
                 showNotice(summary);

@@ -13,14 +13,27 @@ function describeProgress({ progress, jobCount }) {
     return jobCount > 1 ? `Photo ${Math.min(jobCount, Math.floor(progress * jobCount) + 1)} of ${jobCount}` : null;
 }
 
-/** Runs one task at a time behind `progressSheet`, reports its failure, and cancels it when the screen closes. */
+/**
+ * Runs one task at a time behind `progressSheet`, and reports its failure. When the screen closes, as the camera
+ * shortcut makes it, a share is canceled and a save goes on.
+ */
 export function useExportTask() {
     const { cameras } = useServices();
     const showNotice = useNotice();
     const controllerRef = useRef(null);
+    const destinationRef = useRef(null);
+    const isMountedRef = useRef(false);
     const [status, setStatus] = useState(null);
 
-    useEffect(() => () => controllerRef.current?.abort(), []);
+    useEffect(() => {
+        isMountedRef.current = true;
+        return () => {
+            isMountedRef.current = false;
+            if (destinationRef.current === 'share') {
+                controllerRef.current?.abort();
+            }
+        };
+    }, []);
 
     /** `task` takes `{signal, onProgress, onReady}`, where `onReady` hides the progress early. */
     async function runTask(destination, jobCount, task) {
@@ -29,6 +42,7 @@ export function useExportTask() {
         }
         const controller = new AbortController();
         controllerRef.current = controller;
+        destinationRef.current = destination;
         // A canceled codec keeps running, and reporting progress, after its task has finished.
         const isRunning = () => controllerRef.current === controller;
         function showProgress(progress) {
@@ -66,5 +80,5 @@ export function useExportTask() {
             onCancel={() => controllerRef.current?.abort()}
         />
     );
-    return { runTask, progressSheet };
+    return { runTask, progressSheet, isScreenOpen: () => isMountedRef.current };
 }

@@ -1,4 +1,5 @@
 import CameraSettingsCard from './CameraSettingsCard';
+import CreditCard from './CreditCard';
 import LibrarySettingsCard from './LibrarySettingsCard';
 
 export default function SettingsCards() {
@@ -6,6 +7,7 @@ export default function SettingsCards() {
         <>
             <CameraSettingsCard />
             <LibrarySettingsCard />
+            <CreditCard />
         </>
     );
 }

@@ -1,10 +1,8 @@
-import { XMLBuilder } from 'fast-xml-parser';
 import get from 'lodash/get';
 import round from 'lodash/round';
 import { PARAMS_BY_PATH } from 'plainlight-params';
+import { createLanguageAlternative, formatXmp, formatXmpDescription } from '../../utilities/xmp';
 import { CAMERA_RAW_NAMESPACE, PATHS_BY_SETTING } from './settingNames';
-
-const builder = new XMLBuilder({ ignoreAttributes: false, attributeNamePrefix: '@', format: true });
 
 // Lightroom writes exposure with two decimals and every other setting as an integer.
 function formatSetting(name, path, value) {
@@ -19,9 +17,7 @@ export function formatXmpPreset({ id, name, params }) {
     const settings = Object.entries(PATHS_BY_SETTING)
         .filter(([, path]) => get(params, path) !== undefined)
         .map(([settingName, path]) => formatSetting(settingName, path, get(params, path)));
-    const description = {
-        '@rdf:about': '',
-        '@xmlns:crs': CAMERA_RAW_NAMESPACE,
+    const properties = {
         '@crs:PresetType': 'Normal',
         '@crs:UUID': id.replaceAll('-', '').toUpperCase(),
         '@crs:Version': '15.0',
@@ -29,13 +25,8 @@ export function formatXmpPreset({ id, name, params }) {
         '@crs:HasSettings': 'True',
         ...(params.temperature !== undefined && { '@crs:WhiteBalance': 'Custom' }),
         ...(params.curves && { '@crs:ToneCurveName2012': 'Custom' }),
-        'crs:Name': { 'rdf:Alt': { 'rdf:li': { '@xml:lang': 'x-default', '#text': name } } },
+        'crs:Name': createLanguageAlternative(name),
         ...Object.fromEntries(settings),
     };
-    return builder.build({
-        'x:xmpmeta': {
-            '@xmlns:x': 'adobe:ns:meta/',
-            'rdf:RDF': { '@xmlns:rdf': 'http://www.w3.org/1999/02/22-rdf-syntax-ns#', 'rdf:Description': description },
-        },
-    });
+    return formatXmp(formatXmpDescription([CAMERA_RAW_NAMESPACE], properties));
 }

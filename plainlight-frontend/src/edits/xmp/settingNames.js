@@ -1,7 +1,7 @@
 import capitalize from 'lodash/capitalize';
 import { HUE_BANDS } from 'plainlight-params';
 
-export const CAMERA_RAW_NAMESPACE = 'http://ns.adobe.com/camera-raw-settings/1.0/';
+export const CAMERA_RAW_NAMESPACE = { prefix: 'crs', uri: 'http://ns.adobe.com/camera-raw-settings/1.0/' };
 
 const HSL_SETTINGS = Object.keys(HUE_BANDS).flatMap((band) => [
     [`HueAdjustment${capitalize(band)}`, `hsl.${band}.h`],

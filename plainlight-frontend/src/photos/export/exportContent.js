@@ -1,5 +1,7 @@
 // The content of one exported file is `{entries, frame?}`, with an entry `{photo, edit}` for each photo in it.
 import compact from 'lodash/compact';
+import pickBy from 'lodash/pickBy';
+import uniq from 'lodash/uniq';
 import { getInitialEdit } from '../../edits/edit';
 import { getCurrentEdit } from '../../edits/editStack';
 import { getOutputSize } from '../../edits/geometry';
@@ -26,6 +28,11 @@ export async function loadContent({ library }, { photoIds, frame, isUnedited = f
     return { entries: await Promise.all(photoIds.map(loadEntry)), frame };
 }
 
+/** Gives a shot from the app's camera the user's `credit`, which is `{artist, copyright}` with either one empty. */
+export function addCredit(photo, credit) {
+    return photo.source === 'camera' ? { ...photo, exif: { ...photo.exif, ...pickBy(credit) } } : photo;
+}
+
 /** Tells which export options apply to `jobs`. A collage carries no location, whatever its photos have. */
 export async function summarizeJobs({ library }, jobs) {
     const loadPhotos = ({ photoIds }) => Promise.all(photoIds.map((photoId) => library.getPhoto(photoId)));
@@ -33,9 +40,20 @@ export async function summarizeJobs({ library }, jobs) {
     const photos = compact(photoGroups.flat());
     const singlePhotos = compact(photoGroups.filter((group) => group.length === 1).flat());
     return {
-        hasLocation: singlePhotos.some((photo) => photo.lat != null),
+        hasLocation: singlePhotos.some((photo) => photo.lat != null || photo.exif.place),
+        hasDescription: singlePhotos.some(({ exif }) => exif.title || exif.caption || exif.keywords),
+        hasHdr: photos.some((photo) => photo.isHdr),
         hasRawPreview: photos.some((photo) => photo.isRawPreview),
     };
+}
+
+/** Returns the Photo fields for a file's metadata. No one camera, time or position describes a collage. */
+export function describeFile(entries, credit) {
+    const photos = entries.map(({ photo }) => addCredit(photo, credit));
+    const joinField = (name) => uniq(compact(photos.map(({ exif }) => exif[name]))).join('; ') || undefined;
+    return photos.length === 1
+        ? photos[0]
+        : { exif: { artist: joinField('artist'), copyright: joinField('copyright') } };
 }
 
 /** A system camera is described by the focal length on its lens, and a phone by the 35 mm equivalent. */

@@ -1,7 +1,7 @@
 import { rejectOnAbort } from '../../utilities/abort';
 import { UserError } from '../../utilities/UserError';
 import { writeMetadata } from '../metadata/writeMetadata';
-import { planExport } from './exportContent';
+import { describeFile, planExport } from './exportContent';
 import { renderFrame } from './renderFrame';
 import { renderFromOriginal } from './renderFromOriginal';
 
@@ -24,7 +24,7 @@ function renderPhoto(services, entry, { format, quality, ...options }) {
 /** Renders `content`, which is `{entries, frame?}`, into a JPEG or PNG with metadata. Returns `{bytes, isReduced}`. */
 export async function renderExport(services, content, options, { signal, onProgress } = {}) {
     const { entries } = content;
-    const { format, quality, keepLocation = false } = options;
+    const { format, quality, credit, keepLocation = false } = options;
     const { width, height, framePlan, isReduced } = await planExport(services, content, options);
     if (format === 'jpeg' && Math.max(width, height) > MAX_JPEG_EDGE) {
         throw new UserError(`A JPEG can't be over ${MAX_JPEG_EDGE} pixels long. Choose a smaller size.`);
@@ -37,8 +37,6 @@ export async function renderExport(services, content, options, { signal, onProgr
     const rendering = services.engine.enqueue(renderContent, { priority: 'user', signal });
     // A codec cannot be interrupted, so a canceled job finishes its current step after this has rejected.
     const { bytes, ...imageInfo } = await rejectOnAbort(rendering, signal);
-
-    // No one camera, time or position describes a collage.
-    const photo = entries.length === 1 ? entries[0].photo : null;
+    const photo = describeFile(entries, credit);
     return { bytes: writeMetadata(bytes, { ...imageInfo, photo, keepLocation }), isReduced };
 }

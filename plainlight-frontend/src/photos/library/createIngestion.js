@@ -115,9 +115,9 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         return { photo: await jobQueue.retryPhoto(photo.id), outcome: 'imported' };
     }
 
-    async function inspectPickedFile(uri) {
+    async function inspectPickedFile(uri, name) {
         const bytes = await externalFiles.readBytes(uri);
-        const details = inspectPhoto(bytes);
+        const details = inspectPhoto(bytes, name);
         await findContainer(bytes).verifyChecksums?.(bytes);
         return { ...details, contentHash: await hashContent(bytes) };
     }
@@ -125,7 +125,7 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
     async function importFile({ uri, name }) {
         const byteCount = await externalFiles.getSize(uri);
         assertFileSize(byteCount);
-        const details = await inspectPickedFile(uri);
+        const details = await inspectPickedFile(uri, name);
         const matchingPhotos = await records.findPhotosByHash(details.contentHash);
         const existingPhoto = matchingPhotos.find((photo) => photo.state !== 'purging');
         if (existingPhoto) {

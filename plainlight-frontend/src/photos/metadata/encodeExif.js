@@ -2,12 +2,15 @@
 import { encodeText } from '../../utilities/bytes';
 import { encodeTiff } from './encodeTiff';
 
-const TAGS = {
+export const TAGS = {
     gpsVersion: 0x0000,
     gpsLatitudeRef: 0x0001,
     gpsLatitude: 0x0002,
     gpsLongitudeRef: 0x0003,
     gpsLongitude: 0x0004,
+    imageWidth: 0x0100,
+    imageHeight: 0x0101,
+    imageDescription: 0x010e,
     make: 0x010f,
     model: 0x0110,
     orientation: 0x0112,
@@ -16,6 +19,8 @@ const TAGS = {
     resolutionUnit: 0x0128,
     software: 0x0131,
     artist: 0x013b,
+    thumbnailOffset: 0x0201,
+    thumbnailLength: 0x0202,
     yCbCrPositioning: 0x0213,
     copyright: 0x8298,
     exposureTime: 0x829a,
@@ -30,6 +35,7 @@ const TAGS = {
     componentsConfiguration: 0x9101,
     exposureBias: 0x9204,
     focalLength: 0x920a,
+    subSecTimeOriginal: 0x9291,
     flashpixVersion: 0xa000,
     colorSpace: 0xa001,
     pixelWidth: 0xa002,
@@ -37,13 +43,19 @@ const TAGS = {
     focalLength35Mm: 0xa405,
     lensModel: 0xa434,
 };
-const UPRIGHT_ORIENTATION = 1;
+export const UPRIGHT_ORIENTATION = 1;
 const PIXELS_PER_INCH = 72;
 const INCH_UNIT = 2;
 const CENTERED_CHROMA = 1;
 const YCBCR_COMPONENTS = [1, 2, 3, 0];
 // 0xffff is "uncalibrated", which refers a reader to the ICC profile.
 const COLOR_SPACE_CODES = { srgb: 1, 'display-p3': 0xffff };
+
+/** Returns the digits of the fraction of a second, which order a burst, unless it is zero. */
+function formatSubseconds({ capturedAt, exif }) {
+    const milliseconds = exif.localTime && new Date(capturedAt).getUTCMilliseconds();
+    return milliseconds ? `${milliseconds}`.padStart(3, '0') : null;
+}
 
 function listExifFields({ photo, width, height, colorSpace }) {
     const { exif } = photo;
@@ -65,6 +77,7 @@ function listExifFields({ photo, width, height, colorSpace }) {
         // Not `capturedAt`, which for an undated file is the time of its import.
         [TAGS.dateTimeOriginal, 'text', exif.localTime?.replace(/-/g, ':').replace('T', ' ')],
         [TAGS.offsetTimeOriginal, 'text', exif.utcOffset],
+        [TAGS.subSecTimeOriginal, 'text', formatSubseconds(photo)],
     ];
 }
 
@@ -84,9 +97,10 @@ function listGpsFields({ lat, lon }) {
     ];
 }
 
-export function encodeExif({ photo, width, height, colorSpace, keepLocation }) {
+export function encodeExif({ photo, width, height, colorSpace }) {
     const hasLocation = photo.lat != null && photo.lon != null;
     return encodeTiff([
+        [TAGS.imageDescription, 'text', photo.exif.caption],
         [TAGS.make, 'text', photo.exif.make],
         [TAGS.model, 'text', photo.exif.model],
         [TAGS.artist, 'text', photo.exif.artist],
@@ -98,7 +112,7 @@ export function encodeExif({ photo, width, height, colorSpace, keepLocation }) {
         [TAGS.resolutionUnit, 'short', INCH_UNIT],
         [TAGS.yCbCrPositioning, 'short', CENTERED_CHROMA],
         [TAGS.exifDirectory, 'directory', listExifFields({ photo, width, height, colorSpace })],
-        [TAGS.gpsDirectory, 'directory', keepLocation && hasLocation ? listGpsFields(photo) : null],
+        [TAGS.gpsDirectory, 'directory', hasLocation ? listGpsFields(photo) : null],
     ]);
 }
 

@@ -7,6 +7,8 @@ import upperFirst from 'lodash/upperFirst';
 import words from 'lodash/words';
 
 const COMPANY_SUFFIX = /[\s,]+(corporation|corp|company|co|inc|ltd|imaging|optical|electronics|camera ag)\b.*$/i;
+// The time of day in a date-fns pattern, with the separator before it.
+const TIME_PATTERN = /[ ,_]*HH.*/;
 // Cameras show longer exposures as decimals: 1/4 s, then 0.3 s.
 const MIN_DECIMAL_SHUTTER_S = 0.3;
 
@@ -67,6 +69,10 @@ export function formatEvBias(evBias) {
 export function formatCaptureTime({ capturedAt, exif }, pattern = 'd MMM yyyy, HH:mm') {
     if (!exif.localTime) {
         return capturedAt ? format(parseISO(capturedAt), pattern) : null;
+    }
+    if (exif.isDateOnly) {
+        const datePattern = pattern.replace(TIME_PATTERN, '');
+        return datePattern ? format(parseISO(exif.localTime), datePattern) : null;
     }
     // The hour is copied, because a Date cannot hold one that daylight saving time skips in the device's zone.
     const [, hour] = /T(\d\d)/.exec(exif.localTime);

@@ -1,5 +1,5 @@
 import { createView, findTextOffsets, hasText, readText } from '../../utilities/bytes';
-import { parseLocation } from './inspectPhoto';
+import { inspectPhoto } from './inspectPhoto';
 import { readExifTags } from './readExifTags';
 import { readHeader } from './readHeader';
 
@@ -9,8 +9,8 @@ const MAKERS_WITH_SERIAL_IN_NOTE = /canon|fujifilm|leica|nikon|olympus|om digita
 const SAMSUNG_VIDEO_TYPE = 0x0a30;
 const SAMSUNG_ENTRY_LENGTH = 12;
 const VIDEO_BRAND = /^(mp4|iso|qt )/;
-// The headers of the datasets 2:90, City, and 2:92, Sublocation.
-const IPTC_PLACE_HEADERS = ['\x1c\x02\x5a', '\x1c\x02\x5c'];
+// Each appended or auxiliary image of these formats has an XMP packet of its own.
+const MULTI_IMAGE_FORMATS = ['jpeg', 'heif', 'avif'];
 // Each matches a property with a value, written as an attribute or as an element.
 const XMP_LOCATION = /:(GPSLatitude|City|Location|Sublocation)(=["'][^"']|>\s*[^<\s])/i;
 const XMP_MOTION_VIDEO = /(MotionPhoto|MicroVideo)(=["']|>)1/;
@@ -23,10 +23,6 @@ function readXmpPackets(bytes) {
         return readText(bytes.subarray(start, end));
     });
     return packets.join('');
-}
-
-function hasIptcPlace({ iptcBytes }) {
-    return Boolean(iptcBytes) && IPTC_PLACE_HEADERS.some((header) => findTextOffsets(iptcBytes, header).length > 0);
 }
 
 /** Some phones append an MP4 file to a JPEG without declaring it. */
@@ -59,12 +55,15 @@ function hasExifSerialNumbers({ exifBytes, tags }) {
     return Boolean(exifBytes) && Object.values(readExifTags(exifBytes, tagNames)).some((value) => value?.length > 0);
 }
 
-/** Lists which of 'location', 'serialNumbers' and 'motionVideo' an original file would reveal if shared. */
+/** Lists which of 'location', 'description', 'serialNumbers' and 'motionVideo' a file would reveal if shared. */
 export function listPrivateContents(bytes) {
     const header = readHeader(bytes);
-    const xmp = header.xmpBytes ? readXmpPackets(header.xmpBytes) : '';
+    const { lat, exif } = inspectPhoto(bytes);
+    const xmpBytes = MULTI_IMAGE_FORMATS.includes(header.format) ? bytes : header.xmpBytes;
+    const xmp = xmpBytes ? readXmpPackets(xmpBytes) : '';
     const contents = {
-        location: parseLocation(header.tags).lat !== null || XMP_LOCATION.test(xmp) || hasIptcPlace(header),
+        location: lat !== null || exif.place || XMP_LOCATION.test(xmp),
+        description: exif.title || exif.caption || exif.keywords,
         serialNumbers: hasExifSerialNumbers(header) || /SerialNumber/.test(xmp),
         motionVideo:
             header.hasVideo || XMP_MOTION_VIDEO.test(xmp) || hasSamsungVideo(bytes) || hasAppendedVideo(bytes, header),

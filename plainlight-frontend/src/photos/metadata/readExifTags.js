@@ -2,7 +2,7 @@ import { load as loadExif } from 'exifreader';
 import mapValues from 'lodash/mapValues';
 import omitBy from 'lodash/omitBy';
 import { hasText } from '../../utilities/bytes';
-import { EXIF_PREFIX } from './containers/jpeg';
+import { SEGMENT_KINDS } from './containers/jpeg';
 
 // ExifReader's placeholder for a value whose offset lies outside the block.
 const FAULTY_VALUE = '<faulty value>';
@@ -12,6 +12,7 @@ const TAG_NAMES = [
     'ApertureValue',
     'Artist',
     'Copyright',
+    'DateTime',
     'DateTimeDigitized',
     'DateTimeOriginal',
     'ExposureBiasValue',
@@ -24,22 +25,32 @@ const TAG_NAMES = [
     'GPSLongitude',
     'GPSLongitudeRef',
     'ISOSpeedRatings',
+    'ImageDescription',
     'InteroperabilityIndex',
     'LensModel',
     'Make',
     'Model',
+    'OffsetTime',
     'OffsetTimeDigitized',
     'OffsetTimeOriginal',
     'Orientation',
+    'Rating',
     'RecommendedExposureIndex',
     'ShutterSpeedValue',
+    'SubSecTime',
+    'SubSecTimeDigitized',
     'SubSecTimeOriginal',
+    'XPAuthor',
+    'XPComment',
+    'XPKeywords',
+    'XPTitle',
 ];
 
 /** Reads EXIF values by tag name from a TIFF block, or from a whole DNG or HEIF file. */
 export function readExifTags(exifBytes, tagNames = TAG_NAMES) {
     // Some PNG and WebP writers keep the prefix of the JPEG segment.
-    const bytes = hasText(exifBytes, EXIF_PREFIX) ? exifBytes.subarray(EXIF_PREFIX.length) : exifBytes;
+    const { prefix } = SEGMENT_KINDS.exif;
+    const bytes = hasText(exifBytes, prefix) ? exifBytes.subarray(prefix.length) : exifBytes;
     try {
         const { exif } = loadExif(bytes, {
             expanded: true,

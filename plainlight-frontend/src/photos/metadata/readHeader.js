@@ -27,7 +27,7 @@ function parseContainer(bytes) {
  * - `orientation`: the EXIF orientation that makes the decoded pixels upright
  * - `profile`: null where a matrix and curves cannot describe the colors, as for CMYK
  * - `tags`: EXIF values by name
- * - where the format has them, `hasAlpha`, `hasVideo`, and the `exifBytes`, `iptcBytes` and `xmpBytes` to search
+ * - where the format has them, `hasAlpha`, `hasVideo`, and the main image's `exifBytes`, `iptcBytes` and `xmpBytes`
  * - for a DNG, `sensorCrop`, `previewBytes` and `hasLeadingPreview`
  */
 export function readHeader(bytes) {

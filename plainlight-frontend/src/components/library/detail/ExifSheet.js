@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { useSelector } from 'react-redux';
+import { addCredit } from '../../../photos/export/exportContent';
 import {
     formatAperture,
     formatCameraName,
@@ -11,6 +13,8 @@ import {
     formatLensName,
     formatShutter,
 } from '../../../photos/metadata/formatExif';
+import { selectSettings } from '../../../store/settingsSlice';
+import { formatCount } from '../../../utilities/formatCount';
 import { PHOTO_FORMATS } from '../../../utilities/photoFormats';
 import BottomSheet from '../../BottomSheet';
 import MutedText from '../../MutedText';
@@ -36,15 +40,31 @@ function listRows(photo) {
         ['Exposure bias', formatEvBias(exif.evBias)],
         ['Date', photo.isUndated ? null : formatCaptureTime(photo)],
         ['Dimensions', `${photo.width} × ${photo.height}`],
-        ['Format', PHOTO_FORMATS[photo.format].label],
+        ['Format', `${PHOTO_FORMATS[photo.format].label}${photo.isHdr ? ', HDR' : ''}`],
         ['Coordinates', formatCoordinates(photo)],
     ];
 }
 
+/** Most photos have none of these, so a row without a value is left out. */
+function listDescriptiveRows({ title, caption, keywords, rating, place, artist, copyright }) {
+    const rows = [
+        ['Place', place && Object.values(place).join(', ')],
+        ['Title', title],
+        ['Caption', caption],
+        ['Keywords', keywords?.join(', ')],
+        ['Rating', rating && (rating < 0 ? 'Rejected' : formatCount(rating, 'star'))],
+        ['Creator', artist],
+        ['Copyright', copyright],
+    ];
+    return rows.filter(([, value]) => value);
+}
+
 export default function ExifSheet({ photo, onDismiss }) {
+    const { credit } = useSelector(selectSettings);
+    const rows = [...listRows(photo), ...listDescriptiveRows(addCredit(photo, credit).exif)];
     return (
         <BottomSheet title="EXIF" onDismiss={onDismiss}>
-            {listRows(photo).map(([label, value]) => (
+            {rows.map(([label, value]) => (
                 <View key={label} accessible testID={`exif-${label}`} style={styles.row}>
                     <MutedText variant="bodyLarge">{label}</MutedText>
                     <Text variant="bodyLarge" selectable style={styles.value}>

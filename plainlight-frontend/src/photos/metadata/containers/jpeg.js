@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { parseIccProfile } from '../../../engine/color/parseIccProfile';
 import { concatBytes, createView, encodeText, encodeUint16, hasText } from '../../../utilities/bytes';
@@ -5,12 +6,21 @@ import { assertWithinFile, createTruncatedError } from '../fileErrors';
 import { assertCompleteScans } from './jpegScans';
 
 const MARKER_PREFIX = 0xff;
-const MARKERS = { soi: 0xd8, eoi: 0xd9, sos: 0xda, app0: 0xe0, app1: 0xe1, app2: 0xe2, app13: 0xed, app14: 0xee };
+const MARKERS = { soi: 0xd8, eoi: 0xd9, sos: 0xda, app0: 0xe0, app14: 0xee };
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2, 0xc3, 0xc9, 0xca, 0xcb];
-export const EXIF_PREFIX = 'Exif\0\0';
-const ICC_PREFIX = 'ICC_PROFILE\0';
-const IPTC_PREFIX = 'Photoshop 3.0\0';
 const CMYK_COMPONENT_COUNT = 4;
+const MAX_SEGMENT_LENGTH = 0xffff;
+
+/** An application segment is identified by its marker and by the text that its payload starts with. */
+export const SEGMENT_KINDS = {
+    exif: { marker: 0xe1, prefix: 'Exif\0\0' },
+    xmp: { marker: 0xe1, prefix: 'http://ns.adobe.com/xap/1.0/\0' },
+    icc: { marker: 0xe2, prefix: 'ICC_PROFILE\0' },
+    isoGainMap: { marker: 0xe2, prefix: 'urn:iso:std:iso:ts:21496:-1\0' },
+    multiPicture: { marker: 0xe2, prefix: 'MPF\0' },
+    contentCredentials: { marker: 0xeb, prefix: 'JP' },
+    iptc: { marker: 0xed, prefix: 'Photoshop 3.0\0' },
+};
 
 function hasSignature(bytes) {
     return bytes[0] === MARKER_PREFIX && bytes[1] === MARKERS.soi && bytes[2] === MARKER_PREFIX;
@@ -42,15 +52,20 @@ function readSegment(bytes, startOffset) {
     };
 }
 
-/** Splits a file into the segments before the first scan, and `scanBytes`, which is all the rest. */
-function splitSegments(bytes) {
+/** Splits a file into the two kinds of segments before the first scan, and `scanBytes`, which is all the rest. */
+export function splitSegments(bytes) {
     const segments = [];
     let segment = readSegment(bytes, 2);
     while (segment.marker !== MARKERS.sos) {
         segments.push(segment);
         segment = readSegment(bytes, segment.end);
     }
-    return { segments, scanBytes: bytes.subarray(segment.end - segment.bytes.length) };
+    // APP14 tells a decoder whether the components are YCbCr or RGB.
+    const [imageSegments, metadataSegments] = partition(
+        segments,
+        ({ marker }) => marker < MARKERS.app0 || marker === MARKERS.app14,
+    );
+    return { imageSegments, metadataSegments, scanBytes: bytes.subarray(segment.end - segment.bytes.length) };
 }
 
 // Entropy-coded data cannot contain FF D9, so any occurrence proves that the image ended. Searching backwards stops
@@ -63,53 +78,73 @@ function hasEndMarker(scanBytes) {
     return index > 0;
 }
 
-function findPayloads(segments, marker, prefix) {
-    return segments
-        .filter((segment) => segment.marker === marker && hasText(segment.payload, prefix))
-        .map(({ payload }) => payload.subarray(prefix.length));
+export function hasKind(segment, { marker, prefix }) {
+    return segment.marker === marker && hasText(segment.payload, prefix);
+}
+
+export function getPayload(segment, kind) {
+    return segment.payload.subarray(kind.prefix.length);
+}
+
+export function findPayloads(segments, kind) {
+    return segments.filter((segment) => hasKind(segment, kind)).map((segment) => getPayload(segment, kind));
 }
 
 function readProfile(segments) {
     // Each part starts with its sequence number and the part count.
-    const parts = sortBy(findPayloads(segments, MARKERS.app2, ICC_PREFIX), (part) => part[0]);
+    const parts = sortBy(findPayloads(segments, SEGMENT_KINDS.icc), (part) => part[0]);
     return parts.length > 0 ? parseIccProfile(concatBytes(parts.map((part) => part.subarray(2)))) : undefined;
 }
 
 function parseFile(bytes) {
-    const { segments, scanBytes } = splitSegments(bytes);
+    const { imageSegments, metadataSegments, scanBytes } = splitSegments(bytes);
     if (!hasEndMarker(scanBytes)) {
         assertCompleteScans(bytes, (offset) => readSegment(bytes, offset));
     }
-    const frame = createView(segments.find(({ marker }) => FRAME_MARKERS.includes(marker)).payload);
+    const frame = createView(imageSegments.find(({ marker }) => FRAME_MARKERS.includes(marker)).payload);
     return {
         format: 'jpeg',
         width: frame.getUint16(3),
         height: frame.getUint16(1),
-        profile: frame.getUint8(5) === CMYK_COMPONENT_COUNT ? null : readProfile(segments),
-        exifBytes: findPayloads(segments, MARKERS.app1, EXIF_PREFIX)[0],
-        iptcBytes: findPayloads(segments, MARKERS.app13, IPTC_PREFIX)[0],
-        // Extended XMP and each appended image have packets of their own.
-        xmpBytes: bytes,
+        profile: frame.getUint8(5) === CMYK_COMPONENT_COUNT ? null : readProfile(metadataSegments),
+        exifBytes: findPayloads(metadataSegments, SEGMENT_KINDS.exif)[0],
+        iptcBytes: concatBytes(findPayloads(metadataSegments, SEGMENT_KINDS.iptc)),
+        xmpBytes: concatBytes(findPayloads(metadataSegments, SEGMENT_KINDS.xmp)),
     };
 }
 
-function encodeSegment(marker, ...parts) {
-    const payload = concatBytes(parts);
-    return concatBytes([[MARKER_PREFIX, marker], encodeUint16(payload.length + 2), payload]);
+export function encodeSegment({ marker, prefix }, ...parts) {
+    const payload = concatBytes([encodeText(prefix), ...parts]);
+    const length = payload.length + 2;
+    if (length > MAX_SEGMENT_LENGTH) {
+        throw new RangeError(`A JPEG segment cannot hold ${length} bytes`);
+    }
+    return concatBytes([[MARKER_PREFIX, marker], encodeUint16(length), payload]);
 }
 
-function replaceMetadata(bytes, { exifBytes, iccBytes }) {
-    const { segments, scanBytes } = splitSegments(bytes);
-    // APP14 tells a decoder whether the components are YCbCr or RGB.
-    const imageSegments = segments.filter(({ marker }) => marker < MARKERS.app0 || marker === MARKERS.app14);
+export function encodeIccSegment(iccBytes) {
+    // Part 1 of 1.
+    return encodeSegment(SEGMENT_KINDS.icc, [1, 1], iccBytes);
+}
+
+/** Returns a file of the image from `splitSegments`, which has `encodedSegments` as its only metadata. */
+export function joinSegments({ imageSegments, scanBytes }, encodedSegments, trailerBytes = []) {
     return concatBytes([
         [MARKER_PREFIX, MARKERS.soi],
-        exifBytes ? encodeSegment(MARKERS.app1, encodeText(EXIF_PREFIX), exifBytes) : [],
-        iccBytes ? encodeSegment(MARKERS.app2, encodeText(ICC_PREFIX), [1, 1], iccBytes) : [],
+        ...encodedSegments,
         ...imageSegments.map((segment) => segment.bytes),
         scanBytes,
         // Some codecs refuse a file that lacks only its end marker.
         hasEndMarker(scanBytes) ? [] : [MARKER_PREFIX, MARKERS.eoi],
+        trailerBytes,
+    ]);
+}
+
+function replaceMetadata(bytes, { exifBytes, xmpBytes, iccBytes }) {
+    return joinSegments(splitSegments(bytes), [
+        exifBytes ? encodeSegment(SEGMENT_KINDS.exif, exifBytes) : [],
+        xmpBytes ? encodeSegment(SEGMENT_KINDS.xmp, xmpBytes) : [],
+        iccBytes ? encodeIccSegment(iccBytes) : [],
     ]);
 }
 

@@ -13,6 +13,7 @@ const TEXT_CHUNK_TYPES = ['tEXt', 'zTXt', 'iTXt'];
 const XMP_KEYWORD = /^XML:com\.adobe\.xmp\0/;
 const LEGACY_XMP_KEYWORD = /^Raw profile type xmp\0/;
 const LEGACY_EXIF_KEYWORD = /^Raw profile type (exif|APP1)\0/;
+const LEGACY_IPTC_KEYWORD = /^Raw profile type (iptc|8bim)\0/;
 const ALPHA_FLAG = 4;
 // The bytes that are checksummed between two turns of the event loop.
 const CRC_SLICE_LENGTH = 2 ** 20;
@@ -97,6 +98,7 @@ function parseFile(bytes) {
         hasAlpha: Boolean(header.getUint8(9) & ALPHA_FLAG || findPayload('tRNS')),
         profile: readProfile(findPayload('cICP'), findChunk('iCCP')),
         exifBytes: findPayload('eXIf') ?? readLegacyMetadata(chunks, LEGACY_EXIF_KEYWORD),
+        iptcBytes: readLegacyMetadata(chunks, LEGACY_IPTC_KEYWORD),
         xmpBytes: findTextContent(chunks, XMP_KEYWORD) ?? readLegacyMetadata(chunks, LEGACY_XMP_KEYWORD),
     };
 }
@@ -127,13 +129,14 @@ function encodeChunk(type, ...parts) {
     return concatBytes([encodeUint32(body.length - type.length), body, encodeUint32(computeCrc(body))]);
 }
 
-function replaceMetadata(bytes, { exifBytes, iccBytes }) {
+function replaceMetadata(bytes, { exifBytes, xmpBytes, iccBytes }) {
     const [header, ...imageChunks] = splitChunks(bytes).filter(({ type }) => IMAGE_CHUNK_TYPES.includes(type));
     return concatBytes([
         SIGNATURE,
         header.bytes,
         iccBytes ? encodeChunk('iCCP', encodeText('ICC profile\0\0'), zlibSync(iccBytes)) : [],
         exifBytes ? encodeChunk('eXIf', exifBytes) : [],
+        xmpBytes ? encodeChunk('iTXt', encodeText('XML:com.adobe.xmp\0\0\0\0\0'), xmpBytes) : [],
         ...imageChunks.map((chunk) => chunk.bytes),
     ]);
 }
