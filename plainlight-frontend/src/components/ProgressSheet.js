@@ -9,7 +9,7 @@ export default function ProgressSheet({ title, detail, progress, onCancel }) {
         <BottomSheet
             title={title}
             onDismiss={onCancel}
-            closesOnBackdrop={false}
+            closesOnGesture={false}
             footer={<ActionButton variant="text" label="Cancel" onPress={onCancel} />}
         >
             {detail ? <Text variant="bodyLarge">{detail}</Text> : null}

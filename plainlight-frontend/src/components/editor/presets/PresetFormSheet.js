@@ -32,7 +32,7 @@ export default function PresetFormSheet({ title, defaultValues, onSubmit, onDism
     return (
         <BottomSheet
             title={title}
-            closesOnBackdrop={!formState.isDirty}
+            closesOnGesture={!formState.isDirty}
             onDismiss={onDismiss}
             footer={<ActionButton label="Save preset" disabled={formState.isSubmitting} onPress={submitForm} />}
         >
