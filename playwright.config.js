@@ -5,8 +5,8 @@ module.exports = defineConfig({
     testDir: 'test',
     testMatch: '*.spec.js',
     globalSetup: './test/support/serveBuild.js',
-    // Without a GPU, WebGL runs in software, and one browser already uses every core.
-    workers: 1,
+    // Without a GPU, WebGL runs in software, and a browser uses more than one core.
+    workers: '75%',
     timeout: 180_000,
     expect: { timeout: 30_000 },
     forbidOnly: Boolean(process.env.CI),

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { getMaxDifference } from '../plainlight-frontend/test/levelMetrics';
-import { getButton, openTab } from './support/controls';
+import { getButton, getOption, openTab } from './support/controls';
 import { openEditor, saveEdit, startEditing } from './support/editor';
 import { drawChart, expectPreviewColor, PATCHES, pollPreview } from './support/editorPreview';
 import { exportWithOneTap } from './support/exports';
@@ -92,4 +92,34 @@ test('clipping warnings show in the preview and never reach an export', async ({
     const blownColor = await readImageColor(await sharePhoto(page), PATCHES.light);
 
     expect(Math.min(...blownColor)).toBeGreaterThan(250);
+});
+
+test('unsaved changes and a new preset survive a restart', async ({ page }) => {
+    await startEditing(page, 'Light');
+    await setSlider(page, 'Contrast', 30);
+    await openTab(page, 'Presets');
+    await getOption(page, 'Mine').click();
+    await getButton(page, 'New preset from this edit').click();
+    await page.getByRole('textbox', { name: 'Preset name' }).fill('Été 写真');
+    await getButton(page, 'Save preset').click();
+    await expect(page.getByText('Added Été 写真 to your presets')).toBeVisible();
+
+    await page.reload();
+    await openLibrary(page);
+    await openFirstPhoto(page);
+    await openEditor(page);
+
+    await test.step('the changes are back', async () => {
+        await openTab(page, 'Light');
+        await expectSlider(page, 'Contrast', 30);
+    });
+
+    await test.step('the preset applies', async () => {
+        await getButton(page, 'Undo').click();
+        await openTab(page, 'Presets');
+        await getOption(page, 'Mine').click();
+        await getOption(page, 'Été 写真').click();
+        await openTab(page, 'Light');
+        await expectSlider(page, 'Contrast', 30);
+    });
 });

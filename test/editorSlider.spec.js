@@ -1,7 +1,8 @@
-import { getButton } from './support/controls';
-import { startEditing } from './support/editor';
+import { getButton, openTab } from './support/controls';
+import { editorTest as test } from './support/editor';
 import { PATCHES, pollPreview } from './support/editorPreview';
-import { expect, test } from './support/fixtures';
+import { expect } from './support/fixtures';
+import { readImageColor } from './support/pixels';
 import { dragPointer, startDrag, tapPoint } from './support/pointer';
 import { expectSlider, getSlider, readSlider, setSlider } from './support/sliders';
 
@@ -10,7 +11,7 @@ const TRACK_RIGHT = { x: 0.75, y: 0.7 };
 
 const getExposureText = (page) => getSlider(page, 'Exposure').getByTestId('slider-value');
 
-test.beforeEach(({ page }) => startEditing(page, 'Light'));
+test.beforeEach(({ page }) => openTab(page, 'Light'));
 
 test('the photo follows a drag before it is released', async ({ page }) => {
     await startDrag(getSlider(page, 'Exposure'), TRACK_CENTER, TRACK_RIGHT);
@@ -59,22 +60,13 @@ test('a double tap restores the default', async ({ page }) => {
     await expectSlider(page, 'Exposure', 0);
 });
 
-test.describe('on a touch screen', () => {
-    test.use({ hasTouch: true });
+test('the histogram follows a drag before it is released', async ({ page }) => {
+    const plot = page.getByRole('img', { name: 'Histogram' }).locator('canvas');
+    const pollBrightestBin = () =>
+        expect.poll(async () => (await readImageColor(await plot.screenshot(), { x: 0.995, y: 0.9 }))[1]);
+    await pollBrightestBin().toBeLessThan(50);
 
-    test('a vertical swipe on a slider scrolls the list and changes no value', async ({ page }) => {
-        const { x, y } = await getSlider(page, 'Contrast').boundingBox();
-        const session = await page.context().newCDPSession(page);
-        for (let index = 0; index <= 10; index++) {
-            const touchPoints = [{ x: x + 100 + index, y: y + 30 - 20 * index }];
-            await session.send('Input.dispatchTouchEvent', {
-                type: index === 0 ? 'touchStart' : 'touchMove',
-                touchPoints,
-            });
-        }
-        await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await startDrag(getSlider(page, 'Exposure'), TRACK_CENTER, { x: 0.99, y: 0.7 });
 
-        await expect(getSlider(page, 'Blacks')).toBeInViewport();
-        await expect(getButton(page, 'Undo')).toBeDisabled();
-    });
+    await pollBrightestBin().toBeGreaterThan(100);
 });

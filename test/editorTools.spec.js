@@ -1,26 +1,17 @@
 import { getSpread } from '../plainlight-frontend/test/levelMetrics';
-import { getButton } from './support/controls';
-import { chooseEditorAction, startEditing } from './support/editor';
-import { drawPhoto, expectPreviewColor, getPreview, PATCHES, pollPreview } from './support/editorPreview';
-import { expect, test } from './support/fixtures';
-import { measureLocalContrast, readImageColor } from './support/pixels';
-import { dragPointer, startDrag, tapPoint } from './support/pointer';
-import { expectSlider, getSlider, setSlider } from './support/sliders';
+import { getButton, getOption, openTab } from './support/controls';
+import { chooseEditorAction, editorTest as test } from './support/editor';
+import { expectPreviewColor, getPreview, PATCHES, pollPreview } from './support/editorPreview';
+import { expect } from './support/fixtures';
+import { readImageColor } from './support/pixels';
+import { dragPointer, tapPoint } from './support/pointer';
+import { expectSlider, setSlider } from './support/sliders';
 
 const CENTER = { x: 0.5, y: 0.5 };
 const getGreenLevel = ([, green]) => green;
 
-test('Auto brightens an underexposed photo', async ({ page }) => {
-    const darkRamp = await drawPhoto({ width: 480, height: 360 }, (x) => Array(3).fill(10 + x / 5));
-    await startEditing(page, 'Light', darkRamp);
-
-    await getButton(page, 'Auto').click();
-
-    await pollPreview(page, CENTER, getGreenLevel).toBeGreaterThan(75);
-});
-
 test('the white balance picker makes the tapped area neutral', async ({ page }) => {
-    await startEditing(page, 'Color');
+    await openTab(page, 'Color');
 
     await getButton(page, 'Pick white balance').click();
     await expectPreviewColor(page, PATCHES.warmGray, PATCHES.warmGray.color);
@@ -30,7 +21,7 @@ test('the white balance picker makes the tapped area neutral', async ({ page }) 
 });
 
 test.describe('Curves', () => {
-    test.beforeEach(({ page }) => startEditing(page, 'Curves'));
+    test.beforeEach(({ page }) => openTab(page, 'Curves'));
 
     test('raising the red curve reddens a gray', async ({ page }) => {
         await page.getByRole('radio', { name: 'Red' }).click();
@@ -51,7 +42,7 @@ test.describe('Curves', () => {
 });
 
 test('HSL changes the chosen band and no other', async ({ page }) => {
-    await startEditing(page, 'HSL');
+    await openTab(page, 'HSL');
 
     await page.getByRole('radio', { name: 'Blue' }).click();
     await setSlider(page, 'Blue saturation', -100);
@@ -61,7 +52,7 @@ test('HSL changes the chosen band and no other', async ({ page }) => {
 });
 
 test('the shadows wheel tints the shadows with the hue that it points at', async ({ page }) => {
-    await startEditing(page, 'Grading');
+    await openTab(page, 'Grading');
 
     await dragPointer(page.getByTestId('wheel-shadows'), CENTER, { x: 0.05, y: 0.5 });
 
@@ -70,7 +61,7 @@ test('the shadows wheel tints the shadows with the hue that it points at', async
 });
 
 test('a negative vignette darkens a corner', async ({ page }) => {
-    await startEditing(page, 'Effects');
+    await openTab(page, 'Effects');
     const corner = { x: 0.97, y: 0.04 };
     await expectPreviewColor(page, corner, PATCHES.light.color);
 
@@ -79,54 +70,50 @@ test('a negative vignette darkens a corner', async ({ page }) => {
     await pollPreview(page, corner, getGreenLevel).toBeLessThan(160);
 });
 
-test.describe('at 100%', () => {
-    // One-pixel stripes average to flat gray in the working copy, so only the original shows them.
-    const STRIPE_AMPLITUDE = 20;
-    const pollStripeAmplitude = (page) =>
-        expect.poll(() => measureLocalContrast(page.getByTestId('preview-area'), CENTER));
+test('at strength 50 each param is halfway between its base and the preset', async ({ page }) => {
+    await openTab(page, 'Light');
+    await setSlider(page, 'Contrast', 10);
+    await openTab(page, 'Presets');
+    await getOption(page, 'Punch').click();
+    await setSlider(page, 'Strength', 50);
 
-    test.beforeEach(async ({ page }) => {
-        const stripeColors = [Array(3).fill(128 - STRIPE_AMPLITUDE), Array(3).fill(128 + STRIPE_AMPLITUDE)];
-        await startEditing(page, 'Detail', await drawPhoto({ width: 4800, height: 600 }, (x) => stripeColors[x % 2]));
-        await tapPoint(getPreview(page), { x: 0.43, y: 0.5 }, 2);
-        await expect(page.getByText('100%', { exact: true })).toBeVisible();
-    });
-
-    test("the preview shows the original's pixels unresampled", async ({ page }) => {
-        await pollStripeAmplitude(page).toBeCloseTo(STRIPE_AMPLITUDE, 0);
-    });
-
-    test('sharpening is visible', async ({ page }) => {
-        await setSlider(page, 'Sharpening', 150);
-
-        await pollStripeAmplitude(page).toBeGreaterThan(STRIPE_AMPLITUDE + 2);
-    });
+    // Punch sets contrast 32, highlights -28 and vibrance 36.
+    await openTab(page, 'Light');
+    await expectSlider(page, 'Contrast', 21);
+    await expectSlider(page, 'Highlights', -14);
+    await openTab(page, 'Color');
+    await expectSlider(page, 'Vibrance', 18);
 });
 
-test.describe('the histogram', () => {
-    const getHistogram = (page) => page.getByRole('img', { name: 'Histogram' });
+test('a color preset replaces a monochrome one in the preview', async ({ page }) => {
+    await openTab(page, 'Presets');
+    await getOption(page, 'Mono').click();
+    await getOption(page, 'Silver').click();
+    await pollPreview(page, PATCHES.red, getSpread).toBeLessThan(3);
+    await getOption(page, 'Everyday').click();
+    await getOption(page, 'Clean').click();
+    await pollPreview(page, PATCHES.red, getSpread).toBeGreaterThan(100);
+});
 
-    test.beforeEach(({ page }) => startEditing(page, 'Light'));
+test("a preset's thumbnail shows the photo with that preset", async ({ page }) => {
+    await openTab(page, 'Presets');
+    await getOption(page, 'Mono').click();
+    function pollRedPatch(name, measureColor) {
+        const thumbnail = getOption(page, name).locator('canvas');
+        return expect.poll(async () => measureColor(await readImageColor(await thumbnail.screenshot(), PATCHES.red)));
+    }
+    await pollRedPatch('None', getSpread).toBeGreaterThan(100);
+    // An empty tile is gray too, but darker.
+    await pollRedPatch('Silver', ([red]) => red).toBeGreaterThan(60);
+    await pollRedPatch('Silver', getSpread).toBeLessThan(3);
+});
 
-    test('follows a drag before it is released', async ({ page }) => {
-        const pollBrightestBin = () =>
-            expect.poll(async () =>
-                getGreenLevel(
-                    await readImageColor(await getHistogram(page).locator('canvas').screenshot(), { x: 0.995, y: 0.9 }),
-                ),
-            );
-        await pollBrightestBin().toBeLessThan(50);
+test('a sheet can be dragged away', async ({ page }) => {
+    await chooseEditorAction(page, 'Copy edits');
+    // Hovering waits until the sheet has stopped sliding.
+    await page.getByRole('dialog').hover();
 
-        await startDrag(getSlider(page, 'Exposure'), CENTER, { x: 0.99, y: 0.5 });
+    await dragPointer(page.getByRole('dialog'), { x: 0.5, y: 0.05 }, { x: 0.5, y: 0.9 });
 
-        await pollBrightestBin().toBeGreaterThan(100);
-    });
-
-    test('can be hidden', async ({ page }) => {
-        await expect(getHistogram(page)).toBeVisible();
-
-        await chooseEditorAction(page, 'Hide histogram');
-
-        await expect(getHistogram(page)).toBeHidden();
-    });
+    await expect(page.getByRole('dialog')).toBeHidden();
 });

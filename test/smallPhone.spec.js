@@ -4,7 +4,7 @@ import { getButton, getOption } from './support/controls';
 import { chooseEditorAction, startEditing } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { launchAccount, launchWithPhoto } from './support/launch';
-import { openFirstPhoto } from './support/photos';
+import { createJpeg, importPhotos, openFirstPhoto } from './support/photos';
 import { getSlider } from './support/sliders';
 
 const SCREEN_SIZE = { width: 320, height: 568 };
@@ -38,10 +38,13 @@ async function launchFrame(page) {
 test.use({ viewport: SCREEN_SIZE });
 
 test.describe('touch targets', () => {
-    test("the Editor's toolbar fits", async ({ page }) => {
+    test("the Editor's toolbar and pinned tabs fit", async ({ page }) => {
         await startEditing(page, 'Light');
         for (const name of TOOLBAR_BUTTON_NAMES) {
             await expectFullTarget(getButton(page, name));
+        }
+        for (const name of ['Crop', 'AI']) {
+            await expectFullTarget(page.getByRole('tab', { name, exact: true }));
         }
     });
 
@@ -68,7 +71,8 @@ test.describe('touch targets', () => {
 
 test.describe('a notice leaves clear', () => {
     test("the Library's import button", async ({ page }) => {
-        await launchWithPhoto(page);
+        await page.goto('/');
+        await importPhotos(page, [await createJpeg()]);
         await expectAbove(page.getByText('Imported 1 photo'), getButton(page, 'Import photos'));
     });
 

@@ -4,7 +4,7 @@ import { act, configure, fireEventAsync, renderAsync, screen, waitFor } from '@t
 import { registerRootComponent } from 'expo';
 import { File, Paths } from 'expo-file-system';
 import { TextDecoder } from 'node:util';
-import { DeviceEventEmitter } from 'react-native';
+import { ActionSheetIOS, DeviceEventEmitter, Platform } from 'react-native';
 import { hardware } from '../fakeCameraHardware';
 import { loadSkia } from '../loadSkia';
 import { createQuadrants, encodeFile } from '../photoFiles';
@@ -12,6 +12,8 @@ import { createQuadrants, encodeFile } from '../photoFiles';
 // Shaders run on the CPU here, so every view is given a small size.
 const VIEW_LAYOUT = { x: 0, y: 0, width: 64, height: 64 };
 const PHOTO_SIZE = { width: 16, height: 12 };
+// React Native's Jest mock ends every native animation within this time.
+const NATIVE_ANIMATION_MS = 50;
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -69,6 +71,42 @@ export async function pressControl(name, role = 'button') {
     const [control] = await screen.findAllByRole(role, { name, disabled: false });
     await fireEventAsync.press(control);
     expectNoStringOutsideText();
+}
+
+/** Presses the button `buttonName`, and chooses `itemName` in the action sheet that it opens. */
+export async function chooseMenuItem(buttonName, itemName) {
+    if (Platform.OS === 'ios') {
+        const showActionSheet = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation();
+        await pressControl(buttonName);
+        const [{ options }, selectIndex] = showActionSheet.mock.lastCall;
+        await act(async () => selectIndex(options.indexOf(itemName)));
+        return;
+    }
+    // Android's sheet ignores presses until it has slid in, and reports the choice as it starts to slide out.
+    const waitForAnimation = () => act(() => new Promise((resolve) => setTimeout(resolve, NATIVE_ANIMATION_MS)));
+    await pressControl(buttonName);
+    await waitForAnimation();
+    await pressControl(itemName);
+    await waitForAnimation();
+}
+
+export async function runAccessibilityAction(element, actionName) {
+    await fireEventAsync(element, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+export function findSlider(name) {
+    return screen.findByRole('adjustable', { name });
+}
+
+export async function setSlider(name, value) {
+    await runAccessibilityAction(await findSlider(name), 'Type a value');
+    await fireEventAsync.changeText(screen.getByLabelText(name), String(value));
+    await fireEventAsync(screen.getByLabelText(name), 'submitEditing');
+}
+
+/** Waits until the slider `name` shows `text`, such as "+20". */
+export async function expectSliderText(name, text) {
+    await waitFor(() => expect(screen.getByRole('adjustable', { name })).toHaveAccessibilityValue({ text }));
 }
 
 export async function pressBackButton() {
