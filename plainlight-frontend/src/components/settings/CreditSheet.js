@@ -18,7 +18,7 @@ export default function CreditSheet({ credit, focusedFieldName, onSubmit, onDism
     return (
         <BottomSheet
             title="Your credit"
-            closesOnBackdrop={!formState.isDirty}
+            closesOnGesture={!formState.isDirty}
             onDismiss={onDismiss}
             footer={<ActionButton label="Save credit" onPress={submitForm} />}
         >
