@@ -1,5 +1,4 @@
-import { createMailSender } from './src/client/mailSender.js';
-import { createSmsSender } from './src/client/smsSender.js';
+import { createMailSender, createSmsSender } from './src/client/messageSenders.js';
 import { createVisionModel } from './src/client/visionModel.js';
 import { readSettings, SETTINGS_SCHEMA } from './src/config/settings.js';
 import { startServer } from './src/startServer.js';

@@ -5,4 +5,5 @@ export * from './src/formatParamValue.js';
 export * from './src/maskRules.js';
 export * from './src/paramTable.js';
 export * from './src/partialParams.js';
+export * from './src/planRules.js';
 export * from './src/sanitizeParams.js';

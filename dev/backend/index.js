@@ -2,7 +2,7 @@
 const { createVisionModel } = require('plainlight-backend/src/client/visionModel.js');
 const { openDatabase } = require('plainlight-backend/src/config/database.js');
 const { readSettings, SETTINGS_SCHEMA } = require('plainlight-backend/src/config/settings.js');
-const { setMembership, upsertUser } = require('plainlight-backend/src/repository/users.js');
+const { setMembership, upsertUser } = require('plainlight-backend/src/repository/accounts.js');
 const { startServer } = require('plainlight-backend/src/startServer.js');
 const { TEST_LOGINS } = require('../standIns/testLogins');
 const { cannedModel } = require('./cannedModel');

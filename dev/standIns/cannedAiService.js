@@ -1,4 +1,3 @@
-import { isContentChange } from 'plainlight-backend/src/service/plan/isContentChange';
 import { createAiError } from 'plainlight-frontend/src/api/aiErrors';
 import { throwIfAborted } from 'plainlight-frontend/src/utilities/abort';
 import { createId } from 'plainlight-frontend/src/utilities/createId';
@@ -11,7 +10,9 @@ const ADDRESS_PATTERN = /^(\S+@\S+\.\w+|\+\d{7,15})$/;
 const SLOW_RESPONSE_MS = 60_000;
 
 function normalizeAddress(text) {
-    const address = text.toLowerCase().replace(text.includes('@') ? /\s/g : /[\s().-]/g, '');
+    const address = text.includes('@')
+        ? text.trim().toLowerCase().replace(/ ?@ ?/, '@')
+        : text.replace(/[\s().-]/g, '');
     if (!ADDRESS_PATTERN.test(address)) {
         throw createAiError('invalid-address');
     }
@@ -35,9 +36,13 @@ function getAddress(state, token) {
     return state.addressesByToken[token];
 }
 
+function getMailbox(address) {
+    return address.replace(/\+.*@/, '@');
+}
+
 function getQuota(state, address) {
     const resetAt = getQuotaResetTime();
-    const usage = state.usageByAddress[address];
+    const usage = state.usageByAddress[getMailbox(address)];
     const quotaLimit = getQuotaLimit({ isMember: address === TEST_LOGINS.member });
     return { quotaLimit, quotaUsed: usage?.resetAt === resetAt ? usage.quotaUsed : 0, resetAt };
 }
@@ -47,7 +52,7 @@ function buildSession(state, token) {
     return { userId: address, token, isMember: address === TEST_LOGINS.member, ...getQuota(state, address) };
 }
 
-function chargeSuggestion(state, token, { kind, prompt = '', params }) {
+function chargeSuggestion(state, token, { prompt = '', ...request }) {
     if (prompt.includes('#signed-out')) {
         delete state.addressesByToken[token];
     }
@@ -56,13 +61,13 @@ function chargeSuggestion(state, token, { kind, prompt = '', params }) {
     if (quota.quotaUsed >= quota.quotaLimit || prompt.includes('#quota')) {
         throw createAiError('quota-exhausted', { ...quota, quotaUsed: quota.quotaLimit });
     }
-    const { plan, rationale } = getCannedSuggestion({ kind, prompt, params });
+    const { contentChangeRequested, plan, masks, rationale } = getCannedSuggestion({ ...request, prompt });
     if (typeof plan !== 'object') {
         throw createAiError('unreadable-plan');
     }
-    state.usageByAddress[address] = { ...quota, quotaUsed: quota.quotaUsed + 1 };
-    const note = isContentChange(prompt) ? `${CONTENT_CHANGE_NOTE}. ` : '';
-    return { plan, rationale: note + rationale, ...getQuota(state, address) };
+    state.usageByAddress[getMailbox(address)] = { ...quota, quotaUsed: quota.quotaUsed + 1 };
+    const note = contentChangeRequested ? `${CONTENT_CHANGE_NOTE}. ` : '';
+    return { plan, masks, rationale: note + rationale, ...getQuota(state, address) };
 }
 
 /**

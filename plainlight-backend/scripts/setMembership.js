@@ -1,10 +1,10 @@
 import { openDatabase } from '../src/config/database.js';
 import { readSettings, SETTINGS_SCHEMA } from '../src/config/settings.js';
-import { setMembership } from '../src/repository/users.js';
-import { parseAddress } from '../src/service/auth/parseAddress.js';
+import { setMembership } from '../src/repository/accounts.js';
+import { parseAddress } from '../src/service/addresses.js';
 
 const [action, ...addressParts] = process.argv.slice(2);
-const address = parseAddress(addressParts.join(''))?.address;
+const address = parseAddress(addressParts.join(' '))?.address;
 if (!['grant', 'end'].includes(action) || !address) {
     console.error('Usage: npm run membership -w plainlight-backend -- grant|end ADDRESS');
     process.exit(2);

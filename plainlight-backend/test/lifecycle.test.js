@@ -19,13 +19,34 @@ test('instances that start together on an empty database all become healthy', as
     expect(responses.map(({ status }) => status)).toEqual([200, 200]);
 });
 
-test('the server recovers after PostgreSQL closes its connections', async () => {
-    await backend.sendRequest('GET /health');
-    await backend.database.queryRows(
-        `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
-         WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
-    );
-    expect((await backend.sendRequest('GET /health')).status).toBe(200);
+describe('while the database is down', () => {
+    let token;
+    beforeEach(async () => {
+        ({ token } = await backend.signIn(ADDRESS));
+        await backend.database.refuseConnections();
+    });
+    afterEach(() => backend.database.acceptConnections());
+
+    test.each([
+        ['POST /auth/code', { address: ADDRESS }],
+        ['POST /auth/login', { address: ADDRESS, code: '123456' }],
+        ['GET /auth/session', undefined],
+        ['DELETE /auth/session', undefined],
+        ['DELETE /auth/account', undefined],
+        ['POST /ai/plan', {}],
+        ['GET /health', undefined],
+    ])('%s answers 503', async (route, body) => {
+        expect(await backend.sendRequest(route, { token, body })).toEqual({
+            status: 503,
+            body: { code: 'database-unavailable' },
+        });
+    });
+
+    test('the server keeps running, and recovers with the database', async () => {
+        await backend.getSession(token);
+        await backend.database.acceptConnections();
+        expect((await backend.getSession(token)).status).toBe(200);
+    });
 });
 
 test('SIGTERM lets a request in progress complete', async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import countBy from 'lodash/countBy.js';
@@ -55,6 +56,51 @@ test('the count restarts after the reset', async () => {
     await countStatuses(10);
     await backend.database.queryRows("UPDATE quota_entries SET expires_at = expires_at - interval '1 day'");
     expect((await backend.postPlan(token)).body.quotaUsed).toBe(1);
+});
+
+test('the addresses of one mailbox share its quota', async () => {
+    await countStatuses(10);
+    const taggedSession = await backend.signIn('ana+2@plainlight.test');
+    expect((await backend.postPlan(taggedSession.token)).status).toBe(429);
+});
+
+describe('a request with the requestId of an earlier one', () => {
+    const requestId = randomUUID();
+    const postAttempt = (overrides) => backend.postPlan(token, { requestId, ...overrides });
+
+    test('costs nothing more for three retries, and is charged after them', async () => {
+        const usedCounts = [];
+        while (usedCounts.length < 6) {
+            usedCounts.push((await postAttempt()).body.quotaUsed);
+        }
+        expect(usedCounts).toEqual([1, 1, 1, 1, 2, 3]);
+    });
+
+    test("is answered even if the earlier one was the day's last", async () => {
+        await countStatuses(9);
+        await postAttempt();
+        expect(await postAttempt()).toMatchObject({ status: 200, body: { quotaUsed: 10 } });
+    });
+
+    test('is charged if its content differs', async () => {
+        await postAttempt();
+        expect((await postAttempt({ prompt: 'cool' })).body.quotaUsed).toBe(2);
+    });
+
+    test('gets no more free retries by running concurrently', async () => {
+        expect(countBy(await Promise.all(times(20, () => postAttempt())), 'status')).toEqual({ 200: 13, 429: 7 });
+    });
+
+    test('is charged if the earlier one is still running and then fails', async () => {
+        const heldResponse = backend.modelServer.holdRequests();
+        const firstAttempt = postAttempt();
+        const modelResponse = await heldResponse;
+        backend.modelServer.reset();
+        await postAttempt();
+        modelResponse.destroy();
+        await firstAttempt;
+        expect(await backend.getQuotaUsed(token)).toBe(1);
+    });
 });
 
 describe('with a short MODEL_TIMEOUT_MS', () => {

@@ -3,14 +3,17 @@ import times from 'lodash/times.js';
 import { ADDRESS, setUpBackend } from './setUpBackend.js';
 
 const PHONE_NUMBER = '+447700900123';
-const backend = setUpBackend({ SMS_KEY: 'gateway-key' });
+// These only appear in X-Forwarded-For headers.
+const OWNER_IP = '198.51.100.1';
+const getOtherIp = (index) => `192.0.2.${index}`;
+const backend = setUpBackend({ SMS_KEY: 'gateway-key', SMS_FROM: 'Plainlight', TRUST_PROXY: 'loopback' });
 
-function requestCode(address, { instance = backend, headers } = {}) {
-    return instance.sendRequest('POST /auth/code', { body: { address }, headers });
+function requestCode(address, { instance = backend, ip = OWNER_IP } = {}) {
+    return instance.sendRequest('POST /auth/code', { body: { address }, headers: { 'x-forwarded-for': ip } });
 }
 
-function postLogin(code, address = ADDRESS) {
-    return backend.sendRequest('POST /auth/login', { body: { address, code } });
+function postLogin(code, address = ADDRESS, ip = OWNER_IP) {
+    return backend.sendRequest('POST /auth/login', { body: { address, code }, headers: { 'x-forwarded-for': ip } });
 }
 
 async function receiveCode() {
@@ -18,8 +21,17 @@ async function receiveCode() {
     return backend.readMailedCode(ADDRESS);
 }
 
-function postWrongCodes(code, attemptCount) {
-    return Promise.all(times(attemptCount, () => postLogin(code === '000000' ? '111111' : '000000')));
+function readTextedCode() {
+    return backend.smsServer.lastRequest.body.text.match(/\d{6}/)[0];
+}
+
+function postWrongCodes(code, attemptCount, getIp = () => OWNER_IP) {
+    const wrongCode = code.replace(/^\d/, (digit) => (Number(digit) + 1) % 10);
+    return Promise.all(times(attemptCount, (index) => postLogin(wrongCode, ADDRESS, getIp(index))));
+}
+
+async function countStatuses(requestCount, sendRequest) {
+    return countBy(await Promise.all(times(requestCount, sendRequest)), 'status');
 }
 
 test('a mailed code returns a Session', async () => {
@@ -36,21 +48,44 @@ test('a mailed code returns a Session', async () => {
 
 test('a code sent by SMS signs in', async () => {
     await requestCode(PHONE_NUMBER);
-    const [code] = backend.smsServer.lastRequest.body.text.match(/\d{6}/);
-    expect((await postLogin(code, PHONE_NUMBER)).status).toBe(200);
+    expect((await postLogin(readTextedCode(), PHONE_NUMBER)).status).toBe(200);
 });
 
-test('the SMS gateway receives the E.164 number and SMS_KEY', async () => {
+test('the SMS gateway receives the E.164 number, SMS_FROM and SMS_KEY', async () => {
     await requestCode('+44 (7700) 900-123');
     expect(backend.smsServer.lastRequest).toMatchObject({
         headers: { authorization: 'Bearer gateway-key' },
-        body: { to: PHONE_NUMBER },
+        body: { from: 'Plainlight', to: PHONE_NUMBER },
     });
 });
 
-test('a gateway error is reported as a failed delivery', async () => {
-    backend.smsServer.handler = (request, response) => response.writeHead(500).end();
-    expect(await requestCode(PHONE_NUMBER)).toEqual({ status: 502, body: { code: 'delivery-failed' } });
+describe('a failed delivery', () => {
+    function failDelivery() {
+        backend.smsServer.handler = (request, response) => response.writeHead(500).end();
+        return requestCode(PHONE_NUMBER);
+    }
+
+    test('answers 502', async () => {
+        expect(await failDelivery()).toEqual({ status: 502, body: { code: 'delivery-failed' } });
+    });
+
+    test('does not count toward the limits', async () => {
+        await countStatuses(5, failDelivery);
+        backend.smsServer.reset();
+        expect(await countStatuses(5, () => requestCode(PHONE_NUMBER))).toEqual({ 204: 5 });
+    });
+
+    test('keeps the code already received', async () => {
+        await requestCode(PHONE_NUMBER);
+        const code = readTextedCode();
+        await failDelivery();
+        expect((await postLogin(code, PHONE_NUMBER)).status).toBe(200);
+    });
+
+    test('leaves no code that signs in', async () => {
+        await failDelivery();
+        expect((await postLogin(readTextedCode(), PHONE_NUMBER)).status).toBe(401);
+    });
 });
 
 test('a phone number is refused without SMS_URL', async () => {
@@ -64,8 +99,8 @@ test('a differently written address signs in to the same account', async () => {
     expect(body.userId).toBe(userId);
 });
 
-test('a list of addresses receives no mail', async () => {
-    const { status } = await requestCode(`${ADDRESS}, ben@plainlight.test`);
+test.each([`${ADDRESS}, ben@plainlight.test`, 'ana smith@plainlight.test'])('%j receives no mail', async (text) => {
+    const { status } = await requestCode(text);
     expect(status).toBe(400);
     expect(backend.mailServer.messages).toEqual([]);
 });
@@ -108,33 +143,113 @@ test('a code does not sign in another address', async () => {
     expect((await postLogin(code, 'ben@plainlight.test')).status).toBe(401);
 });
 
-describe('over two instances', () => {
-    let instances;
-    beforeAll(async () => {
-        instances = [backend, await backend.startInstance()];
+test('a resent code replaces the earlier one', async () => {
+    const earlierCode = await receiveCode();
+    await receiveCode();
+    expect((await postLogin(earlierCode)).status).toBe(401);
+});
+
+test('a code still works after the phone has moved to another network', async () => {
+    expect((await postLogin(await receiveCode(), ADDRESS, getOtherIp(0))).status).toBe(200);
+});
+
+test('other networks together have five attempts at a code', async () => {
+    const code = await receiveCode();
+    await postWrongCodes(code, 5, getOtherIp);
+    expect((await postLogin(code, ADDRESS, getOtherIp(5))).status).toBe(401);
+});
+
+describe("an address's owner", () => {
+    const requestCodesElsewhere = () => countStatuses(6, () => requestCode(ADDRESS, { ip: getOtherIp(0) }));
+
+    test('gets a code after another network has used up its requests', async () => {
+        await requestCodesElsewhere();
+        expect((await requestCode(ADDRESS)).status).toBe(204);
     });
 
-    test('an address receives 5 codes an hour', async () => {
-        const responses = await Promise.all(
-            times(8, (index) => requestCode(ADDRESS, { instance: instances[index % 2] })),
-        );
-        expect(countBy(responses, 'status')).toEqual({ 204: 5, 429: 3 });
+    test('keeps a code while another network requests more', async () => {
+        const code = await receiveCode();
+        await requestCodesElsewhere();
+        expect((await postLogin(code)).status).toBe(200);
     });
 
-    test('an IP address requests 30 codes an hour, whatever its X-Forwarded-For header', async () => {
-        const responses = await Promise.all(
-            times(34, (index) =>
-                requestCode(`user${index}@plainlight.test`, {
-                    instance: instances[index % 2],
-                    headers: { 'x-forwarded-for': `192.0.2.${index}` },
-                }),
-            ),
-        );
-        expect(countBy(responses, 'status')).toEqual({ 204: 30, 429: 4 });
+    test('keeps a code after wrong ones from other networks', async () => {
+        const code = await receiveCode();
+        await postWrongCodes(code, 20, getOtherIp);
+        expect((await postLogin(code)).status).toBe(200);
     });
 });
 
-test('an IP address attempts 100 logins an hour', async () => {
-    const responses = await Promise.all(times(102, () => postLogin('000000')));
-    expect(countBy(responses, 'status')).toEqual({ 401: 100, 429: 2 });
+describe('an address that 30 networks request codes for', () => {
+    beforeEach(() => countStatuses(30, (index) => requestCode(ADDRESS, { ip: getOtherIp(index) })));
+
+    const listMailedCodes = () => backend.mailServer.messages.map(({ source }) => source.match(/code is (\d+)/)[1]);
+    const readLongCode = () => listMailedCodes().findLast((code) => code.length === 12);
+
+    test('receives 20 short codes and one long one', () => {
+        expect(countBy(listMailedCodes(), 'length')).toEqual({ 6: 20, 12: 1 });
+    });
+
+    test('signs in with the long code after many wrong ones', async () => {
+        await postWrongCodes(readLongCode(), 30, getOtherIp);
+        expect((await postLogin(readLongCode())).status).toBe(200);
+    });
+
+    test('receives a new long code once that one is used', async () => {
+        await postLogin(readLongCode());
+        expect((await postLogin(await receiveCode())).status).toBe(200);
+    });
+
+    test('receives a new long code after five minutes', async () => {
+        const earlierCode = readLongCode();
+        await backend.database.queryRows("UPDATE sign_in_codes SET created_at = created_at - interval '5 minutes'");
+        await requestCode(ADDRESS);
+        expect(readLongCode()).not.toBe(earlierCode);
+    });
+});
+
+describe('one IP address', () => {
+    let instanceWithoutProxy;
+    beforeAll(async () => {
+        instanceWithoutProxy = await backend.startInstance({ TRUST_PROXY: '' });
+    });
+
+    test('signs in 40 users', async () => {
+        const sessions = await Promise.all(times(40, (index) => backend.signIn(`user${index}@plainlight.test`)));
+        expect(sessions.filter(({ token }) => token)).toHaveLength(40);
+    });
+
+    test('requests 5 codes an hour for an address, over two instances', async () => {
+        const instances = [backend, instanceWithoutProxy];
+        const sendRequest = (index) => requestCode(ADDRESS, { instance: instances[index % 2], ip: '127.0.0.1' });
+        expect(await countStatuses(8, sendRequest)).toEqual({ 204: 5, 429: 3 });
+    });
+
+    describe('that has been sent 195 codes in the hour', () => {
+        const requestCodeDirectly = (address, index) =>
+            requestCode(address, { instance: instanceWithoutProxy, ip: getOtherIp(index) });
+        const requestForNewUser = (index) => requestCodeDirectly(`user${index}@plainlight.test`, index);
+
+        beforeEach(async () => {
+            await requestCodeDirectly(ADDRESS, 0);
+            await backend.database.queryRows(
+                `INSERT INTO sign_in_codes (address_hash, network_hash, expires_at)
+                 SELECT address_hash, network_hash, expires_at FROM sign_in_codes, generate_series(2, 195)`,
+            );
+        });
+
+        test('gets 5 more, whatever its X-Forwarded-For header', async () => {
+            expect(await countStatuses(8, requestForNewUser)).toEqual({ 204: 5, 429: 3 });
+        });
+
+        test('loses none of them to refused requests', async () => {
+            expect(await countStatuses(8, (index) => requestCodeDirectly(ADDRESS, index))).toEqual({ 429: 8 });
+            expect(await countStatuses(5, requestForNewUser)).toEqual({ 204: 5 });
+        });
+    });
+
+    test('sends 100 wrong codes an hour, apart from its right ones', async () => {
+        await postLogin(await receiveCode());
+        expect(await countStatuses(102, () => postLogin('000000'))).toEqual({ 401: 100, 429: 2 });
+    });
 });

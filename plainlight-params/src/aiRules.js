@@ -2,8 +2,11 @@
 export const DAILY_QUOTAS = { free: 10, member: 200 };
 export const MAX_PROMPT_LENGTH = 300;
 export const MAX_ADDRESS_LENGTH = 254;
-export const SIGN_IN_CODE = { digitCount: 6, lifetimeMinutes: 10, maxAttemptCount: 5, maxCountPerHour: 5 };
-export const SIGN_IN_CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE.digitCount}}$`);
+/** An address that has been sent many codes gets long ones, which are too long to guess. */
+export const SIGN_IN_CODE = { digitCount: 6, longDigitCount: 12, lifetimeMinutes: 10 };
+export const SIGN_IN_CODE_PATTERN = new RegExp(
+    `^(\\d{${SIGN_IN_CODE.digitCount}}|\\d{${SIGN_IN_CODE.longDigitCount}})$`,
+);
 export const CONTENT_CHANGE_NOTE = "Content changes aren't supported";
 
 export function getQuotaLimit({ isMember }) {

@@ -24,6 +24,15 @@ async function createScratchDatabase() {
     return {
         url,
         queryRows: async (sql, values) => (await client.query(sql, values)).rows,
+        /** Simulates an outage: closes every connection but that of `queryRows`, and refuses new ones. */
+        async refuseConnections() {
+            await runOnServer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+            await client.query(
+                `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+                 WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
+            );
+        },
+        acceptConnections: () => runOnServer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`),
         async drop() {
             await client.end();
             await runOnServer(`DROP DATABASE ${name}`);

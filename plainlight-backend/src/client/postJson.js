@@ -1,21 +1,19 @@
-import http from 'node:http';
-import https from 'node:https';
+import axios from 'axios';
 
-const TRANSPORTS = { 'http:': http, 'https:': https };
+// Ample for a plan with a model's reasoning. A longer response is dropped as it arrives.
+const MAX_RESPONSE_BYTE_COUNT = 1_000_000;
 
 /**
- * POSTs `body` as JSON, follows no redirect, and resolves to `{ok, status, text}`.
- * It uses node:http because `fetch` takes more CPU time for a body that holds photos.
+ * POSTs `body` to an outside service, and resolves to the parsed response, or to its text if it is not JSON. Any
+ * status but 2xx rejects, a redirect included. The error's `message` holds nothing of either body.
  */
 export async function postJson(url, body, { bearerToken, signal }) {
-    const headers = {
-        'content-type': 'application/json',
-        ...(bearerToken && { authorization: `Bearer ${bearerToken}` }),
-    };
-    const response = await new Promise((resolve, reject) => {
-        const request = TRANSPORTS[url.protocol].request(url, { method: 'POST', headers, signal }, resolve);
-        request.on('error', reject).end(Buffer.from(JSON.stringify(body)));
+    const response = await axios.post(url, body, {
+        headers: bearerToken ? { authorization: `Bearer ${bearerToken}` } : {},
+        maxContentLength: MAX_RESPONSE_BYTE_COUNT,
+        maxRedirects: 0,
+        proxy: false,
+        signal,
     });
-    const text = Buffer.concat(await response.toArray()).toString();
-    return { ok: response.statusCode < 300, status: response.statusCode, text };
+    return response.data;
 }

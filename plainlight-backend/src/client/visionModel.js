@@ -1,43 +1,35 @@
-import { ApiError } from '../service/ApiError.js';
+import isNull from 'lodash/isNull.js';
+import omitBy from 'lodash/omitBy.js';
+import { ApiError } from '../dto/apiErrors.js';
 import { postJson } from './postJson.js';
 
-const MAX_REPLY_TOKEN_COUNT = 1024;
-const SAMPLING_TEMPERATURE = 0.2;
+const DEFAULT_REQUEST_FIELDS = { max_tokens: 1024, temperature: 0.2 };
 
 /** A client of the chat-completions protocol. MODEL_URL is the API's base URL or the complete endpoint. */
-export function createVisionModel({ MODEL_URL, MODEL_NAME, MODEL_KEY }) {
+export function createVisionModel({ MODEL_URL, MODEL_NAME, MODEL_KEY, MODEL_REQUEST_FIELDS }) {
     const endpoint = new URL(MODEL_URL);
     endpoint.pathname = endpoint.pathname.replace(/(\/chat\/completions)?\/?$/, '/chat/completions');
 
-    async function fetchCompletion(body, signal) {
-        const response = await postJson(endpoint, body, { bearerToken: MODEL_KEY, signal }).catch((error) => {
-            throw new ApiError('model-unavailable', `The request to MODEL_URL failed: ${error.code}`);
-        });
-        if (!response.ok) {
-            // The body is not logged, because it can quote the prompt.
-            throw new ApiError('model-unavailable', `MODEL_URL answered HTTP ${response.status}`);
-        }
-        try {
-            return JSON.parse(response.text);
-        } catch {
-            throw new ApiError('unreadable-plan', 'The response from MODEL_URL is not JSON');
-        }
-    }
-
     /** Returns the text of the model's reply. */
     async function completeChat({ messages, replySchema, signal }) {
-        const body = {
+        const fields = {
             model: MODEL_NAME,
             messages,
             stream: false,
-            max_tokens: MAX_REPLY_TOKEN_COUNT,
-            temperature: SAMPLING_TEMPERATURE,
             response_format: { type: 'json_schema', json_schema: { name: 'plan', schema: replySchema } },
+            ...DEFAULT_REQUEST_FIELDS,
+            ...MODEL_REQUEST_FIELDS,
         };
-        const completion = await fetchCompletion(body, signal);
+        const body = omitBy(fields, isNull);
+        const completion = await postJson(endpoint.href, body, { bearerToken: MODEL_KEY, signal }).catch((error) => {
+            throw new ApiError('model-unavailable', `The request to MODEL_URL failed: ${error.message || error.code}`);
+        });
         const choice = completion?.choices?.[0];
-        if (typeof choice?.message?.content !== 'string' || choice.finish_reason === 'length') {
-            throw new ApiError('unreadable-plan', "The model's reply is missing or truncated at max_tokens");
+        if (choice?.finish_reason === 'length') {
+            throw new ApiError('unreadable-plan', 'The model reached its token limit; see MODEL_REQUEST_FIELDS');
+        }
+        if (typeof choice?.message?.content !== 'string') {
+            throw new ApiError('unreadable-plan', 'The response from MODEL_URL is not a chat completion');
         }
         return choice.message.content;
     }

@@ -3,6 +3,20 @@ import { z } from 'zod';
 
 const httpUrl = z.url({ protocol: /^https?$/ });
 
+function parseJson(text) {
+    try {
+        return JSON.parse(text);
+    } catch {
+        return text;
+    }
+}
+
+const requestFieldsSchema = z
+    .string()
+    .transform(parseJson)
+    .pipe(z.record(z.string(), z.json(), 'Expected a JSON object'))
+    .refine((fields) => !('messages' in fields) && !fields.stream, 'It must not set messages or stream');
+
 export const SETTINGS_SCHEMA = z.object({
     DATABASE_URL: z.string(),
     HOST: z.string(),
@@ -12,9 +26,12 @@ export const SETTINGS_SCHEMA = z.object({
     MAIL_FROM: z.string(),
     SMS_URL: httpUrl.optional(),
     SMS_KEY: z.string().optional(),
+    SMS_FROM: z.string().optional(),
     MODEL_URL: httpUrl,
     MODEL_NAME: z.string(),
     MODEL_KEY: z.string().optional(),
+    // Merged into each request to the model. A null removes that field.
+    MODEL_REQUEST_FIELDS: requestFieldsSchema.optional(),
     // The app aborts a request after 30 s, upload included.
     MODEL_TIMEOUT_MS: z.coerce.number().int().min(1).max(30_000).default(28_000),
     TRUST_PROXY: z.string().optional(),

@@ -24,6 +24,9 @@ test.each([
     ['TOKEN_SECRET', 'short'],
     ['PORT', 'http'],
     ['MODEL_URL', 'localhost:11434'],
+    ['MODEL_REQUEST_FIELDS', '{max_tokens: null}'],
+    ['MODEL_REQUEST_FIELDS', '[]'],
+    ['MODEL_REQUEST_FIELDS', '{"stream": true}'],
 ])('an invalid %s is named', (name, value) => {
     expect(() => readSettings(SETTINGS_SCHEMA, { ...REQUIRED_VARIABLES, [name]: value })).toThrow(`${name} is invalid`);
 });

@@ -1,11 +1,8 @@
 import { pingDatabase } from '../repository/maintenance.js';
-import { ApiError } from '../service/ApiError.js';
 
 export async function registerStatusRoutes(server, { database }) {
     server.get('/health', { logLevel: 'warn' }, async () => {
-        await pingDatabase(database).catch((error) => {
-            throw new ApiError('database-unavailable', error.message);
-        });
+        await pingDatabase(database);
         return { status: 'ok' };
     });
 

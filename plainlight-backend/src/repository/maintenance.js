@@ -6,7 +6,7 @@ export async function pingDatabase(database) {
 export async function deleteExpiredRows(database) {
     await database.query(`
         DELETE FROM sessions WHERE expires_at < now();
-        DELETE FROM sign_in_codes WHERE expires_at < now();
+        DELETE FROM sign_in_codes WHERE created_at < now() - interval '1 day';
         DELETE FROM quota_entries WHERE expires_at < now();
     `);
 }

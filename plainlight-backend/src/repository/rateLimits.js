@@ -1,4 +1,4 @@
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
 /** Returns a limit of `maxCountPerHour` events for each key, shared by all server instances. */
 export function createRateLimit(database, name, maxCountPerHour) {
@@ -12,19 +12,19 @@ export function createRateLimit(database, name, maxCountPerHour) {
         duration: 3600,
     });
 
-    return {
-        name,
-        /** Counts one event, and returns whether `key` is still within the limit. */
-        async recordEvent(key) {
-            try {
-                await limiter.consume(key);
-                return true;
-            } catch (rejection) {
-                if (rejection instanceof RateLimiterRes) {
-                    return false;
-                }
-                throw rejection;
-            }
-        },
-    };
+    async function refundEvent(key) {
+        await limiter.reward(key);
+    }
+
+    /** Counts one event and returns true, or counts nothing and returns false if `key` has reached the limit. */
+    async function recordEvent(key) {
+        const { consumedPoints } = await limiter.penalty(key);
+        const isWithinLimit = consumedPoints <= maxCountPerHour;
+        if (!isWithinLimit) {
+            await refundEvent(key);
+        }
+        return isWithinLimit;
+    }
+
+    return { recordEvent, refundEvent };
 }

@@ -1,35 +1,42 @@
 import { getQuotaLimit, getQuotaResetTime } from 'plainlight-params';
-import { chargeEntry, countChargedEntries, deleteEntry, reserveEntry } from '../repository/quotaEntries.js';
-import { ApiError } from './ApiError.js';
-import { computeKeyedHash } from './computeKeyedHash.js';
+import { ApiError } from '../dto/apiErrors.js';
+import { chargeEntry, countChargedRequests, deleteEntry, reserveEntry } from '../repository/quotaEntries.js';
+import { computeKeyedHash, getMailbox } from './addresses.js';
 
 // A reservation must outlast the model call, or a concurrent request could take its share of the quota.
 const RESERVATION_MARGIN_MS = 10_000;
+// Plans are not stored, so each retry calls the model again.
+const MAX_FREE_RETRY_COUNT = 3;
 
 export function createQuotaService({ settings, database }) {
-    const hashAddress = (user) => computeKeyedHash(settings.TOKEN_SECRET, user.address);
+    const hashMailbox = (user) => computeKeyedHash(settings.TOKEN_SECRET, getMailbox(user.address));
 
     async function getQuota(user) {
-        const quotaUsed = await countChargedEntries(database, hashAddress(user));
+        const quotaUsed = await countChargedRequests(database, hashMailbox(user));
         return { quotaLimit: getQuotaLimit(user), quotaUsed, resetAt: getQuotaResetTime() };
     }
 
     /**
-     * Reserves one request of the user's quota, runs `task`, and charges the request only if `task` resolves.
-     * Returns `{result, quota}`.
+     * Reserves `request` in the user's quota, runs `task`, and charges the request only if `task` resolves. A retry,
+     * which has the same `requestId` and content, shares that charge. Returns `{result, quota}`.
      */
-    async function chargeOnSuccess(user, task) {
-        const addressHash = hashAddress(user);
+    async function chargeOnSuccess(user, request, task) {
+        const mailboxHash = hashMailbox(user);
         const quotaLimit = getQuotaLimit(user);
-        const lifetimeMs = settings.MODEL_TIMEOUT_MS + RESERVATION_MARGIN_MS;
-        const entryId = await reserveEntry(database, { addressHash, quotaLimit, lifetimeMs });
+        const entryId = await reserveEntry(database, {
+            mailboxHash,
+            requestHash: request.requestId ? computeKeyedHash(settings.TOKEN_SECRET, request) : null,
+            quotaLimit,
+            maxAttemptCount: 1 + MAX_FREE_RETRY_COUNT,
+            lifetimeMs: settings.MODEL_TIMEOUT_MS + RESERVATION_MARGIN_MS,
+        });
         if (entryId === null) {
             throw new ApiError('quota-exhausted', 'The daily quota is charged or reserved', await getQuota(user));
         }
         try {
             const result = await task();
             const resetAt = getQuotaResetTime();
-            const quotaUsed = await chargeEntry(database, { addressHash, entryId, resetAt });
+            const quotaUsed = await chargeEntry(database, { mailboxHash, entryId, resetAt });
             return { result, quota: { quotaLimit, quotaUsed, resetAt } };
         } catch (error) {
             await deleteEntry(database, entryId);

@@ -1,16 +1,16 @@
 import isEmpty from 'lodash/isEmpty.js';
 import truncate from 'lodash/truncate.js';
-import { CONTENT_CHANGE_NOTE, sanitizeParams } from 'plainlight-params';
+import { CONTENT_CHANGE_NOTE, sanitizePlanMask, sanitizePlanMasks, sanitizePlanParams } from 'plainlight-params';
 import { z } from 'zod';
-import { ApiError } from '../ApiError.js';
-import { isContentChange } from './isContentChange.js';
+import { ApiError } from '../../dto/apiErrors.js';
 
 const MAX_RATIONALE_LENGTH = 300;
 
 const replySchema = z.object({
-    contentChangeRequested: z.boolean().catch(false),
+    contentChangeRequested: z.union([z.boolean(), z.stringbool()]).catch(false),
     rationale: z.string().trim().catch(''),
     plan: z.record(z.string(), z.unknown()),
+    masks: z.array(z.unknown()).catch([]),
 });
 
 // Models surround the object with <think> blocks, code fences or prose, even when given a schema.
@@ -23,17 +23,21 @@ function extractReply(text) {
     }
 }
 
-/** Turns the model's reply to a plan request into `{plan, rationale}`. */
-export function parseReply(text, { kind, prompt = '' }) {
+/** Tells whether `reply` explains why it changes nothing, as opposed to naming only unusable changes. */
+function isDeliberatelyEmpty({ contentChangeRequested, rationale, plan, masks }) {
+    return contentChangeRequested || (isEmpty(plan) && isEmpty(masks) && rationale !== '');
+}
+
+/** Turns the model's reply into `{plan, masks, rationale}`. `masks` is undefined unless `request` has that field. */
+export function parseReply(text, request) {
     const reply = extractReply(text);
-    const plan = sanitizeParams(reply.plan);
+    const plan = sanitizePlanParams(reply.plan);
+    const masks = request.masks && sanitizePlanMasks(reply.masks, request.masks.map(sanitizePlanMask));
+    // An imitation can start from any empty plan, because the app then fits the params itself.
+    if (request.kind === 'describe' && isEmpty(plan) && isEmpty(masks) && !isDeliberatelyEmpty(reply)) {
+        throw new ApiError('unreadable-plan', "The model's reply names no known param and no usable mask");
+    }
     const rationale = truncate(reply.rationale, { length: MAX_RATIONALE_LENGTH, separator: ' ', omission: '…' });
-    if (reply.contentChangeRequested || isContentChange(prompt)) {
-        return { plan, rationale: `${CONTENT_CHANGE_NOTE}. ${rationale}`.trim() };
-    }
-    // An imitation can start from an empty plan, because the app then fits the params itself.
-    if (isEmpty(plan) && kind === 'describe') {
-        throw new ApiError('unreadable-plan', "The model's plan names no known param");
-    }
-    return { plan, rationale };
+    const note = reply.contentChangeRequested ? `${CONTENT_CHANGE_NOTE}. ` : '';
+    return { plan, masks, rationale: (note + rationale).trim() };
 }

@@ -1,18 +1,13 @@
-import { ApiError } from '../ApiError.js';
-import { buildMessages } from './buildMessages.js';
+import { ApiError } from '../../dto/apiErrors.js';
+import { buildChat } from './buildChat.js';
 import { parseReply } from './parseReply.js';
-import { REPLY_SCHEMA } from './replySchema.js';
 
 export function createPlanService({ settings, quotaService, visionModel }) {
     async function callModel(request, disconnectSignal) {
         const timeoutSignal = AbortSignal.timeout(settings.MODEL_TIMEOUT_MS);
         const signal = AbortSignal.any([disconnectSignal, timeoutSignal]);
         try {
-            return await visionModel.completeChat({
-                messages: buildMessages(request),
-                replySchema: REPLY_SCHEMA,
-                signal,
-            });
+            return await visionModel.completeChat({ ...buildChat(request), signal });
         } catch (error) {
             if (disconnectSignal.aborted) {
                 throw new ApiError('client-disconnected', 'The client closed the connection');
@@ -24,9 +19,9 @@ export function createPlanService({ settings, quotaService, visionModel }) {
         }
     }
 
-    /** Returns `{plan, rationale}` with the updated quota. */
+    /** Returns `{plan, masks, rationale}` with the updated quota. */
     async function createPlan(user, request, disconnectSignal) {
-        const { result, quota } = await quotaService.chargeOnSuccess(user, async () =>
+        const { result, quota } = await quotaService.chargeOnSuccess(user, request, async () =>
             parseReply(await callModel(request, disconnectSignal), request),
         );
         return { ...result, ...quota };

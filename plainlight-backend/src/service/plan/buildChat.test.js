@@ -1,18 +1,36 @@
-import { DEFAULT_PARAMS } from 'plainlight-params';
+import { DEFAULT_PARAMS, pickParams, PLAN_PARAM_PATHS } from 'plainlight-params';
 import { buildPlanRequest } from '../../../../dev/backend/testing/planFixtures.js';
-import { buildMessages } from './buildMessages.js';
-import { SYSTEM_PROMPT } from './systemPrompt.js';
+import { buildChat } from './buildChat.js';
+
+const SUGGESTIBLE_KEYS = Object.keys(pickParams(DEFAULT_PARAMS, PLAN_PARAM_PATHS));
 
 async function buildUserContent(overrides) {
-    return buildMessages(await buildPlanRequest(overrides))[1].content;
+    return buildChat(await buildPlanRequest(overrides)).messages[1].content;
 }
 
 async function buildUserText(overrides) {
     return (await buildUserContent(overrides)).at(-1).text;
 }
 
-test('the system prompt describes every param', () => {
-    expect(Object.keys(DEFAULT_PARAMS).filter((name) => !SYSTEM_PROMPT.includes(name))).toEqual([]);
+test('the system prompt describes every suggestible param', async () => {
+    const [{ content }] = buildChat(await buildPlanRequest()).messages;
+    expect(SUGGESTIBLE_KEYS.filter((key) => !content.includes(key))).toEqual([]);
+});
+
+test("the reply's schema holds only the suggestible params", async () => {
+    const { replySchema } = buildChat(await buildPlanRequest());
+    expect(Object.keys(replySchema.properties.plan.properties)).toEqual(SUGGESTIBLE_KEYS);
+});
+
+test('the chat does not mention masks if the request does not list them', async () => {
+    expect(JSON.stringify(buildChat(await buildPlanRequest({ image: '' })))).not.toMatch(/mask/i);
+});
+
+test('only the known fields of the current masks are sent', async () => {
+    const masks = [{ name: 'Sky', region: { type: 'sky', note: 'free text' }, params: { tint: 5, note: 'free text' } }];
+    expect(JSON.parse(await buildUserText({ masks })).currentMasks).toEqual([
+        { name: 'Sky', region: { type: 'sky', invert: false }, params: { tint: 5 } },
+    ]);
 });
 
 test('an imitation sends the photo, then the reference, then the text', async () => {

@@ -1,7 +1,6 @@
 import { jwtVerify, SignJWT } from 'jose';
-import { deleteSession, insertSession } from '../../repository/sessions.js';
-import { deleteUser, findUserBySession } from '../../repository/users.js';
-import { ApiError } from '../ApiError.js';
+import { ApiError } from '../dto/apiErrors.js';
+import { deleteSession, deleteUser, findUserBySession, insertSession } from '../repository/accounts.js';
 
 const TOKEN_ALGORITHM = 'HS256';
 const SESSION_LIFETIME_MS = 90 * 24 * 3600_000;
@@ -13,7 +12,7 @@ function importSigningKey(secret) {
 }
 
 /** A session is `{id, token, user}`. The token is a JWT whose `jti` names a row, so deleting the row revokes it. */
-export async function createSessionService({ settings, database, authenticationPool }) {
+export async function createSessionService({ settings, database }) {
     const signingKey = await importSigningKey(settings.TOKEN_SECRET);
 
     async function createSession(user) {
@@ -30,7 +29,7 @@ export async function createSessionService({ settings, database, authenticationP
         const { payload } = await jwtVerify(token, signingKey, { algorithms: [TOKEN_ALGORITHM] }).catch((error) => {
             throw new ApiError('unauthorized', `Bearer token rejected: ${error.code}`);
         });
-        const user = await findUserBySession(authenticationPool, payload.jti);
+        const user = await findUserBySession(database, payload.jti);
         if (!user) {
             throw new ApiError('unauthorized', "The bearer token's session is revoked or expired");
         }

@@ -1,7 +1,8 @@
 import round from 'lodash/round.js';
 import sum from 'lodash/sum.js';
-import { DEFAULT_PARAMS, diffParams, sanitizeParams } from 'plainlight-params';
-import { SYSTEM_PROMPT } from './systemPrompt.js';
+import { DEFAULT_PARAMS, diffParams, sanitizePlanMask, sanitizePlanParams } from 'plainlight-params';
+import { buildReplySchema } from './replySchema.js';
+import { buildSystemPrompt } from './systemPrompt.js';
 
 function getBinLevel(counts, binIndex) {
     return ((binIndex + 0.5) * 256) / counts.length;
@@ -38,19 +39,25 @@ function buildImagePart(base64Jpeg) {
     return { type: 'image_url', image_url: { url: `data:image/jpeg;base64,${base64Jpeg}` } };
 }
 
-/** Returns the chat messages for a plan request. The user's prompt appears only as a JSON string value. */
-export function buildMessages({ kind, prompt, params, histogram, image, reference }) {
+/**
+ * Returns `{messages, replySchema}` for a plan request. The model is offered masks only if the request lists the
+ * current ones. The user's prompt and mask names appear only as JSON string values.
+ */
+export function buildChat({ kind, prompt, params, masks, histogram, image, reference }) {
+    const allowsMasks = masks !== undefined;
     const json = JSON.stringify({
         task: kind,
         look: prompt,
-        currentParams: diffParams(DEFAULT_PARAMS, sanitizeParams(params)).after,
+        currentParams: diffParams(DEFAULT_PARAMS, sanitizePlanParams(params)).after,
+        currentMasks: masks?.map(sanitizePlanMask),
         levels: summarizeHistogram(histogram),
     });
     // Model servers tokenize chat template markers, such as <|im_end|>, even inside a message.
     const text = json.replaceAll('<', '\\u003c');
     const images = kind === 'imitate' ? [image, reference] : [image];
-    return [
-        { role: 'system', content: SYSTEM_PROMPT },
+    const messages = [
+        { role: 'system', content: buildSystemPrompt({ allowsMasks }) },
         { role: 'user', content: [...images.map(buildImagePart), { type: 'text', text }] },
     ];
+    return { messages, replySchema: buildReplySchema({ allowsMasks }) };
 }
