@@ -91,5 +91,9 @@ module.exports = {
         withAndroidLeftToRight,
         withAndroidShortcuts,
     ],
-    extra: { backendUrl: process.env.BACKEND_URL },
+    extra: {
+        backendUrl: process.env.BACKEND_URL,
+        privacyPolicyUrl: process.env.PRIVACY_POLICY_URL,
+        aiProviderName: process.env.AI_PROVIDER_NAME,
+    },
 };

@@ -1,5 +1,5 @@
-import { createAiService } from 'plainlight-frontend/src/api/aiService';
-import { fetchPlan } from 'plainlight-frontend/src/api/fetchPlan';
+import { createAiService, fetchPlan } from 'plainlight-frontend/src/api/aiService';
+import { createId } from 'plainlight-frontend/src/utilities/createId';
 import { createMemorySecrets } from 'plainlight-frontend/test/storage/createMemorySecrets';
 import { startJsonServer } from '../backend/testing/jsonServer';
 import { buildPlanRequest } from '../backend/testing/planFixtures';
@@ -94,8 +94,8 @@ describe.each([
         expect(await signIn(TEST_LOGINS.member)).toMatchObject({ isMember: true, quotaLimit: 200 });
     });
 
-    test('rejects an invalid address', async () => {
-        await expect(fixture.aiService.requestCode('ana')).rejects.toMatchObject({ code: 'invalid-address' });
+    test.each(['ana', 'ana smith@plainlight.test'])('rejects the address %j', async (address) => {
+        await expect(fixture.aiService.requestCode(address)).rejects.toMatchObject({ code: 'invalid-address' });
     });
 
     test('rejects a used code', async () => {
@@ -117,6 +117,36 @@ describe.each([
             plan: { temperature: 30 },
             rationale: expect.stringContaining('Warmer'),
             quota: { quotaLimit: 10, quotaUsed: 1 },
+        });
+    });
+
+    test('counts a request and its retry once', async () => {
+        const requestId = createId();
+        await requestPlan({ requestId });
+        expect((await requestPlan({ requestId })).quota.quotaUsed).toBe(1);
+    });
+
+    test("counts a request for the address's mailbox", async () => {
+        await requestPlan();
+        expect((await signIn(TEST_LOGINS.free.replace('@', '+2@'))).quotaUsed).toBe(1);
+    });
+
+    test('returns a mask for a prompt about the sky', async () => {
+        const { masks } = await requestPlan({ prompt: 'darken the sky', masks: [] });
+        expect(masks).toMatchObject([{ name: 'Sky', region: { type: 'sky' }, params: { exposure: -0.7 } }]);
+    });
+
+    test('builds a follow-up on the current masks', async () => {
+        const { masks } = await requestPlan({
+            prompt: 'a little less',
+            masks: [{ name: 'Brush', params: { tint: 30 } }],
+        });
+        expect(masks).toEqual([{ name: 'Brush', params: { tint: 20 } }]);
+    });
+
+    test('does not claim that a request without a response was uncharged', async () => {
+        await expect(requestPlan({}, { aiService: fixture.offlineAiService })).rejects.toMatchObject({
+            isUncharged: false,
         });
     });
 
@@ -154,7 +184,7 @@ describe.each([
         ['#unreadable', "Couldn't read suggestion; try again"],
         ['#unavailable', "AI isn't answering; try again later"],
     ])('charges nothing for the failure %s', async (prompt, expectedMessage) => {
-        await expect(requestPlan({ prompt })).rejects.toThrow(expectedMessage);
+        await expect(requestPlan({ prompt })).rejects.toMatchObject({ message: expectedMessage, isUncharged: true });
         expect(await getQuotaUsed()).toBe(0);
     });
 

@@ -52,27 +52,30 @@ function buildSession(state, token) {
     return { userId: address, token, isMember: address === TEST_LOGINS.member, ...getQuota(state, address) };
 }
 
-function chargeSuggestion(state, token, { prompt = '', ...request }) {
+function chargeSuggestion(state, token, { prompt = '', requestId, ...request }) {
     if (prompt.includes('#signed-out')) {
         delete state.addressesByToken[token];
     }
     const address = getAddress(state, token);
     const quota = getQuota(state, address);
-    if (quota.quotaUsed >= quota.quotaLimit || prompt.includes('#quota')) {
-        throw createAiError('quota-exhausted', { ...quota, quotaUsed: quota.quotaLimit });
+    const isRetry = requestId !== undefined && requestId === state.lastRequestId;
+    if ((quota.quotaUsed >= quota.quotaLimit && !isRetry) || prompt.includes('#quota')) {
+        throw createAiError('quota-exhausted', { quota: { ...quota, quotaUsed: quota.quotaLimit }, isUncharged: true });
     }
     const { contentChangeRequested, plan, masks, rationale } = getCannedSuggestion({ ...request, prompt });
     if (typeof plan !== 'object') {
-        throw createAiError('unreadable-plan');
+        throw createAiError('unreadable-plan', { isUncharged: true });
     }
-    state.usageByAddress[getMailbox(address)] = { ...quota, quotaUsed: quota.quotaUsed + 1 };
+    state.lastRequestId = requestId;
+    state.usageByAddress[getMailbox(address)] = { ...quota, quotaUsed: quota.quotaUsed + (isRetry ? 0 : 1) };
     const note = contentChangeRequested ? `${CONTENT_CHANGE_NOTE}. ` : '';
-    return { plan, masks, rationale: note + rationale, ...getQuota(state, address) };
+    return { isRetry, response: { plan, masks, rationale: note + rationale, ...getQuota(state, address) } };
 }
 
 /**
  * An aiService without a server. `storage` keeps its state across launches, and `deliverCode(address, code)` shows a
  * sign-in code. A prompt that holds #offline, #signed-out, #quota, #slow, #unavailable or #unreadable fails that way.
+ * One that holds #lost is charged, and its answer arrives only for the retry.
  */
 export function createCannedAiService({ storage, deliverCode, isOnline = () => true, latencyMs = 700 }) {
     const codesByAddress = new Map();
@@ -111,9 +114,13 @@ export function createCannedAiService({ storage, deliverCode, isOnline = () => t
         const failureCode = ['offline', 'unavailable'].find((code) => request.prompt?.includes(`#${code}`));
         await waitUnlessAborted(request.prompt?.includes('#slow') ? SLOW_RESPONSE_MS : latencyMs, signal);
         if (failureCode) {
-            throw createAiError(failureCode);
+            throw createAiError(failureCode, { isUncharged: failureCode === 'unavailable' });
         }
-        return runTransaction((state) => chargeSuggestion(state, token, request));
+        const { isRetry, response } = await runTransaction((state) => chargeSuggestion(state, token, request));
+        if (request.prompt?.includes('#lost') && !isRetry) {
+            throw createAiError('offline');
+        }
+        return response;
     }
 
     return {

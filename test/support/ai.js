@@ -18,20 +18,15 @@ export async function submitAddress(page, address) {
     await getButton(page, 'Send code').click();
 }
 
-/** Completes the open Sign in screen. `readCode()` defaults to the banner of the canned aiService. */
-export async function completeSignIn(page, { address = TEST_LOGINS.free, readCode = () => readBannerCode(page) } = {}) {
+/** Signs in from the AI tab or from Account. `readCode()` defaults to the banner of the canned aiService. */
+export async function signIn(page, { address = TEST_LOGINS.free, readCode = () => readBannerCode(page) } = {}) {
     const codeField = page.getByLabel('Code', { exact: true });
+    await getButton(page, 'Sign in').click();
     await submitAddress(page, address);
     await expect(codeField).toBeVisible();
     await codeField.fill(await readCode(address));
     await getButton(page, 'Sign in').click();
     await expect(codeField).toBeHidden();
-}
-
-/** Signs in from the AI tab or from Account. */
-export async function signIn(page, options) {
-    await getButton(page, 'Sign in').click();
-    await completeSignIn(page, options);
 }
 
 export async function sendPrompt(page, prompt) {

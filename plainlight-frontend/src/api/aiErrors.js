@@ -14,8 +14,11 @@ const MESSAGES_BY_CODE = {
     'too-many-attempts': 'Too many tries. Please try again in an hour.',
 };
 
-/** Returns the UserError that an aiService rejects with. An unknown `code` becomes 'unavailable'. */
-export function createAiError(code, quota) {
+/**
+ * Returns the UserError that an aiService rejects with. An unknown `code` becomes 'unavailable'. `isUncharged` is true
+ * only if the backend is known not to have charged the request.
+ */
+export function createAiError(code, { quota, isUncharged = false } = {}) {
     const knownCode = Object.keys(MESSAGES_BY_CODE).includes(code) ? code : 'unavailable';
-    return Object.assign(new UserError(MESSAGES_BY_CODE[knownCode], { code: knownCode }), { quota });
+    return Object.assign(new UserError(MESSAGES_BY_CODE[knownCode], { code: knownCode }), { quota, isUncharged });
 }

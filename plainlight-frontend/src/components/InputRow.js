@@ -3,8 +3,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 import { fontFamilies, MIN_TARGET_SIZE, sharedStyles } from '../styles/theme';
 
-/** A filled one-line text field. `label` names it for screen readers, and `children` follow the text. */
-export default function InputRow({ label, icon, children, ...inputProps }) {
+/** A filled text field. `label` names it for screen readers, and `children` follow the text. */
+export default function InputRow({ label, icon, style, children, ...inputProps }) {
     const { colors, dark } = useTheme();
     const [isFocused, setIsFocused] = useState(false);
     const borderColor = isFocused ? colors.primary : colors.outlineVariant;
@@ -18,7 +18,7 @@ export default function InputRow({ label, icon, children, ...inputProps }) {
                 keyboardAppearance={dark ? 'dark' : 'light'}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
-                style={[styles.input, { color: colors.onSurface }]}
+                style={[styles.input, { color: colors.onSurface }, style]}
                 {...inputProps}
             />
             {children}

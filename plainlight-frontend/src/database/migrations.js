@@ -32,4 +32,9 @@ export const MIGRATIONS = [
     );
     CREATE INDEX ai_requests_by_photo ON ai_requests (photo_id);
     `,
+    `
+    ALTER TABLE ai_requests ADD COLUMN user_id TEXT;
+    ALTER TABLE ai_requests ADD COLUMN masks TEXT NOT NULL DEFAULT '[]';
+    ALTER TABLE ai_requests ADD COLUMN reference_image TEXT;
+    `,
 ];

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { Platform } from 'react-native';
-import { createConfiguredAiService } from '../api/configuredAiService';
+import { createConfiguredAiService } from '../api/buildSettings';
 import { appLifecycle, gpuAccess } from './appState';
 import { cameras } from './cameras';
 import { openDatabase } from './database';

@@ -5,18 +5,16 @@ import BottomBar from '../components/BottomBar';
 import HeaderBand from '../components/HeaderBand';
 import ScreenContainer from '../components/ScreenContainer';
 import SettingsCards from '../components/settings/SettingsCards';
-import { useServices } from '../hooks/useServices';
 import { sharedStyles } from '../styles/theme';
 
 export default function AccountScreen() {
-    const { aiService } = useServices();
     return (
         <ScreenContainer>
             <HeaderBand title="Account" />
             <ScrollView contentContainerStyle={[sharedStyles.column, styles.content]}>
                 <AccountCard />
                 <SettingsCards />
-                {aiService && <PrivacyCard />}
+                <PrivacyCard />
             </ScrollView>
             <BottomBar />
         </ScreenContainer>

@@ -1,9 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
 import noop from 'lodash/noop';
+import without from 'lodash/without';
 import { createAiError } from '../api/aiErrors';
-import { fetchPlan } from '../api/fetchPlan';
+import { fetchPlan } from '../api/aiService';
+import { assignUnownedAiRequests, deleteAiRequests } from '../database/aiRequestRecords';
 
-const SECRET_KEY = 'session';
+const SESSION_KEY = 'session';
+const UNREVOKED_TOKENS_KEY = 'unrevokedTokens';
+const REVOCATION_RETRY_DELAY_MS = 10_000;
 
 const sessionSlice = createSlice({
     name: 'session',
@@ -19,7 +23,7 @@ export const selectSession = (state) => state.session;
 function saveSession(session) {
     return async (dispatch, getState, { secrets }) => {
         dispatch(setSession(session));
-        await (session ? secrets.setItem(SECRET_KEY, JSON.stringify(session)) : secrets.removeItem(SECRET_KEY));
+        await (session ? secrets.setItem(SESSION_KEY, JSON.stringify(session)) : secrets.removeItem(SESSION_KEY));
     };
 }
 
@@ -63,13 +67,48 @@ export function refreshSession() {
         ).catch(noop);
 }
 
-export function restoreSession() {
-    return async (dispatch, getState, { aiService, secrets }) => {
-        if (aiService) {
-            // The keychain rejects reads while the phone is locked, and then the user starts signed out.
-            const storedSession = await secrets.getItem(SECRET_KEY).catch(() => null);
-            dispatch(setSession(JSON.parse(storedSession)));
+async function readUnrevokedTokens(secrets) {
+    return JSON.parse(await secrets.getItem(UNREVOKED_TOKENS_KEY)) ?? [];
+}
+
+async function updateUnrevokedTokens(secrets, updateTokens) {
+    const tokens = updateTokens(await readUnrevokedTokens(secrets));
+    await (tokens.length > 0
+        ? secrets.setItem(UNREVOKED_TOKENS_KEY, JSON.stringify(tokens))
+        : secrets.removeItem(UNREVOKED_TOKENS_KEY));
+}
+
+function ignoreRevokedToken(error) {
+    if (error.code !== 'unauthorized') {
+        throw error;
+    }
+}
+
+/** Revokes the tokens of earlier sign-outs, and keeps trying for as long as the backend cannot be reached. */
+async function revokeSignedOutTokens({ aiService, secrets }) {
+    try {
+        for (const token of await readUnrevokedTokens(secrets)) {
+            await aiService.signOut(token).catch(ignoreRevokedToken);
+            await updateUnrevokedTokens(secrets, (tokens) => without(tokens, token));
         }
+    } catch {
+        setTimeout(() => revokeSignedOutTokens({ aiService, secrets }), REVOCATION_RETRY_DELAY_MS);
+    }
+}
+
+export function restoreSession() {
+    return async (dispatch, getState, { aiService, database, secrets }) => {
+        if (!aiService) {
+            return;
+        }
+        try {
+            const session = JSON.parse(await secrets.getItem(SESSION_KEY));
+            dispatch(setSession(session));
+            await assignUnownedAiRequests(database, session?.userId ?? null);
+        } catch {
+            // The keychain rejects reads while the phone is locked, and then the user starts signed out.
+        }
+        await revokeSignedOutTokens({ aiService, secrets });
     };
 }
 
@@ -80,31 +119,46 @@ export function signIn(address, code) {
     };
 }
 
-/** Deletes the token from the phone at once. If the backend cannot be reached to revoke it, it expires there. */
+/** Ends the session at once. Its token is kept only until the backend has revoked it. */
 export function signOut() {
-    return async (dispatch) => {
-        const revocation = dispatch(runAuthorized((aiService, token) => aiService.signOut(token))).catch(noop);
-        await Promise.all([dispatch(saveSession(null)), revocation]);
+    return async (dispatch, getState, { aiService, secrets }) => {
+        const { token } = selectSession(getState());
+        await Promise.all([
+            dispatch(saveSession(null)),
+            updateUnrevokedTokens(secrets, (tokens) => [...tokens, token]),
+        ]);
+        await revokeSignedOutTokens({ aiService, secrets });
     };
 }
 
 export function deleteAccount() {
-    return async (dispatch) => {
+    return async (dispatch, getState, { database }) => {
+        const userId = selectSession(getState())?.userId;
         await dispatch(runAuthorized((aiService, token) => aiService.deleteAccount(token)));
-        await dispatch(saveSession(null));
+        await Promise.all([dispatch(saveSession(null)), deleteAiRequests(database, { userId })]);
     };
 }
 
-/** Resolves to `{plan, rationale}`, and updates the session's quota. */
-export function requestPlan(request, { signal } = {}) {
-    return (dispatch) =>
-        dispatch(
-            runAuthorized(async (aiService, token) => {
-                const { plan, rationale, quota } = await fetchPlan(aiService, token, request, { signal });
-                await dispatch(updateSession(token, quota));
-                return { plan, rationale };
-            }),
-        );
+/** Resolves to `{plan, masks, rationale}`, and updates the session's quota. */
+export function requestPlan(body, { signal } = {}) {
+    return async (dispatch) => {
+        async function sendRequest(aiService, token) {
+            const { quota, ...answer } = await fetchPlan(aiService, token, body, { signal });
+            // The keychain rejects writes while the phone is locked, which must not lose the answer.
+            await dispatch(updateSession(token, quota)).catch(noop);
+            return answer;
+        }
+
+        try {
+            return await dispatch(runAuthorized(sendRequest));
+        } catch (error) {
+            // The backend may have charged an answer that did not arrive.
+            if (!error.isUncharged) {
+                dispatch(refreshSession());
+            }
+            throw error;
+        }
+    };
 }
 
 export default sessionSlice.reducer;

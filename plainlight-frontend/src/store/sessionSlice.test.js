@@ -1,5 +1,7 @@
+import { createMemoryDatabase } from '../../test/storage/createMemoryDatabase';
 import { createMemorySecrets } from '../../test/storage/createMemorySecrets';
 import { createAiError } from '../api/aiErrors';
+import { createDatabase } from '../database/createDatabase';
 import { createStore } from './createStore';
 import {
     deleteAccount,
@@ -15,10 +17,11 @@ const QUOTA = { quotaLimit: 10, quotaUsed: 0, resetAt: '2027-01-09T00:00:00.000Z
 
 let secretItems;
 let aiService;
+let database;
 let store;
 
 function createSessionStore() {
-    return createStore({ aiService, secrets: createMemorySecrets(secretItems) });
+    return createStore({ aiService, database, secrets: createMemorySecrets(secretItems) });
 }
 
 function createRejection(code) {
@@ -32,6 +35,7 @@ function getSession() {
 beforeEach(async () => {
     secretItems = new Map();
     aiService = { signIn: async (address) => ({ token: `token-of-${address}`, ...QUOTA }) };
+    database = createDatabase(await createMemoryDatabase());
     store = createSessionStore();
     await store.dispatch(signIn('ana', '123456'));
 });
@@ -61,15 +65,42 @@ test('a rejected token ends the session', async () => {
 });
 
 test('sign-out revokes the token', async () => {
-    aiService.signOut = jest.fn();
+    aiService.signOut = jest.fn().mockResolvedValue();
     await store.dispatch(signOut());
     expect(aiService.signOut).toHaveBeenCalledWith('token-of-ana');
 });
 
-test('an offline sign-out still deletes the stored token', async () => {
-    aiService.signOut = createRejection('offline');
-    await store.dispatch(signOut());
-    expect(secretItems.size).toBe(0);
+describe('after an offline sign-out', () => {
+    beforeEach(async () => {
+        jest.useFakeTimers();
+        aiService.signOut = createRejection('offline');
+        await store.dispatch(signOut());
+    });
+    afterEach(() => jest.useRealTimers());
+
+    test('a relaunch starts signed out', async () => {
+        await store.dispatch(restoreSession());
+        expect(getSession()).toBeNull();
+    });
+
+    test('the token is revoked once there is a connection', async () => {
+        await jest.advanceTimersByTimeAsync(60_000);
+        aiService.signOut = jest.fn().mockResolvedValue();
+        await jest.advanceTimersByTimeAsync(60_000);
+        expect(aiService.signOut.mock.calls).toEqual([['token-of-ana']]);
+    });
+
+    test('the next launch revokes the token', async () => {
+        aiService.signOut = jest.fn().mockResolvedValue();
+        await createSessionStore().dispatch(restoreSession());
+        expect(aiService.signOut).toHaveBeenCalledWith('token-of-ana');
+    });
+
+    test('a token that has expired meanwhile is deleted from the phone', async () => {
+        aiService.signOut = createRejection('unauthorized');
+        await jest.advanceTimersByTimeAsync(60_000);
+        expect(secretItems.size).toBe(0);
+    });
 });
 
 test('a failed account deletion keeps the session', async () => {

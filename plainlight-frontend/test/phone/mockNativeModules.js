@@ -61,7 +61,15 @@ jest.mock('expo-image', () => {
     return expoImage;
 });
 
-jest.mock('expo-constants', () => ({ expoConfig: { extra: { backendUrl: 'https://backend.invalid' } } }));
+jest.mock('expo-constants', () => ({
+    expoConfig: {
+        extra: {
+            backendUrl: 'https://backend.invalid',
+            privacyPolicyUrl: 'https://plainlight.invalid/privacy',
+            aiProviderName: 'Example Vision Ltd',
+        },
+    },
+}));
 
 jest.mock('expo-sensors', () => ({
     DeviceMotion: { setUpdateInterval() {}, addListener: jest.fn(() => ({ remove() {} })) },

@@ -26,8 +26,8 @@ export async function loadCanvasKit() {
     global.TextDecoder = ExpoTextDecoder;
 }
 
-/** Runs index.js. */
-export async function loadEntry() {
+/** Runs index.js or, given `serviceOverrides`, registers a new app with those in place of the phone's services. */
+export async function loadEntry(serviceOverrides = null) {
     await loadCanvasKit();
     const photoBytes = await encodeFile(createQuadrants(PHOTO_SIZE).jpeg());
     hardware.writePhoto = (name) => {
@@ -35,7 +35,13 @@ export async function loadEntry() {
         file.write(photoBytes);
         return new URL(file.uri).pathname;
     };
-    require('../../index');
+    if (serviceOverrides) {
+        const App = require('../../App').default;
+        const services = { ...require('../../src/device/phoneServices').createPhoneServices(), ...serviceOverrides };
+        registerRootComponent(() => <App services={services} />);
+    } else {
+        require('../../index');
+    }
 }
 
 function listBareStrings(node) {

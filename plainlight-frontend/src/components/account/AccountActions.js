@@ -6,7 +6,7 @@ import { deleteAccount, signOut } from '../../store/sessionSlice';
 import { palette, sharedStyles } from '../../styles/theme';
 import ActionButton from '../ActionButton';
 import ConfirmSheet from '../ConfirmSheet';
-import { getAccountMessage } from './getAccountMessage';
+import { getAccountMessage } from './accountText';
 
 export default function AccountActions() {
     const dispatch = useDispatch();
@@ -41,7 +41,7 @@ export default function AccountActions() {
             {isConfirming && (
                 <ConfirmSheet
                     title="Delete your account?"
-                    message="Your address and any membership are erased for good. Your photos and edits stay on this phone."
+                    message="Your address, any membership and your recent AI suggestions are erased for good. Your photos and edits stay on this phone."
                     confirmLabel="Delete for good"
                     onConfirm={confirmDeletion}
                     onCancel={() => setIsConfirming(false)}

@@ -5,7 +5,7 @@ import ActionButton from '../ActionButton';
 import MutedText from '../MutedText';
 import SectionCard from '../SectionCard';
 import AccountActions from './AccountActions';
-import { AI_UNAVAILABLE, QUOTA_OFFER } from './quotaText';
+import { AI_UNAVAILABLE, QUOTA_OFFER } from './accountText';
 import SessionSummary from './SessionSummary';
 import { useFreshSession } from './useFreshSession';
 

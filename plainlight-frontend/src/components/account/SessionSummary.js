@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { getCurrentQuota } from '../../api/quota';
 import { palette, sharedStyles } from '../../styles/theme';
 import MutedText from '../MutedText';
 import ProgressLine from '../ProgressLine';
-import { formatRemainingCount, formatResetTime, MEMBER_BENEFIT } from './quotaText';
+import { formatQuotaOutlook, formatRemainingCount, getCurrentQuota } from './accountText';
 
 export default function SessionSummary({ session }) {
     const { usedCount } = getCurrentQuota(session);
@@ -26,9 +25,7 @@ export default function SessionSummary({ session }) {
                 <Text variant="labelLarge">{formatRemainingCount(session)}</Text>
             </View>
             <ProgressLine label="AI requests used today" progress={Math.min(1, usedCount / session.quotaLimit)} />
-            <MutedText>
-                {formatResetTime(session)} Only requests that succeed count. {MEMBER_BENEFIT}
-            </MutedText>
+            <MutedText>Only requests that succeed count. {formatQuotaOutlook(session)}</MutedText>
         </>
     );
 }

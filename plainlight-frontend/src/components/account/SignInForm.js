@@ -1,99 +1,114 @@
-import { MAX_ADDRESS_LENGTH, SIGN_IN_CODE, SIGN_IN_CODE_PATTERN } from 'plainlight-params';
-import { useState } from 'react';
+import { SIGN_IN_CODE } from 'plainlight-params';
+import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNotice } from '../../hooks/useNotice';
 import { useServices } from '../../hooks/useServices';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { signIn } from '../../store/sessionSlice';
 import ActionButton from '../ActionButton';
-import { getAccountMessage } from './getAccountMessage';
-import { normalizeCode } from './normalizeCode';
+import MutedText from '../MutedText';
+import { formatAiRecipients, getAccountMessage } from './accountText';
+import PrivacyPolicyLink from './PrivacyPolicyLink';
+import { ADDRESS_FIELD, CODE_FIELD } from './signInFields';
 import SignInStep from './SignInStep';
 
-const ADDRESS_RULES = { required: 'Enter your email address or phone number.' };
-const ADDRESS_INPUT_PROPS = {
-    label: 'Email or phone number',
-    icon: 'email-outline',
-    inputMode: 'email',
-    autoComplete: 'email',
-    autoCapitalize: 'none',
-    autoCorrect: false,
-    enterKeyHint: 'send',
-    maxLength: MAX_ADDRESS_LENGTH,
-};
-
-const CODE_FORMAT_MESSAGE = `Enter the ${SIGN_IN_CODE.digitCount} digits of the code.`;
-const CODE_RULES = {
-    required: CODE_FORMAT_MESSAGE,
-    pattern: { value: SIGN_IN_CODE_PATTERN, message: CODE_FORMAT_MESSAGE },
-};
-const CODE_INPUT_PROPS = {
-    label: 'Code',
-    icon: 'key-outline',
-    inputMode: 'numeric',
-    autoComplete: 'one-time-code',
-    autoFocus: true,
-};
+// A second code would replace the first while that is still on its way.
+const RESEND_COOLDOWN_MS = 3000;
+const LIFETIME_TEXT = `It lasts ${SIGN_IN_CODE.lifetimeMinutes} minutes.`;
 
 export default function SignInForm() {
     const dispatch = useDispatch();
     const { aiService } = useServices();
     const showNotice = useNotice();
     const [address, setAddress] = useState('');
-    const [isCodeSent, setIsCodeSent] = useState(false);
-    const [isResending, setIsResending] = useState(false);
+    // Null while the address is being entered.
+    const [codeMessage, setCodeMessage] = useState(null);
+    const [resendCount, setResendCount] = useState(0);
+    const [resendState, setResendState] = useState('ready');
+    useAnnouncement(codeMessage);
+
+    useEffect(() => {
+        if (resendState !== 'cooldown') {
+            return undefined;
+        }
+        const timeoutId = setTimeout(() => setResendState('ready'), RESEND_COOLDOWN_MS);
+        return () => clearTimeout(timeoutId);
+    }, [resendState]);
 
     async function sendCode(newAddress) {
-        await aiService.requestCode(newAddress);
         setAddress(newAddress);
-        setIsCodeSent(true);
+        try {
+            await aiService.requestCode(newAddress);
+            setCodeMessage(`We sent it to ${newAddress}. ${LIFETIME_TEXT}`);
+        } catch (error) {
+            if (error.code !== 'too-many-attempts') {
+                throw error;
+            }
+            setCodeMessage(
+                `Too many tries, so no new code was sent to ${newAddress}. Enter the last one, or try again in an hour.`,
+            );
+        }
     }
 
-    async function resendCode() {
-        // The keyboard would cover the notice.
-        Keyboard.dismiss();
-        setIsResending(true);
+    const resendCode = useSingleFlight(async () => {
+        setResendState('sending');
         try {
             await aiService.requestCode(address);
-            showNotice('New code sent');
+            setCodeMessage(`New code sent to ${address}. ${LIFETIME_TEXT}`);
+            setResendCount((count) => count + 1);
+            setResendState('cooldown');
         } catch (error) {
+            // The keyboard would cover the notice.
+            Keyboard.dismiss();
             showNotice(getAccountMessage(error));
+            setResendState('ready');
         }
-        setIsResending(false);
-    }
+    });
 
-    if (!isCodeSent) {
+    if (codeMessage === null) {
         return (
             <SignInStep
                 key="address"
+                {...ADDRESS_FIELD}
                 title="Sign in to Plainlight"
                 message="We'll send you a one-time code."
                 defaultText={address}
-                rules={ADDRESS_RULES}
-                inputProps={ADDRESS_INPUT_PROPS}
                 submitLabel="Send code"
                 onSubmit={sendCode}
-            />
+            >
+                <View>
+                    <MutedText variant="bodySmall">
+                        {`By signing in, you agree that whenever you ask the AI, your words and small copies of the photos are sent to ${formatAiRecipients()}.`}
+                    </MutedText>
+                    <PrivacyPolicyLink />
+                </View>
+            </SignInStep>
         );
     }
+    // A new key gives a new code an empty field, without the error of the old one.
     return (
         <SignInStep
-            key="code"
+            key={`code-${resendCount}`}
+            {...CODE_FIELD}
             title="Enter your code"
-            message={`We sent it to ${address}. It lasts ${SIGN_IN_CODE.lifetimeMinutes} minutes.`}
-            rules={CODE_RULES}
-            normalizeText={normalizeCode}
-            inputProps={CODE_INPUT_PROPS}
+            message={codeMessage}
             submitLabel="Sign in"
             onSubmit={(code) => dispatch(signIn(address, code))}
         >
             <View style={styles.links}>
-                <ActionButton variant="text" label="Resend code" disabled={isResending} onPress={resendCode} />
+                <ActionButton
+                    variant="text"
+                    label="Resend code"
+                    disabled={resendState !== 'ready'}
+                    onPress={resendCode}
+                />
                 <ActionButton
                     variant="text"
                     label="Change address"
-                    disabled={isResending}
-                    onPress={() => setIsCodeSent(false)}
+                    disabled={resendState === 'sending'}
+                    onPress={() => setCodeMessage(null)}
                 />
             </View>
         </SignInStep>

@@ -5,12 +5,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { sharedStyles } from '../../styles/theme';
 import ActionButton from '../ActionButton';
 import InputRow from '../InputRow';
 import MutedText from '../MutedText';
 import SectionCard from '../SectionCard';
-import { getAccountMessage } from './getAccountMessage';
+import { getAccountMessage } from './accountText';
 
 /**
  * A card with a form of one field, validated by react-hook-form's `rules`. A rejection of `onSubmit(text)` shows as
@@ -36,13 +37,15 @@ export default function SignInStep({
     useAnnouncement(fieldState.error?.message);
     useDoubleTapGuard();
 
-    const submitForm = handleSubmit(async ({ text }) => {
-        try {
-            await onSubmit(text.trim());
-        } catch (error) {
-            setError('text', { message: getAccountMessage(error) });
-        }
-    });
+    const submitForm = useSingleFlight(
+        handleSubmit(async ({ text }) => {
+            try {
+                await onSubmit(text.trim());
+            } catch (error) {
+                setError('text', { message: getAccountMessage(error) });
+            }
+        }),
+    );
 
     // When the keyboard leaves too little height, the title scrolls away instead of the field and its button.
     function revealFocusedField() {
@@ -74,7 +77,7 @@ export default function SignInStep({
                         {...inputProps}
                         value={field.value}
                         onChangeText={(text) => field.onChange(normalizeText(text))}
-                        onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
+                        onSubmitEditing={submitForm}
                     />
                     {fieldState.error && (
                         <Text

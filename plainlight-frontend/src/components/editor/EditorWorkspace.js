@@ -9,6 +9,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { selectSettings } from '../../store/settingsSlice';
 import { palette, sharedStyles } from '../../styles/theme';
 import AiPanel from './ai/AiPanel';
+import ReferenceSplit from './ai/ReferenceSplit';
 import CropPanel from './crop/CropPanel';
 import CropPreview from './crop/CropPreview';
 import CurvesPanel from './curves/CurvesPanel';
@@ -43,6 +44,7 @@ export default function EditorWorkspace() {
     const [isComparing, setIsComparing] = useState(false);
     const [showClipping, setShowClipping] = useState(false);
     const [chosenRatioId, setChosenRatioId] = useState(null);
+    const [referenceUri, setReferenceUri] = useState(null);
     const picker = useWhiteBalancePicker();
     useBackButton(() => setAreControlsHidden(false), areControlsHidden);
 
@@ -50,10 +52,11 @@ export default function EditorWorkspace() {
     const ratioId = getActiveRatioId(edit, photo, chosenRatioId);
     const panelId = isHistoryOpen ? 'history' : tabId;
     const outputSize = getOutputSize(photo, edit);
+    const photoAspect = outputSize.width / outputSize.height;
     const { hasHistogram, panelStyle } = getEditorLayout(panelId, {
         windowSize,
         reservedHeight: insets.top + insets.bottom,
-        photoAspect: outputSize.width / outputSize.height,
+        photoAspect,
         showHistogram,
     });
     // Hidden controls stay mounted, so they keep their state.
@@ -122,14 +125,16 @@ export default function EditorWorkspace() {
                             onShowClippingChange={setShowClipping}
                         />
                     )}
-                    <View testID="preview-area" style={styles.stage} onLayout={handlePreviewLayout}>
-                        <Fragment key={photo.id}>{previewSize.width > 0 && preview}</Fragment>
-                    </View>
+                    <ReferenceSplit uri={referenceUri} photoAspect={photoAspect}>
+                        <View testID="preview-area" style={styles.stage} onLayout={handlePreviewLayout}>
+                            <Fragment key={photo.id}>{previewSize.width > 0 && preview}</Fragment>
+                        </View>
+                    </ReferenceSplit>
                 </View>
                 <View style={[styles.panel, panelStyle, controlsStyle]}>
                     <View style={[styles.panelContent, sharedStyles.column]}>
                         <Fragment key={panelId}>{panels[panelId]}</Fragment>
-                        <AiPanel key={photo.id} isVisible={panelId === 'ai'} />
+                        <AiPanel key={photo.id} isVisible={panelId === 'ai'} onReferenceChange={setReferenceUri} />
                     </View>
                 </View>
                 <View style={controlsStyle}>

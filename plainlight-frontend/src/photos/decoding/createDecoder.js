@@ -81,6 +81,7 @@ export function createDecoder(context) {
     return {
         createWorkingCopy: ({ bytes }) => createWorkingCopy(context, bytes).catch(throwAsUserError),
         getMaxLongEdge,
+        openEncodedSource: (bytes) => openSource(bytes, inspectPhoto(bytes)),
         openFullSource,
         openPickedSource,
         openWorkingSource,

@@ -4,7 +4,7 @@ import { DEFAULT_PARAMS } from 'plainlight-params';
 import sharp from 'sharp';
 import { createTestDevice } from '../../../test/storage/createTestDevice';
 import { readReleasedLibrary, RELEASED_PHOTO_IDS, UPGRADE_TIME } from '../../../test/storage/releasedLibrary';
-import { listDoneAiRequests } from '../../database/aiRequestRecords';
+import { assignUnownedAiRequests, listAnsweredAiRequests } from '../../database/aiRequestRecords';
 import { getCurrentEdit, moveCursor } from '../../edits/editStack';
 import { getStrengthChanges } from '../../edits/presets/presetChanges';
 import { createStore } from '../../store/createStore';
@@ -153,8 +153,10 @@ describe('a library that release 1.0 stored', () => {
         });
     });
 
-    test('keeps the successful AI requests', async () => {
-        expect(await listDoneAiRequests(runtime.database, RELEASED_PHOTO_IDS.edited)).toMatchObject([
+    test('keeps the successful AI requests for the account that is signed in', async () => {
+        await assignUnownedAiRequests(runtime.database, 'ana');
+        const scope = { userId: 'ana', photoId: RELEASED_PHOTO_IDS.edited };
+        expect(await listAnsweredAiRequests(runtime.database, scope)).toMatchObject([
             { prompt: 'warm sunset tones', plan: { temperature: 25, vibrance: 15 }, rationale: 'Warmer and richer.' },
         ]);
     });

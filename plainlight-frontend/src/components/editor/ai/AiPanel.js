@@ -3,8 +3,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useNotice } from '../../../hooks/useNotice';
 import { useServices } from '../../../hooks/useServices';
-import { AI_UNAVAILABLE } from '../../account/quotaText';
+import { AI_UNAVAILABLE } from '../../account/accountText';
 import AiMessage from './AiMessage';
+import { getReferenceUri } from './planText';
 import SuggestionFlow from './SuggestionFlow';
 import { useRequestForm } from './useRequestForm';
 import { useSuggestion } from './useSuggestion';
@@ -14,13 +15,16 @@ const OUTCOME_MESSAGES = {
     failed: 'No suggestion this time. The AI tab says why.',
 };
 
-/** Stays mounted while another tab is open, so that the typed prompt and a pending request survive. */
-export default function AiPanel({ isVisible }) {
+/**
+ * Stays mounted while another tab is open, so that the typed prompt and a pending request survive.
+ * `onReferenceChange(uri)` reports the reference to show beside the photo, or null.
+ */
+export default function AiPanel({ isVisible, onReferenceChange }) {
     const { aiService } = useServices();
     const showNotice = useNotice();
     const suggestionState = useSuggestion();
     const form = useRequestForm(suggestionState);
-    const { status } = suggestionState.suggestion;
+    const { status, aiRequest } = suggestionState.suggestion;
     useDoubleTapGuard(status);
 
     const announceOutcome = useEffectEvent((message) => {
@@ -29,6 +33,10 @@ export default function AiPanel({ isVisible }) {
         }
     });
     useEffect(() => announceOutcome(OUTCOME_MESSAGES[status]), [status]);
+
+    useEffect(() => {
+        onReferenceChange(isVisible && aiRequest ? getReferenceUri(aiRequest) : null);
+    }, [aiRequest, isVisible, onReferenceChange]);
 
     if (!isVisible) {
         return null;

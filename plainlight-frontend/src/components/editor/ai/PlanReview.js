@@ -1,42 +1,47 @@
-import { Image } from 'expo-image';
-import difference from 'lodash/difference';
 import xor from 'lodash/xor';
-import { listParamChanges, listParamPaths, pickParams } from 'plainlight-params';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { getPlanChanges, listPlanRows, scalePlanRows } from '../../../ai/planRows';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { sharedStyles } from '../../../styles/theme';
+import { formatRemainingCount } from '../../account/accountText';
 import ActionButton from '../../ActionButton';
 import MutedText from '../../MutedText';
+import Slider from '../../slider/Slider';
 import { useEditor } from '../useEditor';
-import { formatRequestTitle } from './formatRequestTitle';
-import PlanChangeRow from './PlanChangeRow';
-import QuotaLabel from './QuotaLabel';
+import PlanRow from './PlanRow';
+import { formatRequestTitle } from './planText';
 
 const STEP_KINDS = { describe: 'ai', imitate: 'imitate' };
 
-/** Lists a plan's changes, previews the enabled ones on the photo, and applies them as one step. */
-export default function PlanReview({ suggestion: { request, plan, rationale }, onApplied, onDiscard }) {
+/**
+ * Lists the changes of an answered AiRequest, previews them on the photo, and applies them as one step.
+ * `selection` is `{excludedKeys, strength}`: the rows left out, and the percentage at which the others apply.
+ */
+export default function PlanReview({ aiRequest, selection, session, onSelectionChange, onApplied, onDiscard }) {
     const { edit, previewEdit, commitEdit } = useEditor();
-    const [disabledPaths, setDisabledPaths] = useState([]);
-    const params = useMemo(
-        () => pickParams(plan, difference(listParamPaths(plan), disabledPaths)),
-        [plan, disabledPaths],
+    const { excludedKeys, strength } = selection;
+    const rows = useMemo(() => listPlanRows(edit, aiRequest), [edit, aiRequest]);
+    const includedRows = useMemo(
+        () => rows.filter(({ key, problem }) => !problem && !excludedKeys.includes(key)),
+        [rows, excludedKeys],
     );
-    const step = useMemo(() => ({ kind: STEP_KINDS[request.kind], note: request.prompt }), [request]);
-    const changes = listParamChanges(edit.params, plan);
-    const enabledCount = listParamChanges(edit.params, params).length;
-    useAnnouncement(rationale);
+    const step = useMemo(() => ({ kind: STEP_KINDS[aiRequest.kind], note: aiRequest.prompt }), [aiRequest]);
+    const getChanges = useCallback(
+        (newStrength) => getPlanChanges(edit, scalePlanRows(edit, includedRows, newStrength)),
+        [edit, includedRows],
+    );
+    useAnnouncement(aiRequest.rationale);
 
-    // `edit` is a dependency because an undo or redo ends the preview.
+    // An undo or redo ends the preview, and also changes `getChanges`, which starts it again.
     useEffect(() => {
-        previewEdit({ params }, step);
+        previewEdit(getChanges(strength), strength > 0 ? step : undefined);
         return () => previewEdit(null);
-    }, [edit, params, previewEdit, step]);
+    }, [getChanges, previewEdit, step, strength]);
 
     function applyPlan() {
-        commitEdit({ params }, step);
+        commitEdit(getChanges(strength), step);
         onApplied();
     }
 
@@ -44,14 +49,6 @@ export default function PlanReview({ suggestion: { request, plan, rationale }, o
         <>
             <ScrollView contentContainerStyle={styles.content}>
                 <View style={[sharedStyles.row, styles.header]}>
-                    {request.referenceFile && (
-                        <Image
-                            alt="Reference photo"
-                            source={request.referenceFile.uri}
-                            cachePolicy="none"
-                            style={styles.reference}
-                        />
-                    )}
                     <Text
                         role="heading"
                         aria-level={2}
@@ -59,29 +56,45 @@ export default function PlanReview({ suggestion: { request, plan, rationale }, o
                         numberOfLines={1}
                         style={sharedStyles.fill}
                     >
-                        {formatRequestTitle(request)}
+                        {formatRequestTitle(aiRequest)}
                     </Text>
-                    <QuotaLabel />
+                    <MutedText variant="bodySmall">{formatRemainingCount(session)}</MutedText>
                 </View>
                 <MutedText role="alert" accessibilityLiveRegion="polite">
-                    {rationale}
+                    {aiRequest.rationale}
                 </MutedText>
-                {changes.length === 0 && <MutedText>No slider needs to change.</MutedText>}
-                {changes.map((change) => (
-                    <PlanChangeRow
-                        key={change.definition.path}
-                        change={change}
-                        isEnabled={!disabledPaths.includes(change.definition.path)}
-                        onToggle={() => setDisabledPaths((paths) => xor(paths, [change.definition.path]))}
+                {rows.length === 0 ? (
+                    <MutedText>No slider needs to change.</MutedText>
+                ) : (
+                    <View style={styles.strength}>
+                        <Slider
+                            label="Strength"
+                            value={strength}
+                            min={0}
+                            max={100}
+                            step={1}
+                            defaultValue={100}
+                            fillOrigin={0}
+                            onPreview={(newStrength) => previewEdit(getChanges(newStrength), step)}
+                            onCommit={(newStrength) => onSelectionChange({ excludedKeys, strength: newStrength })}
+                        />
+                    </View>
+                )}
+                {scalePlanRows(edit, rows, strength).map((row) => (
+                    <PlanRow
+                        key={row.key}
+                        row={row}
+                        isIncluded={includedRows.some(({ key }) => key === row.key)}
+                        onToggle={() => onSelectionChange({ excludedKeys: xor(excludedKeys, [row.key]), strength })}
                     />
                 ))}
             </ScrollView>
             <View style={[sharedStyles.row, styles.actions]}>
                 <ActionButton variant="secondary" label="Discard" style={sharedStyles.fill} onPress={onDiscard} />
                 <ActionButton
-                    label={`Apply (${enabledCount})`}
+                    label={`Apply (${includedRows.length})`}
                     accessibilityLabel="Apply"
-                    disabled={enabledCount === 0}
+                    disabled={includedRows.length === 0 || strength === 0}
                     style={sharedStyles.fill}
                     onPress={applyPlan}
                 />
@@ -92,7 +105,8 @@ export default function PlanReview({ suggestion: { request, plan, rationale }, o
 
 const styles = StyleSheet.create({
     content: { paddingHorizontal: 16 },
-    header: { minHeight: 36, gap: 10 },
-    reference: { width: 32, height: 32, borderRadius: 6 },
+    header: { minHeight: 28, gap: 10 },
+    // A slider insets its captions by half of its thumb.
+    strength: { marginHorizontal: -11, marginTop: 2 },
     actions: { gap: 10, paddingHorizontal: 16, paddingVertical: 6 },
 });

@@ -1,6 +1,5 @@
-import isEqual from 'lodash/isEqual';
-import { DEFAULT_PARAMS } from 'plainlight-params';
 import { ScrollView, StyleSheet } from 'react-native';
+import { listEditedGroups } from '../../../edits/edit';
 import ChoiceChip from '../../ChoiceChip';
 import MutedText from '../../MutedText';
 import { useEditor } from '../useEditor';
@@ -13,8 +12,9 @@ const EXPLANATIONS = {
 };
 
 export default function RequestHints({ kind, onSelectPrompt }) {
-    const { edit } = useEditor();
-    const prompts = isEqual(edit.params, DEFAULT_PARAMS) ? EXAMPLE_PROMPTS : [FOLLOW_UP_PROMPT, ...EXAMPLE_PROMPTS];
+    const { photo, edit } = useEditor();
+    const isAdjusted = listEditedGroups(edit, photo).some((group) => group !== 'crop');
+    const prompts = isAdjusted ? [FOLLOW_UP_PROMPT, ...EXAMPLE_PROMPTS] : EXAMPLE_PROMPTS;
     return (
         <>
             {kind === 'describe' && (

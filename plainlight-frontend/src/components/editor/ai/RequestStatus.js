@@ -1,21 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator } from 'react-native-paper';
+import { isSameRendering } from '../../../edits/edit';
 import { getUserMessage } from '../../../utilities/UserError';
-import { formatRemainingCount, formatResetTime, MEMBER_BENEFIT, QUOTA_OFFER } from '../../account/quotaText';
+import { formatQuotaOutlook, formatRemainingCount, getCurrentQuota, QUOTA_OFFER } from '../../account/accountText';
 import ActionButton from '../../ActionButton';
 import ProgressLine from '../../ProgressLine';
+import { useEditor } from '../useEditor';
 import AiMessage from './AiMessage';
 
-const UNCHARGED_ERROR_CODES = ['offline', 'timeout', 'unreadable-plan', 'unavailable'];
+// Each of these can also mean that the backend answered, and that its answer was lost.
+const TRANSPORT_ERROR_CODES = ['offline', 'timeout', 'unreadable-plan', 'unavailable'];
 
 function renderSpinner({ size }) {
     return <ActivityIndicator aria-label="Working" size={size} />;
 }
 
-/** Shows the sign-in prompt if `session` is null, and otherwise a pending or failed `suggestion`. */
-export default function RequestStatus({ suggestion, session, onCancel, onRetry }) {
+/** Says what is known about the cost of a failed suggestion. A retry is free only while it sends the same picture. */
+function describeCost({ error, edit: sentEdit }, edit) {
+    if (error.isUncharged) {
+        return "It didn't count toward today's limit.";
+    }
+    const hasFreeRetry = TRANSPORT_ERROR_CODES.includes(error.code) && isSameRendering(sentEdit, edit);
+    return hasFreeRetry ? "If you try again, it won't count twice." : null;
+}
+
+/** Shows what keeps the user from asking, or a pending or failed `suggestion`. Otherwise it shows `children`. */
+export default function RequestStatus({ suggestion, session, onCancel, onRetry, children }) {
     const navigation = useNavigation();
+    const { edit } = useEditor();
     const { status, progress, error } = suggestion;
+    const isRefused = error?.code === 'quota-exhausted';
 
     if (!session) {
         return (
@@ -34,17 +48,21 @@ export default function RequestStatus({ suggestion, session, onCancel, onRetry }
             </AiMessage>
         );
     }
-    if (error.code === 'quota-exhausted') {
-        const message = `${formatRemainingCount(session)}. ${formatResetTime(session)} ${MEMBER_BENEFIT}`;
-        return <AiMessage icon="timer-sand-complete" title={error.message} message={message} />;
+    if (getCurrentQuota(session).remainingCount === 0 && (status === 'idle' || isRefused)) {
+        const message = `${formatRemainingCount(session)}. ${formatQuotaOutlook(session)}`;
+        return <AiMessage icon="timer-sand-complete" title="You've reached today's limit" message={message} />;
     }
-    return (
-        <AiMessage
-            icon={error.code === 'offline' ? 'cloud-off-outline' : 'alert-circle-outline'}
-            title={getUserMessage(error)}
-            message={UNCHARGED_ERROR_CODES.includes(error.code) ? "It didn't count toward today's limit." : null}
-        >
-            <ActionButton variant="secondary" label="Try again" onPress={onRetry} />
-        </AiMessage>
-    );
+    if (status === 'failed') {
+        return (
+            <AiMessage
+                icon={error.code === 'offline' ? 'cloud-off-outline' : 'alert-circle-outline'}
+                // The quota has been reset or released since the refusal.
+                title={isRefused ? 'You have requests again' : getUserMessage(error)}
+                message={isRefused ? null : describeCost(suggestion, edit)}
+            >
+                <ActionButton variant="secondary" label="Try again" onPress={onRetry} />
+            </AiMessage>
+        );
+    }
+    return children;
 }

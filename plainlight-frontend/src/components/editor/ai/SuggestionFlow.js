@@ -1,11 +1,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { sharedStyles } from '../../../styles/theme';
+import { formatRemainingCount } from '../../account/accountText';
 import { useFreshSession } from '../../account/useFreshSession';
 import ActionButton from '../../ActionButton';
 import ChipGroup from '../../ChipGroup';
+import MutedText from '../../MutedText';
 import PlanReview from './PlanReview';
 import PromptField from './PromptField';
-import QuotaLabel from './QuotaLabel';
 import RecentRequests from './RecentRequests';
 import RequestHints from './RequestHints';
 import RequestStatus from './RequestStatus';
@@ -16,11 +17,17 @@ const KIND_OPTIONS = [
 ];
 
 /** `form` is the result of `useRequestForm`, and the other props are those of `useSuggestion`. */
-export default function SuggestionFlow({ form, suggestion, sendRequest, clearSuggestion, reopenRequest }) {
+export default function SuggestionFlow({
+    form,
+    suggestion,
+    clearSuggestion,
+    retryRequest,
+    reopenRequest,
+    changeSelection,
+}) {
     const session = useFreshSession();
     const { kind, prompt, changeKind, changePrompt, sendPrompt, pickReference } = form;
     const isPending = suggestion.status === 'pending';
-    const isIdle = suggestion.status === 'idle';
 
     function clearRequest() {
         changePrompt('');
@@ -28,7 +35,16 @@ export default function SuggestionFlow({ form, suggestion, sendRequest, clearSug
     }
 
     if (suggestion.status === 'done') {
-        return <PlanReview suggestion={suggestion} onApplied={clearRequest} onDiscard={clearSuggestion} />;
+        return (
+            <PlanReview
+                aiRequest={suggestion.aiRequest}
+                selection={suggestion.selection}
+                session={session}
+                onSelectionChange={changeSelection}
+                onApplied={clearRequest}
+                onDiscard={clearSuggestion}
+            />
+        );
     }
 
     return (
@@ -41,7 +57,11 @@ export default function SuggestionFlow({ form, suggestion, sendRequest, clearSug
                     style={styles.kinds}
                     onChange={changeKind}
                 />
-                <QuotaLabel style={styles.quota} />
+                {session && (
+                    <MutedText variant="bodySmall" style={styles.quota}>
+                        {formatRemainingCount(session)}
+                    </MutedText>
+                )}
             </View>
             <View style={styles.body}>
                 {kind === 'describe' ? (
@@ -55,17 +75,17 @@ export default function SuggestionFlow({ form, suggestion, sendRequest, clearSug
                         onPress={pickReference}
                     />
                 )}
-                {session && isIdle ? (
+                <RequestStatus
+                    suggestion={suggestion}
+                    session={session}
+                    onCancel={clearSuggestion}
+                    onRetry={retryRequest}
+                >
                     <RequestHints kind={kind} onSelectPrompt={changePrompt} />
-                ) : (
-                    <RequestStatus
-                        suggestion={suggestion}
-                        session={session}
-                        onCancel={clearSuggestion}
-                        onRetry={() => sendRequest(suggestion.request)}
-                    />
+                </RequestStatus>
+                {session && suggestion.status === 'idle' && (
+                    <RecentRequests userId={session.userId} onOpen={reopenRequest} />
                 )}
-                {isIdle && <RecentRequests onOpen={reopenRequest} />}
             </View>
         </ScrollView>
     );

@@ -1,4 +1,4 @@
-import { fetchPlan } from './fetchPlan';
+import { fetchPlan } from './aiService';
 
 function fetchStubbedPlan(requestPlan) {
     return fetchPlan({ requestPlan }, 'token', {});

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { createConfiguredAiService } from './configuredAiService';
+import { createConfiguredAiService } from './buildSettings';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 

@@ -1,3 +1,4 @@
+// The values that app.config.js takes from the build's environment.
 import Constants from 'expo-constants';
 import { createAiService } from './aiService';
 
@@ -6,4 +7,10 @@ export function createConfiguredAiService() {
     const backendUrl = Constants.expoConfig?.extra?.backendUrl;
     const urlPattern = __DEV__ ? /^https?:\/\// : /^https:\/\//;
     return urlPattern.test(backendUrl) ? createAiService(backendUrl) : null;
+}
+
+/** Returns the build's PRIVACY_POLICY_URL and AI_PROVIDER_NAME. Each is undefined if it was not set. */
+export function getPrivacySettings() {
+    const { privacyPolicyUrl, aiProviderName } = Constants.expoConfig?.extra ?? {};
+    return { privacyPolicyUrl, aiProviderName };
 }

@@ -1,3 +1,0 @@
-export function formatRequestTitle({ kind, prompt }) {
-    return kind === 'imitate' ? 'Imitated photo' : `“${prompt}”`;
-}
