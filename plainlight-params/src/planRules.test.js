@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sanitizeMasks } from './maskRules.js';
 import { DEFAULT_PARAMS } from './paramTable.js';
 import { listParamPaths } from './partialParams.js';
@@ -57,8 +57,14 @@ test('every sanitized plan mask makes a valid ordinary mask', () => {
     const point = fc.record({ x: number, y: number });
     const region = fc.record({
         type: fc.constantFrom(...PLAN_REGION_TYPES, 'brush', 'constructor'),
-        ...{ points: fc.array(point), center: point, from: point, to: point },
-        ...{ radiusX: number, radiusY: number, min: number, max: number },
+        points: fc.array(point),
+        center: point,
+        from: point,
+        to: point,
+        radiusX: number,
+        radiusY: number,
+        min: number,
+        max: number,
     });
     const mask = fc.record({ name: fc.string(), region, params: fc.record({ exposure: number }) });
     fc.assert(

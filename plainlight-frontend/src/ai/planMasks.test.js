@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sanitizeMasks } from 'plainlight-params';
 import { DEFAULT_EDIT } from '../edits/edit';
 import { describeMasks, mapMasksToPhoto, mapMasksToUpload } from './planMasks';

@@ -3,7 +3,15 @@ import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-librar
 import { Linking } from 'react-native';
 import { createCannedAiService } from '../../../../../dev/standIns/cannedAiService';
 import { TEST_LOGINS } from '../../../../../dev/standIns/testLogins';
-import { loadEntry, mountApp, openEditor, pressControl, takePhoto } from '../../../../test/phone/phoneApp';
+import {
+    expectSliderText,
+    loadEntry,
+    mountApp,
+    openEditor,
+    pressControl,
+    setSlider,
+    takePhoto,
+} from '../../../../test/phone/phoneApp';
 import { hardware } from '../../../../test/fakeCameraHardware';
 import { createMemorySecrets } from '../../../../test/storage/createMemorySecrets';
 import { createAiError } from '../../../api/aiErrors';
@@ -12,7 +20,7 @@ const PROMPT_LABEL = 'The look you want';
 const secretItems = new Map();
 const secrets = createMemorySecrets(secretItems);
 const deliverCode = jest.fn();
-const aiService = createCannedAiService({ storage: secrets, deliverCode, latencyMs: 0 });
+const aiService = createCannedAiService({ storage: secrets, deliverCode, latencyMs: 100 });
 
 async function storeSession(address) {
     await aiService.requestCode(address);
@@ -41,9 +49,14 @@ async function completeSignIn(address = TEST_LOGINS.free) {
     await waitFor(() => expect(screen.queryByLabelText('Code')).not.toBeOnTheScreen());
 }
 
-async function sendPrompt(prompt) {
+async function startPrompt(prompt) {
     await typeText(PROMPT_LABEL, prompt);
     await pressControl('Send');
+}
+
+async function sendPrompt(prompt) {
+    await startPrompt(prompt);
+    await waitFor(() => expect(screen.queryByText('Looking at your photo…')).not.toBeOnTheScreen());
 }
 
 function openTab(name) {
@@ -70,10 +83,6 @@ async function launchAccount() {
 
 function findRow(label) {
     return screen.findByRole('checkbox', { name: new RegExp(`^${label}`) });
-}
-
-function getSliderText(label) {
-    return screen.getByRole('adjustable', { name: label }).props['aria-valuetext'];
 }
 
 async function pickReference() {
@@ -117,7 +126,7 @@ describe('the AI tab, signed in,', () => {
         await pressControl('Save');
         await pressControl('Edit');
         await openTab('Color');
-        expect(getSliderText('Temperature')).toBe('+30');
+        await expectSliderText('Temperature', '+30');
     });
 
     test('leaves out an unticked row, also after a visit to another tab', async () => {
@@ -126,16 +135,16 @@ describe('the AI tab, signed in,', () => {
         await visitOtherTab();
         await pressControl('Apply');
         await openTab('Color');
-        expect(['Temperature', 'Vibrance'].map(getSliderText)).toEqual(['+30', '0']);
+        await expectSliderText('Temperature', '+30');
+        await expectSliderText('Vibrance', '0');
     });
 
     test('applies a plan at the chosen strength', async () => {
-        await sendPrompt('#out-of-range');
-        const strengthSlider = await screen.findByRole('adjustable', { name: 'Strength' });
-        await fireEventAsync(strengthSlider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+        await sendPrompt('warm');
+        await setSlider('Strength', 50);
         await pressControl('Apply');
-        await openTab('Light');
-        expect(getSliderText('Exposure')).toBe('+4.95');
+        await openTab('Color');
+        await expectSliderText('Temperature', '+15');
     });
 
     test('builds a follow-up on the applied plan', async () => {
@@ -179,9 +188,25 @@ describe('the AI tab, signed in,', () => {
     });
 
     test('keeps a request pending while another tab is open', async () => {
-        await sendPrompt('#slow');
+        await startPrompt('#slow');
         await visitOtherTab();
         expect(screen.getByText('Looking at your photo…')).toBeOnTheScreen();
+    });
+
+    test('aborts a request when the Editor closes, so that no late plan reaches another photo', async () => {
+        const requestPlan = jest.spyOn(aiService, 'requestPlan');
+        await startPrompt('#slow');
+        await waitFor(() => expect(requestPlan).toHaveBeenCalled());
+        await pressControl('Close editor');
+        await expect(requestPlan.mock.results[0].value).rejects.toMatchObject({ name: 'AbortError' });
+    });
+
+    test('asks to sign in for a revoked token, and then resends the request', async () => {
+        await aiService.signOut(JSON.parse(secretItems.get('session')).token);
+        await sendPrompt('warm');
+        await pressControl('Sign in');
+        await completeSignIn();
+        expect(await screen.findByRole('heading', { name: '“warm”' })).toBeOnTheScreen();
     });
 
     test('counts a lost answer and its retry once, and claims no more', async () => {
