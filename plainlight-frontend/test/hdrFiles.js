@@ -27,8 +27,13 @@ export function drawJpeg({ width, height }, getColor) {
     return image.jpeg({ quality: 100, chromaSubsampling: '4:4:4' });
 }
 
-/** Returns an Ultra HDR JPEG of one `color`, whose map has `mapColor` in its top left quarter and is black elsewhere. */
-export async function createUltraHdrJpeg({ color = [230, 230, 230], mapColor = [255, 255, 255], ...options } = {}) {
+/** Returns an Ultra HDR JPEG of one `color`. Its map is black, with `mapColor` within `extent` of the top left. */
+export async function createUltraHdrJpeg({
+    color = [230, 230, 230],
+    mapColor = [255, 255, 255],
+    extent = 0.5,
+    ...options
+} = {}) {
     const {
         size = { width: 32, height: 16 },
         mapSize = size,
@@ -39,7 +44,7 @@ export async function createUltraHdrJpeg({ color = [230, 230, 230], mapColor = [
     const photo = drawJpeg(size, () => color)
         .withExif(exif)
         .withMetadata({ orientation });
-    const map = drawJpeg(mapSize, (x, y) => (x < 0.5 && y < 0.5 ? mapColor : [0, 0, 0]));
+    const map = drawJpeg(mapSize, (x, y) => (x < extent && y < extent ? mapColor : [0, 0, 0]));
     return appendGainMap(await encodeFile(photo), { bytes: await encodeFile(map), metadata });
 }
 

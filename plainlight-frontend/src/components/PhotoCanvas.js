@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { PixelRatio } from 'react-native';
+import { HDR_OVERLAY_PIPELINE } from '../engine/gainMaps';
 import { useFrameThrottle } from '../hooks/useFrameThrottle';
 import { useServices } from '../hooks/useServices';
 import PictureCanvas from './PictureCanvas';
@@ -11,6 +12,7 @@ const PREPARATION_DELAY_MS = 1000;
  * Draws `edit` of `source`, filling `width` × `height` points. `region` (`{x, y, w, h}` in fractions of the output)
  * selects a part. `ref.current.draw(edit)` redraws without a React render, at most once a frame.
  * `analysisSource` is a smaller source of the same photo, whose maps are used instead of analyzing `source`.
+ * With `overlaidGainMap`, it shows where that gain map acts.
  */
 export default function PhotoCanvas({
     ref,
@@ -21,8 +23,10 @@ export default function PhotoCanvas({
     height,
     region,
     showClipping = false,
+    overlaidGainMap,
 }) {
-    const { engine } = useServices();
+    const { engine, DisplayP3View } = useServices();
+    const colorSpace = DisplayP3View && source ? source.colorSpace : 'srgb';
     const canvasRef = useRef(null);
     const { x = 0, y = 0, w = 1, h = 1 } = region ?? {};
 
@@ -36,11 +40,13 @@ export default function PhotoCanvas({
                     region: { x, y, w, h },
                     showClipping,
                     analysisSource,
+                    colorSpace,
+                    ...(overlaidGainMap && { pipeline: HDR_OVERLAY_PIPELINE, gainMap: overlaidGainMap }),
                 };
                 canvasRef.current.showPicture(engine.recordPreview(source, drawnEdit, options));
             }
         },
-        [engine, source, analysisSource, width, height, x, y, w, h, showClipping],
+        [engine, source, analysisSource, width, height, x, y, w, h, showClipping, colorSpace, overlaidGainMap],
     );
 
     const { schedule: scheduleDraw, cancel: cancelDraw } = useFrameThrottle(drawEdit);
@@ -60,5 +66,5 @@ export default function PhotoCanvas({
         return () => clearTimeout(timeoutId);
     }, [engine, analysisSource, ref]);
 
-    return <PictureCanvas ref={canvasRef} width={width} height={height} />;
+    return <PictureCanvas ref={canvasRef} width={width} height={height} colorSpace={colorSpace} />;
 }

@@ -3,6 +3,7 @@ import once from 'lodash/once';
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { runOnUIAsync } from 'react-native-worklets';
+import { useServices } from '../hooks/useServices';
 
 const getEmptyPicture = once(() => createPicture(() => {}));
 
@@ -14,8 +15,10 @@ function setSharedPicture(sharedPicture, picture) {
 /**
  * Plays the SkPicture last passed to `ref.current.showPicture`, and takes ownership of it. SkiaPictureView does not
  * fit: on a phone it skips the redraw for a picture that arrives while the previous one is being drawn.
+ * `colorSpace` is that of the picture's values. It may be 'display-p3' where the services have a `DisplayP3View`.
  */
-export default function PictureCanvas({ ref, width, height }) {
+export default function PictureCanvas({ ref, width, height, colorSpace = 'srgb' }) {
+    const services = useServices();
     const sharedPicture = useSharedValue(getEmptyPicture());
     const ownedPictureRef = useRef(null);
 
@@ -35,10 +38,16 @@ export default function PictureCanvas({ ref, width, height }) {
     // Canvas records its scene again whenever its children change identity.
     const scene = useMemo(() => <Picture picture={sharedPicture} />, [sharedPicture]);
 
+    const style = { width, height, pointerEvents: 'none' };
     // On the default Display P3 canvas of iOS, Skia would color-convert the shader's lookup tables.
-    return (
-        <Canvas colorSpace="srgb" style={{ width, height, pointerEvents: 'none' }}>
+    const canvas = (
+        <Canvas colorSpace="srgb" style={style}>
             {scene}
         </Canvas>
+    );
+    return colorSpace === 'display-p3' ? (
+        <services.DisplayP3View style={style}>{canvas}</services.DisplayP3View>
+    ) : (
+        canvas
     );
 }

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { Platform } from 'react-native';
+import { DisplayP3View } from '../../modules/display-p3';
 import { createConfiguredAiService } from '../api/buildSettings';
 import { appLifecycle, gpuAccess } from './appState';
 import { cameras } from './cameras';
@@ -33,6 +34,7 @@ export function createPhoneServices() {
         appLifecycle,
         cacheFiles,
         cameras,
+        DisplayP3View,
         documentPicker,
         externalFiles,
         files,

@@ -12,6 +12,9 @@ export const RENDERING_VERSION = 2;
 /** The labels of the parts of an edit that can be copied separately. */
 export const EDIT_GROUPS = { ...PARAM_GROUPS, masks: 'Masks', crop: 'Crop' };
 
+/** How much of an HDR photo's gain its export gets. */
+export const HDR_AMOUNT = { label: 'HDR amount', min: 0, max: 200, step: 1, defaultValue: 100, unit: '%' };
+
 /**
  * A missing or invalid value reads as `defaultValue`, so damage to one field loses no other. `group` is the key in
  * EDIT_GROUPS that the field is copied with, or 'preset'. `isRendered` is false for a tool's own state.
@@ -49,6 +52,9 @@ export const editSchema = z.object({
     renderingVersion: defineField(z.int().min(1).max(RENDERING_VERSION), RENDERING_VERSION),
     params: defineField(paramsSchema, DEFAULT_PARAMS),
     masks: defineField(masksSchema, [], { group: 'masks' }),
+    hdrAmount: defineField(z.number().min(HDR_AMOUNT.min).max(HDR_AMOUNT.max), HDR_AMOUNT.defaultValue, {
+        group: 'light',
+    }),
     ...geometryShape,
     // The geometry in which the user last chose the crop, while tilt or perspective differ from it.
     cropBase: defineField(z.object(geometryShape).nullable(), null, { group: 'crop', isRendered: false }),

@@ -1,3 +1,4 @@
+import PQueue from 'p-queue';
 import { getOutputSize } from '../edits/geometry';
 import { throwIfAborted } from '../utilities/abort';
 import { estimateCodecProgress, mapProgress } from '../utilities/progress';
@@ -29,6 +30,8 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
     const gpu = createGpu(Skia);
     const gpuMonitor = createGpuMonitor(gpuAccess);
     const enqueueJob = createJobQueue();
+    // Overlapping exports take turns on the GPU, so that one can encode while the next renders.
+    const renderTurns = new PQueue({ concurrency: 1 });
 
     function runGpuSteps(steps, options) {
         return runStepsAsync(steps, { ...options, gpuSignal: gpuMonitor.getSignal() });
@@ -66,7 +69,7 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
         const target = imageEncoder.createTarget(size);
         try {
             const reportProgress = mapProgress(options.onProgress, PROGRESS.analyzed, PROGRESS.rendered);
-            await runGpuSteps(renderTiles(gpu, pass, target.writeTile, reportProgress), options);
+            await renderTurns.add(() => runGpuSteps(renderTiles(gpu, pass, target.writeTile, reportProgress), options));
             releaseSource?.();
             const bytes = await estimateCodecProgress(
                 target.encode({ format, quality }),

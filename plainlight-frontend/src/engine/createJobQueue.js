@@ -1,44 +1,48 @@
+import sumBy from 'lodash/sumBy';
 import { throwIfAborted } from '../utilities/abort';
 
 /**
- * Returns `enqueue(task, {priority, signal})`, which runs one task at a time, because each may hold a decoded photo.
+ * Returns `enqueue(task, {priority, signal, memoryShare})`. Each task may hold a decoded photo, so tasks overlap only
+ * while their shares of the memory budget add up to at most 1, and one without a `memoryShare` runs alone.
  * 'user' tasks start before 'background' ones. A task that is aborted while it waits rejects at once.
  * p-queue does not fit: it calls `signal.throwIfAborted`, which React Native lacks, and frees the slot of an aborted
  * task that is still running.
  */
 export function createJobQueue() {
     const waitingJobs = { user: new Set(), background: new Set() };
-    let isRunning = false;
+    const runningJobs = new Set();
 
-    async function runWaitingJobs() {
-        isRunning = true;
-        while (waitingJobs.user.size + waitingJobs.background.size > 0) {
-            const [runJob] = waitingJobs.user.size > 0 ? waitingJobs.user : waitingJobs.background;
-            await runJob();
+    function startWaitingJobs() {
+        const [job] = waitingJobs.user.size > 0 ? waitingJobs.user : waitingJobs.background;
+        if (job && (runningJobs.size === 0 || sumBy([...runningJobs, job], 'memoryShare') <= 1)) {
+            job.runTask();
+            startWaitingJobs();
         }
-        isRunning = false;
     }
 
-    return function enqueue(task, { priority = 'user', signal } = {}) {
+    return function enqueue(task, { priority = 'user', signal, memoryShare = 1 } = {}) {
         return new Promise((resolve, reject) => {
-            async function runJob() {
-                waitingJobs[priority].delete(runJob);
-                signal?.removeEventListener('abort', runJob);
+            const job = { memoryShare, runTask };
+
+            async function runTask() {
+                waitingJobs[priority].delete(job);
+                runningJobs.add(job);
+                signal?.removeEventListener('abort', runTask);
                 try {
                     throwIfAborted(signal);
                     resolve(await task());
                 } catch (error) {
                     reject(error);
                 }
+                runningJobs.delete(job);
+                startWaitingJobs();
             }
 
             throwIfAborted(signal);
             // An aborted job leaves the queue and rejects without calling `task`.
-            signal?.addEventListener('abort', runJob);
-            waitingJobs[priority].add(runJob);
-            if (!isRunning) {
-                runWaitingJobs();
-            }
+            signal?.addEventListener('abort', runTask);
+            waitingJobs[priority].add(job);
+            startWaitingJobs();
         });
     };
 }

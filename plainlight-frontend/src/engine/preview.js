@@ -33,7 +33,7 @@ export function* createPreviewPass(gpu, source, edit, { width, height, pixelRati
 }
 
 /**
- * Returns an SkPicture of `width` × `height` points that shows `region` of the edited photo in sRGB. It refers only
+ * Returns an SkPicture of `width` × `height` points that shows `region` of the edited photo. It refers only
  * to raster images, so the UI thread can play it on its own GPU context.
  */
 export function recordPreview(gpu, source, edit, options) {

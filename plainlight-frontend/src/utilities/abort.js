@@ -28,3 +28,9 @@ export async function yieldToEventLoop(signal) {
     await new Promise((resolve) => setTimeout(resolve, 0));
     throwIfAborted(signal);
 }
+
+/** Like `Promise.all`, but it rejects only once every task has ended, so the caller can then free what they share. */
+export async function waitForAll(tasks) {
+    await Promise.allSettled(tasks);
+    return Promise.all(tasks);
+}

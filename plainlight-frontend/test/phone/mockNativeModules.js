@@ -38,6 +38,7 @@ jest.mock('expo', () => {
         ...expo,
         registerRootComponent: jest.fn(),
         requireNativeModule: (name) => localModuleGetters[name]?.() ?? expo.requireNativeModule(name),
+        requireNativeView: (name, ...args) => (name === 'DisplayP3' ? name : expo.requireNativeView(name, ...args)),
     };
 });
 

@@ -24,6 +24,7 @@ import ColorPanel from './panels/ColorPanel';
 import GroupPanel from './panels/GroupPanel';
 import HslPanel from './panels/HslPanel';
 import LightPanel from './panels/LightPanel';
+import { useHdrOverlay } from './panels/useHdrOverlay';
 import { useWhiteBalancePicker } from './panels/useWhiteBalancePicker';
 import PresetsPanel from './presets/PresetsPanel';
 import ZoomablePreview from './preview/ZoomablePreview';
@@ -45,6 +46,7 @@ export default function EditorWorkspace() {
     const [showClipping, setShowClipping] = useState(false);
     const [chosenRatioId, setChosenRatioId] = useState(null);
     const [referenceUri, setReferenceUri] = useState(null);
+    const hdrOverlay = useHdrOverlay();
     const picker = useWhiteBalancePicker();
     useBackButton(() => setAreControlsHidden(false), areControlsHidden);
 
@@ -65,7 +67,7 @@ export default function EditorWorkspace() {
     const panels = {
         history: <HistoryPanel onClose={() => setIsHistoryOpen(false)} />,
         presets: <PresetsPanel showsThumbnails={isPhotoShown} />,
-        light: <LightPanel />,
+        light: <LightPanel hdrOverlay={hdrOverlay} />,
         color: <ColorPanel picker={picker} />,
         curves: <CurvesPanel />,
         hsl: <HslPanel />,
@@ -101,6 +103,7 @@ export default function EditorWorkspace() {
                 tool={areControlsHidden ? null : tools[panelId]}
                 isComparing={isComparing}
                 showClipping={hasHistogram && showClipping && !areControlsHidden}
+                overlaidGainMap={panelId === 'light' && !isComparing && !areControlsHidden ? hdrOverlay.gainMap : null}
                 onPhotoLayout={() => setShownPhotoId(photo.id)}
                 onTap={handlePhotoTap}
                 onComparingChange={setIsComparing}

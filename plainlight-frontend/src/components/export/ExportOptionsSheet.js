@@ -9,6 +9,7 @@ import { DEFAULT_EXPORT_OPTIONS, ORIGINAL_FORMAT } from '../../photos/export/exp
 import { sharedStyles } from '../../styles/theme';
 import ActionButton from '../ActionButton';
 import BottomSheet from '../BottomSheet';
+import MutedText from '../MutedText';
 import SwitchSetting from '../settings/SwitchSetting';
 import { useSettings } from '../settings/useSettings';
 import ExportSizeText from './ExportSizeText';
@@ -26,6 +27,7 @@ const SIZES = [
     { label: '1080 wide', limits: { longEdge: null, maxWidth: 1080 } },
 ];
 const SIZE_OPTIONS = SIZES.map(({ label }, index) => ({ value: index, label }));
+const NO_HDR_MESSAGE = "A PNG can't hold HDR. Choose JPEG to keep it.";
 const QUALITY_OPTIONS = [60, 80, 92, 100].map((value) => ({ value, label: `${value}` }));
 
 /** A caption or a keyword may name the place, so a share leaves them out along with the location. */
@@ -41,10 +43,11 @@ export default function ExportOptionsSheet({ jobs, onSubmit, onDismiss }) {
     const { exporter } = useServices();
     const { value: traits } = useAsyncValue(useCallback(() => exporter.summarizeJobs(jobs), [exporter, jobs]));
     const locationSwitchLabel = traits && getLocationSwitchLabel(traits);
-    // These two apply to this export only, so that a later share never inherits them.
+    // These apply to this export only, so that a later share never inherits them.
     const [isOriginal, setIsOriginal] = useState(false);
+    const [keepHdr, setKeepHdr] = useState(true);
     const [keepLocation, setKeepLocation] = useState(false);
-    const options = isOriginal ? { format: ORIGINAL_FORMAT } : { ...exportOptions, keepLocation };
+    const options = isOriginal ? { format: ORIGINAL_FORMAT } : { ...exportOptions, keepHdr, keepLocation };
 
     function rememberOptions(changes) {
         changeSettings({ exportOptions: { ...exportOptions, ...changes } });
@@ -59,6 +62,7 @@ export default function ExportOptionsSheet({ jobs, onSubmit, onDismiss }) {
 
     const renderingOptions = (
         <>
+            {traits?.hasHdr && options.format !== 'jpeg' && <MutedText>{NO_HDR_MESSAGE}</MutedText>}
             {options.format === 'jpeg' && (
                 <OptionChips
                     label="Quality"
@@ -75,6 +79,9 @@ export default function ExportOptionsSheet({ jobs, onSubmit, onDismiss }) {
             />
             {jobs.length === 1 && (
                 <ExportSizeText job={jobs[0]} options={exportOptions} hasRawPreview={traits?.hasRawPreview} />
+            )}
+            {traits?.hasHdr && options.format === 'jpeg' && (
+                <SwitchSetting icon="hdr" label="Keep HDR" value={keepHdr} onChange={setKeepHdr} />
             )}
             {locationSwitchLabel && (
                 <SwitchSetting

@@ -8,6 +8,7 @@ const WORDING = {
 };
 
 export const REDUCED_SIZE_MESSAGE = 'Reduced to the largest size this phone can handle.';
+const HDR_LOST_MESSAGE = "HDR that couldn't be read was left out.";
 
 export function getProgressTitle(destination) {
     return WORDING[destination].progress;
@@ -41,6 +42,7 @@ export function describeOutcome(destination, jobCount, { results, failures }) {
     return compact([
         describeCount(destination, results.length, jobCount),
         results.some((file) => file.isReduced) && REDUCED_SIZE_MESSAGE,
+        results.some((file) => file.isHdrLost) && HDR_LOST_MESSAGE,
         failures.length > 0 &&
             (jobCount === 1
                 ? describeFailure(destination, failures[0].error)

@@ -63,7 +63,12 @@ export default function FrameCanvas({ content, frame, size, selectedPhotoId, onP
     return (
         <View style={StyleSheet.absoluteFill}>
             <View accessible role="img" aria-label="Frame preview">
-                <PictureCanvas ref={canvasRef} width={size.width} height={size.height} />
+                <PictureCanvas
+                    ref={canvasRef}
+                    width={size.width}
+                    height={size.height}
+                    colorSpace={content.colorSpace}
+                />
             </View>
             {onPressPhoto &&
                 content.photoIds.map((photoId, index) => (

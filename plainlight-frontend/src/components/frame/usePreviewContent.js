@@ -2,6 +2,7 @@ import map from 'lodash/map';
 import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { describeEntry, loadContent } from '../../photos/export/exportContent';
+import { chooseColorSpace } from '../../photos/export/renderFrame';
 
 const PREVIEW_LONG_EDGE = 1400;
 
@@ -27,12 +28,12 @@ export function usePreviewContent(photoIds, { isUnedited }) {
         const controller = new AbortController();
         const { signal } = controller;
         const sortedIds = selectionKey.split(',');
-        const colorSpace = 'srgb';
         const longEdge = Math.round(PREVIEW_LONG_EDGE / Math.sqrt(sortedIds.length));
         const cellsById = new Map();
 
         async function loadCells() {
             const { entries } = await loadContent(services, { photoIds: sortedIds, isUnedited });
+            const colorSpace = services.DisplayP3View ? await chooseColorSpace(services.decoder, entries) : 'srgb';
             for (const entry of entries) {
                 const renderEntry = () => renderPreviewImage(services, entry, { longEdge, colorSpace, signal });
                 const image = await services.engine.enqueue(renderEntry, { priority: 'user' });

@@ -9,6 +9,7 @@ import { readHeader } from '../metadata/readHeader';
 import { canDecodeDirectly, createPreviewInput, hasSkiaCodec } from './codecInput';
 import { createWorkingCopy } from './createWorkingCopy';
 import { decodeInput, prepareInput, transcodeInput } from './decodeSteps';
+import { openGainMap } from './openGainMap';
 
 // iOS terminates an app that uses about half of the device's memory.
 const USABLE_MEMORY_FRACTION = 0.4;
@@ -17,11 +18,10 @@ const EXPORT_BYTES_PER_PIXEL = 10;
 // The system's codecs hold a decoded copy and a rotated one, which iOS makes at 16 bits for wide color, beside Skia's.
 const SYSTEM_CODEC_BYTES_PER_PIXEL = 16;
 
-/** Returns the long edge of the largest version of a photo that can be decoded and exported in `memoryByteCount`. */
-function getLongEdgeLimit({ width, height, format }, memoryByteCount) {
+/** Returns the share of the usable part of `memoryByteCount` that decoding and exporting a photo takes. */
+function getMemoryShare({ width, height, format = 'jpeg' }, memoryByteCount) {
     const bytesPerPixel = hasSkiaCodec(format) ? EXPORT_BYTES_PER_PIXEL : SYSTEM_CODEC_BYTES_PER_PIXEL;
-    const maxPixelCount = (memoryByteCount * USABLE_MEMORY_FRACTION) / bytesPerPixel;
-    return Math.floor(Math.max(width, height) * Math.min(1, Math.sqrt(maxPixelCount / (width * height))));
+    return (width * height * bytesPerPixel) / (memoryByteCount * USABLE_MEMORY_FRACTION);
 }
 
 function throwAsUserError(error) {
@@ -33,8 +33,8 @@ export function createDecoder(context) {
     const { engine, imageCodec, files, externalFiles } = context;
 
     /** Returns the long edge of the largest export that the device's memory allows. */
-    function getMaxLongEdge({ width, height, format = 'jpeg' }) {
-        return getLongEdgeLimit({ width, height, format }, imageCodec.memoryByteCount);
+    function getMaxLongEdge(size) {
+        return Math.floor(getLongEdge(size) / Math.sqrt(Math.max(1, getMemoryShare(size, imageCodec.memoryByteCount))));
     }
 
     /** Decodes a file at the largest size that fits memory. */
@@ -81,8 +81,10 @@ export function createDecoder(context) {
     return {
         createWorkingCopy: ({ bytes }) => createWorkingCopy(context, bytes).catch(throwAsUserError),
         getMaxLongEdge,
+        getMemoryShare: (size) => getMemoryShare(size, imageCodec.memoryByteCount),
         openEncodedSource: (bytes) => openSource(bytes, inspectPhoto(bytes)),
         openFullSource,
+        openGainMap: (photo, options) => openGainMap(context, photo, options),
         openPickedSource,
         openWorkingSource,
         readColorSpace,

@@ -13,7 +13,7 @@ function getSequenceNumber(jobs, index) {
 
 /**
  * A job is `{photoIds, frame?, isUnedited?}` and produces one file. `options` has the fields of DEFAULT_EXPORT_OPTIONS
- * and `keepLocation?`, and `control` is `{signal, onProgress}`.
+ * and `{credit?, keepHdr?, keepLocation?}`, and `control` is `{signal, onProgress}`.
  */
 export function createExporter(coreServices) {
     const loadTypesetter = createTypesetterLoader(coreServices);

@@ -33,7 +33,7 @@ beforeAll(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 /** `savedFiles` and `shares` record each file's `{name, bytes}` at the moment that it is handed over. */
-function createTestExporter({ photo = PHOTO, maxLongEdge = Infinity } = {}) {
+function createTestExporter({ photo = PHOTO, maxLongEdge = Infinity, memoryShare = 0.1 } = {}) {
     const { contents: cacheContents, files: memoryFiles } = createMemoryFiles();
     const readFile = ({ uri, name }) => ({ name, bytes: cacheContents.get(uri) });
     const getPhoto = async (id) => ({ ...photo, id });
@@ -58,6 +58,7 @@ function createTestExporter({ photo = PHOTO, maxLongEdge = Infinity } = {}) {
             openWorkingSource: openSource,
             readColorSpace: async () => 'srgb',
             getMaxLongEdge: () => maxLongEdge,
+            getMemoryShare: () => memoryShare,
         },
         files: {
             getUri: (path) => path,
@@ -105,6 +106,28 @@ describe('location', () => {
     });
 });
 
+describe('credit', () => {
+    const options = { ...DEFAULT_EXPORT_OPTIONS, credit: { artist: 'Ann Lee', copyright: '' } };
+
+    test.each([
+        ['camera', 'Ann Lee'],
+        ['import', undefined],
+    ])("a photo from the source '%s' is shared with the creator %s", async (source, expectedArtist) => {
+        const { exporter, shares } = createTestExporter({ photo: { ...PHOTO, source } });
+        await exporter.shareJobs([JOB], options);
+        expect(readTags(shares[0][0]).Artist?.description).toBe(expectedArtist);
+    });
+
+    test('a collage keeps the copyright of its photos', async () => {
+        const { exporter, shares } = createTestExporter({ photo: { ...PHOTO, exif: { copyright: '© Tom' } } });
+        await exporter.shareJobs(
+            [{ photoIds: ['first', 'second'], frame: { ...DEFAULT_FRAME, layout: 'pair' } }],
+            options,
+        );
+        expect(readTags(shares[0][0]).Copyright.description).toBe('© Tom');
+    });
+});
+
 describe('batches', () => {
     test('photos taken in the same second go to one share sheet under distinct names', async () => {
         const { exporter, shares } = createTestExporter();
@@ -112,6 +135,24 @@ describe('batches', () => {
         expect(shares).toMatchObject([
             [{ name: 'Plainlight_20180725_143210_1.jpg' }, { name: 'Plainlight_20180725_143210_2.jpg' }],
         ]);
+    });
+
+    test.each([
+        [0.1, 3],
+        [0.4, 2],
+        [0.6, 1],
+    ])('photos that each take %d of the memory budget are decoded %i at a time', async (memoryShare, expectedCount) => {
+        const { exporter, services } = createTestExporter({ memoryShare });
+        const { openFullSource } = services.decoder;
+        const sources = [];
+        const openCounts = [];
+        services.decoder.openFullSource = async (photo) => {
+            sources.push(await openFullSource(photo));
+            openCounts.push(sources.filter((source) => !source.isDisposed).length);
+            return sources.at(-1);
+        };
+        await exporter.saveJobs(Array(5).fill(JOB), DEFAULT_EXPORT_OPTIONS);
+        expect(Math.max(...openCounts)).toBe(expectedCount);
     });
 
     test('a failure names its job, and does not stop the remaining jobs', async () => {

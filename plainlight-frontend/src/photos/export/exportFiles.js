@@ -32,10 +32,10 @@ async function prepareOriginal({ library, files, cacheFiles }, { photoIds }) {
 
 async function prepareRendering(services, job, options, control) {
     const content = await loadContent(services, job);
-    const { bytes, isReduced } = await renderExport(services, content, options, control);
+    const { bytes, ...outcome } = await renderExport(services, content, options, control);
     return {
         photo: content.entries[0].photo,
-        isReduced,
+        outcome,
         format: options.format,
         byteCount: bytes.length,
         writeTo: (path) => services.cacheFiles.writeBytes(path, bytes),
@@ -48,14 +48,14 @@ export function prepareExportFile(services, job, options, control) {
     return prepareFile(services, job, options, control);
 }
 
-/** Writes a prepared file into `directory` and returns `{uri, name, mimeType, isReduced}`. */
+/** Writes a prepared file into `directory` and returns `{uri, name, mimeType, isReduced?, isHdrLost?}`. */
 export async function writeExportFile(cacheFiles, preparedFile, { directory, sequenceNumber }) {
-    const { photo, format, byteCount, isReduced, writeTo } = preparedFile;
+    const { photo, format, byteCount, outcome, writeTo } = preparedFile;
     await assertFreeSpace(cacheFiles, byteCount * COPY_COUNT);
     const { name, mimeType } = describeExportFile(photo, format, sequenceNumber);
     const path = `${directory}/${name}`;
     await writeTo(path);
-    return { uri: cacheFiles.getUri(path), name, mimeType, isReduced };
+    return { uri: cacheFiles.getUri(path), name, mimeType, ...outcome };
 }
 
 /**

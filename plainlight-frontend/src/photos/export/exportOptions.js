@@ -4,5 +4,5 @@
  */
 export const DEFAULT_EXPORT_OPTIONS = { format: 'jpeg', quality: 92, longEdge: null, maxWidth: null };
 
-/** The `format` that copies the stored file byte for byte. It is never remembered, and neither is `keepLocation`. */
+/** The `format` that copies the stored file byte for byte. It is never remembered, nor are `keepHdr` and `keepLocation`. */
 export const ORIGINAL_FORMAT = 'original';

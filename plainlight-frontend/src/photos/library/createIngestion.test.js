@@ -1,4 +1,6 @@
+import { load as loadTags } from 'exifreader';
 import sharp from 'sharp';
+import { createUltraHdrJpeg } from '../../../test/hdrFiles';
 import { createImageBytes, createTestDevice } from '../../../test/storage/createTestDevice';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { importBatch } from './importBatch';
@@ -129,16 +131,17 @@ describe('capture', () => {
         expect(await sharp(readOriginal(photo)).metadata()).toMatchObject(expectedSize);
     });
 
-    test('writes the EXIF and the location into the cropped file', async () => {
-        const photo = await capturePhoto(await createImageBytes(), {
-            aspect: '1:1',
-            location: { lat: 48.5, lon: -3.25 },
-        });
-        expect(inspectPhoto(device.contents.get(photo.fileUri))).toMatchObject({
-            lat: 48.5,
-            lon: -3.25,
-            exif: { model: 'Test camera' },
-        });
+    test("a cropped shot keeps the camera's EXIF and gain map", async () => {
+        const bytes = await createUltraHdrJpeg({ exif: { IFD2: { BodySerialNumber: '0123456' } }, orientation: 6 });
+        const croppedBytes = readOriginal(await capturePhoto(bytes, { aspect: '1:1' }));
+        expect(loadTags(croppedBytes).BodySerialNumber.description).toBe('0123456');
+        expect(inspectPhoto(croppedBytes)).toMatchObject({ width: 16, height: 16, isHdr: true });
+    });
+
+    test('a cropped shot from a camera that writes no EXIF gets the location', async () => {
+        const bytes = await sharp(await createImageBytes()).toBuffer();
+        const photo = await capturePhoto(bytes, { aspect: '1:1', location: { lat: 48.5, lon: -3.25 } });
+        expect(inspectPhoto(readOriginal(photo))).toMatchObject({ lat: 48.5, lon: -3.25 });
     });
 
     test('gives another format its ratio as an initial crop, which is not an edit', async () => {

@@ -1,29 +1,14 @@
 import pick from 'lodash/pick';
-import { DEFAULT_EDIT } from '../../edits/edit';
 import { inspectPhoto } from '../metadata/inspectPhoto';
-import { writeMetadata } from '../metadata/writeMetadata';
 import { hashContent } from '../storage/hashContent';
 import { createRevisionPath, getCroppedOriginalPath, writeAtomically } from '../storage/photoFiles';
 import { classifyAspect, getAspectCropRect, needsRatioCrop } from './aspectRatio';
-
-const CUT_QUALITY = 96;
-
-async function renderCroppedJpeg({ decoder, engine }, photo, cropRect) {
-    const source = await decoder.openFullSource(photo);
-    try {
-        const { colorSpace } = source;
-        const options = { format: 'jpeg', quality: CUT_QUALITY, colorSpace };
-        const { bytes, width, height } = await engine.renderEncoded(source, { ...DEFAULT_EDIT, cropRect }, options);
-        return { bytes: writeMetadata(bytes, { photo, width, height, colorSpace, keepLocation: true }), width, height };
-    } finally {
-        source.dispose();
-    }
-}
+import { renderCroppedShot } from './renderCroppedShot';
 
 async function cropOriginal(context, photo) {
     const { files, records } = context;
     const cropRect = getAspectCropRect(photo, photo.aspect);
-    const { bytes, width, height } = await renderCroppedJpeg(context, photo, cropRect);
+    const { bytes, width, height } = await renderCroppedShot(context, photo, cropRect);
     await records.updatePhotos([photo.id], async () => {
         const fileUri = getCroppedOriginalPath(photo.id);
         await writeAtomically(files, fileUri, (path) => files.writeBytes(path, bytes));
@@ -34,7 +19,7 @@ async function cropOriginal(context, photo) {
 async function storeWorkingCopy({ decoder, files, records }, photoId) {
     const { fileUri, contentHash } = await records.getPhoto(photoId);
     const bytes = await files.readBytes(fileUri);
-    const details = pick(inspectPhoto(bytes), ['format', 'width', 'height']);
+    const details = pick(inspectPhoto(bytes), ['format', 'width', 'height', 'isHdr']);
     const workingCopy = await decoder.createWorkingCopy({ bytes });
     await records.updatePhotos([photoId], async (photo) => {
         const workingCopyPath = createRevisionPath(photoId, 'working', 'image');

@@ -6,10 +6,11 @@ import ChoiceChip from '../../ChoiceChip';
 import { useAnalysisTask } from '../useAnalysisTask';
 import { useEditor } from '../useEditor';
 import GroupPanel from './GroupPanel';
+import HdrControls from './HdrControls';
 
-export default function LightPanel() {
+export default function LightPanel({ hdrOverlay }) {
     const { engine } = useServices();
-    const { source, edit, commitEdit } = useEditor();
+    const { photo, source, edit, commitEdit } = useEditor();
     const showNotice = useNotice();
     const { isRunning, runTask } = useAnalysisTask();
 
@@ -22,7 +23,7 @@ export default function LightPanel() {
     }
 
     return (
-        <GroupPanel group="light">
+        <GroupPanel group="light" footer={photo.isHdr && <HdrControls overlay={hdrOverlay} />}>
             <ChoiceChip
                 label="Auto"
                 disabled={isRunning}
