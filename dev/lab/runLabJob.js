@@ -5,7 +5,7 @@ import { createBrowserServices } from '../browser/browserServices';
 import { runExport } from './operations/runExport';
 import { runImitate } from './operations/runImitate';
 import { runPreset } from './operations/runPreset';
-import { runPreview } from './operations/runPreview';
+import { runMask, runPreview } from './operations/runPreview';
 import { runStraighten } from './operations/runStraighten';
 
 const runtime = createRuntime({ ...createBrowserServices(), Skia });
@@ -21,6 +21,7 @@ const OPERATIONS = {
     preset: { run: runPreset },
     export: { run: runExport, needsPhoto: true },
     preview: { run: runPreview, needsPhoto: true },
+    mask: { run: runMask, needsPhoto: true },
     straighten: { run: runStraighten, needsPhoto: true },
     imitate: { run: runImitate, needsPhoto: true },
 };

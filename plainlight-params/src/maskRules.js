@@ -22,11 +22,11 @@ export const MASK_PARAM_PATHS = [
 ];
 export const MASK_MODES = { add: 'Add', subtract: 'Subtract', intersect: 'Intersect' };
 
-/** The first four hold for a whole photo. A GPU has uniforms for 24 components, and texture units for 8 brushes. */
+/** The first four hold for a whole photo. Each component takes GPU uniforms, and each brush or area a texture unit. */
 export const MASK_LIMITS = {
     maskCount: 8,
     componentCount: 24,
-    brushCount: 8,
+    brushAndAreaCount: 8,
     strokeCount: 500,
     strokePointCount: 1000,
     areaPointCount: 12,
@@ -129,7 +129,7 @@ export function findExceededMaskLimit(masks) {
     const counts = {
         maskCount: masks.length,
         componentCount: components.length,
-        brushCount: brushes.length,
+        brushAndAreaCount: brushes.length + components.filter(({ type }) => type === 'area').length,
         strokeCount: sumBy(brushes, ({ strokes }) => strokes.length),
     };
     return Object.keys(counts).find((key) => counts[key] > MASK_LIMITS[key]);

@@ -1,16 +1,28 @@
 import { createImageFromPixels } from 'plainlight-frontend/src/engine/gpu/rasterImages';
+import { UserError } from 'plainlight-frontend/src/utilities/UserError';
 import { parseJobEdit } from '../parseJobEdit';
 
 /** Renders the working copy with the program that the Editor's canvas runs. */
-export async function runPreview({ job, photo, runtime: { Skia, decoder, engine } }) {
+async function renderWorkingCopy({ job, photo, runtime: { Skia, decoder, engine } }, edit, options) {
     const source = await decoder.openWorkingSource(photo);
     let image;
     try {
-        const edit = parseJobEdit(job, photo);
-        image = createImageFromPixels(Skia, engine.renderPixels(source, edit, { longEdge: job.longEdge }));
+        image = createImageFromPixels(Skia, engine.renderPixels(source, edit, { ...options, longEdge: job.longEdge }));
         return { outputBytes: await engine.encodeImage(image, { format: 'png' }) };
     } finally {
         image?.dispose();
         source.dispose();
     }
+}
+
+export function runPreview(context) {
+    return renderWorkingCopy(context, parseJobEdit(context.job, context.photo));
+}
+
+export function runMask(context) {
+    const edit = parseJobEdit({ edit: { masks: [context.job.mask] } }, context.photo);
+    if (edit.masks.length === 0) {
+        throw new UserError("Couldn't read the mask");
+    }
+    return renderWorkingCopy(context, edit, { tintedMaskId: edit.masks[0].id, showCoverageOnly: true });
 }

@@ -2,7 +2,7 @@ import PQueue from 'p-queue';
 import { getOutputSize } from '../edits/geometry';
 import { throwIfAborted } from '../utilities/abort';
 import { estimateCodecProgress, mapProgress } from '../utilities/progress';
-import { createEditPass, loadEditMaps } from './createEditPass';
+import { createEditPass, createUneditedPass, loadEditMaps } from './createEditPass';
 import { createJobQueue } from './createJobQueue';
 import { createSource } from './createSource';
 import { createGpu } from './gpu/createGpu';
@@ -12,6 +12,7 @@ import { getImageSize } from './gpu/rasterImages';
 import { runSteps, runStepsAsync } from './gpu/steps';
 import { loadSceneMap } from './maps/sceneMap';
 import { loadTextureMap } from './maps/textureMap';
+import { loadSkyMap } from './masks/components';
 import { createPreviewPass, recordPreview } from './preview';
 
 // Below these sizes, compiling a program for an edit's stages, or rendering its color table, takes longer than it saves.
@@ -102,10 +103,21 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
         }
     }
 
+    /** Resolves with whether a Sky mask covers anything of `source`, which keeps the result for its renders. */
+    async function hasSky(source, { signal } = {}) {
+        const context = {
+            gpu,
+            analysisSource: source,
+            createUneditedPass: (longEdge) => createUneditedPass(gpu, source, longEdge),
+        };
+        return (await runGpuSteps(loadSkyMap(context), { signal })).hasSky;
+    }
+
     return {
         createSource,
         encodeImage,
         enqueue: (task, options) => enqueueJob(() => gpuMonitor.retryIfInterrupted(task, options?.signal), options),
+        hasSky,
         preparePreview,
         prepareRender,
         prepareSource,

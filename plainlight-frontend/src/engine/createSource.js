@@ -27,7 +27,7 @@ export function createSource({ image, orientation = 1, colorSpace = 'srgb', full
         dispose() {
             if (!source.isDisposed) {
                 source.isDisposed = true;
-                source.maps.forEach((map) => map.image.dispose());
+                source.maps.forEach((map) => map.image?.dispose());
                 image.dispose();
             }
         },
@@ -35,13 +35,13 @@ export function createSource({ image, orientation = 1, colorSpace = 'srgb', full
     return source;
 }
 
-/** Returns the map `name` of `source`, an `{image, ...}` that the generator function `buildMap` derives once. */
+/** Returns the map `name` of `source`, an `{image?, ...}` that the generator function `buildMap` derives once. */
 export function* loadMap(source, name, buildMap) {
     if (!source.maps.has(name)) {
         const map = yield* buildMap();
         // While `buildMap` was suspended, another render may have built the same map.
         if (source.maps.has(name) || source.isDisposed) {
-            map.image.dispose();
+            map.image?.dispose();
         } else {
             source.maps.set(name, map);
         }

@@ -1,3 +1,4 @@
+import { createMaskStage, maskTint } from './masks/maskStages';
 import { amountLimits, amounts } from './stages/amounts';
 import { blacks } from './stages/blacks';
 import { clarity } from './stages/clarity';
@@ -30,6 +31,7 @@ export const EDIT_STAGES = [
     // The amount of each slider at this pixel.
     sensorSourceColor,
     amounts,
+    createMaskStage,
     amountLimits,
     // Restoration and local contrast compare the pixel with its neighbors and the maps, so they take the source's values.
     neighbors,
@@ -58,7 +60,7 @@ export const EDIT_STAGES = [
     ...COLOR_STAGES,
 ];
 
-export const OUTPUT_STAGES = [grain, outputColorSpace, dither, clippingOverlay];
+export const OUTPUT_STAGES = [grain, outputColorSpace, dither, clippingOverlay, maskTint];
 
 /**
  * The stages that follow sampling, in order. An entry may also be a function from the stage context to a stage or

@@ -32,6 +32,7 @@ export function createRasterTarget(Skia, { width, height }) {
     paint.setBlendMode(BlendMode.Src);
 
     return {
+        canvas,
         writeImage: (image, x, y) => canvas.drawImage(image, x, y, paint),
         writeTile(tile) {
             const image = createImageFromPixels(Skia, tile);

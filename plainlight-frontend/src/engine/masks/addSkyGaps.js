@@ -1,0 +1,90 @@
+// The skyline cannot pass under a branch or into a tree. A flood follows the sky's own color there.
+import { floodCells, INSIDE, listBoundaryCells, measureDistance, OUTSIDE, POROUS } from './cellGrid';
+import { MAX_SMOOTH_ROUGHNESS } from './findSkyline';
+
+/** What is darker than this fraction of the sky is an object, not a cloud. */
+export const SILHOUETTE_RATIO = 0.6;
+
+// In levels: how far a gap's color may be from the sky's, and the contrast of a cell that holds a twig or an edge.
+const COLOR_TOLERANCE = 7;
+const MIN_POROUS_CONTRAST = 16;
+// Twigs finer than a pixel tint even the lightest pixel of a cell, by up to this fraction.
+const MAX_TWIG_FRACTION = 0.3;
+// The sky brightens toward the horizon, so a flood that gets darker than this has drifted into haze.
+const MIN_LUMA_RATIO = 0.92;
+// The flood crosses a dark trunk or tower of this fraction of the photo's width.
+const MAX_OBSTACLE_WIDTH = 0.08;
+// A sunlit obstacle counts this many times its width, because its shadows are as blue as the sky.
+const SUNLIT_OBSTACLE_WEIGHT = 6;
+
+/** Tells whether the lightest pixel of a cell has the color of the cell `skyIndex`, with some of its darkest mixed in. */
+function hasSkyColor({ colors, lightest, darkest }, index, skyIndex, tolerance) {
+    let lightSquare = 0;
+    let darkSquare = 1;
+    let product = 0;
+    for (let channel = 0; channel < 3; channel++) {
+        const skyLevel = colors[skyIndex * 4 + channel];
+        const light = lightest[index * 4 + channel] - skyLevel;
+        const dark = darkest[index * 4 + channel] - skyLevel;
+        lightSquare += light * light;
+        darkSquare += dark * dark;
+        product += light * dark;
+    }
+    const twigFraction = Math.max(0, Math.min(MAX_TWIG_FRACTION, product / darkSquare));
+    const squaredResidual = lightSquare - twigFraction * (2 * product - twigFraction * darkSquare);
+    return squaredResidual < 3 * tolerance * tolerance;
+}
+
+/** Labels the cells above `horizonRow` in which the sky shows. */
+export function addSkyGaps(cells, roughness, horizonRow, labels) {
+    const { width, luma, lightest, darkest } = cells;
+    const maxObstacleWidth = MAX_OBSTACLE_WIDTH * width;
+    const isOpenSky = labels.map((label, index) => label === INSIDE && roughness[index] < MAX_SMOOTH_ROUGHNESS);
+    // For each visited cell: the nearest cell of pure sky, the luma of the open sky where its path began, and the
+    // width of the obstacle since the sky last showed.
+    const skyIndexes = new Int32Array(labels.length);
+    const openSkyLumas = new Uint8Array(labels.length);
+    const obstacleWidths = new Uint8Array(labels.length).fill(255);
+
+    function classifyCell(index, fromIndex) {
+        const contrast = measureDistance(lightest, index, darkest, index);
+        if (!hasSkyColor(cells, index, skyIndexes[fromIndex], COLOR_TOLERANCE + contrast / 25)) {
+            return OUTSIDE;
+        }
+        if (contrast >= MIN_POROUS_CONTRAST) {
+            const hasSilhouette = darkest[index * 4 + 1] < SILHOUETTE_RATIO * openSkyLumas[fromIndex];
+            // Pale twigs count only on a clear blue, because a gray wall under a gray sky looks the same.
+            const isClearBlue = lightest[index * 4 + 2] > lightest[index * 4 + 1] + 20;
+            return hasSilhouette || isClearBlue ? POROUS : OUTSIDE;
+        }
+        // A smooth cell right under the skyline is hazy land or calm water, whatever its color.
+        const isUnderSkyline = isOpenSky[fromIndex] && index === fromIndex + width;
+        return !isUnderSkyline && luma[index] > MIN_LUMA_RATIO * openSkyLumas[fromIndex] ? INSIDE : OUTSIDE;
+    }
+
+    function enterCell(index, fromIndex) {
+        const isSilhouette = luma[index] < SILHOUETTE_RATIO * openSkyLumas[fromIndex];
+        const obstacleWidth = obstacleWidths[fromIndex] + (isSilhouette ? 1 : SUNLIT_OBSTACLE_WEIGHT);
+        if (obstacleWidth >= obstacleWidths[index] || isOpenSky[index] || index >= horizonRow * width) {
+            return false;
+        }
+        const label = classifyCell(index, fromIndex);
+        // Below a dark shore lies the sky's reflection, so no obstacle is crossed downward.
+        if (label === OUTSIDE && (index === fromIndex + width || obstacleWidth > maxObstacleWidth)) {
+            return false;
+        }
+        labels[index] ||= label;
+        skyIndexes[index] = label === INSIDE ? index : skyIndexes[fromIndex];
+        openSkyLumas[index] = openSkyLumas[fromIndex];
+        obstacleWidths[index] = label === OUTSIDE ? obstacleWidth : 0;
+        return true;
+    }
+
+    const startIndexes = listBoundaryCells(cells, isOpenSky).filter((index) => isOpenSky[index]);
+    for (const index of startIndexes) {
+        skyIndexes[index] = index;
+        openSkyLumas[index] = luma[index];
+        obstacleWidths[index] = 0;
+    }
+    floodCells(cells, startIndexes, enterCell);
+}

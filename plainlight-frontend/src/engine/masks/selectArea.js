@@ -1,0 +1,118 @@
+// An area is a priority flood from the tapped cell. A cell's cost is its difference from the tapped color plus the
+// edge that leads into it. Shading counts less than hue, so that a face keeps its shadows.
+import maxBy from 'lodash/maxBy';
+import range from 'lodash/range';
+import uniq from 'lodash/uniq';
+import { getCellIndex, INSIDE, listHoles, listNeighbors, setLabels } from './cellGrid';
+
+/** Colors are compared by the logarithms of their levels plus this, so that the noise of dark ones does not count. */
+export const DARK_LEVEL_OFFSET = 20;
+export const SHADING_WEIGHT = 0.3;
+
+// Costs are in percent of a channel's value.
+const LOG_LEVELS = Float32Array.from({ length: 256 }, (_, level) => 100 * Math.log(level + DARK_LEVEL_OFFSET));
+const EDGE_WEIGHT = 0.5;
+// At tolerance 50, the threshold is the cost in this range at which the area's boundary best follows edges.
+const THRESHOLDS = { min: 9, typical: 21, max: 36 };
+const TOLERANCE_PER_DOUBLING = 30;
+// The step between two cells, in the same percent, that counts as half an edge.
+const HALF_EDGE_STEP = 12;
+const MAX_SUBJECT_AREA = 0.3;
+const MAX_HOLE_FRACTIONS = { subject: 0.15, background: 0.01 };
+
+export function getToleranceScale(tolerance) {
+    return 2 ** ((tolerance - 50) / TOLERANCE_PER_DOUBLING);
+}
+
+/** Returns the median of each channel's logarithm around `seedIndex`. */
+function sampleSeedColor(cells, seedIndex) {
+    const indexes = uniq(listNeighbors(cells, seedIndex).flatMap((index) => [index, ...listNeighbors(cells, index)]));
+    return range(3).map((channel) => {
+        const levels = Uint8Array.from(indexes, (index) => cells.colors[index * 4 + channel]).sort();
+        return LOG_LEVELS[levels[levels.length >> 1]];
+    });
+}
+
+/**
+ * Floods up to `maxCost`. For each cost, `buckets` lists the cells that join the area at it, and `boundaryChanges`
+ * and `edgeChanges` hold how the boundary's length and its length along edges change there.
+ */
+function floodByCost(cells, seedIndex, maxCost) {
+    const { colors, luma } = cells;
+    const [seedRed, seedGreen, seedBlue] = sampleSeedColor(cells, seedIndex);
+    const buckets = range(maxCost + 1).map(() => []);
+    const boundaryChanges = new Int32Array(maxCost + 1);
+    const edgeChanges = new Float64Array(maxCost + 1);
+    // A queued cell's difference from the seed color, plus 1.
+    const differences = new Float32Array(luma.length);
+    buckets[0].push(seedIndex);
+    differences[seedIndex] = 1;
+    buckets.forEach((bucket, currentCost) => {
+        for (let head = 0; head < bucket.length; head++) {
+            const fromIndex = bucket[head];
+            const neighbors = listNeighbors(cells, fromIndex);
+            for (let side = 0; side < 4; side++) {
+                const index = neighbors[side];
+                if (differences[index]) {
+                    continue;
+                }
+                const greenShift = LOG_LEVELS[colors[index * 4 + 1]] - seedGreen;
+                const redShift = LOG_LEVELS[colors[index * 4]] - seedRed - greenShift;
+                const blueShift = LOG_LEVELS[colors[index * 4 + 2]] - seedBlue - greenShift;
+                const shading = SHADING_WEIGHT * greenShift;
+                const difference = Math.sqrt(shading * shading + redShift * redShift + blueShift * blueShift) + 1;
+                const lumaStep = Math.abs(LOG_LEVELS[luma[index]] - LOG_LEVELS[luma[fromIndex]]);
+                const cost = Math.floor(difference + EDGE_WEIGHT * lumaStep);
+                if (cost <= currentCost) {
+                    bucket.push(index);
+                    differences[index] = difference;
+                    continue;
+                }
+                const step = lumaStep + Math.abs(difference - differences[fromIndex]);
+                const edge = step / (step + HALF_EDGE_STEP);
+                boundaryChanges[currentCost]++;
+                edgeChanges[currentCost] += edge;
+                if (cost <= maxCost) {
+                    buckets[cost].push(index);
+                    differences[index] = difference;
+                    boundaryChanges[cost]--;
+                    edgeChanges[cost] -= edge;
+                }
+            }
+        }
+    });
+    return { buckets, boundaryChanges, edgeChanges };
+}
+
+/** Prefers a boundary along edges, then a typical threshold, then an area that has not leaked over the whole photo. */
+function chooseThreshold({ buckets, boundaryChanges, edgeChanges }, totalCellCount) {
+    let [cellCount, boundaryLength, edgeLength] = [0, 1, 0];
+    const scores = range(THRESHOLDS.max + 1).map((cost) => {
+        cellCount += buckets[cost].length;
+        boundaryLength += boundaryChanges[cost];
+        edgeLength += edgeChanges[cost];
+        const deviation = Math.abs(Math.log(cost / THRESHOLDS.typical));
+        const raggedness = Math.log(boundaryLength / Math.sqrt(cellCount) + 4);
+        return edgeLength / boundaryLength - 0.15 * raggedness - 0.12 * deviation - (0.35 * cellCount) / totalCellCount;
+    });
+    return maxBy(range(THRESHOLDS.min, THRESHOLDS.max + 1), (cost) => scores[cost]);
+}
+
+function listAreaCells(cells, point, tolerance) {
+    const scale = getToleranceScale(tolerance);
+    const flood = floodByCost(cells, getCellIndex(cells, point), Math.ceil(THRESHOLDS.max * Math.max(1, scale)));
+    const threshold = Math.round(chooseThreshold(flood, cells.luma.length) * scale);
+    return flood.buckets.slice(0, threshold + 1).flat();
+}
+
+/** Returns the label of each cell for an Area component. */
+export function selectArea(cells, { points, tolerance }) {
+    const labels = new Uint8Array(cells.luma.length);
+    const indexes = points.flatMap((point) => listAreaCells(cells, point, tolerance));
+    setLabels(labels, indexes, INSIDE);
+    // A face includes its eyes, but the sea does not include its boats.
+    const isBackground = indexes.length > MAX_SUBJECT_AREA * labels.length;
+    const maxHoleSize = indexes.length * (isBackground ? MAX_HOLE_FRACTIONS.background : MAX_HOLE_FRACTIONS.subject);
+    listHoles(cells, labels, maxHoleSize).forEach((hole) => setLabels(labels, hole, INSIDE));
+    return labels;
+}

@@ -1,0 +1,162 @@
+// The sky is the smooth regions above the skyline that look like one, the clouds between them, and the gaps in trees
+// and buildings through which its color shows.
+import maxBy from 'lodash/maxBy';
+import mean from 'lodash/mean';
+import meanBy from 'lodash/meanBy';
+import { addSkyGaps, SILHOUETTE_RATIO } from './addSkyGaps';
+import {
+    floodCells,
+    INSIDE,
+    listBoundaryCells,
+    listHoles,
+    listNeighbors,
+    OUTSIDE,
+    POROUS,
+    setLabels,
+} from './cellGrid';
+import { findSkyline, MAX_SMOOTH_ROUGHNESS } from './findSkyline';
+
+const MAX_CLOUD_ROUGHNESS = 0.94;
+// As fractions of the luma. Even clouds vary less from side to side than a blurred background does.
+const MAX_RELATIVE_SLOPES = { clear: 0.02, cloudy: 0.038 };
+// Areas are fractions of the photo.
+const MIN_AREAS = { brightBlue: 0.0015, blueOrWhite: 0.02, anyColor: 0.1 };
+const MAX_SPECK_AREA = 0.01;
+// A speck among twigs is sky, while one between open sky and rock is a snowy peak.
+const ENCLOSURE_WEIGHTS = { [OUTSIDE]: 0, [INSIDE]: 1.12, [POROUS]: 3 };
+
+function isGreen(red, green, blue) {
+    return green > blue + 25 && green > red + 4;
+}
+
+function isBlue({ red, green, blue }) {
+    return blue > 60 && blue > red + 12 && blue > green - 4;
+}
+
+/** Returns the `area` of the cells `indexes`, and their mean `red`, `green`, `blue`, `luma` and `slope`. */
+function describeRegion({ colors, luma, slope }, indexes) {
+    let [red, green, blue, lumaSum, slopeSum] = [0, 0, 0, 0, 0];
+    const count = indexes.length;
+    for (let position = 0; position < count; position++) {
+        const index = indexes[position];
+        red += colors[index * 4];
+        green += colors[index * 4 + 1];
+        blue += colors[index * 4 + 2];
+        lumaSum += luma[index];
+        slopeSum += slope[index];
+    }
+    return {
+        indexes,
+        area: count / luma.length,
+        red: red / count,
+        green: green / count,
+        blue: blue / count,
+        luma: lumaSum / count,
+        slope: slopeSum / count,
+    };
+}
+
+/** Returns the connected regions of smooth cells above the skyline. */
+function listSmoothRegions(cells, { skyline, roughness }) {
+    const { width, colors } = cells;
+    const isPending = new Uint8Array(roughness.length);
+    for (let x = 0; x < width; x++) {
+        for (let index = x; index < skyline[x] * width; index += width) {
+            const isSmooth = roughness[index] < MAX_SMOOTH_ROUGHNESS;
+            isPending[index] = isSmooth && !isGreen(colors[index * 4], colors[index * 4 + 1], colors[index * 4 + 2]);
+        }
+    }
+    function takeCell(index) {
+        const wasPending = isPending[index];
+        isPending[index] = 0;
+        return wasPending;
+    }
+    const regions = [];
+    for (let index = isPending.indexOf(1); index >= 0; index = isPending.indexOf(1, index)) {
+        takeCell(index);
+        regions.push(describeRegion(cells, floodCells(cells, [index], takeCell)));
+    }
+    return regions;
+}
+
+/** The less its color says, the larger a region must be. */
+function isPlausibleSky(region, photoLuma) {
+    const { area, slope, luma, red, green, blue } = region;
+    const isDullBrown = blue < 0.7 * red && luma < 1.25 * photoLuma;
+    const canBeCloudy = area > MIN_AREAS.anyColor && !isDullBrown;
+    const isDeepRed = red > 2 * green + 15;
+    if (isDeepRed || slope / (luma + 20) > (canBeCloudy ? MAX_RELATIVE_SLOPES.cloudy : MAX_RELATIVE_SLOPES.clear)) {
+        return false;
+    }
+    if (isBlue(region)) {
+        return area > (blue > 1.5 * photoLuma ? MIN_AREAS.brightBlue : MIN_AREAS.blueOrWhite);
+    }
+    const isWhite = luma > Math.max(150, 1.3 * photoLuma) && Math.max(red, green) < blue + 15;
+    return area > (isWhite ? MIN_AREAS.blueOrWhite : MIN_AREAS.anyColor);
+}
+
+/** Tells whether `region`, which sharp edges separate from `sky`, is more of it or a cloud, rather than an object. */
+function belongsToSky(region, sky) {
+    const relativeBrightness = Math.max(region.red, region.blue, 1) / Math.max(sky.red, sky.blue, 1);
+    if (isBlue(region)) {
+        return relativeBrightness > 0.75 || region.blue - region.red > 60;
+    }
+    const extraWarmth = region.red - region.blue - Math.max(0, sky.red - sky.blue);
+    return relativeBrightness > 0.8 && relativeBrightness < 2.5 && (extraWarmth < 35 || region.luma > 190);
+}
+
+/** Labels the rough cells above the skyline, unless they are too sharp or too dark for a cloud. */
+function addCloudEdges(cells, { skyline, roughness }, labels) {
+    const { width, darkest, colors } = cells;
+    const getBrightness = (plane, index) => Math.max(plane[index * 4], plane[index * 4 + 2]);
+    // For each added cell, the brightness of the smooth sky where its path began.
+    const skyBrightnesses = new Uint8Array(labels.length);
+    const startIndexes = listBoundaryCells(cells, labels).filter((index) => labels[index] === INSIDE);
+    floodCells(cells, startIndexes, (index, fromIndex) => {
+        if (labels[index] !== OUTSIDE || index >= skyline[index % width] * width) {
+            return false;
+        }
+        const skyBrightness = skyBrightnesses[fromIndex] || getBrightness(colors, fromIndex);
+        const isSoftEdge = roughness[index] >= MAX_SMOOTH_ROUGHNESS && roughness[index] < MAX_CLOUD_ROUGHNESS;
+        if (!isSoftEdge || getBrightness(darkest, index) < SILHOUETTE_RATIO * skyBrightness) {
+            return false;
+        }
+        labels[index] = INSIDE;
+        skyBrightnesses[index] = skyBrightness;
+        return true;
+    });
+}
+
+/** Labels the bright specks that the sky mostly surrounds, which would glare once it is darkened. */
+function addSpecks(cells, sky, labels) {
+    const isBright = (index) => cells.luma[index] > SILHOUETTE_RATIO * sky.luma;
+    for (const speck of listHoles(cells, labels, MAX_SPECK_AREA * labels.length, isBright)) {
+        const rim = speck
+            .flatMap((index) => listNeighbors(cells, index))
+            .filter((index) => labels[index] !== OUTSIDE || !isBright(index));
+        const isEnclosed = meanBy(rim, (index) => ENCLOSURE_WEIGHTS[labels[index]]) >= 1;
+        if (isEnclosed && belongsToSky(describeRegion(cells, speck), sky)) {
+            setLabels(labels, speck, INSIDE);
+        }
+    }
+}
+
+/** Returns the label of each cell, or null if the photo shows no sky. */
+export function selectSky(cells) {
+    const outline = findSkyline(cells);
+    const photoLuma = mean(cells.luma);
+    const regions = listSmoothRegions(cells, outline);
+    const candidates = regions.filter((region) => isPlausibleSky(region, photoLuma));
+    if (candidates.length === 0) {
+        return null;
+    }
+    const sky = maxBy(candidates, 'area');
+    const labels = new Uint8Array(cells.luma.length);
+    regions.filter((region) => belongsToSky(region, sky)).forEach(({ indexes }) => setLabels(labels, indexes, INSIDE));
+    addCloudEdges(cells, outline, labels);
+    // Where trees hide nearly all of the sky, the skyline says nothing about the horizon.
+    const minHorizonRow = sky.area < MIN_AREAS.blueOrWhite ? cells.height / 2 : 0;
+    addSkyGaps(cells, outline.roughness, Math.max(minHorizonRow, ...outline.skyline), labels);
+    addSpecks(cells, sky, labels);
+    return labels;
+}
