@@ -1,5 +1,6 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
 import { documentPicker } from 'plainlight-frontend/src/device/pickers';
-import { openDatabase } from 'plainlight-frontend/src/device/database';
+import { DATABASE_NAME, openDatabase } from 'plainlight-frontend/src/device/database';
 import { appLifecycle, gpuAccess } from 'plainlight-frontend/src/device/appState';
 import { locationProvider } from 'plainlight-frontend/src/device/locationProvider';
 import { typefaces } from 'plainlight-frontend/src/device/typefaces';
@@ -32,6 +33,8 @@ export function createBrowserServices() {
         openDatabase,
         photoPicker,
         secrets,
+        // expo-sqlite's web storage cannot rename a file.
+        setDatabaseAside: () => deleteDatabaseAsync(DATABASE_NAME),
         // Saving to the system library is a download here, which would interrupt every shot.
         settingsDefaults: { autoSaveToSystem: false },
         shareSheet,

@@ -1,5 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 import { createRuntime } from 'plainlight-frontend/src/createRuntime';
+import { PHOTOS_DIRECTORY } from 'plainlight-frontend/src/photos/storage/photoFiles';
 import { getUserMessage, UserError } from 'plainlight-frontend/src/utilities/UserError';
 import { createBrowserServices } from '../browser/browserServices';
 import { runExport } from './operations/runExport';
@@ -38,7 +39,7 @@ async function fetchJobFile(url, filePath) {
 
 async function emptyLibrary() {
     await runtime.library.waitUntilIdle();
-    const photoIds = (await runtime.library.listPhotos()).map((photo) => photo.id);
+    const photoIds = await runtime.files.list(PHOTOS_DIRECTORY);
     await runtime.library.trashPhotos(photoIds);
     await runtime.library.purgePhotos(photoIds);
 }

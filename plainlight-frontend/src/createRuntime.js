@@ -4,6 +4,7 @@ import { createEngine } from './engine/createEngine';
 import { createDecoder } from './photos/decoding/createDecoder';
 import { createExporter } from './photos/export/createExporter';
 import { createLibrary } from './photos/library/createLibrary';
+import { createUserFiles } from './photos/storage/createUserFiles';
 
 /** Builds the app's long-lived objects on the device adapters in `services`. It performs no I/O. */
 export function createRuntime(services) {
@@ -11,7 +12,14 @@ export function createRuntime(services) {
     const engine = createEngine(services);
     const decoder = createDecoder({ ...services, engine });
     const library = createLibrary({ ...services, database, engine, decoder });
-    const core = { ...services, database, engine, decoder, library };
+    const core = {
+        ...services,
+        database,
+        engine,
+        decoder,
+        library,
+        userFiles: createUserFiles({ ...services, database }),
+    };
     const exporter = createExporter(core);
     return { ...core, exporter, captureService: createCaptureService({ ...core, exporter }) };
 }

@@ -31,9 +31,9 @@ export async function takePhoto(page) {
     return (await listPhotoIds(page)).at(-1);
 }
 
-/** Returns the record that was stored with a photo at capture. */
+/** Returns the record in a photo's directory. */
 export async function readCaptureRecord(page, photoId) {
-    const path = `photos/${photoId}/initial-record.json`;
+    const path = `photos/${photoId}/record.json`;
     return JSON.parse(await page.evaluate((recordPath) => globalThis.devServices.files.readText(recordPath), path));
 }
 

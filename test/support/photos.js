@@ -47,6 +47,14 @@ export async function openFirstPhoto(page) {
     await expect(getButton(page, 'EXIF')).toBeVisible();
 }
 
+/** Swipes across Photo detail. */
+export async function swipeToNextPhoto(page) {
+    await page.getByRole('img', { name: /^Photo \d+ of/ }).hover({ position: { x: 370, y: 330 } });
+    await page.mouse.down();
+    await page.mouse.move(20, 390, { steps: 10 });
+    await page.mouse.up();
+}
+
 export async function selectAllPhotos(page) {
     await getButton(page, 'Select photos').click();
     await getButton(page, 'Select all').click();

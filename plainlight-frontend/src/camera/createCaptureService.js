@@ -69,9 +69,9 @@ export function createCaptureService({ exporter, externalFiles, library, locatio
         return systemLibraryQueue.add(() => runPendingSave(photo.id));
     }
 
-    /** Copies the shots among `photos` that an earlier run did not get to. */
-    function resumeSystemLibrarySaves(photos) {
-        return Promise.all(photos.filter((photo) => photo.isSystemSavePending).map(saveToSystemLibrary));
+    /** Copies the shots that an earlier run did not get to. */
+    async function resumeSystemLibrarySaves() {
+        await Promise.all((await library.listPendingSystemSaves()).map(saveToSystemLibrary));
     }
 
     return { resumeSystemLibrarySaves, saveToSystemLibrary, takePhoto, trackLocation };

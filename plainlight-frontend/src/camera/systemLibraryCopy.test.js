@@ -38,7 +38,7 @@ async function takePhoto(captureService, { aspect = '4:3', shouldSaveToSystem = 
 async function relaunchAndResume() {
     await library.waitUntilIdle();
     const captureService = await launchCaptureService();
-    await captureService.resumeSystemLibrarySaves(await library.listPhotos());
+    await captureService.resumeSystemLibrarySaves();
 }
 
 test('saves the cropped file', async () => {

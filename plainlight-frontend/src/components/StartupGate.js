@@ -3,12 +3,13 @@ import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../hooks/useServices';
-import { loadLibrary } from '../store/librarySlice';
+import { loadAlbums } from '../store/albumsSlice';
+import { startLibrary } from '../store/librarySlice';
 import { loadPresets } from '../store/presetsSlice';
 import { restoreSession } from '../store/sessionSlice';
 import { loadSettings } from '../store/settingsSlice';
 
-/** Keeps the splash screen up until settings and presets are read. The library and the session load behind Camera. */
+/** Keeps the splash screen up until the user's files are read. The library and the session load behind Camera. */
 export default function StartupGate({ children }) {
     const dispatch = useDispatch();
     const { exporter } = useServices();
@@ -17,9 +18,9 @@ export default function StartupGate({ children }) {
 
     useEffect(() => {
         async function loadInitialState() {
-            await Promise.all([dispatch(loadSettings()), dispatch(loadPresets())]);
+            await Promise.all([dispatch(loadSettings()), dispatch(loadPresets()), dispatch(loadAlbums())]);
             setIsReady(true);
-            dispatch(loadLibrary());
+            dispatch(startLibrary());
             dispatch(restoreSession());
             exporter.removeExpiredFiles();
         }

@@ -4,7 +4,7 @@ import { DisplayP3View } from '../../modules/display-p3';
 import { createConfiguredAiService } from '../api/buildSettings';
 import { appLifecycle, gpuAccess } from './appState';
 import { cameras } from './cameras';
-import { openDatabase } from './database';
+import { openDatabase, setDatabaseAside } from './database';
 import { cacheFiles, externalFiles, files } from './files';
 import { imageCodec } from './imageCodec';
 import { imageEncoder } from './imageEncoder';
@@ -46,6 +46,7 @@ export function createPhoneServices() {
         openDatabase,
         photoPicker,
         secrets,
+        setDatabaseAside,
         shareSheet,
         systemLibrary,
         typefaces,

@@ -1,27 +1,26 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { FAB } from 'react-native-paper';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import ActionButton from '../components/ActionButton';
 import BottomBar from '../components/BottomBar';
-import ChipGroup from '../components/ChipGroup';
-import IconAction from '../components/IconAction';
-import { groupByDate } from '../components/library/grid/groupByDate';
+import FilterBar from '../components/library/FilterBar';
+import { groupByDate } from '../components/library/grid/gridRows';
 import PhotoGrid from '../components/library/grid/PhotoGrid';
+import { usePhotoList } from '../components/library/grid/usePhotoList';
 import { useImport } from '../components/library/import/useImport';
+import LibraryHeader from '../components/library/LibraryHeader';
 import LibraryPlaceholder from '../components/library/LibraryPlaceholder';
-import QuarantineBanner from '../components/library/QuarantineBanner';
+import RecoveryBanners from '../components/library/recovery/RecoveryBanners';
 import SelectionActions from '../components/library/SelectionActions';
-import SelectionHeader from '../components/library/SelectionHeader';
+import { useLibraryView } from '../components/library/useLibraryView';
 import { useSelection } from '../components/library/useSelection';
 import ScreenContainer from '../components/ScreenContainer';
-import { PHOTO_FILTERS } from '../photos/library/photoFilters';
-import {
-    selectActivePhotos,
-    selectFilteredPhotos,
-    selectLastImportIds,
-    selectLibraryStatus,
-} from '../store/librarySlice';
+import { useBackButton } from '../hooks/useBackButton';
+import { useNotice } from '../hooks/useNotice';
+import { useToday } from '../hooks/useToday';
+import { openSequence, selectCurrentPhotoId, selectLastImportIds } from '../store/librarySlice';
 import { palette, sharedStyles } from '../styles/theme';
 
 const EMPTY_FILTER_STATES = {
@@ -30,58 +29,111 @@ const EMPTY_FILTER_STATES = {
     favorites: { icon: 'heart-outline', title: 'No favorites', message: 'Open a photo and tap the heart.' },
     lastImport: { icon: 'delete-outline', title: 'No photos left', message: 'Your last import was deleted.' },
 };
+const EMPTY_SEARCH_STATE = {
+    icon: 'magnify',
+    title: 'No matches',
+    message: 'Try a date, a camera, a lens, a caption, a keyword or a file name.',
+};
+const EMPTY_ALBUM_STATE = {
+    icon: 'folder-outline',
+    title: 'This album is empty',
+    message: 'Select photos in your Library and tap Album, or import some here.',
+};
 
-export default function LibraryScreen({ navigation, route }) {
-    const [filter, setFilter] = useState('all');
-    const photos = useSelector((state) => selectFilteredPhotos(state, filter));
-    const hasPhotos = useSelector((state) => selectActivePhotos(state).length > 0);
-    const status = useSelector(selectLibraryStatus);
+/** Returns undefined for the query of the whole Library. */
+function getEmptyState({ filter, albumId, searchText }) {
+    if (searchText) {
+        return EMPTY_SEARCH_STATE;
+    }
+    return EMPTY_FILTER_STATES[filter] ?? (albumId ? EMPTY_ALBUM_STATE : undefined);
+}
+
+export default function LibraryScreen({ navigation }) {
+    const store = useStore();
+    const showNotice = useNotice();
+    const isFocused = useIsFocused();
+    const today = useToday();
+    const view = useLibraryView();
+    const list = usePhotoList(view.query);
+    const selection = useSelection(list);
     const lastImportIds = useSelector(selectLastImportIds);
-    const sections = useMemo(() => groupByDate(photos), [photos]);
-    const selection = useSelection(photos);
-    const { startImport, importSheets } = useImport({ onImported: () => setFilter('all') });
+    const sections = useMemo(() => groupByDate(list.dates, today), [list.dates, today]);
+    useBackButton(view.showAllPhotos, isFocused && !selection.isSelecting && Boolean(view.album || view.isSearching));
 
-    const filterOptions = Object.entries(PHOTO_FILTERS)
-        .filter(([value]) => value !== 'lastImport' || lastImportIds.size > 0)
-        .map(([value, { label }]) => ({ value, label }));
+    const [revealedIds, setRevealedIds] = useState(null);
+    const clearRevealedIds = useCallback(() => setRevealedIds(null), []);
+
+    function showImportedPhotos(photoIds) {
+        setRevealedIds(photoIds);
+        if (view.album) {
+            view.setFilter('all');
+        } else {
+            view.showAllPhotos();
+        }
+    }
+    const { startImport, importSheets } = useImport({ albumId: view.album?.id, onImported: showImportedPhotos });
+
+    async function openPhoto(photo, index) {
+        Keyboard.dismiss();
+        try {
+            await store.dispatch(openSequence({ query: list.query, photoId: photo.id, index, totalCount: list.count }));
+        } catch {
+            showNotice("Couldn't open this photo. Please try again.");
+            return;
+        }
+        // Going back shows the photo that the user has moved on to.
+        const removeListener = navigation.addListener('focus', () => {
+            removeListener();
+            setRevealedIds([selectCurrentPhotoId(store.getState())]);
+        });
+        navigation.navigate('PhotoDetail');
+    }
+
+    const emptyState = list.query && getEmptyState(list.query);
+    const isLibraryEmpty = list.count === 0 && !emptyState;
 
     return (
         <ScreenContainer>
-            <SelectionHeader
-                title="Library"
-                left={
-                    <IconAction
-                        icon="delete-outline"
-                        label="Recycle bin"
-                        onPress={() => navigation.navigate('RecycleBin')}
-                    />
-                }
+            <LibraryHeader
+                view={view}
+                isLibraryEmpty={isLibraryEmpty}
                 selection={selection}
-                canSelect={photos.length > 0}
+                canSelect={list.count > 0}
             />
-            <QuarantineBanner />
-            {hasPhotos && status !== 'failed' ? (
+            <RecoveryBanners />
+            {isLibraryEmpty ? (
+                <LibraryPlaceholder
+                    status={list}
+                    icon="image-outline"
+                    title="No photos yet"
+                    message="Your photos stay on this phone."
+                    offersCamera
+                >
+                    <ActionButton variant="text" label="Import photos" onPress={startImport} />
+                </LibraryPlaceholder>
+            ) : (
                 <View style={sharedStyles.fill}>
-                    <ChipGroup
-                        label="Filter"
-                        options={filterOptions}
-                        value={filter}
-                        onChange={setFilter}
-                        style={styles.filters}
+                    <FilterBar
+                        filter={view.filter}
+                        hasLastImport={lastImportIds.length > 0 && !view.album}
+                        dates={list.dates}
+                        selection={selection}
+                        onFilterChange={view.setFilter}
                     />
-                    {photos.length > 0 ? (
+                    {list.count > 0 ? (
                         <PhotoGrid
+                            list={list}
                             sections={sections}
                             selection={selection}
                             newIds={lastImportIds}
-                            scrollKey={filter}
-                            viewedId={route.params?.viewedPhotoId}
-                            onOpenPhoto={(photo) => navigation.navigate('PhotoDetail', { photoId: photo.id, filter })}
+                            revealedIds={list.query === view.query && revealedIds}
+                            onRevealed={clearRevealedIds}
+                            onOpenPhoto={openPhoto}
                         />
                     ) : (
-                        <LibraryPlaceholder {...EMPTY_FILTER_STATES[filter]} />
+                        <LibraryPlaceholder status={list} {...emptyState} />
                     )}
-                    {!selection.isSelecting && (
+                    {!selection.isSelecting && !view.isSearching && (
                         <FAB
                             icon="plus"
                             accessibilityLabel="Import photos"
@@ -91,18 +143,9 @@ export default function LibraryScreen({ navigation, route }) {
                         />
                     )}
                 </View>
-            ) : (
-                <LibraryPlaceholder
-                    icon="image-outline"
-                    title="No photos yet"
-                    message="Your photos stay on this phone."
-                    offersCamera
-                >
-                    <ActionButton variant="text" label="Import photos" onPress={startImport} />
-                </LibraryPlaceholder>
             )}
             {selection.isSelecting ? (
-                <SelectionActions photos={selection.selectedPhotos} onEndSelection={selection.endSelection} />
+                <SelectionActions photoIds={selection.photoIds} onEndSelection={selection.endSelection} />
             ) : (
                 <BottomBar />
             )}
@@ -112,6 +155,5 @@ export default function LibraryScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-    filters: { marginTop: 6 },
     importButton: { position: 'absolute', right: 20, bottom: 18, borderRadius: 28, backgroundColor: palette.berry },
 });

@@ -4,29 +4,34 @@ import ChipGroup from '../components/ChipGroup';
 import { useExport } from '../components/export/useExport';
 import ActionBar from '../components/library/ActionBar';
 import DetailHeader from '../components/library/detail/DetailHeader';
+import DetailNotes from '../components/library/detail/DetailNotes';
 import ExifSheet from '../components/library/detail/ExifSheet';
 import PhotoPager from '../components/library/detail/PhotoPager';
-import { usePhotoSequence, useViewedPhotoParam } from '../components/library/detail/usePhotoSequence';
 import { useLibraryActions } from '../components/library/useLibraryActions';
-import MutedText from '../components/MutedText';
 import ScreenContainer from '../components/ScreenContainer';
 import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
+import { usePhotoSequence } from '../hooks/usePhotoSequence';
 
 const VERSION_OPTIONS = [
     { value: 'original', label: 'Original' },
     { value: 'edited', label: 'Edited' },
 ];
 
-export default function PhotoDetailScreen({ navigation, route }) {
-    const { photoIds, photo, showPhoto } = usePhotoSequence(route.params.photoId, route.params.filter ?? 'all');
+export default function PhotoDetailScreen({ navigation }) {
+    const { photoIds, photo, number, count, showPhoto } = usePhotoSequence();
     const { setFavorite, trashPhotos } = useLibraryActions();
     const [version, setVersion] = useState('edited');
+    // Each photo opens as Edited, whether a swipe or a deletion leads to it.
+    const [shownPhotoId, setShownPhotoId] = useState(photo?.id);
+    if (photo?.id !== shownPhotoId) {
+        setShownPhotoId(photo?.id);
+        setVersion('edited');
+    }
     const isUnedited = version === 'original';
     const { sharePhotos, savePhotos, openExportOptions, exportSheets } = useExport({ isUnedited });
     const [isExifOpen, setIsExifOpen] = useState(false);
-    useViewedPhotoParam(photo?.id);
     // After a deletion, the same button deletes the next photo.
-    useDoubleTapGuard(photoIds.length);
+    useDoubleTapGuard(count);
 
     useEffect(() => {
         if (!photo) {
@@ -36,11 +41,6 @@ export default function PhotoDetailScreen({ navigation, route }) {
 
     if (!photo) {
         return <ScreenContainer dark />;
-    }
-
-    function changePhoto(photoId) {
-        setVersion('edited');
-        showPhoto(photoId);
     }
 
     function openEditor() {
@@ -69,20 +69,17 @@ export default function PhotoDetailScreen({ navigation, route }) {
                 onToggleFavorite={() => setFavorite([photo.id], !photo.favorite)}
                 onOpenExportOptions={() => openExportOptions([photo.id])}
             />
-            {/* The pager tracks an index, so it restarts when a deletion shifts the photos. */}
+            {/* The pager tracks an index, so it restarts when the photos shift, as after a deletion. */}
             <PhotoPager
-                key={photoIds.length}
+                key={`${photoIds[0]} ${photoIds.length}`}
                 photoIds={photoIds}
                 photo={photo}
+                label={`Photo ${number} of ${count}`}
                 showsOriginal={isUnedited}
-                onPhotoChange={changePhoto}
+                onPhotoChange={showPhoto}
             />
             <View style={styles.footer}>
-                {photo.isRawPreview && (
-                    <MutedText variant="bodySmall" style={styles.note}>
-                        This phone can only open the preview inside this RAW file.
-                    </MutedText>
-                )}
+                <DetailNotes photo={photo} />
                 {photo.isEdited && (
                     <ChipGroup label="Version" options={VERSION_OPTIONS} value={version} onChange={setVersion} />
                 )}
@@ -96,5 +93,4 @@ export default function PhotoDetailScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
     footer: { minHeight: 56, alignItems: 'center', justifyContent: 'center' },
-    note: { paddingHorizontal: 20, textAlign: 'center' },
 });

@@ -1,4 +1,3 @@
-import orderBy from 'lodash/orderBy';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -6,6 +5,7 @@ import ActionButton from '../components/ActionButton';
 import IconAction from '../components/IconAction';
 import ActionBar from '../components/library/ActionBar';
 import PhotoGrid from '../components/library/grid/PhotoGrid';
+import { usePhotoList } from '../components/library/grid/usePhotoList';
 import LibraryPlaceholder from '../components/library/LibraryPlaceholder';
 import PurgeSheet from '../components/library/PurgeSheet';
 import SelectionHeader from '../components/library/SelectionHeader';
@@ -14,24 +14,31 @@ import { useSelection } from '../components/library/useSelection';
 import MutedText from '../components/MutedText';
 import ScreenContainer from '../components/ScreenContainer';
 import { getDaysLeft } from '../photos/library/binRetention';
-import { selectTrashedPhotos } from '../store/librarySlice';
 import { selectSettings } from '../store/settingsSlice';
 import { sharedStyles } from '../styles/theme';
 import { formatCount } from '../utilities/formatCount';
 
+const BIN_QUERY = { state: 'trashed' };
+
 export default function RecycleBinScreen({ navigation }) {
-    const photos = useSelector(selectTrashedPhotos);
+    const list = usePhotoList(BIN_QUERY);
     const { binDays } = useSelector(selectSettings);
-    const sections = useMemo(() => [{ photos: orderBy(photos, 'trashedAt', 'desc') }], [photos]);
-    const selection = useSelection(photos);
+    const sections = useMemo(() => [{ offset: 0, limit: list.count }], [list.count]);
+    const selection = useSelection(list);
     const { restorePhotos } = useLibraryActions();
     const [purgeRequest, setPurgeRequest] = useState(null);
-    const { selectedPhotos, endSelection } = selection;
+    const { photoIds, endSelection } = selection;
     const retentionMessage = `Deleted photos stay here for ${formatCount(binDays, 'day')}.`;
 
     function restoreSelection() {
         endSelection();
-        restorePhotos(selectedPhotos.map((photo) => photo.id));
+        restorePhotos(photoIds);
+    }
+
+    function requestEmptyBin() {
+        selection
+            .listIds()
+            .then((allIds) => setPurgeRequest({ title: 'Empty the bin?', photoIds: allIds }), list.retry);
     }
 
     function closePurgeSheet(wasConfirmed) {
@@ -46,7 +53,7 @@ export default function RecycleBinScreen({ navigation }) {
         {
             icon: 'delete-forever-outline',
             label: 'Delete permanently',
-            onPress: () => setPurgeRequest({ photos: selectedPhotos }),
+            onPress: () => setPurgeRequest({ photoIds }),
         },
     ];
 
@@ -56,27 +63,29 @@ export default function RecycleBinScreen({ navigation }) {
                 title="Recycle bin"
                 left={<IconAction icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />}
                 selection={selection}
-                canSelect={photos.length > 0}
+                canSelect={list.count > 0}
             />
-            {photos.length > 0 ? (
+            {list.count > 0 ? (
                 <>
                     <View style={[sharedStyles.row, styles.summary]}>
                         <MutedText style={sharedStyles.fill}>{retentionMessage}</MutedText>
-                        <ActionButton
-                            variant="text"
-                            label="Empty bin"
-                            onPress={() => setPurgeRequest({ title: 'Empty the bin?', photos })}
-                        />
+                        <ActionButton variant="text" label="Empty bin" onPress={requestEmptyBin} />
                     </View>
                     <PhotoGrid
+                        list={list}
                         sections={sections}
                         selection={selection}
                         getCaption={(photo) => `${formatCount(getDaysLeft(photo, binDays), 'day')} left`}
                     />
-                    <ActionBar actions={actions} disabled={selectedPhotos.length === 0} />
+                    <ActionBar actions={actions} disabled={photoIds.length === 0} />
                 </>
             ) : (
-                <LibraryPlaceholder icon="delete-empty-outline" title="The bin is empty" message={retentionMessage} />
+                <LibraryPlaceholder
+                    status={list}
+                    icon="delete-empty-outline"
+                    title="The bin is empty"
+                    message={retentionMessage}
+                />
             )}
             {purgeRequest && <PurgeSheet {...purgeRequest} onClose={closePurgeSheet} />}
         </ScreenContainer>

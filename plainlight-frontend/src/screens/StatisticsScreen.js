@@ -1,7 +1,7 @@
+import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useSelector } from 'react-redux';
 import BottomBar from '../components/BottomBar';
 import HeaderBand from '../components/HeaderBand';
 import LibraryPlaceholder from '../components/library/LibraryPlaceholder';
@@ -10,15 +10,19 @@ import ScreenContainer from '../components/ScreenContainer';
 import SectionCard from '../components/SectionCard';
 import MonthChart from '../components/statistics/MonthChart';
 import RankingChart from '../components/statistics/RankingChart';
+import { useLibraryValue } from '../hooks/useLibraryValue';
+import { useToday } from '../hooks/useToday';
 import { computeStatistics } from '../photos/library/computeStatistics';
-import { selectAllPhotos } from '../store/librarySlice';
 import { sharedStyles } from '../styles/theme';
 
+const countShots = (library) => library.countShots();
+
 export default function StatisticsScreen() {
-    const photos = useSelector(selectAllPhotos);
+    const today = useToday();
+    const { value: shotGroups, error, retry } = useLibraryValue(countShots);
     const { shotCount, months, focalLengths, hasEquivalentFocalLengths, aspects, formats } = useMemo(
-        () => computeStatistics(photos),
-        [photos],
+        () => computeStatistics(shotGroups ?? [], parseISO(today)),
+        [shotGroups, today],
     );
     return (
         <ScreenContainer>
@@ -50,6 +54,7 @@ export default function StatisticsScreen() {
                 </ScrollView>
             ) : (
                 <LibraryPlaceholder
+                    status={{ isLoading: !shotGroups, error, retry }}
                     icon="chart-box-outline"
                     title="Take your first photo"
                     message="See when you shoot, and which focal lengths and ratios you use most."

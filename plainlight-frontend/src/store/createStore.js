@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import albumsReducer from './albumsSlice';
 import clipboardReducer from './clipboardSlice';
 import editorReducer from './editorSlice';
 import libraryReducer from './librarySlice';
@@ -10,6 +11,7 @@ import settingsReducer from './settingsSlice';
 export function createStore(runtime) {
     return configureStore({
         reducer: {
+            albums: albumsReducer,
             clipboard: clipboardReducer,
             editor: editorReducer,
             library: libraryReducer,
@@ -17,7 +19,7 @@ export function createStore(runtime) {
             session: sessionReducer,
             settings: settingsReducer,
         },
-        // Both checks traverse the whole state on every action, which is too slow with 10,000 photos.
+        // Both checks traverse the whole state on every action, which is too slow for an edit stack with masks.
         middleware: (getDefaultMiddleware) =>
             getDefaultMiddleware({
                 thunk: { extraArgument: runtime },

@@ -1,88 +1,122 @@
-import { createSelector, createSlice, original } from '@reduxjs/toolkit';
-import sortedIndexBy from 'lodash/sortedIndexBy';
-import { PHOTO_FILTERS } from '../photos/library/photoFilters';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { selectSettings } from './settingsSlice';
 
-const getSortKey = (photo) => photo.capturedAt + photo.id;
-const getId = (photo) => photo.id;
+// A sequence holds the ids of this many photos on each side of the one that was opened.
+const SEQUENCE_RADIUS = 2000;
+// It is loaded again around a photo that is this close to an end at which it was cut.
+const SEQUENCE_MARGIN = 20;
 
-function copyPhotosExcept(state, photoIds) {
-    const excludedIds = new Set(photoIds);
-    return original(state).photos.filter((photo) => !excludedIds.has(photo.id));
-}
-
-// `photos` is sorted oldest first. Reducers build it outside Immer, whose drafts are too slow for 10,000 entries.
+/**
+ * The records stay in the database. `photosById` holds only those that a screen has asked for by id.
+ * `sequence` is the list that Photo detail and the Editor move through: `photoIds`, which start at `startIndex` of the
+ * `totalCount` photos of `query`. `requestedId` is the photo that the user last went to.
+ */
 const librarySlice = createSlice({
     name: 'library',
-    initialState: { status: 'loading', photos: [], lastImportIds: [] },
+    initialState: {
+        isStarted: false,
+        rebuildProgress: null,
+        photosById: {},
+        sequence: { query: {}, photoIds: [], startIndex: 0, totalCount: 0 },
+        requestedId: null,
+        lastImportIds: [],
+        importSummary: null,
+    },
     reducers: {
-        setStatus(state, { payload: status }) {
-            state.status = status;
-        },
-        addPage(state, { payload: page }) {
-            if (page.length > 0) {
-                const photos = copyPhotosExcept(state, page.map(getId));
-                photos.splice(sortedIndexBy(photos, page[0], getSortKey), 0, ...page);
-                state.photos = Object.freeze(photos);
+        mergeState: (state, { payload }) => ({ ...state, ...payload }),
+        cachePhotos(state, { payload: photos }) {
+            for (const photo of photos) {
+                state.photosById[photo.id] = photo;
             }
-        },
-        setLastImportIds(state, { payload: photoIds }) {
-            state.lastImportIds = photoIds;
-        },
-        applyChange(state, { payload: { savedPhotos, removedIds } }) {
-            const photos = copyPhotosExcept(state, [...removedIds, ...savedPhotos.map(getId)]);
-            for (const photo of savedPhotos) {
-                photos.splice(sortedIndexBy(photos, photo, getSortKey), 0, photo);
-            }
-            state.photos = Object.freeze(photos);
         },
     },
 });
 
-const { setStatus, addPage, applyChange } = librarySlice.actions;
-export const { setLastImportIds } = librarySlice.actions;
+const { mergeState, cachePhotos } = librarySlice.actions;
 
-/** Loads the records and keeps the store in step with them, then repairs whatever the last run left unfinished. */
-export function loadLibrary() {
+export const setLastImportIds = (lastImportIds) => mergeState({ lastImportIds });
+export const setImportSummary = (importSummary) => mergeState({ importSummary });
+export const dismissRebuildNotice = () => mergeState({ rebuildProgress: null });
+
+export const selectPhotoById = (state, photoId) => state.library.photosById[photoId];
+export const selectLastImportIds = (state) => state.library.lastImportIds;
+export const selectImportSummary = (state) => state.library.importSummary;
+/** Returns 0..1 from the start of a rebuild until the user dismisses its notice, and null otherwise. */
+export const selectRebuildProgress = (state) => state.library.rebuildProgress;
+export const selectSequence = (state) => state.library.sequence;
+
+/** The sequence without the photos that were deleted since it was opened. */
+export const selectSequenceIds = createSelector(
+    [selectSequence, (state) => state.library.photosById],
+    ({ photoIds }, photosById) => photoIds.filter((id) => !photosById[id] || photosById[id].state === 'active'),
+    { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+/** A deleted photo gives way to its neighbor, and comes back if the deletion is undone. */
+export const selectCurrentPhotoId = createSelector(
+    [selectSequence, selectSequenceIds, (state) => state.library.requestedId],
+    ({ photoIds }, activeIds, requestedId) =>
+        photoIds.slice(photoIds.indexOf(requestedId)).find((id) => activeIds.includes(id)) ?? activeIds.at(-1),
+);
+
+/** Keeps the cached records in step with the library, and starts its launch tasks. */
+export function startLibrary() {
+    return (dispatch, getState, { library }) => {
+        if (getState().library.isStarted) {
+            return;
+        }
+        dispatch(mergeState({ isStarted: true }));
+        library.setRebuildListener((rebuildProgress) => dispatch(mergeState({ rebuildProgress })));
+        library.subscribe(({ savedPhotos }) => {
+            const cachedPhotos = savedPhotos.filter((photo) => selectPhotoById(getState(), photo.id));
+            if (cachedPhotos.length > 0) {
+                dispatch(cachePhotos(cachedPhotos));
+            }
+        });
+        library.runLaunchTasks(() => selectSettings(getState()));
+    };
+}
+
+export function loadPhoto(photoId) {
     return async (dispatch, getState, { library }) => {
-        dispatch(setStatus('loading'));
-        try {
-            library.setChangeListener((change) => dispatch(applyChange(change)));
-            await library.listPhotos((page) => dispatch(addPage(page)));
-            dispatch(setStatus('ready'));
-            library.runLaunchTasks(selectAllPhotos(getState()), selectSettings(getState()));
-        } catch (error) {
-            console.warn('Loading the library failed', error);
-            dispatch(setStatus('failed'));
+        const photo = !selectPhotoById(getState(), photoId) && (await library.getPhoto(photoId));
+        if (photo) {
+            dispatch(cachePhotos([photo]));
         }
     };
 }
 
-export const selectAllPhotos = (state) => state.library.photos;
-export const selectPhotosById = createSelector(
-    [selectAllPhotos],
-    (photos) => new Map(photos.map((photo) => [photo.id, photo])),
-);
-
-function createStateSelector(photoState) {
-    return createSelector([selectAllPhotos], (photos) => photos.filter(({ state }) => state === photoState).reverse());
+/** The sequence is fixed from here on, so a photo stays in it even if it stops matching `query`. */
+async function loadSequence(library, { query, photoId, index, totalCount }) {
+    const startIndex = Math.max(0, index - SEQUENCE_RADIUS);
+    const photoIds = await library.listPhotoIds(query, { offset: startIndex, limit: 2 * SEQUENCE_RADIUS + 1 });
+    return photoIds.includes(photoId)
+        ? { query, photoIds, startIndex, totalCount: Math.max(totalCount, startIndex + photoIds.length) }
+        : { query, photoIds: [photoId], startIndex: 0, totalCount: 1 };
 }
 
-// Every list is newest first.
-export const selectActivePhotos = createStateSelector('active');
-export const selectTrashedPhotos = createStateSelector('trashed');
-export const selectQuarantinedPhotos = createStateSelector('quarantined');
+/** Takes `{query, photoId, index, totalCount}`, where `index` is the photo's position among those of `query`. */
+export function openSequence(position) {
+    return async (dispatch, getState, { library }) => {
+        const [sequence] = await Promise.all([loadSequence(library, position), dispatch(loadPhoto(position.photoId))]);
+        dispatch(mergeState({ sequence, requestedId: position.photoId }));
+    };
+}
 
-export const selectLastImportIds = createSelector([(state) => state.library.lastImportIds], (ids) => new Set(ids));
-
-/** Takes `(state, filter)`, where `filter` is a key of PHOTO_FILTERS. */
-export const selectFilteredPhotos = createSelector(
-    [selectActivePhotos, selectLastImportIds, (state, filter) => filter],
-    (photos, lastImportIds, filter) =>
-        photos.filter((photo) => PHOTO_FILTERS[filter].matchesPhoto(photo, lastImportIds)),
-);
-
-export const selectLibraryStatus = (state) => state.library.status;
-export const selectPhotoById = (state, photoId) => selectPhotosById(state).get(photoId);
+export function showPhoto(photoId) {
+    return async (dispatch, getState, { library }) => {
+        dispatch(mergeState({ requestedId: photoId }));
+        const { query, photoIds, startIndex, totalCount } = selectSequence(getState());
+        const index = startIndex + photoIds.indexOf(photoId);
+        const endIndex = startIndex + photoIds.length;
+        const isNearCut =
+            (startIndex > 0 && index < startIndex + SEQUENCE_MARGIN) ||
+            (endIndex < totalCount && index > endIndex - SEQUENCE_MARGIN);
+        if (isNearCut) {
+            dispatch(mergeState({ sequence: await loadSequence(library, { query, photoId, index, totalCount }) }));
+        }
+    };
+}
 
 export default librarySlice.reducer;

@@ -1,7 +1,8 @@
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
-import { deletePresetRecord, listPresetRecords, writePresetRecord } from '../database/presetRecords';
+import reject from 'lodash/reject';
+import { sanitizeParams } from 'plainlight-params';
 import { createUniquePresetName, normalizePresetName } from '../edits/presets/presetName';
 import { readPresetFile } from '../photos/presets/readPresetFile';
 import { createId } from '../utilities/createId';
@@ -20,27 +21,28 @@ const { setPresets, setPreset, removePreset } = presetsSlice.actions;
 export const selectUserPresets = adapter.getSelectors((state) => state.presets).selectAll;
 
 export function loadPresets() {
-    return async (dispatch, getState, { database }) => {
-        dispatch(setPresets(await listPresetRecords(database)));
+    return async (dispatch, getState, { userFiles }) => {
+        const presets = await userFiles.presets.readValue();
+        dispatch(setPresets(presets.map((preset) => ({ ...preset, params: sanitizeParams(preset.params) }))));
     };
 }
 
 /** Adds a preset, or renames the one with this `id`. Resolves to the stored preset. */
 export function savePreset({ id = createId(), name, params }) {
-    return async (dispatch, getState, { database }) => {
+    return async (dispatch, getState, { userFiles }) => {
         const takenNames = selectUserPresets(getState())
             .filter((other) => other.id !== id)
             .map((other) => other.name);
         const preset = { id, name: createUniquePresetName(name, takenNames), params };
-        await writePresetRecord(database, preset);
+        await userFiles.presets.updateValue((presets) => [...reject(presets, { id }), preset]);
         dispatch(setPreset(preset));
         return preset;
     };
 }
 
 export function deletePreset(id) {
-    return async (dispatch, getState, { database }) => {
-        await deletePresetRecord(database, id);
+    return async (dispatch, getState, { userFiles }) => {
+        await userFiles.presets.updateValue((presets) => reject(presets, { id }));
         dispatch(removePreset(id));
     };
 }

@@ -2,6 +2,7 @@ import { createMemoryDatabase } from '../../test/storage/createMemoryDatabase';
 import { createMemoryFiles } from '../../test/storage/createMemoryFiles';
 import { createDatabase } from '../database/createDatabase';
 import { formatXmpPreset } from '../edits/xmp/formatXmpPreset';
+import { createUserFiles } from '../photos/storage/createUserFiles';
 import { createStore } from './createStore';
 import { importPreset, selectUserPresets } from './presetsSlice';
 
@@ -12,7 +13,8 @@ let store;
 
 beforeEach(async () => {
     storage = createMemoryFiles();
-    store = createStore({ database: createDatabase(await createMemoryDatabase()), ...storage });
+    const database = createDatabase(await createMemoryDatabase());
+    store = createStore({ ...storage, userFiles: createUserFiles({ ...storage, database }) });
 });
 
 function formatPreset(overrides) {

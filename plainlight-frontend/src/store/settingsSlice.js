@@ -1,6 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
 import pick from 'lodash/pick';
-import { readSettings, writeSettings } from '../database/settingRecords';
 import { DEFAULT_EXPORT_OPTIONS } from '../photos/export/exportOptions';
 
 const DEFAULT_SETTINGS = {
@@ -30,18 +29,18 @@ const { mergeSettings } = settingsSlice.actions;
 export const selectSettings = (state) => state.settings;
 
 export function loadSettings() {
-    return async (dispatch, getState, { database, settingsDefaults }) => {
-        dispatch(mergeSettings({ ...settingsDefaults, ...(await readSettings(database)) }));
+    return async (dispatch, getState, { settingsDefaults, userFiles }) => {
+        dispatch(mergeSettings({ ...settingsDefaults, ...(await userFiles.settings.readValue()) }));
     };
 }
 
 /** Applies `changes` at once, replacing each top-level key. If they cannot be stored, it reverts them and rejects. */
 export function updateSettings(changes) {
-    return async (dispatch, getState, { database }) => {
+    return async (dispatch, getState, { userFiles }) => {
         const previousValues = pick(selectSettings(getState()), Object.keys(changes));
         dispatch(mergeSettings(changes));
         try {
-            await writeSettings(database, changes);
+            await userFiles.settings.updateValue((settings) => ({ ...settings, ...changes }));
         } catch (error) {
             dispatch(mergeSettings(previousValues));
             throw error;

@@ -1,6 +1,16 @@
 import { v7 as createUuidV7 } from 'uuid';
 
-/** Returns a time-ordered UUID. Ids are not secrets, so Math.random replaces the `crypto` global that Hermes lacks. */
+// Ids are not secrets, so Math.random replaces the `crypto` global that Hermes lacks.
+const createRandomBytes = () => Uint8Array.from({ length: 16 }, () => Math.random() * 256);
+
+/** Returns a time-ordered UUID. */
 export function createId() {
-    return createUuidV7({ random: Uint8Array.from({ length: 16 }, () => Math.random() * 256) });
+    return createUuidV7({ random: createRandomBytes() });
+}
+
+/** Returns an id that sorts after `previousId`, if given, whatever the clock shows. */
+export function createIdAfter(previousId = '0') {
+    // The first 12 hexadecimal digits are the time in milliseconds.
+    const previousTime = Number.parseInt(previousId.replace('-', '').slice(0, 12), 16);
+    return createUuidV7({ random: createRandomBytes(), msecs: Math.max(Date.now(), previousTime + 1) });
 }

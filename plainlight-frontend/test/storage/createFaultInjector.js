@@ -20,7 +20,7 @@ export function createFaultInjector({ mode, faultIndex } = {}) {
                 interruptedOperations[name]?.(...parameters);
             }
             if (mode === 'fail' && index === faultIndex) {
-                throw new Error(`Injected failure of ${name}`);
+                throw new Error(`Injected failure of ${name}: disk I/O error`);
             }
             if (mode === 'stop' && index >= faultIndex) {
                 reportStop();

@@ -1,9 +1,11 @@
+import attempt from 'lodash/attempt';
+import isError from 'lodash/isError';
 import initializeSqlJs from 'sql.js';
 
 /** In-memory SQLite. Each call of the returned `openDatabase` adapter reopens the same data, as a new launch does. */
 export async function createMemoryDatabase(initialBytes) {
     const { Database } = await initializeSqlJs();
-    let database = new Database(initialBytes);
+    let database = new Database(initialBytes?.slice());
 
     async function getAllAsync(sql, parameters) {
         const [{ columns, values } = { values: [] }] = database.exec(sql, parameters);
@@ -22,15 +24,26 @@ export async function createMemoryDatabase(initialBytes) {
     }
 
     async function openDatabase() {
-        database = new Database(database.export());
+        // sql.js cannot export a database whose schema is damaged, and nothing can have changed such a one.
+        const bytes = attempt(() => database.export());
+        if (!isError(bytes)) {
+            database.close();
+        }
+        database = new Database(isError(bytes) ? initialBytes.slice() : bytes);
         return {
             execAsync: getAllAsync,
             runAsync: getAllAsync,
             getAllAsync,
             getFirstAsync: async (sql, parameters) => (await getAllAsync(sql, parameters))[0] ?? null,
             withTransactionAsync,
+            closeAsync: async () => {},
         };
     }
 
-    return { openDatabase, exportBytes: () => database.export() };
+    async function setDatabaseAside() {
+        database.close();
+        database = new Database();
+    }
+
+    return { openDatabase, setDatabaseAside, exportBytes: () => database.export() };
 }

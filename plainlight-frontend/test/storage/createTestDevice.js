@@ -2,10 +2,12 @@ import once from 'lodash/once';
 import { EventEmitter } from 'node:events';
 import sharp from 'sharp';
 import { createDatabase } from '../../src/database/createDatabase';
+import { selectPhotos } from '../../src/database/photoRows';
 import { pushStep } from '../../src/edits/editStack';
 import { createJobQueue } from '../../src/engine/createJobQueue';
 import { createDecoder } from '../../src/photos/decoding/createDecoder';
 import { createLibrary } from '../../src/photos/library/createLibrary';
+import { createUserFiles } from '../../src/photos/storage/createUserFiles';
 import { createTestEngine } from '../createTestEngine';
 import { createFaultInjector } from './createFaultInjector';
 import { createMemoryDatabase } from './createMemoryDatabase';
@@ -37,12 +39,17 @@ export async function saveExposure(library, photo, exposure) {
     return library.getPhoto(photo.id);
 }
 
+/** Resolves to the records of every state, oldest first. */
+export function listStoredPhotos({ database }) {
+    return selectPhotos(database, 'ORDER BY captured_at, id');
+}
+
 /** Returns storage that outlives launches, on which the real library, decoder and engine run. */
 export async function createTestDevice({ contents, databaseBytes } = {}) {
     const { Skia, engine: sharedEngine } = await getTestEngine();
     const storage = createMemoryFiles(contents);
     const { files: cacheFiles } = createMemoryFiles();
-    const { openDatabase, exportBytes } = await createMemoryDatabase(databaseBytes);
+    const { openDatabase, setDatabaseAside, exportBytes } = await createMemoryDatabase(databaseBytes);
     const appEvents = new EventEmitter();
     const appLifecycle = {
         addLeaveListener(listener) {
@@ -60,17 +67,21 @@ export async function createTestDevice({ contents, databaseBytes } = {}) {
     function createTestRuntime({ faultInjector = createFaultInjector(), decoderOverrides } = {}) {
         const { externalFiles } = storage;
         const files = faultInjector.wrapAdapter(storage.files, storage.interruptedFiles);
-        const database = createDatabase({ openDatabase: async () => faultInjector.wrapAdapter(await openDatabase()) });
+        const database = createDatabase({
+            ...faultInjector.wrapAdapter({ setDatabaseAside }),
+            files,
+            openDatabase: async () => faultInjector.wrapAdapter(await openDatabase()),
+        });
         const engine = { ...sharedEngine, enqueue: createJobQueue() };
         const decoder = { ...createDecoder({ Skia, engine, imageCodec, files }), ...decoderOverrides };
         const library = createLibrary({ appLifecycle, cacheFiles, database, decoder, engine, externalFiles, files });
-        return { database, externalFiles, library };
+        return { database, externalFiles, files, library, userFiles: createUserFiles({ database, files }) };
     }
 
     /** Starts a new process and resolves to its runtime once the launch tasks are done. */
     async function launchApp(options) {
         const runtime = createTestRuntime(options);
-        runtime.library.runLaunchTasks(await runtime.library.listPhotos(), { binDays: 30 });
+        runtime.library.runLaunchTasks(() => ({ binDays: 30 }));
         await runtime.library.waitUntilIdle();
         return runtime;
     }
@@ -84,5 +95,14 @@ export async function createTestDevice({ contents, databaseBytes } = {}) {
 
     const copyDevice = () => createTestDevice({ contents: storage.contents, databaseBytes: exportBytes() });
 
-    return { ...storage, cacheFiles, copyDevice, createTestRuntime, launchApp, leaveForeground, importImage };
+    return {
+        ...storage,
+        cacheFiles,
+        copyDevice,
+        createTestRuntime,
+        exportDatabase: exportBytes,
+        launchApp,
+        leaveForeground,
+        importImage,
+    };
 }

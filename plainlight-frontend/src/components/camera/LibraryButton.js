@@ -1,20 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
+import stubTrue from 'lodash/stubTrue';
 import { Pressable, StyleSheet } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { useSelector } from 'react-redux';
-import { useServices } from '../../hooks/useServices';
-import { selectActivePhotos } from '../../store/librarySlice';
+import { useLibraryValue } from '../../hooks/useLibraryValue';
 import { palette, sharedStyles } from '../../styles/theme';
+import PhotoThumbnail from '../library/PhotoThumbnail';
 
-// A new photo has no thumbnail at first, and the previous one stays until it does.
-const selectNewestThumbnailPath = (state) =>
-    selectActivePhotos(state).find((photo) => photo.thumbnailPath)?.thumbnailPath;
+const findNewestPhoto = (library) => library.findNewestPhotoWithThumbnail();
 
 export default function LibraryButton() {
     const navigation = useNavigation();
-    const { files } = useServices();
-    const thumbnailPath = useSelector(selectNewestThumbnailPath);
+    const { value: photo } = useLibraryValue(findNewestPhoto, stubTrue);
     return (
         <Pressable
             role="button"
@@ -23,14 +19,13 @@ export default function LibraryButton() {
             style={({ pressed }) => [sharedStyles.centered, styles.button, pressed && sharedStyles.pressed]}
         >
             <Icon source="image-multiple" size={24} color={palette.white} />
-            {thumbnailPath ? (
-                <Image
-                    accessibilityLabel="Latest photo"
-                    source={{ uri: files.getUri(thumbnailPath) }}
-                    cachePolicy="memory"
-                    style={StyleSheet.absoluteFill}
-                />
-            ) : null}
+            {/* Without a recycling key, the previous thumbnail stays until the next has loaded. */}
+            <PhotoThumbnail
+                photo={photo}
+                accessibilityLabel="Latest photo"
+                recyclingKey={null}
+                style={StyleSheet.absoluteFill}
+            />
         </Pressable>
     );
 }

@@ -1,17 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useSelector, useStore } from 'react-redux';
 import { useNotice } from '../../hooks/useNotice';
 import { useServices } from '../../hooks/useServices';
-import { selectAllPhotos, selectLibraryStatus } from '../../store/librarySlice';
 import { useSettings } from '../settings/useSettings';
 
-/** Returns `saveToSystemLibrary(photo)`. Once the library has loaded, it resumes the saves that a closed app left. */
+/** Returns `saveToSystemLibrary(photo)`. On mount, it resumes the saves that a closed app left. */
 export function useSystemLibrarySave() {
-    const store = useStore();
     const showNotice = useNotice();
     const { captureService } = useServices();
     const { changeSettings } = useSettings();
-    const isLibraryReady = useSelector(selectLibraryStatus) === 'ready';
 
     function reportSaveError(error) {
         if (error.code === 'permission-denied') {
@@ -22,14 +18,10 @@ export function useSystemLibrarySave() {
         }
     }
 
-    const resumeSaves = useEffectEvent(() =>
-        captureService.resumeSystemLibrarySaves(selectAllPhotos(store.getState())).catch(reportSaveError),
-    );
+    const resumeSaves = useEffectEvent(() => captureService.resumeSystemLibrarySaves().catch(reportSaveError));
     useEffect(() => {
-        if (isLibraryReady) {
-            resumeSaves();
-        }
-    }, [isLibraryReady]);
+        resumeSaves();
+    }, []);
 
     return (photo) => captureService.saveToSystemLibrary(photo).catch(reportSaveError);
 }

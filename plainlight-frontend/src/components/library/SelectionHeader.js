@@ -1,17 +1,26 @@
 import HeaderBand from '../HeaderBand';
 import IconAction from '../IconAction';
 
-/** The header of a screen with a photo grid. `selection` comes from `useSelection`. */
-export default function SelectionHeader({ title, left, selection, canSelect }) {
+/** The HeaderBand of a screen with a photo grid. `selection` comes from `useSelection`. */
+export default function SelectionHeader({ selection, canSelect, right, ...headerProps }) {
     if (!selection.isSelecting) {
-        const selectButton = (
-            <IconAction icon="checkbox-multiple-outline" label="Select photos" onPress={selection.startSelection} />
+        const buttons = (
+            <>
+                {right}
+                {canSelect && (
+                    <IconAction
+                        icon="checkbox-multiple-outline"
+                        label="Select photos"
+                        onPress={selection.startSelection}
+                    />
+                )}
+            </>
         );
-        return <HeaderBand title={title} left={left} right={canSelect && selectButton} />;
+        return <HeaderBand {...headerProps} right={buttons} />;
     }
     return (
         <HeaderBand
-            title={`${selection.selectedPhotos.length} selected`}
+            title={`${selection.photoIds.length.toLocaleString('en-US')} selected`}
             left={<IconAction icon="close" label="Cancel selection" onPress={selection.endSelection} />}
             right={
                 <IconAction

@@ -36,5 +36,32 @@ export function useLibraryActions() {
         return library.setFavorite(photoIds, isFavorite).catch(createFailureHandler("Couldn't update your favorites."));
     }
 
-    return { trashPhotos, restorePhotos, purgePhotos, setFavorite };
+    function addToAlbum(photoIds, album) {
+        return library
+            .addToAlbum(photoIds, album.id)
+            .then(() => showNotice(`Added ${formatCount(photoIds.length, 'photo')} to ${album.name}`))
+            .catch(createFailureHandler("Couldn't add to the album. Please try again."));
+    }
+
+    function removeFromAlbum(photoIds, album) {
+        const undoAction = { label: 'Undo', onPress: () => addToAlbum(photoIds, album) };
+        return library
+            .removeFromAlbum(photoIds, album.id)
+            .then(() => showNotice(`Removed ${formatCount(photoIds.length, 'photo')} from ${album.name}`, undoAction))
+            .catch(createFailureHandler("Couldn't remove from the album. Please try again."));
+    }
+
+    function acknowledgeDamagedEdits(photoIds) {
+        return library.acknowledgeDamagedEdits(photoIds).catch(createFailureHandler());
+    }
+
+    return {
+        trashPhotos,
+        restorePhotos,
+        purgePhotos,
+        setFavorite,
+        addToAlbum,
+        removeFromAlbum,
+        acknowledgeDamagedEdits,
+    };
 }

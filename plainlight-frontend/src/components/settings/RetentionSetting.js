@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
-import { listExpiredPhotos } from '../../photos/library/binRetention';
-import { selectTrashedPhotos } from '../../store/librarySlice';
+import { useNotice } from '../../hooks/useNotice';
+import { useServices } from '../../hooks/useServices';
 import { formatCount } from '../../utilities/formatCount';
 import ConfirmSheet from '../ConfirmSheet';
 import { useLibraryActions } from '../library/useLibraryActions';
@@ -12,14 +11,17 @@ const RETENTION_OPTIONS = [7, 14, 30, 60, 90].map((value) => ({ value, label: fo
 
 /** The days that a photo stays in the bin. It asks before a shorter time removes any. */
 export default function RetentionSetting() {
-    const trashedPhotos = useSelector(selectTrashedPhotos);
+    const { library } = useServices();
+    const showNotice = useNotice();
     const { settings, changeSettings } = useSettings();
     const { purgePhotos } = useLibraryActions();
     const [request, setRequest] = useState(null);
 
-    function requestRetention(binDays) {
-        const expiredIds = listExpiredPhotos(trashedPhotos, binDays).map((photo) => photo.id);
-        if (expiredIds.length > 0) {
+    async function requestRetention(binDays) {
+        const expiredIds = await library.listExpiredIds(binDays).catch(() => null);
+        if (!expiredIds) {
+            showNotice("Couldn't check the recycle bin. Please try again.");
+        } else if (expiredIds.length > 0) {
             setRequest({ binDays, expiredIds });
         } else {
             changeSettings({ binDays });

@@ -3,8 +3,9 @@ import { Text } from 'react-native-paper';
 import { palette, sharedStyles } from '../../styles/theme';
 import { formatCount } from '../../utilities/formatCount';
 
-/** A horizontal bar for each `{label, count}` of `bars`, which is sorted by descending count. */
+/** A horizontal bar for each `{label, count}` of `bars`. */
 export default function RankingChart({ bars }) {
+    const maxCount = Math.max(...bars.map((bar) => bar.count));
     return bars.map(({ label, count }) => (
         <View
             key={label}
@@ -17,7 +18,7 @@ export default function RankingChart({ bars }) {
                 {label}
             </Text>
             <View style={sharedStyles.fill}>
-                <View style={[styles.bar, { width: `${(100 * count) / bars[0].count}%` }]} />
+                <View style={[styles.bar, { width: `${(100 * count) / maxCount}%` }]} />
             </View>
             <Text variant="titleSmall" style={styles.count}>
                 {count.toLocaleString('en-US')}
@@ -27,7 +28,7 @@ export default function RankingChart({ bars }) {
 }
 
 const styles = StyleSheet.create({
-    label: { minWidth: 64 },
+    label: { minWidth: 80 },
     bar: { height: 14, minWidth: 6, borderRadius: 7, backgroundColor: palette.berry },
     count: { minWidth: 48, textAlign: 'right' },
 });

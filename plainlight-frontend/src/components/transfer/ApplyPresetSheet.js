@@ -1,28 +1,25 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { DEFAULT_EDIT } from '../../edits/edit';
 import { getPresetChanges } from '../../edits/presets/presetChanges';
 import { useWorkingSource } from '../../hooks/usePhotoSource';
 import { useSavedEdit } from '../../hooks/useSavedEdit';
-import { selectPhotoById } from '../../store/librarySlice';
 import { formatCount } from '../../utilities/formatCount';
 import ActionButton from '../ActionButton';
 import BottomSheet from '../BottomSheet';
 import PresetPicker from '../presets/PresetPicker';
 import { useBatchEdit } from './useBatchEdit';
 
-/** Offers the presets, each shown on the first of `photoIds`, and applies the chosen one to them all. */
-export default function ApplyPresetSheet({ photoIds, onApply, onDismiss }) {
+/** Offers the presets, each shown on `firstPhoto`, and applies the chosen one to all of `photoIds`. */
+export default function ApplyPresetSheet({ photoIds, firstPhoto, onDismiss }) {
     const editPhotos = useBatchEdit();
-    const firstPhoto = useSelector((state) => selectPhotoById(state, photoIds[0]));
     const { source } = useWorkingSource(firstPhoto);
     const { edit: savedEdit } = useSavedEdit(firstPhoto);
     const [preset, setPreset] = useState(null);
 
     function applyPreset() {
         editPhotos(photoIds, (edit) => getPresetChanges(edit, preset), { kind: 'preset', note: preset.name });
-        onApply();
+        onDismiss();
     }
 
     return (

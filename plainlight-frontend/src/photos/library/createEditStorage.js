@@ -1,40 +1,59 @@
-import keyBy from 'lodash/keyBy';
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
 import PQueue from 'p-queue';
-import { deleteDraftRecord, listDraftRecords, writeDraftRecord } from '../../database/draftRecords';
+import { getCurrentEdit } from '../../edits/editStack';
 import { parseEditStack } from '../../edits/parseEditStack';
-import { readEditStack, writeEditStack } from '../storage/editStackFiles';
+import { readNewestRevision, writeEditStack } from '../storage/editStackFiles';
+import { readJsonFile, removeJsonFile, writeJsonFile } from '../storage/jsonFiles';
+import { getDraftPath } from '../storage/photoFiles';
 import { needsRatioCrop } from './aspectRatio';
 
 /** Saved edit stacks, and drafts: the Editor's unsaved work, kept in case the app closes. */
-export function createEditStorage({ database, files, records, jobQueue }) {
+export function createEditStorage({ files, records, jobQueue }) {
     // Loads wait for a batch edit. Otherwise an export would miss it, and the Editor's next save would revert it.
     const stackQueue = new PQueue({ concurrency: 1 });
-
-    // The record is read again because the caller's copy may name a revision that was since replaced.
-    async function loadEditStack(photo) {
-        return readEditStack(files, (await records.getPhoto(photo.id)) ?? photo);
-    }
-
-    async function loadDraft(photoId) {
-        const [record] = await listDraftRecords(database, [photoId]);
-        return (record && parseEditStack(record.text)) ?? null;
-    }
-
-    // The Editor reopens on a draft, so a draft without the change would revert it at the next save.
-    async function updateDrafts(photos, transformStack) {
-        const photosById = keyBy(photos, 'id');
-        for (const { photoId, text } of await listDraftRecords(database, Object.keys(photosById))) {
-            const draft = parseEditStack(text);
-            if (draft) {
-                await writeDraftRecord(database, transformStack(draft, photosById[photoId]));
-            }
-        }
-    }
 
     async function commitChanges(photoIds, getChanges) {
         const photos = await records.updatePhotos(photoIds, getChanges);
         jobQueue.schedulePhotos(photoIds, { isUrgent: photoIds.length === 1 });
         return photos;
+    }
+
+    async function loadEditStack(photo) {
+        // The record is read again because the caller's copy may name a revision that was since replaced.
+        const { stack, repairs } = await readNewestRevision(files, (await records.getPhoto(photo.id)) ?? photo);
+        if (!isEmpty(repairs)) {
+            await commitChanges([photo.id], async (current) => (await readNewestRevision(files, current)).repairs);
+        }
+        return stack;
+    }
+
+    function saveEditStack(stack) {
+        return commitChanges([stack.photoId], async (photo) => ({
+            ...(await writeEditStack(files, photo, stack)),
+            ...(photo.isEditDamaged && { isEditDamaged: false }),
+        }));
+    }
+
+    async function loadDraft(photoId) {
+        return (await readJsonFile(files, getDraftPath(photoId), parseEditStack)) ?? null;
+    }
+
+    function saveDraft(stack) {
+        return writeJsonFile(files, getDraftPath(stack.photoId), stack);
+    }
+
+    async function hasUnsavedChanges(photo) {
+        const draft = await loadDraft(photo.id);
+        return draft !== null && !isEqual(getCurrentEdit(draft), getCurrentEdit(await loadEditStack(photo)));
+    }
+
+    // The Editor reopens on a draft, so a draft without the change would revert it at the next save.
+    async function updateDraft(photo, transformStack) {
+        const draft = await loadDraft(photo.id);
+        if (draft) {
+            await saveDraft(transformStack(draft, photo));
+        }
     }
 
     /** Saves `transformStack(stack, photo)` for every photo or for none. An unchanged stack is not written. */
@@ -43,20 +62,24 @@ export function createEditStorage({ database, files, records, jobQueue }) {
         const uncroppedPhotos = (await records.getPhotos(photoIds)).filter(needsRatioCrop);
         await Promise.all(uncroppedPhotos.map((photo) => jobQueue.waitUntilReady(photo.id)));
         const photos = await commitChanges(photoIds, async (photo) => {
-            const stack = await readEditStack(files, photo);
+            const { stack, repairs } = await readNewestRevision(files, photo);
             const nextStack = transformStack(stack, photo);
-            return nextStack === stack ? {} : writeEditStack(files, photo, nextStack);
+            return nextStack === stack
+                ? repairs
+                : { ...repairs, ...(await writeEditStack(files, { ...photo, ...repairs }, nextStack)) };
         });
-        await updateDrafts(photos, transformStack);
+        await Promise.all(photos.map((photo) => updateDraft(photo, transformStack)));
     }
 
     return {
+        saveEditStack,
         loadEditStack: (photo) => stackQueue.add(() => loadEditStack(photo)),
-        saveEditStack: (stack) => commitChanges([stack.photoId], (photo) => writeEditStack(files, photo, stack)),
         updateEditStacks: (photoIds, transformStack) =>
             stackQueue.add(() => updateEditStacks(photoIds, transformStack)),
         loadDraft: (photoId) => stackQueue.add(() => loadDraft(photoId)),
-        saveDraft: (stack) => writeDraftRecord(database, stack),
-        discardDraft: (photoId) => deleteDraftRecord(database, photoId),
+        saveDraft: (stack) => stackQueue.add(() => saveDraft(stack)),
+        discardDraft: (photoId) => stackQueue.add(() => removeJsonFile(files, getDraftPath(photoId))),
+        hasUnsavedChanges: (photo) => stackQueue.add(() => hasUnsavedChanges(photo)),
+        acknowledgeDamagedEdits: (photoIds) => records.updatePhotos(photoIds, () => ({ isEditDamaged: false })),
     };
 }

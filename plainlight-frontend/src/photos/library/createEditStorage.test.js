@@ -57,9 +57,35 @@ test('a damaged stack gives way to the previous revision', async () => {
     expect((await library.loadEditStack(photo)).params.exposure).toBe(1);
 });
 
-test('a photo whose only stack is missing opens unedited', async () => {
-    await device.files.remove((await saveExposure(library, photo, 1)).editPaths[0]);
-    expect((await library.loadEditStack(photo)).steps).toEqual([]);
+describe('a photo whose only stack is missing', () => {
+    beforeEach(async () => device.files.remove((await saveExposure(library, photo, 1)).editPaths[0]));
+    afterEach(() => library.waitUntilIdle());
+
+    test('opens unedited', async () => {
+        expect((await library.loadEditStack(photo)).steps).toEqual([]);
+    });
+
+    test('gets an unedited thumbnail once it is opened', async () => {
+        await library.loadEditStack(photo);
+        await library.waitUntilIdle();
+        const level = await readThumbnailLevel(await library.getPhoto(photo.id));
+        expect(level).toBeCloseTo(await readThumbnailLevel({ thumbnailPath: photo.fileUri }), -1);
+    });
+
+    test.each([
+        ['is opened', () => library.loadEditStack(photo)],
+        ['gets a batch edit', () => library.updateEditStacks([photo.id], (stack) => setExposure(stack, 2))],
+    ])('is reported when it %s', async (name, runAction) => {
+        await runAction();
+        expect(await library.listPhotosWithDamagedEdits()).toMatchObject([{ id: photo.id }]);
+    });
+
+    test('is not reported again once the user has acknowledged it', async () => {
+        await library.loadEditStack(photo);
+        await library.acknowledgeDamagedEdits([photo.id]);
+        await library.loadEditStack(photo);
+        expect(await library.listPhotosWithDamagedEdits()).toEqual([]);
+    });
 });
 
 test('a stack in a newer format is refused instead of replaced', async () => {
@@ -107,7 +133,14 @@ describe('a draft', () => {
         expect(loadedDraft.params.exposure).toBe(2);
     });
 
-    test('is gone once discarded', async () => {
+    test('counts as unsaved changes only while it differs from the saved edit', async () => {
+        expect(await library.hasUnsavedChanges(photo)).toBe(true);
+        await library.saveDraft(setExposure(draft, 0));
+        expect(await library.hasUnsavedChanges(photo)).toBe(false);
+    });
+
+    test('is gone once discarded, with its previous version', async () => {
+        await library.saveDraft(setExposure(draft, 2));
         await library.discardDraft(photo.id);
         expect(await library.loadDraft(photo.id)).toBeNull();
     });

@@ -1,4 +1,5 @@
 import { format as formatDate } from 'date-fns/format';
+import noop from 'lodash/noop';
 import PQueue from 'p-queue';
 import { createId } from '../../utilities/createId';
 import { getLongEdge } from '../../utilities/sizes';
@@ -6,12 +7,13 @@ import { UserError } from '../../utilities/UserError';
 import { findContainer } from '../metadata/containers/findContainer';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { assertFileSize } from '../metadata/limits';
-import { hashContent } from '../storage/hashContent';
+import { hasContentHash, hashContent } from '../storage/hashContent';
 import {
     assertFreeSpace,
-    getInitialRecordPath,
+    getIngestionMarkerPath,
     getOriginalPath,
     getPhotoDirectory,
+    getRecordPath,
     writeAtomically,
 } from '../storage/photoFiles';
 import { getAspectCropRect, needsRatioCrop } from './aspectRatio';
@@ -40,7 +42,8 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
     async function storeOriginal(photo, uri, byteCount) {
         await assertSpaceForPhoto(byteCount);
         try {
-            await files.writeText(getInitialRecordPath(photo.id), JSON.stringify(photo));
+            await files.writeText(getIngestionMarkerPath(photo.id), '');
+            await files.writeText(getRecordPath(photo.id), JSON.stringify(photo));
             await writeAtomically(files, photo.fileUri, (path) => files.copyFrom(uri, path));
         } catch (error) {
             await files.remove(getPhotoDirectory(photo.id));
@@ -48,6 +51,11 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
             await assertSpaceForPhoto(byteCount);
             throw error;
         }
+    }
+
+    /** The next launch removes a marker that stays. */
+    function removeMarker(photoId) {
+        return files.remove(getIngestionMarkerPath(photoId)).catch(noop);
     }
 
     /** Only a JPEG that fits in memory is cropped. For any other shot, the ratio becomes the initial crop. */
@@ -92,6 +100,7 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
             });
         });
         jobQueue.schedulePhotos([photo.id], { isUrgent: true });
+        await removeMarker(photo.id);
         return photo;
     }
 
@@ -106,13 +115,13 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         return { photo: await jobQueue.retryPhoto(photo.id), outcome: 'imported' };
     }
 
-    /** A power loss can truncate an original. To call its source a duplicate would invite the user to delete it. */
+    /** To call the good copy of a damaged original a duplicate would invite the user to delete it. */
     async function repairOriginal(photo, uri, byteCount) {
         await assertSpaceForPhoto(byteCount);
         await records.updatePhotos([photo.id], () =>
             writeAtomically(files, photo.fileUri, (path) => files.copyFrom(uri, path)),
         );
-        return { photo: await jobQueue.retryPhoto(photo.id), outcome: 'imported' };
+        return { photo: await jobQueue.retryPhoto(photo.id), outcome: 'repaired' };
     }
 
     async function inspectPickedFile(uri, name) {
@@ -129,7 +138,7 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         const matchingPhotos = await records.findPhotosByHash(details.contentHash);
         const existingPhoto = matchingPhotos.find((photo) => photo.state !== 'purging');
         if (existingPhoto) {
-            const isIntact = (await files.getSize(existingPhoto.fileUri)) === byteCount;
+            const isIntact = await hasContentHash(files, existingPhoto.fileUri, details.contentHash);
             return isIntact ? reuseExistingPhoto(existingPhoto) : repairOriginal(existingPhoto, uri, byteCount);
         }
         const newPhoto = createNewRecord({ ...details, state: 'importing', name });
@@ -142,6 +151,8 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         } catch (error) {
             await recycleBin.purgePhotos([newPhoto.id]);
             throw error;
+        } finally {
+            await removeMarker(newPhoto.id);
         }
     }
 
@@ -149,7 +160,7 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         assertSpaceForPhoto,
         storeCapture,
         commitCapture,
-        /** Resolves to `{photo, outcome}`, where `outcome` is 'imported', 'duplicate' or 'restored'. */
+        /** Resolves to `{photo, outcome}`, where `outcome` is 'imported', 'duplicate', 'restored' or 'repaired'. */
         importFile: (pickedFile) => importQueue.add(() => importFile(pickedFile)),
         /** Such a photo's directory may precede its record, so recovery must leave it alone. */
         wasIngestedSinceLaunch: (photoId) => ingestedIds.has(photoId),

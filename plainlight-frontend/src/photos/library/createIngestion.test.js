@@ -1,7 +1,7 @@
 import { load as loadTags } from 'exifreader';
 import sharp from 'sharp';
 import { createUltraHdrJpeg } from '../../../test/hdrFiles';
-import { createImageBytes, createTestDevice } from '../../../test/storage/createTestDevice';
+import { createImageBytes, createTestDevice, listStoredPhotos } from '../../../test/storage/createTestDevice';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { importBatch } from './importBatch';
 
@@ -25,19 +25,25 @@ describe('import', () => {
         expect(readOriginal(photo)).toEqual(await createImageBytes());
     });
 
+    test('stores no absolute path, because iOS moves the documents directory on an update', async () => {
+        device.files.getUri = (path) => `file:///documents/${path}`;
+        ({ library } = await device.launchApp());
+        expect(JSON.stringify(await device.importImage(library))).not.toContain('file:');
+    });
+
     test('gives one photo for the same bytes under two names, even at the same time', async () => {
         const bytes = await createImageBytes();
         const results = await Promise.all(
             ['a.jpg', 'b.jpg'].map((name) => library.importFile(device.addExternalFile(bytes, name))),
         );
         expect(results.map(({ outcome }) => outcome)).toEqual(['imported', 'duplicate']);
-        expect(await library.listPhotos()).toHaveLength(1);
+        expect(await listStoredPhotos(runtime)).toHaveLength(1);
     });
 
     test('gives two photos for different bytes under one name', async () => {
         await device.importImage(library, { color: 'red' });
         await device.importImage(library, { color: 'blue' });
-        expect(await library.listPhotos()).toHaveLength(2);
+        expect(await listStoredPhotos(runtime)).toHaveLength(2);
     });
 
     test('restores a photo that is in the bin', async () => {
@@ -47,11 +53,14 @@ describe('import', () => {
         expect(result).toMatchObject({ outcome: 'restored', photo: { id, state: 'active', trashedAt: null } });
     });
 
-    test('repairs a truncated original instead of reporting a duplicate', async () => {
+    test.each([
+        ['truncated', () => []],
+        ['damaged', (bytes) => bytes.slice().fill(0, 100, 200)],
+    ])('repairs a %s original instead of reporting a duplicate', async (name, damageBytes) => {
         const photo = await device.importImage(library);
-        await device.files.writeBytes(photo.fileUri, []);
+        await device.files.writeBytes(photo.fileUri, damageBytes(device.contents.get(photo.fileUri)));
         const { outcome } = await library.importFile(device.addExternalFile(await createImageBytes()));
-        expect(outcome).toBe('imported');
+        expect(outcome).toBe('repaired');
         expect(readOriginal(photo)).toEqual(await createImageBytes());
     });
 
@@ -71,7 +80,7 @@ describe('import', () => {
         const createWorkingCopy = () => Promise.reject(new Error('Invalid scan'));
         ({ library } = await device.launchApp({ decoderOverrides: { createWorkingCopy } }));
         await expect(device.importImage(library)).rejects.toThrow('Invalid scan');
-        expect(await library.listPhotos()).toEqual([]);
+        expect(await listStoredPhotos(runtime)).toEqual([]);
         expect(device.contents.size).toBe(0);
     });
 });
@@ -88,21 +97,25 @@ describe('batch import', () => {
             signal: new AbortController().signal,
             onFileStart() {},
         });
-        expect(summary.importedCount).toBe(1);
+        expect(summary.idsByOutcome.imported).toHaveLength(1);
         expect(summary.skippedFiles).toEqual([
             { name: 'empty.jpg', reason: 'This file is empty.' },
             { name: 'copy.jpg', reason: 'Already in your library.' },
         ]);
     });
 
-    test('stops after the current file when aborted', async () => {
+    test('stops after the current file when aborted, and names the rest', async () => {
         const controller = new AbortController();
         const pickedFiles = [
             device.addExternalFile(await createImageBytes({ color: 'red' })),
-            device.addExternalFile(await createImageBytes({ color: 'blue' })),
+            device.addExternalFile(await createImageBytes({ color: 'blue' }), 'blue.jpg'),
         ];
-        await importBatch(runtime, pickedFiles, { signal: controller.signal, onFileStart: () => controller.abort() });
-        expect(await library.listPhotos()).toHaveLength(1);
+        const summary = await importBatch(runtime, pickedFiles, {
+            signal: controller.signal,
+            onFileStart: () => controller.abort(),
+        });
+        expect(summary).toMatchObject({ wasCanceled: true, skippedFiles: [{ name: 'blue.jpg' }] });
+        expect(await listStoredPhotos(runtime)).toHaveLength(1);
     });
 });
 
@@ -178,14 +191,14 @@ describe('capture', () => {
         const bytes = await createImageBytes();
         await capturePhoto(bytes, { aspect: '4:3' });
         await capturePhoto(bytes, { aspect: '4:3' });
-        expect(await library.listPhotos()).toHaveLength(2);
+        expect(await listStoredPhotos(runtime)).toHaveLength(2);
     });
 
     test('recovers at the next launch a shot that was stored but not committed', async () => {
         const { uri } = device.addExternalFile(await createImageBytes());
         const photo = await library.storeCapture({ uri, aspect: '1:1', location: { lat: 48.5, lon: -3.25 } });
         ({ library } = await device.launchApp());
-        expect(await library.listPhotos()).toMatchObject([
+        expect(await listStoredPhotos(runtime)).toMatchObject([
             { id: photo.id, capturedAt: photo.capturedAt, state: 'active', source: 'camera', width: 12, lat: 48.5 },
         ]);
     });

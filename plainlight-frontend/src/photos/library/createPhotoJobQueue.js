@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 import PQueue from 'p-queue';
 import { UserError } from '../../utilities/UserError';
 import { needsRatioCrop } from './aspectRatio';
-import { preparePhoto } from './preparePhoto';
+import { isPrepared, preparePhoto } from './preparePhoto';
 import { refreshThumbnail } from './refreshThumbnail';
 
 // By a photo's source. A process can die for other reasons, and the camera's own file is hardly ever the cause.
@@ -11,10 +11,11 @@ const CRASH_REASON = 'Plainlight closed while opening this file.';
 
 /** Prepares photos and renders thumbnails. The records say what is still to do, so the work resumes after a crash. */
 export function createPhotoJobQueue(context) {
-    const { appLifecycle, engine, files, records } = context;
+    const { appLifecycle, engine, records } = context;
     // Hands the engine one photo at a time, so that a backlog never delays an export.
     const backlog = new PQueue({ concurrency: 1 });
     const preparationsById = new Map();
+    const remadeThumbnailIds = new Set();
 
     function quarantinePhoto(photoId, quarantineReason) {
         return records.updatePhotos([photoId], () => ({ state: 'quarantined', quarantineReason }));
@@ -51,8 +52,7 @@ export function createPhotoJobQueue(context) {
 
     async function prepareIfNeeded(photoId) {
         const photo = await getAvailablePhoto(photoId);
-        // Comparing the size also catches a working copy that a power loss truncated.
-        if (photo.workingCopyPath && (await files.getSize(photo.workingCopyPath)) === photo.workingCopyByteCount) {
+        if (await isPrepared(context, photo)) {
             return photo;
         }
         await engine.enqueue(() => runWithCrashGuard(photo, preparePhoto), { priority: 'user' });
@@ -105,6 +105,20 @@ export function createPhotoJobQueue(context) {
         photoIds.forEach((photoId) => backlog.add(() => processPhoto(photoId), { priority: isUrgent ? 1 : 0 }));
     }
 
+    /** For a thumbnail that failed to load. It acts once for each photo, in case the new one fails too. */
+    async function remakeThumbnail({ id }) {
+        if (remadeThumbnailIds.has(id)) {
+            return;
+        }
+        remadeThumbnailIds.add(id);
+        try {
+            await records.updatePhotos([id], () => ({ isThumbnailStale: true }));
+            schedulePhotos([id]);
+        } catch (error) {
+            console.warn(`Marking the thumbnail of photo ${id} as stale failed`, error);
+        }
+    }
+
     /** Prepares a quarantined photo again. If it is refused, it returns to quarantine. */
     async function retryPhoto(photoId) {
         await records.setUnfinishedJobCount(photoId, 0);
@@ -120,5 +134,12 @@ export function createPhotoJobQueue(context) {
         return photo;
     }
 
-    return { schedulePhotos, waitForOriginal, waitUntilReady, retryPhoto, waitUntilIdle: () => backlog.onIdle() };
+    return {
+        remakeThumbnail,
+        schedulePhotos,
+        waitForOriginal,
+        waitUntilReady,
+        retryPhoto,
+        waitUntilIdle: () => backlog.onIdle(),
+    };
 }

@@ -9,6 +9,7 @@ export function createPhotoRecord(fields) {
         lon: null,
         exif: {},
         favorite: false,
+        albumIds: [],
         trashedAt: null,
         editId: null,
         editPaths: [],

@@ -1,16 +1,18 @@
 import difference from 'lodash/difference';
+import { listIdsTrashedBy, listIdsTrashedUnderSlowClock, readIndexState } from '../../database/launchQueries';
 import { removePhotoExports } from '../export/temporaryDirectories';
 import { getPhotoDirectory } from '../storage/photoFiles';
+import { getExpiryCutoff, getTrashTimes } from './binRetention';
 
 /** Trashing and restoring change only the record, so they cannot lose a file. */
-export function createRecycleBin({ cacheFiles, files, records }) {
-    function trashPhotos(photoIds) {
-        const trashedAt = new Date().toISOString();
-        return records.updatePhotos(photoIds, () => ({ state: 'trashed', trashedAt }));
+export function createRecycleBin({ cacheFiles, database, files, records }) {
+    async function trashPhotos(photoIds) {
+        const trashTimes = getTrashTimes((await readIndexState(database)).latestLaunchAt);
+        return records.updatePhotos(photoIds, () => ({ state: 'trashed', ...trashTimes }));
     }
 
     function restorePhotos(photoIds) {
-        return records.updatePhotos(photoIds, () => ({ state: 'active', trashedAt: null }));
+        return records.updatePhotos(photoIds, () => ({ state: 'active', trashedAt: null, clockSlowUntil: undefined }));
     }
 
     /** Skips active photos, so that one restored after `photoIds` was collected survives. */
@@ -19,6 +21,7 @@ export function createRecycleBin({ cacheFiles, files, records }) {
         const photos = await records.updatePhotos(photoIds, ({ state }) =>
             state === 'active' ? {} : { state: 'purging' },
         );
+        await records.waitForRecordFiles();
         const activeIds = photos.filter((photo) => photo.state === 'active').map((photo) => photo.id);
         const purgedIds = difference(photoIds, activeIds);
         for (const photoId of purgedIds) {
@@ -28,5 +31,14 @@ export function createRecycleBin({ cacheFiles, files, records }) {
         await records.deletePhotos(purgedIds);
     }
 
-    return { trashPhotos, restorePhotos, purgePhotos };
+    /** First restarts the days of the photos that were trashed while the clock was slow, if it has been corrected. */
+    async function listExpiredIds(binDays) {
+        const trashedAt = new Date(Date.now()).toISOString();
+        await records.updatePhotos(await listIdsTrashedUnderSlowClock(database, trashedAt), ({ state }) =>
+            state === 'trashed' ? { trashedAt, clockSlowUntil: undefined } : {},
+        );
+        return listIdsTrashedBy(database, getExpiryCutoff(binDays));
+    }
+
+    return { trashPhotos, restorePhotos, purgePhotos, listExpiredIds };
 }

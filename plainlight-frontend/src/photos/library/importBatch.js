@@ -1,34 +1,35 @@
 import { getUserMessage } from '../../utilities/UserError';
 
 const DUPLICATE_REASON = 'Already in your library.';
+const CANCELED_REASON = 'Not imported, because you canceled.';
 const UNKNOWN_REASON = "This file couldn't be read.";
 
 /**
  * Imports `pickedFiles` in turn; a refused file does not stop the rest, and `signal` stops before the next file.
- * Returns `{photoIds, importedCount, restoredCount, skippedFiles}`, where a skipped file is `{name, reason}`.
+ * Returns `{idsByOutcome, skippedFiles, wasCanceled}`. The outcomes are those of `library.importFile`, and a skipped
+ * file is `{name, reason}`.
  */
 export async function importBatch({ externalFiles, library }, pickedFiles, { signal, onFileStart }) {
-    const summary = { photoIds: [], importedCount: 0, restoredCount: 0, skippedFiles: [] };
+    const idsByOutcome = { imported: [], restored: [], repaired: [], duplicate: [] };
+    const skippedFiles = [];
     for (const [index, pickedFile] of pickedFiles.entries()) {
+        const skipFile = (reason) => skippedFiles.push({ name: pickedFile.name, reason });
         if (signal.aborted) {
-            break;
+            skipFile(CANCELED_REASON);
+            continue;
         }
         onFileStart(index);
         try {
             const { photo, outcome } = await library.importFile(pickedFile);
-            summary.photoIds.push(photo.id);
+            idsByOutcome[outcome].push(photo.id);
             if (outcome === 'duplicate') {
-                summary.skippedFiles.push({ name: pickedFile.name, reason: DUPLICATE_REASON });
-            } else if (outcome === 'restored') {
-                summary.restoredCount += 1;
-            } else {
-                summary.importedCount += 1;
+                skipFile(DUPLICATE_REASON);
             }
         } catch (error) {
-            summary.skippedFiles.push({ name: pickedFile.name, reason: getUserMessage(error, UNKNOWN_REASON) });
+            skipFile(getUserMessage(error, UNKNOWN_REASON));
         }
     }
     // The picker's copies are in the cache directory, where the system removes any that stay.
     await Promise.allSettled(pickedFiles.map(({ uri }) => externalFiles.release(uri)));
-    return summary;
+    return { idsByOutcome, skippedFiles, wasCanceled: skippedFiles.at(-1)?.reason === CANCELED_REASON };
 }

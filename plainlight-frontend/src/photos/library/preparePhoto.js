@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
 import { inspectPhoto } from '../metadata/inspectPhoto';
-import { hashContent } from '../storage/hashContent';
+import { hasContentHash, hashContent } from '../storage/hashContent';
 import { createRevisionPath, getCroppedOriginalPath, writeAtomically } from '../storage/photoFiles';
 import { classifyAspect, getAspectCropRect, needsRatioCrop } from './aspectRatio';
 import { renderCroppedShot } from './renderCroppedShot';
@@ -27,7 +27,7 @@ async function storeWorkingCopy({ decoder, files, records }, photoId) {
         return {
             ...details,
             workingCopyPath,
-            workingCopyByteCount: workingCopy.bytes.length,
+            workingCopyHash: await hashContent(workingCopy.bytes),
             isThumbnailStale: true,
             isRawPreview: workingCopy.isRawPreview,
             aspect: photo.aspect ?? classifyAspect(details),
@@ -35,6 +35,30 @@ async function storeWorkingCopy({ decoder, files, records }, photoId) {
             state: photo.state === 'importing' ? 'active' : photo.state,
         };
     });
+}
+
+/** Release 1.0 stored no hash, so its working copies are decoded once, and given one if they are usable. */
+async function adoptWorkingCopy({ decoder, files, records }, photo) {
+    const source = await decoder.openWorkingSource(photo).catch(() => null);
+    if (!source) {
+        return false;
+    }
+    source.dispose();
+    const workingCopyHash = await hashContent(await files.readBytes(photo.workingCopyPath));
+    await records.updatePhotos([photo.id], () => ({ workingCopyHash, workingCopyByteCount: undefined }));
+    return true;
+}
+
+/** A codec can decode a damaged file without an error, so the working copy is checked by its hash. */
+export async function isPrepared(context, photo) {
+    const { workingCopyPath, workingCopyHash, workingCopyByteCount } = photo;
+    if (!workingCopyPath) {
+        return false;
+    }
+    if (workingCopyHash) {
+        return hasContentHash(context.files, workingCopyPath, workingCopyHash);
+    }
+    return (await context.files.getSize(workingCopyPath)) === workingCopyByteCount && adoptWorkingCopy(context, photo);
 }
 
 /** Does the work that must precede opening `photo`. It can be repeated after an interruption at any point. */

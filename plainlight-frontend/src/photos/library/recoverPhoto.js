@@ -1,14 +1,15 @@
-import { parsePhotoRecord } from '../../database/photoRecords';
 import { getUserMessage } from '../../utilities/UserError';
 import { inspectPhoto } from '../metadata/inspectPhoto';
-import { KEPT_REVISION_COUNT, readEditStack, summarizeEditStack } from '../storage/editStackFiles';
-import { getCroppedOriginalPath, getInitialRecordPath, getPhotoDirectory, listPhotoFiles } from '../storage/photoFiles';
+import { listRevisionPaths, readEditStack, summarizeEditStack } from '../storage/editStackFiles';
+import {
+    getCroppedOriginalPath,
+    getInitialRecordPath,
+    getPhotoDirectory,
+    getRecordPath,
+    listPhotoFiles,
+} from '../storage/photoFiles';
 import { createPhotoRecord } from './createPhotoRecord';
-
-async function readInitialRecord(files, photoId) {
-    const path = getInitialRecordPath(photoId);
-    return (await files.exists(path)) ? parsePhotoRecord(await files.readText(path)) : undefined;
-}
+import { readRecordFile } from './createPhotoRecords';
 
 function inspectOriginal(bytes) {
     try {
@@ -18,7 +19,7 @@ function inspectOriginal(bytes) {
     }
 }
 
-/** Rebuilds the record of a directory that has none. A directory whose original was never completed is removed. */
+/** Takes back a directory that has no row in the database. One whose original was never completed is removed. */
 export async function recoverPhoto({ files, records, jobQueue }, photoId) {
     const originalPaths = await listPhotoFiles(files, photoId, 'original');
     if (originalPaths.length === 0) {
@@ -27,21 +28,24 @@ export async function recoverPhoto({ files, records, jobQueue }, photoId) {
     }
     const fileUri = originalPaths.find((path) => path === getCroppedOriginalPath(photoId)) ?? originalPaths[0];
     const { state, width, height, ...details } = inspectOriginal(await files.readBytes(fileUri));
-    const initialRecord = await readInitialRecord(files, photoId);
-    const editPaths = (await listPhotoFiles(files, photoId, 'edit')).reverse().slice(0, KEPT_REVISION_COUNT);
+    const storedRecord = await readRecordFile(files, getRecordPath(photoId));
+    const knownRecord = storedRecord ?? (await readRecordFile(files, getInitialRecordPath(photoId)));
+    const editPaths = storedRecord?.editPaths ?? (await listRevisionPaths(files, photoId));
     const photo = createPhotoRecord({
         ...details,
-        ...initialRecord,
+        ...(knownRecord && { metadataVersion: undefined, ...knownRecord }),
         id: photoId,
         fileUri,
-        state,
+        state: ['trashed', 'purging'].includes(storedRecord?.state) ? storedRecord.state : state,
         width,
         height,
         editPaths,
+        workingCopyPath: null,
+        isThumbnailStale: true,
     });
     const editSummary = editPaths.length > 0 ? summarizeEditStack(photo, await readEditStack(files, photo)) : {};
     await records.insertPhoto({ ...photo, ...editSummary });
-    if (state === 'importing') {
+    if (photo.state === 'importing') {
         jobQueue.schedulePhotos([photoId]);
     }
 }

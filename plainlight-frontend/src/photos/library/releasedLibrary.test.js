@@ -2,7 +2,7 @@ import meanBy from 'lodash/meanBy';
 import range from 'lodash/range';
 import { DEFAULT_PARAMS } from 'plainlight-params';
 import sharp from 'sharp';
-import { createTestDevice } from '../../../test/storage/createTestDevice';
+import { createTestDevice, listStoredPhotos } from '../../../test/storage/createTestDevice';
 import { readReleasedLibrary, RELEASED_PHOTO_IDS, UPGRADE_TIME } from '../../../test/storage/releasedLibrary';
 import { assignUnownedAiRequests, listAnsweredAiRequests } from '../../database/aiRequestRecords';
 import { getCurrentEdit, moveCursor } from '../../edits/editStack';
@@ -45,6 +45,32 @@ describe('a library that release 1.0 stored', () => {
         ['wideDngShot', { initialCropRect: { x: 0, y: 0.125, w: 1, h: 0.75 }, isEdited: false }],
     ])('keeps the record of its %s photo', async (name, expected) => {
         expect(await getPhoto(name)).toMatchObject(expected);
+    });
+
+    test.each([
+        [{ filter: 'favorites' }, ['favorite']],
+        [{ filter: 'raw' }, ['editedDng', 'wideDngShot']],
+        [{ state: 'trashed' }, ['trashed']],
+        [{ searchText: 'DRAFT' }, ['withDraft']],
+    ])('answers the query %j', async (query, expectedNames) => {
+        const photoIds = await library.listPhotoIds(query);
+        expect(photoIds.sort()).toEqual(expectedNames.map((name) => RELEASED_PHOTO_IDS[name]));
+    });
+
+    test('keeps every record without its database', async () => {
+        const otherDevice = await createTestDevice({ contents: device.contents });
+        expect(await listStoredPhotos(await otherDevice.launchApp())).toEqual(await listStoredPhotos(runtime));
+    });
+
+    test('keeps a working copy that is whole', async () => {
+        const { id, workingCopyPath } = await getPhoto('edited');
+        expect(await library.waitUntilReady(id)).toMatchObject({ workingCopyPath });
+    });
+
+    test('remakes a working copy that is damaged at its full size', async () => {
+        const { id, workingCopyPath } = await getPhoto('edited');
+        await device.files.writeBytes(workingCopyPath, device.contents.get(workingCopyPath).slice().fill(0));
+        expect((await library.waitUntilReady(id)).workingCopyPath).not.toBe(workingCopyPath);
     });
 
     test('keeps every original byte for byte', async () => {

@@ -1,8 +1,15 @@
+import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
 import sortBy from 'lodash/sortBy';
 import sharp from 'sharp';
 import { createFaultInjector } from '../../../test/storage/createFaultInjector';
-import { createImageBytes, createTestDevice, setExposure } from '../../../test/storage/createTestDevice';
+import {
+    createImageBytes,
+    createTestDevice,
+    listStoredPhotos,
+    setExposure,
+} from '../../../test/storage/createTestDevice';
+import { getRecordPath } from '../storage/photoFiles';
 
 // Each acts on a library that holds `activeIds`, two edited photos, and `trashedIds`, one photo.
 const ACTIONS = {
@@ -21,6 +28,7 @@ const ACTIONS = {
         await library.saveEditStack(setExposure(stack, -2));
     },
     'batch edit': ({ library, activeIds }) => library.updateEditStacks(activeIds, (stack) => setExposure(stack, -2)),
+    'adding to an album': ({ library, activeIds }) => library.addToAlbum(activeIds, 'trip'),
     delete: ({ library, activeIds }) => library.trashPhotos(activeIds),
     restore: ({ library, trashedIds }) => library.restorePhotos(trashedIds),
     purge: ({ library, trashedIds }) => library.purgePhotos(trashedIds),
@@ -48,12 +56,13 @@ async function describeImage(bytes) {
 
 /** Relaunches and returns everything that a user could observe, without ids and times. */
 async function describeLibraryAfterRelaunch(device) {
-    const { library } = await device.launchApp();
+    const { database, library } = await device.launchApp();
     const photos = [];
-    for (const photo of await library.listPhotos()) {
+    for (const photo of await listStoredPhotos({ database })) {
         const { steps, params } = await library.loadEditStack(photo);
         photos.push({
-            record: [photo.state, photo.source, photo.aspect, photo.width, photo.lat, photo.isEdited],
+            record: [photo.state, photo.source, photo.aspect, photo.width, photo.lat, photo.isEdited, photo.albumIds],
+            isRecordFileCurrent: isEqual(JSON.parse(await device.files.readText(getRecordPath(photo.id))), photo),
             edit: [steps.length, params.exposure],
             original: await describeImage(device.contents.get(photo.fileUri)),
             workingCopy: await describeImage(device.contents.get(photo.workingCopyPath)),

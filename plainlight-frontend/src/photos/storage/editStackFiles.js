@@ -1,20 +1,43 @@
 import { isEdited } from '../../edits/edit';
 import { createEditStack } from '../../edits/editStack';
 import { parseEditStack } from '../../edits/parseEditStack';
-import { createRevisionPath } from './photoFiles';
+import { createRevisionPath, listPhotoFiles } from './photoFiles';
 
 // The previous revision is kept because a power loss can truncate a file that was written but not yet flushed.
-export const KEPT_REVISION_COUNT = 2;
+const KEPT_REVISION_COUNT = 2;
 
-/** Returns the newest undamaged revision of `photo`'s stack, or a new stack if there is none. */
-export async function readEditStack(files, photo) {
-    for (const path of photo.editPaths) {
+/** Returns the paths of the revisions to keep, newest first, for a photo whose record is lost. */
+export async function listRevisionPaths(files, photoId) {
+    return (await listPhotoFiles(files, photoId, 'edit-')).reverse().slice(0, KEPT_REVISION_COUNT);
+}
+
+async function findReadableRevision(files, photo) {
+    for (const [index, path] of photo.editPaths.entries()) {
         const stack = (await files.exists(path)) && parseEditStack(await files.readText(path));
         if (stack) {
-            return stack;
+            return { stack, editPaths: photo.editPaths.slice(index) };
         }
     }
-    return createEditStack(photo);
+    return { stack: createEditStack(photo), editPaths: [] };
+}
+
+/**
+ * Returns `{stack, repairs}`: the newest undamaged revision of `photo`'s stack, or a new stack if there is none, and
+ * the changes that make the record agree with it. There are none unless the current revision is damaged.
+ */
+export async function readNewestRevision(files, photo) {
+    const { stack, editPaths } = await findReadableRevision(files, photo);
+    if (editPaths.length === photo.editPaths.length) {
+        return { stack, repairs: {} };
+    }
+    return {
+        stack,
+        repairs: { ...summarizeEditStack(photo, stack), editPaths, isThumbnailStale: true, isEditDamaged: true },
+    };
+}
+
+export async function readEditStack(files, photo) {
+    return (await findReadableRevision(files, photo)).stack;
 }
 
 /** Returns the fields of `photo`'s record that derive from its edit stack. */
@@ -24,7 +47,7 @@ export function summarizeEditStack(photo, stack) {
 
 /** Writes a new revision and returns the changes to `photo`'s record that make it the current one. */
 export async function writeEditStack(files, photo, stack) {
-    const path = createRevisionPath(photo.id, 'edit', 'json');
+    const path = createRevisionPath(photo.id, 'edit', 'json', photo.editPaths[0]);
     await files.writeText(path, JSON.stringify(stack));
     return {
         ...summarizeEditStack(photo, stack),

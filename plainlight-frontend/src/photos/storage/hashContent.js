@@ -5,3 +5,8 @@ export async function hashContent(bytes) {
     const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
     return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
+
+/** Tells whether the file at `path` exists and has the SHA-256 `contentHash`. */
+export async function hasContentHash(files, path, contentHash) {
+    return (await files.getSize(path)) > 0 && (await hashContent(await files.readBytes(path))) === contentHash;
+}

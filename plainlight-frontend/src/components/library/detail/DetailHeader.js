@@ -1,11 +1,13 @@
+import compact from 'lodash/compact';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { formatCaptureTime } from '../../../photos/metadata/formatExif';
 import { BAR_FONT_SCALE_LIMIT, MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
 import IconAction from '../../IconAction';
 import MutedText from '../../MutedText';
+import { describeCaptureTime } from '../photoText';
 
 export default function DetailHeader({ photo, onBack, onToggleFavorite, onOpenExportOptions }) {
+    const { title, subtitle } = describeCaptureTime(photo);
     return (
         <View style={[sharedStyles.row, styles.header]}>
             <IconAction icon="arrow-left" label="Back" onPress={onBack} />
@@ -17,10 +19,10 @@ export default function DetailHeader({ photo, onBack, onToggleFavorite, onOpenEx
                     numberOfLines={1}
                     maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
                 >
-                    {formatCaptureTime(photo, 'd MMMM yyyy')}
+                    {title}
                 </Text>
                 <MutedText variant="bodySmall" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
-                    {formatCaptureTime(photo, 'HH:mm')}
+                    {compact([subtitle, photo.isHdr && 'HDR']).join(' · ')}
                 </MutedText>
             </View>
             <IconAction icon="file-export-outline" label="Export options" onPress={onOpenExportOptions} />

@@ -1,27 +1,18 @@
-import { Image } from 'expo-image';
 import { useContext } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { useSelector } from 'react-redux';
-import { useServices } from '../../../hooks/useServices';
-import { selectPhotoById } from '../../../store/librarySlice';
+import { usePhoto } from '../../../hooks/usePhoto';
 import { sharedStyles } from '../../../styles/theme';
+import PhotoThumbnail from '../PhotoThumbnail';
 import { PagerContext } from './PagerContext';
 import RenderedPhoto from './RenderedPhoto';
 
 /** One page of the pager. Its thumbnail shows until the page is current and the photo is rendered. */
 export default function PhotoPage({ photoId }) {
     const { currentPhotoId, viewport, showsOriginal, zoomState } = useContext(PagerContext);
-    const { files } = useServices();
-    const photo = useSelector((state) => selectPhotoById(state, photoId));
-    const placeholder = photo.thumbnailPath ? (
-        <Image
-            accessibilityLabel=""
-            source={files.getUri(photo.thumbnailPath)}
-            contentFit="contain"
-            cachePolicy="memory"
-            style={sharedStyles.fill}
-        />
+    const photo = usePhoto(photoId);
+    const placeholder = photo?.thumbnailPath ? (
+        <PhotoThumbnail photo={photo} contentFit="contain" style={sharedStyles.fill} />
     ) : (
         <ActivityIndicator aria-label="Preparing photo" style={sharedStyles.fill} />
     );

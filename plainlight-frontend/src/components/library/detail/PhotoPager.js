@@ -26,7 +26,7 @@ function getZoomLimit(photo, viewport) {
 }
 
 /** Swipes through `photoIds`, as they are when it mounts, and zooms the current `photo` up to its actual size. */
-export default function PhotoPager({ photoIds, photo, showsOriginal, onPhotoChange }) {
+export default function PhotoPager({ photoIds, photo, label, showsOriginal, onPhotoChange }) {
     const galleryRef = useRef(null);
     const [viewport, handleLayout] = useLayoutSize();
     const [zoomState, setZoomState] = useState(null);
@@ -55,7 +55,7 @@ export default function PhotoPager({ photoIds, photo, showsOriginal, onPhotoChan
         <View
             accessible
             role="img"
-            aria-label={`Photo ${currentIndex + 1} of ${pageIds.length}`}
+            aria-label={label}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={handleAccessibilityAction}
             style={sharedStyles.fill}

@@ -1,29 +1,32 @@
-import { Image } from 'expo-image';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { useServices } from '../../../hooks/useServices';
-import { formatCaptureTime } from '../../../photos/metadata/formatExif';
 import { palette, sharedStyles } from '../../../styles/theme';
+import { describePhoto } from '../photoText';
+import PhotoThumbnail from '../PhotoThumbnail';
 import TileBadge from './TileBadge';
+import { LONG_PRESS_DELAY_MS } from './useDragSelection';
 
-function describePhoto(photo, caption) {
+function describeTile(photo, caption) {
     const traits = [photo.format === 'raw' && 'RAW', photo.isEdited && 'edited', photo.favorite && 'favorite', caption];
-    return [`Photo from ${formatCaptureTime(photo)}`, ...traits.filter(Boolean)].join(', ');
+    return [describePhoto(photo), ...traits.filter(Boolean)].join(', ');
 }
 
-/** `isSelected` is undefined outside selection mode. The handlers receive `photo`. */
-function PhotoTile({ photo, size, caption, isNew, isSelected, onPress, onLongPress }) {
-    const { files } = useServices();
+/** `photo` is undefined while it loads, and `isSelected` outside selection mode. Handlers receive `(photo, index)`. */
+function PhotoTile({ photo, index, size, caption, isNew, isSelected, onPress, onLongPress }) {
+    if (!photo) {
+        return <View style={[styles.tile, { width: size, height: size }]} />;
+    }
     const isSelectable = isSelected !== undefined;
     return (
         <Pressable
             testID="photo-tile"
             role={isSelectable ? 'checkbox' : 'button'}
-            aria-label={describePhoto(photo, caption)}
+            aria-label={describeTile(photo, caption)}
             aria-checked={isSelected}
-            onPress={() => onPress(photo)}
-            onLongPress={() => onLongPress(photo)}
+            onPress={() => onPress(photo, index)}
+            delayLongPress={LONG_PRESS_DELAY_MS}
+            onLongPress={() => onLongPress(photo, index)}
             style={({ pressed }) => [
                 sharedStyles.centered,
                 styles.tile,
@@ -32,13 +35,7 @@ function PhotoTile({ photo, size, caption, isNew, isSelected, onPress, onLongPre
             ]}
         >
             {photo.thumbnailPath ? (
-                <Image
-                    accessibilityLabel=""
-                    source={files.getUri(photo.thumbnailPath)}
-                    recyclingKey={photo.id}
-                    cachePolicy="memory"
-                    style={StyleSheet.absoluteFill}
-                />
+                <PhotoThumbnail photo={photo} style={StyleSheet.absoluteFill} />
             ) : (
                 <Icon source="image-outline" size={28} color={palette.muted} />
             )}

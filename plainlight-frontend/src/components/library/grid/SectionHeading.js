@@ -2,20 +2,23 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
 import IconAction from '../../IconAction';
+import { useIsRangeSelected } from '../useSelection';
 
-/** `isSelected` is undefined outside selection mode. */
-export default function SectionHeading({ title, isSelected, onToggle }) {
+/** `section` is `{title, offset, limit}`. */
+export default function SectionHeading({ section, selection }) {
+    const { title } = section;
+    const isSelected = useIsRangeSelected(selection, section);
     return (
         <View style={[sharedStyles.row, styles.heading]}>
             <Text role="heading" aria-level={2} variant="titleMedium" style={sharedStyles.fill}>
                 {title}
             </Text>
-            {isSelected !== undefined && (
+            {selection.isSelecting && (
                 <IconAction
                     icon={isSelected ? 'check-circle' : 'circle-outline'}
                     label={`${isSelected ? 'Deselect' : 'Select'} ${title}`}
                     color={isSelected ? palette.berry : palette.muted}
-                    onPress={onToggle}
+                    onPress={() => selection.toggleRange(section)}
                 />
             )}
         </View>

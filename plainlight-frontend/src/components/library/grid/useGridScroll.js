@@ -1,38 +1,44 @@
-import { useEffect, useRef } from 'react';
-import { useStableCallback } from '../../../hooks/useStableCallback';
-
-function findRowIndex(rows, matchesId) {
-    return rows.findIndex((row) => row.type === 'tiles' && row.photos.some(({ id }) => matchesId(id)));
-}
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useServices } from '../../../hooks/useServices';
+import { findRowIndex } from './gridRows';
 
 /**
- * Scrolls the list of `rows` that is given `listRef`. When `scrollKey` or the set `newIds` changes, it goes to the
- * first new photo, or else to the top. When `viewedId` changes, that photo is brought into view.
+ * Returns the scrolling props of the FlashList of `rows`. The list loads the photos that come into view, and returns
+ * to the top for a new query. The newest of `revealedIds` is brought into view, and `onRevealed` must then clear them.
  */
-export function useGridScroll(rows, { scrollKey, newIds, viewedId }) {
-    const listRef = useRef(null);
+export function useGridScroll(listRef, { list, rows, revealedIds, onRevealed }) {
+    const { library } = useServices();
+    const [isLaidOut, setIsLaidOut] = useState(false);
+    const { query, isCounted } = list;
 
-    const scrollToStart = useStableCallback(() => {
-        const rowIndex = findRowIndex(rows, (id) => newIds?.has(id));
-        if (rowIndex > 1) {
-            listRef.current?.scrollToIndex({ index: rowIndex - 1, animated: false });
-        } else {
-            listRef.current?.scrollToOffset({ offset: 0, animated: false });
-        }
-    });
-    useEffect(scrollToStart, [scrollToStart, scrollKey, newIds]);
+    useLayoutEffect(() => {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [listRef, query]);
 
-    const revealViewedPhoto = useStableCallback(() => {
-        if (!viewedId || !listRef.current) {
-            return;
-        }
-        const rowIndex = findRowIndex(rows, (id) => id === viewedId);
-        const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
-        if (rowIndex !== -1 && (rowIndex < startIndex || rowIndex > endIndex)) {
+    const scrollToPhoto = useEffectEvent((photoIndex) => {
+        const rowIndex = findRowIndex(rows, photoIndex);
+        const visibleRows = listRef.current?.computeVisibleIndices();
+        if (visibleRows && rowIndex >= 0 && (rowIndex < visibleRows.startIndex || rowIndex > visibleRows.endIndex)) {
             listRef.current.scrollToIndex({ index: rowIndex, viewPosition: 0.5, animated: false });
         }
     });
-    useEffect(revealViewedPhoto, [revealViewedPhoto, viewedId]);
 
-    return { listRef, revealViewedPhoto };
+    useEffect(() => {
+        async function revealPhoto() {
+            const [photo] = await library.listPhotos({ ...query, photoIds: revealedIds }, { limit: 1 });
+            if (photo) {
+                scrollToPhoto(await library.findPhotoIndex(query, photo));
+            }
+        }
+        if (revealedIds && isCounted && isLaidOut) {
+            onRevealed();
+            revealPhoto().catch((error) => console.warn('Finding a photo in the grid failed', error));
+        }
+    }, [isCounted, isLaidOut, library, onRevealed, query, revealedIds]);
+
+    function loadVisiblePhotos() {
+        list.showIndex(rows[listRef.current?.getFirstVisibleIndex()]?.offset ?? 0);
+    }
+
+    return { onLoad: () => setIsLaidOut(true), onScroll: loadVisiblePhotos };
 }

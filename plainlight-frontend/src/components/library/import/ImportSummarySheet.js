@@ -4,15 +4,17 @@ import BottomSheet from '../../BottomSheet';
 import FileProblem from '../FileProblem';
 
 export default function ImportSummarySheet({ summary, onDismiss }) {
-    const { importedCount, restoredCount, skippedFiles } = summary;
+    const { idsByOutcome, skippedFiles, wasCanceled } = summary;
+    const { imported, restored, repaired } = idsByOutcome;
     const totals = [
-        `${importedCount} imported`,
-        restoredCount > 0 && `${restoredCount} restored from the recycle bin`,
+        `${imported.length} imported`,
+        restored.length > 0 && `${restored.length} restored from the recycle bin`,
+        repaired.length > 0 && `${repaired.length} repaired`,
         skippedFiles.length > 0 && `${skippedFiles.length} skipped`,
     ];
     return (
         <BottomSheet
-            title="Import finished"
+            title={wasCanceled ? 'Import canceled' : 'Import finished'}
             onDismiss={onDismiss}
             footer={<ActionButton label="Done" onPress={onDismiss} />}
         >

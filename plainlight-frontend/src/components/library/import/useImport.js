@@ -1,37 +1,57 @@
-import { useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { NavigationContainerRefContext, useIsFocused } from '@react-navigation/native';
+import { useContext, useRef, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { useNotice } from '../../../hooks/useNotice';
 import { useServices } from '../../../hooks/useServices';
 import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { importBatch } from '../../../photos/library/importBatch';
-import { setLastImportIds } from '../../../store/librarySlice';
+import { selectImportSummary, setImportSummary, setLastImportIds } from '../../../store/librarySlice';
 import { formatCount } from '../../../utilities/formatCount';
 import { getUserMessage } from '../../../utilities/UserError';
 import ProgressSheet from '../../ProgressSheet';
 import ImportSummarySheet from './ImportSummarySheet';
 
-/** Import from the system library, for a screen that renders `importSheets`. */
-export function useImport({ onImported }) {
+/**
+ * Import from the system library, into the album `albumId` if given, for a screen that renders `importSheets`.
+ * The camera shortcut can close that screen meanwhile, so the summary waits in the store.
+ */
+export function useImport({ albumId, onImported }) {
     const dispatch = useDispatch();
     const services = useServices();
     const showNotice = useNotice();
+    const rootNavigation = useContext(NavigationContainerRefContext);
+    const isFocused = useIsFocused();
     const controllerRef = useRef(null);
     const [progress, setProgress] = useState(null);
-    const [summary, setSummary] = useState(null);
+    const pendingSummary = useSelector(selectImportSummary);
+
+    function reportSummary(summary) {
+        const { skippedFiles, idsByOutcome } = summary;
+        const { imported, restored, repaired } = idsByOutcome;
+        if (skippedFiles.length + restored.length + repaired.length > 0) {
+            dispatch(setImportSummary(summary));
+        } else if (imported.length > 0) {
+            showNotice(`Imported ${formatCount(imported.length, 'photo')}`);
+        }
+        if (skippedFiles.length > 0 && rootNavigation.getCurrentRoute().name !== 'Library') {
+            const viewAction = { label: 'View', onPress: () => rootNavigation.navigate('Library') };
+            showNotice(`${formatCount(skippedFiles.length, 'file')} not imported`, viewAction);
+        }
+    }
 
     async function importPickedFiles(signal) {
         const pickedFiles = await services.photoPicker.pickPhotos({ multiple: true });
         const onFileStart = (fileIndex) => setProgress({ fileIndex, fileCount: pickedFiles.length });
-        const batchSummary = await importBatch(services, pickedFiles, { signal, onFileStart });
-        if (batchSummary.photoIds.length > 0) {
-            dispatch(setLastImportIds(batchSummary.photoIds));
+        const summary = await importBatch(services, pickedFiles, { signal, onFileStart });
+        if (albumId) {
+            await services.library.addToAlbum(Object.values(summary.idsByOutcome).flat(), albumId);
+        }
+        const newIds = [...summary.idsByOutcome.imported, ...summary.idsByOutcome.restored];
+        if (newIds.length > 0) {
+            dispatch(setLastImportIds(newIds));
             onImported();
         }
-        if (batchSummary.skippedFiles.length > 0 || batchSummary.restoredCount > 0) {
-            setSummary(batchSummary);
-        } else if (batchSummary.importedCount > 0) {
-            showNotice(`Imported ${formatCount(batchSummary.importedCount, 'photo')}`);
-        }
+        reportSummary(summary);
     }
 
     const startImport = useSingleFlight(async () => {
@@ -52,7 +72,9 @@ export function useImport({ onImported }) {
                     onCancel={() => controllerRef.current?.abort()}
                 />
             )}
-            {summary && <ImportSummarySheet summary={summary} onDismiss={() => setSummary(null)} />}
+            {pendingSummary && isFocused && (
+                <ImportSummarySheet summary={pendingSummary} onDismiss={() => dispatch(setImportSummary(null))} />
+            )}
         </>
     );
     return { startImport, importSheets };

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useNotice } from '../../hooks/useNotice';
-import { useServices } from '../../hooks/useServices';
-import { formatCaptureTime } from '../../photos/metadata/formatExif';
-import { getUserMessage } from '../../utilities/UserError';
-import ActionButton from '../ActionButton';
-import ConfirmSheet from '../ConfirmSheet';
-import FileProblem from './FileProblem';
-import PurgeSheet from './PurgeSheet';
+import { useNotice } from '../../../hooks/useNotice';
+import { useServices } from '../../../hooks/useServices';
+import { getUserMessage } from '../../../utilities/UserError';
+import ActionButton from '../../ActionButton';
+import ConfirmSheet from '../../ConfirmSheet';
+import FileProblem from '../FileProblem';
+import { describePhoto } from '../photoText';
+import PurgeSheet from '../PurgeSheet';
 
 export default function QuarantinedFile({ photo }) {
     const { files, library, shareSheet } = useServices();
@@ -29,10 +29,7 @@ export default function QuarantinedFile({ photo }) {
 
     return (
         <View>
-            <FileProblem
-                name={photo.name ?? `Photo from ${formatCaptureTime(photo)}`}
-                reason={photo.quarantineReason}
-            />
+            <FileProblem name={photo.name ?? describePhoto(photo)} reason={photo.quarantineReason} />
             <View style={styles.actions}>
                 <ActionButton variant="text" label="Try again" onPress={retryPhoto} />
                 <ActionButton variant="text" label="Share original" onPress={() => setIsConfirmingShare(true)} />
@@ -47,7 +44,7 @@ export default function QuarantinedFile({ photo }) {
                     onCancel={() => setIsConfirmingShare(false)}
                 />
             )}
-            {isConfirmingPurge && <PurgeSheet photos={[photo]} onClose={() => setIsConfirmingPurge(false)} />}
+            {isConfirmingPurge && <PurgeSheet photoIds={[photo.id]} onClose={() => setIsConfirmingPurge(false)} />}
         </View>
     );
 }

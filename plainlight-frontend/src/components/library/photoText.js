@@ -1,0 +1,20 @@
+import { formatCaptureTime } from '../../photos/metadata/formatExif';
+
+const formatImportDate = (photo) => formatCaptureTime(photo, 'd MMM yyyy');
+
+/** Returns the `title` and `subtitle` that say when `photo` was taken. An undated one has only the time of its import. */
+export function describeCaptureTime(photo) {
+    return photo.isUndated
+        ? { title: 'No date', subtitle: `Imported ${formatImportDate(photo)}` }
+        : { title: formatCaptureTime(photo, 'd MMMM yyyy'), subtitle: formatCaptureTime(photo, 'HH:mm') };
+}
+
+export function describePhoto(photo) {
+    return photo.isUndated
+        ? `Photo from an unknown date, imported ${formatImportDate(photo)}`
+        : `Photo from ${formatCaptureTime(photo)}`;
+}
+
+export function describeDamagedEdit(photo) {
+    return `A saved edit was damaged, so this photo went back to ${photo.isEdited ? 'an earlier edit' : 'its original'}.`;
+}
