@@ -6,18 +6,20 @@ export const highlights = {
     isActive: ({ isAdjusted }) => isAdjusted('highlights'),
     getInputs: ({ rendering: { highlightRecovery } }) => ({
         recoveryStops: highlightRecovery.stops,
+        highlightZoneEnd: highlightRecovery.zoneEnd,
         whiteProtection: highlightRecovery.whiteProtection,
         recoveryChromaGain: highlightRecovery.chromaGain,
         overexposureFraction: highlightRecovery.overexposureFraction,
     }),
     declarations: `
         uniform float recoveryStops;
+        uniform float highlightZoneEnd;
         uniform float whiteProtection;
         uniform float recoveryChromaGain;
         uniform float overexposureFraction;`,
     body: `
         float exposedBase = baseLuma * baseExposure;
-        float zoneWeight = smoothstep(0.4, 0.95, exposedBase);
+        float zoneWeight = smoothstep(0.4, highlightZoneEnd, exposedBase);
         gainStops += 1.1 * max(amounts.highlights, 0) * zoneWeight;
 
         float recovery = max(-amounts.highlights, 0);
