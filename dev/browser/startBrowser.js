@@ -1,6 +1,4 @@
 import { acquireDatabaseLock } from './acquireDatabaseLock';
-import { disableOffscreenMipmaps } from './disableOffscreenMipmaps';
-import { flushOffscreenDraws } from './flushOffscreenDraws';
 import { premultiplyRasterSurfaces } from './premultiplyRasterSurfaces';
 
 // Skia tags its canvas as Display P3 although it draws sRGB values, which oversaturates every photo.
@@ -25,10 +23,8 @@ async function startFileServer() {
 
 export async function startBrowser() {
     pinCanvasColorSpace();
-    flushOffscreenDraws();
     [globalThis.CanvasKit] = await Promise.all([globalThis.CanvasKitInit(), startFileServer(), acquireDatabaseLock()]);
     premultiplyRasterSurfaces();
-    disableOffscreenMipmaps();
 
     // Required lazily, because Skia reads the CanvasKit global on import.
     if (new URLSearchParams(location.search).has('lab')) {
