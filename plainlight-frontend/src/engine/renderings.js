@@ -6,12 +6,24 @@
 export const RENDERINGS = {
     1: {
         highlightHeadroom: 0,
-        highlightRecovery: { stops: 0.85, zoneEnd: 0.95, whiteProtection: 0.75, chromaGain: 0.6, overexposureFraction: 0 },
+        highlightRecovery: {
+            stops: 0.85,
+            zoneEnd: 0.95,
+            whiteProtection: 0.75,
+            chromaGain: 0.6,
+            overexposureFraction: 0,
+        },
         isVignetteInSceneLight: false,
     },
     2: {
-        highlightHeadroom: 0.6,
-        highlightRecovery: { stops: 1.35, zoneEnd: 1.1, whiteProtection: 0.6, chromaGain: 0.2, overexposureFraction: 0.7 },
+        highlightHeadroom: 0.95,
+        highlightRecovery: {
+            stops: 1.35,
+            zoneEnd: 1.1,
+            whiteProtection: 0.5,
+            chromaGain: 0.08,
+            overexposureFraction: 0.7,
+        },
         isVignetteInSceneLight: true,
     },
 };

@@ -17,7 +17,7 @@ function getExposedColorMatrix(sensor, { temperature, tint }) {
 
 /**
  * Undoes the shoulder of a rendered photo, so that a darkened glow stays luminous and its channels spread apart. A
- * camera bleaches what it compresses, so a saturated color gets less headroom, and darkens as the midtones do.
+ * camera bleaches what it compresses, so the headroom falls away from white: a vivid red darkens as the midtones do.
  */
 export const inverseShoulder = {
     name: 'inverseShoulder',
@@ -27,7 +27,7 @@ export const inverseShoulder = {
     variables: 'float sceneWhite = 1;',
     body: `
         float2 range = getChannelRange(color);
-        float headroom = highlightHeadroom * range.x / max(range.y, EPSILON);
+        float headroom = highlightHeadroom * range.x * range.y * range.y;
         color = remapChannels(color, range, bendHighlights(range, -getShoulderCurvature(headroom)));
         sceneWhite += headroom;`,
 };
