@@ -1,4 +1,4 @@
-import { createMaskStage, maskTint } from './masks/maskStages';
+import { createMaskStage, createMaskTintStage } from './masks/maskStages';
 import { amountLimits, amounts } from './stages/amounts';
 import { blacks } from './stages/blacks';
 import { clarity } from './stages/clarity';
@@ -60,7 +60,7 @@ export const EDIT_STAGES = [
     ...COLOR_STAGES,
 ];
 
-export const OUTPUT_STAGES = [grain, outputColorSpace, dither, clippingOverlay, maskTint];
+export const OUTPUT_STAGES = [grain, outputColorSpace, dither, clippingOverlay, createMaskTintStage];
 
 /**
  * The stages that follow sampling, in order. An entry may also be a function from the stage context to a stage or

@@ -23,12 +23,12 @@ export const COMPONENT_LIBRARY = `
     uniform float2 matteSize;
     uniform float2 brushSize;
 
-    // On the line between the matte's two colors, this is the fraction of the pixel that the inside covers. The slope
-    // of 0.68 rather than 0.5 lets noise and texture on either side read as exactly 0 or 1.
+    // On the line between the matte's two colors, the ratio is the fraction of the pixel that the inside covers. Its
+    // ends are cut off, so that noise and texture on either side read as exactly 0 or 1.
     float refineMatte(float4 inside, float4 outside, float3 rgb) {
-        float toInside = distance(rgb, inside.rgb);
-        float toOutside = distance(rgb, outside.rgb);
-        return mix(outside.a, inside.a, saturate(0.5 + 0.68 * (toOutside - toInside) / (toOutside + toInside + 0.004)));
+        float toInside = distance(rgb, inside.rgb) + 0.002;
+        float toOutside = distance(rgb, outside.rgb) + 0.002;
+        return mix(outside.a, inside.a, saturate((toOutside / (toOutside + toInside) - 0.22) / 0.6));
     }
 
     float measureColorDifference(float3 logRatio) {

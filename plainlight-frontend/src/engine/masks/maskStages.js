@@ -67,18 +67,25 @@ function* loadMaskInputs(context, masks) {
     return inputs;
 }
 
+function isVisible({ id, hidden, params }, { tintedMaskId }) {
+    return id === tintedMaskId || (!hidden && Object.values(params).some(Boolean));
+}
+
+/** The preview also holds the masks without effect, so that the first move of a slider finds its program compiled. */
+function listShadedMasks(context) {
+    return context.edit.masks.filter((mask) => context.variant === 'switchable' || isVisible(mask, context));
+}
+
 /** Returns the stage that adds each mask's params to the amounts, weighted by its coverage. */
-export function createMaskStage({ edit, variant, tintedMaskId }) {
-    const isVisible = (mask) => mask.id === tintedMaskId || (!mask.hidden && Object.values(mask.params).some(Boolean));
-    // The preview also holds the masks without effect, so that the first move of a slider finds its program compiled.
-    const masks = assignShaderNames(variant === 'switchable' ? edit.masks : edit.masks.filter(isVisible));
+export function createMaskStage(context) {
+    const masks = assignShaderNames(listShadedMasks(context));
     if (masks.length === 0) {
         return null;
     }
     return {
         name: 'masks',
-        isActive: () => masks.some(isVisible),
-        loadInputs: (context) => loadMaskInputs(context, masks),
+        isActive: () => masks.some((mask) => isVisible(mask, context)),
+        loadInputs: () => loadMaskInputs(context, masks),
         declarations: `${COMPONENT_LIBRARY}
 
             float combineCoverage(float coverage, float componentCoverage, float2 mode) {
@@ -86,23 +93,27 @@ export function createMaskStage({ edit, variant, tintedMaskId }) {
                 return mix(coverage * value, coverage + value - coverage * value, mode.y);
             }
             ${masks.map(buildDeclarations).join('\n')}`,
+        variables: 'float tintedCoverage = 0;',
         body: `${COMPONENT_VARIABLES}
             float coverage;
             ${masks.map(buildBody).join('\n')}`,
     };
 }
 
-/** Shows the coverage of the mask `tintedMaskId`: as a tint, or with `showCoverageOnly` as a gray image. */
-export const maskTint = {
+const maskTint = {
     name: 'maskTint',
     isActive: ({ tintedMaskId }) => Boolean(tintedMaskId),
     getInputs: ({ showCoverageOnly = false }) => ({ showCoverageOnly: Number(showCoverageOnly) }),
     declarations: `
         uniform float showCoverageOnly;
         const float3 MASK_TINT = float3(1, 0.1, 0.4);`,
-    variables: 'float tintedCoverage = 0;',
     // The tint replaces the photo's own color, so that it shows on a red subject too.
     body: `
         float3 tinted = mix(color, mix(float3(getLuma(color)), MASK_TINT, 0.55), tintedCoverage);
         color = mix(tinted, float3(tintedCoverage), showCoverageOnly);`,
 };
+
+/** Returns the stage that shows the coverage of `tintedMaskId`: as a tint, or with `showCoverageOnly` in gray. */
+export function createMaskTintStage(context) {
+    return listShadedMasks(context).length > 0 ? maskTint : null;
+}
