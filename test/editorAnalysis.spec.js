@@ -1,4 +1,4 @@
-import { getButton, openTab } from './support/controls';
+import { getButton, getOption, openTab } from './support/controls';
 import { startEditing } from './support/editor';
 import { drawPhoto, expectPreviewColor, pollPreview } from './support/editorPreview';
 import { expect, test } from './support/fixtures';
@@ -48,4 +48,26 @@ test('Auto says so and turns nothing when the photo has no lines', async ({ page
 
     await expect(page.getByText("Nothing in this photo shows what's level")).toBeVisible();
     await expectSlider(page, 'Straighten', 0);
+});
+
+test("Perspective's Auto makes converging pillars upright", async ({ page }) => {
+    const [pillarColor, wallColor] = [
+        [60, 60, 60],
+        [200, 200, 200],
+    ];
+    // Stripes that meet 4,000 pixels above the center.
+    const facade = await drawPhoto({ width: 640, height: 480 }, (x, y) =>
+        Math.round((x - 320) / (1 + (y - 240) / 4000) / 80) % 2 === 0 ? pillarColor : wallColor,
+    );
+    await startEditing(page, 'Crop', facade);
+    await getOption(page, 'Perspective').click();
+
+    await getButton(page, 'Auto').click();
+
+    await expect.poll(() => readSlider(page, 'Vertical')).toBeLessThan(-15);
+    await openTab(page, 'Light');
+    for (const y of [0.02, 0.98]) {
+        await expectPreviewColor(page, { x: 0.155, y }, wallColor);
+        await expectPreviewColor(page, { x: 0.18, y }, pillarColor);
+    }
 });

@@ -2,7 +2,8 @@ import { getButton, openTab } from './support/controls';
 import { editorTest as test } from './support/editor';
 import { expectPreviewColor, getPreview, PATCHES } from './support/editorPreview';
 import { expect } from './support/fixtures';
-import { dragPointer } from './support/pointer';
+import { dragPointer, tapPoint } from './support/pointer';
+import { expectSlider, getSlider } from './support/sliders';
 
 const TOP_LEFT = { x: 0.02, y: 0.02 };
 
@@ -30,6 +31,20 @@ test('dragging a corner crops the photo', async ({ page }) => {
     await dragPointer(page.getByTestId('crop-frame'), TOP_LEFT, { x: 0.8, y: 0.8 });
 
     await expectTopLeftPatch(page, PATCHES.blue);
+});
+
+test('a trimmed crop returns after a tilt is taken back', async ({ page }) => {
+    const cropFrame = page.getByTestId('crop-frame');
+    const pollCropWidth = () => expect.poll(async () => (await cropFrame.boundingBox()).width);
+    const { width: fullWidth } = await cropFrame.boundingBox();
+    await dragPointer(cropFrame, TOP_LEFT, { x: 0.1, y: 0.1 });
+    await dragPointer(getSlider(page, 'Straighten'), { x: 0.7, y: 0.5 }, { x: 0.4, y: 0.5 });
+    await pollCropWidth().toBeLessThan(0.9 * fullWidth);
+
+    await tapPoint(getSlider(page, 'Straighten'), { x: 0.5, y: 0.5 }, 2);
+
+    await expectSlider(page, 'Straighten', 0);
+    await pollCropWidth().toBeCloseTo(0.92 * fullWidth, 0);
 });
 
 test('Rotate turns the photo clockwise', async ({ page }) => {

@@ -3,11 +3,11 @@ import { createRuntime } from 'plainlight-frontend/src/createRuntime';
 import { PHOTOS_DIRECTORY } from 'plainlight-frontend/src/photos/storage/photoFiles';
 import { getUserMessage, UserError } from 'plainlight-frontend/src/utilities/UserError';
 import { createBrowserServices } from '../browser/browserServices';
+import { runStraighten, runUpright, runWhiteBalance } from './operations/runAnalyses';
 import { runExport } from './operations/runExport';
 import { runImitate } from './operations/runImitate';
 import { runPreset } from './operations/runPreset';
 import { runMask, runPreview } from './operations/runPreview';
-import { runStraighten } from './operations/runStraighten';
 
 const runtime = createRuntime({ ...createBrowserServices(), Skia });
 
@@ -24,6 +24,8 @@ const OPERATIONS = {
     preview: { run: runPreview, needsPhoto: true },
     mask: { run: runMask, needsPhoto: true },
     straighten: { run: runStraighten, needsPhoto: true },
+    upright: { run: runUpright, needsPhoto: true },
+    whiteBalance: { run: runWhiteBalance, needsPhoto: true },
     imitate: { run: runImitate, needsPhoto: true },
 };
 

@@ -13,6 +13,7 @@ const PREPARATION_DELAY_MS = 1000;
  * selects a part. `ref.current.draw(edit)` redraws without a React render, at most once a frame.
  * `analysisSource` is a smaller source of the same photo, whose maps are used instead of analyzing `source`.
  * With `overlaidGainMap`, it shows where that gain map acts.
+ * `matrix`, a shared value, transforms the photo on a canvas of `canvasSize`.
  */
 export default function PhotoCanvas({
     ref,
@@ -22,6 +23,8 @@ export default function PhotoCanvas({
     width,
     height,
     region,
+    canvasSize = { width, height },
+    matrix,
     showClipping = false,
     overlaidGainMap,
 }) {
@@ -66,5 +69,5 @@ export default function PhotoCanvas({
         return () => clearTimeout(timeoutId);
     }, [engine, analysisSource, ref]);
 
-    return <PictureCanvas ref={canvasRef} width={width} height={height} colorSpace={colorSpace} />;
+    return <PictureCanvas ref={canvasRef} {...canvasSize} matrix={matrix} colorSpace={colorSpace} />;
 }

@@ -1,4 +1,4 @@
-import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
+import { Canvas, createPicture, Group, Picture } from '@shopify/react-native-skia';
 import once from 'lodash/once';
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
@@ -15,9 +15,10 @@ function setSharedPicture(sharedPicture, picture) {
 /**
  * Plays the SkPicture last passed to `ref.current.showPicture`, and takes ownership of it. SkiaPictureView does not
  * fit: on a phone it skips the redraw for a picture that arrives while the previous one is being drawn.
+ * `matrix` is an optional shared value that transforms the picture.
  * `colorSpace` is that of the picture's values. It may be 'display-p3' where the services have a `DisplayP3View`.
  */
-export default function PictureCanvas({ ref, width, height, colorSpace = 'srgb' }) {
+export default function PictureCanvas({ ref, width, height, matrix, colorSpace = 'srgb' }) {
     const services = useServices();
     const sharedPicture = useSharedValue(getEmptyPicture());
     const ownedPictureRef = useRef(null);
@@ -36,7 +37,14 @@ export default function PictureCanvas({ ref, width, height, colorSpace = 'srgb' 
     useEffect(() => () => showPicture(null), [showPicture]);
 
     // Canvas records its scene again whenever its children change identity.
-    const scene = useMemo(() => <Picture picture={sharedPicture} />, [sharedPicture]);
+    const scene = useMemo(
+        () => (
+            <Group matrix={matrix}>
+                <Picture picture={sharedPicture} />
+            </Group>
+        ),
+        [matrix, sharedPicture],
+    );
 
     const style = { width, height, pointerEvents: 'none' };
     // On the default Display P3 canvas of iOS, Skia would color-convert the shader's lookup tables.

@@ -31,6 +31,11 @@ export function splitRotation(rotationDeg) {
     return { quarterTurnCount: ((signedTurnCount % 4) + 4) % 4, fineDeg: rotationDeg - signedTurnCount * 90 };
 }
 
+/** Returns the `{flipH, rotationDeg}` of the flip and the quarter turns alone. */
+export function getOrientation({ flipH, rotationDeg }) {
+    return { flipH, rotationDeg: 90 * splitRotation(rotationDeg).quarterTurnCount };
+}
+
 /** Returns the size of the frame that `cropRect` refers to. */
 export function getFrameSize({ width, height }, rotationDeg) {
     return splitRotation(rotationDeg).quarterTurnCount % 2 === 0 ? { width, height } : { width: height, height: width };
@@ -73,6 +78,15 @@ export function getSourceToFrameMatrix(photoSize, { perspective, flipH, rotation
         createScaleMatrix(flipH ? -1 : 1, 1),
         createRotationMatrix(rotationDeg),
     );
+}
+
+/** Returns the matrix by which perspective and tilt move the oriented photo, in pixels from the frame's center. */
+export function getCorrectionMatrix(photoSize, geometry) {
+    const orientedMatrix = getSourceToFrameMatrix(photoSize, {
+        ...getOrientation(geometry),
+        perspective: NO_PERSPECTIVE,
+    });
+    return chainMatrices(invertMatrix(orientedMatrix), getSourceToFrameMatrix(photoSize, geometry));
 }
 
 /**

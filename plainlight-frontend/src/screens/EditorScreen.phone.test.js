@@ -90,6 +90,16 @@ describe('a screen reader', () => {
     });
 });
 
+test('perspective follows the photo through a quarter turn', async () => {
+    await openTab('Crop');
+    await pressControl('Perspective', 'radio');
+    await setSlider('Vertical', -30);
+    await pressControl('Crop and rotate', 'radio');
+    await pressControl('Rotate');
+    await pressControl('Perspective', 'radio');
+    await expectSliderText('Horizontal', '+30');
+});
+
 describe("the user's presets", () => {
     async function submitName(name) {
         await fireEventAsync.changeText(await screen.findByLabelText('Preset name'), name);
@@ -212,6 +222,13 @@ describe('a selection of this photo and a new one', () => {
         await pressControl('Undo');
         await expectSliderText('Contrast', '0');
         await expectSliderText('Shadows', '0');
+    });
+
+    test('counts only the photo that a paste changes', async () => {
+        await chooseMenuItem('More', 'Copy edits');
+        await pressControl('Copy');
+        await selectPhotosAndChoose('Paste edits');
+        expect(await screen.findByText('Edited 1 photo')).toBeOnTheScreen();
     });
 
     test('takes a preset', async () => {

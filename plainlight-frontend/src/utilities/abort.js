@@ -1,3 +1,6 @@
+// A timer takes a whole frame on a phone, so shorter slices would be mostly waiting.
+const TIME_SLICE_MS = 20;
+
 function createAbortError() {
     return Object.assign(new Error('The operation was aborted'), { name: 'AbortError' });
 }
@@ -27,6 +30,19 @@ export function isAbortError(error) {
 export async function yieldToEventLoop(signal) {
     await new Promise((resolve) => setTimeout(resolve, 0));
     throwIfAborted(signal);
+}
+
+/** Returns `yieldIfDue()`, which long work awaits often. It yields once in each time slice, and tells whether it did. */
+export function createTimeSlicer(signal) {
+    let sliceStartTime = performance.now();
+    return async function yieldIfDue() {
+        const isDue = performance.now() - sliceStartTime >= TIME_SLICE_MS;
+        if (isDue) {
+            await yieldToEventLoop(signal);
+            sliceStartTime = performance.now();
+        }
+        return isDue;
+    };
 }
 
 /** Like `Promise.all`, but it rejects only once every task has ended, so the caller can then free what they share. */

@@ -6,8 +6,8 @@ import { getUserMessage } from '../../utilities/UserError';
 import { useEditor } from './useEditor';
 
 /**
- * Returns `{isRunning, runTask}`. `runTask(analyzePhoto, onResult)` shows a failure as a notice, and drops a result
- * that arrives after the component unmounted or the Editor moved to another photo.
+ * Returns `{isRunning, runTask}`. `runTask(analyzePhoto(signal), onResult)` shows a failure as a notice, and drops a
+ * result that arrives after the component unmounted or the Editor moved to another photo.
  */
 export function useAnalysisTask() {
     const showNotice = useNotice();
@@ -21,7 +21,7 @@ export function useAnalysisTask() {
         setIsRunning(true);
         try {
             await yieldToEventLoop(signal);
-            const result = await analyzePhoto();
+            const result = await analyzePhoto(signal);
             if (!signal.aborted) {
                 onResult(result);
             }

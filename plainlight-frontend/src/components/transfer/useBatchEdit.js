@@ -21,16 +21,26 @@ export function useBatchEdit() {
 
     return async function editPhotos(photoIds, getChanges, step) {
         const addedStepIds = new Set();
+        const editedIds = new Set();
         try {
             await library.updateEditStacks(photoIds, (stack, photo) => {
                 const nextStack = pushStep(stack, getChanges(getCurrentEdit(stack), photo), step);
                 if (nextStack !== stack) {
                     addedStepIds.add(nextStack.steps[nextStack.cursor - 1].id);
+                    editedIds.add(photo.id);
                 }
                 return nextStack;
             });
+            if (editedIds.size === 0) {
+                showNotice(
+                    photoIds.length === 1
+                        ? 'This photo already has these edits'
+                        : 'These photos already have these edits',
+                );
+                return;
+            }
             const undoAction = { label: 'Undo', onPress: () => undoSteps(photoIds, addedStepIds).catch(showFailure) };
-            showNotice(`Edited ${formatCount(photoIds.length, 'photo')}`, undoAction);
+            showNotice(`Edited ${formatCount(editedIds.size, 'photo')}`, undoAction);
         } catch (error) {
             showFailure(error);
         }

@@ -5,7 +5,8 @@ import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
-import { invertMatrix, transformPoint } from '../../utilities/matrices';
+import sortBy from 'lodash/sortBy';
+import { transformPoint } from '../../utilities/matrices';
 import { getFrameSize, getSourceToFrameMatrix } from '../geometry';
 
 const FRACTION_PRECISION = 1e10;
@@ -36,13 +37,20 @@ function listBoundaries(corners) {
     });
 }
 
-/** Returns `{width, height, sourceMatrix, boundaries}`. `sourceMatrix` maps fractions of the photo into the frame. */
+/** Returns `{width, height, sourceMatrix, photoCorners, boundaries}`. The matrix takes fractions of the photo. */
 export function getFrame(photoSize, geometry) {
     const size = getFrameSize(photoSize, geometry.rotationDeg);
     const sourceMatrix = getSourceToFrameMatrix(photoSize, geometry);
     const frameCorners = listCorners(createBox({ x: 0, y: 0 }, size));
     const photoCorners = listCorners(UNIT_BOX).map((corner) => transformPoint(sourceMatrix, corner));
-    return { ...size, sourceMatrix, boundaries: [frameCorners, photoCorners].flatMap(listBoundaries) };
+    return { ...size, sourceMatrix, photoCorners, boundaries: [frameCorners, photoCorners].flatMap(listBoundaries) };
+}
+
+/** Returns the aspect ratio of the box between the photo's inner corners, which a crop needs to reach all its sides. */
+export function getInnerAspect({ photoCorners }) {
+    const [, left, right] = sortBy(photoCorners, 'x');
+    const [, top, bottom] = sortBy(photoCorners, 'y');
+    return (right.x - left.x) / (bottom.y - top.y);
 }
 
 export function roundRect(rect) {
@@ -114,15 +122,28 @@ function listCombinations(items, count) {
     );
 }
 
-/** Solves for the `{center, size, scale}` of the box that touches three boundaries. It is not finite if none does. */
-function getTouchingPlacement(boundaries, size) {
-    const inverse = invertMatrix(
-        boundaries.flatMap((boundary) => [-boundary.normalX, -boundary.normalY, getRequiredMargin(boundary, size)]),
-    );
-    const [x, y, scale] = [0, 3, 6].map((rowStart) =>
-        boundaries.reduce((sum, { offset }, column) => sum + inverse[rowStart + column] * offset, 0),
-    );
-    return { center: { x, y }, size, scale };
+function intersectBoundaries([first, second]) {
+    const determinant = first.normalX * second.normalY - first.normalY * second.normalX;
+    return {
+        x: (first.normalY * second.offset - second.normalY * first.offset) / determinant,
+        y: (second.normalX * first.offset - first.normalX * second.offset) / determinant,
+    };
+}
+
+/** Returns the line of the centers from which a growing box of `size` meets both boundaries at once. */
+function getBisector(first, second, size) {
+    const ratio = getRequiredMargin(first, size) / getRequiredMargin(second, size);
+    return {
+        normalX: first.normalX - ratio * second.normalX,
+        normalY: first.normalY - ratio * second.normalY,
+        offset: first.offset - ratio * second.offset,
+    };
+}
+
+/** Returns the `{center, size, scale}` of the box that touches three boundaries. It is not finite if none does. */
+function getTouchingPlacement([first, second, third], size) {
+    const center = intersectBoundaries([getBisector(first, second, size), getBisector(first, third, size)]);
+    return { center, size, scale: getMargin(first, center) / getRequiredMargin(first, size) };
 }
 
 // A linear program in the center and the scale, so an optimum touches three boundaries.
@@ -141,14 +162,6 @@ export function getMaxScale(size, frame) {
 function projectOntoBoundary(point, boundary) {
     const margin = getMargin(boundary, point);
     return { x: point.x - margin * boundary.normalX, y: point.y - margin * boundary.normalY };
-}
-
-function intersectBoundaries([first, second]) {
-    const determinant = first.normalX * second.normalY - first.normalY * second.normalX;
-    return {
-        x: (first.normalY * second.offset - second.normalY * first.offset) / determinant,
-        y: (second.normalX * first.offset - first.normalX * second.offset) / determinant,
-    };
 }
 
 /** Returns the valid box of `size` times `scale` that is nearest to `center`, or the largest one if that can't fit. */

@@ -5,13 +5,14 @@ import isEqual from 'lodash/isEqual';
 import { wrapDegrees } from '../../utilities/angles';
 import { chainMatrices, invertMatrix, transformPoint } from '../../utilities/matrices';
 import { getGeometry } from '../edit';
-import { splitRotation } from '../geometry';
+import { FULL_RECT, getOrientation, splitRotation } from '../geometry';
 import {
     convertBoxToRect,
     convertRectToBox,
     getBoxCenter,
     getBoxSize,
     getFrame,
+    getInnerAspect,
     getMaxScale,
     placeBox,
     roundRect,
@@ -22,6 +23,8 @@ export const MAX_TILT_DEG = 45;
 const MAX_STORED_TILT_DEG = MAX_TILT_DEG - 0.001;
 const LARGEST_BOX_TOLERANCE = 1.001;
 const ASPECT_TOLERANCE = 0.002;
+// How far perspective narrows a photo, as a log ratio, when its crop starts to follow that shape, and when it has it.
+const SHAPE_CHANGE = { start: 0.15, full: 0.25 };
 
 function normalizeRotation(rotationDeg) {
     return Math.round(wrapDegrees(rotationDeg) * 1000) / 1000 || 0;
@@ -78,6 +81,15 @@ export function turnGeometry(geometry) {
     }));
 }
 
+/** An uncropped photo keeps its ratio under a mild perspective. Under a strong one, that would cut into a building. */
+function getUncroppedAspect(geometry, photoSize) {
+    const frame = getFrame(photoSize, { ...geometry, ...getOrientation(geometry) });
+    const aspect = frame.width / frame.height;
+    const shapeChange = Math.log(getInnerAspect(frame) / aspect);
+    const share = (Math.abs(shapeChange) - SHAPE_CHANGE.start) / (SHAPE_CHANGE.full - SHAPE_CHANGE.start);
+    return aspect * Math.exp(shapeChange * clamp(share, 0, 1));
+}
+
 /**
  * Sets `tiltDeg` or `perspective`, and fits the crop that the user last chose, so that going back restores it. The
  * crop stays on its subject and shrinks only as needed. One that was as large as possible stays so.
@@ -101,9 +113,10 @@ export function transformPhoto(
     const { frame: baseFrame, center, size } = measureCrop(cropBase, photoSize);
     const nextGeometry = { ...geometry, rotationDeg, perspective };
     const frame = getFrame(photoSize, nextGeometry);
+    const isUncropped = isEqual(cropBase.cropRect, FULL_RECT);
     const placement = {
         center: transformPoint(chainMatrices(invertMatrix(baseFrame.sourceMatrix), frame.sourceMatrix), center),
-        size,
+        size: isUncropped ? { width: getUncroppedAspect(nextGeometry, photoSize), height: 1 } : size,
         scale: getMaxScale(size, baseFrame) < LARGEST_BOX_TOLERANCE ? Infinity : 1,
     };
     return { ...placeCrop(nextGeometry, placement, frame), cropBase };

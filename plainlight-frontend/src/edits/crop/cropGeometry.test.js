@@ -205,6 +205,28 @@ describe('perspective', () => {
         });
     });
 
+    test('Auto keeps the ratio of a photo that needs a mild correction', () => {
+        const geometry = makeVerticalsUpright(DEFAULT_GEOMETRY, PHOTO_SIZE, { lean: 0, convergence: -0.2 });
+        expect(getCropAspect(geometry, PHOTO_SIZE)).toBeCloseTo(4 / 3);
+    });
+
+    test('Auto keeps the whole height of a photo that needs a strong correction', () => {
+        const { cropRect } = makeVerticalsUpright(DEFAULT_GEOMETRY, PHOTO_SIZE, { lean: 0, convergence: -0.7 });
+        expect(cropRect.h).toBeCloseTo(1);
+    });
+
+    test('setting the sliders and the dial back after a strong Auto restores the whole photo', () => {
+        const upright = makeVerticalsUpright(DEFAULT_GEOMETRY, PHOTO_SIZE, { lean: 0.05, convergence: -0.7 });
+        const cleared = setPerspective(upright, PHOTO_SIZE, { vertical: 0, horizontal: 0 });
+        expect(setTilt(cleared, PHOTO_SIZE, 0)).toEqual(DEFAULT_GEOMETRY);
+    });
+
+    test('Auto keeps a ratio that the user chose', () => {
+        const square = setCropAspect(DEFAULT_GEOMETRY, PHOTO_SIZE, 1);
+        const geometry = makeVerticalsUpright(square, PHOTO_SIZE, { lean: 0, convergence: -0.9 });
+        expect(getCropAspect(geometry, PHOTO_SIZE)).toBeCloseTo(1);
+    });
+
     const ORIENTATIONS = [
         ['an upright', DEFAULT_GEOMETRY],
         ['a turned', turnGeometry(DEFAULT_GEOMETRY)],

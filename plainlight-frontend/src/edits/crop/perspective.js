@@ -12,25 +12,19 @@ import {
 import { getLongEdge } from '../../utilities/sizes';
 import {
     CONVERGENCE_PER_UNIT,
-    getSourceToFrameMatrix,
+    getCorrectionMatrix,
+    getOrientation,
     MAX_PERSPECTIVE,
     NO_PERSPECTIVE,
-    splitRotation,
 } from '../geometry';
 import { transformPhoto } from './cropGeometry';
 
 // Past this focal length, the stretch that a turned camera implies would make the sliders hard to control.
 const MAX_FOCAL_35_MM = 50;
 
-function getQuarterTurnsDeg({ rotationDeg }) {
-    return splitRotation(rotationDeg).quarterTurnCount * 90;
-}
-
 function getPhotoToScreenMatrix(geometry) {
-    return chainMatrices(
-        createScaleMatrix(geometry.flipH ? -1 : 1, 1),
-        createRotationMatrix(getQuarterTurnsDeg(geometry)),
-    );
+    const { flipH, rotationDeg } = getOrientation(geometry);
+    return chainMatrices(createScaleMatrix(flipH ? -1 : 1, 1), createRotationMatrix(rotationDeg));
 }
 
 function transformValues(matrix, { vertical, horizontal }) {
@@ -65,11 +59,7 @@ export function makeVerticalsUpright(geometry, photo, { lean, convergence }) {
     // The camera turns toward the vanishing point, so a leaning photo takes part of the correction horizontally.
     const vertical = clamp(convergence / (1 + lean ** 2) / CONVERGENCE_PER_UNIT, -MAX_PERSPECTIVE, MAX_PERSPECTIVE);
     const perspective = createPerspective(geometry, photo, { vertical, horizontal: vertical * lean });
-    const turnedGeometry = { flipH: geometry.flipH, rotationDeg: getQuarterTurnsDeg(geometry) };
-    const correction = chainMatrices(
-        invertMatrix(getSourceToFrameMatrix(photo, { ...turnedGeometry, perspective: NO_PERSPECTIVE })),
-        getSourceToFrameMatrix(photo, { ...turnedGeometry, perspective }),
-    );
+    const correction = getCorrectionMatrix(photo, { ...getOrientation(geometry), perspective });
     const [start, end] = [0, getLongEdge(photo) / 10].map((y) => transformPoint(correction, { x: lean * y, y }));
     const tiltDeg = round(convertToDegrees(Math.atan2(end.x - start.x, end.y - start.y)), 2);
     return transformPhoto(geometry, photo, { tiltDeg, perspective });

@@ -1,6 +1,6 @@
 import castArray from 'lodash/castArray';
 import isEmpty from 'lodash/isEmpty';
-import { buildParams, PARAMS_BY_PATH, sanitizeParams } from 'plainlight-params';
+import { buildParams, listParamChanges, PARAMS_BY_PATH, sanitizeParams } from 'plainlight-params';
 import { UserError } from '../../utilities/UserError';
 import { listIgnoredSettings } from './listIgnoredSettings';
 import { readCameraRawSettings } from './readCameraRawSettings';
@@ -41,9 +41,18 @@ function parseGrayscaleEntries(settings) {
     return [['saturation', -100], ...mixerEntries];
 }
 
+function listLimitedValues(statedParams, params) {
+    return listParamChanges(statedParams, params).flatMap(({ definition: { type, label }, before, after }) => {
+        if (type !== 'curve') {
+            return `${label} of ${before} (limited to ${after})`;
+        }
+        return after.length < before.length ? `${label} of ${before.length} points (reduced to ${after.length})` : [];
+    });
+}
+
 /**
  * Reads a Lightroom preset or sidecar. Returns `name` (null if it has none), the partial Params `params`,
- * and `ignored`: the names of the settings that have no matching param.
+ * and `ignored`: the names of the settings that have no matching param, or that exceed its limits.
  */
 export function parseXmpPreset(text) {
     const xml = text.replaceAll('\0', '').trim();
@@ -51,11 +60,10 @@ export function parseXmpPreset(text) {
         throw new UserError('This file is empty.');
     }
     const settings = readCameraRawSettings(xml);
-    const params = sanitizeParams(
-        buildParams([...parseEntries(settings, PATHS_BY_SETTING), ...parseGrayscaleEntries(settings)]),
-    );
+    const statedParams = buildParams([...parseEntries(settings, PATHS_BY_SETTING), ...parseGrayscaleEntries(settings)]);
+    const params = sanitizeParams(statedParams);
     const unmatchedNames = Object.keys(settings).filter((name) => !MATCHED_SETTINGS.has(name));
-    const ignored = listIgnoredSettings(unmatchedNames, settings);
+    const ignored = [...listIgnoredSettings(unmatchedNames, settings), ...listLimitedValues(statedParams, params)];
     if (isEmpty(params)) {
         throw new UserError(
             isEmpty(ignored)

@@ -65,6 +65,16 @@ test.each([
     expect(() => parseXmpPreset(text)).toThrow(expectedMessage);
 });
 
+test('names a curve that has more points than a curve here', () => {
+    const points = Array.from({ length: 22 }, (_, index) => `<rdf:li>${index * 12}, ${index * 11}</rdf:li>`).join('');
+    const xmp = buildXmp('', `<crs:ToneCurvePV2012><rdf:Seq>${points}</rdf:Seq></crs:ToneCurvePV2012>`);
+    expect(parseXmpPreset(xmp).ignored).toEqual(['RGB curve of 22 points (reduced to 16)']);
+});
+
+test("names a value that is beyond its slider's range", () => {
+    expect(parseXmpPreset(buildXmp('crs:Exposure2012="7"')).ignored).toEqual(['Exposure of 7 (limited to 5)']);
+});
+
 test('rejects a preset truncated at any offset', () => {
     fc.assert(
         fc.property(fc.nat(EXPOSURE_XMP.length - 1), (length) => {

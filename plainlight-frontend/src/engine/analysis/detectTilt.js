@@ -2,25 +2,21 @@ import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
 import round from 'lodash/round';
 import { DEFAULT_EDIT } from '../../edits/edit';
-import { yieldToEventLoop } from '../../utilities/abort';
-import { computeLuma } from './luma';
-import { findEdgePoints } from './tilt/findEdgePoints';
-import { findLines } from './tilt/findLines';
-import { scoreRotations } from './tilt/scoreRotations';
+import { createTimeSlicer } from '../../utilities/abort';
+import { getLongEdge } from '../../utilities/sizes';
+import { createLumaImage, findLines } from './lines/findLines';
+import { scoreRotations } from './lines/scoreRotations';
 
 const SAMPLE_LONG_EDGE = 512;
 const MAX_ROTATION_DEG = 10;
+/** About 20°: the largest tilt, plus as much again for verticals that converge. */
+const MAX_SLOPE = 0.36;
 /** Lines that are steeper than this are more likely a hillside or perspective than a tilted camera. */
 const MAX_PLAUSIBLE_TILT_DEG = 11;
 /** The best rotation must exceed, by this margin and this ratio, the support of all that are this far from it. */
 const MIN_SUPPORT_MARGIN = 0.05;
 const MIN_SUPPORT_RATIO = 1.2;
 const MIN_SEPARATION_DEG = 3;
-
-async function findLinesAlong(luma, axis) {
-    await yieldToEventLoop();
-    return findLines(findEdgePoints(luma, axis), axis);
-}
 
 function selectRotation(candidates) {
     const best = maxBy(candidates, 'support');
@@ -36,12 +32,12 @@ function selectRotation(candidates) {
 }
 
 /** Returns the `rotationDeg` that levels the unflipped photo, or null where its lines are too short or disagree. */
-export async function detectTilt(engine, source) {
-    const { pixels, width, height } = engine.renderPixels(source, DEFAULT_EDIT, { longEdge: SAMPLE_LONG_EDGE });
-    const luma = computeLuma(pixels);
-    const horizontalAxis = { alongSize: width, alongStride: 1, acrossSize: height, acrossStride: width };
-    const verticalAxis = { alongSize: height, alongStride: width, acrossSize: width, acrossStride: 1 };
-    const horizontalLines = await findLinesAlong(luma, horizontalAxis);
-    const verticalLines = await findLinesAlong(luma, verticalAxis);
-    return selectRotation(scoreRotations({ horizontalLines, verticalLines, longEdge: Math.max(width, height) }));
+export async function detectTilt(engine, source, { signal } = {}) {
+    const yieldIfDue = createTimeSlicer(signal);
+    const sample = engine.renderPixels(source, DEFAULT_EDIT, { longEdge: SAMPLE_LONG_EDGE });
+    const image = await createLumaImage(sample, yieldIfDue);
+    const horizontalLines = await findLines(image, { direction: 'horizontal', maxSlope: MAX_SLOPE }, yieldIfDue);
+    const verticalLines = await findLines(image, { direction: 'vertical', maxSlope: MAX_SLOPE }, yieldIfDue);
+    const longEdge = getLongEdge(image);
+    return selectRotation(await scoreRotations({ horizontalLines, verticalLines, longEdge }, yieldIfDue));
 }

@@ -1,39 +1,11 @@
-import * as fc from 'fast-check';
-import sharp from 'sharp';
 import { createTestEngine } from '../../../test/createTestEngine';
+import { createDrawingEngine, drawPebbles, drawTower } from '../../../test/lineDrawings';
 import { detectTilt } from './detectTilt';
 
-const SIZE = { width: 480, height: 320 };
 const SEA = '<rect x="-200" y="150" width="900" height="400" fill="#357"/>';
 
-/** Runs the detector on the SVG `shapes`, turned clockwise by `tiltDeg`. CPU Skia is too slow at this size. */
 async function detectInDrawing(shapes, tiltDeg) {
-    const svg = `<svg width="${SIZE.width}" height="${SIZE.height}">
-        <rect width="100%" height="100%" fill="#acd"/>
-        <g transform="rotate(${tiltDeg} ${SIZE.width / 2} ${SIZE.height / 2})">${shapes}</g>
-    </svg>`;
-    const pixels = await sharp(Buffer.from(svg)).ensureAlpha().raw().toBuffer();
-    return detectTilt({ renderPixels: () => ({ pixels, ...SIZE }) }, null);
-}
-
-/** Draws a tower whose sides, at the top, are `convergence` of the way to the center of the picture. */
-function drawTower(left, convergence = 0) {
-    const getTopX = (x) => x + convergence * (SIZE.width / 2 - x);
-    const right = left + 30;
-    return `<path d="M${left} 360H${right}L${getTopX(right)} -40H${getTopX(left)}Z" fill="#543"/>`;
-}
-
-function drawPebbles(count) {
-    const pebbleArbitrary = fc.tuple(
-        fc.nat(SIZE.width),
-        fc.nat(SIZE.height),
-        fc.integer({ min: 3, max: 16 }),
-        fc.nat(255),
-    );
-    return fc
-        .sample(pebbleArbitrary, { numRuns: count, unbiased: true })
-        .map(([x, y, radius, level]) => `<circle cx="${x}" cy="${y}" r="${radius}" fill="rgb(90,${level},60)"/>`)
-        .join('');
+    return detectTilt(await createDrawingEngine(shapes, tiltDeg), null);
 }
 
 test.each([-9.5, -3.2, 0, 0.7, 6.4])('levels a horizon that is tilted by %d°', async (tiltDeg) => {

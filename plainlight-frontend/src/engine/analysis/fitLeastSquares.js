@@ -2,12 +2,11 @@
 // cancellable, reuses a Jacobian for several steps, and takes differences wide enough to exceed 8-bit quantization.
 import clamp from 'lodash/clamp';
 import { Matrix, solve } from 'ml-matrix';
-import { throwIfAborted, yieldToEventLoop } from '../../utilities/abort';
+import { createTimeSlicer, throwIfAborted } from '../../utilities/abort';
 
 const DAMPING_FACTORS = [1e-4, 0.05, 2];
 /** Keeps the system solvable where a variable has no effect. */
 const MIN_DIAGONAL = 1e-9;
-const YIELD_INTERVAL_MS = 50;
 
 function computeDotProduct(first, second) {
     let total = 0;
@@ -97,15 +96,13 @@ export async function fitLeastSquares(problem, { jacobianCount, stepsPerJacobian
     throwIfAborted(signal);
     const taskCount = jacobianCount * (problem.variables.length + stepsPerJacobian);
     let finishedTaskCount = 0;
-    let lastYieldTime = performance.now();
+    const yieldIfDue = createTimeSlicer(signal);
 
-    // A timer takes a whole frame on a phone, so yielding after each render would dominate the duration.
     async function finishTask() {
         finishedTaskCount++;
-        if (performance.now() - lastYieldTime >= YIELD_INTERVAL_MS || finishedTaskCount === taskCount) {
+        if ((await yieldIfDue()) || finishedTaskCount === taskCount) {
             onProgress?.(finishedTaskCount / taskCount);
-            await yieldToEventLoop(signal);
-            lastYieldTime = performance.now();
+            throwIfAborted(signal);
         }
     }
 

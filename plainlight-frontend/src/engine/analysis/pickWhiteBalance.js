@@ -1,10 +1,10 @@
 import clamp from 'lodash/clamp';
 import meanBy from 'lodash/meanBy';
+import memoize from 'lodash/memoize';
 import range from 'lodash/range';
-import { DEFAULT_PARAMS } from 'plainlight-params';
 import { UserError } from '../../utilities/UserError';
 import { fitLeastSquares } from './fitLeastSquares';
-import { renderSample } from './renderSample';
+import { removeAdjustments, renderSample } from './renderSample';
 import { buildSliderParams, defineSliderVariable } from './sliderVariables';
 
 const FITTED_PATHS = ['temperature', 'tint'];
@@ -13,8 +13,8 @@ const AREA_FRACTION = 0.03;
 const SAMPLE_LONG_EDGE = 24;
 const ITERATION_COUNT = 5;
 /** Outside these levels an area is noise or clipped, and says nothing about the light. */
-const MIN_LEVEL = 12;
-const MAX_LEVEL = 252;
+export const MIN_LEVEL = 12;
+export const MAX_LEVEL = 252;
 
 function getAreaRect(cropRect, point) {
     const getStart = (center) => clamp(center - AREA_FRACTION / 2, 0, 1 - AREA_FRACTION);
@@ -32,7 +32,7 @@ function measureMeanColor({ pixels }) {
 }
 
 /** Returns the blue-to-amber and green-to-magenta casts as log ratios. Both are 0 for a neutral color. */
-function measureCast(color) {
+export function measureCast(color) {
     const [red, green, blue] = color.map(Math.log1p);
     return [red - blue, (red + blue) / 2 - green];
 }
@@ -46,18 +46,23 @@ function assertMeasurableColor(color) {
     }
 }
 
+/** Returns the `{temperature, tint}` that brings the numbers of `measureErrors(params)` nearest to 0. */
+export async function fitWhiteBalance(measureErrors, { signal } = {}) {
+    // The solver evaluates each accepted array of values again, which would cost a render.
+    const computeResiduals = memoize((values) => measureErrors(buildSliderParams(FITTED_PATHS, values)));
+    const variables = FITTED_PATHS.map((path) => defineSliderVariable(path));
+    const values = await fitLeastSquares({ variables, computeResiduals }, { jacobianCount: ITERATION_COUNT, signal });
+    return buildSliderParams(FITTED_PATHS, values);
+}
+
 /**
  * Returns the `{temperature, tint}` that makes the area around `point` (fractions of the output) neutral. It ignores
- * the other params of `edit`, so that a deliberate grade stays on top of the corrected photo.
+ * the adjustments of `edit`, so that a deliberate grade stays on top of the corrected photo.
  */
 export async function pickWhiteBalance(engine, source, edit, point) {
-    const areaEdit = { ...edit, params: DEFAULT_PARAMS, cropRect: getAreaRect(edit.cropRect, point) };
+    const areaEdit = { ...removeAdjustments(edit), cropRect: getAreaRect(edit.cropRect, point) };
     const measureArea = (params) =>
         measureMeanColor(renderSample(engine, source, areaEdit, { params, longEdge: SAMPLE_LONG_EDGE }));
     assertMeasurableColor(measureArea({}));
-
-    const computeResiduals = (values) => measureCast(measureArea(buildSliderParams(FITTED_PATHS, values)));
-    const variables = FITTED_PATHS.map((path) => defineSliderVariable(path));
-    const values = await fitLeastSquares({ variables, computeResiduals }, { jacobianCount: ITERATION_COUNT });
-    return buildSliderParams(FITTED_PATHS, values);
+    return fitWhiteBalance((params) => measureCast(measureArea(params)));
 }

@@ -1,8 +1,9 @@
 import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
-import { DEFAULT_PARAMS } from 'plainlight-params';
+import { mergeEdit } from '../../edits/edit';
+import { yieldToEventLoop } from '../../utilities/abort';
 import { fitLeastSquares } from './fitLeastSquares';
-import { renderSample } from './renderSample';
+import { removeAdjustments, renderSample } from './renderSample';
 import { buildSliderParams, defineSliderVariable } from './sliderVariables';
 import { computeTargetTones } from './tone/computeTargetTones';
 import { measureExtremes, measureTones } from './tone/measureTones';
@@ -27,15 +28,16 @@ const SOLVER_OPTIONS = { jacobianCount: 2, stepsPerJacobian: 3 };
 
 /**
  * Returns values for all six Light sliders, as partial Params. It reads the cropped, white-balanced photo and no other
- * param of `edit`, so that it does not cancel a preset's look, and a second call returns the same values.
+ * adjustment of `edit`, so that it does not cancel a preset's look, and a second call returns the same values.
  */
-export async function suggestAutoTone(engine, source, edit) {
-    const baseEdit = { ...edit, params: { ...DEFAULT_PARAMS, ...pick(edit.params, ['temperature', 'tint']) } };
+export async function suggestAutoTone(engine, source, edit, { signal } = {}) {
+    const baseEdit = mergeEdit(removeAdjustments(edit), { params: pick(edit.params, ['temperature', 'tint']) });
     const renderParams = (params, longEdge) => renderSample(engine, source, baseEdit, { params, longEdge });
     const targetTones = computeTargetTones(
         measureTones(renderParams({}, FIT_LONG_EDGE)),
         measureExtremes(renderParams({}, EXTREMES_LONG_EDGE)),
     );
+    await yieldToEventLoop(signal);
 
     function computeResiduals(values) {
         const tones = measureTones(renderParams(buildSliderParams(SLIDER_PATHS, values), FIT_LONG_EDGE));
@@ -47,6 +49,7 @@ export async function suggestAutoTone(engine, source, edit) {
 
     const variables = SLIDERS.map(({ path, min, max }) => ({ ...defineSliderVariable(path), min, max }));
     // The solver evaluates each accepted array of values again, which would cost a render.
-    const values = await fitLeastSquares({ variables, computeResiduals: memoize(computeResiduals) }, SOLVER_OPTIONS);
+    const problem = { variables, computeResiduals: memoize(computeResiduals) };
+    const values = await fitLeastSquares(problem, { ...SOLVER_OPTIONS, signal });
     return buildSliderParams(SLIDER_PATHS, values);
 }

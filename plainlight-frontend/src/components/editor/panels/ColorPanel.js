@@ -1,12 +1,21 @@
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
+import { suggestWhiteBalance } from '../../../engine/analysis/suggestWhiteBalance';
 import { palette } from '../../../styles/theme';
 import ChoiceChip from '../../ChoiceChip';
+import AutoChip from './AutoChip';
 import GroupPanel from './GroupPanel';
 
 export default function ColorPanel({ picker }) {
     return (
         <GroupPanel group="color">
+            {!picker.isActive && (
+                <AutoChip
+                    suggestParams={suggestWhiteBalance}
+                    note="Auto color"
+                    unchangedMessage="The color already looks right"
+                />
+            )}
             <ChoiceChip
                 label={picker.isActive ? 'Cancel' : 'Pick white balance'}
                 onPress={() => picker.setIsActive(!picker.isActive)}

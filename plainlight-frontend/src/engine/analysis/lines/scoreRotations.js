@@ -33,7 +33,7 @@ function accumulateScores(lines, getRotationTangent, longEdge) {
 }
 
 /** Verticals meet in a vanishing point, so their slope is linear in their offset, and the roll is the slope at 0. */
-function scoreVerticals(lines, longEdge) {
+async function scoreVerticals(lines, longEdge, yieldIfDue) {
     const bestScores = new Float32Array(ROTATION_COUNT);
     for (const convergence of CONVERGENCES) {
         const scores = accumulateScores(
@@ -45,6 +45,7 @@ function scoreVerticals(lines, longEdge) {
         for (let index = 0; index < ROTATION_COUNT; index++) {
             bestScores[index] = Math.max(bestScores[index], prior * scores[index]);
         }
+        await yieldIfDue();
     }
     return bestScores;
 }
@@ -53,9 +54,9 @@ function scoreVerticals(lines, longEdge) {
  * Returns `{rotationDeg, support}` for each candidate rotation. `support` is the length, as a fraction of `longEdge`,
  * of the single horizon that would be equal evidence to all the lines that the rotation levels.
  */
-export function scoreRotations({ horizontalLines, verticalLines, longEdge }) {
+export async function scoreRotations({ horizontalLines, verticalLines, longEdge }, yieldIfDue) {
     const horizontalScores = accumulateScores(horizontalLines, ({ slope }) => -slope, longEdge);
-    const verticalScores = scoreVerticals(verticalLines, longEdge);
+    const verticalScores = await scoreVerticals(verticalLines, longEdge, yieldIfDue);
     return range(ROTATION_COUNT).map((index) => ({
         rotationDeg: index * ROTATION_STEP_DEG - MAX_ROTATION_DEG,
         support: (horizontalScores[index] + VERTICAL_WEIGHT * verticalScores[index]) ** (1 / LENGTH_EXPONENT),

@@ -1,6 +1,7 @@
 import meanBy from 'lodash/meanBy';
 import sumBy from 'lodash/sumBy';
-import { POINT_SPACING } from './findEdgePoints';
+import { computeLuma } from '../luma';
+import { findEdgePoints, POINT_SPACING } from './findEdgePoints';
 import { findHoughPeaks, SLOPE_TOLERANCE } from './findHoughPeaks';
 
 /** The largest distance from a line to its points, in pixels. */
@@ -27,15 +28,10 @@ function findInliers(crossSections, { slope, offset, polarity }) {
     return inliers;
 }
 
-function indexCrossSections(points) {
-    const crossSections = [];
-    for (const point of points) {
-        if (crossSections.at(-1)?.along !== point.along) {
-            crossSections.push({ along: point.along, pointsByPosition: new Map() });
-        }
-        crossSections.at(-1).pointsByPosition.set(Math.round(point.across), point);
-    }
-    return crossSections;
+function indexCrossSection({ along, points }) {
+    const pointsByPosition = new Map();
+    points.forEach((point) => pointsByPosition.set(Math.round(point.across), point));
+    return { along, pointsByPosition };
 }
 
 function dropShortRuns(points) {
@@ -64,17 +60,41 @@ function measureLength({ slope, offset }, points) {
     });
 }
 
+/** Returns `{luma, width, height}` for the `{pixels, width, height}` of a render. */
+export async function createLumaImage({ pixels, width, height }, yieldIfDue) {
+    const luma = new Float32Array(width * height);
+    for (let rowStart = 0; rowStart < luma.length; rowStart += width) {
+        luma.set(computeLuma(pixels.subarray(4 * rowStart, 4 * (rowStart + width))), rowStart);
+        await yieldIfDue();
+    }
+    return { luma, width, height };
+}
+
+/** An axis gives the size and array stride of both directions, so that the same code serves either kind of line. */
+function createAxis({ width, height }, { direction, maxSlope }) {
+    return direction === 'horizontal'
+        ? { alongSize: width, alongStride: 1, acrossSize: height, acrossStride: width, maxSlope }
+        : { alongSize: height, alongStride: width, acrossSize: width, acrossStride: 1, maxSlope };
+}
+
 /**
- * Returns the straight lines through `points` as `{slope, offset, length}`, where across = offset + slope × along.
- * `length` counts the visible pixels only, and less where the edge is faint.
+ * Returns the straight lines that are within `search.maxSlope` of `search.direction`, 'horizontal' or 'vertical'. A
+ * line is `{slope, offset, length}`, where across = offset + slope × along, in pixels from the image center. `length`
+ * counts the visible pixels only, and less where the edge is faint.
  */
-export function findLines(points, axis) {
-    const crossSections = indexCrossSections(points);
+export async function findLines(lumaImage, search, yieldIfDue) {
+    const axis = createAxis(lumaImage, search);
+    const crossSections = await findEdgePoints(lumaImage.luma, axis, yieldIfDue);
+    const indexedSections = [];
+    for (const crossSection of crossSections) {
+        indexedSections.push(indexCrossSection(crossSection));
+        await yieldIfDue();
+    }
     const usedPoints = new Set();
     const findSupport = (line) =>
-        dropShortRuns(findInliers(crossSections, line).filter((point) => !usedPoints.has(point)));
+        dropShortRuns(findInliers(indexedSections, line).filter((point) => !usedPoints.has(point)));
     const lines = [];
-    for (const peak of findHoughPeaks(points, axis)) {
+    for (const peak of await findHoughPeaks(crossSections, axis, yieldIfDue)) {
         const coarseSupport = findSupport(peak);
         const support = coarseSupport.length > 0 ? findSupport(fitLine(coarseSupport)) : [];
         if (support.length > 0) {
@@ -82,6 +102,7 @@ export function findLines(points, axis) {
             const line = fitLine(support);
             lines.push({ ...line, length: measureLength(line, support) });
         }
+        await yieldIfDue();
     }
     return lines;
 }

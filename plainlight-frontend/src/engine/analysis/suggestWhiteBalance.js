@@ -1,0 +1,99 @@
+// The whitest surfaces show the color of the light better than the photo's mean does, which a lawn or a sky decides.
+// A cast is `[warmth, magenta]`, as `measureCast` gives it.
+import clamp from 'lodash/clamp';
+import range from 'lodash/range';
+import sum from 'lodash/sum';
+import sumBy from 'lodash/sumBy';
+import { yieldToEventLoop } from '../../utilities/abort';
+import { computeLuma } from './luma';
+import { fitWhiteBalance, MAX_LEVEL, measureCast, MIN_LEVEL } from './pickWhiteBalance';
+import { removeAdjustments, renderSample } from './renderSample';
+
+const SAMPLE_LONG_EDGE = 80;
+const WHITENESS_EXPONENT = 20;
+const BRIGHTNESS_EXPONENT = 4;
+/** Pixels with less than this share of the mean weight are left out, which makes each step of the fit quick. */
+const MIN_RELATIVE_WEIGHT = 0.1;
+/**
+ * For each axis: how far real light strays from neutral, the smallest cast worth correcting, and the largest
+ * corrections. Pink is more often dusk than a cast.
+ */
+const CAST_AXES = [
+    { spread: 0.35, threshold: 0.03, min: -0.3, max: 0.6 },
+    { spread: 0.1, threshold: 0.015, min: -0.2, max: 0.04 },
+];
+/** A cast tints everything alike. Where the bright area is this much warmer than the dark one, it is a glow. */
+const GLOW_WARMTH = { start: 0.25, full: 0.4 };
+
+/** Returns `{offset, cast, whiteness, brightness}` for each pixel that is neither noise nor clipped. */
+function listUsablePixels({ pixels }) {
+    const luma = computeLuma(pixels);
+    return range(0, pixels.length, 4).flatMap((offset) => {
+        const color = [pixels[offset], pixels[offset + 1], pixels[offset + 2]];
+        const maxLevel = Math.max(...color);
+        if (maxLevel < MIN_LEVEL || maxLevel > MAX_LEVEL) {
+            return [];
+        }
+        return {
+            offset,
+            cast: measureCast(color),
+            whiteness: (Math.min(...color) + 1) / 256,
+            brightness: luma[offset / 4] / 255,
+        };
+    });
+}
+
+function getWhiteWeight({ cast, whiteness }) {
+    const distance = Math.hypot(cast[0] / CAST_AXES[0].spread, cast[1] / CAST_AXES[1].spread);
+    return whiteness ** WHITENESS_EXPONENT * Math.exp(-(distance ** 2) / 2);
+}
+
+/** Returns `{offset, weight}` for the pixels that matter. The weights add up to 1. */
+function selectArea(usablePixels, getWeight) {
+    const weights = usablePixels.map(getWeight);
+    const minWeight = (MIN_RELATIVE_WEIGHT * sum(weights)) / weights.length;
+    const indices = range(weights.length).filter((index) => weights[index] > minWeight);
+    const totalWeight = sumBy(indices, (index) => weights[index]);
+    return indices.map((index) => ({ offset: usablePixels[index].offset, weight: weights[index] / totalWeight }));
+}
+
+function measureAreaCast({ pixels }, area) {
+    return measureCast(
+        [0, 1, 2].map((channel) => sumBy(area, ({ offset, weight }) => weight * pixels[offset + channel])),
+    );
+}
+
+/** Returns the part of the white area's cast that the whole bright area shares. */
+function estimateCast({ whiteCast, brightCast, darkCast }) {
+    const glowWarmth = brightCast[0] - darkCast[0];
+    const confidence = clamp((GLOW_WARMTH.full - glowWarmth) / (GLOW_WARMTH.full - GLOW_WARMTH.start), 0, 1);
+    return CAST_AXES.map(({ threshold, min, max }, axis) => {
+        const sharedCast = clamp(whiteCast[axis], Math.min(0, brightCast[axis]), Math.max(0, brightCast[axis]));
+        const cast = clamp(sharedCast * confidence, min, max);
+        return Math.abs(cast) < threshold ? 0 : cast;
+    });
+}
+
+/**
+ * Returns the `{temperature, tint}` that removes a color cast from the cropped photo. It reads no adjustment of `edit`,
+ * so that it does not cancel a preset's look, and a second call returns the same values.
+ */
+export async function suggestWhiteBalance(engine, source, edit, { signal } = {}) {
+    const baseEdit = removeAdjustments(edit);
+    const renderParams = (params) => renderSample(engine, source, baseEdit, { params, longEdge: SAMPLE_LONG_EDGE });
+    const sample = renderParams({});
+    const usablePixels = listUsablePixels(sample);
+    await yieldToEventLoop(signal);
+    const whiteArea = selectArea(usablePixels, getWhiteWeight);
+    const brightArea = selectArea(usablePixels, ({ brightness }) => brightness ** BRIGHTNESS_EXPONENT);
+    const darkArea = selectArea(usablePixels, ({ brightness }) => (1 - brightness) ** BRIGHTNESS_EXPONENT);
+    const [whiteCast, brightCast, darkCast] = [whiteArea, brightArea, darkArea].map((area) =>
+        measureAreaCast(sample, area),
+    );
+    const cast = estimateCast({ whiteCast, brightCast, darkCast });
+    await yieldToEventLoop(signal);
+
+    const measureErrors = (params) =>
+        measureAreaCast(renderParams(params), whiteArea).map((value, axis) => value - whiteCast[axis] + cast[axis]);
+    return fitWhiteBalance(measureErrors, { signal });
+}
