@@ -11,6 +11,7 @@ import { imageCodec } from '../standIns/imageCodec';
 import { imageEncoder } from '../standIns/imageEncoder';
 import { motionSensor } from '../standIns/motionSensor';
 import { photoPicker } from '../standIns/photoPicker';
+import { rawUnpacker } from '../standIns/rawUnpacker';
 import { secrets } from '../standIns/secrets';
 import { shareSheet } from '../standIns/shareSheet';
 import { systemLibrary } from '../standIns/systemLibrary';
@@ -32,6 +33,7 @@ export function createBrowserServices() {
         motionSensor,
         openDatabase,
         photoPicker,
+        rawUnpacker,
         secrets,
         // expo-sqlite's web storage cannot rename a file.
         setDatabaseAside: () => deleteDatabaseAsync(DATABASE_NAME),

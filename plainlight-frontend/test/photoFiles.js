@@ -81,7 +81,7 @@ export async function createDng({ width = 64, height = 32, previewWidth = 32, is
             width,
             height,
             bitDepth: 16,
-            compression: 1,
+            compression: extra.compression ?? 1,
             photometric: 32803,
             offset: DNG_DATA_OFFSET,
             length: mosaic.length,

@@ -68,6 +68,7 @@ export const PARAM_TABLE = [
     defineNumber('grading', 'grading.balance', 'Balance'),
     defineNumber('detail', 'sharpen', 'Sharpening', { min: 0, max: 150 }),
     defineNumber('detail', 'noiseReduction', 'Noise reduction', { min: 0 }),
+    defineNumber('detail', 'colorNoiseReduction', 'Color noise reduction', { min: 0, isSuggestible: false }),
     defineNumber('effects', 'texture', 'Texture'),
     defineNumber('effects', 'clarity', 'Clarity'),
     defineNumber('effects', 'dehaze', 'Dehaze'),

@@ -4,7 +4,7 @@ import { parseJobEdit } from '../parseJobEdit';
 
 /** Renders the working copy with the program that the Editor's canvas runs. */
 async function renderWorkingCopy({ job, photo, runtime: { Skia, decoder, engine } }, edit, options) {
-    const source = await decoder.openWorkingSource(photo);
+    const source = await decoder.openWorkingSource(photo, { edit });
     let image;
     try {
         image = createImageFromPixels(Skia, engine.renderPixels(source, edit, { ...options, longEdge: job.longEdge }));

@@ -11,6 +11,7 @@ import { imageEncoder } from './imageEncoder';
 import { locationProvider } from './locationProvider';
 import { motionSensor } from './motionSensor';
 import { documentPicker, photoPicker } from './pickers';
+import { rawUnpacker } from './rawUnpacker';
 import { secrets } from './secrets';
 import { shareSheet } from './shareSheet';
 import { systemLibrary } from './systemLibrary';
@@ -45,6 +46,7 @@ export function createPhoneServices() {
         motionSensor,
         openDatabase,
         photoPicker,
+        rawUnpacker,
         secrets,
         setDatabaseAside,
         shareSheet,

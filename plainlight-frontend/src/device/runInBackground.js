@@ -3,8 +3,8 @@ import once from 'lodash/once';
 import times from 'lodash/times';
 import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
 
-// An export decodes the original and the working copy at the same time.
-const THREAD_COUNT = 2;
+// Phones have about this many fast cores. A runtime starts only when all of the earlier ones are busy.
+const THREAD_COUNT = 4;
 
 const threads = times(THREAD_COUNT, (index) => ({
     getRuntime: once(() => createWorkletRuntime({ name: `imageCodec${index}` })),

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
-import { DEFAULT_PARAMS, mergeParams } from 'plainlight-params';
+import { DEFAULT_PARAMS, diffParams, mergeParams } from 'plainlight-params';
 import { EDIT_GROUPS, editSchema, listEditKeys, RENDERING_VERSION } from './editSchema';
 import { listChangedGroups } from './paramGroups';
 
@@ -27,6 +27,17 @@ export function getGeometry(edit) {
 /** Returns the Params of an untouched photo. Rendering 1 shows a DNG as the system developed it. */
 export function getInitialParams(photo, renderingVersion = RENDERING_VERSION) {
     return photo.asShotWhiteBalance && renderingVersion > 1 ? SENSOR_PARAMS : DEFAULT_PARAMS;
+}
+
+/** Tells whether `edit` was made on the system's rendering of a DNG that the app can now develop itself. */
+export function keepsSystemRendering(photo, edit = DEFAULT_EDIT) {
+    return Boolean(photo.isDeveloped) && edit.renderingVersion === 1;
+}
+
+/** Moves such an edit to the sensor's data. Its sliders stay, and those that it left alone take their new defaults. */
+export function getDevelopAnewChanges(photo, edit) {
+    const { after: adjustedParams } = diffParams(DEFAULT_PARAMS, edit.params);
+    return { renderingVersion: RENDERING_VERSION, params: mergeParams(getInitialParams(photo), adjustedParams) };
 }
 
 /** Returns the edit of an untouched photo. A HEIF or RAW shot starts cropped to the ratio it was framed in. */

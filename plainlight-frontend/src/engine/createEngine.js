@@ -14,6 +14,7 @@ import { loadSceneMap } from './maps/sceneMap';
 import { loadTextureMap } from './maps/textureMap';
 import { loadSkyMap } from './masks/components';
 import { createPreviewPass, recordPreview } from './preview';
+import { developNegative } from './raw/developNegative';
 
 // Below these sizes, compiling a program for an edit's stages, or rendering its color table, takes longer than it saves.
 const MIN_PIXEL_COUNTS = { specialized: 300_000, baked: 2_000_000 };
@@ -36,6 +37,13 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
 
     function runGpuSteps(steps, options) {
         return runStepsAsync(steps, { ...options, gpuSignal: gpuMonitor.getSignal() });
+    }
+
+    // 100% zoom develops a photo outside the job queue, so each tile waits for the GPU on its own.
+    function developRaw(negative, { signal, ...options }) {
+        const runTileSteps = (createSteps) =>
+            gpuMonitor.retryIfInterrupted(() => runGpuSteps(createSteps(), { signal }), signal);
+        return developNegative({ gpu, runTileSteps }, negative, options);
     }
 
     function createOutputPass(source, edit, options) {
@@ -115,6 +123,7 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
 
     return {
         createSource,
+        developRaw,
         encodeImage,
         enqueue: (task, options) => enqueueJob(() => gpuMonitor.retryIfInterrupted(task, options?.signal), options),
         hasSky,

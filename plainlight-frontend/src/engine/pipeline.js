@@ -2,6 +2,7 @@ import { createMaskStage, createMaskTintStage } from './masks/maskStages';
 import { amountLimits, amounts } from './stages/amounts';
 import { blacks } from './stages/blacks';
 import { clarity } from './stages/clarity';
+import { coarseColorNoiseReduction, colorNoiseReduction } from './stages/colorNoiseReduction';
 import { contrast } from './stages/contrast';
 import { curves } from './stages/curves';
 import { dehaze } from './stages/dehaze';
@@ -37,6 +38,8 @@ export const EDIT_STAGES = [
     neighbors,
     noiseReduction,
     coarseNoiseReduction,
+    colorNoiseReduction,
+    coarseColorNoiseReduction,
     gridLookup,
     rightGridLookup,
     toneBase,

@@ -5,12 +5,29 @@ export const APPROXIMATE_GAMMA = 2.2;
 export const TRANSFER_EXPONENT = 2.4;
 export const TRANSFER_OFFSET = 0.055;
 
+/** The part of SHADER_LIBRARY that reads no uniform. */
+export const COLOR_MATH_SKSL = `
+    const float EPSILON = 0.00001;
+
+    // sRGB and Display P3 share this transfer function.
+    float3 decodeTransfer(float3 rgb) {
+        return mix(rgb * (1 / 12.92), pow((rgb + 0.055) * (1 / 1.055), float3(2.4)), step(0.04045, rgb));
+    }
+
+    float3 encodeTransfer(float3 rgb) {
+        return min(max(rgb, 0) * 12.92, 1.055 * pow(max(rgb, 0.0031308), float3(1 / 2.4)) - 0.055);
+    }
+
+    // Returns the lowest and the highest channel.
+    float2 getChannelRange(float3 rgb) {
+        return float2(min(rgb.r, min(rgb.g, rgb.b)), max(rgb.r, max(rgb.g, rgb.b)));
+    }`;
+
 /** The SkSL that stages share. All arithmetic is `float`: `half` has 11 bits on phone GPUs, which bands skies. */
-export const SHADER_LIBRARY = `
+export const SHADER_LIBRARY = `${COLOR_MATH_SKSL}
     uniform shader nearestImage;
     uniform float maxSourceValue;
 
-    const float EPSILON = 0.00001;
     const float3 LUMA_WEIGHTS = float3(${LUMA_WEIGHTS.join(', ')});
     const float SHOULDER_START = 0.6;
     // The default tone curve takes the sensor's white to 1 + SENSOR_HEADROOM.
@@ -36,20 +53,6 @@ export const SHADER_LIBRARY = `
     // The encoded gray of about the same luminance. Luma is too dark for saturated reds and blues.
     float getBrightness(float3 rgb) {
         return sqrt(dot(rgb * rgb, LUMA_WEIGHTS));
-    }
-
-    // sRGB and Display P3 share this transfer function.
-    float3 decodeTransfer(float3 rgb) {
-        return mix(rgb * (1 / 12.92), pow((rgb + 0.055) * (1 / 1.055), float3(2.4)), step(0.04045, rgb));
-    }
-
-    float3 encodeTransfer(float3 rgb) {
-        return min(max(rgb, 0) * 12.92, 1.055 * pow(max(rgb, 0.0031308), float3(1 / 2.4)) - 0.055);
-    }
-
-    // Returns the lowest and the highest channel.
-    float2 getChannelRange(float3 rgb) {
-        return float2(min(rgb.r, min(rgb.g, rgb.b)), max(rgb.r, max(rgb.g, rgb.b)));
     }
 
     // Mapping only the two outer channels through a tone curve, and interpolating the third, preserves hue.

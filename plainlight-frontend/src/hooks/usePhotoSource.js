@@ -1,5 +1,6 @@
 import noop from 'lodash/noop';
 import { useEffect, useState } from 'react';
+import { RENDERING_VERSION } from '../edits/editSchema';
 import { useServices } from './useServices';
 
 const LOADING = { source: null, error: null };
@@ -32,31 +33,36 @@ export function createSourceCache() {
 // The Editor takes over the sources of Photo detail, and so neither decodes nor analyzes the photo again.
 const workingSources = {
     acquireSource: createSourceCache(),
-    openSource: (decoder, photo) => decoder.openWorkingSource(photo),
+    openSource: (decoder, photo, options) => decoder.openWorkingSource(photo, options),
 };
 const fullSources = {
     acquireSource: createSourceCache(),
-    openSource: (decoder, photo) => decoder.openFullSource(photo),
+    openSource: (decoder, photo, options) => decoder.openFullSource(photo, options),
 };
 
 /**
- * Returns `{source, error}` from `openSource(decoder, photo)`, both null while loading. It holds `source` in the cache
- * of `acquireSource` until that is no longer returned.
+ * Returns `{source, error}` from `openSource`, both null while loading. It holds `source` in the cache of
+ * `acquireSource` until that is no longer returned.
  */
-function usePhotoSource(photoId, { openSource, acquireSource }) {
+function usePhotoSource(photo, edit, { openSource, acquireSource }) {
     const { decoder, engine, library } = useServices();
     const [result, setResult] = useState(LOADING);
+    const photoId = photo?.id;
+    // Only a RAW photo's source depends on its edit, so no other waits for the edit to load.
+    const renderingVersion = photo?.format === 'raw' ? edit?.renderingVersion : RENDERING_VERSION;
+    const key = photoId && renderingVersion ? `${photoId} ${renderingVersion}` : null;
 
     useEffect(() => {
-        if (!photoId) {
+        if (!key) {
             return undefined;
         }
         let isCurrent = true;
-        const loadSource = async () => openSource(decoder, await library.waitUntilReady(photoId));
-        const { sourcePromise, releaseSource } = acquireSource(photoId, loadSource);
+        const loadSource = async () =>
+            openSource(decoder, await library.waitUntilReady(photoId), { edit: { renderingVersion } });
+        const { sourcePromise, releaseSource } = acquireSource(key, loadSource);
         const resultPromise = sourcePromise.then(
-            (source) => ({ photoId, source, error: null }),
-            (error) => ({ photoId, source: null, error }),
+            (source) => ({ key, source, error: null }),
+            (error) => ({ key, source: null, error }),
         );
         resultPromise.then(async (loadedResult) => {
             // Decoding can finish in the background, and a source's first frame builds its maps on the GPU.
@@ -70,17 +76,20 @@ function usePhotoSource(photoId, { openSource, acquireSource }) {
             setResult(LOADING);
             releaseSource();
         };
-    }, [acquireSource, decoder, engine, library, openSource, photoId]);
+    }, [acquireSource, decoder, engine, key, library, openSource, photoId, renderingVersion]);
 
-    return result.photoId === photoId ? result : LOADING;
+    return result.key === key ? result : LOADING;
 }
 
-/** Returns `{source, error}` for the screen-size copy of `photo`. Without a `photo` it loads nothing. */
-export function useWorkingSource(photo) {
-    return usePhotoSource(photo?.id, workingSources);
+/**
+ * Returns `{source, error}` for the screen-size copy of `photo` that renders `edit`, which may be null while it loads.
+ * Without a `photo` it loads nothing.
+ */
+export function useWorkingSource(photo, edit) {
+    return usePhotoSource(photo, edit, workingSources);
 }
 
-/** Returns `{source, error}` for `photo` at full size, which is costly. Without a `photo` it loads nothing. */
-export function useFullSource(photo) {
-    return usePhotoSource(photo?.id, fullSources);
+/** As `useWorkingSource`, but at full size, which is costly. */
+export function useFullSource(photo, edit) {
+    return usePhotoSource(photo, edit, fullSources);
 }

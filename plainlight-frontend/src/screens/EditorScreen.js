@@ -9,14 +9,16 @@ import IconAction from '../components/IconAction';
 import MessagePanel from '../components/MessagePanel';
 import ScreenContainer from '../components/ScreenContainer';
 import { useWorkingSource } from '../hooks/usePhotoSource';
+import { selectStack } from '../store/editorSlice';
 import { selectPhotoById } from '../store/librarySlice';
 import { sharedStyles } from '../styles/theme';
 import { getUserMessage } from '../utilities/UserError';
 
 export default function EditorScreen({ navigation, route }) {
     const photo = useSelector((state) => selectPhotoById(state, route.params.photoId));
-    const { source, error: sourceError } = useWorkingSource(photo);
     const { isLoaded, error: stackError } = useStackLoader(photo);
+    const renderingVersion = useSelector((state) => selectStack(state)?.renderingVersion);
+    const { source, error: sourceError } = useWorkingSource(photo, isLoaded ? { renderingVersion } : null);
     const error = sourceError ?? stackError;
 
     if (error) {

@@ -24,6 +24,10 @@ export const selectHasUnsavedChanges = createSelector(
 /** Loads the draft of `photo`, or its saved stack if it has no draft. */
 export function loadStack(photo) {
     return async (dispatch, getState, { library }) => {
+        if (photo.format === 'raw') {
+            // Preparing a RAW photo decides its initial edit.
+            await library.waitUntilReady(photo.id);
+        }
         const [savedStack, draft] = await Promise.all([library.loadEditStack(photo), library.loadDraft(photo.id)]);
         dispatch(setStacks({ stack: draft ?? savedStack, savedStack }));
         return { isDraftRestored: selectHasUnsavedChanges(getState()) };

@@ -6,6 +6,7 @@ import { selectPhotos } from '../../src/database/photoRows';
 import { pushStep } from '../../src/edits/editStack';
 import { createJobQueue } from '../../src/engine/createJobQueue';
 import { createDecoder } from '../../src/photos/decoding/createDecoder';
+import { unpackBlock } from '../../src/photos/decoding/dng/unpackBlock';
 import { createLibrary } from '../../src/photos/library/createLibrary';
 import { createUserFiles } from '../../src/photos/storage/createUserFiles';
 import { createTestEngine } from '../createTestEngine';
@@ -73,7 +74,10 @@ export async function createTestDevice({ contents, databaseBytes } = {}) {
             openDatabase: async () => faultInjector.wrapAdapter(await openDatabase()),
         });
         const engine = { ...sharedEngine, enqueue: createJobQueue() };
-        const decoder = { ...createDecoder({ Skia, engine, imageCodec, files }), ...decoderOverrides };
+        const decoder = {
+            ...createDecoder({ Skia, engine, imageCodec, rawUnpacker: { unpackBlock }, files }),
+            ...decoderOverrides,
+        };
         const library = createLibrary({ appLifecycle, cacheFiles, database, decoder, engine, externalFiles, files });
         return { database, externalFiles, files, library, userFiles: createUserFiles({ database, files }) };
     }

@@ -13,6 +13,7 @@ import ReferenceSplit from './ai/ReferenceSplit';
 import CropPanel from './crop/CropPanel';
 import CropPreview from './crop/CropPreview';
 import CurvesPanel from './curves/CurvesPanel';
+import DevelopAnewBanner from './DevelopAnewBanner';
 import EditorMenu from './EditorMenu';
 import EditorTabBar from './EditorTabBar';
 import { getEditorLayout } from './editorTabs';
@@ -119,6 +120,7 @@ export default function EditorWorkspace() {
                         onComparingChange={setIsComparing}
                         menu={<EditorMenu onOpenHistory={() => setIsHistoryOpen(true)} />}
                     />
+                    <DevelopAnewBanner />
                 </View>
                 <View style={styles.stage}>
                     {hasHistogram && !areControlsHidden && (

@@ -6,11 +6,15 @@ import { getUserMessage } from '../../utilities/UserError';
 import MutedText from '../MutedText';
 import { REDUCED_SIZE_MESSAGE } from './exportMessages';
 
-function describeSize({ width, height, isReduced }) {
-    return compact([`${width} × ${height} px`, isReduced && REDUCED_SIZE_MESSAGE]).join('. ');
+function describeSize({ width, height, isReduced }, hasRawPreview) {
+    return compact([
+        `${width} × ${height} px`,
+        hasRawPreview && 'Made from the preview inside the RAW file',
+        isReduced && REDUCED_SIZE_MESSAGE,
+    ]).join('. ');
 }
 
-/** States the pixel size that `job` will be exported at. A RAW preview's size is unknown until it is decoded. */
+/** States the pixel size that `job` will be exported at. */
 export default function ExportSizeText({ job, options: { longEdge, maxWidth }, hasRawPreview }) {
     const { exporter } = useServices();
     const planJob = useCallback(
@@ -18,11 +22,7 @@ export default function ExportSizeText({ job, options: { longEdge, maxWidth }, h
         [exporter, job, longEdge, maxWidth],
     );
     const { value: size, error } = useAsyncValue(planJob);
-    const text = error ? getUserMessage(error) : size && describeSize(size);
+    const text = error ? getUserMessage(error) : size && describeSize(size, hasRawPreview);
 
-    return (
-        <MutedText>
-            {hasRawPreview ? 'Made from the preview inside the RAW file, which may be small.' : (text ?? '…')}
-        </MutedText>
-    );
+    return <MutedText>{text ?? '…'}</MutedText>;
 }

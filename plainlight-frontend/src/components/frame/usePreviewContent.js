@@ -7,7 +7,7 @@ import { chooseColorSpace } from '../../photos/export/renderFrame';
 const PREVIEW_LONG_EDGE = 1400;
 
 async function renderPreviewImage({ engine, decoder }, { photo, edit }, renderOptions) {
-    const source = await decoder.openWorkingSource(photo);
+    const source = await decoder.openWorkingSource(photo, { edit });
     try {
         return await engine.renderImage(source, edit, renderOptions);
     } finally {

@@ -13,8 +13,8 @@ import { useBatchEdit } from './useBatchEdit';
 /** Offers the presets, each shown on `firstPhoto`, and applies the chosen one to all of `photoIds`. */
 export default function ApplyPresetSheet({ photoIds, firstPhoto, onDismiss }) {
     const editPhotos = useBatchEdit();
-    const { source } = useWorkingSource(firstPhoto);
     const { edit: savedEdit } = useSavedEdit(firstPhoto);
+    const { source } = useWorkingSource(firstPhoto, savedEdit);
     const [preset, setPreset] = useState(null);
 
     function applyPreset() {

@@ -6,8 +6,8 @@ import { getPhotoRect, getZoomViewport } from './getZoomViewport';
  * Redraws the part of a zoomed photo that is in view from the original, through `renderCanvas(photoCanvasProps)`.
  * It is a child of the zoomed view and is scaled against the zoom, so its pixels are the screen's.
  */
-export default function ZoomDetail({ photo, workingSource, outputSize, zoomState, renderCanvas }) {
-    const { source } = useFullSource(photo);
+export default function ZoomDetail({ photo, edit, workingSource, outputSize, zoomState, renderCanvas }) {
+    const { source } = useFullSource(photo, edit);
     if (!source) {
         return null;
     }

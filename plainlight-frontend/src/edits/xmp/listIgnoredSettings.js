@@ -13,7 +13,6 @@ const DESCRIPTIVE_SETTINGS = [
 // Lightroom's defaults, where they are not zero.
 const DEFAULT_VALUES = {
     ColorGradeBlending: 50,
-    ColorNoiseReduction: 25,
     ColorNoiseReductionDetail: 50,
     ColorNoiseReductionSmoothness: 50,
     CurveRefineSaturation: 100,

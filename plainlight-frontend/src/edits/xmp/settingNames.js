@@ -35,6 +35,7 @@ export const PATHS_BY_SETTING = {
     SplitToningBalance: 'grading.balance',
     Sharpness: 'sharpen',
     LuminanceSmoothing: 'noiseReduction',
+    ColorNoiseReduction: 'colorNoiseReduction',
     Texture: 'texture',
     Clarity2012: 'clarity',
     Dehaze: 'dehaze',

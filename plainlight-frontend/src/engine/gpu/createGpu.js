@@ -66,5 +66,13 @@ export function createGpu(Skia) {
         return readPendingTile;
     }
 
-    return { Skia, drawShader, submitTile };
+    /** Returns an SkImage that stays on the GPU, where only this surface's later draws can read it. */
+    function renderTexture(shading, { width, height }) {
+        readPendingTile?.();
+        const rect = { x: 0, y: 0, width, height };
+        drawShader(getSurface().getCanvas(), shading, rect);
+        return getSurface().makeImageSnapshot(rect);
+    }
+
+    return { Skia, drawShader, renderTexture, submitTile };
 }

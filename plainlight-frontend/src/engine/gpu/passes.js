@@ -5,10 +5,9 @@ import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import { chainMatrices, createTranslationMatrix, transformPoint } from '../../utilities/matrices';
 import { MAX_TILE_EDGE } from './createGpu';
-import { copyImageRect, createRasterTarget } from './rasterImages';
+import { copyImageRect, createRasterTarget, MAX_TEXTURE_EDGE } from './rasterImages';
+import { isSensorImage, SENSOR_VALUE_RANGE } from './sensorImages';
 
-// Every supported GPU takes a texture of this size. A larger image is uploaded one subset at a time.
-const MAX_TEXTURE_EDGE = 4096;
 const MAX_SUBSET_EDGE = 1536;
 // Skia reuses a freed texture only for the same size, and would otherwise fill its cache with subsets.
 const SUBSET_SIZE_STEP = 64;
@@ -17,6 +16,8 @@ const SUBSET_SIZE_STEP = 64;
 export const PASS_HEADER = `
     uniform shader linearImage;
     uniform float3x3 imageMatrix;
+    // The quadratic, linear and constant terms that turn a stored value into an encoded one.
+    uniform float3 imageCurve;
 
     float2 transformPoint(float3x3 transform, float2 point) {
         float3 homogeneous = transform * point.xy1;
@@ -36,7 +37,8 @@ export const PASS_HEADER = `
     }
 
     float3 flattenOnWhite(float4 premultiplied) {
-        return premultiplied.rgb + (1 - premultiplied.a);
+        float3 stored = premultiplied.rgb + (1 - premultiplied.a);
+        return (imageCurve.x * stored + imageCurve.y) * stored + imageCurve.z;
     }
 
     float3 readImage(float2 point) {
@@ -81,6 +83,7 @@ export function bindImage(pass, subset) {
         nearestImage: { image, filter: 'nearest' },
         linearImage: { image, filter: 'linear' },
         cubicImage: { image, filter: 'cubic' },
+        imageCurve: isSensorImage(image) ? [SENSOR_VALUE_RANGE.span, 0, SENSOR_VALUE_RANGE.min] : [0, 1, 0],
         imageMatrix: transposeMatrix(chainMatrices(pass.matrix, createTranslationMatrix(-x, -y))),
     };
     return { sksl: pass.sksl, inputs };
@@ -96,10 +99,8 @@ function measurePixelFootprint(matrix, point) {
     return Math.max(width, height);
 }
 
-function listTileRects({ image, matrix, width, height }) {
-    const footprints = listCorners({ width, height }).map((corner) => measurePixelFootprint(matrix, corner));
-    const subsetTileEdge = clamp(Math.floor(MAX_SUBSET_EDGE / Math.max(...footprints)), 1, MAX_TILE_EDGE);
-    const edge = fitsTexture(image) ? MAX_TILE_EDGE : subsetTileEdge;
+/** Returns the tiles' rectangles, row by row. */
+export function splitIntoTiles({ width, height }, edge) {
     return range(0, height, edge).flatMap((y) =>
         range(0, width, edge).map((x) => ({
             x,
@@ -110,6 +111,12 @@ function listTileRects({ image, matrix, width, height }) {
     );
 }
 
+function listTileRects({ image, matrix, width, height }) {
+    const footprints = listCorners({ width, height }).map((corner) => measurePixelFootprint(matrix, corner));
+    const subsetTileEdge = clamp(Math.floor(MAX_SUBSET_EDGE / Math.max(...footprints)), 1, MAX_TILE_EDGE);
+    return splitIntoTiles({ width, height }, fitsTexture(image) ? MAX_TILE_EDGE : subsetTileEdge);
+}
+
 function submitPassTile(gpu, pass, rect) {
     const subsetRect = getSubsetRect(pass, rect);
     const subset = subsetRect && { ...subsetRect, image: copyImageRect(gpu.Skia, pass.image, subsetRect) };
@@ -117,6 +124,22 @@ function submitPassTile(gpu, pass, rect) {
         return gpu.submitTile(bindImage(pass, subset), rect);
     } finally {
         subset?.image.dispose();
+    }
+}
+
+/** No pass writes an alpha of 0, so that means that the GPU context was lost or suspended. */
+export function assertTileRendered({ pixels, x, y }) {
+    if (!pixels?.[3]) {
+        throw new Error(`Could not read the tile at (${x}, ${y}) from the GPU`);
+    }
+}
+
+/** Writes `tile` into `bitmap`, a `{pixels, width}` of four bytes a pixel. */
+export function copyTile(tile, bitmap) {
+    const rowByteCount = tile.width * 4;
+    for (let row = 0; row < tile.height; row++) {
+        const rowPixels = tile.pixels.subarray(row * rowByteCount, (row + 1) * rowByteCount);
+        bitmap.pixels.set(rowPixels, ((tile.y + row) * bitmap.width + tile.x) * 4);
     }
 }
 
@@ -132,10 +155,7 @@ export function* renderTiles(gpu, pass, writeTile, onProgress) {
         onProgress?.(index / rects.length);
         yield;
         finishedTile = { ...rect, pixels: readPixels() };
-        // Every pass is opaque, so any other alpha means that the GPU context was lost or suspended.
-        if (finishedTile.pixels?.[3] !== 255) {
-            throw new Error(`Could not read the tile at (${rect.x}, ${rect.y}) from the GPU`);
-        }
+        assertTileRendered(finishedTile);
     }
     writeTile(finishedTile);
 }
@@ -154,13 +174,7 @@ export function* renderPassImage(gpu, pass, onProgress) {
 /** Returns the output of `pass` as `{pixels, width, height}` in RGBA8. */
 export function* renderPassPixels(gpu, pass) {
     const { width, height } = pass;
-    const pixels = new Uint8Array(width * height * 4);
-    yield* renderTiles(gpu, pass, (tile) => {
-        const rowByteCount = tile.width * 4;
-        for (let row = 0; row < tile.height; row++) {
-            const rowPixels = tile.pixels.subarray(row * rowByteCount, (row + 1) * rowByteCount);
-            pixels.set(rowPixels, ((tile.y + row) * width + tile.x) * 4);
-        }
-    });
-    return { pixels, width, height };
+    const bitmap = { pixels: new Uint8Array(width * height * 4), width, height };
+    yield* renderTiles(gpu, pass, (tile) => copyTile(tile, bitmap));
+    return bitmap;
 }

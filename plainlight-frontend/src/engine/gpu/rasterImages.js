@@ -1,6 +1,7 @@
 import { AlphaType, BlendMode, ColorType } from './skiaEnums';
 
-const BYTES_PER_PIXEL = 4;
+// Every supported GPU takes a texture of this size. A larger image is uploaded one subset at a time.
+export const MAX_TEXTURE_EDGE = 4096;
 
 /** Describes RGBA8 pixels. Premultiplied alpha is the surfaces' own format, so Skia copies without converting. */
 export function getPixelInfo({ width, height }) {
@@ -11,9 +12,9 @@ export function getImageSize(image) {
     return { width: image.width(), height: image.height() };
 }
 
-export function createImageFromPixels(Skia, { pixels, width, height }) {
+export function createImageFromPixels(Skia, { pixels, width, height }, colorType = ColorType.RGBA_8888) {
     const data = Skia.Data.fromBytes(pixels);
-    const image = Skia.Image.MakeImage(getPixelInfo({ width, height }), data, width * BYTES_PER_PIXEL);
+    const image = Skia.Image.MakeImage({ ...getPixelInfo({ width, height }), colorType }, data, pixels.length / height);
     data.dispose();
     if (!image) {
         throw new Error(`Could not allocate a ${width}×${height} image`);
@@ -47,7 +48,11 @@ export function createRasterTarget(Skia, { width, height }) {
     };
 }
 
+/** `image` is an SkImage, or a large sensor image, which has its own `copyRect`. */
 export function copyImageRect(Skia, image, rect) {
+    if (image.copyRect) {
+        return image.copyRect(rect);
+    }
     const target = createRasterTarget(Skia, rect);
     try {
         target.writeImage(image, -rect.x, -rect.y);

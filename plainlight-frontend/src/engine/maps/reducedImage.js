@@ -1,7 +1,16 @@
 import { getLongEdge } from '../../utilities/sizes';
 import { loadMap } from '../createSource';
 import { createReductionPass } from '../gpu/createReductionPass';
-import { renderPassImage } from '../gpu/passes';
+import { renderPassImage, renderPassPixels } from '../gpu/passes';
+import { createSensorImage, isSensorImage } from '../gpu/sensorImages';
+
+function* reduceImage(gpu, image, longEdge, onProgress) {
+    const packsSensorPixels = isSensorImage(image);
+    const pass = createReductionPass(image, longEdge, 1, { packsSensorPixels });
+    return packsSensorPixels
+        ? createSensorImage(gpu.Skia, yield* renderPassPixels(gpu, pass))
+        : yield* renderPassImage(gpu, pass, onProgress);
+}
 
 /** Returns the image of `source` reduced to `longEdge`. The source owns it. */
 export function* loadReducedImage(gpu, source, longEdge, onProgress) {
@@ -9,7 +18,7 @@ export function* loadReducedImage(gpu, source, longEdge, onProgress) {
         return source.image;
     }
     const map = yield* loadMap(source, `reduced to ${longEdge}`, function* buildMap() {
-        return { image: yield* renderPassImage(gpu, createReductionPass(source.image, longEdge), onProgress) };
+        return { image: yield* reduceImage(gpu, source.image, longEdge, onProgress) };
     });
     return map.image;
 }

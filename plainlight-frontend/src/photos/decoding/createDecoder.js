@@ -1,3 +1,5 @@
+import noop from 'lodash/noop';
+import { keepsSystemRendering } from '../../edits/edit';
 import { selectWorkingColorSpace } from '../../engine/color/colorProfiles';
 import { isAbortError } from '../../utilities/abort';
 import { getLongEdge } from '../../utilities/sizes';
@@ -7,8 +9,15 @@ import { inspectPhoto } from '../metadata/inspectPhoto';
 import { assertFileSize } from '../metadata/limits';
 import { readHeader } from '../metadata/readHeader';
 import { canDecodeDirectly, createPreviewInput, hasSkiaCodec } from './codecInput';
-import { createWorkingCopy } from './createWorkingCopy';
+import { createPreviewThumbnail, createSystemCopy, createWorkingCopy } from './createWorkingCopy';
 import { decodeInput, prepareInput, transcodeInput } from './decodeSteps';
+import {
+    createDevelopmentCache,
+    developDng,
+    isDevelopmentFile,
+    loadDevelopment,
+    parseDevelopment,
+} from './dng/developments';
 import { openGainMap } from './openGainMap';
 
 // iOS terminates an app that uses about half of the device's memory.
@@ -24,13 +33,19 @@ function getMemoryShare({ width, height, format = 'jpeg' }, memoryByteCount) {
     return (width * height * bytesPerPixel) / (memoryByteCount * USABLE_MEMORY_FRACTION);
 }
 
+/** Rendering 1 scaled sharpening and noise reduction by the sensor's size, even where only its preview opened. */
+function getFullSize(photo, edit) {
+    return (edit?.renderingVersion === 1 && photo.sensorSize) || photo;
+}
+
 function throwAsUserError(error) {
     throw isAbortError(error) || error instanceof UserError ? error : createUndecodableError(error);
 }
 
 /** Opens photo files as engine sources, which the caller disposes. docs/photo-formats.md describes the steps. */
 export function createDecoder(context) {
-    const { engine, imageCodec, files, externalFiles } = context;
+    const { Skia, engine, imageCodec, files, externalFiles } = context;
+    const developments = createDevelopmentCache();
 
     /** Returns the long edge of the largest export that the device's memory allows. */
     function getMaxLongEdge(size) {
@@ -52,22 +67,64 @@ export function createDecoder(context) {
         return { image, colorSpace, orientation: input.orientation };
     }
 
-    async function openSource(bytes, fullSize, options = {}) {
-        const decoded = await decodeFile(bytes, options).catch(throwAsUserError);
+    async function decodeWorkingCopy(bytes) {
+        return isDevelopmentFile(bytes) ? loadDevelopment(Skia, parseDevelopment(bytes)) : decodeFile(bytes, {});
+    }
+
+    async function readStoredSystemCopy({ path }) {
+        const bytes = await files.readBytes(path);
+        // Throws for a truncated file.
+        readHeader(bytes);
+        return bytes;
+    }
+
+    /** The system's rendering of a developed DNG is made again if release 1.0 left no usable copy of it. */
+    async function readWorkingCopy(photo, edit) {
+        if (!keepsSystemRendering(photo, edit)) {
+            return files.readBytes(photo.workingCopyPath);
+        }
+        const storedBytes = photo.systemCopy && (await readStoredSystemCopy(photo.systemCopy).catch(noop));
+        return (
+            storedBytes ??
+            (await createSystemCopy(context, await files.readBytes(photo.fileUri)).catch(throwAsUserError)).bytes
+        );
+    }
+
+    async function developOriginal(photo, signal) {
+        const development = await developments.getOrCreate(photo.id, async () =>
+            developDng(context, await files.readBytes(photo.fileUri), { longEdge: getMaxLongEdge(photo), signal }),
+        );
+        return loadDevelopment(Skia, development);
+    }
+
+    async function openSource(decoding, fullSize) {
+        const decoded = await decoding.catch(throwAsUserError);
         return engine.createSource({ ...decoded, fullWidth: fullSize.width, fullHeight: fullSize.height });
     }
 
-    async function openWorkingSource(photo) {
-        return openSource(await files.readBytes(photo.workingCopyPath), photo);
+    /** `edit` is the one that the source will render. Without it, the source is for the current rendering version. */
+    async function openWorkingSource(photo, { edit } = {}) {
+        const source = await openSource(
+            decodeWorkingCopy(await readWorkingCopy(photo, edit)),
+            getFullSize(photo, edit),
+        );
+        developments.retainUntilDisposed(photo.id, source);
+        return source;
     }
 
     /** Returns the `colorSpace` that the sources of `photo` have, without decoding one. */
-    async function readColorSpace(photo) {
-        return selectWorkingColorSpace(readHeader(await files.readBytes(photo.workingCopyPath)).profile);
+    async function readColorSpace(photo, { edit } = {}) {
+        const bytes = await readWorkingCopy(photo, edit);
+        return isDevelopmentFile(bytes) ? 'srgb' : selectWorkingColorSpace(readHeader(bytes).profile);
     }
 
-    async function openFullSource(photo, { signal } = {}) {
-        return openSource(await files.readBytes(photo.fileUri), photo, { isRawPreview: photo.isRawPreview, signal });
+    async function openFullSource(photo, { edit, signal } = {}) {
+        const { isRawPreview } = photo.systemCopy ?? photo;
+        const decoding =
+            photo.isDeveloped && !keepsSystemRendering(photo, edit)
+                ? developOriginal(photo, signal)
+                : decodeFile(await files.readBytes(photo.fileUri), { isRawPreview, signal });
+        return openSource(decoding, getFullSize(photo, edit));
     }
 
     async function openPickedSource({ uri }) {
@@ -75,14 +132,16 @@ export function createDecoder(context) {
         const bytes = await externalFiles.readBytes(uri);
         const fullSize = inspectPhoto(bytes);
         const workingCopy = await createWorkingCopy(context, bytes).catch(throwAsUserError);
-        return openSource(workingCopy.bytes, fullSize);
+        return openSource(decodeWorkingCopy(workingCopy.bytes), fullSize);
     }
 
     return {
-        createWorkingCopy: ({ bytes }) => createWorkingCopy(context, bytes).catch(throwAsUserError),
+        createPreviewThumbnail: (bytes) => createPreviewThumbnail(context, bytes),
+        createWorkingCopy: ({ bytes, ...options }) =>
+            createWorkingCopy(context, bytes, options).catch(throwAsUserError),
         getMaxLongEdge,
         getMemoryShare: (size) => getMemoryShare(size, imageCodec.memoryByteCount),
-        openEncodedSource: (bytes) => openSource(bytes, inspectPhoto(bytes)),
+        openEncodedSource: (bytes) => openSource(decodeFile(bytes, {}), inspectPhoto(bytes)),
         openFullSource,
         openGainMap: (photo, options) => openGainMap(context, photo, options),
         openPickedSource,

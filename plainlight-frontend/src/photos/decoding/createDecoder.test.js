@@ -16,6 +16,8 @@ const ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8];
 // A fixture and its working copy pass through up to three lossy encodes. A wrong profile is off by far more.
 const LOSSY_TOLERANCE = 5;
 
+const createJpegXlDng = (options) => createDng({ ...options, compression: 52546 });
+
 let Skia;
 let engine;
 beforeAll(async () => {
@@ -137,7 +139,7 @@ describe.each([
             input.format === 'raw'
                 ? Promise.reject(new Error('Unsupported'))
                 : IMAGE_CODEC.transcodeImage(input, options);
-        const source = await decodePhoto(await createDng({ orientation: 3 }), { transcodeImage });
+        const source = await decodePhoto(await createJpegXlDng({ orientation: 3 }), { transcodeImage });
         expectColors(source, QUADRANT_COLORS.toReversed());
     });
 
@@ -165,17 +167,17 @@ describe('the working copy of a large photo', () => {
     });
 });
 
-describe('a DNG', () => {
+describe('a DNG that is left to the system', () => {
     const createDeveloper = (size) => jest.fn(() => encodeFile(createQuadrants(size).jpeg()));
 
     test('reaches the codec without its preview', async () => {
         const transcodeImage = createDeveloper();
-        await decodeWorkingCopy(await createDng({ isPreviewFirst: false }), { transcodeImage });
+        await decodeWorkingCopy(await createJpegXlDng({ isPreviewFirst: false }), { transcodeImage });
         expect(readHeader(transcodeImage.mock.calls[0][0].bytes)).toMatchObject({ width: 64, previewBytes: undefined });
     });
 
     test('that was developed at import never falls back to its preview at export', async () => {
-        const storedFiles = { original: await createDng() };
+        const storedFiles = { original: await createJpegXlDng() };
         const decoder = createTestDecoder({
             codec: { transcodeImage: () => Promise.reject(new Error('OOM')) },
             storedFiles,
@@ -185,18 +187,31 @@ describe('a DNG', () => {
     });
 
     test('is not marked as a preview once developed', async () => {
-        const source = await decodeWorkingCopy(await createDng(), { transcodeImage: createDeveloper() });
+        const source = await decodeWorkingCopy(await createJpegXlDng(), { transcodeImage: createDeveloper() });
         expect(source.isRawPreview).toBe(false);
     });
 
     test('is marked as a preview when the codec returns a smaller image', async () => {
         const transcodeImage = createDeveloper({ width: 32, height: 16 });
-        expect((await decodeWorkingCopy(await createDng(), { transcodeImage })).isRawPreview).toBe(true);
+        expect((await decodeWorkingCopy(await createJpegXlDng(), { transcodeImage })).isRawPreview).toBe(true);
+    });
+
+    test('takes the upright size of its preview when only that opens', async () => {
+        const decoder = createTestDecoder({
+            codec: { transcodeImage: () => Promise.reject(new Error('Unsupported')) },
+        });
+        const copy = await decoder.createWorkingCopy({ bytes: await createJpegXlDng({ orientation: 6 }) });
+        expect(copy).toMatchObject({
+            isDeveloped: false,
+            width: 16,
+            height: 32,
+            sensorSize: { width: 32, height: 64 },
+        });
     });
 
     test('is marked as a preview when the codec prefers a large one in the first directory', async () => {
         const codec = { transcodeImage: createDeveloper(), prefersRawPreview: true };
-        expect((await decodeWorkingCopy(await createDng({ previewWidth: 640 }), codec)).isRawPreview).toBe(true);
+        expect((await decodeWorkingCopy(await createJpegXlDng({ previewWidth: 640 }), codec)).isRawPreview).toBe(true);
     });
 });
 

@@ -8,7 +8,7 @@ const PROGRESS = { rendered: 0.65, composed: 0.75 };
 
 /** One Display P3 photo makes the frame Display P3, which holds the sRGB photos beside it without clipping either. */
 export async function chooseColorSpace(decoder, entries) {
-    const colorSpaces = await Promise.all(entries.map(({ photo }) => decoder.readColorSpace(photo)));
+    const colorSpaces = await Promise.all(entries.map(({ photo, edit }) => decoder.readColorSpace(photo, { edit })));
     return colorSpaces.includes('display-p3') ? 'display-p3' : 'srgb';
 }
 

@@ -17,12 +17,12 @@ export async function renderFromOriginal({ engine, decoder }, { photo, edit }, o
     }
 
     async function prepareFromWorkingCopy() {
-        analysisSource = await decoder.openWorkingSource(photo);
+        analysisSource = await decoder.openWorkingSource(photo, { edit });
         await engine.prepareRender(analysisSource, edit, getRenderOptions());
     }
 
     async function decodeOriginal() {
-        source = await decoder.openFullSource(photo, { signal });
+        source = await decoder.openFullSource(photo, { edit, signal });
     }
 
     const tasks = [decodeOriginal(), prepareFromWorkingCopy()];

@@ -7,6 +7,7 @@ import { readNewestRevision, writeEditStack } from '../storage/editStackFiles';
 import { readJsonFile, removeJsonFile, writeJsonFile } from '../storage/jsonFiles';
 import { getDraftPath } from '../storage/photoFiles';
 import { needsRatioCrop } from './aspectRatio';
+import { needsDevelopment } from './preparePhoto';
 
 /** Saved edit stacks, and drafts: the Editor's unsaved work, kept in case the app closes. */
 export function createEditStorage({ files, records, jobQueue }) {
@@ -58,9 +59,11 @@ export function createEditStorage({ files, records, jobQueue }) {
 
     /** Saves `transformStack(stack, photo)` for every photo or for none. An unchanged stack is not written. */
     async function updateEditStacks(photoIds, transformStack) {
-        // A pasted crop depends on the photo's size, which its ratio crop changes.
-        const uncroppedPhotos = (await records.getPhotos(photoIds)).filter(needsRatioCrop);
-        await Promise.all(uncroppedPhotos.map((photo) => jobQueue.waitUntilReady(photo.id)));
+        // A pasted crop depends on the size after the ratio crop, and a RAW photo's initial edit on its development.
+        const unpreparedPhotos = (await records.getPhotos(photoIds)).filter(
+            (photo) => needsRatioCrop(photo) || needsDevelopment(photo),
+        );
+        await Promise.all(unpreparedPhotos.map((photo) => jobQueue.waitUntilReady(photo.id)));
         const photos = await commitChanges(photoIds, async (photo) => {
             const { stack, repairs } = await readNewestRevision(files, photo);
             const nextStack = transformStack(stack, photo);

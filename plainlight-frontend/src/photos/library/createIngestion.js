@@ -21,6 +21,8 @@ import { createPhotoRecord } from './createPhotoRecord';
 
 // Room for the working copy, the thumbnail and the database's journal.
 const RESERVED_BYTE_COUNT = 10e6;
+// A DNG's working copy is uncompressed.
+const RAW_EXTRA_BYTE_COUNT = 10e6;
 
 /** The two ways in which a photo enters the library. */
 export function createIngestion({ decoder, files, externalFiles, records, jobQueue, recycleBin }) {
@@ -40,7 +42,8 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
 
     /** After this the photo survives a crash, because the next launch rebuilds a missing record from its files. */
     async function storeOriginal(photo, uri, byteCount) {
-        await assertSpaceForPhoto(byteCount);
+        const requiredByteCount = byteCount + (photo.format === 'raw' ? RAW_EXTRA_BYTE_COUNT : 0);
+        await assertSpaceForPhoto(requiredByteCount);
         try {
             await files.writeText(getIngestionMarkerPath(photo.id), '');
             await files.writeText(getRecordPath(photo.id), JSON.stringify(photo));
@@ -48,7 +51,7 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         } catch (error) {
             await files.remove(getPhotoDirectory(photo.id));
             // Another app may have filled the disk since the first check.
-            await assertSpaceForPhoto(byteCount);
+            await assertSpaceForPhoto(requiredByteCount);
             throw error;
         }
     }

@@ -5,6 +5,15 @@ import { createRevisionPath, getCroppedOriginalPath, writeAtomically } from '../
 import { classifyAspect, getAspectCropRect, needsRatioCrop } from './aspectRatio';
 import { renderCroppedShot } from './renderCroppedShot';
 
+/** Tells whether `photo` is a DNG that the app has yet to try to develop: a new one, or one from release 1.0. */
+export function needsDevelopment(photo) {
+    return photo.format === 'raw' && photo.isDeveloped === undefined;
+}
+
+function getListedState({ state }) {
+    return state === 'importing' ? 'active' : state;
+}
+
 async function cropOriginal(context, photo) {
     const { files, records } = context;
     const cropRect = getAspectCropRect(photo, photo.aspect);
@@ -16,23 +25,51 @@ async function cropOriginal(context, photo) {
     });
 }
 
-async function storeWorkingCopy({ decoder, files, records }, photoId) {
-    const { fileUri, contentHash } = await records.getPhoto(photoId);
+/** Developing a DNG takes seconds, so the Library shows it meanwhile by its embedded preview. */
+async function storePreviewThumbnail({ decoder, files, records }, photoId, bytes) {
+    const thumbnailBytes = await decoder.createPreviewThumbnail(bytes);
+    if (!thumbnailBytes) {
+        return;
+    }
+    await records.updatePhotos([photoId], async (photo) => {
+        const thumbnailPath = createRevisionPath(photoId, 'thumbnail', 'jpg');
+        await files.writeBytes(thumbnailPath, thumbnailBytes);
+        return { thumbnailPath, state: getListedState(photo) };
+    });
+}
+
+/** The working copy that release 1.0 made of a DNG stays, for the edits that were made on it. */
+function getSystemCopyChanges(photo, { isDeveloped }) {
+    const { workingCopyPath: path, isRawPreview } = photo;
+    return isDeveloped && path && needsDevelopment(photo) ? { systemCopy: { path, isRawPreview } } : {};
+}
+
+async function storeWorkingCopy(context, photoId) {
+    const { decoder, files, records } = context;
+    const { fileUri, contentHash, state, thumbnailPath } = await records.getPhoto(photoId);
     const bytes = await files.readBytes(fileUri);
     const details = pick(inspectPhoto(bytes), ['format', 'width', 'height', 'isHdr']);
-    const workingCopy = await decoder.createWorkingCopy({ bytes });
+    if (details.format === 'raw' && !thumbnailPath) {
+        await storePreviewThumbnail(context, photoId, bytes);
+    }
+    // An import can be repeated from a better copy. A photo that is already in the library opens as well as it can.
+    const { bytes: copyBytes, ...copyDetails } = await decoder.createWorkingCopy({
+        bytes,
+        acceptsDamagedRaw: state !== 'importing',
+    });
     await records.updatePhotos([photoId], async (photo) => {
         const workingCopyPath = createRevisionPath(photoId, 'working', 'image');
-        await files.writeBytes(workingCopyPath, workingCopy.bytes);
+        await files.writeBytes(workingCopyPath, copyBytes);
         return {
             ...details,
+            ...copyDetails,
+            ...getSystemCopyChanges(photo, copyDetails),
             workingCopyPath,
-            workingCopyHash: await hashContent(workingCopy.bytes),
+            workingCopyHash: await hashContent(copyBytes),
             isThumbnailStale: true,
-            isRawPreview: workingCopy.isRawPreview,
             aspect: photo.aspect ?? classifyAspect(details),
             contentHash: contentHash ?? (await hashContent(bytes)),
-            state: photo.state === 'importing' ? 'active' : photo.state,
+            state: getListedState(photo),
         };
     });
 }
@@ -52,7 +89,7 @@ async function adoptWorkingCopy({ decoder, files, records }, photo) {
 /** A codec can decode a damaged file without an error, so the working copy is checked by its hash. */
 export async function isPrepared(context, photo) {
     const { workingCopyPath, workingCopyHash, workingCopyByteCount } = photo;
-    if (!workingCopyPath) {
+    if (!workingCopyPath || needsDevelopment(photo)) {
         return false;
     }
     if (workingCopyHash) {

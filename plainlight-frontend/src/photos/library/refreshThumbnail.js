@@ -11,7 +11,7 @@ async function renderThumbnail({ decoder, engine, files }, photo) {
     const edit = getCurrentEdit(await readEditStack(files, photo));
     const { width, height } = getOutputSize(photo, edit);
     const longEdge = Math.round((THUMBNAIL_SHORT_EDGE * Math.max(width, height)) / Math.min(width, height));
-    const source = await decoder.openWorkingSource(photo);
+    const source = await decoder.openWorkingSource(photo, { edit });
     try {
         return await engine.renderEncoded(source, edit, { longEdge, format: 'jpeg', quality: THUMBNAIL_QUALITY });
     } finally {

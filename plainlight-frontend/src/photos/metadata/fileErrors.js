@@ -15,6 +15,13 @@ export function createUndecodableError(cause) {
     });
 }
 
+export function createDamagedRawError(cause) {
+    return new UserError("This RAW file's sensor data is damaged. Try copying or downloading it again.", {
+        code: 'undecodable',
+        cause,
+    });
+}
+
 export function assertWithinFile(bytes, endOffset) {
     if (endOffset > bytes.length) {
         throw createTruncatedError();

@@ -50,7 +50,13 @@ export async function listPhotoFiles(files, photoId, prefix = '') {
 
 /** Removes superseded revisions and the leftovers of interrupted writes. `photo` must be the committed record. */
 export async function removeUnreferencedFiles(files, photo) {
-    const referencedPaths = [photo.fileUri, photo.workingCopyPath, photo.thumbnailPath, ...photo.editPaths];
+    const referencedPaths = [
+        photo.fileUri,
+        photo.workingCopyPath,
+        photo.systemCopy?.path,
+        photo.thumbnailPath,
+        ...photo.editPaths,
+    ];
     for (const path of await listPhotoFiles(files, photo.id)) {
         if (REPLACEABLE_FILE_PATTERN.test(path) && !referencedPaths.includes(path)) {
             await files.remove(path);

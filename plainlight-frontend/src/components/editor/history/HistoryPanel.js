@@ -3,6 +3,7 @@ import { Text } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { isEdited } from '../../../edits/edit';
 import { moveCursor } from '../../../edits/editStack';
+import { getAsShotKelvin } from '../../../edits/kelvinScale';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { selectStack } from '../../../store/editorSlice';
 import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
@@ -12,7 +13,7 @@ import { describeStep } from './describeStep';
 
 /** The steps, newest first. It takes the panel's area, so the photo stays in view while the user steps through. */
 export default function HistoryPanel({ onClose }) {
-    const { photo, setCursor } = useEditor();
+    const { photo, edit, setCursor } = useEditor();
     const stack = useSelector(selectStack);
     useBackButton(onClose);
 
@@ -20,7 +21,7 @@ export default function HistoryPanel({ onClose }) {
     const startsAtOriginal = !isEdited(moveCursor(stack, 0), photo);
     const entries = [
         { title: startsAtOriginal ? 'Original' : 'Earlier edits', detail: '' },
-        ...stack.steps.map(describeStep),
+        ...stack.steps.map((step) => describeStep(step, { asShotKelvin: getAsShotKelvin(photo, edit) })),
     ];
 
     function renderEntry({ title, detail }, cursor) {

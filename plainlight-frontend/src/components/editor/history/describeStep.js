@@ -1,5 +1,6 @@
 import uniq from 'lodash/uniq';
 import { formatParamValue, listParamChanges, PARAM_GROUPS } from 'plainlight-params';
+import { formatKelvin } from '../../../edits/kelvinScale';
 
 const TITLES_BY_KIND = {
     preset: 'Preset',
@@ -9,8 +10,16 @@ const TITLES_BY_KIND = {
     reset: 'Reset',
 };
 
-/** Returns `{title, detail}`, the text of an edit step in History. */
-export function describeStep({ kind, note, before, after }) {
+function formatStepValue(definition, value, asShotKelvin) {
+    if (definition.type === 'curve') {
+        return `${value.length} points`;
+    }
+    const showsKelvins = asShotKelvin && definition.path === 'temperature';
+    return showsKelvins ? formatKelvin(asShotKelvin, value) : formatParamValue(definition, value);
+}
+
+/** Returns `{title, detail}`, the text of an edit step in History. `asShotKelvin` is that of a RAW photo. */
+export function describeStep({ kind, note, before, after }, { asShotKelvin } = {}) {
     if (kind in TITLES_BY_KIND) {
         return { title: TITLES_BY_KIND[kind], detail: note ?? '' };
     }
@@ -20,8 +29,5 @@ export function describeStep({ kind, note, before, after }) {
         return { title: note ?? groupLabels.join(', '), detail: '' };
     }
     const [{ definition, after: value }] = changes;
-    return {
-        title: definition.label,
-        detail: definition.type === 'curve' ? `${value.length} points` : formatParamValue(definition, value),
-    };
+    return { title: definition.label, detail: formatStepValue(definition, value, asShotKelvin) };
 }

@@ -14,7 +14,8 @@ function describeZoom(magnification, { source, error }) {
 
 /** `magnification` is null at fit. The badge then shows nothing, but keeps the original decoded for the next zoom. */
 export default function ZoomBadge({ magnification }) {
-    const fullSource = useFullSource(useEditor().photo);
+    const { photo, edit } = useEditor();
+    const fullSource = useFullSource(photo, edit);
     return (
         magnification !== null && (
             <Text role="status" variant="labelSmall" style={styles.badge}>

@@ -94,6 +94,7 @@ export default function ZoomablePreview({
                             {zoomState && (
                                 <ZoomDetail
                                     photo={photo}
+                                    edit={edit}
                                     workingSource={source}
                                     outputSize={outputSize}
                                     zoomState={zoomState}

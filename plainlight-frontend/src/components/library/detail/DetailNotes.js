@@ -7,6 +7,11 @@ import { useServices } from '../../../hooks/useServices';
 import MutedText from '../../MutedText';
 import { describeDamagedEdit } from '../photoText';
 
+function describeRawFallback({ isRawPreview, width, height }) {
+    const fallback = isRawPreview ? `its ${width} × ${height} preview` : "your phone's version, with a JPEG's range";
+    return `Plainlight can't read this RAW file's sensor data, so this is ${fallback}.`;
+}
+
 /** Says what the picture of `photo` does not show. */
 export default function DetailNotes({ photo }) {
     const { library } = useServices();
@@ -18,7 +23,7 @@ export default function DetailNotes({ photo }) {
     const { value: unsavedId } = useAsyncValue(findUnsavedId);
 
     const notes = compact([
-        photo.isRawPreview && 'This phone can only open the preview inside this RAW file.',
+        photo.isDeveloped === false && describeRawFallback(photo),
         photo.isEditDamaged && describeDamagedEdit(photo),
         unsavedId === photo.id && 'You have unsaved changes. Tap Edit to continue.',
     ]);

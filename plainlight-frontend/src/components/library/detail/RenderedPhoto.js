@@ -11,9 +11,9 @@ import PhotoCanvas from '../../PhotoCanvas';
 import ZoomDetail from '../../zoom/ZoomDetail';
 
 export default function RenderedPhoto({ photo, placeholder, viewport, showsOriginal, zoomState }) {
-    const { source, error: sourceError } = useWorkingSource(photo);
     const { edit: savedEdit, error: editError } = useSavedEdit(photo);
     const edit = useMemo(() => (showsOriginal ? getInitialEdit(photo) : savedEdit), [photo, savedEdit, showsOriginal]);
+    const { source, error: sourceError } = useWorkingSource(photo, edit);
     const error = sourceError ?? editError;
 
     if (error) {
@@ -39,6 +39,7 @@ export default function RenderedPhoto({ photo, placeholder, viewport, showsOrigi
             {isReady && zoomState && (
                 <ZoomDetail
                     photo={photo}
+                    edit={edit}
                     workingSource={source}
                     outputSize={getOutputSize(photo, edit)}
                     zoomState={{ ...zoomState, childSize: size }}

@@ -2,27 +2,11 @@
 import maxBy from 'lodash/maxBy';
 import { createView, hasText } from '../../../utilities/bytes';
 import { assertWithinFile, createUnsupportedError } from '../fileErrors';
+import { TAGS } from './dngTags';
 import { isLittleEndian, openDirectory } from './tiffDirectory';
 
-const TAGS = {
-    subfileType: 254,
-    width: 256,
-    height: 257,
-    compression: 259,
-    photometric: 262,
-    stripOffsets: 273,
-    stripLengths: 279,
-    tileOffsets: 324,
-    tileLengths: 325,
-    subDirectories: 330,
-    unassigned: 331,
-    xmp: 700,
-    dngVersion: 50706,
-    cropOrigin: 50719,
-    cropSize: 50720,
-    activeArea: 50829,
-};
 const MAIN_IMAGE_TYPE = 0;
+const MAX_SUBDIRECTORY_COUNT = 32;
 const JPEG_COMPRESSION = 7;
 const YCBCR_PHOTOMETRIC = 6;
 // Android's codec ignores an embedded JPEG up to this size.
@@ -32,30 +16,38 @@ function hasSignature(bytes) {
     return hasText(bytes, 'II*\0') || hasText(bytes, 'MM\0*');
 }
 
-function openDirectories(bytes) {
+/** Returns the `first` directory, the one that describes the `sensor` data, and `all` of them. */
+export function openDirectories(bytes) {
     const first = openDirectory(bytes);
     if (!first.findEntry(TAGS.dngVersion)) {
         throw createUnsupportedError();
     }
-    const all = [first, ...first.readNumbers(TAGS.subDirectories).map((offset) => openDirectory(bytes, offset))];
+    const offsets = first.readNumbers(TAGS.subDirectories).slice(0, MAX_SUBDIRECTORY_COUNT);
+    const all = [first, ...offsets.map((offset) => openDirectory(bytes, offset))];
     const sensor = all.find(({ readNumbers }) => (readNumbers(TAGS.subfileType)[0] ?? 0) === MAIN_IMAGE_TYPE);
     return { first, sensor, all };
 }
 
-function listDataRanges({ readNumbers }) {
+export function listDataRanges({ readNumbers }) {
     const lengths = [...readNumbers(TAGS.stripLengths), ...readNumbers(TAGS.tileLengths)];
     const offsets = [...readNumbers(TAGS.stripOffsets), ...readNumbers(TAGS.tileOffsets)];
     return offsets.map((start, index) => ({ start, end: start + lengths[index] }));
 }
 
-/** Returns the photo's rectangle within the sensor's active area, before orientation. */
-function readSensorCrop({ readNumbers }) {
+/** Returns the rectangle of the stored samples that light reaches. */
+export function readActiveArea({ readNumbers }) {
     const [top = 0, left = 0, bottom = readNumbers(TAGS.height)[0], right = readNumbers(TAGS.width)[0]] = readNumbers(
         TAGS.activeArea,
     );
-    const [x = 0, y = 0] = readNumbers(TAGS.cropOrigin).map(Math.round);
-    const [width = right - left, height = bottom - top] = readNumbers(TAGS.cropSize).map(Math.round);
-    return { x, y, width, height };
+    return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+/** Returns the photo's rectangle within the sensor's active area, before orientation. */
+export function readSensorCrop(directory) {
+    const area = readActiveArea(directory);
+    const [x = 0, y = 0] = directory.readNumbers(TAGS.cropOrigin).map(Math.round);
+    const [width = area.width, height = area.height] = directory.readNumbers(TAGS.cropSize).map(Math.round);
+    return { x, y, width: Math.min(width, area.width - x), height: Math.min(height, area.height - y) };
 }
 
 function isJpegPreview({ readNumbers }) {
@@ -85,7 +77,7 @@ function parseFile(bytes) {
         // The first directory cannot be unlinked, so a preview there stays visible to the codec.
         hasLeadingPreview: isJpegPreview(first) && readLongEdge(first) > MAX_THUMBNAIL_EDGE,
         exifBytes: bytes,
-        xmpBytes: sliceRange(first.findEntry(TAGS.xmp)),
+        xmpBytes: first.readBytes(TAGS.xmp),
     };
 }
 
