@@ -2,6 +2,7 @@ export * from './src/aiRules.js';
 export * from './src/blendParams.js';
 export * from './src/curveFunction.js';
 export * from './src/formatParamValue.js';
+export * from './src/histogram.js';
 export * from './src/maskRules.js';
 export * from './src/paramTable.js';
 export * from './src/partialParams.js';

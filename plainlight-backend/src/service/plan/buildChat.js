@@ -1,6 +1,6 @@
 import round from 'lodash/round.js';
 import sum from 'lodash/sum.js';
-import { DEFAULT_PARAMS, diffParams, sanitizePlanMask, sanitizePlanParams } from 'plainlight-params';
+import { DEFAULT_PARAMS, diffParams, findQuantile, sanitizePlanMask, sanitizePlanParams } from 'plainlight-params';
 import { buildReplySchema } from './replySchema.js';
 import { buildSystemPrompt } from './systemPrompt.js';
 
@@ -12,23 +12,13 @@ function computeMeanLevel(counts) {
     return Math.round(sum(counts.map((count, binIndex) => count * getBinLevel(counts, binIndex))) / sum(counts));
 }
 
-function computeQuantileLevel(counts, fraction) {
-    const targetCount = sum(counts) * fraction;
-    let binIndex = 0;
-    let cumulativeCount = counts[0];
-    while (cumulativeCount < targetCount) {
-        binIndex += 1;
-        cumulativeCount += counts[binIndex];
-    }
-    return getBinLevel(counts, binIndex);
-}
-
 // A summary costs far fewer tokens than the 256 counts.
 function summarizeHistogram({ r, g, b, luma }) {
+    const getLumaLevel = (quantile) => getBinLevel(luma, findQuantile(luma, quantile).binIndex);
     return {
-        lumaP5: computeQuantileLevel(luma, 0.05),
-        lumaMedian: computeQuantileLevel(luma, 0.5),
-        lumaP95: computeQuantileLevel(luma, 0.95),
+        lumaP5: getLumaLevel(0.05),
+        lumaMedian: getLumaLevel(0.5),
+        lumaP95: getLumaLevel(0.95),
         meanRgb: [r, g, b].map(computeMeanLevel),
         darkestPct: round((100 * luma[0]) / sum(luma), 1),
         brightestPct: round((100 * luma.at(-1)) / sum(luma), 1),

@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import sum from 'lodash/sum';
+import { findQuantile } from 'plainlight-params';
 import { computeLuma } from '../luma';
 
 const LEVEL_COUNT = 256;
@@ -18,22 +19,17 @@ function computeDistribution(levels) {
     return distribution;
 }
 
-function findQuantile(distribution, quantile) {
-    let level = 0;
-    let remainingFraction = quantile;
-    while (remainingFraction > distribution[level]) {
-        remainingFraction -= distribution[level];
-        level++;
-    }
+function findQuantileLevel(distribution, quantile) {
+    const { binIndex: level, binFraction } = findQuantile(distribution, quantile);
     // Interpolating inside the level gives the solver a smooth function. Clipped pixels are exactly at their level.
     const isClipped = level === 0 || level === LEVEL_COUNT - 1;
-    return isClipped ? level : level - 0.5 + remainingFraction / distribution[level];
+    return isClipped ? level : level - 0.5 + binFraction;
 }
 
 /** Returns the luma (0..255) of `sample` at five quantiles: `{black, shadow, median, highlight, white}`. */
 export function measureTones({ pixels }) {
     const distribution = computeDistribution(computeLuma(pixels));
-    return mapValues(TONE_QUANTILES, (quantile) => findQuantile(distribution, quantile));
+    return mapValues(TONE_QUANTILES, (quantile) => findQuantileLevel(distribution, quantile));
 }
 
 /**
@@ -47,9 +43,9 @@ export function measureExtremes({ pixels }) {
             luma.map((_, index) => selectChannel(pixels[4 * index], pixels[4 * index + 1], pixels[4 * index + 2])),
         );
     const maxChannelDistribution = computeChannelDistribution(Math.max);
-    const peakLevel = findQuantile(maxChannelDistribution, PEAK_QUANTILE);
+    const peakLevel = findQuantileLevel(maxChannelDistribution, PEAK_QUANTILE);
     return {
-        floorLevel: findQuantile(computeChannelDistribution(Math.min), FLOOR_QUANTILE),
+        floorLevel: findQuantileLevel(computeChannelDistribution(Math.min), FLOOR_QUANTILE),
         peakLevel,
         brightFraction: sum(computeDistribution(luma).slice(Math.round(BRIGHT_FRACTION_OF_PEAK * peakLevel))),
         clippedFraction: sum(maxChannelDistribution.slice(CLIPPED_LEVEL)),
