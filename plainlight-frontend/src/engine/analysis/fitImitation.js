@@ -1,13 +1,18 @@
+import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 import { diffParams, mergeParams } from 'plainlight-params';
 import { DEFAULT_EDIT } from '../../edits/edit';
 import { mapProgress } from '../../utilities/progress';
 import { fitLeastSquares } from './fitLeastSquares';
 import { createObjective } from './imitation/createObjective';
-import { isMonochromeSample } from './imitation/isMonochromeSample';
 import { buildFinalParams, buildLookParams, defineLookVariables } from './imitation/lookModel';
 import { measurePalette, measurePaletteDistance } from './imitation/palette';
+import { computeLuma } from './luma';
 import { renderSample } from './renderSample';
 
+/** In levels. It allows for compression noise and dither. */
+const MAX_CHROMA_DIFFERENCE = 5;
+const MAX_COLORED_FRACTION = 0.01;
 const SAMPLE_LONG_EDGE = 56;
 const COARSE_PHASE = { stepCount: 3, progressRange: [0, 0.25] };
 const SHARED_CONTENT_PHASE = { stepCount: 7, progressRange: [0.25, 0.625] };
@@ -62,6 +67,22 @@ async function fitLook({ renderLook, variables, referenceSample, signal, onProgr
     return runPhase(FINAL_PHASE, reducedLook, (sample) =>
         objective.createSharedContentComparison(sample, regularization),
     );
+}
+
+/** Tells whether `sample` is black and white, plain or toned: pixels of equal luma then have equal color. */
+function isMonochromeSample({ pixels }) {
+    const luma = computeLuma(pixels);
+    const indices = sortBy(range(luma.length), (index) => luma[index]);
+    const getChroma = (index, channel) => pixels[4 * index + channel] - luma[index];
+    const coloredIndices = indices
+        .slice(1)
+        .filter((index, position) =>
+            [0, 2].some(
+                (channel) =>
+                    Math.abs(getChroma(index, channel) - getChroma(indices[position], channel)) > MAX_CHROMA_DIFFERENCE,
+            ),
+        );
+    return coloredIndices.length <= MAX_COLORED_FRACTION * indices.length;
 }
 
 /**

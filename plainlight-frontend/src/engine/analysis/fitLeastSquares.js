@@ -1,9 +1,12 @@
 // Levenberg-Marquardt with box constraints. Each evaluation is a render, so the solver is asynchronous and
 // cancellable, reuses a Jacobian for several steps, and takes differences wide enough to exceed 8-bit quantization.
 import clamp from 'lodash/clamp';
+import round from 'lodash/round';
 import { Matrix, solve } from 'ml-matrix';
+import { buildParams, PARAMS_BY_PATH } from 'plainlight-params';
 import { createTimeSlicer, throwIfAborted } from '../../utilities/abort';
 
+const SLIDER_DELTA_FRACTION = 0.04;
 const DAMPING_FACTORS = [1e-4, 0.05, 2];
 /** Keeps the system solvable where a variable has no effect. */
 const MIN_DIAGONAL = 1e-9;
@@ -120,4 +123,21 @@ export async function fitLeastSquares(problem, { jacobianCount, stepsPerJacobian
         await finishTask();
     }
     return values;
+}
+
+/** Describes the numeric param at `path` as a variable of `fitLeastSquares`. */
+export function defineSliderVariable(path) {
+    const { defaultValue, min, max } = PARAMS_BY_PATH[path];
+    return { initialValue: defaultValue, min, max, delta: (max - min) * SLIDER_DELTA_FRACTION };
+}
+
+/** Returns partial Params that set each of `paths` to its entry in `values`, rounded to the slider's step. */
+export function buildSliderParams(paths, values) {
+    return buildParams(
+        paths.map((path, index) => {
+            const decimalCount = Math.round(-Math.log10(PARAMS_BY_PATH[path].step));
+            // `|| 0` replaces -0.
+            return [path, round(values[index], decimalCount) || 0];
+        }),
+    );
 }

@@ -3,9 +3,8 @@ import meanBy from 'lodash/meanBy';
 import memoize from 'lodash/memoize';
 import range from 'lodash/range';
 import { UserError } from '../../utilities/UserError';
-import { fitLeastSquares } from './fitLeastSquares';
+import { buildSliderParams, defineSliderVariable, fitLeastSquares } from './fitLeastSquares';
 import { removeAdjustments, renderSample } from './renderSample';
-import { buildSliderParams, defineSliderVariable } from './sliderVariables';
 
 const FITTED_PATHS = ['temperature', 'tint'];
 /** The side of the averaged area, as a fraction of the output. */

@@ -2,9 +2,8 @@ import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
 import { mergeEdit } from '../../edits/edit';
 import { yieldToEventLoop } from '../../utilities/abort';
-import { fitLeastSquares } from './fitLeastSquares';
+import { buildSliderParams, defineSliderVariable, fitLeastSquares } from './fitLeastSquares';
 import { removeAdjustments, renderSample } from './renderSample';
-import { buildSliderParams, defineSliderVariable } from './sliderVariables';
 import { computeTargetTones } from './tone/computeTargetTones';
 import { measureExtremes, measureTones } from './tone/measureTones';
 

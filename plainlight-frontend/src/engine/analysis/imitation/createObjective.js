@@ -2,7 +2,6 @@ import clamp from 'lodash/clamp';
 import mean from 'lodash/mean';
 import { computeLuma } from '../luma';
 import { listLookPenalties } from './listLookPenalties';
-import { measureToneDistortion } from './measureToneDistortion';
 import { findMemoryColorRegions, listMemoryColorPenalties } from './memoryColors';
 import { measurePalette, measurePaletteDistance, subtractPalettes } from './palette';
 import { computePixelWeights, describeContent, measureSharedFractions } from './sharedContent';
@@ -18,6 +17,28 @@ const FREE_TONE_DISTORTION = 0.2;
 const TONE_DISTORTION_WEIGHT = 200;
 /** Before any content is matched, it is unknown whether the reference is related. */
 const COARSE_REGULARIZATION = 0.4;
+
+/**
+ * Returns the share (0..1) of the contrast of `sample` that is not a linear function of `originalLuma`. It rises as
+ * an edit crushes one part of the tonal range or reorders the brightness of colors.
+ */
+function measureToneDistortion(originalLuma, sample) {
+    const luma = computeLuma(sample.pixels);
+    const count = luma.length;
+    let [sumX, sumY, sumXX, sumYY, sumXY] = [0, 0, 0, 0, 0];
+    for (let index = 0; index < count; index++) {
+        const x = originalLuma[index];
+        const y = luma[index];
+        sumX += x;
+        sumY += y;
+        sumXX += x * x;
+        sumYY += y * y;
+        sumXY += x * y;
+    }
+    const varianceProduct = (count * sumXX - sumX * sumX) * (count * sumYY - sumY * sumY);
+    const squaredCorrelation = varianceProduct > 0 ? (count * sumXY - sumX * sumY) ** 2 / varianceProduct : 1;
+    return Math.sqrt(Math.max(0, 1 - squaredCorrelation));
+}
 
 /**
  * Returns the residual functions, `(params, sample) => residuals`, of the phases of a fit that starts from

@@ -1,7 +1,7 @@
 // A look is the vector that the solver moves: the fitted sliders, then the output level of each curve point.
 import mapValues from 'lodash/mapValues';
 import { CURVE_LIMITS, DEFAULT_PARAMS, HUE_BANDS } from 'plainlight-params';
-import { buildSliderParams, defineSliderVariable } from '../sliderVariables';
+import { buildSliderParams, defineSliderVariable } from '../fitLeastSquares';
 
 const SLIDER_PATHS = [
     'temperature',
