@@ -12,3 +12,8 @@ export function getSpread(levels) {
 export function getRedLevels(rgbaPixels) {
     return Array.from(rgbaPixels).filter((_, index) => index % 4 === 0);
 }
+
+/** Returns how far a level falls below an earlier one. It is 0 for levels that never decrease. */
+export function getMaxReversal(levels) {
+    return Math.max(...levels.map((level, index) => Math.max(...levels.slice(0, index + 1)) - level));
+}

@@ -1,6 +1,6 @@
 // Exports compile a program for their active stages alone. Only large outputs do, so these tests request it directly.
 import * as fc from 'fast-check';
-import { buildParams, PARAM_TABLE } from 'plainlight-params';
+import { buildParams, PARAM_TABLE, sanitizeMasks } from 'plainlight-params';
 import { createTestEngine } from '../../test/createTestEngine';
 import { getMaxDifference, getSpread, getRedLevels } from '../../test/levelMetrics';
 import { DEFAULT_EDIT, mergeEdit } from '../edits/edit';
@@ -83,6 +83,31 @@ test('the color table matches the stages that it replaces', () => {
     };
     const [baked, direct] = ['baked', 'specialized'].map((variant) => renderVariant(variant, colorSource, { params }));
     expect(getMaxDifference(baked, direct)).toBeLessThanOrEqual(2);
+});
+
+describe('with a mask on the whole photo', () => {
+    const everywhere = { type: 'linear', from: { x: 0.99, y: 0 }, to: { x: 1, y: 0 } };
+
+    function exportWithMask(params, maskParams) {
+        const masks = sanitizeMasks([{ params: maskParams, components: [everywhere] }]);
+        return renderVariant('baked', colorSource, { params, masks });
+    }
+
+    test('its amount cancels the opposite amount of the slider', () => {
+        const expected = renderVariant('baked', colorSource, {});
+        expect(exportWithMask({ exposure: 2 }, { exposure: -2 })).toEqual(expected);
+    });
+
+    test("its sum with the slider is limited to the slider's range", () => {
+        const expected = renderVariant('baked', colorSource, { params: { saturation: -100 } });
+        expect(exportWithMask({ saturation: -80 }, { saturation: -80 })).toEqual(expected);
+    });
+
+    test.each(['whites', 'blacks', 'contrast', 'saturation'])('the color table does not drop its %s', (path) => {
+        const hsl = { blue: { l: -30 } };
+        const expected = renderVariant('baked', colorSource, { params: { hsl, [path]: -60 } });
+        expect(getMaxDifference(exportWithMask({ hsl }, { [path]: -60 }), expected)).toBeLessThanOrEqual(2);
+    });
 });
 
 test.each([2.9, 5, 9])('stripes finer than the output do not alias when reduced %d times', (reduction) => {

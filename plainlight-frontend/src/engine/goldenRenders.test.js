@@ -5,12 +5,14 @@ import path from 'node:path';
 import { convertHsvToRgb } from 'culori';
 import kebabCase from 'lodash/kebabCase';
 import mapValues from 'lodash/mapValues';
+import range from 'lodash/range';
 import { HUE_BANDS } from 'plainlight-params';
 import sharp from 'sharp';
 import { createTestEngine } from '../../test/createTestEngine';
+import { RENDERING_VERSION } from '../edits/editSchema';
 
 const GOLDEN_DIRECTORY = path.join(__dirname, '../../test/goldenRenders');
-const RENDERING_VERSIONS = [1];
+const RENDERING_VERSIONS = range(1, RENDERING_VERSION + 1);
 const CHART_SIZE = { width: 64, height: 48 };
 const BAND_HEIGHT = 8;
 // The width of the original sets how visible grain is.

@@ -2,7 +2,7 @@ import { convertRgbToHsv, convertLrgbToRgb } from 'culori';
 import * as fc from 'fast-check';
 import range from 'lodash/range';
 import { createTestEngine } from '../../../test/createTestEngine';
-import { getMaxDifference, getSpread } from '../../../test/levelMetrics';
+import { getMaxDifference, getMaxReversal, getRedLevels, getSpread } from '../../../test/levelMetrics';
 
 const SUNSET_GLOW = [253, 247, 234];
 const SUNSET_SKY = [212, 160, 94];
@@ -30,6 +30,19 @@ describe('a rendered photo', () => {
                 expect(renderColor(color, { exposure: 1e-9 })).toEqual(color);
             }),
         );
+    });
+
+    test('grays keep their order under any Exposure and Highlights', () => {
+        const ramp = drawSource({ width: 256, height: 1 }, (x) => x);
+        const lightParams = fc.record({
+            exposure: fc.integer({ min: -50, max: 50 }).map((tenths) => tenths / 10),
+            highlights: fc.integer({ min: -100, max: 100 }),
+        });
+        const property = fc.property(lightParams, (params) => {
+            const levels = getRedLevels(renderEdit(ramp, { params }).pixels);
+            expect(getMaxReversal(levels)).toBeLessThanOrEqual(1);
+        });
+        fc.assert(property);
     });
 
     describe.each([{ exposure: -1 }, { highlights: -100 }, { vignette: -50 }])('under %j', (params) => {

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import { createTestEngine } from '../../../test/createTestEngine';
-import { getSpread } from '../../../test/levelMetrics';
+import { getMaxReversal, getSpread } from '../../../test/levelMetrics';
 
 let drawSource, renderEdit, rampSource;
 
@@ -65,8 +65,7 @@ test.each([
         whites: -amount,
         blacks: amount,
     });
-    const drops = levels.map((level, index) => Math.max(...levels.slice(0, index + 1)) - level);
-    expect(Math.max(...drops)).toBeLessThanOrEqual(1);
+    expect(getMaxReversal(levels)).toBeLessThanOrEqual(1);
 });
 
 test('opening shadows beside a bright area leaves no halo', () => {
