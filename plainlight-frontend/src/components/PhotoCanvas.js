@@ -12,7 +12,7 @@ const PREPARATION_DELAY_MS = 1000;
  * Draws `edit` of `source`, filling `width` × `height` points. `region` (`{x, y, w, h}` in fractions of the output)
  * selects a part. `ref.current.draw(edit)` redraws without a React render, at most once a frame.
  * `analysisSource` is a smaller source of the same photo, whose maps are used instead of analyzing `source`.
- * With `overlaidGainMap`, it shows where that gain map acts.
+ * With `overlaidGainMap`, it shows where that gain map acts, and with `tintedMaskId` where that mask does.
  * `matrix`, a shared value, transforms the photo on a canvas of `canvasSize`.
  */
 export default function PhotoCanvas({
@@ -27,6 +27,7 @@ export default function PhotoCanvas({
     matrix,
     showClipping = false,
     overlaidGainMap,
+    tintedMaskId,
 }) {
     const { engine, DisplayP3View } = useServices();
     const colorSpace = DisplayP3View && source ? source.colorSpace : 'srgb';
@@ -42,6 +43,7 @@ export default function PhotoCanvas({
                     pixelRatio: PixelRatio.get(),
                     region: { x, y, w, h },
                     showClipping,
+                    tintedMaskId,
                     analysisSource,
                     colorSpace,
                     ...(overlaidGainMap && { pipeline: HDR_OVERLAY_PIPELINE, gainMap: overlaidGainMap }),
@@ -49,7 +51,21 @@ export default function PhotoCanvas({
                 canvasRef.current.showPicture(engine.recordPreview(source, drawnEdit, options));
             }
         },
-        [engine, source, analysisSource, width, height, x, y, w, h, showClipping, colorSpace, overlaidGainMap],
+        [
+            engine,
+            source,
+            analysisSource,
+            width,
+            height,
+            x,
+            y,
+            w,
+            h,
+            showClipping,
+            colorSpace,
+            overlaidGainMap,
+            tintedMaskId,
+        ],
     );
 
     const { schedule: scheduleDraw, cancel: cancelDraw } = useFrameThrottle(drawEdit);

@@ -60,9 +60,17 @@ export const editSchema = z.object({
     cropBase: defineField(z.object(geometryShape).nullable(), null, { group: 'crop', isRendered: false }),
     presetId: defineField(z.string().nullable(), null, { group: 'preset', isRendered: false }),
     filterStrength: defineField(z.number().min(0).max(100), 100, { group: 'preset', isRendered: false }),
-    // The Params at strength 0 and 100, and those that the user has set since. It outlives a deleted preset.
+    // The Params at strength 0 and 100, those that the user has set since, and the preset's masks.
+    // It outlives a deleted preset.
     presetBlend: defineField(
-        z.object({ base: paramsSchema, target: partialParamsSchema, manualPaths: z.array(z.string()) }).nullable(),
+        z
+            .object({
+                base: paramsSchema,
+                target: partialParamsSchema,
+                manualPaths: z.array(z.string()),
+                masks: masksSchema.optional(),
+            })
+            .nullable(),
         null,
         { group: 'preset', isRendered: false },
     ),

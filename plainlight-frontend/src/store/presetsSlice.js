@@ -2,7 +2,7 @@ import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
 import reject from 'lodash/reject';
-import { sanitizeParams } from 'plainlight-params';
+import { sanitizeMasks, sanitizeParams } from 'plainlight-params';
 import { createUniquePresetName, normalizePresetName } from '../edits/presets/presetName';
 import { readPresetFile } from '../photos/presets/readPresetFile';
 import { createId } from '../utilities/createId';
@@ -20,20 +20,24 @@ const { setPresets, setPreset, removePreset } = presetsSlice.actions;
 
 export const selectUserPresets = adapter.getSelectors((state) => state.presets).selectAll;
 
+function sanitizePreset(preset) {
+    return { ...preset, params: sanitizeParams(preset.params), masks: preset.masks && sanitizeMasks(preset.masks) };
+}
+
 export function loadPresets() {
     return async (dispatch, getState, { userFiles }) => {
         const presets = await userFiles.presets.readValue();
-        dispatch(setPresets(presets.map((preset) => ({ ...preset, params: sanitizeParams(preset.params) }))));
+        dispatch(setPresets(presets.map(sanitizePreset)));
     };
 }
 
 /** Adds a preset, or renames the one with this `id`. Resolves to the stored preset. */
-export function savePreset({ id = createId(), name, params }) {
+export function savePreset({ id = createId(), name, params, masks }) {
     return async (dispatch, getState, { userFiles }) => {
         const takenNames = selectUserPresets(getState())
             .filter((other) => other.id !== id)
             .map((other) => other.name);
-        const preset = { id, name: createUniquePresetName(name, takenNames), params };
+        const preset = { id, name: createUniquePresetName(name, takenNames), params, masks };
         await userFiles.presets.updateValue((presets) => [...reject(presets, { id }), preset]);
         dispatch(setPreset(preset));
         return preset;

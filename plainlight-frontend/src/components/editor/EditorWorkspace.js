@@ -21,6 +21,9 @@ import EditorToolbar from './EditorToolbar';
 import GradingPanel from './grading/GradingPanel';
 import HistogramStrip from './histogram/HistogramStrip';
 import HistoryPanel from './history/HistoryPanel';
+import MasksPanel from './masks/MasksPanel';
+import { useMaskEditor } from './masks/useMaskEditor';
+import { useMaskTool } from './masks/useMaskTool';
 import ColorPanel from './panels/ColorPanel';
 import GroupPanel from './panels/GroupPanel';
 import HslPanel from './panels/HslPanel';
@@ -49,6 +52,8 @@ export default function EditorWorkspace() {
     const [referenceUri, setReferenceUri] = useState(null);
     const hdrOverlay = useHdrOverlay();
     const picker = useWhiteBalancePicker();
+    const maskEditor = useMaskEditor();
+    const maskTool = useMaskTool(maskEditor, previewSize);
     useBackButton(() => setAreControlsHidden(false), areControlsHidden);
 
     const isPhotoShown = shownPhotoId === photo.id;
@@ -70,6 +75,7 @@ export default function EditorWorkspace() {
         presets: <PresetsPanel showsThumbnails={isPhotoShown} />,
         light: <LightPanel hdrOverlay={hdrOverlay} />,
         color: <ColorPanel picker={picker} />,
+        masks: <MasksPanel maskEditor={maskEditor} maskTool={maskTool} />,
         curves: <CurvesPanel />,
         hsl: <HslPanel />,
         grading: <GradingPanel />,
@@ -79,6 +85,7 @@ export default function EditorWorkspace() {
     };
     const tools = {
         color: picker.isActive ? { onTapPoint: picker.pickPoint } : null,
+        masks: maskTool.tool,
     };
 
     function selectTab(nextTabId) {
@@ -105,6 +112,9 @@ export default function EditorWorkspace() {
                 isComparing={isComparing}
                 showClipping={hasHistogram && showClipping && !areControlsHidden}
                 overlaidGainMap={panelId === 'light' && !isComparing && !areControlsHidden ? hdrOverlay.gainMap : null}
+                tintedMaskId={
+                    panelId === 'masks' && maskEditor.isTinted && !areControlsHidden ? maskEditor.mask.id : null
+                }
                 onPhotoLayout={() => setShownPhotoId(photo.id)}
                 onTap={handlePhotoTap}
                 onComparingChange={setIsComparing}

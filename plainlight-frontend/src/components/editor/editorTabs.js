@@ -19,6 +19,7 @@ export const EDITOR_TABS = {
     presets: { label: 'Presets', icon: 'cards', minHeight: 230, fitsContent: true },
     light: { label: PARAM_GROUPS.light, icon: 'white-balance-sunny', ...SLIDER_PANEL },
     color: { label: PARAM_GROUPS.color, icon: 'thermometer', ...SLIDER_PANEL },
+    masks: { label: 'Masks', icon: 'selection-ellipse', minHeight: 248 },
     curves: { label: PARAM_GROUPS.curves, icon: 'chart-bell-curve-cumulative', minHeight: 210, hasHistogram: true },
     hsl: { label: PARAM_GROUPS.hsl, icon: 'palette', ...OPTIONS_PANEL },
     grading: { label: PARAM_GROUPS.grading, icon: 'circle-multiple-outline', ...OPTIONS_PANEL },

@@ -9,6 +9,7 @@ import {
     pickParams,
 } from 'plainlight-params';
 import { DEFAULT_PRESET_STATE } from '../edit';
+import { applyPresetMasks, scalePresetMasks } from '../masks/presetMasks';
 
 /** Applying this takes the applied preset off. */
 export const NO_PRESET = { id: null, name: 'None', params: {} };
@@ -32,6 +33,7 @@ function getActiveBlend({ params, presetBlend, filterStrength }) {
     const changedPaths = changes.flatMap(({ definition }) => listLinkedPaths(definition.path));
     const manualPaths = union(presetBlend.manualPaths, changedPaths);
     return {
+        ...presetBlend,
         base: mergeParams(presetBlend.base, pickParams(params, manualPaths)),
         target: omitParams(presetBlend.target, manualPaths),
         manualPaths,
@@ -48,19 +50,20 @@ export function getPresetChanges(edit, preset) {
         return {};
     }
     const { base, manualPaths: movedPaths } = getActiveBlend(edit);
+    const { masks, addedMasks } = applyPresetMasks(edit, preset);
     if (preset === NO_PRESET) {
-        return { params: base, ...DEFAULT_PRESET_STATE };
+        return { params: base, masks, ...DEFAULT_PRESET_STATE };
     }
     // A black and white preset would stay in color if it gave way to a moved Saturation.
     const isMonochrome = preset.params.saturation === PARAMS_BY_PATH.saturation.min;
     const manualPaths = difference(movedPaths, isMonochrome ? ['saturation'] : []);
     const target = omitParams(preset.params, manualPaths);
-    return { presetId: preset.id, ...getBlendChanges({ base, target, manualPaths }, 100) };
+    return { presetId: preset.id, masks, ...getBlendChanges({ base, target, manualPaths, masks: addedMasks }, 100) };
 }
 
 /** Returns the partial edit that sets the applied preset to `filterStrength` percent. */
 export function getStrengthChanges(edit, filterStrength) {
-    return getBlendChanges(getActiveBlend(edit), filterStrength);
+    return { ...getBlendChanges(getActiveBlend(edit), filterStrength), masks: scalePresetMasks(edit, filterStrength) };
 }
 
 /** Returns the preset state of `edit` once it has all the Params of `pastedEdit`. Strength blends from its own. */
@@ -69,7 +72,7 @@ export function transferPresetState(pastedEdit, edit) {
     if (!presetBlend) {
         return DEFAULT_PRESET_STATE;
     }
-    const { target, manualPaths } = getActiveBlend(pastedEdit);
-    const base = mergeParams(params, pickParams(getActiveBlend(edit).base, listParamPaths(target)));
-    return { presetId, filterStrength, presetBlend: { base, target, manualPaths } };
+    const pastedBlend = getActiveBlend(pastedEdit);
+    const base = mergeParams(params, pickParams(getActiveBlend(edit).base, listParamPaths(pastedBlend.target)));
+    return { presetId, filterStrength, presetBlend: { ...pastedBlend, base } };
 }

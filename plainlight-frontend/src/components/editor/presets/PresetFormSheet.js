@@ -1,6 +1,7 @@
-import { PARAM_GROUPS } from 'plainlight-params';
+import omit from 'lodash/omit';
 import { useController, useForm } from 'react-hook-form';
 import { HelperText } from 'react-native-paper';
+import { EDIT_GROUPS } from '../../../edits/editSchema';
 import { MAX_PRESET_NAME_LENGTH } from '../../../edits/presets/presetName';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getUserMessage } from '../../../utilities/UserError';
@@ -9,6 +10,7 @@ import BottomSheet from '../../BottomSheet';
 import InputRow from '../../InputRow';
 import GroupChecklist from '../../transfer/GroupChecklist';
 
+const PRESET_GROUPS = omit(EDIT_GROUPS, 'crop');
 const NAME_RULES = { validate: (name) => name.trim() !== '' || 'Give the preset a name.' };
 const GROUP_RULES = { validate: (groups) => groups?.length !== 0 || 'Choose at least one group.' };
 
@@ -52,7 +54,7 @@ export default function PresetFormSheet({ title, defaultValues, onSubmit, onDism
                 </HelperText>
             )}
             {groupsField.value && (
-                <GroupChecklist labels={PARAM_GROUPS} value={groupsField.value} onChange={groupsField.onChange} />
+                <GroupChecklist labels={PRESET_GROUPS} value={groupsField.value} onChange={groupsField.onChange} />
             )}
         </BottomSheet>
     );

@@ -1,6 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
+import { applyPresetMasks } from '../../../edits/masks/presetMasks';
 import { getPresetChanges, getStrengthChanges } from '../../../edits/presets/presetChanges';
+import { useNotice } from '../../../hooks/useNotice';
 import { palette } from '../../../styles/theme';
 import PickerTile from '../../presets/PickerTile';
 import PresetPicker from '../../presets/PresetPicker';
@@ -11,14 +13,18 @@ import { useUserPresetActions } from './useUserPresetActions';
 export default function PresetsPanel({ showsThumbnails }) {
     const { source, edit, previewEdit, commitEdit } = useEditor();
     const { openSaveSheet, openImportPicker, openPresetMenu, sheet } = useUserPresetActions();
+    const showNotice = useNotice();
+
+    function applyPreset(preset) {
+        commitEdit(getPresetChanges(edit, preset), { kind: 'preset', note: preset.name });
+        const { omittedCount } = applyPresetMasks(edit, preset);
+        if (omittedCount > 0) {
+            showNotice(`This photo has no room for ${omittedCount} of the preset's masks.`);
+        }
+    }
 
     const userGroupTiles = [
-        <PickerTile
-            key="new"
-            caption="New"
-            aria-label="New preset from this edit"
-            onPress={() => openSaveSheet(edit.params)}
-        >
+        <PickerTile key="new" caption="New" aria-label="New preset from this edit" onPress={() => openSaveSheet(edit)}>
             <Icon source="plus" size={28} color={palette.mint} />
         </PickerTile>,
         <PickerTile key="import" caption="Import" aria-label="Import Lightroom presets" onPress={openImportPicker}>
@@ -32,7 +38,7 @@ export default function PresetsPanel({ showsThumbnails }) {
                 source={showsThumbnails ? source : null}
                 edit={edit}
                 selectedId={edit.presetId}
-                onSelect={(preset) => commitEdit(getPresetChanges(edit, preset), { kind: 'preset', note: preset.name })}
+                onSelect={applyPreset}
                 userGroupTiles={userGroupTiles}
                 onManage={openPresetMenu}
             />

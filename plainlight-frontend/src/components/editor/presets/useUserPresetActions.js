@@ -23,13 +23,14 @@ export function useUserPresetActions() {
     const showFailure = (error) => showNotice(getUserMessage(error));
 
     // The new preset's tile may be outside the visible part of the row.
-    async function createPreset(name, params) {
-        const preset = await dispatch(savePreset({ name, params }));
+    async function createPreset(edit, { name, groups }) {
+        const masks = groups.includes('masks') ? edit.masks : undefined;
+        const preset = await dispatch(savePreset({ name, params: pickGroups(edit.params, groups), masks }));
         showNotice(`Added ${preset.name} to your presets`);
     }
 
-    function openSaveSheet(params) {
-        const changedGroups = listChangedGroups(params);
+    function openSaveSheet(edit) {
+        const changedGroups = [...listChangedGroups(edit.params), ...(edit.masks.length > 0 ? ['masks'] : [])];
         if (changedGroups.length === 0) {
             showNotice('Adjust the photo first, then save the look as a preset.');
             return;
@@ -38,7 +39,7 @@ export function useUserPresetActions() {
             <PresetFormSheet
                 title="New preset"
                 defaultValues={{ name: '', groups: changedGroups }}
-                onSubmit={({ name, groups }) => createPreset(name, pickGroups(params, groups))}
+                onSubmit={(values) => createPreset(edit, values)}
                 onDismiss={closeSheet}
             />,
         );
@@ -84,7 +85,11 @@ export function useUserPresetActions() {
     function openPresetMenu(preset) {
         showMenu(preset.name, [
             { icon: 'pencil-outline', label: 'Rename', onPress: () => openRenameSheet(preset) },
-            { icon: 'share-variant', label: 'Share as .xmp', onPress: () => sharePreset(preset).catch(showFailure) },
+            {
+                icon: 'share-variant',
+                label: preset.masks?.length > 0 ? 'Share as .xmp, without masks' : 'Share as .xmp',
+                onPress: () => sharePreset(preset).catch(showFailure),
+            },
             { icon: 'delete-outline', label: 'Delete', onPress: () => deleteWithUndo(preset).catch(showFailure) },
         ]);
     }
