@@ -14,7 +14,7 @@ const BRUSH_MODES = [
     { value: true, label: 'Erase' },
 ];
 const TAP_HINTS = {
-    area: { first: 'Tap what you want to adjust', next: 'Tap to add more' },
+    area: { first: 'Tap something in the photo', next: 'Tap to add more' },
     color: { first: 'Tap a color in the photo', next: 'Tap to add a color' },
 };
 const SELECT_CENTER_ACTIONS = [{ name: 'Select the center', label: 'Select the center' }];
