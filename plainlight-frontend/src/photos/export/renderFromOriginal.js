@@ -18,7 +18,7 @@ export async function renderFromOriginal({ engine, decoder }, { photo, edit }, o
 
     async function prepareFromWorkingCopy() {
         analysisSource = await decoder.openWorkingSource(photo, { edit });
-        await engine.prepareRender(analysisSource, edit, getRenderOptions());
+        await engine.prepareRender(analysisSource, edit, { signal });
     }
 
     async function decodeOriginal() {
