@@ -38,6 +38,11 @@ export function diffEdits(previousEdit, nextEdit) {
     };
 }
 
+function appendStep(stack, step) {
+    const steps = [...stack.steps.slice(0, stack.cursor), step].slice(-MAX_STEP_COUNT);
+    return { ...stack, steps, cursor: steps.length };
+}
+
 /** Records the partial edit `changes` as one step and discards the redo steps. Returns `stack` if nothing changes. */
 export function pushStep(stack, changes, { kind, note = null }) {
     const nextEdit = getCurrentEdit(mergeEdit(stack, changes));
@@ -46,8 +51,7 @@ export function pushStep(stack, changes, { kind, note = null }) {
         return stack;
     }
     const step = { id: createId(), kind, note, ...difference };
-    const steps = [...stack.steps.slice(0, stack.cursor), step].slice(-MAX_STEP_COUNT);
-    return { ...stack, ...nextEdit, steps, cursor: steps.length, updatedAt: new Date().toISOString() };
+    return { ...appendStep(stack, step), ...nextEdit, updatedAt: new Date().toISOString() };
 }
 
 function revertStep(edit, step) {
@@ -69,4 +73,19 @@ export function moveCursor(stack, requestedCursor) {
             ? stack.steps.slice(cursor, stack.cursor).reduceRight(revertStep, getCurrentEdit(stack))
             : stack.steps.slice(stack.cursor, cursor).reduce(applyStep, getCurrentEdit(stack));
     return { ...stack, ...edit, cursor, updatedAt: new Date().toISOString() };
+}
+
+/** Returns the one `moveCursor` or `pushStep` that made `stack` of `previousStack`, as JSON, or null if it can't tell. */
+export function findStackChange(previousStack, { steps, cursor, updatedAt }) {
+    if (steps === previousStack.steps) {
+        return { cursor, updatedAt };
+    }
+    const lastAppliedStep = previousStack.steps[previousStack.cursor - 1];
+    const isNextStep = lastAppliedStep && steps.at(-2) === lastAppliedStep && cursor === steps.length;
+    return isNextStep ? { step: steps.at(-1), updatedAt } : null;
+}
+
+/** Repeats a change that `findStackChange` returned. */
+export function applyStackChange(stack, { step, cursor, updatedAt }) {
+    return { ...(step ? appendStep(applyStep(stack, step), step) : moveCursor(stack, cursor)), updatedAt };
 }

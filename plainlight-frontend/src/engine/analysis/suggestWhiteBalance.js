@@ -84,16 +84,18 @@ export async function suggestWhiteBalance(engine, source, edit, { signal } = {})
     const sample = renderParams({});
     const usablePixels = listUsablePixels(sample);
     await yieldToEventLoop(signal);
-    const whiteArea = selectArea(usablePixels, getWhiteWeight);
-    const brightArea = selectArea(usablePixels, ({ brightness }) => brightness ** BRIGHTNESS_EXPONENT);
-    const darkArea = selectArea(usablePixels, ({ brightness }) => (1 - brightness) ** BRIGHTNESS_EXPONENT);
-    const [whiteCast, brightCast, darkCast] = [whiteArea, brightArea, darkArea].map((area) =>
-        measureAreaCast(sample, area),
-    );
-    const cast = estimateCast({ whiteCast, brightCast, darkCast });
+    const measurePhotoCast = (getWeight) => measureAreaCast(sample, selectArea(usablePixels, getWeight));
+    const cast = estimateCast({
+        whiteCast: measurePhotoCast(getWhiteWeight),
+        brightCast: measurePhotoCast(({ brightness }) => brightness ** BRIGHTNESS_EXPONENT),
+        darkCast: measurePhotoCast(({ brightness }) => (1 - brightness) ** BRIGHTNESS_EXPONENT),
+    });
     await yieldToEventLoop(signal);
 
+    // The sliders spare the highlights, so a fit to those would overcorrect everything else.
+    const midtoneArea = selectArea(usablePixels, ({ brightness }) => brightness * (1 - brightness) ** 2);
+    const targetCast = measureAreaCast(sample, midtoneArea).map((value, axis) => value - cast[axis]);
     const measureErrors = (params) =>
-        measureAreaCast(renderParams(params), whiteArea).map((value, axis) => value - whiteCast[axis] + cast[axis]);
+        measureAreaCast(renderParams(params), midtoneArea).map((value, axis) => value - targetCast[axis]);
     return fitWhiteBalance(measureErrors, { signal });
 }

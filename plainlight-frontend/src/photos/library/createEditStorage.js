@@ -2,10 +2,8 @@ import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import PQueue from 'p-queue';
 import { getCurrentEdit } from '../../edits/editStack';
-import { parseEditStack } from '../../edits/parseEditStack';
+import { createDraftFiles } from '../storage/createDraftFiles';
 import { readNewestRevision, writeEditStack } from '../storage/editStackFiles';
-import { readJsonFile, removeJsonFile, writeJsonFile } from '../storage/jsonFiles';
-import { getDraftPath } from '../storage/photoFiles';
 import { needsRatioCrop } from './aspectRatio';
 import { needsDevelopment } from './preparePhoto';
 
@@ -13,6 +11,7 @@ import { needsDevelopment } from './preparePhoto';
 export function createEditStorage({ files, records, jobQueue }) {
     // Loads wait for a batch edit. Otherwise an export would miss it, and the Editor's next save would revert it.
     const stackQueue = new PQueue({ concurrency: 1 });
+    const { readDraft, writeDraft, removeDraft } = createDraftFiles(files);
 
     async function commitChanges(photoIds, getChanges) {
         const photos = await records.updatePhotos(photoIds, getChanges);
@@ -36,24 +35,16 @@ export function createEditStorage({ files, records, jobQueue }) {
         }));
     }
 
-    async function loadDraft(photoId) {
-        return (await readJsonFile(files, getDraftPath(photoId), parseEditStack)) ?? null;
-    }
-
-    function saveDraft(stack) {
-        return writeJsonFile(files, getDraftPath(stack.photoId), stack);
-    }
-
     async function hasUnsavedChanges(photo) {
-        const draft = await loadDraft(photo.id);
+        const draft = await readDraft(photo.id);
         return draft !== null && !isEqual(getCurrentEdit(draft), getCurrentEdit(await loadEditStack(photo)));
     }
 
     // The Editor reopens on a draft, so a draft without the change would revert it at the next save.
     async function updateDraft(photo, transformStack) {
-        const draft = await loadDraft(photo.id);
+        const draft = await readDraft(photo.id);
         if (draft) {
-            await saveDraft(transformStack(draft, photo));
+            await writeDraft(transformStack(draft, photo));
         }
     }
 
@@ -79,9 +70,9 @@ export function createEditStorage({ files, records, jobQueue }) {
         loadEditStack: (photo) => stackQueue.add(() => loadEditStack(photo)),
         updateEditStacks: (photoIds, transformStack) =>
             stackQueue.add(() => updateEditStacks(photoIds, transformStack)),
-        loadDraft: (photoId) => stackQueue.add(() => loadDraft(photoId)),
-        saveDraft: (stack) => stackQueue.add(() => saveDraft(stack)),
-        discardDraft: (photoId) => stackQueue.add(() => removeJsonFile(files, getDraftPath(photoId))),
+        loadDraft: (photoId) => stackQueue.add(() => readDraft(photoId)),
+        saveDraft: (stack) => stackQueue.add(() => writeDraft(stack)),
+        discardDraft: (photoId) => stackQueue.add(() => removeDraft(photoId)),
         hasUnsavedChanges: (photo) => stackQueue.add(() => hasUnsavedChanges(photo)),
         acknowledgeDamagedEdits: (photoIds) => records.updatePhotos(photoIds, () => ({ isEditDamaged: false })),
     };

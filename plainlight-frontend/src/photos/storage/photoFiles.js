@@ -14,6 +14,7 @@ export const getOriginalPath = (photoId, format) =>
 export const getCroppedOriginalPath = (photoId) => `${getPhotoDirectory(photoId)}/original-cut.jpg`;
 export const getRecordPath = (photoId) => `${getPhotoDirectory(photoId)}/record.json`;
 export const getDraftPath = (photoId) => `${getPhotoDirectory(photoId)}/draft.json`;
+export const getDraftJournalPath = (photoId) => `${getPhotoDirectory(photoId)}/draft-journal.jsonl`;
 
 /** An empty file that exists until a new photo is in the database, so that a launch need not list every directory. */
 export const getIngestionMarkerPath = (photoId) => `${INGESTION_DIRECTORY}/${photoId}`;
