@@ -15,12 +15,12 @@ const BRIGHTNESS_EXPONENT = 4;
 /** Pixels with less than this share of the mean weight are left out, which makes each step of the fit quick. */
 const MIN_RELATIVE_WEIGHT = 0.1;
 /**
- * For each axis: how far real light strays from neutral, the smallest cast worth correcting, and the largest
- * corrections. Pink is more often dusk than a cast.
+ * For each axis: how far real light strays from neutral, the share of a cast to remove, the smallest correction worth
+ * making, and the largest. Some warmth is often the subject's own, such as skin, and pink is often dusk.
  */
 const CAST_AXES = [
-    { spread: 0.35, threshold: 0.03, min: -0.3, max: 0.6 },
-    { spread: 0.1, threshold: 0.015, min: -0.2, max: 0.04 },
+    { spread: 0.35, share: 0.7, threshold: 0.03, min: -0.3, max: 0.6 },
+    { spread: 0.1, share: 0.9, threshold: 0.015, min: -0.2, max: 0.04 },
 ];
 /** A cast tints everything alike. Where the bright area is this much warmer than the dark one, it is a glow. */
 const GLOW_WARMTH = { start: 0.25, full: 0.4 };
@@ -67,9 +67,9 @@ function measureAreaCast({ pixels }, area) {
 function estimateCast({ whiteCast, brightCast, darkCast }) {
     const glowWarmth = brightCast[0] - darkCast[0];
     const confidence = clamp((GLOW_WARMTH.full - glowWarmth) / (GLOW_WARMTH.full - GLOW_WARMTH.start), 0, 1);
-    return CAST_AXES.map(({ threshold, min, max }, axis) => {
+    return CAST_AXES.map(({ share, threshold, min, max }, axis) => {
         const sharedCast = clamp(whiteCast[axis], Math.min(0, brightCast[axis]), Math.max(0, brightCast[axis]));
-        const cast = clamp(sharedCast * confidence, min, max);
+        const cast = clamp(sharedCast * share * confidence, min, max);
         return Math.abs(cast) < threshold ? 0 : cast;
     });
 }
