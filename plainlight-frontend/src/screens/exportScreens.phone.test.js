@@ -1,12 +1,11 @@
 // phoneApp comes first, because it installs the native mocks that the other imports must receive.
-import { chooseMenuItem, layOutViews, loadEntry, mountApp, pressControl, setSlider } from '../../test/phone/phoneApp';
+import { chooseMenuItem, layOutViews, loadEntry, pressControl, setSlider } from '../../test/phone/phoneApp';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import sharp from 'sharp';
 import { createUltraHdrJpeg, drawJpeg } from '../../test/hdrFiles';
+import { installApp } from '../../test/phone/phoneLibrary';
 import { encodeFile } from '../../test/photoFiles';
-import { createMemoryDatabase } from '../../test/storage/createMemoryDatabase';
-import { createMemoryFiles } from '../../test/storage/createMemoryFiles';
 import { inspectPhoto } from '../photos/metadata/inspectPhoto';
 
 // The first import compiles the whole app unless Jest's cache holds it.
@@ -19,8 +18,7 @@ const LOCATED_EXIF = {
     IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '46/1 30/1 0/1', GPSLongitudeRef: 'E', GPSLongitude: '14/1 6/1 0/1' },
 };
 
-let storage;
-let services;
+let app;
 let exportedFiles;
 
 function createGrayJpeg({ level = 96, width = 16, height = 12, exif = {} } = {}) {
@@ -32,23 +30,22 @@ async function readLevel(bytes, { x, y } = { x: 0.5, y: 0.5 }) {
     return data[Math.floor(y * info.height) * info.width + Math.floor(x * info.width)];
 }
 
-/** Starts a new process on the same storage, and opens the Library. */
-async function launchApp() {
-    await loadEntry(services);
-    await mountApp();
-    await pressControl('Open Library');
-}
-
 /** Each file is named for a day of March 2021, from the 1st. */
 async function importFiles(...files) {
-    const pickedFiles = files.map((bytes, index) => storage.addExternalFile(bytes, `IMG-2021030${index + 1}.jpg`));
-    services.photoPicker.pickPhotos = async () => pickedFiles;
-    await pressControl('Import photos');
-    await screen.findByText(/^Imported/);
-    await layOutViews();
+    await app.pickFiles(files.map((bytes, index) => ({ bytes, name: `IMG-2021030${index + 1}.jpg` })));
+    await screen.findByText(/^Imported \d/);
+    await app.waitUntilIdle();
+}
+
+async function waitForTiles(tileCount) {
+    await waitFor(async () => {
+        await layOutViews();
+        expect(screen.getAllByTestId('photo-tile')).toHaveLength(tileCount);
+    });
 }
 
 async function openPhoto() {
+    await waitForTiles(1);
     await pressControl(/^Photo from/);
     await screen.findByRole('button', { name: 'EXIF' });
 }
@@ -61,6 +58,7 @@ async function importAndOpen(bytes) {
 /** Imports a gray photo of each of `levels`, and selects them in the order of their `days`. */
 async function importAndSelect(levels, days = levels.map((_, index) => index + 1)) {
     await importFiles(...(await Promise.all(levels.map((level) => createGrayJpeg({ level })))));
+    await waitForTiles(levels.length);
     await pressControl('Select photos');
     for (const day of days) {
         await pressControl(new RegExp(`^Photo from ${day} Mar`), 'checkbox');
@@ -86,20 +84,12 @@ beforeAll(() => loadEntry({}), LOAD_TIMEOUT_MS);
 beforeEach(async () => {
     // Decoding and list layout finish on their own timers, so React's act() warnings are expected.
     jest.spyOn(console, 'error').mockImplementation();
-    storage = createMemoryFiles();
+    app = await installApp();
     exportedFiles = [];
-    const recordFile = ({ uri }) => exportedFiles.push(storage.contents.get(uri));
-    services = {
-        files: storage.files,
-        cacheFiles: storage.files,
-        externalFiles: storage.externalFiles,
-        imageCodec: { ...require('../device/imageCodec').imageCodec },
-        openDatabase: (await createMemoryDatabase()).openDatabase,
-        photoPicker: {},
-        shareSheet: { shareFiles: async (files) => files.forEach(recordFile) },
-        systemLibrary: { requestPermission: async () => true, saveFile: jest.fn(async (file) => recordFile(file)) },
-    };
-    await launchApp();
+    const recordFile = async ({ uri }) => exportedFiles.push(await app.files.readBytes(uri));
+    app.shareSheet.shareFiles.mockImplementation((files) => Promise.all(files.map(recordFile)));
+    app.systemLibrary.saveFile.mockImplementation(recordFile);
+    await pressControl('Open Library');
 });
 
 describe('metadata', () => {
@@ -132,6 +122,19 @@ describe('metadata', () => {
     });
 });
 
+test("the credit from Account is written into the user's own shot", async () => {
+    await pressControl('Account', 'tab');
+    await pressControl('Creator: Not set');
+    await fireEventAsync.changeText(await screen.findByLabelText('Creator'), ' Ann Lee ');
+    await pressControl('Save credit');
+    await pressControl('Camera', 'tab');
+    await app.takeShot();
+    await pressControl('Open Library');
+    await openPhoto();
+    const [bytes] = await pressExport('Share');
+    expect(inspectPhoto(bytes).exif.artist).toBe('Ann Lee');
+});
+
 describe('options', () => {
     beforeEach(async () => {
         await importAndOpen(await createGrayJpeg({ width: 1200, height: 2 }));
@@ -143,10 +146,8 @@ describe('options', () => {
     });
 
     test('format and size are remembered after a restart', async () => {
-        await screen.unmountAsync();
-        await launchApp();
-        await screen.findByRole('radio', { name: 'All' });
-        await layOutViews();
+        await app.relaunchApp();
+        await pressControl('Open Library');
         await openPhoto();
         await pressControl('Export options');
         const [bytes] = await pressExport('Share');
@@ -203,7 +204,7 @@ test('Save and Frame use the version that is on screen', async () => {
 describe('failures and Cancel', () => {
     test('a denied permission is explained, with a way to the system settings', async () => {
         await importAndOpen();
-        services.systemLibrary.requestPermission = async () => false;
+        app.systemLibrary.requestPermission = async () => false;
         await pressControl('Save');
         expect(await screen.findByText("Plainlight isn't allowed to add to your photo library.")).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
@@ -211,9 +212,10 @@ describe('failures and Cancel', () => {
 
     test('the progress sheet stays closed while a canceled export still decodes', async () => {
         await importAndOpen();
-        services.imageCodec.decodeImage = jest.fn(() => new Promise(() => {}));
+        const { imageCodec } = require('../device/imageCodec');
+        const decodeImage = jest.spyOn(imageCodec, 'decodeImage').mockReturnValueOnce(new Promise(() => {}));
         await pressControl('Save');
-        await waitFor(() => expect(services.imageCodec.decodeImage).toHaveBeenCalled());
+        await waitFor(() => expect(decodeImage).toHaveBeenCalled());
         await pressControl('Cancel');
         await act(() => new Promise((resolve) => setTimeout(resolve, CODEC_REPORT_MS)));
         expect(screen.queryByText('Saving')).toBeNull();
@@ -222,7 +224,7 @@ describe('failures and Cancel', () => {
     test('Cancel stops a batch and reports how many photos were saved', async () => {
         await importAndSelect([40, 200]);
         let finishSave;
-        services.systemLibrary.saveFile = () => new Promise((resolve) => (finishSave = resolve));
+        app.systemLibrary.saveFile = () => new Promise((resolve) => (finishSave = resolve));
         await pressControl('Save');
         await waitFor(() => expect(finishSave).toBeDefined());
         await pressControl('Cancel');
@@ -232,7 +234,7 @@ describe('failures and Cancel', () => {
 
     test('a batch names the photo that failed, and tries that one again', async () => {
         await importAndSelect([40, 200]);
-        services.systemLibrary.saveFile.mockRejectedValueOnce(new Error('Injected save failure'));
+        app.systemLibrary.saveFile.mockRejectedValueOnce(new Error('Injected save failure'));
         await pressExport('Save');
         expect(await screen.findByText('IMG-20210301.jpg')).toBeOnTheScreen();
         const [bytes] = await pressExport('Try again');

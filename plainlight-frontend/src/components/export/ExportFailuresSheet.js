@@ -1,12 +1,11 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useServices } from '../../hooks/useServices';
 import { formatCaptureTime } from '../../photos/metadata/formatExif';
 import { sharedStyles } from '../../styles/theme';
 import ActionButton from '../ActionButton';
 import BottomSheet from '../BottomSheet';
-import MutedText from '../MutedText';
+import FileProblem from '../library/FileProblem';
+import PhotoThumbnail from '../library/PhotoThumbnail';
 
 function describePhoto(photo) {
     return photo ? (photo.name ?? `Photo from ${formatCaptureTime(photo)}`) : 'A deleted photo';
@@ -14,7 +13,6 @@ function describePhoto(photo) {
 
 /** Names the files of a batch that failed. Each of `failures` is `{photos, reason}`. */
 export default function ExportFailuresSheet({ summary, failures, onRetry, onDismiss }) {
-    const { files } = useServices();
     return (
         <BottomSheet
             title="Not exported"
@@ -24,17 +22,9 @@ export default function ExportFailuresSheet({ summary, failures, onRetry, onDism
             <Text variant="bodyLarge">{summary}</Text>
             {failures.map(({ photos, reason }, index) => (
                 <View key={index} accessible style={[sharedStyles.row, styles.row]}>
-                    {photos[0]?.thumbnailPath ? (
-                        <Image
-                            accessibilityLabel=""
-                            source={files.getUri(photos[0].thumbnailPath)}
-                            cachePolicy="memory"
-                            style={styles.thumbnail}
-                        />
-                    ) : null}
+                    <PhotoThumbnail photo={photos[0]} style={styles.thumbnail} />
                     <View style={sharedStyles.fill}>
-                        <Text variant="titleSmall">{photos.map(describePhoto).join(', ')}</Text>
-                        <MutedText>{reason}</MutedText>
+                        <FileProblem name={photos.map(describePhoto).join(', ')} reason={reason} />
                     </View>
                 </View>
             ))}

@@ -65,7 +65,12 @@ function createTestExporter({ photo = PHOTO, maxLongEdge = Infinity, memoryShare
             getSize: async () => originalBytes.length,
             readBytes: async () => originalBytes,
         },
-        library: { waitForOriginal: getPhoto, waitUntilReady: getPhoto, loadEditStack: createEditStack },
+        library: {
+            waitForOriginal: getPhoto,
+            waitUntilReady: getPhoto,
+            refreshMetadata: async (record) => record,
+            loadEditStack: createEditStack,
+        },
         shareSheet: { shareFiles: async (files) => shares.push(files.map(readFile)) },
         systemLibrary: {
             requestPermission: async () => true,

@@ -22,7 +22,8 @@ const MAX_SYSTEM_CAMERA_CROP_FACTOR = 2.2;
 /** Returns the content of a job's file, once each new shot in it has been cropped to its ratio. */
 export async function loadContent({ library }, { photoIds, frame, isUnedited = false }) {
     async function loadEntry(photoId) {
-        const photo = await library.waitUntilReady(photoId);
+        // After an upgrade, the background refresh may not have reached this photo yet.
+        const photo = await library.refreshMetadata(await library.waitUntilReady(photoId));
         return { photo, edit: isUnedited ? getInitialEdit(photo) : getCurrentEdit(await library.loadEditStack(photo)) };
     }
     return { entries: await Promise.all(photoIds.map(loadEntry)), frame };

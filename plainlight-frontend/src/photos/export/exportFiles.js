@@ -60,7 +60,7 @@ export async function writeExportFile(cacheFiles, preparedFile, { directory, seq
 
 /**
  * Returns what the original files of `photoIds` hold that a rendered export leaves out: any of 'location',
- * 'serialNumbers', 'motionVideo' and 'croppedParts'.
+ * 'description', 'serialNumbers', 'motionVideo' and 'croppedParts'.
  */
 export async function listOriginalContents({ library, files }, photoIds, { signal, onProgress } = {}) {
     const contents = new Set();

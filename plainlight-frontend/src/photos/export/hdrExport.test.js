@@ -121,6 +121,16 @@ describe('edits', () => {
         expect(getStops(TOP_LEFT)[1]).toBeLessThan(0.5);
     });
 
+    test('a mask takes the gain only from the area that it darkens', async () => {
+        const components = [{ type: 'linear', from: { x: 0.2, y: 0.5 }, to: { x: 0.3, y: 0.5 } }];
+        const getStops = await exportGain({ changes: { masks: [{ params: { exposure: -5 }, components }] } });
+        expectStops(
+            getStops,
+            [0.1, 0.4].map((x) => ({ x, y: 0.25 })),
+            [0, 2],
+        );
+    });
+
     test.each([
         ['an unedited photo keeps the tint of a three-channel map', {}, 1],
         ['black and white stays neutral under a three-channel map', { params: { saturation: -100 } }, 0],

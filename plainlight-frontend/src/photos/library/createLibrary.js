@@ -8,6 +8,7 @@ import { createIngestion } from './createIngestion';
 import { createPhotoJobQueue } from './createPhotoJobQueue';
 import { createPhotoRecords } from './createPhotoRecords';
 import { createRecycleBin } from './createRecycleBin';
+import { refreshMetadata } from './refreshMetadata';
 import { runLaunchTasks } from './runLaunchTasks';
 
 /** The photos on this device. docs/storage.md describes the files, the records and the order of writes. */
@@ -47,6 +48,7 @@ export function createLibrary(services) {
         importFile: ingestion.importFile,
         getPhoto: records.getPhoto,
         subscribe: records.subscribe,
+        refreshMetadata: (photo) => refreshMetadata({ files, records }, photo),
         remakeThumbnail: jobQueue.remakeThumbnail,
         retryPhoto: jobQueue.retryPhoto,
         waitForOriginal: jobQueue.waitForOriginal,

@@ -16,13 +16,17 @@ function mergeMetadata(photo, { capturedAt, lat, lon, exif, isHdr }) {
     };
 }
 
-/** Adds to the record of `photo` what the release that made it did not read from its original. */
+/** Adds to the record of `photo` what an earlier release did not read from its original, and resolves to it. */
 export async function refreshMetadata({ files, records }, photo) {
+    if (photo.metadataVersion >= METADATA_VERSION) {
+        return photo;
+    }
     const bytes = await files.readBytes(photo.fileUri);
     const details = attempt(inspectPhoto, bytes, photo.name);
-    await records.updatePhotos([photo.id], (currentPhoto) => ({
+    const [updatedPhoto = photo] = await records.updatePhotos([photo.id], (currentPhoto) => ({
         // A damaged original has nothing to add, and is not read again at every launch.
         ...(!isError(details) && mergeMetadata(currentPhoto, details)),
         metadataVersion: METADATA_VERSION,
     }));
+    return updatedPhoto;
 }

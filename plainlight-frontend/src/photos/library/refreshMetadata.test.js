@@ -12,14 +12,12 @@ const UNDATED_RECORD = {
 };
 
 /** Resolves to `record` as it is after a refresh from the original `bytes`. */
-async function refreshRecord(record, bytes) {
-    let changes;
+function refreshRecord(record, bytes) {
     const files = {
         readBytes: async () => bytes ?? createUltraHdrJpeg({ exif: { IFD0: { ImageDescription: 'Pier' } } }),
     };
-    const records = { updatePhotos: async (photoIds, getChanges) => (changes = await getChanges(record)) };
-    await refreshMetadata({ files, records }, record);
-    return { ...record, ...changes };
+    const records = { updatePhotos: async (photoIds, getChanges) => [{ ...record, ...(await getChanges(record)) }] };
+    return refreshMetadata({ files, records }, record);
 }
 
 test('an older record gains its date, caption and HDR mark', async () => {
