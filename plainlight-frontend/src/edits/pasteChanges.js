@@ -46,6 +46,8 @@ export function getPasteChanges(copiedEdit, photo, edit) {
         : { params: pickGroups(adaptParams(copiedEdit, photo, edit.renderingVersion), groups) };
     return {
         ...pick(copiedEdit.edit, copiedKeys),
+        // A photo without HDR has no slider to take the amount back, so it would stay marked as edited.
+        ...(!photo.isHdr && { hdrAmount: edit.hdrAmount }),
         ...lookChanges,
         ...(groups.includes('crop') && transferGeometry(copiedEdit.edit, copiedEdit.photo, photo)),
     };

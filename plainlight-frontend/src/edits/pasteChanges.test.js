@@ -24,6 +24,14 @@ test('a pasted group replaces that whole group and no other', () => {
     expect(params).toMatchObject({ exposure: 1, contrast: 0, tint: -5 });
 });
 
+test.each([
+    [true, 50],
+    [false, 100],
+])('a photo whose isHdr is %s gets the HDR amount %i from an edit with 50', (isHdr, expectedAmount) => {
+    const copiedEdit = createCopiedEdit(PHOTO, createEdit({ hdrAmount: 50 }));
+    expect(getPasteChanges(copiedEdit, { ...PHOTO, isHdr }, DEFAULT_EDIT).hdrAmount).toBe(expectedAmount);
+});
+
 describe('geometry', () => {
     const sourceEdit = createEdit({ cropRect: { x: 0.25, y: 0.25, w: 0.5, h: 0.5 }, flipH: true });
 

@@ -94,6 +94,11 @@ export function formatXmp(descriptionText) {
     return `<x:xmpmeta xmlns:x="adobe:ns:meta/">\n<rdf:RDF xmlns:rdf="${RDF_URI}">\n${descriptionText}</rdf:RDF>\n</x:xmpmeta>\n`;
 }
 
+/** Returns a document in the wrapper that it has inside a photo file. */
+export function formatXmpPacket(descriptionText) {
+    return `<?xpacket begin="\uFEFF" id="W5M0MpCehiHzreSzNTczkc9d"?>\n${formatXmp(descriptionText)}<?xpacket end="w"?>`;
+}
+
 /** Returns the value of a property that XMP defines as a text in alternative languages. */
 export function createLanguageAlternative(text) {
     return { 'rdf:Alt': { 'rdf:li': { '@xml:lang': 'x-default', '#text': text } } };

@@ -3,8 +3,8 @@ import pickBy from 'lodash/pickBy';
 import { encodeText, readText } from '../../utilities/bytes';
 import {
     createLanguageAlternative,
-    formatXmp,
     formatXmpDescription,
+    formatXmpPacket,
     parseXmpPackets,
     readXmpProperties,
 } from '../../utilities/xmp';
@@ -58,7 +58,6 @@ export function encodeXmpTags(exif, maxLength = MAX_WRITTEN_LENGTH) {
     if (namespaces.length === 0) {
         return undefined;
     }
-    const xmpText = formatXmp(formatXmpDescription(namespaces, properties));
-    const bytes = encodeText(`<?xpacket begin="\uFEFF" id="W5M0MpCehiHzreSzNTczkc9d"?>\n${xmpText}<?xpacket end="w"?>`);
+    const bytes = encodeText(formatXmpPacket(formatXmpDescription(namespaces, properties)));
     return bytes.length <= MAX_WRITTEN_LENGTH ? bytes : encodeXmpTags(exif, Math.floor(maxLength / 2));
 }

@@ -3,7 +3,7 @@
 import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 import { createView, encodeText, encodeUint32, readText } from '../../../utilities/bytes';
-import { formatXmp } from '../../../utilities/xmp';
+import { formatXmp, formatXmpPacket } from '../../../utilities/xmp';
 import { encodeSegment, findPayloads, hasKind, joinSegments, SEGMENT_KINDS, splitSegments } from '../containers/jpeg';
 import { isLittleEndian, openDirectory } from '../containers/tiffDirectory';
 import { encodeTiff } from '../encodeTiff';
@@ -55,7 +55,7 @@ export function appendGainMap(bytes, gainMap) {
     const mapBytes = encodeGainMapImage(gainMap);
     const { metadataSegments, ...image } = splitSegments(bytes);
     const [xmpBytes] = findPayloads(metadataSegments, SEGMENT_KINDS.xmp);
-    const xmpText = (xmpBytes ? readText(xmpBytes) : formatXmp('')).replace(
+    const xmpText = (xmpBytes ? readText(xmpBytes) : formatXmpPacket('')).replace(
         '</rdf:RDF>',
         `${formatContainerDescription(mapBytes.length)}</rdf:RDF>`,
     );
