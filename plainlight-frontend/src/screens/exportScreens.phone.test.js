@@ -1,6 +1,6 @@
 // phoneApp comes first, because it installs the native mocks that the other imports must receive.
 import { chooseMenuItem, layOutViews, loadEntry, pressControl, setSlider } from '../../test/phone/phoneApp';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import sharp from 'sharp';
 import { createUltraHdrJpeg, drawJpeg } from '../../test/hdrFiles';
@@ -202,6 +202,11 @@ test('Save and Frame use the version that is on screen', async () => {
 });
 
 describe('failures and Cancel', () => {
+    /** Unlike `pressControl`, it does not wait for the export to end. */
+    function startSave() {
+        fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    }
+
     test('a denied permission is explained, with a way to the system settings', async () => {
         await importAndOpen();
         app.systemLibrary.requestPermission = async () => false;
@@ -214,7 +219,7 @@ describe('failures and Cancel', () => {
         await importAndOpen();
         const { imageCodec } = require('../device/imageCodec');
         const decodeImage = jest.spyOn(imageCodec, 'decodeImage').mockReturnValueOnce(new Promise(() => {}));
-        await pressControl('Save');
+        startSave();
         await waitFor(() => expect(decodeImage).toHaveBeenCalled());
         await pressControl('Cancel');
         await act(() => new Promise((resolve) => setTimeout(resolve, CODEC_REPORT_MS)));
@@ -225,7 +230,7 @@ describe('failures and Cancel', () => {
         await importAndSelect([40, 200]);
         let finishSave;
         app.systemLibrary.saveFile = () => new Promise((resolve) => (finishSave = resolve));
-        await pressControl('Save');
+        startSave();
         await waitFor(() => expect(finishSave).toBeDefined());
         await pressControl('Cancel');
         finishSave();
