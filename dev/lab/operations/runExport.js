@@ -1,5 +1,5 @@
 import { DEFAULT_FRAME, FRAMES } from 'plainlight-frontend/src/engine/frames/frameOptions';
-import { DEFAULT_EXPORT_OPTIONS } from 'plainlight-frontend/src/photos/export/exportOptions';
+import { DEFAULT_EXPORT_OPTIONS } from 'plainlight-frontend/src/photos/export/exportFiles';
 import { parseJobEdit } from '../parseJobEdit';
 
 export async function runExport({ job, runtime, photo }) {

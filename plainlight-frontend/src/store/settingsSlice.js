@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import pick from 'lodash/pick';
-import { DEFAULT_EXPORT_OPTIONS } from '../photos/export/exportOptions';
+import { DEFAULT_EXPORT_OPTIONS } from '../photos/export/exportFiles';
 
 const DEFAULT_SETTINGS = {
     defaultFormat: 'jpeg',

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useNotice } from '../../hooks/useNotice';
 import { useServices } from '../../hooks/useServices';
-import { DEFAULT_EXPORT_OPTIONS, ORIGINAL_FORMAT } from '../../photos/export/exportOptions';
+import { DEFAULT_EXPORT_OPTIONS, ORIGINAL_FORMAT } from '../../photos/export/exportFiles';
 import { selectSettings } from '../../store/settingsSlice';
 import ExportFailuresSheet from './ExportFailuresSheet';
 import { describeFailure, describeOutcome } from './exportMessages';

@@ -1,8 +1,7 @@
 import { createTypesetterLoader } from '../../engine/frames/createTypesetter';
 import { UserError } from '../../utilities/UserError';
 import { loadContent, planExport, summarizeJobs } from './exportContent';
-import { listOriginalContents, prepareExportFile, writeExportFile } from './exportFiles';
-import { ORIGINAL_FORMAT } from './exportOptions';
+import { listOriginalContents, ORIGINAL_FORMAT, prepareExportFile, writeExportFile } from './exportFiles';
 import { renderExport } from './renderExport';
 import { runBatch } from './runBatch';
 import { createExportDirectory, removeExpiredDirectories } from './temporaryDirectories';

@@ -6,7 +6,7 @@ import { testTypefaces } from '../../../test/testTypefaces';
 import { createEditStack } from '../../edits/editStack';
 import { DEFAULT_FRAME } from '../../engine/frames/frameOptions';
 import { createExporter } from './createExporter';
-import { DEFAULT_EXPORT_OPTIONS } from './exportOptions';
+import { DEFAULT_EXPORT_OPTIONS } from './exportFiles';
 import { RETENTION_MS } from './temporaryDirectories';
 
 const PHOTO = {

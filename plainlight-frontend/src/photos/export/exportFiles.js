@@ -4,8 +4,16 @@ import { formatCaptureTime } from '../metadata/formatExif';
 import { listPrivateContents } from '../metadata/listPrivateContents';
 import { assertFreeSpace } from '../storage/photoFiles';
 import { loadContent } from './exportContent';
-import { ORIGINAL_FORMAT } from './exportOptions';
 import { renderExport } from './renderExport';
+
+/**
+ * What a one-tap Share or Save uses, and what the options sheet starts from. `format` is 'jpeg' or 'png'.
+ * `longEdge` and `maxWidth` limit the size in pixels, unless they are null.
+ */
+export const DEFAULT_EXPORT_OPTIONS = { format: 'jpeg', quality: 92, longEdge: null, maxWidth: null };
+
+/** The `format` that copies the stored file byte for byte. It is never remembered, nor are `keepHdr` and `keepLocation`. */
+export const ORIGINAL_FORMAT = 'original';
 
 // The temporary file, and the copy that the system library or the receiving app makes.
 const COPY_COUNT = 2;

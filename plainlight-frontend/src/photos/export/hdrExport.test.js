@@ -14,7 +14,7 @@ import { listSecondaryImages } from '../metadata/gainMap/ultraHdr';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { readHeader } from '../metadata/readHeader';
 import { createExporter } from './createExporter';
-import { DEFAULT_EXPORT_OPTIONS } from './exportOptions';
+import { DEFAULT_EXPORT_OPTIONS } from './exportFiles';
 
 const QUARTER_CENTERS = [0.25, 0.75].flatMap((y) => [0.25, 0.75].map((x) => ({ x, y })));
 const [TOP_LEFT] = QUARTER_CENTERS;

@@ -5,8 +5,8 @@ import { createId } from '../../utilities/createId';
 import { getLongEdge } from '../../utilities/sizes';
 import { UserError } from '../../utilities/UserError';
 import { findContainer } from '../metadata/containers/findContainer';
+import { assertFileSize } from '../metadata/fileErrors';
 import { inspectPhoto } from '../metadata/inspectPhoto';
-import { assertFileSize } from '../metadata/limits';
 import { hasContentHash, hashContent } from '../storage/hashContent';
 import {
     assertFreeSpace,

@@ -1,5 +1,8 @@
 import { UserError } from '../../utilities/UserError';
 
+const MAX_MEGABYTES = 500;
+const MAX_MEGAPIXELS = 250;
+
 export function createUnsupportedError() {
     return new UserError("This isn't a JPEG, HEIC, DNG, PNG, WebP or AVIF photo.", { code: 'unsupported' });
 }
@@ -25,5 +28,28 @@ export function createDamagedRawError(cause) {
 export function assertWithinFile(bytes, endOffset) {
     if (endOffset > bytes.length) {
         throw createTruncatedError();
+    }
+}
+
+/** Refuses an empty or oversized file. Call it before reading the file into memory. */
+export function assertFileSize(byteCount) {
+    if (byteCount === 0) {
+        throw new UserError('This file is empty.', { code: 'empty' });
+    }
+    const megabytes = Math.ceil(byteCount / 1e6);
+    if (megabytes > MAX_MEGABYTES) {
+        throw new UserError(`This file is ${megabytes} MB. Plainlight opens photos up to ${MAX_MEGABYTES} MB.`, {
+            code: 'oversized',
+        });
+    }
+}
+
+export function assertPixelCount({ width, height }) {
+    const megapixels = Math.ceil((width * height) / 1e6);
+    if (megapixels > MAX_MEGAPIXELS) {
+        throw new UserError(
+            `This photo is ${megapixels} megapixels. Plainlight opens photos up to ${MAX_MEGAPIXELS} megapixels.`,
+            { code: 'oversized' },
+        );
     }
 }

@@ -3,8 +3,8 @@ import { createDng, createPngWithChunk, createQuadrants, encodeFile, FILE_VARIAN
 import { concatBytes, createView, encodeText } from '../../utilities/bytes';
 import { jpeg } from './containers/jpeg';
 import { encodeTiff } from './encodeTiff';
+import { assertFileSize } from './fileErrors';
 import { inspectPhoto } from './inspectPhoto';
-import { assertFileSize } from './limits';
 
 const VARIANT_NAMES = Object.keys(FILE_VARIANTS);
 // A shorter file has no recognizable signature, so it counts as unsupported.

@@ -6,7 +6,7 @@ import times from 'lodash/times';
 import { listDataRanges } from '../../metadata/containers/dng';
 import { TAGS } from '../../metadata/containers/dngTags';
 import { isLittleEndian } from '../../metadata/containers/tiffDirectory';
-import { assertPixelCount } from '../../metadata/limits';
+import { assertPixelCount } from '../../metadata/fileErrors';
 import { readHeader } from '../../metadata/readHeader';
 import { assertSupported, assertValid, isPositiveInteger } from './assertions';
 import { parseLosslessHeader } from './losslessJpeg';

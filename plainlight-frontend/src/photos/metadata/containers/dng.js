@@ -77,6 +77,7 @@ function parseFile(bytes) {
         // The first directory cannot be unlinked, so a preview there stays visible to the codec.
         hasLeadingPreview: isJpegPreview(first) && readLongEdge(first) > MAX_THUMBNAIL_EDGE,
         exifBytes: bytes,
+        iptcBytes: first.readBytes(TAGS.iptc),
         xmpBytes: first.readBytes(TAGS.xmp),
     };
 }

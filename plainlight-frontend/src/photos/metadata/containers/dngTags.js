@@ -19,6 +19,7 @@ export const TAGS = {
     unassigned: 331,
     sampleFormat: 339,
     xmp: 700,
+    iptc: 33723,
     cfaPattern: 33422,
     dngVersion: 50706,
     cfaPlaneColors: 50710,
