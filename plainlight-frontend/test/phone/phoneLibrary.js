@@ -1,6 +1,6 @@
 // Runs the app on storage of its own, which a test can damage, and on which it can launch the app again.
 import { layOutViews, loadEntry, mountApp, pressControl } from './phoneApp';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import uniqueId from 'lodash/uniqueId';
 import sharp from 'sharp';
@@ -74,7 +74,7 @@ export async function installApp() {
     /** Picks `jpegFiles` in the open Library, without waiting for the import. */
     async function pickFiles(jpegFiles) {
         services.photoPicker.pickPhotos.mockResolvedValue(jpegFiles.map(copyToCache));
-        await pressControl('Import photos');
+        fireEvent.press(await screen.findByRole('button', { name: 'Import photos' }));
     }
 
     /** Imports a new JPEG for each of `fileOptions` in the open Library. */
