@@ -67,6 +67,7 @@ const INDEX_PHOTOS_SQL = `
 
     CREATE INDEX photos_in_library
         ON photos (local_date, captured_at, id, search_text, is_favorite, is_edited, is_raw) WHERE state = 'active';
+    CREATE INDEX photos_by_date ON photos (local_date, is_favorite, is_edited, is_raw) WHERE state = 'active';
     CREATE INDEX photos_in_albums
         ON photos (local_date, captured_at, id, album_ids) WHERE state = 'active' AND album_ids != '[]';
     CREATE INDEX photos_in_bin ON photos (record ->> 'trashedAt', captured_at, id) WHERE state = 'trashed';

@@ -130,7 +130,13 @@ test("an album's summary counts its active photos, and has the newest as its cov
 
 test.each([
     ['a page', 'photos_in_library', (database) => createPhotoQueries(database).listPhotos({ searchText: 'may x' })],
-    ['the dates', 'photos_in_library', (database) => createPhotoQueries(database).countPhotosByDate({ filter: 'raw' })],
+    ['the search text', 'photos_in_library', (database) => createPhotoQueries(database).preloadSearchText()],
+    [
+        'the dates of a search',
+        'photos_in_library',
+        (database) => createPhotoQueries(database).countPhotosByDate({ searchText: 'x' }),
+    ],
+    ['the dates', 'photos_by_date', (database) => createPhotoQueries(database).countPhotosByDate({ filter: 'raw' })],
     [
         'the newest photo',
         'photos_in_library',
