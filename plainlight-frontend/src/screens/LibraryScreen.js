@@ -96,7 +96,7 @@ export default function LibraryScreen({ navigation }) {
         <ScreenContainer>
             <LibraryHeader
                 view={view}
-                isLibraryEmpty={isLibraryEmpty}
+                isLibraryEmpty={isLibraryEmpty && !list.isLoading}
                 selection={selection}
                 canSelect={list.count > 0}
             />

@@ -25,6 +25,12 @@ export async function readRecordFile(files, path) {
     return (await files.exists(path)) ? parsePhotoRecord(await files.readText(path)) : undefined;
 }
 
+/** Resolves to a photo's record file, unless that precedes an original that was never completed. */
+export async function readStoredRecord(files, photoId) {
+    const photo = await readRecordFile(files, getRecordPath(photoId));
+    return photo && (photo.workingCopyPath || (await files.exists(photo.fileUri))) ? photo : undefined;
+}
+
 async function writeRecordFiles(files, photos) {
     const writeRecordFile = (photo) =>
         writeAtomically(files, getRecordPath(photo.id), (path) => files.writeText(path, JSON.stringify(photo)));
@@ -85,15 +91,14 @@ export function createPhotoRecords({ database, files }) {
         });
     }
 
-    /** Fills a new database from the record files. A photo that was never prepared is left to `recoverPhoto`. */
+    /** Fills a new database from the record files. A photo whose file cannot be read is left to `recoverPhoto`. */
     async function indexRecordFiles(connection, onProgress) {
         await pendingFileWrites;
         const batches = chunk(await files.list(PHOTOS_DIRECTORY), REBUILD_BATCH_SIZE);
         for (const [index, photoIds] of batches.entries()) {
             onProgress(index / batches.length);
-            const photos = await Promise.all(photoIds.map((photoId) => readRecordFile(files, getRecordPath(photoId))));
-            const preparedPhotos = compact(photos).filter((photo) => photo.workingCopyPath);
-            await writePhotoRows(connection, preparedPhotos, { isFileCurrent: true });
+            const photos = await Promise.all(photoIds.map((photoId) => readStoredRecord(files, photoId).catch(noop)));
+            await writePhotoRows(connection, compact(photos), { isFileCurrent: true });
             onProgress((index + 1) / batches.length);
         }
     }

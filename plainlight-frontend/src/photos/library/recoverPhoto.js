@@ -1,15 +1,9 @@
 import { getUserMessage } from '../../utilities/UserError';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { listRevisionPaths, readEditStack, summarizeEditStack } from '../storage/editStackFiles';
-import {
-    getCroppedOriginalPath,
-    getInitialRecordPath,
-    getPhotoDirectory,
-    getRecordPath,
-    listPhotoFiles,
-} from '../storage/photoFiles';
+import { getCroppedOriginalPath, getInitialRecordPath, getPhotoDirectory, listPhotoFiles } from '../storage/photoFiles';
 import { createPhotoRecord } from './createPhotoRecord';
-import { readRecordFile } from './createPhotoRecords';
+import { readRecordFile, readStoredRecord } from './createPhotoRecords';
 
 function inspectOriginal(bytes) {
     try {
@@ -19,33 +13,32 @@ function inspectOriginal(bytes) {
     }
 }
 
-/** Takes back a directory that has no row in the database. One whose original was never completed is removed. */
-export async function recoverPhoto({ files, records, jobQueue }, photoId) {
+/** Resolves to undefined if the photo has no original. */
+async function rebuildRecord(files, photoId) {
     const originalPaths = await listPhotoFiles(files, photoId, 'original');
     if (originalPaths.length === 0) {
-        await files.remove(getPhotoDirectory(photoId));
-        return;
+        return undefined;
     }
     const fileUri = originalPaths.find((path) => path === getCroppedOriginalPath(photoId)) ?? originalPaths[0];
     const { state, width, height, ...details } = inspectOriginal(await files.readBytes(fileUri));
-    const storedRecord = await readRecordFile(files, getRecordPath(photoId));
-    const knownRecord = storedRecord ?? (await readRecordFile(files, getInitialRecordPath(photoId)));
-    const editPaths = storedRecord?.editPaths ?? (await listRevisionPaths(files, photoId));
+    const initialRecord = await readRecordFile(files, getInitialRecordPath(photoId));
+    const editPaths = await listRevisionPaths(files, photoId);
     const photo = createPhotoRecord({
         ...details,
-        ...(knownRecord && { metadataVersion: undefined, ...knownRecord }),
+        // Release 1.0 read less metadata, so a launch task must refresh its record.
+        ...(initialRecord && { ...initialRecord, metadataVersion: undefined }),
         id: photoId,
         fileUri,
-        state: ['trashed', 'purging'].includes(storedRecord?.state) ? storedRecord.state : state,
+        state,
         width,
         height,
         editPaths,
-        workingCopyPath: null,
-        isThumbnailStale: true,
     });
-    const editSummary = editPaths.length > 0 ? summarizeEditStack(photo, await readEditStack(files, photo)) : {};
-    await records.insertPhoto({ ...photo, ...editSummary });
-    if (photo.state === 'importing') {
-        jobQueue.schedulePhotos([photoId]);
-    }
+    return editPaths.length > 0 ? { ...photo, ...summarizeEditStack(photo, await readEditStack(files, photo)) } : photo;
+}
+
+/** Takes back a directory that has no row in the database. One whose original was never completed is removed. */
+export async function recoverPhoto({ files, records }, photoId) {
+    const photo = (await readStoredRecord(files, photoId)) ?? (await rebuildRecord(files, photoId));
+    await (photo ? records.insertPhoto(photo) : files.remove(getPhotoDirectory(photoId)));
 }

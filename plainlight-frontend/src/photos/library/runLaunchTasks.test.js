@@ -9,7 +9,7 @@ import {
 import { createListedIds, createTestRecord } from '../../../test/storage/indexedPhotos';
 import { writePhotoRows } from '../../database/photoRows';
 import { UserError } from '../../utilities/UserError';
-import { getRecordPath } from '../storage/photoFiles';
+import { getInitialRecordPath, getRecordPath } from '../storage/photoFiles';
 
 let device;
 let database;
@@ -118,9 +118,10 @@ describe('in a large library', () => {
 });
 
 describe('recovery', () => {
-    test('takes back an original without a record, with its edit', async () => {
+    test('takes back a photo that has only an initial record, with its edit', async () => {
         const { id } = await saveExposure(library, await device.importImage(library), 1);
         await database.runAsync('DELETE FROM photos');
+        await device.files.move(getRecordPath(id), getInitialRecordPath(id));
         const [photo] = await relaunchApp();
         expect(photo).toMatchObject({ id, state: 'active', name: 'photo.jpg', isEdited: true });
         expect((await library.loadEditStack(photo)).params.exposure).toBe(1);

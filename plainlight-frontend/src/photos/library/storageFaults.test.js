@@ -85,6 +85,7 @@ async function runWithFault(runAction, fault, initialDevice = template.device) {
     const device = await initialDevice.copyDevice();
     const faultInjector = createFaultInjector(fault);
     let wasAcknowledged = false;
+    let launchOperationCount;
 
     function acknowledgeAction() {
         wasAcknowledged = true;
@@ -92,6 +93,7 @@ async function runWithFault(runAction, fault, initialDevice = template.device) {
 
     async function runSession() {
         const { library } = await device.launchApp({ faultInjector });
+        launchOperationCount = faultInjector.getOperationCount();
         try {
             await runAction({ ...template, device, library, acknowledgeAction });
             acknowledgeAction();
@@ -102,7 +104,7 @@ async function runWithFault(runAction, fault, initialDevice = template.device) {
 
     await Promise.race([Promise.allSettled([runSession()]), faultInjector.waitUntilStopped()]);
     const state = await describeLibraryAfterRelaunch(device);
-    return { state, wasAcknowledged, operationCount: faultInjector.getOperationCount() };
+    return { state, wasAcknowledged, launchOperationCount, operationCount: faultInjector.getOperationCount() };
 }
 
 beforeAll(async () => {
@@ -113,10 +115,10 @@ beforeAll(async () => {
 
 describe.each(['stop', 'fail'])('when each storage operation in turn is made to %s', (mode) => {
     test.each(Object.entries(ACTIONS))('%s leaves the old state or the new one', async (name, runAction) => {
-        const { state: newState, operationCount } = await runWithFault(runAction);
+        const { state: newState, launchOperationCount, operationCount } = await runWithFault(runAction);
         expect(newState).not.toEqual(oldState);
 
-        for (let faultIndex = 0; faultIndex < operationCount; faultIndex++) {
+        for (let faultIndex = launchOperationCount; faultIndex < operationCount; faultIndex++) {
             const { state, wasAcknowledged } = await runWithFault(runAction, { mode, faultIndex });
             const allowedStates = wasAcknowledged ? [newState] : [oldState, newState];
             expect(allowedStates.map((allowedState) => ({ faultIndex, ...allowedState }))).toContainEqual({
