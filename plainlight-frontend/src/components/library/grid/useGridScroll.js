@@ -1,6 +1,13 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { useServices } from '../../../hooks/useServices';
 import { findRowIndex } from './gridRows';
+
+function scrollIntoView(flashList, index) {
+    const { startIndex, endIndex } = flashList.computeVisibleIndices();
+    if (index < startIndex || index > endIndex) {
+        flashList.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    }
+}
 
 /**
  * Returns the scrolling props of the FlashList of `rows`. The list loads the photos that come into view, and returns
@@ -15,26 +22,27 @@ export function useGridScroll(listRef, { list, rows, revealedIds, onRevealed }) 
         listRef.current?.scrollToOffset({ offset: 0, animated: false });
     }, [listRef, query]);
 
-    const scrollToPhoto = useEffectEvent((photoIndex) => {
-        const rowIndex = findRowIndex(rows, photoIndex);
-        const visibleRows = listRef.current?.computeVisibleIndices();
-        if (visibleRows && rowIndex >= 0 && (rowIndex < visibleRows.startIndex || rowIndex > visibleRows.endIndex)) {
-            listRef.current.scrollToIndex({ index: rowIndex, viewPosition: 0.5, animated: false });
-        }
-    });
-
+    // New rows start the search again, because a new photo can reach the database before it reaches the list.
     useEffect(() => {
+        let isCurrent = true;
         async function revealPhoto() {
             const [photo] = await library.listPhotos({ ...query, photoIds: revealedIds }, { limit: 1 });
+            const rowIndex = photo ? findRowIndex(rows, await library.findPhotoIndex(query, photo)) : null;
+            if (!isCurrent || rowIndex === -1) {
+                return;
+            }
+            onRevealed();
             if (photo) {
-                scrollToPhoto(await library.findPhotoIndex(query, photo));
+                scrollIntoView(listRef.current, rowIndex);
             }
         }
         if (revealedIds && isCounted && isLaidOut) {
-            onRevealed();
             revealPhoto().catch((error) => console.warn('Finding a photo in the grid failed', error));
         }
-    }, [isCounted, isLaidOut, library, onRevealed, query, revealedIds]);
+        return () => {
+            isCurrent = false;
+        };
+    }, [isCounted, isLaidOut, library, listRef, onRevealed, query, revealedIds, rows]);
 
     function loadVisiblePhotos() {
         list.showIndex(rows[listRef.current?.getFirstVisibleIndex()]?.offset ?? 0);
