@@ -47,13 +47,16 @@ export function createPhotoQueries(database) {
     }
 
     /** Resolves to `{date, count}` for each date that has photos, newest first. */
-    function countPhotosByDate(query) {
+    async function countPhotosByDate(query) {
         const { whereClause, parameters } = buildClauses(query);
-        return database.getAllAsync(
-            `SELECT local_date AS date, count(*) AS count FROM photos ${whereClause}
-             GROUP BY local_date ORDER BY local_date DESC`,
+        const { dates } = await database.getFirstAsync(
+            `SELECT json_group_array(json_object('date', local_date, 'count', count)) AS dates FROM (
+                SELECT local_date, count(*) AS count FROM photos ${whereClause}
+                GROUP BY local_date ORDER BY local_date DESC
+             )`,
             parameters,
         );
+        return JSON.parse(dates);
     }
 
     /** Resolves to the number of active photos of `query` that precede `photo`. */

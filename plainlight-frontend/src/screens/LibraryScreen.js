@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { FAB } from 'react-native-paper';
@@ -17,7 +16,6 @@ import SelectionActions from '../components/library/SelectionActions';
 import { useLibraryView } from '../components/library/useLibraryView';
 import { useSelection } from '../components/library/useSelection';
 import ScreenContainer from '../components/ScreenContainer';
-import { useBackButton } from '../hooks/useBackButton';
 import { useNotice } from '../hooks/useNotice';
 import { useToday } from '../hooks/useToday';
 import { openSequence, selectCurrentPhotoId, selectLastImportIds } from '../store/librarySlice';
@@ -51,14 +49,12 @@ function getEmptyState({ filter, albumId, searchText }) {
 export default function LibraryScreen({ navigation }) {
     const store = useStore();
     const showNotice = useNotice();
-    const isFocused = useIsFocused();
     const today = useToday();
     const view = useLibraryView();
     const list = usePhotoList(view.query);
     const selection = useSelection(list);
     const lastImportIds = useSelector(selectLastImportIds);
     const sections = useMemo(() => groupByDate(list.dates, today), [list.dates, today]);
-    useBackButton(view.showAllPhotos, isFocused && !selection.isSelecting && Boolean(view.album || view.isSearching));
 
     const [revealedIds, setRevealedIds] = useState(null);
     const clearRevealedIds = useCallback(() => setRevealedIds(null), []);

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useBackButton } from '../../hooks/useBackButton';
 import IconAction from '../IconAction';
 import InputRow from '../InputRow';
 import AlbumListSheet from './albums/AlbumListSheet';
@@ -12,6 +13,8 @@ const MAX_SEARCH_LENGTH = 200;
 export default function LibraryHeader({ view, isLibraryEmpty, ...selectionProps }) {
     const navigation = useNavigation();
     const [isAlbumListOpen, setIsAlbumListOpen] = useState(false);
+    const hasBackButton = Boolean(view.album || view.isSearching) && !selectionProps.selection.isSelecting;
+    useBackButton(view.showAllPhotos, useIsFocused() && hasBackButton);
     const backButton = <IconAction icon="arrow-left" label="Back to Library" onPress={view.showAllPhotos} />;
 
     if (view.album) {

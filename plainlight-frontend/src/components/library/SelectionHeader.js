@@ -1,8 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useBackButton } from '../../hooks/useBackButton';
 import HeaderBand from '../HeaderBand';
 import IconAction from '../IconAction';
 
 /** The HeaderBand of a screen with a photo grid. `selection` comes from `useSelection`. */
 export default function SelectionHeader({ selection, canSelect, right, ...headerProps }) {
+    useBackButton(selection.endSelection, useIsFocused() && selection.isSelecting);
+
     if (!selection.isSelecting) {
         const buttons = (
             <>

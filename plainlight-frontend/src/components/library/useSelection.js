@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import difference from 'lodash/difference';
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
-import { useBackButton } from '../../hooks/useBackButton';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useNotice } from '../../hooks/useNotice';
 import { useServices } from '../../hooks/useServices';
@@ -32,7 +30,6 @@ export function useSelection({ query, dates, count }) {
         setSelectedIds(null);
         setLastDate(null);
     }, []);
-    useBackButton(endSelection, useIsFocused() && isSelecting);
     useDoubleTapGuard(isSelecting);
 
     const listIds = useCallback((range) => library.listPhotoIds(query, range), [library, query]);

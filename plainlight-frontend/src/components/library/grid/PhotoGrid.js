@@ -22,7 +22,7 @@ const MAX_TILE_SIZE = 160;
 const getRowType = (row) => row.type;
 
 /**
- * A recycling grid of the `list` from `usePhotoList`, in `sections` of `{title?, offset, limit}`. Without
+ * A recycling grid of the `list` from `usePhotoList`, in `sections` of `{period?, offset, limit}`. Without
  * `onOpenPhoto(photo, index)`, a tap selects. `useGridScroll` describes `revealedIds` and `onRevealed`.
  */
 export default function PhotoGrid({ list, sections, selection, newIds, getCaption, onOpenPhoto, ...revealProps }) {

@@ -3,10 +3,11 @@ import { Text } from 'react-native-paper';
 import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
 import IconAction from '../../IconAction';
 import { useIsRangeSelected } from '../useSelection';
+import { formatSectionTitle } from './gridRows';
 
-/** `section` is `{title, offset, limit}`. */
+/** `section` comes from `groupByDate`. */
 export default function SectionHeading({ section, selection }) {
-    const { title } = section;
+    const title = formatSectionTitle(section);
     const isSelected = useIsRangeSelected(selection, section);
     return (
         <View style={[sharedStyles.row, styles.heading]}>

@@ -1,15 +1,19 @@
-import { buildGridRows, findDateRange, findRowIndex, groupByDate } from './gridRows';
+import { buildGridRows, findDateRange, findRowIndex, formatSectionTitle, groupByDate } from './gridRows';
 
 const TODAY = '2027-01-15';
 const SECTIONS = [
-    { title: 'Today', offset: 0, limit: 4 },
+    { period: TODAY, offset: 0, limit: 4 },
     { offset: 4, limit: 1 },
 ];
 
 const withTwoPhotosEach = (dates) => dates.map((date) => ({ date, count: 2 }));
 
 function summarizeSections(...dates) {
-    return groupByDate(withTwoPhotosEach(dates), TODAY).map(({ title, offset, limit }) => [title, offset, limit]);
+    return groupByDate(withTwoPhotosEach(dates), TODAY).map((section) => [
+        formatSectionTitle(section),
+        section.offset,
+        section.limit,
+    ]);
 }
 
 test('groups by today, yesterday and then month', () => {
@@ -35,7 +39,7 @@ test('finds the photos of one date inside a month', () => {
 
 test('starts a new row for each section', () => {
     const rows = buildGridRows(SECTIONS, 3);
-    expect(rows.map((row) => row.title ?? [row.offset, row.limit])).toEqual(['Today', [0, 3], [3, 1], [4, 1]]);
+    expect(rows.map((row) => row.period ?? [row.offset, row.limit])).toEqual([TODAY, [0, 3], [3, 1], [4, 1]]);
 });
 
 test('finds the row of each photo', () => {

@@ -48,5 +48,10 @@ export function useGridScroll(listRef, { list, rows, revealedIds, onRevealed }) 
         list.showIndex(rows[listRef.current?.getFirstVisibleIndex()]?.offset ?? 0);
     }
 
-    return { onLoad: () => setIsLaidOut(true), onScroll: loadVisiblePhotos };
+    function handleLoad() {
+        setIsLaidOut(true);
+        loadVisiblePhotos();
+    }
+
+    return { onLoad: handleLoad, onScroll: loadVisiblePhotos };
 }

@@ -1,4 +1,4 @@
-import { NavigationContainerRefContext, useIsFocused } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useNotice } from '../../../hooks/useNotice';
@@ -20,7 +20,6 @@ export function useImport({ albumId, onImported }) {
     const services = useServices();
     const showNotice = useNotice();
     const rootNavigation = useContext(NavigationContainerRefContext);
-    const isFocused = useIsFocused();
     const controllerRef = useRef(null);
     const [progress, setProgress] = useState(null);
     const pendingSummary = useSelector(selectImportSummary);
@@ -72,7 +71,7 @@ export function useImport({ albumId, onImported }) {
                     onCancel={() => controllerRef.current?.abort()}
                 />
             )}
-            {pendingSummary && isFocused && (
+            {pendingSummary && (
                 <ImportSummarySheet summary={pendingSummary} onDismiss={() => dispatch(setImportSummary(null))} />
             )}
         </>
