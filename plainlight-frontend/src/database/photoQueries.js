@@ -101,7 +101,8 @@ export function createPhotoQueries(database) {
         listPhotos: createRangeQuery(selectPhotos),
         listPhotoIds: createRangeQuery(selectPhotoIds),
         listPendingSystemSaves: () => selectPhotos(database, "WHERE record ->> 'isSystemSavePending' ORDER BY id"),
-        listPhotosWithDamagedEdits: () => selectPhotos(database, "WHERE record ->> 'isEditDamaged' ORDER BY id"),
+        listPhotosWithDamagedEdits: () =>
+            selectPhotos(database, "WHERE record ->> 'isEditDamaged' AND state = 'active' ORDER BY id"),
         /** Brings the search text into SQLite's cache, so that the first search need not wait for the disk. */
         preloadSearchText: () =>
             database.getFirstAsync("SELECT max(length(search_text)) FROM photos WHERE state = 'active'"),
