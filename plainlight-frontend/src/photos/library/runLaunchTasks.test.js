@@ -10,6 +10,7 @@ import { createListedIds, createTestRecord } from '../../../test/storage/indexed
 import { writePhotoRows } from '../../database/photoRows';
 import { UserError } from '../../utilities/UserError';
 import { getInitialRecordPath, getRecordPath } from '../storage/photoFiles';
+import { createPhotoRecord } from './createPhotoRecord';
 
 let device;
 let database;
@@ -119,9 +120,11 @@ describe('in a large library', () => {
 
 describe('recovery', () => {
     test('takes back a photo that has only an initial record, with its edit', async () => {
-        const { id } = await saveExposure(library, await device.importImage(library), 1);
+        const { id, fileUri, name } = await saveExposure(library, await device.importImage(library), 1);
+        const initialRecord = createPhotoRecord({ id, fileUri, name, state: 'importing' });
+        await device.files.writeText(getInitialRecordPath(id), JSON.stringify(initialRecord));
+        await device.files.remove(getRecordPath(id));
         await database.runAsync('DELETE FROM photos');
-        await device.files.move(getRecordPath(id), getInitialRecordPath(id));
         const [photo] = await relaunchApp();
         expect(photo).toMatchObject({ id, state: 'active', name: 'photo.jpg', isEdited: true });
         expect((await library.loadEditStack(photo)).params.exposure).toBe(1);

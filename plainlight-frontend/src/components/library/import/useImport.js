@@ -48,7 +48,7 @@ export function useImport({ albumId, onImported }) {
         const newIds = [...summary.idsByOutcome.imported, ...summary.idsByOutcome.restored];
         if (newIds.length > 0) {
             dispatch(setLastImportIds(newIds));
-            onImported();
+            onImported(newIds);
         }
         reportSummary(summary);
     }
