@@ -1,6 +1,7 @@
 const path = require('node:path');
 const withAndroidBackupRules = require('./plugins/withAndroidBackupRules');
 const withAndroidLeftToRight = require('./plugins/withAndroidLeftToRight');
+const withAndroidRelease = require('./plugins/withAndroidRelease');
 const withAndroidShortcuts = require('./plugins/withAndroidShortcuts');
 
 const CAMERA_PURPOSE = 'Plainlight uses the camera to show the viewfinder and take your photos.';
@@ -8,6 +9,8 @@ const LOCATION_PURPOSE = 'Plainlight records where a photo was taken while you h
 const SAVE_PURPOSE = 'Plainlight adds the photos you take or export to your photo library.';
 // The system picker needs no permission, but iOS requires this text of any app that links the library's read APIs.
 const IMPORT_PURPOSE = 'Plainlight opens only the photos you choose to import.';
+// The level needs no permission, but the App Store requires this text because expo-location links the activity APIs.
+const MOTION_PURPOSE = "Plainlight reads the phone's tilt to show the level in the viewfinder.";
 
 // Requested by the project template or a library for a feature that the app does not use.
 const UNUSED_ANDROID_PERMISSIONS = [
@@ -71,7 +74,7 @@ module.exports = {
                 locationWhenInUsePermission: LOCATION_PURPOSE,
                 locationAlwaysPermission: false,
                 locationAlwaysAndWhenInUsePermission: false,
-                motionUsagePermission: false,
+                motionUsagePermission: MOTION_PURPOSE,
             },
         ],
         [
@@ -79,8 +82,7 @@ module.exports = {
             { photosPermission: IMPORT_PURPOSE, savePhotosPermission: SAVE_PURPOSE, granularPermissions: [] },
         ],
         ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-        // Only the pedometer needs the motion permission.
-        ['expo-sensors', { motionPermission: false }],
+        ['expo-sensors', { motionPermission: MOTION_PURPOSE }],
         [
             'expo-splash-screen',
             { image: resolvePath('assets/icons/mark.png'), imageWidth: 240, backgroundColor: '#D4145A' },
@@ -89,6 +91,7 @@ module.exports = {
         ['@bacons/apple-targets', { root: resolvePath('targets') }],
         withAndroidBackupRules,
         withAndroidLeftToRight,
+        withAndroidRelease,
         withAndroidShortcuts,
     ],
     extra: {

@@ -1,5 +1,5 @@
 // Generates the native projects of the app and of the dev entry in a temporary directory, and checks their
-// shortcuts, URL scheme, permissions and backup rules. It needs neither Xcode nor the Android SDK.
+// shortcuts, URL scheme, permissions, signing and backup rules. It needs neither Xcode nor the Android SDK.
 const assert = require('node:assert/strict');
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
@@ -29,9 +29,13 @@ const EXPECTED_IOS_USAGE_KEYS = [
     // expo-dev-launcher adds this key, and removes it again in a Release build.
     'NSLocalNetworkUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    // Without it App Store Connect rejects the upload (ITMS-90683), because expo-location links the activity APIs.
+    'NSMotionUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
 ];
+
+const LOCAL_MODULE_NAMES = fs.readdirSync(path.join(ROOT_DIRECTORY, 'plainlight-frontend/modules'));
 
 function runNodeScript(args, cwd) {
     return execFileSync(process.execPath, args, {
@@ -102,6 +106,25 @@ async function checkAndroidProject(outputDirectory) {
     assert.match(readText(mainDirectory, 'res/values/strings.xml'), /camera_shortcut_label/);
 }
 
+function checkAndroidRelease(outputDirectory) {
+    // The last assignment is the one that Gradle uses.
+    const signingAssignments = readText(outputDirectory, 'android/app/build.gradle').match(/signingConfig \S+/g);
+    assert.equal(signingAssignments.at(-1), 'signingConfig signingConfigs.release');
+    assert.match(readText(outputDirectory, 'android/gradle.properties'), /^org.gradle.jvmargs=.*MetaspaceSize=1024m/m);
+}
+
+/** npm 12 skips an install script that `allowScripts` does not list. Skia's copies its native libraries. */
+function checkInstallScripts() {
+    const { allowScripts } = JSON.parse(readText(ROOT_DIRECTORY, 'package.json'));
+    const { packages } = JSON.parse(readText(ROOT_DIRECTORY, 'package-lock.json'));
+    const unlistedNames = Object.keys(packages)
+        .filter((packagePath) => packages[packagePath].hasInstallScript)
+        .map((packagePath) => packagePath.split('node_modules/').at(-1))
+        .filter((name) => !(name in allowScripts));
+    assert.deepEqual(unlistedNames, []);
+    assert.equal(allowScripts['@shopify/react-native-skia'], true);
+}
+
 function checkIosProject(outputDirectory, expectedTransportSecurity) {
     const iosDirectory = path.join(outputDirectory, 'ios');
     const infoPlist = plist.parse(readText(iosDirectory, 'Plainlight/Info.plist'));
@@ -128,22 +151,26 @@ function checkAutolinking(projectDirectory) {
         return JSON.parse(runNodeScript(args, projectDirectory));
     });
     for (const [platform, { modules }] of Object.entries({ android, apple })) {
-        assert.ok(
-            modules.some(({ packageName }) => packageName === 'camera-traits'),
-            `camera-traits is not autolinked for ${platform} in ${projectDirectory}`,
-        );
+        for (const name of LOCAL_MODULE_NAMES) {
+            assert.ok(
+                modules.some(({ packageName }) => packageName === name),
+                `${name} is not autolinked for ${platform} in ${projectDirectory}`,
+            );
+        }
     }
     // The prebuilt expo-camera library links ML Kit and the Play code scanner, whatever barcodeScannerEnabled says.
     assert.deepEqual(android.configuration?.buildFromSource, ['expo-camera']);
 }
 
 async function checkProjects() {
+    checkInstallScripts();
     for (const { name, expectedTransportSecurity } of PROJECTS) {
         const projectDirectory = path.join(ROOT_DIRECTORY, name);
         const outputDirectory = fs.realpathSync(fs.mkdtempSync(path.join(os.tmpdir(), 'plainlight-prebuild-')));
         try {
             prebuildProject(projectDirectory, outputDirectory);
             await checkAndroidProject(outputDirectory);
+            checkAndroidRelease(outputDirectory);
             checkIosProject(outputDirectory, expectedTransportSecurity);
             checkAutolinking(projectDirectory);
             console.log(`${name}: the native projects have the expected shortcuts, URL scheme and permissions`);
