@@ -43,6 +43,11 @@ const getRuntimeAndStore = memoize((services) => {
     return { runtime, store: createStore(runtime) };
 });
 
+// Each screen draws its own menus, so that one closes with its screen, as when the camera shortcut is used.
+function renderScreenLayout({ children }) {
+    return <ActionSheetProvider>{children}</ActionSheetProvider>;
+}
+
 /** `services` holds the device adapters; `createPhoneServices` lists them. */
 export default function App({ services }) {
     const { runtime, store } = getRuntimeAndStore(services);
@@ -53,7 +58,7 @@ export default function App({ services }) {
     }
 
     const screens = (
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
             <Stack.Screen name="Camera" component={CameraScreen} />
             <Stack.Group screenOptions={{ animation: 'none' }}>
                 <Stack.Screen name="Library" component={LibraryScreen} />
@@ -80,13 +85,11 @@ export default function App({ services }) {
                             <StatusBar style="light" />
                             <ErrorBoundary FallbackComponent={CrashPanel}>
                                 <StartupGate>
-                                    <ActionSheetProvider>
-                                        <NavigationContainer documentTitle={{ enabled: false }}>
-                                            <DoubleTapGuard>
-                                                <NoticeProvider>{screens}</NoticeProvider>
-                                            </DoubleTapGuard>
-                                        </NavigationContainer>
-                                    </ActionSheetProvider>
+                                    <NavigationContainer documentTitle={{ enabled: false }}>
+                                        <DoubleTapGuard>
+                                            <NoticeProvider>{screens}</NoticeProvider>
+                                        </DoubleTapGuard>
+                                    </NavigationContainer>
                                 </StartupGate>
                             </ErrorBoundary>
                         </PaperProvider>

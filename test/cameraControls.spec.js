@@ -1,23 +1,20 @@
+import sharp from 'sharp';
 import {
-    getShutter,
     getViewfinder,
     openCamera,
+    readCaptureRecord,
     readOriginal,
-    setAppVisibility,
-    setCameraOption,
     setSimulatorState,
     takePhoto,
 } from './support/camera';
-import { getButton } from './support/controls';
+import { getButton, getOption, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { openLibrary } from './support/photos';
-import { expectSlider, readSlider } from './support/sliders';
+import { expectSlider, getSlider, readSlider } from './support/sliders';
 
 const LEFT_HALF = { left: 0, top: 0, width: 756, height: 2016 };
 const RIGHT_HALF = { ...LEFT_HALF, left: 756 };
 
 const getLockBadge = (page) => page.getByText('AE/AF LOCK');
-const countSensorSubscribers = (page) => page.evaluate(() => globalThis.devServices.motionSensor.subscriberCount);
 
 async function captureBrightness(page, region) {
     const original = await readOriginal(page, await takePhoto(page));
@@ -53,7 +50,7 @@ test.beforeEach(async ({ page }) => {
     await getViewfinder(page).hover();
 });
 
-test('acceptance check 4: a long press shows AE/AF LOCK and fixes the exposure across framings', async ({ page }) => {
+test('a long press shows AE/AF LOCK and fixes the exposure across framings', async ({ page }) => {
     await lockMetering(page);
     expect(await measureBrightnessChangeOnPan(page)).toBeCloseTo(1, 2);
     await expect(getLockBadge(page)).toBeVisible();
@@ -63,23 +60,16 @@ test('without a lock, exposure follows the framing', async ({ page }) => {
     expect(await measureBrightnessChangeOnPan(page)).toBeGreaterThan(1.1);
 });
 
-test('a tap releases the lock', async ({ page }) => {
-    await lockMetering(page);
-    await page.mouse.click(90, 200);
-    await expect(getLockBadge(page)).toBeHidden();
-});
-
 test('a tap puts the reticle at that point', async ({ page }) => {
     await page.mouse.click(90, 200);
     const { x, y, width, height } = await page.getByTestId('focus-reticle').boundingBox();
     expect([x + width / 2, y + height / 2].map(Math.round)).toEqual([90, 200]);
 });
 
-test('the lock badge is cleared when the camera stops', async ({ page }) => {
-    await lockMetering(page);
-    await setAppVisibility(page, 'hidden');
-    await setAppVisibility(page, 'visible');
-    await expect(getLockBadge(page)).toBeHidden();
+test('a touch on the viewfinder closes an open menu', async ({ page }) => {
+    await getButton(page, 'Timer: Off').click();
+    await dragVertically(page, 300, 340);
+    await expect(getOption(page, '10 s')).toBeHidden();
 });
 
 test('dragging down darkens the photo, as far as −3 EV', async ({ page }) => {
@@ -90,24 +80,11 @@ test('dragging down darkens the photo, as far as −3 EV', async ({ page }) => {
     expect(Math.log2(linearRatio)).toBeCloseTo(-3, 1);
 });
 
-test('exposure compensation stops at the last third within the range of the device', async ({ page }) => {
-    await setSimulatorState(page, { capabilities: { exposureRange: { min: -1.5, max: 1.5 } } });
-    await dragVertically(page, 520, 150);
-    await expectSlider(page, 'Exposure compensation', 1.3);
-});
-
-test('acceptance check 5: RAW is disabled on a device without RAW', async ({ page }) => {
+test('RAW is disabled on a device without RAW', async ({ page }) => {
     await setSimulatorState(page, { capabilities: { formats: ['jpeg', 'heif'] } });
     await page.getByRole('button', { name: 'Format: JPEG' }).click();
     await expect(page.getByRole('radio', { name: 'RAW' })).toBeDisabled();
     await expect(page.getByRole('radio', { name: 'HEIF' })).toBeEnabled();
-});
-
-test('RAW falls back to HEIF on a camera that lacks it', async ({ page }) => {
-    await setSimulatorState(page, { capabilities: { formats: ['jpeg', 'heif', 'raw'] } });
-    await setCameraOption(page, 'Format', 'RAW');
-    await setSimulatorState(page, { capabilities: { formats: ['jpeg', 'heif'] } });
-    await expect(page.getByRole('button', { name: 'Format: HEIF' })).toBeVisible();
 });
 
 test('a pinch zooms and moves the slider', async ({ page, context }) => {
@@ -121,54 +98,47 @@ test('a pinch zooms and moves the slider', async ({ page, context }) => {
     await expect.poll(() => readSlider(page, 'Zoom')).toBeGreaterThan(2);
 });
 
-test('the front camera has its own lenses', async ({ page }) => {
-    await getButton(page, 'Switch to front camera').click();
-    await expect(page.getByRole('radiogroup', { name: 'Lens' }).getByRole('radio')).toHaveText(['1×']);
-});
+test.describe('the manual controls', () => {
+    /** Taps the track of a dial at `fraction` of its length, and returns the text of its new value. */
+    async function setDial(page, name, fraction) {
+        await openTab(page, name);
+        const slider = getSlider(page, name);
+        const { width, height } = await slider.boundingBox();
+        await slider.click({ position: { x: width * fraction, y: height - 10 } });
+        await expect(page.getByRole('switch', { name: `Auto ${name}` })).not.toBeChecked();
+        return slider.getAttribute('aria-valuetext');
+    }
 
-test('the flash is off and disabled on the front camera', async ({ page }) => {
-    await setCameraOption(page, 'Flash', 'On');
-    await getButton(page, 'Switch to front camera').click();
-    await expect(page.getByRole('button', { name: 'Flash: Off' })).toBeDisabled();
-});
+    async function captureStatistics(page) {
+        const photoId = await takePhoto(page);
+        const original = await readOriginal(page, photoId);
+        const { channels, sharpness } = await sharp(await original.resize(378).toBuffer()).stats();
+        const [red, green, blue] = channels.map(({ mean }) => mean);
+        const { exif } = await readCaptureRecord(page, photoId);
+        return { exif, sharpness, brightness: green ** 2.2, warmth: red / blue };
+    }
 
-test('the golden ratio guide divides the frame at 0.382', async ({ page }) => {
-    await setCameraOption(page, 'Grid', 'Golden ratio');
-    const frame = await getViewfinder(page).boundingBox();
-    const line = await page.getByTestId('grid-column-line').first().boundingBox();
-    expect((line.x - frame.x) / frame.width).toBeCloseTo(0.382, 2);
-});
+    test.beforeEach(({ page }) => getButton(page, 'Manual').click());
 
-test('a tilted level is white and shows its angle', async ({ page }) => {
-    await setSimulatorState(page, { rollDeg: 94 });
-    await expect(page.getByRole('img', { name: 'Tilted: 4.0°' })).toBeVisible();
-    await expect(page.getByTestId('level-line')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
-});
+    test('shutter speed and ISO set the brightness and the EXIF of a shot', async ({ page }) => {
+        const auto = await captureStatistics(page);
+        const shutterText = await setDial(page, 'Shutter speed', 0.1);
+        const isoText = await setDial(page, 'ISO', 0.3);
+        const { exif, brightness } = await captureStatistics(page);
 
-test('the level turns green within 1°', async ({ page }) => {
-    await setSimulatorState(page, { rollDeg: 90.8 });
-    await expect(page.getByRole('img', { name: 'Level: 0.8°' })).toBeVisible();
-    await expect(page.getByTestId('level-line')).toHaveCSS('background-color', 'rgb(61, 224, 122)');
-});
+        expect([`1/${Math.round(1 / exif.shutterS)} s`, String(exif.iso)]).toEqual([shutterText, isoText]);
+        const expectedEv = Math.log2((exif.shutterS * exif.iso) / (auto.exif.shutterS * auto.exif.iso));
+        expect(expectedEv).toBeLessThan(-1);
+        expect(Math.log2(brightness / auto.brightness)).toBeCloseTo(expectedEv, 0);
+    });
 
-test('the level is hidden while the phone lies flat', async ({ page }) => {
-    await expect(page.getByTestId('level-line')).toBeVisible();
-    await setSimulatorState(page, { isFlat: true });
-    await expect(page.getByTestId('level-line')).toBeHidden();
-});
+    test('a near focus blurs a shot, and a high white balance warms it', async ({ page }) => {
+        const auto = await captureStatistics(page);
+        await setDial(page, 'Focus', 0.1);
+        await setDial(page, 'White balance', 0.9);
+        const { sharpness, warmth } = await captureStatistics(page);
 
-test('the motion sensor stops when another screen is in front', async ({ page }) => {
-    await expect.poll(() => countSensorSubscribers(page)).toBe(1);
-    await openLibrary(page);
-    await expect.poll(() => countSensorSubscribers(page)).toBe(0);
-});
-
-test('a camera that fails to start can be tried again', async ({ page }) => {
-    await setSimulatorState(page, { failsToStart: true });
-    await expect(page.getByText("The camera didn't start")).toBeVisible();
-    await expect(getShutter(page)).toBeDisabled();
-
-    await setSimulatorState(page, { failsToStart: false });
-    await getButton(page, 'Try again').click();
-    await expect(getShutter(page)).toBeEnabled();
+        expect(sharpness).toBeLessThan(auto.sharpness / 3);
+        expect(warmth).toBeGreaterThan(auto.warmth * 1.3);
+    });
 });

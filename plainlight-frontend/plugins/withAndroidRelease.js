@@ -8,10 +8,10 @@ const SIGNING_SCRIPT = `
 android {
     signingConfigs {
         release {
-            storeFile System.getenv('ANDROID_KEYSTORE_PATH') ? file(System.getenv('ANDROID_KEYSTORE_PATH')) : null
-            storePassword System.getenv('ANDROID_KEYSTORE_PASSWORD')
-            keyAlias System.getenv('ANDROID_KEY_ALIAS')
-            keyPassword System.getenv('ANDROID_KEY_PASSWORD')
+            storeFile = System.getenv('ANDROID_KEYSTORE_PATH') ? file(System.getenv('ANDROID_KEYSTORE_PATH')) : null
+            storePassword = System.getenv('ANDROID_KEYSTORE_PASSWORD')
+            keyAlias = System.getenv('ANDROID_KEY_ALIAS')
+            keyPassword = System.getenv('ANDROID_KEY_PASSWORD')
         }
     }
     buildTypes {

@@ -19,6 +19,10 @@ const IOS_LENSES = ['ultra-wide-angle', 'wide-angle', 'telephoto'].map((type) =>
     ...BASE_DEVICE,
     id: type,
     type,
+    supportsExposureLocking: true,
+    supportsFocusLocking: type !== 'ultra-wide-angle',
+    supportsWhiteBalanceLocking: true,
+    maxWhiteBalanceGain: 4,
     traits: { supportsHeif: true, supportsRaw: type !== 'ultra-wide-angle' },
 }));
 const ANDROID_TRAITS = {
@@ -51,6 +55,7 @@ export const FAKE_CAMERA_DEVICES = {
             type: 'triple',
             isVirtualDevice: true,
             physicalDevices: Array(3).fill({ type: 'unknown' }),
+            supportsPhotoHDR: true,
             minZoom: 0.5,
             minExposureBias: -20,
             maxExposureBias: 20,

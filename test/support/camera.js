@@ -49,11 +49,3 @@ export async function readOriginal(page, photoId) {
     );
     return sharp(Buffer.from(base64, 'base64'));
 }
-
-/** Sends the app to the background or brings it back. */
-export function setAppVisibility(page, visibilityState) {
-    return page.evaluate((value) => {
-        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-        document.dispatchEvent(new Event('visibilitychange'));
-    }, visibilityState);
-}

@@ -1,5 +1,5 @@
 import { CameraView } from 'expo-camera';
-import { cameraPermission } from 'plainlight-frontend/src/device/cameras/cameraPermission';
+import { cameraPermission } from 'plainlight-frontend/src/device/cameras/ExpoCameraPreview';
 import SimulatedPreview from './SimulatedPreview';
 import { simulator } from './simulator';
 import WebcamPreview from './WebcamPreview';

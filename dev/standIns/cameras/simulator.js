@@ -5,9 +5,10 @@ let state = {
     pan: 0,
     /** Clockwise from portrait. */
     rollDeg: 0,
-    isFlat: false,
+    hasUltraHdr: false,
     failsToStart: false,
-    failsToCapture: false,
+    /** The reason that a preview reports for an interruption, such as 'in-use'. */
+    interruption: null,
     /** Overrides of the capabilities that the simulated camera reports. */
     capabilities: {},
 };

@@ -1,5 +1,12 @@
 import * as fc from 'fast-check';
-import { getExposureLimits, resolveExposure, resolveFormat, resolveZoom } from './cameraControls';
+import {
+    BASE_CAPABILITIES,
+    getExposureLimits,
+    resolveControls,
+    resolveExposure,
+    resolveFormat,
+    resolveZoom,
+} from './cameraControls';
 
 test.each([
     ['raw', ['jpeg', 'heif', 'raw'], 'raw'],
@@ -45,4 +52,39 @@ test('resolveExposure returns the nearest third of a stop', () => {
             expect(Math.abs(resolvedEv - ev)).toBeLessThan(0.167);
         }),
     );
+});
+
+describe('resolveControls', () => {
+    const OPTIONS = { position: 'back', format: 'raw', flash: 'off', zoom: 1, ev: 0, manual: null };
+    const REPORTED = {
+        ...BASE_CAPABILITIES,
+        formats: ['jpeg', 'heif'],
+        lensFactors: [0.5, 1, 3],
+        rawLensFactors: [1, 3],
+        zoomRange: { min: 0.5, max: 10 },
+        exposureRange: { min: -8, max: 8 },
+        hasManualControls: true,
+    };
+
+    test('limits RAW to the lenses that capture it, without digital zoom', () => {
+        expect(resolveControls({ ...OPTIONS, zoom: 2.6 }, REPORTED, [])).toMatchObject({
+            controls: { format: 'raw', zoom: 3 },
+            capabilities: { lensFactors: [1, 3], zoomRange: null },
+        });
+    });
+
+    test.each([
+        [1, 'raw'],
+        [3, 'heif'],
+    ])('after RAW failed at 3×, the format at %i× is %s', (zoom, expectedFormat) => {
+        expect(resolveControls({ ...OPTIONS, zoom }, REPORTED, ['back 3']).controls.format).toBe(expectedFormat);
+    });
+
+    test('turns exposure compensation off while both shutter speed and ISO are set', () => {
+        const manual = { shutterS: 0.01, iso: 100, focus: null, kelvin: null };
+        expect(resolveControls({ ...OPTIONS, ev: 1, manual }, REPORTED, [])).toMatchObject({
+            controls: { ev: 0 },
+            capabilities: { exposureRange: null },
+        });
+    });
 });

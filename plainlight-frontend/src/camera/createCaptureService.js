@@ -1,58 +1,30 @@
 import noop from 'lodash/noop';
 import PQueue from 'p-queue';
 import { UserError } from '../utilities/UserError';
-import { resolvePermission } from './permissions';
 
-export function createCaptureService({ exporter, externalFiles, library, locationProvider }) {
-    const captureQueue = new PQueue({ concurrency: 1 });
+export function createCaptureService({ exporter, externalFiles, library }) {
     const systemLibraryQueue = new PQueue({ concurrency: 1 });
-    let currentLocation = null;
 
-    /** Keeps the latest fix for `takePhoto` until `signal` is aborted, so that no shot waits for one. */
-    async function trackLocation(signal) {
-        const permission = await resolvePermission(locationProvider);
-        if (!permission.granted) {
-            throw new UserError('Location is off for Plainlight, so photos are saved without it.');
-        }
-        if (signal.aborted) {
-            return;
-        }
-        signal.addEventListener('abort', () => {
-            currentLocation = null;
-        });
-        const unsubscribe = await locationProvider.subscribe((location) => {
-            if (!signal.aborted) {
-                currentLocation = location;
-            }
-        });
-        if (signal.aborted) {
-            unsubscribe();
-        } else {
-            signal.addEventListener('abort', unsubscribe);
-        }
-    }
-
-    async function captureOriginal(captureFile, shot) {
-        const uri = await captureFile({ location: shot.location }).catch(async (error) => {
-            // On a full disk the camera fails first, with an error that differs by system.
-            await library.assertSpaceForPhoto();
-            throw error;
-        });
-        try {
-            return await library.storeCapture({ ...shot, uri });
-        } finally {
-            // A temporary file that cannot be removed does not fail the shot; the system clears it later.
-            externalFiles.release(uri).catch(noop);
-        }
+    async function explainCaptureFailure(cause) {
+        // On a full disk the camera fails first, with an error that differs by system.
+        await library.assertSpaceForPhoto();
+        throw cause instanceof UserError
+            ? cause
+            : new UserError("Couldn't take the photo. Please try again.", { code: 'capture-failed', cause });
     }
 
     /**
-     * Resolves with the photo once it is in the Library. `onShutterReady` is called before that, as soon as the
-     * original is on disk or the shot has failed. Overlapping calls capture one at a time, in call order.
+     * Resolves with the photo once it is in the Library. `captureFile` resolves with the URI of the camera's file.
+     * `onStored` is called as soon as that file is safe on disk, when the next shot can start.
      */
-    async function takePhoto(captureFile, aspect, { shouldSaveToSystem, onShutterReady = noop } = {}) {
-        const shot = { aspect, location: currentLocation, isSystemSavePending: shouldSaveToSystem };
-        const photo = await captureQueue.add(() => captureOriginal(captureFile, shot)).finally(onShutterReady);
+    async function takePhoto(captureFile, aspect, { location, shouldSaveToSystem, onStored = noop } = {}) {
+        const uri = await captureFile().catch(explainCaptureFailure);
+        const shot = { uri, aspect, location, isSystemSavePending: shouldSaveToSystem };
+        const photo = await library.storeCapture(shot).finally(() => {
+            // A temporary file that cannot be removed does not fail the shot; the system clears it later.
+            externalFiles.release(uri).catch(noop);
+        });
+        onStored();
         return library.commitCapture(photo);
     }
 
@@ -74,5 +46,5 @@ export function createCaptureService({ exporter, externalFiles, library, locatio
         await Promise.all((await library.listPendingSystemSaves()).map(saveToSystemLibrary));
     }
 
-    return { resumeSystemLibrarySaves, saveToSystemLibrary, takePhoto, trackLocation };
+    return { resumeSystemLibrarySaves, saveToSystemLibrary, takePhoto };
 }

@@ -1,10 +1,11 @@
 import * as Location from 'expo-location';
 import { requestUnlessGranted } from '../camera/permissions';
 
-const MAX_CACHED_FIX_AGE_MS = 120_000;
 const WATCH_OPTIONS = {
     accuracy: Location.Accuracy.High,
-    distanceInterval: 10,
+    // Old fixes are dropped, so a phone that stands still must keep getting new ones.
+    distanceInterval: 0,
+    timeInterval: 5000,
     // Android's accuracy dialog would open again each time the camera returns to the foreground.
     mayShowUserSettingsDialog: false,
 };
@@ -14,10 +15,10 @@ export const locationProvider = {
     requestPermission: () =>
         requestUnlessGranted(Location.getForegroundPermissionsAsync, Location.requestForegroundPermissionsAsync),
 
-    /** Calls `onLocation({lat, lon})` with a recent cached fix and each new one. Resolves with `unsubscribe`. */
-    async subscribe(onLocation) {
-        const reportFix = ({ coords }) => onLocation({ lat: coords.latitude, lon: coords.longitude });
-        const cachedFix = await Location.getLastKnownPositionAsync({ maxAge: MAX_CACHED_FIX_AGE_MS });
+    /** Calls `onFix({lat, lon, timestamp})` with the cached fix and each new one. Resolves with `unsubscribe`. */
+    async subscribe(onFix) {
+        const reportFix = ({ coords, timestamp }) => onFix({ lat: coords.latitude, lon: coords.longitude, timestamp });
+        const cachedFix = await Location.getLastKnownPositionAsync();
         if (cachedFix) {
             reportFix(cachedFix);
         }

@@ -1,8 +1,10 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { ActionSheetIOS, Platform, StyleSheet } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sharedStyles } from '../styles/theme';
+import { useNotice } from './useNotice';
 
 /**
  * Returns `showMenu(title, items)`, which opens an action sheet in the screen's theme.
@@ -12,6 +14,18 @@ export function useMenu() {
     const { showActionSheetWithOptions } = useActionSheet();
     const { colors, dark, fonts } = useTheme();
     const insets = useSafeAreaInsets();
+    const showNotice = useNotice();
+    const isOpenRef = useRef(false);
+
+    // iOS's sheet is no part of the screen, and would outlast it.
+    useEffect(
+        () => () => {
+            if (isOpenRef.current && Platform.OS === 'ios') {
+                ActionSheetIOS.dismissActionSheet();
+            }
+        },
+        [],
+    );
 
     return function showMenu(title, items) {
         const rows = [...items, { icon: 'close', label: 'Cancel' }];
@@ -33,7 +47,13 @@ export function useMenu() {
             titleTextStyle: { ...fonts.titleLarge, color: colors.onSurface },
             textStyle: { ...fonts.bodyLarge, ...styles.label, color: colors.onSurface },
         };
-        showActionSheetWithOptions(options, (index) => items[index]?.onPress());
+        // An earlier notice would cover the menu.
+        showNotice(null);
+        isOpenRef.current = true;
+        showActionSheetWithOptions(options, (index) => {
+            isOpenRef.current = false;
+            items[index]?.onPress();
+        });
     };
 }
 

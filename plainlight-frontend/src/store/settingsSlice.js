@@ -5,6 +5,9 @@ import { DEFAULT_EXPORT_OPTIONS } from '../photos/export/exportFiles';
 const DEFAULT_SETTINGS = {
     defaultFormat: 'jpeg',
     defaultAspect: '4:3',
+    isFullResolution: false,
+    failedRawLensIds: [],
+    pendingRawLensId: null,
     grid: 'thirds',
     location: false,
     autoSaveToSystem: true,

@@ -82,14 +82,15 @@ jest.mock('expo-crypto', () => ({
 }));
 
 jest.mock('expo-camera', () => ({
-    Camera: { getCameraPermissionsAsync: async () => ({ status: 'granted', granted: true }) },
+    Camera: { getCameraPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })) },
+    CameraView: 'CameraView',
 }));
 
 jest.mock('expo-media-library', () => {
     const permission = { granted: false };
     return {
         Asset: { create: jest.fn() },
-        getPermissionsAsync: async () => permission,
+        getPermissionsAsync: jest.fn(async () => permission),
         requestPermissionsAsync: jest.fn(async () => Object.assign(permission, { granted: true })),
     };
 });

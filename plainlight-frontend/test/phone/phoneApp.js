@@ -29,10 +29,12 @@ export async function loadCanvasKit() {
 /** Runs index.js or, given `serviceOverrides`, registers a new app with those in place of the phone's services. */
 export async function loadEntry(serviceOverrides = null) {
     await loadCanvasKit();
-    const photoBytes = await encodeFile(createQuadrants(PHOTO_SIZE).jpeg());
+    const jpegBytes = await encodeFile(createQuadrants(PHOTO_SIZE).jpeg());
+    // sharp cannot encode HEIC, and AVIF has the same container.
+    const avifBytes = await encodeFile(createQuadrants(PHOTO_SIZE).avif());
     hardware.writePhoto = (name) => {
         const file = new File(Paths.cache, name);
-        file.write(photoBytes);
+        file.write(name.endsWith('.heic') ? avifBytes : jpegBytes);
         return new URL(file.uri).pathname;
     };
     if (serviceOverrides) {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { palette, sharedStyles } from '../../styles/theme';
@@ -6,20 +5,29 @@ import ChipGroup from '../ChipGroup';
 import ChoiceChip from '../ChoiceChip';
 import IconAction from '../IconAction';
 import { CAMERA_MENUS } from '../settings/cameraMenus';
-import { useLocationTagging } from './useLocationTagging';
 
 const BAR_HEIGHT = 56;
 const CHIP_WIDTH = 56;
+const LOCATION_BUTTONS = {
+    off: { icon: 'map-marker-off-outline', label: 'Location: Off', color: palette.white },
+    'no-fix': { icon: 'map-marker-question-outline', label: 'Location: On, no fix', color: palette.white },
+    on: { icon: 'map-marker', label: 'Location: On', color: palette.mint },
+};
 
-export default function CameraTopBar({ options, capabilities, isScreenActive, onChangeOption }) {
-    const [openMenuName, setOpenMenuName] = useState(null);
-    const { isLocationOn, toggleLocation } = useLocationTagging(isScreenActive);
-    useBackButton(() => setOpenMenuName(null), isScreenActive && openMenuName !== null);
+export default function CameraTopBar({
+    controls,
+    capabilities,
+    location,
+    openMenuName,
+    onOpenMenuChange,
+    onChangeOption,
+}) {
+    useBackButton(() => onOpenMenuChange(null), openMenuName !== null);
 
     function renderMenuButton([name, { label, choices }]) {
-        const choice = choices.find(({ value }) => value === options[name]);
+        const choice = choices.find(({ value }) => value === controls[name]);
         const description = `${label}: ${choice.label}`;
-        const toggleMenu = () => setOpenMenuName(name === openMenuName ? null : name);
+        const toggleMenu = () => onOpenMenuChange(name === openMenuName ? null : name);
         if (!choice.icon) {
             return (
                 <ChoiceChip
@@ -51,10 +59,10 @@ export default function CameraTopBar({ options, capabilities, isScreenActive, on
                 <ChipGroup
                     label={label}
                     options={choices.map((choice) => ({ ...choice, disabled: !isSupported(choice.value) }))}
-                    value={options[name]}
+                    value={controls[name]}
                     onChange={(value) => {
                         onChangeOption(name, value);
-                        setOpenMenuName(null);
+                        onOpenMenuChange(null);
                     }}
                 />
             </View>
@@ -66,12 +74,7 @@ export default function CameraTopBar({ options, capabilities, isScreenActive, on
         <>
             <View style={[sharedStyles.column, sharedStyles.row, styles.bar]}>
                 {Object.entries(CAMERA_MENUS).map(renderMenuButton)}
-                <IconAction
-                    icon={isLocationOn ? 'map-marker' : 'map-marker-off-outline'}
-                    label={`Location: ${isLocationOn ? 'On' : 'Off'}`}
-                    color={isLocationOn ? palette.mint : palette.white}
-                    onPress={toggleLocation}
-                />
+                <IconAction {...LOCATION_BUTTONS[location.status]} onPress={location.toggleLocation} />
             </View>
             {openMenuName && renderMenu(openMenuName)}
         </>

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../styles/theme';
-import { OVERLAY_SHADOW } from './overlayShadow';
+import { OVERLAY_SHADOW } from './OverlayLabel';
 
 const LINE_OFFSETS = { off: [], thirds: ['33.33%', '66.67%'], golden: ['38.2%', '61.8%'] };
 

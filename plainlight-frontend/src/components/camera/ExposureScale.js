@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getExposureLimits, MAX_EXPOSURE_EV, STEPS_PER_EV } from '../../camera/cameraControls';
 import { palette } from '../../styles/theme';
 import { formatControlValue, getAdjustableProps } from '../slider/adjustableValue';
-import OverlayLabel from './OverlayLabel';
-import { OVERLAY_SHADOW } from './overlayShadow';
+import OverlayLabel, { OVERLAY_SHADOW } from './OverlayLabel';
 
 const MAX_STEP = MAX_EXPOSURE_EV * STEPS_PER_EV;
 const TICK_VALUES_EV = range(MAX_STEP, -MAX_STEP - 1).map((step) => step / STEPS_PER_EV);

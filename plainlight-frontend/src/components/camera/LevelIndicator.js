@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { computeLevel, smoothGravity } from '../../camera/level';
 import { useServices } from '../../hooks/useServices';
 import { palette, sharedStyles } from '../../styles/theme';
-import OverlayLabel from './OverlayLabel';
-import { OVERLAY_SHADOW } from './overlayShadow';
+import OverlayLabel, { OVERLAY_SHADOW } from './OverlayLabel';
 
 const LEVEL_COLOR = '#3DE07A';
 const LINE_LENGTH = 120;

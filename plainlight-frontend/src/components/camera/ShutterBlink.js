@@ -12,7 +12,7 @@ export default function ShutterBlink() {
         opacity.set(withTiming(0, { duration: 220 }));
     }, [opacity]);
 
-    return <Animated.View style={[StyleSheet.absoluteFill, styles.cover, animatedStyle]} />;
+    return <Animated.View testID="shutter-blink" style={[StyleSheet.absoluteFill, styles.cover, animatedStyle]} />;
 }
 
 const styles = StyleSheet.create({

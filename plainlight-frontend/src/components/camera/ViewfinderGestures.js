@@ -10,7 +10,16 @@ const METERING_ACTIONS = [
 ];
 
 /** The touch layer round the preview. Every callback sets React state, so all gestures run on the JavaScript thread. */
-export default function ViewfinderGestures({ size, canMeter, onTap, onLongPress, onExposureDrag, onPinch, children }) {
+export default function ViewfinderGestures({
+    size,
+    canMeter,
+    onTouch,
+    onTap,
+    onLongPress,
+    onExposureDrag,
+    onPinch,
+    children,
+}) {
     const createPoint = ({ x, y }) => ({ x, y, offsetX: x - size.width / 2, offsetY: y - size.height / 2 });
 
     const tap = Gesture.Tap()
@@ -30,12 +39,15 @@ export default function ViewfinderGestures({ size, canMeter, onTap, onLongPress,
         .maxPointers(1)
         .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
         .failOffsetX([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
+        // Every touch begins this gesture, whichever one it turns out to be.
+        .onBegin(onTouch)
         .onChange(({ changeY }) => onExposureDrag(-changeY / DRAG_POINTS_PER_EV));
     const pinch = Gesture.Pinch()
         .runOnJS(true)
         .onChange(({ scaleChange }) => onPinch(scaleChange));
 
     function handleAccessibilityAction({ nativeEvent }) {
+        onTouch();
         const meterAtPoint = nativeEvent.actionName === 'longpress' ? onLongPress : onTap;
         meterAtPoint(createPoint({ x: size.width / 2, y: size.height / 2 }));
     }

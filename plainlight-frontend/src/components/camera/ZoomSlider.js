@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { sharedStyles } from '../../styles/theme';
 import MutedText from '../MutedText';
 import Slider from '../slider/Slider';
 
@@ -23,7 +22,7 @@ export default function ZoomSlider({ zoom, capabilities: { zoomRange, isZoomCali
 
     const sliderProps = zoomRange && getSliderProps();
     return (
-        <View style={[sharedStyles.column, styles.row]}>
+        <View style={styles.row}>
             {sliderProps && <Slider label="Zoom" canType={false} {...sliderProps} onPreview={sliderProps.onCommit} />}
             {!sliderProps && isRunning && (
                 <MutedText style={styles.unavailable}>No zoom with this camera and format</MutedText>
@@ -33,6 +32,6 @@ export default function ZoomSlider({ zoom, capabilities: { zoomRange, isZoomCali
 }
 
 const styles = StyleSheet.create({
-    row: { minHeight: 56, justifyContent: 'center', paddingHorizontal: 28 },
+    row: { minHeight: 56, justifyContent: 'center', paddingHorizontal: 8 },
     unavailable: { textAlign: 'center' },
 });

@@ -1,8 +1,13 @@
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { BASE_CAPABILITIES } from '../../camera/cameraControls';
 import { useServices } from '../../hooks/useServices';
 
-const INITIAL_STATUS = { capabilities: BASE_CAPABILITIES, isRunning: false };
+const INITIAL_STATUS = {
+    capabilitiesByPosition: {},
+    isRunning: false,
+    interruption: null,
+    manualStatus: { values: {}, ranges: {} },
+};
 
 /**
  * Selects the first preview that has not failed, and holds what it reports. `Preview` is undefined once all have
@@ -17,22 +22,30 @@ export function useCameraSession({ position, format, isScreenActive }) {
         setAttempt({ configuration, previewIndex: isScreenActive ? 0 : attempt.previewIndex });
     }
 
-    const previewKey = `${attempt.previewIndex} ${position}`;
-    const [status, setStatus] = useState({ ...INITIAL_STATUS, previewKey });
-    if (status.previewKey !== previewKey) {
-        setStatus({ ...INITIAL_STATUS, previewKey });
+    const { previewIndex } = attempt;
+    const [status, setStatus] = useState({ ...INITIAL_STATUS, previewIndex });
+    if (status.previewIndex !== previewIndex) {
+        setStatus({ ...INITIAL_STATUS, previewIndex });
     }
 
-    const onCapabilities = useCallback((capabilities) => {
-        setStatus((current) => ({ ...current, capabilities: { ...BASE_CAPABILITIES, ...capabilities } }));
+    const statusCallbacks = useMemo(() => {
+        const createSetter = (key) => (value) => setStatus((current) => ({ ...current, [key]: value }));
+        return {
+            onCapabilities: createSetter('capabilitiesByPosition'),
+            onRunningChange: createSetter('isRunning'),
+            onInterruptionChange: createSetter('interruption'),
+            onManualStatus: createSetter('manualStatus'),
+        };
     }, []);
-    const onRunningChange = useCallback((isRunning) => setStatus((current) => ({ ...current, isRunning })), []);
-    const onError = () => setAttempt({ configuration, previewIndex: attempt.previewIndex + 1 });
+    const onError = () => setAttempt((current) => ({ ...current, previewIndex: previewIndex + 1 }));
 
+    const { capabilitiesByPosition } = status;
     return {
         ...status,
-        Preview: cameras.previews[attempt.previewIndex],
-        previewCallbacks: { onCapabilities, onRunningChange, onError },
+        capabilities: { ...BASE_CAPABILITIES, ...capabilitiesByPosition[position] },
+        canSwitchPosition: 'front' in capabilitiesByPosition,
+        Preview: cameras.previews[previewIndex],
+        previewCallbacks: { ...statusCallbacks, onError },
         restart: () => setAttempt({ configuration, previewIndex: 0 }),
     };
 }

@@ -10,7 +10,7 @@ function renderSessionAfterFailure() {
         initialProps: CONFIGURATION,
         wrapper: ({ children }) => <ServicesContext value={SERVICES}>{children}</ServicesContext>,
     });
-    act(() => result.current.previewCallbacks.onCapabilities({ canMeter: true }));
+    act(() => result.current.previewCallbacks.onCapabilities({ back: { canMeter: true } }));
     act(() => result.current.previewCallbacks.onError(new Error('The session did not start')));
     return { result, rerender };
 }

@@ -7,8 +7,9 @@ const TAP_DURATION_MS = 6000;
 /**
  * Holds the focus and metering `target`, which is `{point, shouldLock}` or null. `isLocked` turns true only after the
  * camera confirms the lock. A camera drops its lock when it is reconfigured, so a new `sessionKey` clears the target.
+ * A tapped point does not expire while `isShotPending`.
  */
-export function useMetering(cameraRef, sessionKey) {
+export function useMetering(cameraRef, { sessionKey, isShotPending }) {
     const showNotice = useNotice();
     const [target, setTarget] = useState(null);
     const [settledTarget, setSettledTarget] = useState(null);
@@ -22,7 +23,6 @@ export function useMetering(cameraRef, sessionKey) {
         }
         const { point, shouldLock } = target;
         const camera = cameraRef.current;
-        const timeoutId = shouldLock ? undefined : setTimeout(() => setTarget(null), TAP_DURATION_MS);
         let isCurrent = true;
 
         function handleFailure() {
@@ -36,10 +36,17 @@ export function useMetering(cameraRef, sessionKey) {
         camera.startMetering(point, { shouldLock }).then(() => isCurrent && setSettledTarget(target), handleFailure);
         return () => {
             isCurrent = false;
-            clearTimeout(timeoutId);
             camera.resetMetering();
         };
     }, [target, cameraRef, showNotice]);
+
+    useEffect(() => {
+        if (!target || target.shouldLock || isShotPending) {
+            return undefined;
+        }
+        const timeoutId = setTimeout(() => setTarget(null), TAP_DURATION_MS);
+        return () => clearTimeout(timeoutId);
+    }, [target, isShotPending]);
 
     return {
         target,

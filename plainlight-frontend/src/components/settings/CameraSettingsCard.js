@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { PHOTO_FORMATS } from '../../utilities/photoFormats';
+import ActionButton from '../ActionButton';
 import MutedText from '../MutedText';
 import SectionCard from '../SectionCard';
 import { CAMERA_MENUS } from './cameraMenus';
@@ -40,6 +41,12 @@ export default function CameraSettingsCard() {
                     onChange={(grid) => changeSettings({ grid })}
                 />
                 <SwitchSetting
+                    icon="image-size-select-large"
+                    label="Full sensor resolution"
+                    value={settings.isFullResolution}
+                    onChange={(isFullResolution) => changeSettings({ isFullResolution })}
+                />
+                <SwitchSetting
                     icon="map-marker-outline"
                     label="Record location"
                     value={settings.location}
@@ -48,6 +55,19 @@ export default function CameraSettingsCard() {
             </View>
             {settings.defaultFormat !== 'jpeg' && (
                 <MutedText>{`A camera without ${PHOTO_FORMATS[settings.defaultFormat].label} uses the best format it has.`}</MutedText>
+            )}
+            {settings.isFullResolution && (
+                <MutedText>Full-resolution shots take longer and use more space. RAW keeps its usual size.</MutedText>
+            )}
+            {settings.failedRawLensIds.length > 0 && (
+                <>
+                    <MutedText>RAW is off for each lens on which a RAW shot failed.</MutedText>
+                    <ActionButton
+                        variant="text"
+                        label="Try RAW again"
+                        onPress={() => changeSettings({ failedRawLensIds: [] })}
+                    />
+                </>
             )}
         </SectionCard>
     );

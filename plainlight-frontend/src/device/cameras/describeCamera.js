@@ -7,7 +7,7 @@ import { getCameraTraits } from '../../../modules/camera-traits';
 /** Devices report digital zoom factors above 100, most of which are unusable. */
 const MAX_ZOOM_FACTOR = 10;
 
-// An iPhone's zoom of 1 is its widest lens, and only its physical devices capture Bayer RAW.
+// An iPhone's zoom of 1 is its widest lens.
 async function describeIosLenses(device) {
     const lensDevices = device.isVirtualDevice ? device.physicalDevices : [device];
     const nativeZooms = [1, ...device.zoomLensSwitchFactors];
@@ -17,12 +17,13 @@ async function describeIosLenses(device) {
     const lenses = lensDevices.map((lensDevice, index) => ({
         device: lensDevice,
         factor: nativeZooms[index] / mainLensZoom,
+        supportsRaw: lensTraits[index].supportsRaw,
     }));
     return {
         traits: lensTraits[mainLensIndex],
         mainLensZoom,
         lensFactors: lenses.map(({ factor }) => factor),
-        rawLenses: lenses.filter((lens, index) => lensTraits[index].supportsRaw),
+        lenses,
     };
 }
 
@@ -36,21 +37,22 @@ async function describeAndroidLenses(device) {
         traits,
         mainLensZoom: 1,
         lensFactors: sortBy(uniq([device.minZoom, 1, ...telephotoFactors])),
-        rawLenses: traits.supportsRaw ? [{ device, factor: 1 }] : [],
+        lenses: [{ device, factor: 1, supportsRaw: traits.supportsRaw }],
     };
 }
 
 async function readDescription(device) {
-    const { traits, ...lenses } = await (Platform.OS === 'ios'
+    const { traits, ...optics } = await (Platform.OS === 'ios'
         ? describeIosLenses(device)
         : describeAndroidLenses(device));
     const { supportsHeif, exposureStep } = traits;
-    const { mainLensZoom, rawLenses } = lenses;
+    const { mainLensZoom } = optics;
     return {
-        ...lenses,
+        ...optics,
         device,
         exposureStep,
-        formats: ['jpeg', supportsHeif && 'heif', rawLenses.length > 0 && 'raw'].filter(Boolean),
+        formats: supportsHeif ? ['jpeg', 'heif'] : ['jpeg'],
+        supportsUltraHdr: device.supportsPhotoHDR,
         zoomRange: {
             min: device.minZoom / mainLensZoom,
             max: Math.min(device.maxZoom / mainLensZoom, MAX_ZOOM_FACTOR),
@@ -59,8 +61,9 @@ async function readDescription(device) {
 }
 
 /**
- * Resolves with the lenses, formats and units of a VisionCamera device. The result is cached, because on iOS reading
- * the traits connects the device to a second session, which must not happen while the preview uses it.
+ * Resolves with the formats and units of a VisionCamera device, and the `lenses` that can be opened by themselves. The
+ * result is cached, because on iOS reading the traits connects the device to a second session, which must not happen
+ * while the preview uses it.
  */
 export const describeCamera = memoize(
     (device) =>
