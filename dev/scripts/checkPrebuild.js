@@ -35,8 +35,6 @@ const EXPECTED_IOS_USAGE_KEYS = [
     'NSPhotoLibraryUsageDescription',
 ];
 
-const LOCAL_MODULE_NAMES = fs.readdirSync(path.join(ROOT_DIRECTORY, 'plainlight-frontend/modules'));
-
 function runNodeScript(args, cwd) {
     return execFileSync(process.execPath, args, {
         cwd,
@@ -145,13 +143,19 @@ function checkIosProject(outputDirectory, expectedTransportSecurity) {
     assert.match(readText(iosDirectory, targetPath, '_shared/OpenCameraIntent.swift'), /plainlight:\/\/camera/);
 }
 
+function listLocalModules(platform) {
+    const directory = path.join(ROOT_DIRECTORY, 'plainlight-frontend/modules');
+    const readPlatforms = (name) => JSON.parse(readText(directory, name, 'expo-module.config.json')).platforms;
+    return fs.readdirSync(directory).filter((name) => readPlatforms(name).includes(platform));
+}
+
 function checkAutolinking(projectDirectory) {
     const [android, apple] = ['android', 'apple'].map((platform) => {
         const args = [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', platform, '--json'];
         return JSON.parse(runNodeScript(args, projectDirectory));
     });
     for (const [platform, { modules }] of Object.entries({ android, apple })) {
-        for (const name of LOCAL_MODULE_NAMES) {
+        for (const name of listLocalModules(platform)) {
             assert.ok(
                 modules.some(({ packageName }) => packageName === name),
                 `${name} is not autolinked for ${platform} in ${projectDirectory}`,
