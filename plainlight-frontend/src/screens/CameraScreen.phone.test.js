@@ -7,7 +7,7 @@ import {
     pressControl,
     runAccessibilityAction,
 } from '../../test/phone/phoneApp';
-import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import sortBy from 'lodash/sortBy';
 import { ActionSheetIOS, Platform } from 'react-native';
@@ -25,7 +25,7 @@ import {
     takePhoto,
     waitForPhotoCount,
 } from '../../test/phone/phoneCamera';
-import { createJpegFile } from '../../test/phone/phoneLibrary';
+import { copyToCache, createJpegFile } from '../../test/phone/phoneLibrary';
 
 // The first import compiles the whole app unless Jest's cache holds it.
 const LOAD_TIMEOUT_MS = 300_000;
@@ -491,6 +491,13 @@ describe('settings', () => {
 });
 
 describe('the camera link', () => {
+    /** Presses a button and waits for its progress sheet. `pressControl` would wait for the whole task. */
+    async function startTask(name) {
+        const [button] = await screen.findAllByRole('button', { name, disabled: false });
+        fireEvent.press(button);
+        await screen.findByRole('button', { name: 'Cancel' });
+    }
+
     test.each(['plainlight://camera', 'plainlight:///camera'])('%s returns to Camera', async (url) => {
         await pressControl('Open Library');
         await openLink(url);
@@ -520,7 +527,8 @@ describe('the camera link', () => {
         const pickedFiles = [await createJpegFile(), { name: 'notes.txt', bytes: Uint8Array.of(1, 2, 3) }];
         const releaseImport = holdCalls(app.files, 'copyFrom');
         await pressControl('Open Library');
-        await app.pickFiles(pickedFiles);
+        app.photoPicker.pickPhotos.mockResolvedValue(pickedFiles.map(copyToCache));
+        await startTask('Import photos');
         await openLink('plainlight://camera');
         await releaseImport();
         await screen.findByText('1 file not imported');
@@ -535,7 +543,7 @@ describe('the camera link', () => {
         await pressControl(/08:00/, 'checkbox');
         await pressControl(/09:00/, 'checkbox');
         const releaseSave = holdCalls(app.systemLibrary, 'requestPermission');
-        await pressControl('Save');
+        await startTask('Save');
         await openLink('plainlight://camera');
         await releaseSave();
         await waitForPhotoCount(2);

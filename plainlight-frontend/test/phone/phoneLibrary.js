@@ -17,7 +17,7 @@ export async function createJpegFile({ name = 'photo.jpg', date, exif } = {}) {
     return { name, bytes: await encodeFile(image.jpeg()) };
 }
 
-function copyToCache({ name, bytes }) {
+export function copyToCache({ name, bytes }) {
     const file = new File(Paths.cache, uniqueId('picked-'));
     file.write(bytes);
     return { uri: file.uri, name };
