@@ -79,25 +79,22 @@ function useShotQueue({ cameraRef, rawGuard }) {
         }
     }
 
-    const takeShot = useEffectEvent(async (shot) => {
-        try {
-            const photo = await captureService.takePhoto(() => captureFile(shot), shot.aspect, {
-                location: shot.location,
-                shouldSaveToSystem: settings.autoSaveToSystem,
-                onStored: () => setPendingShots((shots) => without(shots, shot)),
-            });
-            if (photo.isSystemSavePending) {
-                copyToSystemLibrary(photo);
-            }
-        } catch (error) {
-            handleFailure(shot, error);
+    async function takeShot(shot) {
+        const photo = await captureService.takePhoto(() => captureFile(shot), shot.aspect, {
+            location: shot.location,
+            shouldSaveToSystem: settings.autoSaveToSystem,
+            onStored: () => setPendingShots((shots) => without(shots, shot)),
+        });
+        if (photo.isSystemSavePending) {
+            copyToSystemLibrary(photo);
         }
-    });
+    }
 
+    const startShot = useEffectEvent((shot) => takeShot(shot).catch((error) => handleFailure(shot, error)));
     const [currentShot] = pendingShots;
     useEffect(() => {
         if (currentShot) {
-            takeShot(currentShot);
+            startShot(currentShot);
         }
     }, [currentShot]);
 
