@@ -2,11 +2,12 @@ import sharp from 'sharp';
 import { getMaxDifference } from '../plainlight-frontend/test/levelMetrics';
 import { getButton, getOption, openTab } from './support/controls';
 import { openEditor, saveEdit, startEditing } from './support/editor';
-import { drawChart, expectPreviewColor, PATCHES, pollPreview } from './support/editorPreview';
+import { drawChart, expectPreviewColor, getPreview, PATCHES, pollPreview } from './support/editorPreview';
 import { exportWithOneTap } from './support/exports';
 import { expect, test } from './support/fixtures';
-import { getThumbnails, importPhotos, openFirstPhoto, openLibrary } from './support/photos';
+import { createJpeg, getThumbnails, importPhotos, openFirstPhoto, openLibrary } from './support/photos';
 import { readImageColor } from './support/pixels';
+import { dragPointer } from './support/pointer';
 import { expectSlider, setSlider } from './support/sliders';
 
 const PHOTO_SIZE = { width: 4048, height: 3036 };
@@ -122,4 +123,18 @@ test('unsaved changes and a new preset survive a restart', async ({ page }) => {
         await openTab(page, 'Light');
         await expectSlider(page, 'Contrast', 30);
     });
+});
+
+test('a swipe saves the photo and shows the next one', async ({ page }) => {
+    const center = { x: 0.5, y: 0.5 };
+    await page.goto('/');
+    await importPhotos(page, [await createJpeg({ color: '#406080' }), await createJpeg({ color: '#806040' })]);
+    await openFirstPhoto(page);
+    await openEditor(page);
+    await getOption(page, 'Punch').click();
+
+    await dragPointer(getPreview(page), { x: 0.8, y: 0.5 }, { x: 0.2, y: 0.5 });
+
+    await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+    await expectPreviewColor(page, center, [64, 96, 128]);
 });

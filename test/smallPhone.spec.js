@@ -43,7 +43,7 @@ test.describe('touch targets', () => {
         for (const name of TOOLBAR_BUTTON_NAMES) {
             await expectFullTarget(getButton(page, name));
         }
-        for (const name of ['Crop', 'AI']) {
+        for (const name of ['Crop', 'Masks', 'AI']) {
             await expectFullTarget(page.getByRole('tab', { name, exact: true }));
         }
     });

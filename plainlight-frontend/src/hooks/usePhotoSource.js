@@ -40,33 +40,47 @@ const fullSources = {
     openSource: (decoder, photo, options) => decoder.openFullSource(photo, options),
 };
 
-/**
- * Returns `{source, error}` from `openSource`, both null while loading. It holds `source` in the cache of
- * `acquireSource` until that is no longer returned.
- */
-function usePhotoSource(photo, edit, { openSource, acquireSource }) {
-    const { decoder, engine, library } = useServices();
+// Only a RAW photo's source depends on its edit, so no other waits for the edit to load.
+function getRenderingVersion(photo, edit) {
+    return photo?.format === 'raw' ? edit?.renderingVersion : RENDERING_VERSION;
+}
+
+function getSourceKey(photoId, renderingVersion) {
+    return photoId && renderingVersion ? `${photoId} ${renderingVersion}` : null;
+}
+
+function acquirePhotoSource({ decoder, library }, { openSource, acquireSource }, photoId, renderingVersion) {
+    return acquireSource(getSourceKey(photoId, renderingVersion), async () =>
+        openSource(decoder, await library.waitUntilReady(photoId), { edit: { renderingVersion } }),
+    );
+}
+
+/** Returns `{sourcePromise, releaseSource}` for the source that `useWorkingSource` gives for the same arguments. */
+export function acquireWorkingSource(services, photo, edit) {
+    return acquirePhotoSource(services, workingSources, photo.id, getRenderingVersion(photo, edit));
+}
+
+/** Returns `{source, error}`, both null while loading. It holds `source` in `sources` until it no longer returns it. */
+function usePhotoSource(photo, edit, sources) {
+    const services = useServices();
     const [result, setResult] = useState(LOADING);
     const photoId = photo?.id;
-    // Only a RAW photo's source depends on its edit, so no other waits for the edit to load.
-    const renderingVersion = photo?.format === 'raw' ? edit?.renderingVersion : RENDERING_VERSION;
-    const key = photoId && renderingVersion ? `${photoId} ${renderingVersion}` : null;
+    const renderingVersion = getRenderingVersion(photo, edit);
+    const key = getSourceKey(photoId, renderingVersion);
 
     useEffect(() => {
         if (!key) {
             return undefined;
         }
         let isCurrent = true;
-        const loadSource = async () =>
-            openSource(decoder, await library.waitUntilReady(photoId), { edit: { renderingVersion } });
-        const { sourcePromise, releaseSource } = acquireSource(key, loadSource);
+        const { sourcePromise, releaseSource } = acquirePhotoSource(services, sources, photoId, renderingVersion);
         const resultPromise = sourcePromise.then(
             (source) => ({ key, source, error: null }),
             (error) => ({ key, source: null, error }),
         );
         resultPromise.then(async (loadedResult) => {
             // Decoding can finish in the background, and a source's first frame builds its maps on the GPU.
-            await engine.waitUntilAvailable();
+            await services.engine.waitUntilAvailable();
             if (isCurrent) {
                 setResult(loadedResult);
             }
@@ -76,7 +90,7 @@ function usePhotoSource(photo, edit, { openSource, acquireSource }) {
             setResult(LOADING);
             releaseSource();
         };
-    }, [acquireSource, decoder, engine, key, library, openSource, photoId, renderingVersion]);
+    }, [key, photoId, renderingVersion, services, sources]);
 
     return result.key === key ? result : LOADING;
 }

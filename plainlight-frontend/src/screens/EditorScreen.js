@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import ActionButton from '../components/ActionButton';
 import EditorProvider from '../components/editor/EditorProvider';
 import EditorWorkspace from '../components/editor/EditorWorkspace';
-import { useStackLoader } from '../components/editor/useStackLoader';
+import { useOpenedPhoto } from '../components/editor/sequence/useOpenedPhoto';
 import IconAction from '../components/IconAction';
 import MessagePanel from '../components/MessagePanel';
 import ScreenContainer from '../components/ScreenContainer';
@@ -15,11 +15,14 @@ import { sharedStyles } from '../styles/theme';
 import { getUserMessage } from '../utilities/UserError';
 
 export default function EditorScreen({ navigation, route }) {
-    const photo = useSelector((state) => selectPhotoById(state, route.params.photoId));
-    const { isLoaded, error: stackError } = useStackLoader(photo);
+    const { opened, error: openingError, goToPhoto } = useOpenedPhoto(route.params.photoId);
+    const photo = useSelector((state) => selectPhotoById(state, opened?.photoId));
+    // A RAW photo needs another source when a step changes its rendering version.
     const renderingVersion = useSelector((state) => selectStack(state)?.renderingVersion);
-    const { source, error: sourceError } = useWorkingSource(photo, isLoaded ? { renderingVersion } : null);
-    const error = sourceError ?? stackError;
+    const needsOtherSource = photo?.format === 'raw' && renderingVersion !== opened.renderingVersion;
+    const otherSource = useWorkingSource(needsOtherSource ? photo : undefined, { renderingVersion });
+    const source = needsOtherSource ? otherSource.source : opened?.source;
+    const error = openingError ?? otherSource.error;
 
     if (error) {
         return (
@@ -35,7 +38,7 @@ export default function EditorScreen({ navigation, route }) {
         );
     }
 
-    if (!source || !isLoaded) {
+    if (!source) {
         return (
             <ScreenContainer dark>
                 <IconAction icon="close" label="Close editor" onPress={() => navigation.goBack()} />
@@ -48,7 +51,7 @@ export default function EditorScreen({ navigation, route }) {
 
     return (
         <ScreenContainer dark edges={['top', 'left', 'right']}>
-            <EditorProvider photo={photo} source={source}>
+            <EditorProvider photo={photo} source={source} onGoToPhoto={goToPhoto}>
                 <EditorWorkspace />
             </EditorProvider>
         </ScreenContainer>

@@ -244,3 +244,62 @@ describe('a selection of this photo and a new one', () => {
         expect(screen.getByRole('radio', { name: 'None' })).toBeChecked();
     });
 });
+
+describe('the next photo', () => {
+    async function goToNextPhoto() {
+        await runAccessibilityAction(screen.getByRole('img', { name: 'Preview' }), 'Next photo');
+        await screen.findByText('Saved');
+        await layOutViews();
+    }
+
+    // The open photo gets Contrast +40, and the next one is unedited.
+    beforeEach(async () => {
+        await pressControl('Undo');
+        await screen.unmountAsync();
+        await mountApp();
+        await takePhoto();
+        await openEditor();
+        await openTab('Light');
+        await setSlider('Contrast', 40);
+    });
+
+    test('opens on the same tab', async () => {
+        await goToNextPhoto();
+        await expectSliderText('Contrast', '0');
+    });
+
+    test("takes the last photo's look from Previous edit", async () => {
+        await goToNextPhoto();
+        await chooseMenuItem('More', 'Previous edit');
+        await expectSliderText('Contrast', '+40');
+    });
+
+    test('is the one that Photo detail shows afterwards', async () => {
+        await goToNextPhoto();
+        await pressControl('Close editor');
+        expect(await screen.findByRole('img', { name: /^Photo 2 of/ })).toBeOnTheScreen();
+    });
+
+    test('leaves the last photo saved, so closing on that asks nothing', async () => {
+        await goToNextPhoto();
+        await runAccessibilityAction(screen.getByRole('img', { name: 'Preview' }), 'Previous photo');
+        await expectSliderText('Contrast', '+40');
+        await pressControl('Close editor');
+        expect(await screen.findByRole('radio', { name: 'Edited' })).toBeChecked();
+    });
+
+    test("gives way to the last photo, unsaved, at the notice's Undo", async () => {
+        await goToNextPhoto();
+        await pressControl('Undo');
+        await expectSliderText('Contrast', '+40');
+        await pressControl('Close editor');
+        expect(await screen.findByRole('heading', { name: 'Save your changes?' })).toBeOnTheScreen();
+    });
+
+    test('opens from the filmstrip', async () => {
+        await chooseMenuItem('More', 'Show filmstrip');
+        await waitFor(() => expect(screen.getAllByRole('radio', { name: /^Photo from/ }).length).toBeGreaterThan(1));
+        await fireEventAsync.press(screen.getAllByRole('radio', { name: /^Photo from/ })[1]);
+        await expectSliderText('Contrast', '0');
+    });
+});

@@ -1,6 +1,10 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
+import { isEdited } from '../edits/edit';
 import { getCurrentEdit, moveCursor, pushStep } from '../edits/editStack';
+import { createCopiedEdit } from '../edits/pasteChanges';
+import { setPreviousEdit } from './clipboardSlice';
+import { selectPhotoById } from './librarySlice';
 
 /** `stack` is the edit stack that the Editor last opened, and `savedStack` is that photo's stack as last saved. */
 const editorSlice = createSlice({
@@ -11,8 +15,9 @@ const editorSlice = createSlice({
     },
 });
 
-const { setStacks } = editorSlice.actions;
+export const { setStacks } = editorSlice.actions;
 
+export const selectStacks = (state) => state.editor;
 const selectSavedStack = (state) => state.editor.savedStack;
 export const selectStack = (state) => state.editor.stack;
 export const selectEdit = createSelector([selectStack], getCurrentEdit);
@@ -21,16 +26,15 @@ export const selectHasUnsavedChanges = createSelector(
     (edit, savedStack) => !isEqual(edit, getCurrentEdit(savedStack)),
 );
 
-/** Loads the draft of `photo`, or its saved stack if it has no draft. */
-export function loadStack(photo) {
+/** Resolves to the payload of `setStacks`, whose `stack` is the draft of `photo` if it has one. */
+export function readStacks(photo) {
     return async (dispatch, getState, { library }) => {
         if (photo.format === 'raw') {
             // Preparing a RAW photo decides its initial edit.
             await library.waitUntilReady(photo.id);
         }
         const [savedStack, draft] = await Promise.all([library.loadEditStack(photo), library.loadDraft(photo.id)]);
-        dispatch(setStacks({ stack: draft ?? savedStack, savedStack }));
-        return { isDraftRestored: selectHasUnsavedChanges(getState()) };
+        return { stack: draft ?? savedStack, savedStack };
     };
 }
 
@@ -59,7 +63,28 @@ export function saveChanges() {
         const stack = selectStack(getState());
         await library.saveEditStack(stack);
         await library.discardDraft(stack.photoId);
-        dispatch(setStacks({ savedStack: stack }));
+        if (selectStack(getState()).photoId === stack.photoId) {
+            dispatch(setStacks({ savedStack: stack }));
+        }
+    };
+}
+
+/** Takes the stacks of a photo from before `saveChanges`. Its changes become unsaved again, so none is lost. */
+export function revertSave({ stack, savedStack }) {
+    return async (dispatch, getState, { library }) => {
+        await library.saveDraft(stack);
+        await library.saveEditStack({ ...savedStack, updatedAt: new Date().toISOString() });
+    };
+}
+
+/** Offers the open photo's edit, if it has one, to the next photo as "Previous edit". */
+export function rememberEdit() {
+    return (dispatch, getState) => {
+        const photo = selectPhotoById(getState(), selectStack(getState()).photoId);
+        const edit = selectEdit(getState());
+        if (isEdited(edit, photo)) {
+            dispatch(setPreviousEdit(createCopiedEdit(photo, edit)));
+        }
     };
 }
 

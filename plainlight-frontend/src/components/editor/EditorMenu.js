@@ -1,27 +1,31 @@
 import { useState } from 'react';
 import { useMenu } from '../../hooks/useMenu';
+import { selectCopiedEdit, selectPreviousEdit } from '../../store/clipboardSlice';
 import IconAction from '../IconAction';
 import { useSettings } from '../settings/useSettings';
 import CopyEditSheet from '../transfer/CopyEditSheet';
-import { useCopiedEdit } from '../transfer/usePasteEdit';
 import { useEditor } from './useEditor';
+import { usePasteAction } from './usePasteAction';
 
 export default function EditorMenu({ onOpenHistory }) {
-    const { photo, edit, commitEdit } = useEditor();
-    const copiedEdit = useCopiedEdit();
+    const { photo, edit } = useEditor();
+    const pasteAction = usePasteAction('Paste edits', selectCopiedEdit);
+    const previousEditAction = usePasteAction('Previous edit', selectPreviousEdit);
     const { settings, changeSettings } = useSettings();
-    const { showHistogram } = settings;
+    const { showFilmstrip, showHistogram } = settings;
     const showMenu = useMenu();
     const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
-
-    function pasteEdit() {
-        commitEdit(copiedEdit.getChanges(edit, photo), { kind: 'manual', note: 'Paste edits' });
-    }
 
     const items = [
         { icon: 'history', label: 'History', onPress: onOpenHistory },
         { icon: 'content-copy', label: 'Copy edits', onPress: () => setIsCopySheetOpen(true) },
-        { icon: 'content-paste', label: 'Paste edits', disabled: !copiedEdit, onPress: pasteEdit },
+        { icon: 'content-paste', ...pasteAction },
+        { icon: 'content-duplicate', ...previousEditAction },
+        {
+            icon: 'filmstrip',
+            label: showFilmstrip ? 'Hide filmstrip' : 'Show filmstrip',
+            onPress: () => changeSettings({ showFilmstrip: !showFilmstrip }),
+        },
         {
             icon: 'chart-histogram',
             label: showHistogram ? 'Hide histogram' : 'Show histogram',

@@ -9,11 +9,14 @@ import { EditorContext } from './useEditor';
 
 const DRAFT_FAILURE_MESSAGE = "Couldn't back up your changes. Free some space, then save.";
 
-export default function EditorProvider({ photo, source, children }) {
+export default function EditorProvider({ photo, source, onGoToPhoto, children }) {
     const store = useStore();
     const showNotice = useNotice();
     const edit = useSelector(selectEdit);
-    const [liveEdit] = useState(() => createLiveEdit(edit));
+    const [{ photoId, liveEdit }, setLiveState] = useState({});
+    if (photoId !== photo.id) {
+        setLiveState({ photoId: photo.id, liveEdit: createLiveEdit(edit) });
+    }
     const photoRect = useSharedValue({ left: 0, top: 0, width: 1, height: 1 });
     const previewedStepRef = useRef(null);
 
@@ -39,10 +42,14 @@ export default function EditorProvider({ photo, source, children }) {
         }
         return {
             commitPreview,
+            goToPhoto(nextPhotoId) {
+                commitPreview();
+                return onGoToPhoto(nextPhotoId);
+            },
             commitEdit: (changes, step = { kind: 'manual' }) => dispatchStackUpdate(commitStep(changes, step)),
             setCursor: (cursor) => dispatchStackUpdate(moveToCursor(cursor)),
         };
-    }, [previewEdit, showNotice, store]);
+    }, [onGoToPhoto, previewEdit, showNotice, store]);
 
     const editor = useMemo(
         () => ({ photo, source, edit, liveEdit, photoRect, previewEdit, ...stackActions }),

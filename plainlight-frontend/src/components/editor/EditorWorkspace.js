@@ -32,12 +32,14 @@ import { useHdrOverlay } from './panels/useHdrOverlay';
 import { useWhiteBalancePicker } from './panels/useWhiteBalancePicker';
 import PresetsPanel from './presets/PresetsPanel';
 import ZoomablePreview from './preview/ZoomablePreview';
+import Filmstrip, { FILMSTRIP_HEIGHT } from './sequence/Filmstrip';
+import { useNeighborPhotos } from './sequence/useNeighborPhotos';
 import { useEditor } from './useEditor';
 
 /** Lays out the Editor, and holds the view state that the toolbar, the preview and the panels share. */
 export default function EditorWorkspace() {
     const { photo, edit } = useEditor();
-    const { showHistogram } = useSelector(selectSettings);
+    const { showFilmstrip, showHistogram } = useSelector(selectSettings);
     const windowSize = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const [previewSize, handlePreviewLayout] = useLayoutSize();
@@ -54,6 +56,7 @@ export default function EditorWorkspace() {
     const picker = useWhiteBalancePicker();
     const maskEditor = useMaskEditor();
     const maskTool = useMaskTool(maskEditor, previewSize);
+    const goToNeighbor = useNeighborPhotos(shownPhotoId !== null);
     useBackButton(() => setAreControlsHidden(false), areControlsHidden);
 
     const isPhotoShown = shownPhotoId === photo.id;
@@ -63,7 +66,7 @@ export default function EditorWorkspace() {
     const photoAspect = outputSize.width / outputSize.height;
     const { hasHistogram, panelStyle } = getEditorLayout(panelId, {
         windowSize,
-        reservedHeight: insets.top + insets.bottom,
+        reservedHeight: insets.top + insets.bottom + (showFilmstrip ? FILMSTRIP_HEIGHT : 0),
         photoAspect,
         showHistogram,
     });
@@ -117,6 +120,7 @@ export default function EditorWorkspace() {
                 }
                 onPhotoLayout={() => setShownPhotoId(photo.id)}
                 onTap={handlePhotoTap}
+                onSwipe={goToNeighbor}
                 onComparingChange={setIsComparing}
             />
         );
@@ -145,6 +149,7 @@ export default function EditorWorkspace() {
                             <Fragment key={photo.id}>{previewSize.width > 0 && preview}</Fragment>
                         </View>
                     </ReferenceSplit>
+                    {showFilmstrip && !areControlsHidden && <Filmstrip />}
                 </View>
                 <View style={[styles.panel, panelStyle, controlsStyle]}>
                     <View style={[styles.panelContent, sharedStyles.column]}>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useNotice } from '../../hooks/useNotice';
-import { discardChanges, saveChanges, selectHasUnsavedChanges } from '../../store/editorSlice';
+import { discardChanges, rememberEdit, saveChanges, selectHasUnsavedChanges } from '../../store/editorSlice';
 import { getUserMessage } from '../../utilities/UserError';
 import { useEditor } from './useEditor';
 
@@ -45,6 +45,7 @@ export function useEditorExit() {
     function saveAndExit() {
         // Save keeps the photo as it looks, which includes a suggestion under review.
         commitPreview();
+        dispatch(rememberEdit());
         dispatchAndExit(saveChanges(), "Couldn't save. Your changes are still here; try again.");
     }
 

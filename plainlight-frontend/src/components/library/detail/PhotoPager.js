@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import identity from 'lodash/identity';
-import { memo, useCallback, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
@@ -32,12 +32,20 @@ export default function PhotoPager({ photoIds, photo, label, showsOriginal, onPh
     const [zoomState, setZoomState] = useState(null);
     const [pageIds] = useState(photoIds);
     const currentIndex = pageIds.indexOf(photo.id);
+    const isFocused = useIsFocused();
     // Only the current page holds a decoded photo, and none does while another screen is on top.
-    const currentPhotoId = useIsFocused() ? photo.id : null;
+    const currentPhotoId = isFocused ? photo.id : null;
+
+    // The Editor, on top, moves through the same photos.
+    useEffect(() => {
+        if (!isFocused) {
+            galleryRef.current?.setIndex(currentIndex);
+        }
+    }, [currentIndex, isFocused]);
 
     const handleIndexChange = useStableCallback((index) => {
-        if (index !== currentIndex) {
-            setZoomState(null);
+        setZoomState(null);
+        if (isFocused && index !== currentIndex) {
             onPhotoChange(pageIds[index]);
         }
     });
