@@ -16,6 +16,7 @@ const DEFAULT_SETTINGS = {
     credit: { artist: '', copyright: '' },
     frameOptions: {},
     frameSignature: '',
+    showFilmstrip: false,
     showHistogram: true,
 };
 

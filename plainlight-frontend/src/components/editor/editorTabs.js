@@ -19,13 +19,13 @@ export const EDITOR_TABS = {
     presets: { label: 'Presets', icon: 'cards', minHeight: 230, fitsContent: true },
     light: { label: PARAM_GROUPS.light, icon: 'white-balance-sunny', ...SLIDER_PANEL },
     color: { label: PARAM_GROUPS.color, icon: 'thermometer', ...SLIDER_PANEL },
-    masks: { label: 'Masks', icon: 'selection-ellipse', minHeight: 248 },
     curves: { label: PARAM_GROUPS.curves, icon: 'chart-bell-curve-cumulative', minHeight: 210, hasHistogram: true },
     hsl: { label: PARAM_GROUPS.hsl, icon: 'palette', ...OPTIONS_PANEL },
     grading: { label: PARAM_GROUPS.grading, icon: 'circle-multiple-outline', ...OPTIONS_PANEL },
     detail: { label: PARAM_GROUPS.detail, icon: 'triangle-outline', ...SLIDER_PANEL },
     effects: { label: PARAM_GROUPS.effects, icon: 'blur-radial', ...SLIDER_PANEL },
     crop: { label: 'Crop', icon: 'crop-rotate', isPinned: true, minHeight: 230, fitsContent: true },
+    masks: { label: 'Masks', icon: 'selection-ellipse', isPinned: true, minHeight: 248 },
     ai: { label: 'AI', icon: 'creation', isPinned: true, minHeight: 250 },
 };
 const HISTORY_PANEL = { minHeight: 210 };
