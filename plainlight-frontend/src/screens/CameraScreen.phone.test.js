@@ -1,9 +1,9 @@
 // phoneApp comes first, because it installs the native mocks that the other imports must receive.
 import {
-    layOutViews,
+    findSlider,
     loadEntry,
     mountApp,
-    openEditor,
+    openNewestPhoto,
     pressControl,
     runAccessibilityAction,
 } from '../../test/phone/phoneApp';
@@ -486,7 +486,8 @@ describe('settings', () => {
         await pressShutter();
         await screen.findByText(/new photos stay in the app only/);
         await openAccount();
-        expect(screen.getByLabelText('Save shots to system library')).not.toBeChecked();
+        const valueProp = Platform.select({ ios: 'value', android: 'on' });
+        expect(screen.getByLabelText('Save shots to system library')).toHaveProp(valueProp, false);
     });
 });
 
@@ -551,10 +552,10 @@ describe('the camera link', () => {
 
     test('leaves the Editor without losing its unsaved edit', async () => {
         async function openContrastSlider() {
-            await openEditor();
+            await openNewestPhoto();
+            await pressControl('Edit');
             await pressControl(/^Light/, 'tab');
-            await layOutViews();
-            return getSlider('Contrast');
+            return findSlider('Contrast');
         }
         await takePhoto();
         await runAccessibilityAction(await openContrastSlider(), 'increment');
