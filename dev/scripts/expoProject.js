@@ -15,6 +15,14 @@ const VENDOR_DIRECTORIES = {
     libraw: 'libraw-wasm/dist',
 };
 
+/** Adds the variables of the repository's .env file, if it has one, to those of the environment. */
+function loadEnvFile() {
+    const filePath = path.join(ROOT_DIRECTORY, '.env');
+    if (fs.existsSync(filePath)) {
+        process.loadEnvFile(filePath);
+    }
+}
+
 /** Copies the WebAssembly libraries to dev/public. Bundling them instead would break the phone's development build. */
 function copyVendorFiles() {
     for (const [name, packagePath] of Object.entries(VENDOR_DIRECTORIES)) {
@@ -40,6 +48,7 @@ module.exports = {
     APP_DIRECTORY,
     runExpoCommand,
     copyVendorFiles,
+    loadEnvFile,
     DEV_DIRECTORY,
     EXPO_CLI_PATH,
     EXPO_ENVIRONMENT,

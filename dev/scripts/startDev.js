@@ -1,11 +1,8 @@
-const fs = require('node:fs');
-const path = require('node:path');
 const { parseArgs } = require('node:util');
 const { concurrently } = require('concurrently');
 const { TEST_LOGINS } = require('../standIns/testLogins');
-const { copyVendorFiles, DEV_DIRECTORY, EXPO_ENVIRONMENT, ROOT_DIRECTORY } = require('./expoProject');
+const { copyVendorFiles, DEV_DIRECTORY, EXPO_ENVIRONMENT, loadEnvFile } = require('./expoProject');
 
-const ENV_FILE_PATH = path.join(ROOT_DIRECTORY, '.env');
 const LOOPBACK_HOST = '127.0.0.1';
 const OPTIONS = {
     // This computer's address on the network that a phone's development build shares with it.
@@ -42,9 +39,7 @@ function buildAppCommand({ phoneHost, port, backendUrl }) {
 }
 
 async function startDev() {
-    if (fs.existsSync(ENV_FILE_PATH)) {
-        process.loadEnvFile(ENV_FILE_PATH);
-    }
+    loadEnvFile();
     const { values } = parseArgs({ options: OPTIONS });
     const phoneHost = values['phone-host'];
     const port = Number(values.port);

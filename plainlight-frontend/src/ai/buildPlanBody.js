@@ -2,6 +2,7 @@ import { fromByteArray } from 'base64-js';
 import { DEFAULT_EDIT } from '../edits/edit';
 import { computeHistogram } from '../engine/analysis/computeHistogram';
 import { stripMetadata } from '../photos/metadata/writeMetadata';
+import { describeMasks, mapMasksToUpload } from './planMasks';
 
 const UPLOAD_OPTIONS = { longEdge: 1024, format: 'jpeg', quality: 70 };
 
@@ -18,6 +19,7 @@ export async function buildPlanBody(engine, { kind, prompt, source, edit, refere
         kind,
         prompt,
         params: edit.params,
+        masks: kind === 'describe' ? mapMasksToUpload(describeMasks(edit), source, edit) : undefined,
         histogram: { r, g, b, luma },
         image: await encodeUpload(engine, source, edit, signal),
         reference: reference && (await encodeUpload(engine, reference, DEFAULT_EDIT, signal)),

@@ -3,8 +3,10 @@ import noop from 'lodash/noop';
 import { buildPlanBody } from '../ai/buildPlanBody';
 import { imitateReference } from '../ai/imitateReference';
 import { mapMasksToPhoto } from '../ai/planMasks';
+import { getPlanChanges, listPlanRows } from '../ai/planRows';
 import { createAiError } from '../api/aiErrors';
 import { markAiRequestFailed, saveAiAnswer, startAiRequest } from '../database/aiRequestRecords';
+import { mergeEdit } from '../edits/edit';
 import { throwIfAborted } from '../utilities/abort';
 import { requestPlan, selectSession } from './sessionSlice';
 
@@ -75,5 +77,26 @@ export function fitSuggestion(aiRequest, { source, edit, signal, onProgress }) {
         } finally {
             reference.dispose();
         }
+    };
+}
+
+/** Selects the regions of an AiRequest's masks, so that its preview does not stall. Resolves to it with `hasSky`. */
+export function prepareSuggestedMasks(aiRequest, { source, edit, signal }) {
+    return (dispatch, getState, { engine }) => {
+        const plannedEdit = mergeEdit(
+            edit,
+            getPlanChanges(
+                edit,
+                listPlanRows(edit, aiRequest).filter(({ problem }) => !problem),
+            ),
+        );
+        const needsSky = aiRequest.masks.some(({ region }) => region?.type === 'sky');
+
+        async function selectRegions() {
+            await engine.prepareRender(source, plannedEdit, { signal });
+            return needsSky ? { ...aiRequest, hasSky: await engine.hasSky(source, { signal }) } : aiRequest;
+        }
+
+        return engine.enqueue(selectRegions, { priority: 'user', signal });
     };
 }

@@ -8,7 +8,7 @@ import { listAnsweredAiRequests } from '../database/aiRequestRecords';
 import { createDatabase } from '../database/createDatabase';
 import { DEFAULT_EDIT, mergeEdit } from '../edits/edit';
 import sessionReducer, { deleteAccount, signIn } from './sessionSlice';
-import { fitSuggestion, requestSuggestion } from './suggestionThunks';
+import { fitSuggestion, prepareSuggestedMasks, requestSuggestion } from './suggestionThunks';
 
 const SIZE = { width: 16, height: 12 };
 const WARM_ANSWER = { plan: { temperature: 20 }, rationale: 'Warmer.' };
@@ -114,6 +114,20 @@ test('an answered request is repeated with a new id', async () => {
     await sendRequest();
     await sendRequest();
     expect(new Set(listSentRequestIds()).size).toBe(2);
+});
+
+test('a mask is mapped from the cropped upload to the photo', async () => {
+    const region = { type: 'area', points: [{ x: 0.5, y: 0.5 }] };
+    aiService.requestPlan.mockResolvedValue({ ...WARM_ANSWER, masks: [{ region, params: { tint: 5 } }] });
+    await sendRequest({ kind: 'describe', edit: { ...DEFAULT_EDIT, cropRect: { x: 0.5, y: 0, w: 0.5, h: 0.5 } } });
+    expect(await listAnswers()).toMatchObject([{ masks: [{ region: { points: [{ x: 0.75, y: 0.25 }] } }] }]);
+});
+
+test('a sky mask is prepared with the finding that the photo has no sky', async () => {
+    const aiRequest = { plan: {}, masks: [{ name: 'Sky', region: { type: 'sky' }, params: { tint: 5 } }] };
+    const darkSource = testEngine.drawSource(SIZE, (x, y) => [20, 30 + 40 * ((x + y) % 2), 10]);
+    const prepared = await store.dispatch(prepareSuggestedMasks(aiRequest, { source: darkSource, edit: DEFAULT_EDIT }));
+    expect(prepared.hasSky).toBe(false);
 });
 
 describe('an imitation', () => {

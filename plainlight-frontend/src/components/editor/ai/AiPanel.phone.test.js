@@ -154,6 +154,21 @@ describe('the AI tab, signed in,', () => {
         expect(await findRow('Temperature')).toHaveTextContent(/\+30 → \+20/);
     });
 
+    test('changes an applied mask in a follow-up', async () => {
+        await sendPrompt('warm her face');
+        await pressControl('Apply');
+        await sendPrompt('warm her face');
+        expect(await findRow('Subject mask')).toHaveTextContent(/Temperature \+20 → \+40/);
+    });
+
+    test('does not add an unticked mask', async () => {
+        await sendPrompt('warm her face and darken the foreground');
+        await pressControl(/^Subject mask/, 'checkbox');
+        await pressControl('Apply');
+        await sendPrompt('a little less');
+        expect(await screen.findByRole('checkbox')).toHaveTextContent(/Foreground mask/);
+    });
+
     test('reopens a discarded plan without using quota', async () => {
         await sendPrompt('warm');
         await pressControl('Discard');

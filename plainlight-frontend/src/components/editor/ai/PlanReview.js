@@ -9,6 +9,7 @@ import { formatRemainingCount } from '../../account/accountText';
 import ActionButton from '../../ActionButton';
 import MutedText from '../../MutedText';
 import Slider from '../../slider/Slider';
+import { THUMB_SIZE } from '../../slider/SliderTrack';
 import { useEditor } from '../useEditor';
 import PlanRow from './PlanRow';
 import { formatRequestTitle } from './planText';
@@ -104,9 +105,9 @@ export default function PlanReview({ aiRequest, selection, session, onSelectionC
 }
 
 const styles = StyleSheet.create({
-    content: { paddingHorizontal: 16 },
+    content: { paddingHorizontal: 20, paddingTop: 4 },
     header: { minHeight: 28, gap: 10 },
     // A slider insets its captions by half of its thumb.
-    strength: { marginHorizontal: -11, marginTop: 2 },
+    strength: { marginHorizontal: -THUMB_SIZE / 2, marginTop: 2 },
     actions: { gap: 10, paddingHorizontal: 16, paddingVertical: 6 },
 });

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import { sharedStyles } from '../../../styles/theme';
 import MutedText from '../../MutedText';
 
 /**
@@ -10,20 +10,20 @@ import MutedText from '../../MutedText';
  */
 export default function ReferenceSplit({ uri, photoAspect, children }) {
     const [{ width, height }, handleLayout] = useLayoutSize();
+    const [aspectRatio, setAspectRatio] = useState(photoAspect);
     const flexDirection = uri && photoAspect < width / height ? 'row' : 'column';
     return (
         <View style={[styles.split, { flexDirection }]} onLayout={handleLayout}>
             {uri ? (
-                <View style={sharedStyles.fill}>
-                    <MutedText variant="bodySmall" style={styles.caption}>
-                        Reference
-                    </MutedText>
+                <View style={styles.reference}>
+                    <MutedText variant="bodySmall">Reference</MutedText>
                     <Image
                         alt="Reference photo"
                         source={uri}
                         contentFit="contain"
                         cachePolicy="none"
-                        style={sharedStyles.fill}
+                        style={[styles.image, { aspectRatio }]}
+                        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
                     />
                 </View>
             ) : null}
@@ -34,5 +34,6 @@ export default function ReferenceSplit({ uri, photoAspect, children }) {
 
 const styles = StyleSheet.create({
     split: { flex: 1, gap: 4 },
-    caption: { textAlign: 'center' },
+    reference: { flex: 1, justifyContent: 'center', alignItems: 'center', overflow: 'hidden' },
+    image: { flexShrink: 1, width: '100%', minHeight: 0 },
 });

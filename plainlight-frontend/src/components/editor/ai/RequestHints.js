@@ -4,10 +4,16 @@ import ChoiceChip from '../../ChoiceChip';
 import MutedText from '../../MutedText';
 import { useEditor } from '../useEditor';
 
-const EXAMPLE_PROMPTS = ['warm sunset tones', 'cool, quiet winter morning', 'faded film', 'deep black and white'];
+const EXAMPLE_PROMPTS = [
+    'warm sunset tones',
+    'darken the sky',
+    'cool, quiet winter morning',
+    'faded film',
+    'deep black and white',
+];
 const FOLLOW_UP_PROMPT = 'a little less';
 const EXPLANATIONS = {
-    describe: 'You get slider values to review, never new content. A small copy of this photo is sent.',
+    describe: 'You get slider values and masks to review, never new content. A small copy of this photo is sent.',
     imitate: "You get slider values that match the reference's tones and colors. Small copies of both photos are sent.",
 };
 

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useTaskSignal } from '../../../hooks/useTaskSignal';
 import { selectSession } from '../../../store/sessionSlice';
-import { fitSuggestion, requestSuggestion } from '../../../store/suggestionThunks';
+import { fitSuggestion, prepareSuggestedMasks, requestSuggestion } from '../../../store/suggestionThunks';
 import { useEditor } from '../useEditor';
 
 const IDLE = { status: 'idle' };
@@ -43,6 +43,10 @@ export function useSuggestion() {
             if (aiRequest.status === 'pending') {
                 onProgress(0);
                 aiRequest = await dispatch(fitSuggestion(aiRequest, { source, edit, signal, onProgress }));
+            }
+            if (aiRequest.masks.length > 0) {
+                updateSuggestion({ status: 'pending' });
+                aiRequest = await dispatch(prepareSuggestedMasks(aiRequest, { source, edit, signal }));
             }
             updateSuggestion({ status: 'done', selection: WHOLE_PLAN });
         } catch (error) {
