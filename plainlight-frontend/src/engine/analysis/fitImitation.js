@@ -1,109 +1,117 @@
-import range from 'lodash/range';
-import sortBy from 'lodash/sortBy';
+import clamp from 'lodash/clamp';
 import { diffParams, mergeParams } from 'plainlight-params';
 import { DEFAULT_EDIT } from '../../edits/edit';
+import { yieldToEventLoop } from '../../utilities/abort';
 import { mapProgress } from '../../utilities/progress';
 import { fitLeastSquares } from './fitLeastSquares';
 import { createObjective } from './imitation/createObjective';
-import { buildFinalParams, buildLookParams, defineLookVariables } from './imitation/lookModel';
+import { buildFinalParams, buildLookParams, LOOK_VARIABLES } from './imitation/lookModel';
 import { measurePalette, measurePaletteDistance } from './imitation/palette';
-import { computeLuma } from './luma';
+import { isMonochromeSample } from './imitation/pictureMeasures';
 import { renderSample } from './renderSample';
 
-/** In levels. It allows for compression noise and dither. */
-const MAX_CHROMA_DIFFERENCE = 5;
-const MAX_COLORED_FRACTION = 0.01;
 const SAMPLE_LONG_EDGE = 56;
-const COARSE_PHASE = { stepCount: 3, progressRange: [0, 0.25] };
-const SHARED_CONTENT_PHASE = { stepCount: 7, progressRange: [0.25, 0.625] };
-const FINAL_PHASE = { stepCount: 6, progressRange: [0.625, 1] };
+const BAND_KINDS = ['bandSaturation', 'bandLuminance'];
+/** `fixedKinds` are the kinds of variables that a phase leaves alone, which saves a render for each. */
+const COARSE_PHASE = { stepCount: 3, progressRange: [0, 0.2], fixedKinds: BAND_KINDS };
+const SHARED_CONTENT_PHASE = { stepCount: 6, progressRange: [0.2, 0.55], fixedKinds: BAND_KINDS };
+const FINAL_PHASE = { stepCount: 5, progressRange: [0.55, 1], fixedKinds: [] };
+const MONOCHROME_BOUNDS = { saturation: [-100, -100], vibrance: [0, 0], bandSaturation: [0, 0] };
 
-/** Returns `look => {params, sample}`. It caches by identity, because the solver evaluates each accepted look again. */
-function createLookRenderer(engine, source, edit) {
-    const renders = new WeakMap();
-    return (look) => {
-        if (!renders.has(look)) {
-            const params = buildLookParams(look);
-            renders.set(look, {
-                params,
-                sample: renderSample(engine, source, edit, { params, longEdge: SAMPLE_LONG_EDGE }),
-            });
-        }
-        return renders.get(look);
-    };
+function clampLook(look, boundsByKind) {
+    return LOOK_VARIABLES.map(({ kind, min, max }, index) => clamp(look[index], ...(boundsByKind[kind] ?? [min, max])));
 }
 
-async function fitLook({ renderLook, variables, referenceSample, signal, onProgress }) {
-    /** `createComparison(sample)` returns the residual function for the next step. */
-    function runPhase({ stepCount, progressRange: [start, end] }, initialLook, createComparison) {
-        let compare;
-        const problem = {
-            variables: variables.map((variable, index) => ({ ...variable, initialValue: initialLook[index] })),
-            updateWeights(look) {
-                compare = createComparison(renderLook(look).sample);
-            },
-            computeResiduals(look) {
-                const { params, sample } = renderLook(look);
-                return compare(params, sample);
-            },
-        };
-        return fitLeastSquares(problem, {
-            jacobianCount: 1,
-            stepsPerJacobian: stepCount,
-            signal,
-            onProgress: mapProgress(onProgress, start, end),
+/**
+ * Returns the look that minimizes `goal`, which is one of those of `createObjective`. `renderLook(look)` returns
+ * `{params, sample}`. `boundsByKind` narrows the variables to `[min, max]`.
+ */
+async function runPhase(phase, goal, startLook, { renderLook, boundsByKind, signal, onProgress }) {
+    const bounds = { ...goal.boundsByKind, ...boundsByKind };
+    const initialLook = clampLook(startLook, bounds);
+    const variables = LOOK_VARIABLES.map((variable, index) => {
+        const [min, max] = bounds[variable.kind] ?? [variable.min, variable.max];
+        return { ...variable, index, min, max, initialValue: initialLook[index] };
+    }).filter(({ kind, min, max }) => min < max && !phase.fixedKinds.includes(kind));
+
+    function buildLook(values) {
+        const look = [...initialLook];
+        variables.forEach(({ index }, position) => {
+            look[index] = values[position];
         });
+        return look;
     }
 
-    const neutralLook = variables.map(({ initialValue }) => initialValue);
-    const objective = createObjective(renderLook(neutralLook).sample, referenceSample);
-    const coarseLook = await runPhase(COARSE_PHASE, neutralLook, () => objective.compareWholePictures);
-    const closestLook = await runPhase(SHARED_CONTENT_PHASE, coarseLook, (sample) =>
-        objective.createSharedContentComparison(sample, 0),
-    );
-    const regularization = objective.estimateRegularization(renderLook(closestLook).sample);
-    // The closest fit to an unrelated reference is extreme, so the final phase starts halfway back from it.
-    const reducedLook = closestLook.map((value, index) => value + (regularization / 2) * (neutralLook[index] - value));
-    return runPhase(FINAL_PHASE, reducedLook, (sample) =>
-        objective.createSharedContentComparison(sample, regularization),
-    );
+    // The solver evaluates each accepted step again.
+    const renders = new WeakMap();
+    function getRender(values) {
+        if (!renders.has(values)) {
+            renders.set(values, renderLook(buildLook(values)));
+        }
+        return renders.get(values);
+    }
+
+    let compareRender;
+    const problem = {
+        variables,
+        oneSidedCount: goal.oneSidedCount,
+        updateWeights(values) {
+            compareRender = goal.createComparison(getRender(values).sample);
+        },
+        computeResiduals: (values) => compareRender(getRender(values)),
+    };
+    await yieldToEventLoop(signal);
+    const values = await fitLeastSquares(problem, {
+        jacobianCount: 1,
+        stepsPerJacobian: phase.stepCount,
+        signal,
+        onProgress: mapProgress(onProgress, ...phase.progressRange),
+    });
+    return buildLook(values);
 }
 
-/** Tells whether `sample` is black and white, plain or toned: pixels of equal luma then have equal color. */
-function isMonochromeSample({ pixels }) {
-    const luma = computeLuma(pixels);
-    const indices = sortBy(range(luma.length), (index) => luma[index]);
-    const getChroma = (index, channel) => pixels[4 * index + channel] - luma[index];
-    const coloredIndices = indices
-        .slice(1)
-        .filter((index, position) =>
-            [0, 2].some(
-                (channel) =>
-                    Math.abs(getChroma(index, channel) - getChroma(indices[position], channel)) > MAX_CHROMA_DIFFERENCE,
-            ),
-        );
-    return coloredIndices.length <= MAX_COLORED_FRACTION * indices.length;
+async function fitLook(neutralLook, referenceSample, context) {
+    const { renderLook, signal } = context;
+    await yieldToEventLoop(signal);
+    const objective = createObjective(renderLook(neutralLook).sample, referenceSample);
+    const coarseLook = await runPhase(COARSE_PHASE, objective.wholePictureGoal, neutralLook, context);
+    const closestLook = await runPhase(SHARED_CONTENT_PHASE, objective.createSharedContentGoal(0), coarseLook, context);
+    await yieldToEventLoop(signal);
+    const regularization = objective.estimateRegularization(renderLook(closestLook).sample);
+    await yieldToEventLoop(signal);
+    // The closest fit to an unrelated reference is extreme, so the final phase starts most of the way back.
+    const reducedLook = closestLook.map((value, index) => value + 0.8 * regularization * (neutralLook[index] - value));
+    return runPhase(FINAL_PHASE, objective.createSharedContentGoal(regularization), reducedLook, context);
 }
 
 /**
  * Returns the plan that gives `source`, under `edit`, the tones and colors of the source `reference`. The fit sets
- * the Color sliders, HSL luminance and the curves. The other values of `initialPlan` stay in the plan unless they
- * move the photo away from the reference.
+ * the Color sliders, HSL saturation and luminance, and the curves. The other values of `initialPlan` stay in the plan
+ * unless they move the photo away from the reference.
  */
 export async function fitImitation(engine, { source, reference, edit, initialPlan = {}, signal, onProgress }) {
     const referenceSample = renderSample(engine, reference, DEFAULT_EDIT, { longEdge: SAMPLE_LONG_EDGE });
+    await yieldToEventLoop(signal);
     const referencePalette = measurePalette(referenceSample);
-    const variables = defineLookVariables({ isMonochrome: isMonochromeSample(referenceSample) });
-    const neutralLook = variables.map(({ initialValue }) => initialValue);
+    const boundsByKind = isMonochromeSample(referenceSample) ? MONOCHROME_BOUNDS : {};
+    const neutralLook = clampLook(
+        LOOK_VARIABLES.map(({ initialValue }) => initialValue),
+        boundsByKind,
+    );
+
+    function renderLookOn(baseParams, look) {
+        const params = buildLookParams(look);
+        const baseEdit = { ...edit, params: baseParams };
+        return { params, sample: renderSample(engine, source, baseEdit, { params, longEdge: SAMPLE_LONG_EDGE }) };
+    }
 
     function measureDistance(params) {
-        const { sample } = createLookRenderer(engine, source, { ...edit, params })(neutralLook);
-        return measurePaletteDistance(measurePalette(sample), referencePalette);
+        return measurePaletteDistance(measurePalette(renderLookOn(params, neutralLook).sample), referencePalette);
     }
 
     const plannedParams = mergeParams(edit.params, initialPlan);
     const baseParams = measureDistance(plannedParams) <= measureDistance(edit.params) ? plannedParams : edit.params;
-    const renderLook = createLookRenderer(engine, source, { ...edit, params: baseParams });
-    const look = await fitLook({ renderLook, variables, referenceSample, signal, onProgress });
+    const renderLook = (look) => renderLookOn(baseParams, look);
+    const look = await fitLook(neutralLook, referenceSample, { renderLook, boundsByKind, signal, onProgress });
     return diffParams(edit.params, mergeParams(baseParams, buildFinalParams(look))).after;
 }

@@ -78,6 +78,18 @@ test('turns the photo black and white for a black and white reference', async ()
     expect(plan.saturation).toBe(-100);
 });
 
+test('hardly lowers the saturation for a vivid reference of another hue', async () => {
+    const { plan } = await imitateReference((x) => shadeColor([255, 120, 20], x % SIZE.height));
+
+    expect(plan.saturation ?? 0).toBeGreaterThanOrEqual(-10);
+});
+
+test.each([0, 255])('returns a valid plan for a reference that is all level %i', async (level) => {
+    const { plan } = await imitateReference(() => level);
+
+    expect(sanitizeParams(plan)).toEqual(plan);
+});
+
 test('keeps the values of an initial plan that moves toward the reference', async () => {
     const getDarkColor = (x, y) => getSceneColor(x, y).map((level) => 0.7 * level);
 
@@ -112,10 +124,18 @@ describe('with an unrelated green reference', () => {
         result = await imitateReference(getFoliageColor, { onProgress: (value) => progressValues.push(value) });
     });
 
-    test('tints the neutral stone green', () => {
+    test('does not tint the neutral stone green', () => {
         const [red, green, blue] = result.getColor(14, 5);
 
-        expect(green - Math.max(red, blue)).toBeGreaterThan(5);
+        expect(green - (red + blue) / 2).toBeLessThan(10);
+    });
+
+    test('keeps the white stone bright', () => {
+        expect(Math.min(...result.getColor(14, 0))).toBeGreaterThan(170);
+    });
+
+    test('darkens the midtones, as the reference is darker', () => {
+        expect(result.getColor(14, 5)[1]).toBeLessThan(getSceneColor(14, 5)[1] - 5);
     });
 
     test('keeps skin warm', () => {

@@ -1,8 +1,9 @@
 // Levenberg-Marquardt with box constraints. Each evaluation is a render, so the solver is asynchronous and
 // cancellable, reuses a Jacobian for several steps, and takes differences wide enough to exceed 8-bit quantization.
 import clamp from 'lodash/clamp';
+import difference from 'lodash/difference';
+import range from 'lodash/range';
 import round from 'lodash/round';
-import { Matrix, solve } from 'ml-matrix';
 import { buildParams, PARAMS_BY_PATH } from 'plainlight-params';
 import { createTimeSlicer, throwIfAborted } from '../../utilities/abort';
 
@@ -11,6 +12,7 @@ const DAMPING_FACTORS = [1e-4, 0.05, 2];
 /** Keeps the system solvable where a variable has no effect. */
 const MIN_DIAGONAL = 1e-9;
 
+/** `second` may be longer than `first`. */
 function computeDotProduct(first, second) {
     let total = 0;
     for (let index = 0, length = first.length; index < length; index++) {
@@ -19,8 +21,36 @@ function computeDotProduct(first, second) {
     return total;
 }
 
-function computeCost(residuals) {
-    return computeDotProduct(residuals, residuals);
+/** Returns the rows of the symmetric matrix of the dot products of `columns`. */
+function computeNormalMatrix(columns) {
+    const triangle = columns.map((first, row) =>
+        columns.slice(0, row + 1).map((second) => computeDotProduct(first, second)),
+    );
+    return triangle.map((products, row) => [...products, ...triangle.slice(row + 1).map((lowerRow) => lowerRow[row])]);
+}
+
+/** Solves a positive definite system by Cholesky's method. Without a JIT, ml-matrix takes a third of an imitation. */
+function solveSystem(matrix, rightSide) {
+    const factorRows = [];
+    function substituteForward(values) {
+        const solution = [];
+        factorRows.forEach((factors, row) =>
+            solution.push((values[row] - computeDotProduct(solution, factors)) / factors[row]),
+        );
+        return solution;
+    }
+    matrix.forEach((values, row) => {
+        const factors = substituteForward(values);
+        factorRows.push([...factors, Math.sqrt(values[row] - computeDotProduct(factors, factors))]);
+    });
+    const solution = substituteForward(rightSide);
+    for (let row = solution.length - 1; row >= 0; row--) {
+        solution[row] /= factorRows[row][row];
+        for (let column = 0; column < row; column++) {
+            solution[column] -= factorRows[row][column] * solution[row];
+        }
+    }
+    return solution;
 }
 
 /** Returns the Jacobian at `values` as one array of derivatives for each variable. */
@@ -46,15 +76,11 @@ function solveWithinBounds(variables, values, hessian, gradients) {
     let freeIndices = [...variables.keys()].filter((index) =>
         gradients[index] > 0 ? values[index] > variables[index].min : values[index] < variables[index].max,
     );
+    const selectFree = (items) => freeIndices.map((index) => items[index]);
     while (freeIndices.length > 0) {
         const offsets = nextValues.map((value, index) => value - values[index]);
-        const freeGradients = freeIndices.map(
-            (index) => gradients[index] + computeDotProduct(hessian.getRow(index), offsets),
-        );
-        const steps = solve(
-            hessian.selection(freeIndices, freeIndices),
-            Matrix.columnVector(freeGradients),
-        ).to1DArray();
+        const freeGradients = freeIndices.map((index) => gradients[index] + computeDotProduct(hessian[index], offsets));
+        const steps = solveSystem(selectFree(hessian).map(selectFree), freeGradients);
         const stepFractions = freeIndices.map((index, row) => {
             const bound = steps[row] > 0 ? variables[index].min : variables[index].max;
             return steps[row] === 0 ? Infinity : (nextValues[index] - bound) / steps[row];
@@ -75,14 +101,54 @@ function solveWithinBounds(variables, values, hessian, gradients) {
     return nextValues;
 }
 
+function computeCost({ oneSidedCount = 0 }, residuals) {
+    const countedResiduals = residuals.filter((residual, row) => row >= oneSidedCount || residual > 0);
+    return computeDotProduct(countedResiduals, countedResiduals);
+}
+
+/** Returns the minimum of the damped linear model around `values`, in which only `activeRows` of the one-sided count. */
+function solveLinearModel(problem, values, { columns, twoSidedMatrix, residuals }, { activeRows, dampingFactor }) {
+    const { variables, oneSidedCount = 0 } = problem;
+    const countedResiduals = residuals.map((residual, row) =>
+        row >= oneSidedCount || activeRows.includes(row) ? residual : 0,
+    );
+    const gradients = columns.map((column) => computeDotProduct(column, countedResiduals));
+    const oneSidedMatrix = computeNormalMatrix(columns.map((column) => activeRows.map((row) => column[row])));
+    const hessian = twoSidedMatrix.map((products, row) => {
+        const sums = products.map((product, column) => product + oneSidedMatrix[row][column]);
+        sums[row] += sums[row] * dampingFactor + MIN_DIAGONAL;
+        return sums;
+    });
+    return solveWithinBounds(variables, values, hessian, gradients);
+}
+
+/** Returns the one-sided rows that are positive at `nextValues`, according to the linear model around `values`. */
+function predictPositiveRows({ oneSidedCount = 0 }, values, { columns, residuals }, nextValues) {
+    const offsets = nextValues.map((value, index) => value - values[index]);
+    const getDerivatives = (row) => columns.map((column) => column[row]);
+    return range(oneSidedCount).filter((row) => residuals[row] + computeDotProduct(getDerivatives(row), offsets) > 0);
+}
+
+/** Solves the linear model again for as long as its minimum turns further one-sided residuals positive. */
+async function proposeValues(problem, values, model, { dampingFactor, yieldIfDue }) {
+    const activeRows = [];
+    let newRows = predictPositiveRows(problem, values, model, values);
+    let nextValues;
+    do {
+        await yieldIfDue();
+        activeRows.push(...newRows);
+        nextValues = solveLinearModel(problem, values, model, { activeRows, dampingFactor });
+        newRows = difference(predictPositiveRows(problem, values, model, nextValues), activeRows);
+    } while (newRows.length > 0);
+    return nextValues;
+}
+
 /** Returns values of lower cost than `values`, or `values` itself if no damping factor gives any. */
-function takeStep({ variables, computeResiduals }, values, { columns, normalMatrix }) {
-    const residuals = computeResiduals(values);
-    const gradients = columns.map((column) => computeDotProduct(column, residuals));
+async function takeStep(problem, values, linearization, yieldIfDue) {
+    const model = { ...linearization, residuals: problem.computeResiduals(values) };
     for (const dampingFactor of DAMPING_FACTORS) {
-        const damping = Matrix.diag(normalMatrix.diag().map((value) => value * dampingFactor + MIN_DIAGONAL));
-        const nextValues = solveWithinBounds(variables, values, damping.add(normalMatrix), gradients);
-        if (computeCost(computeResiduals(nextValues)) < computeCost(residuals)) {
+        const nextValues = await proposeValues(problem, values, model, { dampingFactor, yieldIfDue });
+        if (computeCost(problem, problem.computeResiduals(nextValues)) < computeCost(problem, model.residuals)) {
             return nextValues;
         }
     }
@@ -93,6 +159,7 @@ function takeStep({ variables, computeResiduals }, values, { columns, normalMatr
  * Returns the values that minimize the sum of squares of `problem.computeResiduals(values)`.
  *
  * Each of `problem.variables` is `{initialValue, min, max, delta}`, where `delta` is its finite-difference step.
+ * The first `problem.oneSidedCount` residuals, if given, count only while they are positive.
  * `problem.updateWeights(values)`, if given, runs before each step and may change the residual function.
  */
 export async function fitLeastSquares(problem, { jacobianCount, stepsPerJacobian = 1, signal, onProgress }) {
@@ -103,25 +170,30 @@ export async function fitLeastSquares(problem, { jacobianCount, stepsPerJacobian
 
     async function finishTask() {
         finishedTaskCount++;
-        if ((await yieldIfDue()) || finishedTaskCount === taskCount) {
+        if ((await yieldIfDue()) && finishedTaskCount < taskCount) {
             onProgress?.(finishedTaskCount / taskCount);
-            throwIfAborted(signal);
         }
     }
 
-    const stepCount = jacobianCount * stepsPerJacobian;
     let values = problem.variables.map(({ initialValue }) => initialValue);
-    let linearization;
-    for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
+    for (let jacobianIndex = 0; jacobianIndex < jacobianCount; jacobianIndex++) {
         problem.updateWeights?.(values);
-        if (stepIndex % stepsPerJacobian === 0) {
-            const columns = await computeJacobian(problem, values, finishTask);
-            const products = columns.map((first) => columns.map((second) => computeDotProduct(first, second)));
-            linearization = { columns, normalMatrix: new Matrix(products) };
+        const columns = await computeJacobian(problem, values, finishTask);
+        const twoSidedMatrix = computeNormalMatrix(columns.map((column) => column.slice(problem.oneSidedCount)));
+        for (let stepIndex = 0; stepIndex < stepsPerJacobian; stepIndex++) {
+            if (stepIndex > 0) {
+                problem.updateWeights?.(values);
+            }
+            const previousValues = values;
+            values = await takeStep(problem, values, { columns, twoSidedMatrix }, yieldIfDue);
+            await finishTask();
+            if (values === previousValues) {
+                break;
+            }
         }
-        values = takeStep(problem, values, linearization);
-        await finishTask();
     }
+    onProgress?.(1);
+    throwIfAborted(signal);
     return values;
 }
 

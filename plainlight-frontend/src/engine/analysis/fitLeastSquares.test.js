@@ -23,3 +23,18 @@ test('leaves a variable without effect at its initial value', async () => {
 
     expect(values).toEqual([1, expect.closeTo(3)]);
 });
+
+test.each([
+    { limit: 3, expectedValue: 3 },
+    { limit: 8, expectedValue: 5 },
+])('a one-sided limit of $limit on a value that aims at 5 gives $expectedValue', async ({ limit, expectedValue }) => {
+    const problem = {
+        variables: [{ initialValue: 0, min: -10, max: 10, delta: 0.1 }],
+        oneSidedCount: 1,
+        computeResiduals: ([value]) => [100 * (value - limit), value - 5],
+    };
+
+    const [value] = await fitLeastSquares(problem, { jacobianCount: 1 });
+
+    expect(value).toBeCloseTo(expectedValue, 2);
+});

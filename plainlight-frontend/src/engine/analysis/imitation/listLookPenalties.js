@@ -6,10 +6,11 @@ const WEIGHT_RANGES = {
     saturation: [0.002, 0.12],
     vibrance: [0.01, 0.15],
     bandLuminance: [0.014, 0.4],
-    toneSlope: [0.15, 2.5],
+    bandSaturation: [0.05, 0.3],
+    toneSlope: [0.15, 3],
     toneCurvature: [0.4, 9],
-    colorSlope: [0.4, 6],
-    colorCurvature: [2.5, 24],
+    colorSlope: [0.4, 10],
+    colorCurvature: [2.5, 40],
     endPointOffset: [0.002, 0.15],
 };
 
@@ -40,7 +41,7 @@ export function listLookPenalties({ temperature, tint, saturation, vibrance, hsl
         weights.whiteBalance * tint,
         weights.saturation * saturation,
         weights.vibrance * vibrance,
-        ...Object.values(hsl).map(({ l }) => weights.bandLuminance * l),
+        ...Object.values(hsl).flatMap(({ s, l }) => [weights.bandSaturation * s, weights.bandLuminance * l]),
         ...listCurvePenalties(curves.rgb, toneWeights),
         ...[curves.r, curves.g, curves.b].flatMap((points) => listCurvePenalties(points, colorWeights)),
     ];

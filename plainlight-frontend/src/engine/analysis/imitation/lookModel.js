@@ -3,12 +3,16 @@ import mapValues from 'lodash/mapValues';
 import { CURVE_LIMITS, DEFAULT_PARAMS, HUE_BANDS } from 'plainlight-params';
 import { buildSliderParams, defineSliderVariable } from '../fitLeastSquares';
 
-const SLIDER_PATHS = [
-    'temperature',
-    'tint',
-    'vibrance',
-    'saturation',
-    ...Object.keys(HUE_BANDS).map((band) => `hsl.${band}.l`),
+const BAND_NAMES = Object.keys(HUE_BANDS);
+const SLIDERS = [
+    { path: 'temperature', kind: 'temperature' },
+    { path: 'tint', kind: 'tint' },
+    { path: 'vibrance', kind: 'vibrance' },
+    { path: 'saturation', kind: 'saturation' },
+    ...BAND_NAMES.flatMap((band) => [
+        { path: `hsl.${band}.s`, kind: 'bandSaturation' },
+        { path: `hsl.${band}.l`, kind: 'bandLuminance' },
+    ]),
 ];
 /** Closer together in the shadows, where tone curves bend most. */
 const TONE_INPUT_LEVELS = [0, 24, 64, 112, 160, 208, 255];
@@ -23,34 +27,31 @@ const CURVE_POINTS = Object.entries(CURVE_INPUT_LEVELS).flatMap(([channel, level
     levels.map((inputLevel) => ({ channel, inputLevel })),
 );
 const CURVE_DELTA = 6;
-const MONOCHROME_SATURATION = -100;
 /** Smaller changes are invisible and would only lengthen the plan. */
 const MIN_SLIDER_VALUE = 2;
 const MIN_CURVE_OFFSET = 1;
 
-/** Returns the solver's variables, starting from no adjustment. `isMonochrome` pins saturation to −100. */
-export function defineLookVariables({ isMonochrome }) {
-    const sliderVariables = SLIDER_PATHS.map((path) =>
-        isMonochrome && path === 'saturation'
-            ? { initialValue: MONOCHROME_SATURATION, min: MONOCHROME_SATURATION, max: MONOCHROME_SATURATION, delta: 1 }
-            : defineSliderVariable(path),
-    );
-    const curveVariables = CURVE_POINTS.map(({ inputLevel }) => ({
+/** The solver's variable for each entry of a look, starting from no adjustment, with its `kind`. */
+export const LOOK_VARIABLES = [
+    ...SLIDERS.map(({ path, kind }) => ({ ...defineSliderVariable(path), kind })),
+    ...CURVE_POINTS.map(({ inputLevel }) => ({
         initialValue: inputLevel,
         min: 0,
         max: CURVE_LIMITS.maxLevel,
         delta: CURVE_DELTA,
-    }));
-    return [...sliderVariables, ...curveVariables];
-}
+        kind: 'curve',
+    })),
+];
 
-/** Returns the partial Params of `look`, with unrounded curves. */
+/** Returns the partial Params of `look`, unrounded. */
 export function buildLookParams(look) {
+    const [temperature, tint, vibrance, saturation, ...bandValues] = look;
+    const bands = BAND_NAMES.map((band, index) => [band, { s: bandValues[2 * index], l: bandValues[2 * index + 1] }]);
     const curves = mapValues(CURVE_INPUT_LEVELS, () => []);
     CURVE_POINTS.forEach(({ channel, inputLevel }, index) => {
-        curves[channel].push([inputLevel, look[SLIDER_PATHS.length + index]]);
+        curves[channel].push([inputLevel, look[SLIDERS.length + index]]);
     });
-    return { ...buildSliderParams(SLIDER_PATHS, look), curves };
+    return { temperature, tint, vibrance, saturation, hsl: Object.fromEntries(bands), curves };
 }
 
 function finalizeCurve(points, channel) {
@@ -63,9 +64,10 @@ function finalizeCurve(points, channel) {
 
 /** Returns the partial Params of `look` as a user would set them: whole numbers, and curves that never descend. */
 export function buildFinalParams(look) {
+    const paths = SLIDERS.map(({ path }) => path);
     const sliderValues = look.map((value) => (Math.abs(value) < MIN_SLIDER_VALUE ? 0 : value));
     return {
-        ...buildSliderParams(SLIDER_PATHS, sliderValues),
+        ...buildSliderParams(paths, sliderValues),
         curves: mapValues(buildLookParams(look).curves, finalizeCurve),
     };
 }

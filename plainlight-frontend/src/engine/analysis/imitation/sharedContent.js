@@ -2,86 +2,98 @@
 // difference into a color cast. So pixels are sorted into cells by appearance, and each cell keeps only the mass
 // that both pictures have in it (a histogram intersection). Several shifted grids smooth the cell boundaries.
 import range from 'lodash/range';
-import sum from 'lodash/sum';
 import { computeLuma } from '../luma';
 
 const GRID_COUNT = 5;
-/** Cell sizes. Luma, chroma and context are in levels, and height is a fraction of the picture. */
-const CELL_SIZES = { luma: 32, chroma: 16, height: 1 / 3, context: 48 };
+/** Features are whole numbers, in 1/256ths of a cell. */
+const CELL_BITS = 8;
+const CELL_SIZE = 2 ** CELL_BITS;
 /** Context is the luma this many pixels away, relative to the pixel's own. */
 const CONTEXT_RADIUS = 3;
+const HEIGHT_CELL_COUNT = 3;
 const TEXTURE_NOISE_LEVEL = 4;
-/** Irrational steps, one for each feature, so that no two grids share a boundary. */
-const GRID_SHIFTS = [2, 3, 5, 7, 11, 13, 17, 19].map(Math.sqrt);
-const HASH_MULTIPLIER = 421;
-const CELL_COUNT = 2 ** 16;
+/** For each sum of the luma differences to the four neighbors. */
+const TEXTURE_FEATURES = Int16Array.from(range(4 * 255 + 1), (sum) => CELL_SIZE * Math.log(TEXTURE_NOISE_LEVEL + sum));
+/** For each grid, a shift for each feature. The steps are irrational, so that no two grids share a boundary. */
+const GRID_SHIFTS = range(1, GRID_COUNT + 1).map((gridNumber) =>
+    [2, 3, 5, 7, 11, 13, 17, 19].map((prime) => Math.round(CELL_SIZE * Math.sqrt(prime) * gridNumber) % CELL_SIZE),
+);
+const HASH_COUNT = 2 ** 16;
+/** The weight of a pixel that is fully shared in one grid. */
+const GRID_WEIGHT = 50;
+export const FULL_WEIGHT = GRID_COUNT * GRID_WEIGHT;
 
-/** Returns the features of one pixel, in cells: color, texture, height, and what lies above, below and beside it. */
-function describePixel({ pixels, width, height }, luma, index) {
-    const x = index % width;
-    const y = (index - x) / width;
-    const level = luma[index];
-    const getDifferences = (radius) => ({
-        above: luma[index - Math.min(radius, y) * width] - level,
-        below: luma[index + Math.min(radius, height - 1 - y) * width] - level,
-        left: luma[index - Math.min(radius, x)] - level,
-        right: luma[index + Math.min(radius, width - 1 - x)] - level,
-    });
-    const near = getDifferences(1);
-    const far = getDifferences(CONTEXT_RADIUS);
-    const texture = Math.abs(near.above) + Math.abs(near.below) + Math.abs(near.left) + Math.abs(near.right);
-    return [
-        level / CELL_SIZES.luma,
-        (pixels[4 * index] - level) / CELL_SIZES.chroma,
-        (pixels[4 * index + 2] - level) / CELL_SIZES.chroma,
-        Math.log(TEXTURE_NOISE_LEVEL + texture),
-        y / height / CELL_SIZES.height,
-        far.above / CELL_SIZES.context,
-        far.below / CELL_SIZES.context,
-        (far.left + far.right) / 2 / CELL_SIZES.context,
-    ];
-}
-
-/** Returns, for each grid, the hashed cell of each pixel of `sample` and the fraction of the pixels in each cell. */
-export function describeContent(sample) {
-    const luma = computeLuma(sample.pixels);
-    const pixelCount = luma.length;
-    const features = range(pixelCount).map((index) => describePixel(sample, luma, index));
-    return range(1, GRID_COUNT + 1).map((gridNumber) => {
-        const shifts = GRID_SHIFTS.map((shift) => shift * gridNumber);
-        const featureCount = shifts.length;
-        const cells = new Uint16Array(pixelCount);
-        const masses = new Float32Array(CELL_COUNT);
-        for (let index = 0; index < pixelCount; index++) {
-            const pixelFeatures = features[index];
-            let cell = 0;
-            for (let feature = 0; feature < featureCount; feature++) {
-                // Adding CELL_COUNT makes the sum positive, so the mask's truncation is a floor.
-                cell =
-                    (cell * HASH_MULTIPLIER + pixelFeatures[feature] + shifts[feature] + CELL_COUNT) & (CELL_COUNT - 1);
+/**
+ * Returns, for each grid, the hashed cell of each pixel of `sample` and the number of pixels in each cell. A cell spans
+ * 32 levels of luma, 16 of chroma and 51 of what lies above, below and beside the pixel.
+ */
+export function describeContent({ pixels, width, height }) {
+    const luma = new Uint8Array(computeLuma(pixels));
+    const grids = GRID_SHIFTS.map((shifts) => ({
+        shifts,
+        cells: new Uint16Array(luma.length),
+        counts: new Uint16Array(HASH_COUNT),
+    }));
+    // Locals, because an interpreter looks a module's constant up on every use.
+    const [gridCount, bits, radius, hashMask] = [GRID_COUNT, CELL_BITS, CONTEXT_RADIUS, HASH_COUNT - 1];
+    for (let y = 0, index = 0; y < height; y++) {
+        const [nearUp, farUp] = [1, radius].map((distance) => Math.min(distance, y) * width);
+        const [nearDown, farDown] = [1, radius].map((distance) => Math.min(distance, height - 1 - y) * width);
+        const row = Math.round((CELL_SIZE * HEIGHT_CELL_COUNT * y) / height);
+        for (let x = 0, rightCount = width - 1; x < width; x++, rightCount--, index++) {
+            const level = luma[index];
+            const tone = 8 * level;
+            const redness = 16 * (pixels[4 * index] - level);
+            const blueness = 16 * (pixels[4 * index + 2] - level);
+            const texture =
+                TEXTURE_FEATURES[
+                    Math.abs(luma[index - nearUp] - level) +
+                        Math.abs(luma[index + nearDown] - level) +
+                        Math.abs(luma[x > 0 ? index - 1 : index] - level) +
+                        Math.abs(luma[rightCount > 0 ? index + 1 : index] - level)
+                ];
+            const above = 5 * (luma[index - farUp] - level);
+            const below = 5 * (luma[index + farDown] - level);
+            const left = luma[index - (x < radius ? x : radius)];
+            const right = luma[index + (rightCount < radius ? rightCount : radius)];
+            const beside = 5 * (((left + right) >> 1) - level);
+            for (let gridIndex = 0; gridIndex < gridCount; gridIndex++) {
+                const { shifts, cells, counts } = grids[gridIndex];
+                // The factors are arbitrary, and spread the cells over the hashes.
+                const cell =
+                    (((tone + shifts[0]) >> bits) * 40503 +
+                        ((redness + shifts[1]) >> bits) * 27145 +
+                        ((blueness + shifts[2]) >> bits) * 47975 +
+                        ((texture + shifts[3]) >> bits) * 42319 +
+                        ((row + shifts[4]) >> bits) * 20749 +
+                        ((above + shifts[5]) >> bits) * 39685 +
+                        ((below + shifts[6]) >> bits) * 8067 +
+                        ((beside + shifts[7]) >> bits) * 23521) &
+                    hashMask;
+                cells[index] = cell;
+                counts[cell]++;
             }
-            cells[index] = cell;
-            masses[cell] += 1 / pixelCount;
         }
-        return { cells, masses };
-    });
+    }
+    return grids;
 }
 
-/** Returns, for each pixel of `content`, the fraction (0..1) of its cell's mass that `otherContent` also has. */
-export function measureSharedFractions(content, otherContent) {
-    const fractions = new Float64Array(content[0].cells.length);
-    content.forEach(({ cells, masses }, gridIndex) => {
-        const otherMasses = otherContent[gridIndex].masses;
-        for (let index = 0; index < cells.length; index++) {
-            const ratio = otherMasses[cells[index]] / masses[cells[index]];
-            fractions[index] += (ratio < 1 ? ratio : 1) / GRID_COUNT;
+/**
+ * Returns a whole weight for each pixel of `content`: `baseWeight`, plus FULL_WEIGHT times the fraction of its cell's
+ * mass that `otherContent` also has.
+ */
+export function computeSharedWeights(content, otherContent, baseWeight) {
+    const pixelCount = content[0].cells.length;
+    const weights = new Uint16Array(pixelCount).fill(baseWeight);
+    const maxWeight = GRID_WEIGHT;
+    const scale = Math.round((maxWeight * pixelCount) / otherContent[0].cells.length);
+    for (const [gridIndex, { cells, counts }] of content.entries()) {
+        const otherCounts = otherContent[gridIndex].counts;
+        for (let index = 0; index < pixelCount; index++) {
+            const cell = cells[index];
+            const weight = (scale * otherCounts[cell]) / counts[cell];
+            weights[index] += weight < maxWeight ? weight : maxWeight;
         }
-    });
-    return fractions;
-}
-
-/** Returns pixel weights that sum to 1, in proportion to `baseWeight` plus each pixel's shared fraction. */
-export function computePixelWeights(sharedFractions, baseWeight) {
-    const total = sum(sharedFractions) + baseWeight * sharedFractions.length;
-    return sharedFractions.map((fraction) => (fraction + baseWeight) / total);
+    }
+    return weights;
 }

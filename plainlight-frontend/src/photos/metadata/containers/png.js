@@ -1,4 +1,4 @@
-import { buf as computeCrc } from 'crc-32';
+import crc32 from 'crc-32';
 import { unzlibSync, zlibSync } from 'fflate';
 import { getCicpProfile } from '../../../engine/color/cicpProfile';
 import { parseIccProfile } from '../../../engine/color/parseIccProfile';
@@ -111,7 +111,7 @@ async function verifyChecksums(bytes) {
         let crc = 0;
         for (let offset = 0; offset < body.length; offset += CRC_SLICE_LENGTH) {
             const slice = body.subarray(offset, offset + CRC_SLICE_LENGTH);
-            crc = computeCrc(slice, crc);
+            crc = crc32.buf(slice, crc);
             byteCountSinceYield += slice.length;
             if (byteCountSinceYield >= CRC_SLICE_LENGTH) {
                 byteCountSinceYield = 0;
@@ -126,7 +126,7 @@ async function verifyChecksums(bytes) {
 
 function encodeChunk(type, ...parts) {
     const body = concatBytes([encodeText(type), ...parts]);
-    return concatBytes([encodeUint32(body.length - type.length), body, encodeUint32(computeCrc(body))]);
+    return concatBytes([encodeUint32(body.length - type.length), body, encodeUint32(crc32.buf(body))]);
 }
 
 function replaceMetadata(bytes, { exifBytes, xmpBytes, iccBytes }) {
