@@ -4,6 +4,9 @@ import { buildCannedReply } from '../backend/cannedModel';
 import { startJsonServer } from '../backend/testing/jsonServer';
 import { sendCompletion } from '../backend/testing/planFixtures';
 
+// Each run renders its uploads on the CPU.
+jest.setTimeout(180_000);
+
 const FACE_ELLIPSE = { center: { x: 0.74, y: 0.58 }, radiusX: 0.14, radiusY: 0.22 };
 
 function locateFace(reply) {

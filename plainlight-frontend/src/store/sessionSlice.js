@@ -122,7 +122,10 @@ export function signIn(address, code) {
 /** Ends the session at once. Its token is kept only until the backend has revoked it. */
 export function signOut() {
     return async (dispatch, getState, { aiService, secrets }) => {
-        const { token } = selectSession(getState());
+        const token = selectSession(getState())?.token;
+        if (!token) {
+            return;
+        }
         await Promise.all([
             dispatch(saveSession(null)),
             updateUnrevokedTokens(secrets, (tokens) => [...tokens, token]),

@@ -1,5 +1,6 @@
 // A look is the vector that the solver moves: the fitted sliders, then the output level of each curve point.
 import mapValues from 'lodash/mapValues';
+import round from 'lodash/round';
 import { CURVE_LIMITS, DEFAULT_PARAMS, HUE_BANDS } from 'plainlight-params';
 import { buildSliderParams, defineSliderVariable } from '../fitLeastSquares';
 
@@ -58,11 +59,12 @@ function finalizeCurve(points, channel) {
     if (points.every(([x, y]) => Math.abs(y - x) < MIN_CURVE_OFFSET)) {
         return DEFAULT_PARAMS.curves[channel];
     }
-    const outputLevels = points.map(([, y]) => Math.round(y));
+    // Whole levels would add a faint cast, as each channel's curve rounds differently.
+    const outputLevels = points.map(([, y]) => round(y, 1));
     return points.map(([x], index) => [x, Math.max(...outputLevels.slice(0, index + 1))]);
 }
 
-/** Returns the partial Params of `look` as a user would set them: whole numbers, and curves that never descend. */
+/** Returns the partial Params of `look` as a user would set them: rounded, with curves that never descend. */
 export function buildFinalParams(look) {
     const paths = SLIDERS.map(({ path }) => path);
     const sliderValues = look.map((value) => (Math.abs(value) < MIN_SLIDER_VALUE ? 0 : value));
