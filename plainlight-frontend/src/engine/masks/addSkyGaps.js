@@ -10,8 +10,11 @@ const COLOR_TOLERANCE = 7;
 const MIN_POROUS_CONTRAST = 16;
 // Twigs finer than a pixel tint even the lightest pixel of a cell, by up to this fraction.
 const MAX_TWIG_FRACTION = 0.3;
+// In levels, by which a gray sky must outshine the ground's highlights.
+const MIN_LUMA_MARGINS = { gap: 10, paleTwig: 45 };
 // The sky brightens toward the horizon, so a flood that gets darker than this has drifted into haze.
 const MIN_LUMA_RATIO = 0.92;
+const FAINT_EDGE_ROUGHNESS = 0.02;
 // The flood crosses a dark trunk or tower of this fraction of the photo's width.
 const MAX_OBSTACLE_WIDTH = 0.08;
 // A sunlit obstacle counts this many times its width, because its shadows are as blue as the sky.
@@ -35,10 +38,22 @@ function hasSkyColor({ colors, lightest, darkest }, index, skyIndex, tolerance) 
     return squaredResidual < 3 * tolerance * tolerance;
 }
 
+/** Returns the luma that only a twelfth of the unselected cells exceed. */
+function measureGroundHighlights({ luma }, labels) {
+    const samples = [0];
+    for (let index = 0; index < labels.length; index += 7) {
+        if (labels[index] === OUTSIDE) {
+            samples.push(luma[index]);
+        }
+    }
+    return Uint8Array.from(samples).sort()[Math.floor((samples.length * 11) / 12)];
+}
+
 /** Labels the cells above `horizonRow` in which the sky shows. */
 export function addSkyGaps(cells, roughness, horizonRow, labels) {
     const { width, luma, lightest, darkest } = cells;
     const maxObstacleWidth = MAX_OBSTACLE_WIDTH * width;
+    const groundHighlightLuma = measureGroundHighlights(cells, labels);
     const isOpenSky = labels.map((label, index) => label === INSIDE && roughness[index] < MAX_SMOOTH_ROUGHNESS);
     // For each visited cell: the nearest cell of pure sky, the luma of the open sky where its path began, and the
     // width of the obstacle since the sky last showed.
@@ -51,14 +66,19 @@ export function addSkyGaps(cells, roughness, horizonRow, labels) {
         if (!hasSkyColor(cells, index, skyIndexes[fromIndex], COLOR_TOLERANCE + contrast / 25)) {
             return OUTSIDE;
         }
+        // The color of a gray sky tells little where walls or snow are about as bright.
+        const isClearBlue = lightest[index * 4 + 2] > lightest[index * 4] + 35;
+        const lumaMargin = isClearBlue ? Infinity : luma[skyIndexes[fromIndex]] - groundHighlightLuma;
         if (contrast >= MIN_POROUS_CONTRAST) {
             const hasSilhouette = darkest[index * 4 + 1] < SILHOUETTE_RATIO * openSkyLumas[fromIndex];
-            // Pale twigs count only on a clear blue, because a gray wall under a gray sky looks the same.
-            const isClearBlue = lightest[index * 4 + 2] > lightest[index * 4 + 1] + 20;
-            return hasSilhouette || isClearBlue ? POROUS : OUTSIDE;
+            return lumaMargin > (hasSilhouette ? MIN_LUMA_MARGINS.gap : MIN_LUMA_MARGINS.paleTwig) ? POROUS : OUTSIDE;
         }
-        // A smooth cell right under the skyline is hazy land or calm water, whatever its color.
-        const isUnderSkyline = isOpenSky[fromIndex] && index === fromIndex + width;
+        if (obstacleWidths[fromIndex] > 0 && lumaMargin <= MIN_LUMA_MARGINS.gap) {
+            return OUTSIDE;
+        }
+        // Under even a faint edge of the skyline lies hazy land or calm water, whatever its color.
+        const isPastEdge = roughness[fromIndex] + roughness[index] > FAINT_EDGE_ROUGHNESS;
+        const isUnderSkyline = isPastEdge && isOpenSky[fromIndex] && index === fromIndex + width;
         return !isUnderSkyline && luma[index] > MIN_LUMA_RATIO * openSkyLumas[fromIndex] ? INSIDE : OUTSIDE;
     }
 

@@ -97,8 +97,8 @@ export function listHoles(cells, labels, maxCellCount, canInclude = () => true) 
     return holes;
 }
 
-export function setLabels(labels, indexes, label) {
+export function setCells(plane, indexes, value) {
     for (let position = 0; position < indexes.length; position++) {
-        labels[indexes[position]] = label;
+        plane[indexes[position]] = value;
     }
 }

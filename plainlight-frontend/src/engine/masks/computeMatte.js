@@ -1,8 +1,22 @@
 // A matte turns a selection of cells into coverage at any resolution. In a band along the selection's boundary it
 // holds the local colors of both sides, and the shader places each pixel between the two. Enlarging the selection
 // itself would leave a halo as wide as a cell.
-import { floodCells, INSIDE, listBoundaryCells, listNeighbors, measureDistance, OUTSIDE, POROUS } from './cellGrid';
+import partition from 'lodash/partition';
+import {
+    floodCells,
+    INSIDE,
+    listBoundaryCells,
+    listNeighbors,
+    measureDistance,
+    OUTSIDE,
+    POROUS,
+    setCells,
+} from './cellGrid';
 
+// In cells. Small gaps in a tree lie well inside the ones that the grid shows.
+const BAND_DEPTHS = { solid: 2, porous: 4 };
+// In levels. An uncertain cell whose mean is this near the inside color cannot stand for the outside.
+const MIN_SIDE_CONTRAST = 30;
 // In levels. A boundary cell with less contrast than this holds only one of the two sides.
 const MIN_EDGE_CONTRAST = 14;
 // In levels. A twig with less contrast than this is finer than a pixel, so most of its pixels' light is the inside's.
@@ -11,13 +25,16 @@ const OPAQUE_TWIG_CONTRAST = 130;
 const FADE_LENGTHS = { cells: 36, levels: 80, detail: 14 };
 const MAX_GRAIN_DETAIL = 6;
 
-/** Returns `{indexes, includes}` of the boundary cells and their neighbors, and the `edgeIndexes` that hold an edge. */
+/**
+ * Returns the `indexes` of the cells along the boundary, and each cell's depth in that band, which is 0 outside it.
+ * `edgeIndexes` hold the boundary itself, and `uncertainIndexes` may hold some of either side.
+ */
 function findBand(cells, labels) {
     const { lightest, darkest } = cells;
     const boundaryIndexes = listBoundaryCells(cells, labels);
     const depths = new Uint8Array(labels.length);
     for (const index of boundaryIndexes) {
-        depths[index] = labels[index] === POROUS ? 4 : 2;
+        depths[index] = labels[index] === POROUS ? BAND_DEPTHS.porous : BAND_DEPTHS.solid;
     }
     const indexes = floodCells(cells, boundaryIndexes, (index, fromIndex) => {
         const isEntered = depths[index] === 0 && depths[fromIndex] > 1;
@@ -26,10 +43,14 @@ function findBand(cells, labels) {
         }
         return isEntered;
     });
-    const edgeIndexes = indexes.filter(
-        (index) => depths[index] > 1 && measureDistance(lightest, index, darkest, index) >= MIN_EDGE_CONTRAST,
-    );
-    return { indexes, includes: depths, edgeIndexes };
+    const isRough = (index) => measureDistance(lightest, index, darkest, index) >= MIN_EDGE_CONTRAST;
+    const [innerIndexes, rimIndexes] = partition(indexes, (index) => depths[index] > 1);
+    return {
+        indexes,
+        depths,
+        edgeIndexes: innerIndexes.filter(isRough),
+        uncertainIndexes: [...innerIndexes, ...rimIndexes.filter(isRough)],
+    };
 }
 
 /** Returns, for each cell, whether it has `label` and holds no edge, so that its mean is the color of that side. */
@@ -40,16 +61,14 @@ function findPureCells(labels, label, { edgeIndexes }) {
             isPure[index] = 1;
         }
     }
-    for (const index of edgeIndexes) {
-        isPure[index] = 0;
-    }
+    setCells(isPure, edgeIndexes, 0);
     return isPure;
 }
 
 /** Gives each unknown cell of the band the mean color of its known neighbors, working away from the known cells. */
 function extendColors(cells, band, plane, isKnown) {
     function fillCell(index) {
-        if (isKnown[index] || !band.includes[index]) {
+        if (isKnown[index] || !band.depths[index]) {
             return false;
         }
         const neighbors = listNeighbors(cells, index);
@@ -81,7 +100,7 @@ function writeTwigColor({ lightest, darkest }, inside, outside, index) {
     const lightContrast = measureDistance(lightest, index, inside, index);
     const darkContrast = measureDistance(darkest, index, inside, index);
     const twig = lightContrast > darkContrast ? lightest : darkest;
-    const scale = Math.max(1, OPAQUE_TWIG_CONTRAST / Math.max(lightContrast, darkContrast));
+    const scale = Math.max(1, OPAQUE_TWIG_CONTRAST / Math.max(lightContrast, darkContrast, 1));
     for (let offset = index * 4; offset < index * 4 + 3; offset++) {
         outside[offset] = inside[offset] + (twig[offset] - inside[offset]) * scale;
     }
@@ -92,7 +111,7 @@ function computeFade(cells, labels, band) {
     const { colors, detail } = cells;
     const fade = new Float32Array(labels.length);
     for (let index = 0; index < labels.length; index++) {
-        if (labels[index] === INSIDE && !band.includes[index]) {
+        if (labels[index] === INSIDE && !band.depths[index]) {
             fade[index] = 1;
         }
     }
@@ -135,7 +154,11 @@ export function computeMatte(cells, labels) {
     const band = findBand(cells, labels);
     extendColors(cells, band, inside, findPureCells(labels, INSIDE, band));
     const isOutsideKnown = findPureCells(labels, OUTSIDE, band);
-    const twigIndexes = band.edgeIndexes.filter(
+    const paleIndexes = band.uncertainIndexes.filter(
+        (index) => measureDistance(colors, index, inside, index) < MIN_SIDE_CONTRAST,
+    );
+    setCells(isOutsideKnown, paleIndexes, 0);
+    const twigIndexes = [...band.edgeIndexes, ...paleIndexes].filter(
         (index) => labels[index] !== INSIDE && !listNeighbors(cells, index).some((other) => isOutsideKnown[other]),
     );
     for (const index of twigIndexes) {
@@ -145,7 +168,7 @@ export function computeMatte(cells, labels) {
     extendColors(cells, band, outside, isOutsideKnown);
 
     const fade = computeFade(cells, labels, band);
-    const isInBand = band.includes;
+    const isInBand = band.depths;
     for (let index = 0, offset = 3; index < fade.length; index++, offset += 4) {
         const value = fade[index];
         outside[offset] = 255 * value * value * (3 - 2 * value);

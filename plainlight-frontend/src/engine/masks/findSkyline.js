@@ -11,7 +11,7 @@ const HALF_SCORE_CONTRAST = 10;
 const MAX_NOISE = 5;
 // An edge that is out of focus has no detail, but still a sideways slope or a downward darkening.
 const SLOPE_WEIGHT = 0.6;
-const DARKENING_WEIGHT = 0.25;
+const DARKENING_WEIGHT = 0.32;
 // A line with the same smooth color this many rows above and below it, within this many levels, is a wire.
 const WIRE = { radius: 3, tolerance: 4.5, maxRoughness: 0.03 };
 // The top of a cloud gets brighter downward, while most skylines get darker.
@@ -108,6 +108,7 @@ function scoreEdges({ width, height, colors, luma, detail }, roughness, noise) {
         const above = index - width;
         const variation = Math.max(detail[index], 0.5 * DARKENING_WEIGHT * (luma[above] - luma[index + width]));
         const sharpness = 2.5 * (variation * CONTRAST_GAINS[luma[index]] - noise);
+        // A gradient that continues above the cell is no edge.
         const step = measureDistance(colors, above, colors, index + width);
         const slopeAbove = Math.min(step, measureDistance(colors, above, colors, above - 2 * width));
         const contrast = Math.min(sharpness, (step - 0.7 * slopeAbove - 0.5 * noise) * CONTRAST_GAINS[luma[above]]);

@@ -2,8 +2,9 @@
 // edge that leads into it. Shading counts less than hue, so that a face keeps its shadows.
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
+import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
-import { getCellIndex, INSIDE, listHoles, listNeighbors, setLabels } from './cellGrid';
+import { getCellIndex, INSIDE, listBoundaryCells, listHoles, listNeighbors, OUTSIDE, setCells } from './cellGrid';
 
 /** Colors are compared by the logarithms of their levels plus this, so that the noise of dark ones does not count. */
 export const DARK_LEVEL_OFFSET = 20;
@@ -14,9 +15,13 @@ const LOG_LEVELS = Float32Array.from({ length: 256 }, (_, level) => 100 * Math.l
 const EDGE_WEIGHT = 0.5;
 // At tolerance 50, the threshold is the cost in this range at which the area's boundary best follows edges.
 const THRESHOLDS = { min: 9, typical: 21, max: 36 };
+const SCORE_WEIGHTS = { edgeFraction: 1, logSize: 0.022, raggedness: -0.15, unusualCost: -0.12, photoFraction: -0.5 };
 const TOLERANCE_PER_DOUBLING = 30;
 // The step between two cells, in the same percent, that counts as half an edge.
 const HALF_EDGE_STEP = 12;
+const MAX_SAMPLE_COUNT = 500;
+// In cells.
+const CLOSING_RADIUS = 2;
 const MAX_SUBJECT_AREA = 0.3;
 const MAX_HOLE_FRACTIONS = { subject: 0.15, background: 0.01 };
 
@@ -24,11 +29,11 @@ export function getToleranceScale(tolerance) {
     return 2 ** ((tolerance - 50) / TOLERANCE_PER_DOUBLING);
 }
 
-/** Returns the median of each channel's logarithm around `seedIndex`. */
-function sampleSeedColor(cells, seedIndex) {
-    const indexes = uniq(listNeighbors(cells, seedIndex).flatMap((index) => [index, ...listNeighbors(cells, index)]));
+/** Returns the median of each channel's logarithm, over a sample of the cells `indexes`. */
+function sampleColor({ colors }, indexes) {
+    const positions = range(0, indexes.length, Math.ceil(indexes.length / MAX_SAMPLE_COUNT));
     return range(3).map((channel) => {
-        const levels = Uint8Array.from(indexes, (index) => cells.colors[index * 4 + channel]).sort();
+        const levels = Uint8Array.from(positions, (position) => colors[indexes[position] * 4 + channel]).sort();
         return LOG_LEVELS[levels[levels.length >> 1]];
     });
 }
@@ -37,9 +42,8 @@ function sampleSeedColor(cells, seedIndex) {
  * Floods up to `maxCost`. For each cost, `buckets` lists the cells that join the area at it, and `boundaryChanges`
  * and `edgeChanges` hold how the boundary's length and its length along edges change there.
  */
-function floodByCost(cells, seedIndex, maxCost) {
+function floodByCost(cells, seedIndex, [seedRed, seedGreen, seedBlue], maxCost) {
     const { colors, luma } = cells;
-    const [seedRed, seedGreen, seedBlue] = sampleSeedColor(cells, seedIndex);
     const buckets = range(maxCost + 1).map(() => []);
     const boundaryChanges = new Int32Array(maxCost + 1);
     const edgeChanges = new Float64Array(maxCost + 1);
@@ -84,35 +88,77 @@ function floodByCost(cells, seedIndex, maxCost) {
     return { buckets, boundaryChanges, edgeChanges };
 }
 
-/** Prefers a boundary along edges, then a typical threshold, then an area that has not leaked over the whole photo. */
+/** Prefers a compact area whose boundary lies along edges, and that has not leaked over the whole photo. */
 function chooseThreshold({ buckets, boundaryChanges, edgeChanges }, totalCellCount) {
     let [cellCount, boundaryLength, edgeLength] = [0, 1, 0];
     const scores = range(THRESHOLDS.max + 1).map((cost) => {
         cellCount += buckets[cost].length;
         boundaryLength += boundaryChanges[cost];
         edgeLength += edgeChanges[cost];
-        const deviation = Math.abs(Math.log(cost / THRESHOLDS.typical));
-        const raggedness = Math.log(boundaryLength / Math.sqrt(cellCount) + 4);
-        return edgeLength / boundaryLength - 0.15 * raggedness - 0.12 * deviation - (0.35 * cellCount) / totalCellCount;
+        const measures = {
+            edgeFraction: edgeLength / boundaryLength,
+            logSize: Math.log(cellCount),
+            raggedness: Math.log(boundaryLength / Math.sqrt(cellCount) + 4),
+            unusualCost: Math.abs(Math.log(cost / THRESHOLDS.typical)),
+            photoFraction: cellCount / totalCellCount,
+        };
+        return sumBy(Object.keys(measures), (name) => SCORE_WEIGHTS[name] * measures[name]);
     });
     return maxBy(range(THRESHOLDS.min, THRESHOLDS.max + 1), (cost) => scores[cost]);
 }
 
-function listAreaCells(cells, point, tolerance) {
+/** Returns the cells of the area under `point`, and the `similarIndexes` that twice the threshold would add. */
+function floodFromPoint(cells, point, tolerance) {
+    const seedIndex = getCellIndex(cells, point);
+    const tappedIndexes = listNeighbors(cells, seedIndex).flatMap((index) => [index, ...listNeighbors(cells, index)]);
+    // A tap may land on a highlight, so a first flood finds the color that is typical of the area.
+    const firstFlood = floodByCost(cells, seedIndex, sampleColor(cells, uniq(tappedIndexes)), THRESHOLDS.typical);
+    const typicalColor = sampleColor(cells, firstFlood.buckets.flat());
     const scale = getToleranceScale(tolerance);
-    const flood = floodByCost(cells, getCellIndex(cells, point), Math.ceil(THRESHOLDS.max * Math.max(1, scale)));
-    const threshold = Math.round(chooseThreshold(flood, cells.luma.length) * scale);
-    return flood.buckets.slice(0, threshold + 1).flat();
+    const flood = floodByCost(cells, seedIndex, typicalColor, Math.ceil(THRESHOLDS.max * Math.max(1, scale)));
+    const bucketCount = Math.round(chooseThreshold(flood, cells.luma.length) * scale) + 1;
+    return {
+        indexes: flood.buckets.slice(0, bucketCount).flat(),
+        similarIndexes: flood.buckets.slice(bucketCount, 2 * bucketCount).flat(),
+    };
+}
+
+/** Gives `label` to every cell within CLOSING_RADIUS of one that has it. */
+function dilateLabel(cells, labels, label) {
+    let front = listBoundaryCells(cells, labels);
+    for (let distance = 0; distance < CLOSING_RADIUS; distance++) {
+        const addedIndexes = front.filter((index) => labels[index] !== label);
+        setCells(labels, addedIndexes, label);
+        front = addedIndexes.flatMap((index) => listNeighbors(cells, index));
+    }
+}
+
+/** Selects the cells among `similarIndexes` that lie in a narrow inlet, such as the shadow beside an eye. */
+function closeInlets(cells, labels, similarIndexes) {
+    const closedLabels = labels.slice();
+    dilateLabel(cells, closedLabels, INSIDE);
+    dilateLabel(cells, closedLabels, OUTSIDE);
+    setCells(
+        labels,
+        similarIndexes.filter((index) => closedLabels[index] === INSIDE),
+        INSIDE,
+    );
 }
 
 /** Returns the label of each cell for an Area component. */
 export function selectArea(cells, { points, tolerance }) {
     const labels = new Uint8Array(cells.luma.length);
-    const indexes = points.flatMap((point) => listAreaCells(cells, point, tolerance));
-    setLabels(labels, indexes, INSIDE);
+    const floods = points.map((point) => floodFromPoint(cells, point, tolerance));
+    const indexes = floods.flatMap((flood) => flood.indexes);
+    setCells(labels, indexes, INSIDE);
+    closeInlets(
+        cells,
+        labels,
+        floods.flatMap((flood) => flood.similarIndexes),
+    );
     // A face includes its eyes, but the sea does not include its boats.
     const isBackground = indexes.length > MAX_SUBJECT_AREA * labels.length;
     const maxHoleSize = indexes.length * (isBackground ? MAX_HOLE_FRACTIONS.background : MAX_HOLE_FRACTIONS.subject);
-    listHoles(cells, labels, maxHoleSize).forEach((hole) => setLabels(labels, hole, INSIDE));
+    listHoles(cells, labels, maxHoleSize).forEach((hole) => setCells(labels, hole, INSIDE));
     return labels;
 }

@@ -3,17 +3,9 @@
 import maxBy from 'lodash/maxBy';
 import mean from 'lodash/mean';
 import meanBy from 'lodash/meanBy';
+import partition from 'lodash/partition';
 import { addSkyGaps, SILHOUETTE_RATIO } from './addSkyGaps';
-import {
-    floodCells,
-    INSIDE,
-    listBoundaryCells,
-    listHoles,
-    listNeighbors,
-    OUTSIDE,
-    POROUS,
-    setLabels,
-} from './cellGrid';
+import { floodCells, INSIDE, listBoundaryCells, listHoles, listNeighbors, OUTSIDE, POROUS, setCells } from './cellGrid';
 import { findSkyline, MAX_SMOOTH_ROUGHNESS } from './findSkyline';
 
 const MAX_CLOUD_ROUGHNESS = 0.94;
@@ -21,6 +13,8 @@ const MAX_CLOUD_ROUGHNESS = 0.94;
 const MAX_RELATIVE_SLOPES = { clear: 0.02, cloudy: 0.038 };
 // Areas are fractions of the photo.
 const MIN_AREAS = { brightBlue: 0.0015, blueOrWhite: 0.02, anyColor: 0.1 };
+// A smaller smooth region is as likely a stone as a cloud, so it counts as rough.
+const MIN_REGION_CELL_COUNT = 12;
 const MAX_SPECK_AREA = 0.01;
 // A speck among twigs is sky, while one between open sky and rock is a snowy peak.
 const ENCLOSURE_WEIGHTS = { [OUTSIDE]: 0, [INSIDE]: 1.12, [POROUS]: 3 };
@@ -102,7 +96,8 @@ function belongsToSky(region, sky) {
         return relativeBrightness > 0.75 || region.blue - region.red > 60;
     }
     const extraWarmth = region.red - region.blue - Math.max(0, sky.red - sky.blue);
-    return relativeBrightness > 0.8 && relativeBrightness < 2.5 && (extraWarmth < 35 || region.luma > 190);
+    const isGlow = relativeBrightness > 1.1 && (region.luma > 190 || sky.red > sky.blue);
+    return relativeBrightness > 0.8 && relativeBrightness < 2.5 && (extraWarmth < 35 || isGlow);
 }
 
 /** Labels the rough cells above the skyline, unless they are too sharp or too dark for a cloud. */
@@ -136,7 +131,7 @@ function addSpecks(cells, sky, labels) {
             .filter((index) => labels[index] !== OUTSIDE || !isBright(index));
         const isEnclosed = meanBy(rim, (index) => ENCLOSURE_WEIGHTS[labels[index]]) >= 1;
         if (isEnclosed && belongsToSky(describeRegion(cells, speck), sky)) {
-            setLabels(labels, speck, INSIDE);
+            setCells(labels, speck, INSIDE);
         }
     }
 }
@@ -145,14 +140,18 @@ function addSpecks(cells, sky, labels) {
 export function selectSky(cells) {
     const outline = findSkyline(cells);
     const photoLuma = mean(cells.luma);
-    const regions = listSmoothRegions(cells, outline);
+    const [regions, tinyRegions] = partition(
+        listSmoothRegions(cells, outline),
+        ({ indexes }) => indexes.length >= MIN_REGION_CELL_COUNT,
+    );
+    tinyRegions.forEach(({ indexes }) => setCells(outline.roughness, indexes, 2 * MAX_SMOOTH_ROUGHNESS));
     const candidates = regions.filter((region) => isPlausibleSky(region, photoLuma));
     if (candidates.length === 0) {
         return null;
     }
     const sky = maxBy(candidates, 'area');
     const labels = new Uint8Array(cells.luma.length);
-    regions.filter((region) => belongsToSky(region, sky)).forEach(({ indexes }) => setLabels(labels, indexes, INSIDE));
+    regions.filter((region) => belongsToSky(region, sky)).forEach(({ indexes }) => setCells(labels, indexes, INSIDE));
     addCloudEdges(cells, outline, labels);
     // Where trees hide nearly all of the sky, the skyline says nothing about the horizon.
     const minHorizonRow = sky.area < MIN_AREAS.blueOrWhite ? cells.height / 2 : 0;

@@ -1,5 +1,5 @@
 import minBy from 'lodash/minBy';
-import { MASK_COMPONENT_TYPES, MASK_LIMITS } from 'plainlight-params';
+import { MASK_COMPONENT_TYPES, MASK_LIMITS, sanitizeMaskComponent } from 'plainlight-params';
 import { useSharedValue } from 'react-native-reanimated';
 import { getSourceToOutputMatrix } from '../../../edits/geometry';
 import { createStroke, extendStroke, listHandles, measureLength, moveHandle } from '../../../edits/masks/maskShapes';
@@ -121,7 +121,7 @@ export function useMaskTool(maskEditor, previewSize) {
         if (component.points.some(isTapped)) {
             commitComponent({ points: component.points.filter((other) => !isTapped(other)) }, 'Deselect');
         } else if (component.points.length < maxCount) {
-            commitComponent({ points: [...component.points, point] }, 'Select');
+            commitComponent(sanitizeMaskComponent({ ...component, points: [...component.points, point] }), 'Select');
         } else {
             showNotice(`${MASK_COMPONENT_TYPES[component.type]} takes ${maxCount} taps. Tap a dot to remove it.`);
         }
