@@ -36,7 +36,7 @@ export default function HistoryPanel({ onClose }) {
                 style={({ pressed }) => [styles.entry, (pressed || isCurrent) && styles.highlightedEntry]}
                 onPress={() => setCursor(cursor)}
             >
-                <Text variant="labelLarge" style={textStyle}>
+                <Text variant="labelLarge" style={[styles.title, textStyle]}>
                     {title}
                 </Text>
                 <Text variant="bodyMedium" numberOfLines={1} style={[styles.detail, textStyle]}>
@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
         borderRadius: 12,
     },
     highlightedEntry: { backgroundColor: palette.control },
+    title: { flexShrink: 1 },
     detail: { flex: 1, textAlign: 'right' },
     currentText: { color: palette.mint },
     undoneText: { color: palette.mutedOnDark },
