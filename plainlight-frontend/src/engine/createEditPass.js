@@ -121,7 +121,14 @@ export function* createEditPass(gpu, source, edit, options) {
 /** Returns the pass that renders the upright, unedited photo in its own color space, as `sourceColor` holds it. */
 export function createUneditedPass(gpu, source, longEdge) {
     const size = getOutputSize(source, DEFAULT_EDIT, longEdge);
-    return createEditPass(gpu, source, DEFAULT_EDIT, { size, variant: 'switchable', colorSpace: source.colorSpace });
+    // A rendered photo needs no stage.
+    const pipeline = source.sensor ? PIPELINE : [];
+    return createEditPass(gpu, source, DEFAULT_EDIT, {
+        size,
+        variant: 'switchable',
+        colorSpace: source.colorSpace,
+        pipeline,
+    });
 }
 
 /** Builds the maps of `source` that a render of `edit` reads. */

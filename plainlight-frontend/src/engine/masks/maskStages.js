@@ -1,7 +1,14 @@
-// The SkSL of the masks depends only on the types of their components. Every value is a uniform, so no drag compiles a
-// program, and a photo pays only for the components that it has.
-import { packAmounts } from '../stages/amounts';
+// The preview's SkSL depends only on the types of the masks' components and on how they combine. Every number is a
+// uniform, so no drag compiles a program, and a photo pays only for the components that it has.
+import { MASK_PARAM_PATHS } from 'plainlight-params';
+import { buildAmountAdditions, packAmounts } from '../stages/amounts';
 import { COMPONENT_LIBRARY, COMPONENT_SHADERS, COMPONENT_VARIABLES } from './components';
+
+const COMBINATIONS = {
+    add: (value) => `coverage = mix(coverage, 1, ${value});`,
+    subtract: (value) => `coverage *= 1 - (${value});`,
+    intersect: (value) => `coverage *= ${value};`,
+};
 
 /** Gives each mask and component a `shaderName`. Components count by type, so a brush keeps its cached images. */
 function assignShaderNames(masks) {
@@ -18,50 +25,37 @@ function assignShaderNames(masks) {
 }
 
 function buildDeclarations({ shaderName, components }) {
-    const componentDeclarations = components.map(
-        ({ type, shaderName: name }) =>
-            `uniform float2 ${name}Mode; ${COMPONENT_SHADERS[type].buildDeclarations(name)}`,
-    );
     return `
         uniform float4 ${shaderName}[3];
-        uniform float ${shaderName}IsInverted;
         uniform float ${shaderName}IsTinted;
-        ${componentDeclarations.join('\n')}`;
+        ${components.map(({ type, shaderName: name }) => COMPONENT_SHADERS[type].buildDeclarations(name)).join('\n')}`;
 }
 
-function buildBody({ shaderName, components }) {
-    const combinations = components.map(
-        ({ type, shaderName: name }) =>
-            `coverage = combineCoverage(coverage, ${COMPONENT_SHADERS[type].buildExpression(name)}, ${name}Mode);`,
-    );
+function buildCombination({ type, shaderName, mode, invert }, index) {
+    const expression = COMPONENT_SHADERS[type].buildExpression(shaderName);
+    const value = invert ? `1 - (${expression})` : expression;
+    return index === 0 ? `coverage = ${value};` : COMBINATIONS[mode](value);
+}
+
+function buildBody({ shaderName, invert, params, components }, { variant }) {
+    // As with stages, only the preview holds the params that are at their defaults.
+    const paths = MASK_PARAM_PATHS.filter((path) => variant === 'switchable' || params[path]);
     return `
-        coverage = 0;
-        ${combinations.join('\n')}
-        coverage = abs(${shaderName}IsInverted - coverage);
+        ${components.map(buildCombination).join('\n')}
+        ${invert ? 'coverage = 1 - coverage;' : ''}
         tintedCoverage += ${shaderName}IsTinted * coverage;
-        addAmounts(amounts, coverage, ${shaderName}[0], ${shaderName}[1], ${shaderName}[2]);`;
-}
-
-/** Returns `[isInverted, isUnion]`. Subtracting is intersecting with the inverse, and a first component is added. */
-function packMode({ mode, invert }, index) {
-    const isSubtracted = index > 0 && mode === 'subtract';
-    return [Number(invert !== isSubtracted), Number(index === 0 || mode === 'add')];
+        ${buildAmountAdditions(paths, 'coverage', shaderName)}`;
 }
 
 function* loadMaskInputs(context, masks) {
     const inputs = {};
-    for (const { id, shaderName, hidden, invert, params, components } of masks) {
+    for (const { id, shaderName, hidden, params, components } of masks) {
         inputs[shaderName] = packAmounts(hidden ? {} : params);
-        inputs[`${shaderName}IsInverted`] = Number(invert);
         inputs[`${shaderName}IsTinted`] = Number(id === context.tintedMaskId);
-        for (const [index, component] of components.entries()) {
+        for (const component of components) {
             const { getInputs, loadInputs } = COMPONENT_SHADERS[component.type];
-            const name = component.shaderName;
-            inputs[`${name}Mode`] = packMode(component, index);
-            Object.assign(
-                inputs,
-                getInputs?.(context, name, component) ?? (yield* loadInputs(context, name, component)),
-            );
+            const args = [context, component.shaderName, component];
+            Object.assign(inputs, getInputs ? getInputs(...args) : yield* loadInputs(...args));
         }
     }
     return inputs;
@@ -87,16 +81,11 @@ export function createMaskStage(context) {
         isActive: () => masks.some((mask) => isVisible(mask, context)),
         loadInputs: () => loadMaskInputs(context, masks),
         declarations: `${COMPONENT_LIBRARY}
-
-            float combineCoverage(float coverage, float componentCoverage, float2 mode) {
-                float value = abs(mode.x - componentCoverage);
-                return mix(coverage * value, coverage + value - coverage * value, mode.y);
-            }
             ${masks.map(buildDeclarations).join('\n')}`,
         variables: 'float tintedCoverage = 0;',
         body: `${COMPONENT_VARIABLES}
             float coverage;
-            ${masks.map(buildBody).join('\n')}`,
+            ${masks.map((mask) => buildBody(mask, context)).join('\n')}`,
     };
 }
 

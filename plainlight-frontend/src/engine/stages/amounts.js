@@ -6,13 +6,18 @@ function convertToAmount(path, value) {
     return path === 'exposure' ? value : value / 100;
 }
 
-/** Returns the partial Params `params` as the three float4 values that the shader's `addAmounts` takes. */
+/** Returns the partial Params `params` as the value of a `float4[3]` uniform. */
 export function packAmounts(params) {
     return MASK_PARAM_PATHS.map((path) => convertToAmount(path, params[path] ?? 0));
 }
 
-function buildAddition(path, index) {
-    return `amounts.${path} += weight * values${Math.floor(index / 4)}[${index % 4}];`;
+/** Returns the SkSL that adds `weight` times the packed amounts `arrayName` to the amounts at `paths`. */
+export function buildAmountAdditions(paths, weight, arrayName) {
+    const additions = paths.map((path) => {
+        const index = MASK_PARAM_PATHS.indexOf(path);
+        return `amounts.${path} += ${weight} * ${arrayName}[${Math.floor(index / 4)}][${index % 4}];`;
+    });
+    return additions.join('\n');
 }
 
 function buildClamp(path) {
@@ -32,13 +37,9 @@ export const amounts = {
 
         struct Amounts {
             float ${MASK_PARAM_PATHS.join(', ')};
-        };
-
-        void addAmounts(inout Amounts amounts, float weight, float4 values0, float4 values1, float4 values2) {
-            ${MASK_PARAM_PATHS.map(buildAddition).join('\n')}
-        }`,
+        };`,
     variables: `Amounts amounts = Amounts(${packAmounts({}).join(', ')});`,
-    body: 'addAmounts(amounts, 1, sliderAmounts[0], sliderAmounts[1], sliderAmounts[2]);',
+    body: buildAmountAdditions(MASK_PARAM_PATHS, 1, 'sliderAmounts'),
 };
 
 /** Keeps each sum of a slider and its masks within the slider's range, beyond which tone curves would reverse. */

@@ -1,4 +1,4 @@
-import { Canvas, Circle, Group, Points } from '@shopify/react-native-skia';
+import { Canvas, Group, Points } from '@shopify/react-native-skia';
 import inRange from 'lodash/inRange';
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,6 +9,7 @@ import { palette } from '../../../styles/theme';
 import { transformPoint } from '../../../utilities/matrices';
 import { useEditor } from '../useEditor';
 import { useLiveSharedValue } from '../useLiveSharedValue';
+import BrushRing from './BrushRing';
 import MaskHandle from './MaskHandle';
 
 // A dark line under the white one keeps it visible on any photo.
@@ -63,24 +64,19 @@ export default function MaskOverlay({ maskEditor, brushCursor, onNudgeHandle }) 
         const { left, top, width, height } = photoRect.get();
         return projection.get().segmentPoints.map(({ x, y }) => ({ x: left + x * width, y: top + y * height }));
     });
-    const brushCenter = useDerivedValue(() => ({ x: brushCursor.get()?.x ?? 0, y: brushCursor.get()?.y ?? 0 }));
-    const brushRadius = useDerivedValue(() => (brushCursor.get()?.size ?? 0) / 2);
-    const brushCoreRadius = useDerivedValue(() => brushRadius.get() * (1 - (brushCursor.get()?.feather ?? 0) / 100));
 
     const isGradient = !component.points;
     return (
         <>
             <Canvas colorSpace="srgb" style={styles.canvas}>
-                {LINE_LAYERS.map((layer) => (
-                    <Group key={layer.color} style="stroke" {...layer}>
-                        <Group clip={clipRect}>
-                            <Points points={segmentPoints} mode="lines" />
-                        </Group>
-                        <Circle c={brushCenter} r={brushRadius} opacity={0.6} />
-                        <Circle c={brushCenter} r={brushCoreRadius} />
-                    </Group>
-                ))}
+                <Group clip={clipRect}>
+                    {LINE_LAYERS.map((layer) => (
+                        <Points key={layer.color} points={segmentPoints} mode="lines" style="stroke" {...layer} />
+                    ))}
+                </Group>
             </Canvas>
+            <BrushRing brushCursor={brushCursor} />
+            <BrushRing brushCursor={brushCursor} isCore />
             {(isGradient || isTinted) &&
                 listMarkers(component, photo).map((marker, index) => (
                     <MaskHandle
