@@ -23,9 +23,12 @@ function interpolateCurve(from, to, fraction) {
     return limitCurvePoints(inputLevels.map((x) => [x, interpolateNumber(evaluateFrom(x), evaluateTo(x), fraction)]));
 }
 
-function interpolateParam({ path, type }, base, target, fraction) {
+function interpolateParam({ path, type, isSwitch }, base, target, fraction) {
     const from = get(base, path);
     const to = get(target, path);
+    if (isSwitch) {
+        return to;
+    }
     if (type === 'curve') {
         return interpolateCurve(from, to, fraction);
     }

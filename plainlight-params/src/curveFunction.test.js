@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { curveArbitrary } from '../test/arbitraries.js';
-import { createCurveFunction } from './curveFunction.js';
+import { createCurveFunction, createNaturalCurveFunction } from './curveFunction.js';
 
 test('passes through every point', () => {
     fc.assert(
@@ -37,4 +37,15 @@ test('is constant past its end points', () => {
             ]),
         ),
     ).toEqual([10, 200]);
+});
+
+test('the natural spline matches its closed form for three points', () => {
+    // The second derivative at the middle point is 3 * (0.5 - 2) / 150.
+    expect(
+        createNaturalCurveFunction([
+            [0, 0],
+            [50, 100],
+            [150, 150],
+        ])(100),
+    ).toBeCloseTo(143.75);
 });

@@ -13,7 +13,7 @@ export const curveArbitrary = fc
 
 const entryArbitrary = fc.oneof(
     ...PARAM_TABLE.map(({ path, type, min, max }) =>
-        fc.tuple(fc.constant(path), type === 'curve' ? curveArbitrary : fc.integer({ min, max })),
+        fc.tuple(fc.constant(path), type === 'curve' ? curveArbitrary : fc.integer({ min: Math.ceil(min), max })),
     ),
 );
 

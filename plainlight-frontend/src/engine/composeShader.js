@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import { PASS_HEADER } from './gpu/passes';
 import { SHADER_LIBRARY } from './shaderLibrary';
 
@@ -10,9 +11,14 @@ export function getSwitchName(stage) {
 export function makeSwitchable(stage) {
     return {
         ...stage,
-        declarations: `uniform float ${getSwitchName(stage)};\n${stage.declarations ?? ''}`,
+        declarations: [`uniform float ${getSwitchName(stage)};`].concat(stage.declarations ?? []),
         body: `if (${getSwitchName(stage)} > 0) {\n${stage.body}\n}`,
     };
+}
+
+// Stages may list the same snippet, which must appear once.
+function joinSnippets(stages, field) {
+    return uniq(stages.flatMap((stage) => stage[field] ?? [])).join('\n');
 }
 
 /**
@@ -24,7 +30,7 @@ export function composeShader({ sampling, stages, pipeline }) {
         ${SHADER_LIBRARY}
         uniform float3x3 photoMatrix;
         uniform float2 outputSize;
-        ${[sampling, ...stages].map((stage) => stage.declarations ?? '').join('\n')}
+        ${joinSnippets([sampling, ...stages], 'declarations')}
 
         half4 main(float2 outputPoint) {
             float2 imagePoint = getImagePoint(outputPoint);
@@ -32,7 +38,7 @@ export function composeShader({ sampling, stages, pipeline }) {
             float3 color = float3(0);
             {\n${sampling.body}\n}
             float3 sourceColor = color;
-            ${pipeline.map((stage) => stage.variables ?? '').join('\n')}
+            ${joinSnippets(pipeline, 'variables')}
             ${stages.map((stage) => `{\n${stage.body}\n}`).join('\n')}
             return half4(saturate(color), 1);
         }`;

@@ -10,6 +10,7 @@ import { COLOR_STAGES, PIPELINE } from './pipeline';
 import { RENDERINGS } from './renderings';
 import { createColorTableStage } from './stages/colorTable';
 import { areaSampling, selectExportSampling } from './stages/sampling';
+import { wideColor } from './stages/wideGamut/wideColor';
 
 // The sampling filters cover this many image pixels per output pixel. A smaller output reads a reduced image.
 const MAX_SAMPLING_RATIO = 3;
@@ -57,7 +58,9 @@ function resolvePipeline(context) {
 function bakeColorStages(stages, { isMasked }) {
     const colorStages = stages.filter((stage) => COLOR_STAGES.includes(stage));
     const bakedStages = colorStages.slice(colorStages.findLastIndex((stage) => isMasked(stage.name)) + 1);
-    if (!bakedStages.some((stage) => stage.isSlowerThanTable)) {
+    // A table cannot take the `clippedLight` of a stage before it.
+    const splitsWideStages = colorStages.includes(wideColor) && !bakedStages.includes(wideColor);
+    if (splitsWideStages || !bakedStages.some((stage) => stage.isSlowerThanTable)) {
         return stages;
     }
     const startIndex = stages.indexOf(bakedStages[0]);

@@ -1,4 +1,5 @@
 import PQueue from 'p-queue';
+import { RENDERING_VERSION } from '../edits/editSchema';
 import { getOutputSize } from '../edits/geometry';
 import { throwIfAborted } from '../utilities/abort';
 import { estimateCodecProgress, mapProgress } from '../utilities/progress';
@@ -14,6 +15,7 @@ import { loadSceneMap } from './maps/sceneMap';
 import { loadTextureMap } from './maps/textureMap';
 import { loadSkyMap } from './masks/components';
 import { createPreviewPass, recordPreview } from './preview';
+import { RENDERINGS } from './renderings';
 import { developNegative } from './raw/developNegative';
 
 // Below these sizes, compiling a program for an edit's stages, or rendering its color table, takes longer than it saves.
@@ -107,7 +109,7 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
     function prepareSource(source) {
         if (!source.isDisposed && gpuAccess.isAvailable()) {
             runSteps(loadSceneMap(gpu, source));
-            runSteps(loadTextureMap(gpu, source));
+            runSteps(loadTextureMap(gpu, source, RENDERINGS[RENDERING_VERSION].texture));
         }
     }
 

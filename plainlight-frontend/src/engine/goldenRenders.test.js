@@ -6,7 +6,7 @@ import { convertHsvToRgb } from 'culori';
 import kebabCase from 'lodash/kebabCase';
 import mapValues from 'lodash/mapValues';
 import range from 'lodash/range';
-import { HUE_BANDS } from 'plainlight-params';
+import { blendParams, buildParams, DEFAULT_PARAMS, HUE_BANDS, mergeParams } from 'plainlight-params';
 import sharp from 'sharp';
 import { createTestEngine } from '../../test/createTestEngine';
 import { RENDERING_VERSION } from '../edits/editSchema';
@@ -76,6 +76,33 @@ const COMBINED_SLIDERS = {
     darkened: { exposure: -0.7, highlights: 40, contrast: 30, tint: -30, vignette: 40, clarity: 50, vibrance: 30 },
 };
 
+// Each row is a name, the Params that stay fixed, and the values whose distance from their defaults is scaled.
+const ADDED_IN_VERSION_2 = [
+    ['calibration hue', {}, { 'calibration.red.h': 90, 'calibration.green.h': -90, 'calibration.blue.h': 90 }],
+    ['calibration saturation', {}, { 'calibration.red.s': -90, 'calibration.green.s': 90, 'calibration.blue.s': 90 }],
+    ['shadow tint', {}, { 'calibration.shadowTint': 100 }],
+    ['parametric ends', {}, { 'parametricCurve.shadows': 90, 'parametricCurve.highlights': -90 }],
+    ['parametric middle', {}, { 'parametricCurve.darks': -60, 'parametricCurve.lights': 60 }],
+    ['parametric split', { parametricCurve: { darks: 90 } }, { 'parametricCurve.midtoneSplit': 80 }],
+    ['grading global', { grading: { global: { hue: 40 } } }, { 'grading.global.sat': 90 }],
+    ['grading blending', { grading: { shadows: { hue: 240, sat: 100 } } }, { 'grading.blending': 100 }],
+    ['grading luminance inward', {}, { 'grading.shadows.lum': 90, 'grading.highs.lum': -90, 'grading.mids.lum': 90 }],
+    [
+        'grading luminance outward',
+        {},
+        { 'grading.shadows.lum': -90, 'grading.highs.lum': 90, 'grading.global.lum': 90 },
+    ],
+    ['vignette square', { vignette: -90 }, { vignetteMidpoint: 20, vignetteRoundness: -90 }],
+    ['vignette circle', { vignette: 90 }, { vignetteFeather: 20, vignetteRoundness: 90 }],
+    ['sharpen radius', { sharpen: 120 }, { sharpenRadius: 2.5 }],
+    ['sharpen masking', { sharpen: 150 }, { sharpenMasking: 90 }],
+    ['grain shape', { grain: 90 }, { grainSize: 90, grainRoughness: 90 }],
+    ['lightroom white balance', { lightroomStyle: { color: 1 } }, { temperature: 60, tint: 40, vibrance: -40 }],
+    ['lightroom vibrance', { lightroomStyle: { color: 1 } }, { vibrance: 70 }],
+    ['lightroom hsl', { lightroomStyle: { hsl: 1 } }, { 'hsl.red.h': 90, 'hsl.green.s': -90, 'hsl.blue.l': -60 }],
+    ['lightroom grading', { lightroomStyle: { grading: 1 }, grading: SPLIT_TONE }, { 'grading.mids.sat': 60 }],
+];
+
 // `getParams(strength)` returns the case's partial Params, scaled by `strength`.
 const CASES = [
     ...SLIDER_VALUES.map(([name, value]) => ({
@@ -99,6 +126,21 @@ const CASES = [
     ...Object.entries(COMBINED_SLIDERS).map(([name, params]) => ({
         name,
         getParams: (strength) => mapValues(params, (value) => value * strength),
+    })),
+    ...ADDED_IN_VERSION_2.map(([name, fixedParams, valuesByPath]) => ({
+        name,
+        firstVersion: 2,
+        getParams: (strength) =>
+            blendParams(
+                mergeParams(DEFAULT_PARAMS, fixedParams),
+                buildParams(Object.entries(valuesByPath)),
+                100 * strength,
+            ),
+    })),
+    ...['rgb', 'r'].map((channel) => ({
+        name: `lightroom curve ${channel}`,
+        firstVersion: 2,
+        getParams: (strength) => ({ ...getCurveParams(channel, 40 * strength), lightroomStyle: { curves: 1 } }),
     })),
 ];
 
@@ -125,7 +167,9 @@ function measureDifference(pixels, goldenPixels) {
 }
 
 describe.each(RENDERING_VERSIONS)('rendering version %d', (renderingVersion) => {
-    describe.each(CASES)('$name', ({ name, size = CHART_SIZE, getParams }) => {
+    const cases = CASES.filter(({ firstVersion = 1 }) => firstVersion <= renderingVersion);
+
+    describe.each(cases)('$name', ({ name, size = CHART_SIZE, getParams }) => {
         const filePath = path.join(GOLDEN_DIRECTORY, `version${renderingVersion}`, `${kebabCase(name)}.png`);
         let render, weakenedRender, goldenPixels;
 

@@ -8,7 +8,7 @@ import { curves } from './stages/curves';
 import { dehaze } from './stages/dehaze';
 import { exposure } from './stages/exposure';
 import { grading } from './stages/grading';
-import { grain } from './stages/grain';
+import { grain, grainClumps } from './stages/grain';
 import { gridLookup, rightGridLookup, toneBase } from './stages/gridLookup';
 import { highlights } from './stages/highlights';
 import { hsl } from './stages/hsl';
@@ -18,15 +18,31 @@ import { clippingOverlay, dither, outputColorSpace } from './stages/output';
 import { saturation } from './stages/saturation';
 import { displayTransform, inverseShoulder, sensorLight, sensorSourceColor } from './stages/sceneLight';
 import { shadows } from './stages/shadows';
-import { sharpen } from './stages/sharpen';
+import { sharpen, sharpenRing } from './stages/sharpen';
 import { texture } from './stages/texture';
 import { vibrance } from './stages/vibrance';
 import { vignette, vignetteOverlay } from './stages/vignette';
 import { whiteBalance } from './stages/whiteBalance';
 import { whites } from './stages/whites';
+import { wrapInWideGamut } from './stages/wideGamut/conversions';
+import { wideColor } from './stages/wideGamut/wideColor';
+import { wideCurves } from './stages/wideGamut/wideCurves';
+import { gradingLuminance, wideGrading } from './stages/wideGamut/wideGrading';
+import { wideHsl } from './stages/wideGamut/wideHsl';
 
 /** The stages that depend only on a pixel's color. HSL precedes saturation, so that it mixes a monochrome photo. */
-export const COLOR_STAGES = [whites, blacks, contrast, hsl, vibrance, saturation, curves, grading];
+export const COLOR_STAGES = [
+    wideColor,
+    whites,
+    blacks,
+    contrast,
+    hsl,
+    vibrance,
+    saturation,
+    ...wrapInWideGamut([wideCurves, wideHsl, gradingLuminance, wideGrading]),
+    curves,
+    grading,
+];
 
 export const EDIT_STAGES = [
     // The amount of each slider at this pixel.
@@ -43,6 +59,7 @@ export const EDIT_STAGES = [
     gridLookup,
     rightGridLookup,
     toneBase,
+    sharpenRing,
     sharpen,
     texture,
     clarity,
@@ -63,7 +80,7 @@ export const EDIT_STAGES = [
     ...COLOR_STAGES,
 ];
 
-export const OUTPUT_STAGES = [grain, outputColorSpace, dither, clippingOverlay, createMaskTintStage];
+export const OUTPUT_STAGES = [grainClumps, grain, outputColorSpace, dither, clippingOverlay, createMaskTintStage];
 
 /**
  * The stages that follow sampling, in order. An entry may also be a function from the stage context to a stage or

@@ -21,7 +21,7 @@ import { shareAsync } from 'expo-sharing';
 const LOAD_TIMEOUT_MS = 300_000;
 const LIGHTROOM_XMP = `\uFEFF<x:xmpmeta xmlns:x="adobe:ns:meta/">\r
 <rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">\r
-<rdf:Description xmlns:crs="http://ns.adobe.com/camera-raw-settings/1.0/" crs:Contrast2012="+24" crs:RedHue="+9"/>\r
+<rdf:Description xmlns:crs="http://ns.adobe.com/camera-raw-settings/1.0/" crs:Contrast2012="+24" crs:AutoLateralCA="1"/>\r
 </rdf:RDF></x:xmpmeta>`;
 
 async function openTab(name) {
@@ -146,15 +146,15 @@ describe("the user's presets", () => {
         await waitFor(() => expect(shareAsync).toHaveBeenCalled());
         const file = new File(shareAsync.mock.lastCall[0]);
         expect(file.name).toBe('Shared.xmp');
-        expect(await file.text()).toContain('crs:Contrast2012="30"');
+        expect(await file.text()).toContain('crs:Contrast2012="24"');
     });
 
     test('a Lightroom preset imports, naming the settings that have no match', async () => {
         await importPresetFile('Зима.xmp', LIGHTROOM_XMP);
-        expect(await screen.findByText('No match here for: Calibration.', { exact: false })).toBeOnTheScreen();
+        expect(await screen.findByText('No match here for: Lens corrections.', { exact: false })).toBeOnTheScreen();
         await pressControl('Done');
         await pressControl('Зима', 'radio');
-        await expectContrast('+24');
+        await expectContrast('+30');
     });
 
     test('a file over 5 MB is refused with the limit', async () => {

@@ -7,31 +7,23 @@ const DESCRIPTIVE_SETTINGS = [
     /^(Name|ShortName|SortName|Group|Description|Cluster|UUID|Copyright|ContactInfo|PresetType|RawFileName)$/,
     /^(HasSettings|AlreadyApplied|CameraModelRestriction|OverrideLookVignette|LensProfileSetup|Tint)$/,
     /^(Supports|Requires|ShowIn|AsShot|ToneCurveName|Crop|Upright|Table_|SDR)/,
-    /(Version|Digest|Split|HueLo|HueHi|GlobalHue|Seed)$/,
+    /(Version|Digest|HueLo|HueHi|Seed)$/,
 ];
 
 // Lightroom's defaults, where they are not zero.
 const DEFAULT_VALUES = {
-    ColorGradeBlending: 50,
     ColorNoiseReductionDetail: 50,
     ColorNoiseReductionSmoothness: 50,
     CurveRefineSaturation: 100,
-    GrainFrequency: 50,
-    GrainSize: 25,
     LuminanceNoiseReductionDetail: 50,
     PerspectiveScale: 100,
-    PostCropVignetteFeather: 50,
-    PostCropVignetteMidpoint: 50,
     PostCropVignetteStyle: 1,
     SharpenDetail: 25,
-    SharpenRadius: 1,
     VignetteMidpoint: 50,
 };
 const NEUTRAL_TEXT = /^(false|As Shot|Embedded|Adobe (Standard|Color)|Default .*|(-1\.0+,? ?)+)$/i;
 
 const FEATURE_NAMES = [
-    [/^Parametric/, 'Parametric curve'],
-    [/^((Red|Green|Blue)(Hue|Saturation)|ShadowTint)$/, 'Calibration'],
     [/^(CameraProfile|Look|LookTable|RGBTable)/, 'Profile'],
     [/^(WhiteBalance|Temperature)$/, 'White balance'],
     [/^LensBlur$/, 'Lens blur'],
@@ -40,12 +32,9 @@ const FEATURE_NAMES = [
     [/^HasCrop$/, 'Crop'],
     [/Corrections$/, 'Masks'],
     [/^Retouch/, 'Healing'],
-    [/^ColorGrade.*Lum$/, 'Grading luminance'],
-    [/^ColorGradeGlobal/, 'Global grading'],
-    [/^Sharpen/, 'Sharpening radius, detail and masking'],
+    [/^Sharpen/, 'Sharpening detail'],
     [/NoiseReduction/, 'Noise reduction fine-tuning'],
-    [/^PostCropVignette/, 'Vignette shape'],
-    [/^Grain/, 'Grain size and roughness'],
+    [/^PostCropVignette/, 'Vignette style'],
     [/^AutoGrayscaleMix$/, 'Automatic black and white mix'],
 ];
 

@@ -13,11 +13,11 @@ function buildXmp(attributes, elements = '') {
 </x:xmpmeta>`;
 }
 
-const EXPOSURE_XMP = buildXmp('crs:Exposure2012="+0.35"');
+const EXPOSURE_XMP = buildXmp('crs:Exposure2012="+0.40"');
 
 test.each([
     ['attribute style', EXPOSURE_XMP],
-    ['element style', buildXmp('', '<crs:Exposure2012>\n +0.35\n</crs:Exposure2012>')],
+    ['element style', buildXmp('', '<crs:Exposure2012>\n +0.40\n</crs:Exposure2012>')],
     ['CRLF line endings', EXPOSURE_XMP.replaceAll('\n', '\r\n')],
     ['CR line endings', EXPOSURE_XMP.replaceAll('\n', '\r')],
     ['a byte order mark and a declaration', `\uFEFF\n<?xml version="1.0"?>\n${EXPOSURE_XMP}`],
@@ -25,7 +25,7 @@ test.each([
     ['trailing null bytes', `${EXPOSURE_XMP}\0\0`],
     ['another namespace prefix', EXPOSURE_XMP.replaceAll('crs', 'ns1')],
 ])('reads %s', (_, text) => {
-    expect(parseXmpPreset(text).params).toEqual({ exposure: 0.35 });
+    expect(parseXmpPreset(text).params).toEqual({ exposure: 0.52 });
 });
 
 test('reads a non-Latin name with character references', () => {
@@ -35,7 +35,11 @@ test('reads a non-Latin name with character references', () => {
 
 test('reads black and white as zero saturation with the gray mixer as HSL luminance', () => {
     const text = buildXmp('crs:ConvertToGrayscale="True" crs:Saturation="5" crs:GrayMixerBlue="-40"');
-    expect(parseXmpPreset(text).params).toEqual({ saturation: -100, hsl: { blue: { l: -40 } } });
+    expect(parseXmpPreset(text).params).toEqual({
+        saturation: -100,
+        hsl: { blue: { l: -68 } },
+        lightroomStyle: { hsl: 0 },
+    });
 });
 
 test('does not take the settings nested in a profile', () => {
@@ -45,21 +49,22 @@ test('does not take the settings nested in a profile', () => {
         name: null,
         params: { dehaze: 1 },
         ignored: ['Profile'],
+        approximated: ['Dehaze'],
     });
 });
 
 test('lists only the unmatched settings that have an effect', () => {
     const text = buildXmp(
-        'crs:Dehaze="1" crs:RedHue="+11" crs:BlueHue="-2" crs:ParametricDarks="0" crs:SharpenRadius="+1.0" crs:WhiteBalance="Custom" crs:Temperature="3500" crs:FutureGlow="4"',
+        'crs:Dehaze="1" crs:LensProfileEnable="1" crs:AutoLateralCA="1" crs:PerspectiveX="0" crs:SharpenDetail="25" crs:WhiteBalance="Custom" crs:Temperature="3500" crs:FutureGlow="4"',
     );
-    expect(parseXmpPreset(text).ignored).toEqual(['Calibration', 'Future Glow', 'White balance']);
+    expect(parseXmpPreset(text).ignored).toEqual(['Future Glow', 'Lens corrections', 'White balance']);
 });
 
 test.each([
     ['an empty file', ' \n', 'empty'],
     ['plain text', 's = { title = "Old" }', "isn't an .xmp preset"],
     ['other XML', '<svg><path/></svg>', 'no Lightroom settings'],
-    ['a preset with no matching setting', buildXmp('crs:ParametricDarks="9"'), 'Parametric curve'],
+    ['a preset with no matching setting', buildXmp('crs:PerspectiveX="9"'), 'Perspective'],
     ['a malformed number', buildXmp('crs:Exposure2012="0,35"'), 'Exposure has a value that can\'t be read: "0,35"'],
 ])('rejects %s with the cause', (_, text, expectedMessage) => {
     expect(() => parseXmpPreset(text)).toThrow(expectedMessage);
@@ -72,7 +77,7 @@ test('names a curve that has more points than a curve here', () => {
 });
 
 test("names a value that is beyond its slider's range", () => {
-    expect(parseXmpPreset(buildXmp('crs:Exposure2012="7"')).ignored).toEqual(['Exposure of 7 (limited to 5)']);
+    expect(parseXmpPreset(buildXmp('crs:Contrast2012="95"')).ignored).toEqual(['Contrast of 95 (limited to 80)']);
 });
 
 test('rejects a preset truncated at any offset', () => {
@@ -88,7 +93,12 @@ test('reads back any preset that formatXmpPreset wrote', () => {
     fc.assert(
         fc.property(nameArbitrary, partialParamsArbitrary, (name, partial) => {
             const params = { exposure: 0.25, ...partial };
-            expect(parseXmpPreset(formatXmpPreset({ id: 'id', name, params }))).toEqual({ name, params, ignored: [] });
+            expect(parseXmpPreset(formatXmpPreset({ id: 'id', name, params }))).toEqual({
+                name,
+                params,
+                ignored: [],
+                approximated: [],
+            });
         }),
     );
 });

@@ -1,6 +1,6 @@
 import { UserError } from '../../utilities/UserError';
 import { parseXmp, readXmpProperties } from '../../utilities/xmp';
-import { CAMERA_RAW_NAMESPACE } from './settingNames';
+import { CAMERA_RAW_NAMESPACE, OWN_NAMESPACE } from './settingNames';
 
 function parsePresetText(text) {
     if (!text.startsWith('<')) {
@@ -13,7 +13,8 @@ function parsePresetText(text) {
     }
 }
 
-/** Returns the top-level Camera Raw settings of an XMP document, by name. Masks and profiles stay nested. */
+/** Returns the top-level Camera Raw settings of an XMP document, and this app's own, by name. Masks and profiles stay nested. */
 export function readCameraRawSettings(text) {
-    return readXmpProperties(parsePresetText(text), CAMERA_RAW_NAMESPACE);
+    const xmp = parsePresetText(text);
+    return { ...readXmpProperties(xmp, CAMERA_RAW_NAMESPACE), ...readXmpProperties(xmp, OWN_NAMESPACE) };
 }

@@ -1,12 +1,26 @@
 import capitalize from 'lodash/capitalize';
-import { HUE_BANDS } from 'plainlight-params';
+import upperFirst from 'lodash/upperFirst';
+import { DEFAULT_PARAMS, HUE_BANDS, PRIMARY_HUES } from 'plainlight-params';
 
 export const CAMERA_RAW_NAMESPACE = { prefix: 'crs', uri: 'http://ns.adobe.com/camera-raw-settings/1.0/' };
+export const OWN_NAMESPACE = { prefix: 'plainlight', uri: 'urn:plainlight:preset:1.0/' };
+/** The property of OWN_NAMESPACE that holds a shared preset's exact Params as JSON, because translation rounds. */
+export const OWN_PARAMS_PROPERTY = 'ExactParams';
 
 const HSL_SETTINGS = Object.keys(HUE_BANDS).flatMap((band) => [
     [`HueAdjustment${capitalize(band)}`, `hsl.${band}.h`],
     [`SaturationAdjustment${capitalize(band)}`, `hsl.${band}.s`],
     [`LuminanceAdjustment${capitalize(band)}`, `hsl.${band}.l`],
+]);
+
+const CALIBRATION_SETTINGS = Object.keys(PRIMARY_HUES).flatMap((primary) => [
+    [`${capitalize(primary)}Hue`, `calibration.${primary}.h`],
+    [`${capitalize(primary)}Saturation`, `calibration.${primary}.s`],
+]);
+
+const PARAMETRIC_SETTINGS = Object.keys(DEFAULT_PARAMS.parametricCurve).map((key) => [
+    `Parametric${upperFirst(key)}`,
+    `parametricCurve.${key}`,
 ]);
 
 /** The Camera Raw settings that have the same range and sign as a param, and that param's path. */
@@ -21,6 +35,9 @@ export const PATHS_BY_SETTING = {
     IncrementalTint: 'tint',
     Vibrance: 'vibrance',
     Saturation: 'saturation',
+    ...Object.fromEntries(CALIBRATION_SETTINGS),
+    ShadowTint: 'calibration.shadowTint',
+    ...Object.fromEntries(PARAMETRIC_SETTINGS),
     ToneCurvePV2012: 'curves.rgb',
     ToneCurvePV2012Red: 'curves.r',
     ToneCurvePV2012Green: 'curves.g',
@@ -32,15 +49,29 @@ export const PATHS_BY_SETTING = {
     ColorGradeMidtoneSat: 'grading.mids.sat',
     SplitToningHighlightHue: 'grading.highs.hue',
     SplitToningHighlightSaturation: 'grading.highs.sat',
+    ColorGradeGlobalHue: 'grading.global.hue',
+    ColorGradeGlobalSat: 'grading.global.sat',
+    ColorGradeShadowLum: 'grading.shadows.lum',
+    ColorGradeMidtoneLum: 'grading.mids.lum',
+    ColorGradeHighlightLum: 'grading.highs.lum',
+    ColorGradeGlobalLum: 'grading.global.lum',
+    ColorGradeBlending: 'grading.blending',
     SplitToningBalance: 'grading.balance',
     Sharpness: 'sharpen',
+    SharpenRadius: 'sharpenRadius',
+    SharpenEdgeMasking: 'sharpenMasking',
     LuminanceSmoothing: 'noiseReduction',
     ColorNoiseReduction: 'colorNoiseReduction',
     Texture: 'texture',
     Clarity2012: 'clarity',
     Dehaze: 'dehaze',
     PostCropVignetteAmount: 'vignette',
+    PostCropVignetteMidpoint: 'vignetteMidpoint',
+    PostCropVignetteFeather: 'vignetteFeather',
+    PostCropVignetteRoundness: 'vignetteRoundness',
     GrainAmount: 'grain',
+    GrainSize: 'grainSize',
+    GrainFrequency: 'grainRoughness',
 };
 
 /** In a black and white preset, the gray mixer does the work of HSL luminance. */

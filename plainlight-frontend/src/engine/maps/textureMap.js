@@ -7,11 +7,9 @@ import { createUprightMapping } from '../orientation';
 import { SHADER_LIBRARY } from '../shaderLibrary';
 import { loadReducedImage } from './reducedImage';
 
-const MAP_LONG_EDGE = 768;
-
 const SKSL = `${PASS_HEADER}
     ${SHADER_LIBRARY}
-    const float EDGE_GRADIENT = 0.035;
+    uniform float edgeGradient;
 
     half4 main(float2 outputPoint) {
         float mean = 0;
@@ -20,7 +18,7 @@ const SKSL = `${PASS_HEADER}
             for (float x = -1; x <= 1; x++) {
                 float luma = getLuma(readNearestPixel(getImagePoint(outputPoint) + float2(x, y)));
                 mean += luma / 9;
-                gradient += luma * float2(x, y) / (6 * EDGE_GRADIENT);
+                gradient += luma * float2(x, y) / (6 * edgeGradient);
             }
         }
         float level = mean * 255;
@@ -28,10 +26,11 @@ const SKSL = `${PASS_HEADER}
     }`;
 
 /** Returns `{image}`, whose local mean luma is red + green / 255, and whose blue falls from 1 to 0 near an edge. */
-export function loadTextureMap(gpu, source) {
-    return loadMap(source, 'texture', function* buildMap() {
-        const image = yield* loadReducedImage(gpu, source, MAP_LONG_EDGE);
-        const pass = { sksl: SKSL, image, margin: 1, ...createUprightMapping(getImageSize(image), source.orientation) };
+export function loadTextureMap(gpu, source, { mapLongEdge, edgeGradient }) {
+    return loadMap(source, `texture at ${mapLongEdge}`, function* buildMap() {
+        const image = yield* loadReducedImage(gpu, source, mapLongEdge);
+        const mapping = createUprightMapping(getImageSize(image), source.orientation);
+        const pass = { sksl: SKSL, inputs: { edgeGradient }, image, margin: 1, ...mapping };
         return { image: yield* renderPassImage(gpu, pass) };
     });
 }

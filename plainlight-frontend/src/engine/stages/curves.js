@@ -1,17 +1,13 @@
 // The RGB curve and each channel's curve are composed into one table, which is read with linear interpolation.
 import range from 'lodash/range';
-import { createCurveFunction, CURVE_LIMITS } from 'plainlight-params';
+import { createCurveFunction, CURVE_LIMITS, isIdentityCurve } from 'plainlight-params';
 import { getLatestImage } from '../createSource';
 import { createImageFromPixels } from '../gpu/rasterImages';
 
 const LEVEL_COUNT = CURVE_LIMITS.maxLevel + 1;
 
-function isIdentity(points) {
-    return points[0][0] === 0 && points.at(-1)[0] === CURVE_LIMITS.maxLevel && points.every(([x, y]) => x === y);
-}
-
 function applyCurve(points, levels) {
-    return isIdentity(points) ? levels : levels.map(createCurveFunction(points));
+    return isIdentityCurve(points) ? levels : levels.map(createCurveFunction(points));
 }
 
 function createTable(Skia, { rgb, r, g, b }) {
@@ -28,7 +24,7 @@ function createTable(Skia, { rgb, r, g, b }) {
 export const curves = {
     name: 'curves',
     isSlowerThanTable: true,
-    isActive: ({ params }) => !Object.values(params.curves).every(isIdentity),
+    isActive: ({ params }) => !params.lightroomStyle.curves && !Object.values(params.curves).every(isIdentityCurve),
     getInputs: ({ gpu, analysisSource, params }) => ({
         curveTable: {
             image: getLatestImage(analysisSource, 'curve table', params.curves, () =>

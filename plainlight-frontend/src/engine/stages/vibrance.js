@@ -1,7 +1,7 @@
 // Saturation weighted toward muted colors. An increase spares skin, whose channels are ordered red, green, blue.
 export const vibrance = {
     name: 'vibrance',
-    isActive: ({ params }) => params.vibrance !== 0,
+    isActive: ({ params }) => params.vibrance !== 0 && !params.lightroomStyle.color,
     getInputs: ({ params }) => ({ vibranceAmount: params.vibrance / 100 }),
     declarations: 'uniform float vibranceAmount;',
     body: `

@@ -1,12 +1,25 @@
 // Channel gains, as a camera applies them, normalized so that gray keeps its luminance.
-import { APPROXIMATE_GAMMA } from '../shaderLibrary';
+import sum from 'lodash/sum';
+import { APPROXIMATE_GAMMA, LUMA_WEIGHTS } from '../shaderLibrary';
+
+const TEMPERATURE_STOPS = [0.6, 0, -1.2];
+const TINT_STOPS = [0, -0.7, 0.1];
+
+/** Returns the gains in linear light that the stage applies to the midtones outside every mask. */
+export function getWhiteBalanceGains({ temperature, tint }) {
+    const gains = TEMPERATURE_STOPS.map(
+        (stops, channel) => 2 ** ((temperature * stops + tint * TINT_STOPS[channel]) / 100),
+    );
+    const luminance = sum(gains.map((gain, channel) => gain * LUMA_WEIGHTS[channel]));
+    return gains.map((gain) => gain / luminance);
+}
 
 export const whiteBalance = {
     name: 'whiteBalance',
     isActive: ({ source, isMasked, isAdjusted }) => ['temperature', 'tint'].some(source.sensor ? isMasked : isAdjusted),
     declarations: `
-        const float3 TEMPERATURE_STOPS = float3(0.6, 0, -1.2);
-        const float3 TINT_STOPS = float3(0, -0.7, 0.1);`,
+        const float3 TEMPERATURE_STOPS = float3(${TEMPERATURE_STOPS.join(', ')});
+        const float3 TINT_STOPS = float3(${TINT_STOPS.join(', ')});`,
     body: `
         float3 stops = amounts.temperature * TEMPERATURE_STOPS + amounts.tint * TINT_STOPS;
         stops -= log2(getLuma(exp2(stops)));

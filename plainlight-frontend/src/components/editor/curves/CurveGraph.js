@@ -1,4 +1,5 @@
 import minBy from 'lodash/minBy';
+import { createCurveFunction, createNaturalCurveFunction } from 'plainlight-params';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -20,6 +21,9 @@ export default function CurveGraph({ channel, counts, selectedIndex, buildChange
     const [size, handleLayout] = useLayoutSize();
     const plotSize = { width: size.width - 2 * PLOT_INSET, height: size.height - 2 * PLOT_INSET };
     const points = edit.params.curves[channel];
+    const createStyledCurveFunction = edit.params.lightroomStyle.curves
+        ? createNaturalCurveFunction
+        : createCurveFunction;
 
     function findTouchedIndex(touch) {
         const distances = points.map((point) => {
@@ -72,7 +76,7 @@ export default function CurveGraph({ channel, counts, selectedIndex, buildChange
                 {plotSize.width > 0 && (
                     <>
                         <CurvePlot
-                            points={livePoints}
+                            getOutput={createStyledCurveFunction(livePoints)}
                             counts={counts}
                             color={CHANNEL_COLORS[channel] ?? palette.white}
                             plotSize={plotSize}

@@ -1,6 +1,6 @@
 import { Canvas, Group, Line, Path, Points } from '@shopify/react-native-skia';
 import range from 'lodash/range';
-import { createCurveFunction, CURVE_LIMITS } from 'plainlight-params';
+import { CURVE_LIMITS } from 'plainlight-params';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { palette } from '../../../styles/theme';
@@ -10,8 +10,8 @@ import { getPlotPosition, PLOT_INSET } from './plotCoordinates';
 const GRID_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 const SAMPLED_INPUTS = range(0, CURVE_LIMITS.maxLevel + 1, 3);
 
-/** The grid, the histogram `counts` and the curve through `points`, in a plot of `plotSize` inside PLOT_INSET. */
-export default function CurvePlot({ points, counts, color, plotSize }) {
+/** The grid, the histogram `counts` and the curve `getOutput(input)`, in a plot of `plotSize` inside PLOT_INSET. */
+export default function CurvePlot({ getOutput, counts, color, plotSize }) {
     const { width, height } = plotSize;
     const background = useMemo(
         () => (
@@ -34,7 +34,6 @@ export default function CurvePlot({ points, counts, color, plotSize }) {
         ),
         [color, counts, height, width],
     );
-    const getOutput = createCurveFunction(points);
     const vertices = SAMPLED_INPUTS.map((input) => getPlotPosition([input, getOutput(input)], plotSize));
 
     return (

@@ -3,13 +3,17 @@ import { CURVE_CHANNELS, DEFAULT_PARAMS } from 'plainlight-params';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mergeEdit } from '../../../edits/edit';
+import { pickGroups } from '../../../edits/paramGroups';
+import { hasParametricCurve } from '../../../edits/parametricCurve';
 import { computeHistogram } from '../../../engine/analysis/computeHistogram';
 import { useServices } from '../../../hooks/useServices';
+import { palette } from '../../../styles/theme';
 import IconAction from '../../IconAction';
 import RadioChips from '../../RadioChips';
 import { useEditor } from '../useEditor';
 import CurveGraph from './CurveGraph';
 import { isRemovablePoint, removeCurvePoint, splitWidestSegment } from './curvePoints';
+import ParametricCurvePanel from './ParametricCurvePanel';
 
 const CHANNEL_OPTIONS = Object.entries(CURVE_CHANNELS).map(([value, name]) => ({
     value,
@@ -22,13 +26,15 @@ export default function CurvesPanel() {
     const { source, edit, commitEdit } = useEditor();
     const [channel, setChannel] = useState('rgb');
     const [selectedIndex, setSelectedIndex] = useState(null);
+    const [isParametricOpen, setIsParametricOpen] = useState(false);
     const points = edit.params.curves[channel];
     const defaultPoints = DEFAULT_PARAMS.curves[channel];
     const splitCurve = splitWidestSegment(points);
+    const isParametricChanged = hasParametricCurve(edit.params.parametricCurve);
 
     // The horizontal axis is the curves' input, so the histogram is taken without them.
     const histogram = useMemo(
-        () => computeHistogram(engine, source, mergeEdit(edit, { params: { curves: DEFAULT_PARAMS.curves } })),
+        () => computeHistogram(engine, source, mergeEdit(edit, { params: pickGroups(DEFAULT_PARAMS, ['curves']) })),
         [edit, engine, source],
     );
 
@@ -47,6 +53,10 @@ export default function CurvesPanel() {
     }
 
     const removePoint = (index) => commitPoints(removeCurvePoint(points, index));
+
+    if (isParametricOpen) {
+        return <ParametricCurvePanel counts={histogram.luma} onClose={() => setIsParametricOpen(false)} />;
+    }
 
     return (
         <View style={styles.panel}>
@@ -83,6 +93,12 @@ export default function CurvesPanel() {
                     label="Reset curve"
                     disabled={isEqual(points, defaultPoints)}
                     onPress={() => commitPoints(defaultPoints)}
+                />
+                <IconAction
+                    icon="tune-variant"
+                    label={isParametricChanged ? 'Parametric curve, changed' : 'Parametric curve'}
+                    color={isParametricChanged ? palette.mint : palette.white}
+                    onPress={() => setIsParametricOpen(true)}
                 />
             </View>
         </View>

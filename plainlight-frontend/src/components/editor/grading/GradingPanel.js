@@ -15,7 +15,7 @@ export default function GradingPanel() {
     const captionsByPath = {
         [`grading.${zone}.hue`]: 'Hue',
         [`grading.${zone}.sat`]: 'Saturation',
-        'grading.balance': 'Balance',
+        [`grading.${zone}.lum`]: 'Luminance',
     };
 
     return (
@@ -25,7 +25,11 @@ export default function GradingPanel() {
                 <View style={styles.wheel}>
                     <GradingWheel zone={zone} radius={radius} />
                 </View>
-                <SliderList paths={Object.keys(captionsByPath)} captionsByPath={captionsByPath} />
+                <SliderList
+                    paths={[`grading.${zone}.hue`, `grading.${zone}.sat`, 'grading.balance']}
+                    advancedPaths={[`grading.${zone}.lum`, 'grading.blending', 'lightroomStyle.grading']}
+                    captionsByPath={captionsByPath}
+                />
             </View>
         </>
     );

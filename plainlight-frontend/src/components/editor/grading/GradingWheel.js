@@ -1,4 +1,4 @@
-import { DEFAULT_PARAMS, GRADING_ZONES } from 'plainlight-params';
+import { GRADING_ZONES } from 'plainlight-params';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -51,7 +51,7 @@ export default function GradingWheel({ zone, radius }) {
 
     const gesture = useEditGesture({
         startDrag,
-        onDoubleTap: () => commitEdit(buildChanges(DEFAULT_PARAMS.grading[zone]), step),
+        onDoubleTap: () => commitEdit(buildChanges({ hue: 0, sat: 0 }), step),
     });
 
     const selectThumb = useCallback(

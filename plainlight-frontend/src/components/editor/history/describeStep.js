@@ -14,6 +14,9 @@ function formatStepValue(definition, value, asShotKelvin) {
     if (definition.type === 'curve') {
         return `${value.length} points`;
     }
+    if (definition.isSwitch) {
+        return value ? 'On' : 'Off';
+    }
     const showsKelvins = asShotKelvin && definition.path === 'temperature';
     return showsKelvins ? formatKelvin(asShotKelvin, value) : formatParamValue(definition, value);
 }

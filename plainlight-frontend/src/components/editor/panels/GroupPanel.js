@@ -1,12 +1,16 @@
+import partition from 'lodash/partition';
+import { PARAMS_BY_PATH } from 'plainlight-params';
 import { StyleSheet, View } from 'react-native';
 import { listGroupPaths } from '../../../edits/paramGroups';
 import SliderList from './SliderList';
 
+const ADVANCED_LABELS = { color: 'Calibration', detail: 'Radius and masking', effects: 'Vignette and grain options' };
+
 /** The sliders of one of PARAM_GROUPS. `children` form a row of actions above them. */
 export default function GroupPanel({ group, footer, children }) {
-    const paths = listGroupPaths([group]);
+    const [advancedPaths, paths] = partition(listGroupPaths([group]), (path) => PARAMS_BY_PATH[path].isAdvanced);
     return (
-        <SliderList paths={paths} footer={footer}>
+        <SliderList paths={paths} advancedPaths={advancedPaths} advancedLabel={ADVANCED_LABELS[group]} footer={footer}>
             {children && <View style={styles.actions}>{children}</View>}
         </SliderList>
     );

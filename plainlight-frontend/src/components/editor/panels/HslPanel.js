@@ -37,7 +37,10 @@ export default function HslPanel() {
             <View role="radiogroup" aria-label="Color band" style={isNarrow ? styles.bandGrid : styles.bandRow}>
                 {Object.entries(HUE_BANDS).map(renderSwatch)}
             </View>
-            <SliderList paths={Object.keys(hsl[selectedBand]).map((key) => `hsl.${selectedBand}.${key}`)} />
+            <SliderList
+                paths={Object.keys(hsl[selectedBand]).map((key) => `hsl.${selectedBand}.${key}`)}
+                advancedPaths={['lightroomStyle.hsl']}
+            />
         </View>
     );
 }
