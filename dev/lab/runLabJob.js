@@ -6,7 +6,7 @@ import { createBrowserServices } from '../browser/browserServices';
 import { runStraighten, runUpright, runWhiteBalance } from './operations/runAnalyses';
 import { runExport } from './operations/runExport';
 import { runImitate } from './operations/runImitate';
-import { runPreset } from './operations/runPreset';
+import { runBuiltInPresets, runPreset } from './operations/runPreset';
 import { runMask, runPreview } from './operations/runPreview';
 
 const runtime = createRuntime({ ...createBrowserServices(), Skia });
@@ -20,6 +20,7 @@ async function runImport({ input }) {
 const OPERATIONS = {
     import: { run: runImport },
     preset: { run: runPreset },
+    builtInPresets: { run: runBuiltInPresets },
     export: { run: runExport, needsPhoto: true },
     preview: { run: runPreview, needsPhoto: true },
     mask: { run: runMask, needsPhoto: true },

@@ -16,11 +16,11 @@ function createSynchronousEncoder(Skia) {
 }
 
 /** Returns the real engine on CanvasKit's CPU backend, with functions that draw a source and read a render. */
-export async function createTestEngine() {
+export async function createTestEngine({ readLut } = {}) {
     const Skia = await loadSkia();
     const imageEncoder = createSynchronousEncoder(Skia);
     const gpuAccess = createFakeGpuAccess();
-    const engine = createEngine({ Skia, gpuAccess, imageEncoder });
+    const engine = createEngine({ Skia, gpuAccess, imageEncoder, readLut });
 
     /** `getColor(x, y)` returns a gray level, `[r, g, b]` or premultiplied `[r, g, b, a]`. */
     function drawSource({ width, height, ...sourceOptions }, getColor) {

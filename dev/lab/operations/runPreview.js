@@ -1,9 +1,11 @@
 import { createImageFromPixels } from 'plainlight-frontend/src/engine/gpu/rasterImages';
 import { UserError } from 'plainlight-frontend/src/utilities/UserError';
 import { parseJobEdit } from '../parseJobEdit';
+import { applyReferencePreset } from './runPreset';
 
 /** Renders the working copy with the program that the Editor's canvas runs. */
 async function renderWorkingCopy({ job, photo, runtime: { Skia, decoder, engine } }, edit, options) {
+    await engine.loadLut(edit);
     const source = await decoder.openWorkingSource(photo, { edit });
     let image;
     try {
@@ -15,8 +17,8 @@ async function renderWorkingCopy({ job, photo, runtime: { Skia, decoder, engine 
     }
 }
 
-export function runPreview(context) {
-    return renderWorkingCopy(context, parseJobEdit(context.job, context.photo));
+export async function runPreview(context) {
+    return renderWorkingCopy(context, await applyReferencePreset(context, parseJobEdit(context.job, context.photo)));
 }
 
 export function runMask(context) {

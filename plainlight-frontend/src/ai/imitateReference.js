@@ -45,6 +45,7 @@ function describeDifference(before, after, { isMonochrome }) {
  */
 export async function imitateReference(engine, fitOptions) {
     const { source, edit } = fitOptions;
+    await engine.loadLut(edit);
     const fittedParams = mergeParams(edit.params, await fitImitation(engine, fitOptions));
     const [before, after] = [edit.params, fittedParams].map((params) =>
         measureLook(renderSample(engine, source, edit, { params, longEdge: SAMPLE_LONG_EDGE })),

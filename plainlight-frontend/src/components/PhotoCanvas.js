@@ -2,6 +2,7 @@ import { useCallback, useEffect, useImperativeHandle, useLayoutEffect, useRef } 
 import { PixelRatio } from 'react-native';
 import { HDR_OVERLAY_PIPELINE } from '../engine/gainMaps';
 import { useFrameThrottle } from '../hooks/useFrameThrottle';
+import { useLutLoadingCallback } from '../hooks/useLutLoadingCallback';
 import { useServices } from '../hooks/useServices';
 import PictureCanvas from './PictureCanvas';
 
@@ -34,7 +35,7 @@ export default function PhotoCanvas({
     const canvasRef = useRef(null);
     const { x = 0, y = 0, w = 1, h = 1 } = region ?? {};
 
-    const drawEdit = useCallback(
+    const showEdit = useCallback(
         (drawnEdit) => {
             if (source && !source.isDisposed && width > 0 && height > 0) {
                 const options = {
@@ -68,6 +69,7 @@ export default function PhotoCanvas({
         ],
     );
 
+    const drawEdit = useLutLoadingCallback(showEdit);
     const { schedule: scheduleDraw, cancel: cancelDraw } = useFrameThrottle(drawEdit);
     useImperativeHandle(ref, () => ({ draw: scheduleDraw }), [scheduleDraw]);
 

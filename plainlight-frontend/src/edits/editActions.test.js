@@ -18,6 +18,7 @@ import { getPresetChanges, getStrengthChanges, NO_PRESET } from './presets/prese
 
 const PHOTO = { id: 'photo', width: 4000, height: 3000 };
 const OTHER_PHOTO = { id: 'other', width: 2000, height: 3000 };
+const LUT_PRESETS = ['a', 'b'].map((id) => ({ id, params: {}, lut: { id: id.repeat(64), strength: 80 } }));
 const GEOMETRY_KEYS = Object.keys(DEFAULT_GEOMETRY);
 const PRESET_KEYS = ['params', ...Object.keys(DEFAULT_PRESET_STATE)];
 
@@ -65,7 +66,7 @@ function defineStackArbitrary(photo, commandArbitrary) {
 const distanceArbitrary = fc.integer({ min: -50, max: 50 }).map((percent) => percent / 100);
 const presetCommandArbitrary = defineCommand(
     'preset',
-    fc.constantFrom(...Object.values(BUILT_IN_PRESET_GROUPS).flat()),
+    fc.oneof(fc.constantFrom(...Object.values(BUILT_IN_PRESET_GROUPS).flat()), fc.constantFrom(...LUT_PRESETS)),
 );
 const strengthCommandArbitrary = defineCommand('strength', fc.integer({ min: 0, max: 100 }));
 const toolCommandArbitrary = fc.oneof(
@@ -185,6 +186,13 @@ describe('after any sequence of actions', () => {
             const presetStack = runCommands(stack, preset);
             const { after: movedParams } = diffParams(presetStack.params, params);
             expect(runCommands(presetStack, ['sliders', params], strength).params).toMatchObject(movedParams);
+        });
+    });
+
+    test("the LUT is the applied preset's, at its strength", () => {
+        assertProperty(stackArbitrary, ({ lut, presetId, filterStrength }) => {
+            const preset = LUT_PRESETS.find(({ id }) => id === presetId);
+            expect(lut).toEqual(preset ? { id: preset.lut.id, strength: expect.closeTo(0.8 * filterStrength) } : null);
         });
     });
 

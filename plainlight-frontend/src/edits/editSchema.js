@@ -26,6 +26,8 @@ function defineField(schema, defaultValue, { group, isRendered = true } = {}) {
 const partialParamsSchema = z.unknown().transform((value) => sanitizeParams(value));
 const paramsSchema = partialParamsSchema.transform((params) => mergeParams(DEFAULT_PARAMS, params));
 const masksSchema = z.unknown().transform((value) => sanitizeMasks(value));
+/** Names a stored LUT by its SHA-256, and says in percent how much of it applies. */
+export const lutSchema = z.object({ id: z.string().regex(/^[0-9a-f]{64}$/), strength: z.number().min(0).max(100) });
 const fractionSchema = z.number().min(0).max(1);
 const perspectiveValueSchema = z.number().min(-MAX_PERSPECTIVE).max(MAX_PERSPECTIVE);
 
@@ -58,9 +60,10 @@ export const editSchema = z.object({
     ...geometryShape,
     // The geometry in which the user last chose the crop, while tilt or perspective differ from it.
     cropBase: defineField(z.object(geometryShape).nullable(), null, { group: 'crop', isRendered: false }),
+    lut: defineField(lutSchema.nullable(), null, { group: 'preset' }),
     presetId: defineField(z.string().nullable(), null, { group: 'preset', isRendered: false }),
     filterStrength: defineField(z.number().min(0).max(100), 100, { group: 'preset', isRendered: false }),
-    // The Params at strength 0 and 100, those that the user has set since, and the preset's masks.
+    // The Params at strength 0 and 100, those that the user has set since, and the preset's masks and LUT.
     // It outlives a deleted preset.
     presetBlend: defineField(
         z
@@ -69,6 +72,7 @@ export const editSchema = z.object({
                 target: partialParamsSchema,
                 manualPaths: z.array(z.string()),
                 masks: masksSchema.optional(),
+                lut: lutSchema.optional(),
             })
             .nullable(),
         null,

@@ -32,7 +32,9 @@ function adaptParams(copiedEdit, photo, renderingVersion) {
 function getWholeLookChanges(copiedEdit, photo, edit) {
     const renderingVersion = Math.max(copiedEdit.edit.renderingVersion, edit.renderingVersion);
     const pastedEdit = { ...copiedEdit.edit, params: adaptParams(copiedEdit, photo, renderingVersion) };
-    const hasSameLook = ['params', 'presetId', 'filterStrength'].every((key) => isEqual(pastedEdit[key], edit[key]));
+    const hasSameLook = ['params', 'lut', 'presetId', 'filterStrength'].every((key) =>
+        isEqual(pastedEdit[key], edit[key]),
+    );
     return { renderingVersion, params: pastedEdit.params, ...(!hasSameLook && transferPresetState(pastedEdit, edit)) };
 }
 

@@ -5,6 +5,7 @@ import { throwIfAborted } from '../utilities/abort';
 import { estimateCodecProgress, mapProgress } from '../utilities/progress';
 import { createEditPass, createUneditedPass, loadEditMaps } from './createEditPass';
 import { createJobQueue } from './createJobQueue';
+import { createLutCache } from './createLutCache';
 import { createSource } from './createSource';
 import { createGpu } from './gpu/createGpu';
 import { createGpuMonitor } from './gpu/createGpuMonitor';
@@ -30,10 +31,11 @@ function selectVariant({ width, height }) {
 }
 
 /** Builds the renderer of previews, thumbnails and exports. docs/engine.md describes its interface. */
-export function createEngine({ Skia, gpuAccess, imageEncoder }) {
+export function createEngine({ Skia, gpuAccess, imageEncoder, readLut }) {
     const gpu = createGpu(Skia);
     const gpuMonitor = createGpuMonitor(gpuAccess);
     const enqueueJob = createJobQueue();
+    const lutCache = createLutCache({ Skia, readLut });
     // Overlapping exports take turns on the GPU, so that one can encode while the next renders.
     const renderTurns = new PQueue({ concurrency: 1 });
 
@@ -48,16 +50,18 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
         return developNegative({ gpu, runTileSteps }, negative, options);
     }
 
-    function createOutputPass(source, edit, options) {
+    async function createOutputPass(source, edit, options) {
+        const lutTable = await lutCache.loadTable(edit);
         const size = getOutputSize(source, edit, options.longEdge);
         const onProgress = mapProgress(options.onProgress, 0, PROGRESS.analyzed);
-        const passOptions = { ...options, size, variant: selectVariant(size), onProgress };
+        const passOptions = { ...options, size, variant: selectVariant(size), lutTable, onProgress };
         return runGpuSteps(createEditPass(gpu, source, edit, passOptions), options);
     }
 
     function renderPixels(source, edit, options = {}) {
         const size = getOutputSize(source, edit, options.longEdge);
-        const pass = runSteps(createEditPass(gpu, source, edit, { ...options, size, variant: 'switchable' }));
+        const passOptions = { ...options, size, variant: 'switchable', lutTable: lutCache.getTable(edit) };
+        const pass = runSteps(createEditPass(gpu, source, edit, passOptions));
         return runSteps(renderPassPixels(gpu, pass));
     }
 
@@ -129,10 +133,13 @@ export function createEngine({ Skia, gpuAccess, imageEncoder }) {
         encodeImage,
         enqueue: (task, options) => enqueueJob(() => gpuMonitor.retryIfInterrupted(task, options?.signal), options),
         hasSky,
+        isLutLoaded: lutCache.isLoaded,
+        loadLut: lutCache.loadTable,
         preparePreview,
         prepareRender,
         prepareSource,
-        recordPreview: (source, edit, options) => recordPreview(gpu, source, edit, options),
+        recordPreview: (source, edit, options) =>
+            recordPreview(gpu, source, edit, { ...options, lutTable: lutCache.getTable(edit) }),
         renderEncoded,
         renderImage,
         renderPassPixels: (pass, options = {}) => runGpuSteps(renderPassPixels(gpu, pass), options),

@@ -12,6 +12,7 @@ import { grain, grainClumps } from './stages/grain';
 import { gridLookup, rightGridLookup, toneBase } from './stages/gridLookup';
 import { highlights } from './stages/highlights';
 import { hsl } from './stages/hsl';
+import { lut } from './stages/lut';
 import { neighbors } from './stages/neighbors';
 import { coarseNoiseReduction, noiseReduction } from './stages/noiseReduction';
 import { clippingOverlay, dither, outputColorSpace } from './stages/output';
@@ -78,6 +79,7 @@ export const EDIT_STAGES = [
     // Look. The vignette precedes the curves, so matte blacks stay matte in the corners.
     vignetteOverlay,
     ...COLOR_STAGES,
+    lut,
 ];
 
 export const OUTPUT_STAGES = [grainClumps, grain, outputColorSpace, dither, clippingOverlay, createMaskTintStage];

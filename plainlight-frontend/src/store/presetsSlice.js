@@ -1,8 +1,12 @@
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
+import isUndefined from 'lodash/isUndefined';
 import noop from 'lodash/noop';
+import omitBy from 'lodash/omitBy';
 import reject from 'lodash/reject';
 import { sanitizeMasks, sanitizeParams } from 'plainlight-params';
+import { z } from 'zod';
+import { lutSchema } from '../edits/editSchema';
 import { createUniquePresetName, normalizePresetName } from '../edits/presets/presetName';
 import { readPresetFile } from '../photos/presets/readPresetFile';
 import { createId } from '../utilities/createId';
@@ -20,8 +24,21 @@ const { setPresets, setPreset, removePreset } = presetsSlice.actions;
 
 export const selectUserPresets = adapter.getSelectors((state) => state.presets).selectAll;
 
-function sanitizePreset(preset) {
-    return { ...preset, params: sanitizeParams(preset.params), masks: preset.masks && sanitizeMasks(preset.masks) };
+const whiteBalanceSchema = z.object({ kelvin: z.number().positive(), tint: z.number() });
+
+/** Returns what a preset does to a photo, without any part that is invalid. */
+function getPresetContent({ params, masks, whiteBalance, lut }) {
+    const content = {
+        params: sanitizeParams(params),
+        masks: masks && sanitizeMasks(masks),
+        whiteBalance: whiteBalanceSchema.safeParse(whiteBalance).data,
+        lut: lutSchema.safeParse(lut).data,
+    };
+    return omitBy(content, isUndefined);
+}
+
+function sanitizePreset({ id, name, ...content }) {
+    return { id, name, ...getPresetContent(content) };
 }
 
 export function loadPresets() {
@@ -32,12 +49,12 @@ export function loadPresets() {
 }
 
 /** Adds a preset, or renames the one with this `id`. Resolves to the stored preset. */
-export function savePreset({ id = createId(), name, params, masks }) {
+export function savePreset({ id = createId(), name, ...content }) {
     return async (dispatch, getState, { userFiles }) => {
         const takenNames = selectUserPresets(getState())
             .filter((other) => other.id !== id)
             .map((other) => other.name);
-        const preset = { id, name: createUniquePresetName(name, takenNames), params, masks };
+        const preset = sanitizePreset({ id, name: createUniquePresetName(name, takenNames), ...content });
         await userFiles.presets.updateValue((presets) => [...reject(presets, { id }), preset]);
         dispatch(setPreset(preset));
         return preset;
@@ -51,17 +68,22 @@ export function deletePreset(id) {
     };
 }
 
-/** Resolves to `{name, ignored}`, or to `{name, errorMessage}`. Importing the same preset again adds no copy. */
+/** Resolves to `{name, ignored, approximated}`, or to `{name, errorMessage}`. A repeated import adds no copy. */
 export function importPreset(pickedFile) {
-    return async (dispatch, getState, { externalFiles }) => {
+    return async (dispatch, getState, { externalFiles, lutFiles }) => {
         try {
-            const { name, params, ignored } = await readPresetFile(externalFiles, pickedFile);
+            const { name, ignored, approximated, packedLut, ...settings } = await readPresetFile(
+                externalFiles,
+                pickedFile,
+            );
+            const content = getPresetContent({ ...settings, lut: packedLut && (await lutFiles.storeLut(packedLut)) });
             // The stored name may end in a number that made it unique.
             const duplicate = selectUserPresets(getState()).find(
-                (other) => other.name.startsWith(normalizePresetName(name)) && isEqual(other.params, params),
+                (other) =>
+                    other.name.startsWith(normalizePresetName(name)) && isEqual(getPresetContent(other), content),
             );
-            const preset = duplicate ?? (await dispatch(savePreset({ name, params })));
-            return { name: preset.name, ignored };
+            const preset = duplicate ?? (await dispatch(savePreset({ name, ...content })));
+            return { name: preset.name, ignored, approximated };
         } catch (error) {
             return { name: pickedFile.name, errorMessage: getUserMessage(error, "Couldn't import this file.") };
         } finally {

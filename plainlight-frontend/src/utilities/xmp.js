@@ -19,6 +19,8 @@ const builder = new XMLBuilder({
     attributeNamePrefix: '@',
     format: true,
     suppressEmptyNode: true,
+    // By default an attribute whose value is "true" loses that value, which is not XML.
+    suppressBooleanAttributes: false,
 });
 
 /** Returns the document that `readXmpProperties` takes. Throws if `text` is not well-formed XML. */

@@ -15,10 +15,10 @@ import PresetTile from './PresetTile';
 const USER_GROUP = 'Mine';
 
 /**
- * The presets by group, each shown on `source` over `edit`. `userGroupTiles` go before the user's own presets,
+ * The presets by group, each shown on `photo`'s `source` over `edit`. `userGroupTiles` go before the user's own presets,
  * and `onManage(preset)` opens the options of one of those.
  */
-export default function PresetPicker({ source, edit, selectedId, onSelect, userGroupTiles = [], onManage }) {
+export default function PresetPicker({ photo, source, edit, selectedId, onSelect, userGroupTiles = [], onManage }) {
     const userPresets = useSelector(selectUserPresets);
     const groups = { ...BUILT_IN_PRESET_GROUPS, [USER_GROUP]: userPresets };
     const isSelected = (preset) => preset.id === selectedId;
@@ -37,6 +37,7 @@ export default function PresetPicker({ source, edit, selectedId, onSelect, userG
         const isManageable = onManage && userPresets.includes(preset);
         return (
             <PresetTile
+                photo={photo}
                 source={source}
                 edit={edit}
                 preset={preset}

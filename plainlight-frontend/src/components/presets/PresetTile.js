@@ -4,9 +4,9 @@ import { getPresetChanges } from '../../edits/presets/presetChanges';
 import EditThumbnail from './EditThumbnail';
 import PickerTile, { SQUARE_EDGE } from './PickerTile';
 
-export default function PresetTile({ source, edit, preset, selected, onPress, onLongPress }) {
+export default function PresetTile({ photo, source, edit, preset, selected, onPress, onLongPress }) {
     // Choosing another preset changes `edit` but not this thumbnail, so keep the previous object while it is equal.
-    const latestEdit = mergeEdit(edit, getPresetChanges(edit, preset));
+    const latestEdit = mergeEdit(edit, getPresetChanges(edit, preset, photo));
     const [thumbnailEdit, setThumbnailEdit] = useState(latestEdit);
     if (!isSameRendering(thumbnailEdit, latestEdit)) {
         setThumbnailEdit(latestEdit);

@@ -18,7 +18,10 @@ export default function ApplyPresetSheet({ photoIds, firstPhoto, onDismiss }) {
     const [preset, setPreset] = useState(null);
 
     function applyPreset() {
-        editPhotos(photoIds, (edit) => getPresetChanges(edit, preset), { kind: 'preset', note: preset.name });
+        editPhotos(photoIds, (edit, photo) => getPresetChanges(edit, preset, photo), {
+            kind: 'preset',
+            note: preset.name,
+        });
         onDismiss();
     }
 
@@ -36,6 +39,7 @@ export default function ApplyPresetSheet({ photoIds, firstPhoto, onDismiss }) {
         >
             <View style={styles.fullWidth}>
                 <PresetPicker
+                    photo={firstPhoto}
                     source={savedEdit && source}
                     edit={savedEdit ?? DEFAULT_EDIT}
                     selectedId={preset?.id}

@@ -9,6 +9,7 @@ import {
     pickParams,
 } from 'plainlight-params';
 import { DEFAULT_PRESET_STATE } from '../edit';
+import { convertWhiteBalanceToParams, getAsShotKelvin } from '../kelvinScale';
 import { applyPresetMasks, scalePresetMasks } from '../masks/presetMasks';
 
 /** Applying this takes the applied preset off. */
@@ -41,11 +42,24 @@ function getActiveBlend({ params, presetBlend, filterStrength }) {
 }
 
 function getBlendChanges(presetBlend, filterStrength) {
-    return { params: blendParams(presetBlend.base, presetBlend.target, filterStrength), filterStrength, presetBlend };
+    const { base, target, lut } = presetBlend;
+    return {
+        params: blendParams(base, target, filterStrength),
+        lut: lut ? { ...lut, strength: (lut.strength * filterStrength) / 100 } : null,
+        filterStrength,
+        presetBlend,
+    };
 }
 
-/** Returns the partial edit that applies `preset` at full strength, in place of a different applied preset. */
-export function getPresetChanges(edit, preset) {
+// As in Lightroom, a white balance in kelvins means nothing to a photo that is already rendered.
+function getPresetParams({ params, whiteBalance }, photo, edit) {
+    return whiteBalance && getAsShotKelvin(photo, edit)
+        ? { ...params, ...convertWhiteBalanceToParams(photo.asShotWhiteBalance, whiteBalance) }
+        : params;
+}
+
+/** Returns the partial edit that applies `preset` to `photo` at full strength, in place of a different preset. */
+export function getPresetChanges(edit, preset, photo) {
     if (preset.id === edit.presetId) {
         return {};
     }
@@ -57,8 +71,9 @@ export function getPresetChanges(edit, preset) {
     // A black and white preset would stay in color if it gave way to a moved Saturation.
     const isMonochrome = preset.params.saturation === PARAMS_BY_PATH.saturation.min;
     const manualPaths = difference(movedPaths, isMonochrome ? ['saturation'] : []);
-    const target = omitParams(preset.params, manualPaths);
-    return { presetId: preset.id, masks, ...getBlendChanges({ base, target, manualPaths, masks: addedMasks }, 100) };
+    const target = omitParams(getPresetParams(preset, photo, edit), manualPaths);
+    const presetBlend = { base, target, manualPaths, masks: addedMasks, ...(preset.lut && { lut: preset.lut }) };
+    return { presetId: preset.id, masks, ...getBlendChanges(presetBlend, 100) };
 }
 
 /** Returns the partial edit that sets the applied preset to `filterStrength` percent. */
@@ -68,11 +83,11 @@ export function getStrengthChanges(edit, filterStrength) {
 
 /** Returns the preset state of `edit` once it has all the Params of `pastedEdit`. Strength blends from its own. */
 export function transferPresetState(pastedEdit, edit) {
-    const { params, presetId, filterStrength, presetBlend } = pastedEdit;
+    const { params, lut, presetId, filterStrength, presetBlend } = pastedEdit;
     if (!presetBlend) {
         return DEFAULT_PRESET_STATE;
     }
     const pastedBlend = getActiveBlend(pastedEdit);
     const base = mergeParams(params, pickParams(getActiveBlend(edit).base, listParamPaths(pastedBlend.target)));
-    return { presetId, filterStrength, presetBlend: { ...pastedBlend, base } };
+    return { lut, presetId, filterStrength, presetBlend: { ...pastedBlend, base } };
 }

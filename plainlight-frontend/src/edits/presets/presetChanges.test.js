@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { paramsArbitrary, partialParamsArbitrary } from 'plainlight-params/test/arbitraries';
 import { DEFAULT_EDIT, mergeEdit } from '../edit';
+import { getKelvin } from '../kelvinScale';
 import { getPresetChanges, getStrengthChanges, NO_PRESET } from './presetChanges';
 
 const WARM_PRESET = { id: 'warm', params: { temperature: 20, contrast: 30 } };
@@ -79,4 +80,18 @@ test('removing a preset restores the base Params after any strengths', () => {
             expect(applyPreset(strengths.reduce(applyStrength, withPreset), NO_PRESET).params).toEqual(params);
         }),
     );
+});
+
+describe('a white balance in kelvins', () => {
+    const preset = { id: 'shade', params: { temperature: 5 }, whiteBalance: { kelvin: 7500, tint: 10 } };
+
+    test('selects that light on a RAW photo', () => {
+        const { params } = getPresetChanges(DEFAULT_EDIT, preset, { asShotWhiteBalance: { kelvin: 5000, tint: 4 } });
+        expect(getKelvin(5000, params.temperature)).toBeCloseTo(7500, -2);
+        expect(params.tint).toBe(6);
+    });
+
+    test("leaves a rendered photo to the preset's offsets", () => {
+        expect(getPresetChanges(DEFAULT_EDIT, preset, {}).params).toMatchObject({ temperature: 5, tint: 0 });
+    });
 });

@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { computeHistogram } from '../../../engine/analysis/computeHistogram';
+import { useLutLoadingCallback } from '../../../hooks/useLutLoadingCallback';
 import { useServices } from '../../../hooks/useServices';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useEditor } from '../useEditor';
@@ -13,6 +14,12 @@ export function useLiveHistogram(isEnabled, onHistogram) {
     const { engine } = useServices();
     const { source, liveEdit } = useEditor();
     const handleHistogram = useStableCallback(onHistogram);
+    const reportHistogram = useLutLoadingCallback(
+        useCallback(
+            (edit) => handleHistogram(computeHistogram(engine, source, edit)),
+            [engine, handleHistogram, source],
+        ),
+    );
 
     useEffect(() => {
         if (!isEnabled) {
@@ -21,7 +28,7 @@ export function useLiveHistogram(isEnabled, onHistogram) {
         let timeoutId = setTimeout(updateHistogram, FIRST_UPDATE_DELAY_MS);
         function updateHistogram() {
             timeoutId = null;
-            handleHistogram(computeHistogram(engine, source, liveEdit.getEdit()));
+            reportHistogram(liveEdit.getEdit());
         }
         function scheduleUpdate() {
             timeoutId ??= setTimeout(updateHistogram, UPDATE_INTERVAL_MS);
@@ -31,5 +38,5 @@ export function useLiveHistogram(isEnabled, onHistogram) {
             unsubscribe();
             clearTimeout(timeoutId);
         };
-    }, [engine, handleHistogram, isEnabled, liveEdit, source]);
+    }, [isEnabled, liveEdit, reportHistogram]);
 }

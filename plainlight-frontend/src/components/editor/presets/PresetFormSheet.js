@@ -21,6 +21,7 @@ export default function PresetFormSheet({ title, defaultValues, onSubmit, onDism
     const { field: groupsField } = useController({ control, name: 'groups', rules: GROUP_RULES });
     const [firstError] = Object.values(formState.errors);
     useAnnouncement(firstError?.message);
+    const groupLabels = defaultValues.groups?.includes('lut') ? { ...PRESET_GROUPS, lut: 'LUT' } : PRESET_GROUPS;
 
     const submitForm = handleSubmit(async (values) => {
         try {
@@ -54,7 +55,7 @@ export default function PresetFormSheet({ title, defaultValues, onSubmit, onDism
                 </HelperText>
             )}
             {groupsField.value && (
-                <GroupChecklist labels={PRESET_GROUPS} value={groupsField.value} onChange={groupsField.onChange} />
+                <GroupChecklist labels={groupLabels} value={groupsField.value} onChange={groupsField.onChange} />
             )}
         </BottomSheet>
     );

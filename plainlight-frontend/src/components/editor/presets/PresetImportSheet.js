@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 import { sharedStyles } from '../../../styles/theme';
@@ -5,10 +6,12 @@ import ActionButton from '../../ActionButton';
 import BottomSheet from '../../BottomSheet';
 import MutedText from '../../MutedText';
 
-function describeImport(ignored) {
-    return ignored.length === 0
-        ? 'Imported with every setting.'
-        : `Imported. No match here for: ${ignored.join('; ')}.`;
+function describeImport({ ignored, approximated }) {
+    const sentences = compact([
+        ignored.length > 0 && `No match here for: ${ignored.join('; ')}.`,
+        approximated.length > 0 && `Approximated: ${approximated.join('; ')}.`,
+    ]);
+    return sentences.length === 0 ? 'Imported with every setting.' : `Imported. ${sentences.join(' ')}`;
 }
 
 /** Lists the `results` of `importPreset`. */
@@ -20,7 +23,7 @@ export default function PresetImportSheet({ results, onDismiss }) {
             onDismiss={onDismiss}
             footer={<ActionButton label="Done" onPress={onDismiss} />}
         >
-            {results.map(({ name, ignored, errorMessage }, index) => (
+            {results.map(({ name, errorMessage, ...differences }, index) => (
                 <View key={index} style={styles.row}>
                     <Icon
                         source={errorMessage ? 'alert-circle-outline' : 'check-circle-outline'}
@@ -29,7 +32,7 @@ export default function PresetImportSheet({ results, onDismiss }) {
                     />
                     <View style={sharedStyles.fill}>
                         <Text variant="titleSmall">{name}</Text>
-                        <MutedText>{errorMessage ?? describeImport(ignored)}</MutedText>
+                        <MutedText>{errorMessage ?? describeImport(differences)}</MutedText>
                     </View>
                 </View>
             ))}

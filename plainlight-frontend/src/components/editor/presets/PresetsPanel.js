@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
+import { ActivityIndicator, Icon } from 'react-native-paper';
 import { applyPresetMasks } from '../../../edits/masks/presetMasks';
 import { getPresetChanges, getStrengthChanges } from '../../../edits/presets/presetChanges';
 import { useNotice } from '../../../hooks/useNotice';
@@ -11,12 +11,12 @@ import { useEditor } from '../useEditor';
 import { useUserPresetActions } from './useUserPresetActions';
 
 export default function PresetsPanel({ showsThumbnails }) {
-    const { source, edit, previewEdit, commitEdit } = useEditor();
-    const { openSaveSheet, openImportPicker, openPresetMenu, sheet } = useUserPresetActions();
+    const { photo, source, edit, previewEdit, commitEdit } = useEditor();
+    const { openSaveSheet, openImportPicker, openPresetMenu, isImporting, sheet } = useUserPresetActions();
     const showNotice = useNotice();
 
     function applyPreset(preset) {
-        commitEdit(getPresetChanges(edit, preset), { kind: 'preset', note: preset.name });
+        commitEdit(getPresetChanges(edit, preset, photo), { kind: 'preset', note: preset.name });
         const { omittedCount } = applyPresetMasks(edit, preset);
         if (omittedCount > 0) {
             showNotice(`This photo has no room for ${omittedCount} of the preset's masks.`);
@@ -27,14 +27,25 @@ export default function PresetsPanel({ showsThumbnails }) {
         <PickerTile key="new" caption="New" aria-label="New preset from this edit" onPress={() => openSaveSheet(edit)}>
             <Icon source="plus" size={28} color={palette.mint} />
         </PickerTile>,
-        <PickerTile key="import" caption="Import" aria-label="Import Lightroom presets" onPress={openImportPicker}>
-            <Icon source="file-import-outline" size={26} color={palette.mint} />
+        <PickerTile
+            key="import"
+            caption={isImporting ? 'Importing' : 'Import'}
+            aria-label="Import presets and LUTs"
+            aria-busy={isImporting}
+            onPress={openImportPicker}
+        >
+            {isImporting ? (
+                <ActivityIndicator aria-label="Importing" />
+            ) : (
+                <Icon source="file-import-outline" size={26} color={palette.mint} />
+            )}
         </PickerTile>,
     ];
 
     return (
         <ScrollView keyboardShouldPersistTaps="handled">
             <PresetPicker
+                photo={photo}
                 source={showsThumbnails ? source : null}
                 edit={edit}
                 selectedId={edit.presetId}

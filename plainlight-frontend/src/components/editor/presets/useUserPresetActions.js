@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { listChangedGroups, pickGroups } from '../../../edits/paramGroups';
@@ -7,9 +9,20 @@ import { useNotice } from '../../../hooks/useNotice';
 import { useServices } from '../../../hooks/useServices';
 import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { deletePreset, importPreset, savePreset } from '../../../store/presetsSlice';
+import { formatCount } from '../../../utilities/formatCount';
 import { getUserMessage } from '../../../utilities/UserError';
 import PresetFormSheet from './PresetFormSheet';
 import PresetImportSheet from './PresetImportSheet';
+
+function canSharePreset({ params, whiteBalance }) {
+    return !isEmpty(params) || Boolean(whiteBalance);
+}
+
+function getShareLabel({ masks, lut }) {
+    const omittedMaskCount = masks?.length ?? 0;
+    const omissions = compact([omittedMaskCount > 0 && formatCount(omittedMaskCount, 'mask'), lut && 'the LUT']);
+    return omissions.length > 0 ? `Share as .xmp, without ${omissions.join(' and ')}` : 'Share as .xmp';
+}
 
 /** Returns the actions on the user's own presets, and the `sheet` that the caller renders for them. */
 export function useUserPresetActions() {
@@ -18,6 +31,7 @@ export function useUserPresetActions() {
     const showNotice = useNotice();
     const showMenu = useMenu();
     const [sheet, setSheet] = useState(null);
+    const [isImporting, setIsImporting] = useState(false);
 
     const closeSheet = () => setSheet(null);
     const showFailure = (error) => showNotice(getUserMessage(error));
@@ -25,12 +39,17 @@ export function useUserPresetActions() {
     // The new preset's tile may be outside the visible part of the row.
     async function createPreset(edit, { name, groups }) {
         const masks = groups.includes('masks') ? edit.masks : undefined;
-        const preset = await dispatch(savePreset({ name, params: pickGroups(edit.params, groups), masks }));
+        const lut = groups.includes('lut') ? edit.lut : undefined;
+        const preset = await dispatch(savePreset({ name, params: pickGroups(edit.params, groups), masks, lut }));
         showNotice(`Added ${preset.name} to your presets`);
     }
 
     function openSaveSheet(edit) {
-        const changedGroups = [...listChangedGroups(edit.params), ...(edit.masks.length > 0 ? ['masks'] : [])];
+        const changedGroups = compact([
+            ...listChangedGroups(edit.params),
+            edit.masks.length > 0 && 'masks',
+            edit.lut && 'lut',
+        ]);
         if (changedGroups.length === 0) {
             showNotice('Adjust the photo first, then save the look as a preset.');
             return;
@@ -57,10 +76,13 @@ export function useUserPresetActions() {
     }
 
     async function importPickedFiles() {
+        const pickedFiles = await documentPicker.pickDocuments();
         const results = [];
-        for (const pickedFile of await documentPicker.pickDocuments()) {
+        setIsImporting(true);
+        for (const pickedFile of pickedFiles) {
             results.push(await dispatch(importPreset(pickedFile)));
         }
+        setIsImporting(false);
         if (results.length > 0) {
             setSheet(<PresetImportSheet results={results} onDismiss={closeSheet} />);
         }
@@ -83,18 +105,19 @@ export function useUserPresetActions() {
     }
 
     function openPresetMenu(preset) {
-        showMenu(preset.name, [
+        const items = [
             { icon: 'pencil-outline', label: 'Rename', onPress: () => openRenameSheet(preset) },
-            {
+            canSharePreset(preset) && {
                 icon: 'share-variant',
-                label: preset.masks?.length > 0 ? 'Share as .xmp, without masks' : 'Share as .xmp',
+                label: getShareLabel(preset),
                 onPress: () => sharePreset(preset).catch(showFailure),
             },
             { icon: 'delete-outline', label: 'Delete', onPress: () => deleteWithUndo(preset).catch(showFailure) },
-        ]);
+        ];
+        showMenu(preset.name, compact(items));
     }
 
     const openImportPicker = useSingleFlight(() => importPickedFiles().catch(showFailure));
 
-    return { openSaveSheet, openImportPicker, openPresetMenu, sheet };
+    return { openSaveSheet, openImportPicker, openPresetMenu, isImporting, sheet };
 }

@@ -7,6 +7,7 @@ export const TAGS = {
     compression: 259,
     photometric: 262,
     stripOffsets: 273,
+    orientation: 274,
     samplesPerPixel: 277,
     rowsPerStrip: 278,
     stripLengths: 279,
