@@ -21,7 +21,7 @@ function definePhoneProject(platform) {
         displayName: platform,
         preset: `jest-expo/${platform}`,
         roots,
-        testMatch: ['**/*.phone.test.js'],
+        testMatch: [`**/*.{phone,${platform}}.test.js`],
         resolver: 'react-native-worklets/jest/resolver.js',
         transformIgnorePatterns,
     };
@@ -29,13 +29,14 @@ function definePhoneProject(platform) {
 
 module.exports = {
     testTimeout: 60_000,
+    maxWorkers: '100%',
     projects: [
         {
             displayName: 'logic',
             testEnvironment: 'node',
             setupFiles: ['<rootDir>/plainlight-params/test/seedProperties.js'],
             roots,
-            testMatch: ['**/*.test.js', '!**/*.phone.test.js'],
+            testMatch: ['**/*.test.js', '!**/*.{phone,ios,android}.test.js'],
             transformIgnorePatterns,
         },
         definePhoneProject('ios'),

@@ -15,6 +15,9 @@ const PHOTO_SIZE = { width: 16, height: 12 };
 // React Native's Jest mock ends every native animation within this time.
 const NATIVE_ANIMATION_MS = 50;
 
+// React's development build captures a stack for each element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 30_000 });
 
 /** The app reads the Skia API when it is imported, so this comes first. */
