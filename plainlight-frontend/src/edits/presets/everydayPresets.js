@@ -112,6 +112,7 @@ export const EVERYDAY_PRESETS = {
     },
     Fern: {
         vignette: -22,
+        vignetteFeather: 70,
         curves: {
             rgb: [
                 [0, 8],
@@ -121,8 +122,8 @@ export const EVERYDAY_PRESETS = {
             ],
         },
         hsl: {
-            red: { l: 14 },
-            orange: { s: 6, l: 22 },
+            red: { s: 10, l: 14 },
+            orange: { h: -12, s: 14, l: 22 },
             yellow: { h: 44, s: -44, l: -14 },
             green: { h: 70, s: -22, l: -34 },
             aqua: { s: -30, l: -20 },

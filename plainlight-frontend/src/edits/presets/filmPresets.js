@@ -1,6 +1,7 @@
 export const FILM_PRESETS = {
     Keepsake: {
         grain: 14,
+        grainRoughness: 36,
         curves: {
             rgb: [
                 [0, 13],
@@ -22,6 +23,7 @@ export const FILM_PRESETS = {
         saturation: 18,
         vignette: -18,
         grain: 8,
+        grainSize: 14,
         curves: {
             rgb: [
                 [0, 0],
@@ -41,6 +43,7 @@ export const FILM_PRESETS = {
     },
     Matinee: {
         vignette: -16,
+        vignetteFeather: 70,
         grain: 8,
         curves: {
             rgb: [
@@ -86,7 +89,9 @@ export const FILM_PRESETS = {
         saturation: -14,
         clarity: -10,
         vignette: -20,
+        vignetteRoundness: -40,
         grain: 22,
+        grainSize: 44,
         curves: {
             rgb: [
                 [0, 28],
@@ -106,6 +111,7 @@ export const FILM_PRESETS = {
     Dispatch: {
         clarity: 24,
         grain: 18,
+        grainRoughness: 70,
         curves: {
             rgb: [
                 [0, 5],
@@ -129,6 +135,7 @@ export const FILM_PRESETS = {
     Tungsten: {
         clarity: -14,
         grain: 18,
+        grainSize: 34,
         curves: {
             rgb: [
                 [0, 10],

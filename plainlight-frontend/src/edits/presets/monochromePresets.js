@@ -44,6 +44,8 @@ export const MONOCHROME_PRESETS = {
         saturation: -100,
         clarity: 16,
         grain: 34,
+        grainSize: 36,
+        grainRoughness: 66,
         curves: {
             rgb: [
                 [0, 28],
