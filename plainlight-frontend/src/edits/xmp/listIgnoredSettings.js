@@ -30,7 +30,6 @@ const FEATURE_NAMES = [
     [/^(Lens|Defringe|AutoLateralCA|Vignette|Chromatic)/, 'Lens corrections'],
     [/^Perspective/, 'Perspective'],
     [/^HasCrop$/, 'Crop'],
-    [/Corrections$/, 'Masks'],
     [/^Retouch/, 'Healing'],
     [/^Sharpen/, 'Sharpening detail'],
     [/NoiseReduction/, 'Noise reduction fine-tuning'],

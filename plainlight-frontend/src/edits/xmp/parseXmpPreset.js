@@ -1,13 +1,26 @@
 import castArray from 'lodash/castArray';
+import difference from 'lodash/difference';
 import isEmpty from 'lodash/isEmpty';
+import omitBy from 'lodash/omitBy';
 import { UserError } from '../../utilities/UserError';
 import { listIgnoredSettings } from './listIgnoredSettings';
 import { readCameraRawSettings } from './readCameraRawSettings';
 import { MATCHED_SETTINGS, readSettingParams } from './readSettingParams';
+import { readWhiteBalance, WHITE_BALANCE_SETTINGS } from './readWhiteBalance';
+import { MASK_SETTINGS, readXmpMasks } from './readXmpMasks';
+
+function listUnmatchedSettings(settings, whiteBalance) {
+    const matchedNames = [...MATCHED_SETTINGS, ...MASK_SETTINGS, ...(whiteBalance ? WHITE_BALANCE_SETTINGS : [])];
+    const isRawOnly = whiteBalance && !Number(settings.IncrementalTemperature) && !Number(settings.IncrementalTint);
+    return [
+        ...listIgnoredSettings(difference(Object.keys(settings), matchedNames), settings),
+        ...(isRawOnly ? [`White balance of ${whiteBalance.kelvin} K, except on RAW photos`] : []),
+    ];
+}
 
 /**
- * Reads a Lightroom preset or sidecar. Returns `name` (null if it has none), the partial Params `params`,
- * `ignored`: the names of the settings that have no matching param, or that exceed its limits, and `approximated`.
+ * Reads a Lightroom preset or sidecar. Returns `name` (null if it has none), the partial Params `params`, `masks` and
+ * `whiteBalance` if it has them, and user-facing names for the settings that were `ignored` and `approximated`.
  */
 export function parseXmpPreset(text) {
     const xml = text.replaceAll('\0', '').trim();
@@ -16,9 +29,11 @@ export function parseXmpPreset(text) {
     }
     const settings = readCameraRawSettings(xml);
     const { params, limited, approximated } = readSettingParams(settings);
-    const unmatchedNames = Object.keys(settings).filter((name) => !MATCHED_SETTINGS.has(name));
-    const ignored = [...listIgnoredSettings(unmatchedNames, settings), ...limited];
-    if (isEmpty(params)) {
+    const { masks, ...maskNotes } = readXmpMasks(settings);
+    const whiteBalance = readWhiteBalance(settings);
+    const content = { params, ...omitBy({ masks, whiteBalance }, isEmpty) };
+    const ignored = [...listUnmatchedSettings(settings, whiteBalance), ...limited, ...maskNotes.ignored];
+    if (Object.values(content).every(isEmpty)) {
         throw new UserError(
             isEmpty(ignored)
                 ? "This file holds no Lightroom settings, so it isn't a preset."
@@ -26,5 +41,5 @@ export function parseXmpPreset(text) {
         );
     }
     const name = castArray(settings.Name).find((candidate) => typeof candidate === 'string' && candidate !== '');
-    return { name: name ?? null, params, ignored, approximated };
+    return { name: name ?? null, ...content, ignored, approximated: [...approximated, ...maskNotes.approximated] };
 }

@@ -57,7 +57,11 @@ test('lists only the unmatched settings that have an effect', () => {
     const text = buildXmp(
         'crs:Dehaze="1" crs:LensProfileEnable="1" crs:AutoLateralCA="1" crs:PerspectiveX="0" crs:SharpenDetail="25" crs:WhiteBalance="Custom" crs:Temperature="3500" crs:FutureGlow="4"',
     );
-    expect(parseXmpPreset(text).ignored).toEqual(['Future Glow', 'Lens corrections', 'White balance']);
+    expect(parseXmpPreset(text).ignored).toEqual([
+        'Future Glow',
+        'Lens corrections',
+        'White balance of 3500 K, except on RAW photos',
+    ]);
 });
 
 test.each([
@@ -78,6 +82,20 @@ test('names a curve that has more points than a curve here', () => {
 
 test("names a value that is beyond its slider's range", () => {
     expect(parseXmpPreset(buildXmp('crs:Contrast2012="95"')).ignored).toEqual(['Contrast of 95 (limited to 80)']);
+});
+
+test.each([
+    ['crs:WhiteBalance="Custom" crs:Temperature="3500" crs:Tint="+24"', { kelvin: 3500, tint: 24 }],
+    ['crs:WhiteBalance="Cloudy"', { kelvin: 6500, tint: 10 }],
+    ['crs:WhiteBalance="As Shot" crs:Temperature="3500"', undefined],
+    ['crs:WhiteBalance="Auto" crs:Temperature="3500"', undefined],
+])('reads %s as the white balance %j', (attributes, expected) => {
+    expect(parseXmpPreset(buildXmp(`crs:Dehaze="1" ${attributes}`)).whiteBalance).toEqual(expected);
+});
+
+test('reads back a shared white balance', () => {
+    const preset = { name: 'Shade', params: {}, whiteBalance: { kelvin: 7200, tint: -4 } };
+    expect(parseXmpPreset(formatXmpPreset({ id: 'id', ...preset }))).toMatchObject(preset);
 });
 
 test('rejects a preset truncated at any offset', () => {

@@ -1,8 +1,10 @@
 import compact from 'lodash/compact';
 import isEmpty from 'lodash/isEmpty';
+import reject from 'lodash/reject';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { listChangedGroups, pickGroups } from '../../../edits/paramGroups';
+import { canFormatMask } from '../../../edits/xmp/formatXmpMasks';
 import { formatXmpPreset } from '../../../edits/xmp/formatXmpPreset';
 import { useMenu } from '../../../hooks/useMenu';
 import { useNotice } from '../../../hooks/useNotice';
@@ -14,12 +16,12 @@ import { getUserMessage } from '../../../utilities/UserError';
 import PresetFormSheet from './PresetFormSheet';
 import PresetImportSheet from './PresetImportSheet';
 
-function canSharePreset({ params, whiteBalance }) {
-    return !isEmpty(params) || Boolean(whiteBalance);
+function canSharePreset({ params, masks = [], whiteBalance }) {
+    return !isEmpty(params) || masks.some(canFormatMask) || Boolean(whiteBalance);
 }
 
 function getShareLabel({ masks, lut }) {
-    const omittedMaskCount = masks?.length ?? 0;
+    const omittedMaskCount = reject(masks, canFormatMask).length;
     const omissions = compact([omittedMaskCount > 0 && formatCount(omittedMaskCount, 'mask'), lut && 'the LUT']);
     return omissions.length > 0 ? `Share as .xmp, without ${omissions.join(' and ')}` : 'Share as .xmp';
 }
