@@ -35,9 +35,14 @@ export function keepsSystemRendering(photo, edit = DEFAULT_EDIT) {
 }
 
 /** Moves such an edit to the sensor's data. Its sliders stay, and those that it left alone take their new defaults. */
-export function getDevelopAnewChanges(photo, edit) {
-    const { after: adjustedParams } = diffParams(DEFAULT_PARAMS, edit.params);
-    return { renderingVersion: RENDERING_VERSION, params: mergeParams(getInitialParams(photo), adjustedParams) };
+export function getDevelopAnewChanges(photo, { params, presetBlend }) {
+    const rebaseParams = (systemParams) =>
+        mergeParams(getInitialParams(photo), diffParams(DEFAULT_PARAMS, systemParams).after);
+    return {
+        renderingVersion: RENDERING_VERSION,
+        params: rebaseParams(params),
+        presetBlend: presetBlend && { ...presetBlend, base: rebaseParams(presetBlend.base) },
+    };
 }
 
 /** Returns the edit of an untouched photo. A HEIF or RAW shot starts cropped to the ratio it was framed in. */

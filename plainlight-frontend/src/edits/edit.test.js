@@ -1,5 +1,14 @@
 import { sanitizeMasks } from 'plainlight-params';
-import { DEFAULT_EDIT, getComparisonEdit, getInitialEdit, isEdited, listEditedGroups, mergeEdit } from './edit';
+import {
+    DEFAULT_EDIT,
+    getComparisonEdit,
+    getDevelopAnewChanges,
+    getInitialEdit,
+    isEdited,
+    listEditedGroups,
+    mergeEdit,
+} from './edit';
+import { getPresetChanges, NO_PRESET } from './presets/presetChanges';
 
 const PHOTO = { width: 400, height: 300 };
 const RAW_SHOT = {
@@ -44,4 +53,23 @@ test('an earlier rendering version alone is not an edit', () => {
 test('Compare keeps the geometry and no adjustment', () => {
     const edit = mergeEdit(DEFAULT_EDIT, { params: { exposure: 1 }, masks: MASKS, rotationDeg: 90 });
     expect(getComparisonEdit(edit, PHOTO)).toEqual({ ...DEFAULT_EDIT, rotationDeg: 90 });
+});
+
+describe('a RAW photo that is developed anew under a preset', () => {
+    const CRISP = { id: 'crisp', params: { sharpen: 70 } };
+    const WARM = { id: 'warm', params: { temperature: 20 } };
+    const applyPreset = (edit, preset) => mergeEdit(edit, getPresetChanges(edit, preset, RAW_SHOT));
+
+    function developUnderPreset(preset) {
+        const edit = applyPreset(getInitialEdit(RAW_SHOT, 1), preset);
+        return mergeEdit(edit, getDevelopAnewChanges(RAW_SHOT, edit));
+    }
+
+    test('is untouched once the preset is taken off', () => {
+        expect(applyPreset(developUnderPreset(CRISP), NO_PRESET)).toEqual(getInitialEdit(RAW_SHOT));
+    });
+
+    test("takes the next preset's sharpening", () => {
+        expect(applyPreset(developUnderPreset(WARM), CRISP).params.sharpen).toBe(70);
+    });
 });

@@ -7,9 +7,10 @@ import { useServices } from './useServices';
 export function useSavedEdit(photo) {
     const { library } = useServices();
     const loadEdit = useCallback(
-        async () => (photo ? getCurrentEdit(await library.loadEditStack(photo)) : null),
+        async () => photo && { photoId: photo.id, edit: getCurrentEdit(await library.loadEditStack(photo)) },
         [library, photo],
     );
-    const { value: edit, error } = useAsyncValue(loadEdit);
-    return { edit, error };
+    const { value, error } = useAsyncValue(loadEdit);
+    // Another photo's edit could select the wrong source for a RAW photo.
+    return { edit: value && value.photoId === photo?.id ? value.edit : null, error };
 }

@@ -15,13 +15,14 @@ import { sharedStyles } from '../styles/theme';
 import { getUserMessage } from '../utilities/UserError';
 
 export default function EditorScreen({ navigation, route }) {
-    const { opened, error: openingError, goToPhoto } = useOpenedPhoto(route.params.photoId);
+    const { opened, error: openingError, isLoading, goToPhoto } = useOpenedPhoto(route.params.photoId);
     const photo = useSelector((state) => selectPhotoById(state, opened?.photoId));
     // A RAW photo needs another source when a step changes its rendering version.
     const renderingVersion = useSelector((state) => selectStack(state)?.renderingVersion);
     const needsOtherSource = photo?.format === 'raw' && renderingVersion !== opened.renderingVersion;
     const otherSource = useWorkingSource(needsOtherSource ? photo : undefined, { renderingVersion });
-    const source = needsOtherSource ? otherSource.source : opened?.source;
+    // The workspace stays mounted while that loads, so it keeps its tab and its AI request.
+    const source = otherSource.source ?? opened?.source;
     const error = openingError ?? otherSource.error;
 
     if (error) {
@@ -52,7 +53,7 @@ export default function EditorScreen({ navigation, route }) {
     return (
         <ScreenContainer dark edges={['top', 'left', 'right']}>
             <EditorProvider photo={photo} source={source} onGoToPhoto={goToPhoto}>
-                <EditorWorkspace />
+                <EditorWorkspace isLoading={isLoading || (needsOtherSource && !otherSource.source)} />
             </EditorProvider>
         </ScreenContainer>
     );

@@ -6,16 +6,28 @@ import { createCopiedEdit } from '../edits/pasteChanges';
 import { setPreviousEdit } from './clipboardSlice';
 import { selectPhotoById } from './librarySlice';
 
-/** `stack` is the edit stack that the Editor last opened, and `savedStack` is that photo's stack as last saved. */
+/**
+ * `stack` is the edit stack that the Editor last opened, and `savedStack` is that photo's stack as last saved.
+ * `failedSavesById` holds both for each photo whose save failed after the Editor left it, since on a full disk the
+ * photo has no draft either.
+ */
 const editorSlice = createSlice({
     name: 'editor',
-    initialState: { stack: null, savedStack: null },
+    initialState: { stack: null, savedStack: null, failedSavesById: {} },
     reducers: {
         setStacks: (state, { payload }) => ({ ...state, ...payload }),
+        openStacks(state, { payload: stacks }) {
+            Object.assign(state, stacks);
+            delete state.failedSavesById[stacks.stack.photoId];
+        },
+        recordFailedSave(state, { payload: stacks }) {
+            state.failedSavesById[stacks.stack.photoId] = stacks;
+        },
     },
 });
 
-export const { setStacks } = editorSlice.actions;
+const { recordFailedSave, setStacks } = editorSlice.actions;
+export const { openStacks } = editorSlice.actions;
 
 export const selectStacks = (state) => state.editor;
 const selectSavedStack = (state) => state.editor.savedStack;
@@ -26,7 +38,7 @@ export const selectHasUnsavedChanges = createSelector(
     (edit, savedStack) => !isEqual(edit, getCurrentEdit(savedStack)),
 );
 
-/** Resolves to the payload of `setStacks`, whose `stack` is the draft of `photo` if it has one. */
+/** Resolves to the payload of `openStacks`, whose `stack` is the draft of `photo` if it has one. */
 export function readStacks(photo) {
     return async (dispatch, getState, { library }) => {
         if (photo.format === 'raw') {
@@ -34,6 +46,11 @@ export function readStacks(photo) {
             await library.waitUntilReady(photo.id);
         }
         const [savedStack, draft] = await Promise.all([library.loadEditStack(photo), library.loadDraft(photo.id)]);
+        const failedSave = getState().editor.failedSavesById[photo.id];
+        // A batch edit since the failure supersedes it.
+        if (failedSave && isEqual(getCurrentEdit(failedSave.savedStack), getCurrentEdit(savedStack))) {
+            return failedSave;
+        }
         return { stack: draft ?? savedStack, savedStack };
     };
 }
@@ -60,10 +77,18 @@ export function moveToCursor(cursor) {
 
 export function saveChanges() {
     return async (dispatch, getState, { library }) => {
-        const stack = selectStack(getState());
-        await library.saveEditStack(stack);
+        const { stack, savedStack } = selectStacks(getState());
+        const isPhotoOpen = () => selectStack(getState()).photoId === stack.photoId;
+        try {
+            await library.saveEditStack(stack);
+        } catch (error) {
+            if (!isPhotoOpen()) {
+                dispatch(recordFailedSave({ stack, savedStack }));
+            }
+            throw error;
+        }
         await library.discardDraft(stack.photoId);
-        if (selectStack(getState()).photoId === stack.photoId) {
+        if (isPhotoOpen()) {
             dispatch(setStacks({ savedStack: stack }));
         }
     };

@@ -1,5 +1,6 @@
 import { Fragment, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { FREE_RATIO_ID, getActiveRatioId } from '../../edits/crop/cropRatios';
@@ -36,8 +37,11 @@ import Filmstrip, { FILMSTRIP_HEIGHT } from './sequence/Filmstrip';
 import { useNeighborPhotos } from './sequence/useNeighborPhotos';
 import { useEditor } from './useEditor';
 
-/** Lays out the Editor, and holds the view state that the toolbar, the preview and the panels share. */
-export default function EditorWorkspace() {
+/**
+ * Lays out the Editor, and holds the view state that the toolbar, the preview and the panels share. While `isLoading`,
+ * the panel takes no touch, because a drag that began on this photo would be committed to the next.
+ */
+export default function EditorWorkspace({ isLoading }) {
     const { photo, edit } = useEditor();
     const { showFilmstrip, showHistogram } = useSelector(selectSettings);
     const windowSize = useWindowDimensions();
@@ -48,7 +52,8 @@ export default function EditorWorkspace() {
     const [tabId, setTabId] = useState('presets');
     const [isHistoryOpen, setIsHistoryOpen] = useState(false);
     const [areControlsHidden, setAreControlsHidden] = useState(false);
-    const [isComparing, setIsComparing] = useState(false);
+    // A hold gets no end event when its photo is replaced.
+    const [comparedPhotoId, setComparedPhotoId] = useState(null);
     const [showClipping, setShowClipping] = useState(false);
     const [chosenRatioId, setChosenRatioId] = useState(null);
     const [referenceUri, setReferenceUri] = useState(null);
@@ -60,6 +65,8 @@ export default function EditorWorkspace() {
     useBackButton(() => setAreControlsHidden(false), areControlsHidden);
 
     const isPhotoShown = shownPhotoId === photo.id;
+    const isComparing = comparedPhotoId === photo.id;
+    const setIsComparing = (isRequested) => setComparedPhotoId(isRequested ? photo.id : null);
     const ratioId = getActiveRatioId(edit, photo, chosenRatioId);
     const panelId = isHistoryOpen ? 'history' : tabId;
     const outputSize = getOutputSize(photo, edit);
@@ -105,6 +112,11 @@ export default function EditorWorkspace() {
         }
     }
 
+    // A typed value is committed when its field loses focus, which must happen on its own photo.
+    function handlePhotoSwipe(indexOffset) {
+        return Keyboard.isVisible() ? Keyboard.dismiss() : goToNeighbor(indexOffset);
+    }
+
     const preview =
         panelId === 'crop' ? (
             <CropPreview size={previewSize} isAspectLocked={ratioId !== FREE_RATIO_ID} isComparing={isComparing} />
@@ -120,7 +132,7 @@ export default function EditorWorkspace() {
                 }
                 onPhotoLayout={() => setShownPhotoId(photo.id)}
                 onTap={handlePhotoTap}
-                onSwipe={goToNeighbor}
+                onSwipe={goToNeighbor && handlePhotoSwipe}
                 onComparingChange={setIsComparing}
             />
         );
@@ -147,12 +159,18 @@ export default function EditorWorkspace() {
                     <ReferenceSplit uri={referenceUri} photoAspect={photoAspect}>
                         <View testID="preview-area" style={styles.stage} onLayout={handlePreviewLayout}>
                             <Fragment key={photo.id}>{previewSize.width > 0 && preview}</Fragment>
+                            {isLoading && (
+                                <ActivityIndicator
+                                    aria-label="Opening photo"
+                                    style={[StyleSheet.absoluteFill, styles.inert]}
+                                />
+                            )}
                         </View>
                     </ReferenceSplit>
                     {showFilmstrip && !areControlsHidden && <Filmstrip />}
                 </View>
                 <View style={[styles.panel, panelStyle, controlsStyle]}>
-                    <View style={[styles.panelContent, sharedStyles.column]}>
+                    <View style={[styles.panelContent, sharedStyles.column, isLoading && styles.inert]}>
                         <Fragment key={panelId}>{panels[panelId]}</Fragment>
                         <AiPanel key={photo.id} isVisible={panelId === 'ai'} onReferenceChange={setReferenceUri} />
                     </View>
@@ -177,6 +195,7 @@ const styles = StyleSheet.create({
         backgroundColor: palette.panel,
     },
     panelContent: { flexGrow: 1, flexShrink: 1 },
+    inert: { pointerEvents: 'none' },
     hidden: { display: 'none' },
     bottomInset: { backgroundColor: palette.panel },
 });

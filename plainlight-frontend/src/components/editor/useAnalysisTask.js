@@ -7,14 +7,14 @@ import { useEditor } from './useEditor';
 
 /**
  * Returns `{isRunning, runTask}`. `runTask(analyzePhoto(signal), onResult)` shows a failure as a notice, and drops a
- * result that arrives after the component unmounted or the Editor moved to another photo.
+ * result that arrives after the component unmounted or the Editor changed its source.
  */
 export function useAnalysisTask() {
     const showNotice = useNotice();
     const [isRunning, setIsRunning] = useState(false);
     const { startTask, abortTask } = useTaskSignal();
-    const photoId = useEditor().photo.id;
-    useEffect(() => abortTask, [abortTask, photoId]);
+    const { source } = useEditor();
+    useEffect(() => abortTask, [abortTask, source]);
 
     async function runTask(analyzePhoto, onResult) {
         const signal = startTask();

@@ -69,7 +69,7 @@ export default function MasksPanel({ maskEditor, maskTool }) {
     function pickType(type) {
         if (type === 'sky') {
             runTask(
-                () => engine.hasSky(source),
+                (signal) => engine.hasSky(source, { signal }),
                 (hasSky) => (hasSky ? addComponent(type) : showNotice('No sky found')),
             );
         } else {

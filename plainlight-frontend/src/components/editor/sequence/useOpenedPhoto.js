@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import PQueue from 'p-queue';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
@@ -7,31 +8,36 @@ import { useServices } from '../../../hooks/useServices';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useTaskSignal } from '../../../hooks/useTaskSignal';
 import {
+    openStacks,
     readStacks,
     rememberEdit,
     revertSave,
     saveChanges,
     selectHasUnsavedChanges,
     selectStacks,
-    setStacks,
 } from '../../../store/editorSlice';
 import { loadPhoto, selectPhotoById, showPhoto } from '../../../store/librarySlice';
 import { isAbortError, throwIfAborted } from '../../../utilities/abort';
 import { getUserMessage } from '../../../utilities/UserError';
 
 const SAVE_FAILURE_MESSAGE = "Couldn't save the last photo. Go back to it and try again.";
+// A preloaded photo opens sooner, and so costs no extra render.
+const LOADING_STATE_DELAY_MS = 150;
 
 /**
  * Opens `initialPhotoId` in the Editor. `opened` is `{photoId, source, renderingVersion}` once its stacks are in the
- * store. `goToPhoto(photoId)` keeps the open photo on screen until the other is ready, and then saves its changes.
+ * store. `goToPhoto(photoId, onLeave?)` keeps the open photo on screen until the other is ready, and then calls
+ * `onLeave` and saves its changes. `isLoading` is true while that takes long enough to notice.
  */
 export function useOpenedPhoto(initialPhotoId) {
     const services = useServices();
+    const navigation = useNavigation();
     const store = useStore();
     const showNotice = useNotice();
-    const { startTask } = useTaskSignal();
+    const { startTask, abortTask } = useTaskSignal();
     const [opened, setOpened] = useState(null);
     const [error, setError] = useState(null);
+    const [isLoading, setIsLoading] = useState(false);
     // A photo must not be read while its save is pending.
     const [queue] = useState(() => new PQueue({ concurrency: 1 }));
     const isUndoOfferedRef = useRef(false);
@@ -52,6 +58,16 @@ export function useOpenedPhoto(initialPhotoId) {
         }
     }
 
+    async function loadNextPhoto(photoId, signal) {
+        const timeoutId = setTimeout(() => setIsLoading(true), LOADING_STATE_DELAY_MS);
+        try {
+            return await loadEditablePhoto(photoId, signal);
+        } finally {
+            clearTimeout(timeoutId);
+            setIsLoading(false);
+        }
+    }
+
     // Once the user moves on, the saved photo may be edited again, and Undo would discard that.
     const withdrawUndo = useStableCallback(() => {
         if (isUndoOfferedRef.current) {
@@ -61,7 +77,7 @@ export function useOpenedPhoto(initialPhotoId) {
     });
 
     function showLoadedPhoto({ stacks, ...loadedPhoto }) {
-        store.dispatch(setStacks(stacks));
+        store.dispatch(openStacks(stacks));
         store.dispatch(showPhoto(loadedPhoto.photoId));
         setOpened({ ...loadedPhoto, renderingVersion: stacks.stack.renderingVersion });
         withdrawUndo();
@@ -87,12 +103,13 @@ export function useOpenedPhoto(initialPhotoId) {
         showNotice('Saved', { label: 'Undo', onPress: undoSave });
     }
 
-    async function replacePhoto(photoId, signal) {
+    async function replacePhoto(photoId, { signal, onLeave }) {
         throwIfAborted(signal);
         if (photoId === selectStacks(store.getState()).stack.photoId) {
             return;
         }
-        const loadedPhoto = await loadEditablePhoto(photoId, signal);
+        const loadedPhoto = await loadNextPhoto(photoId, signal);
+        onLeave?.();
         const previousStacks = selectStacks(store.getState());
         store.dispatch(rememberEdit());
         const savePromise = selectHasUnsavedChanges(store.getState()) ? store.dispatch(saveChanges()) : null;
@@ -103,9 +120,9 @@ export function useOpenedPhoto(initialPhotoId) {
         );
     }
 
-    function goToPhoto(photoId) {
+    function goToPhoto(photoId, onLeave) {
         const signal = startTask();
-        return enqueueTask(() => replacePhoto(photoId, signal), "Couldn't open that photo");
+        return enqueueTask(() => replacePhoto(photoId, { signal, onLeave }), "Couldn't open that photo");
     }
 
     const openInitialPhoto = useEffectEvent(() =>
@@ -116,6 +133,8 @@ export function useOpenedPhoto(initialPhotoId) {
         return withdrawUndo;
     }, [withdrawUndo]);
     useEffect(() => opened?.releaseSource, [opened]);
+    // "Save your changes?" must be answered for the photo that it was asked about.
+    useEffect(() => navigation.addListener('beforeRemove', abortTask), [abortTask, navigation]);
 
-    return { opened, error, goToPhoto: useStableCallback(goToPhoto) };
+    return { opened, error, isLoading, goToPhoto: useStableCallback(goToPhoto) };
 }
