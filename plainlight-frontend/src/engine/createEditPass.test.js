@@ -125,3 +125,10 @@ test('a straightened export is sharper than bilinear interpolation', () => {
     );
     expect(cubicEnergy).toBeGreaterThan(1.1 * bilinearEnergy);
 });
+
+test('a straightened export of a gradient is aligned with the preview', () => {
+    const source = drawSource({ width: 16, height: 16 }, (x, y) => [x * 16, y * 16, 128]);
+    const changes = { rotationDeg: 7, cropRect: { x: 0.25, y: 0.25, w: 0.5, h: 0.5 } };
+    const exported = renderVariant('specialized', source, changes);
+    expect(getMaxDifference(exported, renderVariant('switchable', source, changes))).toBeLessThanOrEqual(1);
+});

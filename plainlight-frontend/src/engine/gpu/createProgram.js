@@ -1,12 +1,8 @@
 import { FilterMode, MipmapMode, TileMode } from './skiaEnums';
 
 const CHILD_DECLARATION = /uniform shader (\w+);/g;
-const CATMULL_ROM = { b: 0, c: 0.5 };
 
 function createImageShader({ image, filter = 'linear' }) {
-    if (filter === 'cubic') {
-        return image.makeShaderCubic(TileMode.Clamp, TileMode.Clamp, CATMULL_ROM.b, CATMULL_ROM.c);
-    }
     const filterMode = filter === 'linear' ? FilterMode.Linear : FilterMode.Nearest;
     return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None);
 }

@@ -82,7 +82,6 @@ export function bindImage(pass, subset) {
         ...pass.inputs,
         nearestImage: { image, filter: 'nearest' },
         linearImage: { image, filter: 'linear' },
-        cubicImage: { image, filter: 'cubic' },
         imageCurve: isSensorImage(image) ? [SENSOR_VALUE_RANGE.span, 0, SENSOR_VALUE_RANGE.min] : [0, 1, 0],
         imageMatrix: transposeMatrix(chainMatrices(pass.matrix, createTranslationMatrix(-x, -y))),
     };

@@ -24,11 +24,31 @@ const exactSampling = {
     body: 'color = readNearestPixel(imagePoint);',
 };
 
-/** For a straightened photo at full size, where bilinear interpolation would blur. */
+/**
+ * For a straightened photo at full size, where bilinear interpolation would blur. Skia's own Catmull-Rom filter would
+ * take another sampler.
+ */
 const cubicSampling = {
     name: 'cubicSampling',
-    declarations: 'uniform shader cubicImage;',
-    body: 'color = flattenOnWhite(cubicImage.eval(imagePoint));',
+    declarations: `
+        float4 getCubicWeights(float x) {
+            return ((float4(-0.5, 1.5, -1.5, 0.5) * x + float4(1, -2.5, 2, -0.5)) * x + float4(-0.5, 0, 0.5, 0)) * x +
+                float4(0, 1, 0, 0);
+        }
+
+        float4 readCubicRow(float2 point, float4 weights) {
+            return weights.x * nearestImage.eval(point - float2(1, 0)) + weights.y * nearestImage.eval(point) +
+                weights.z * nearestImage.eval(point + float2(1, 0)) + weights.w * nearestImage.eval(point + float2(2, 0));
+        }`,
+    body: `
+        float2 secondTap = floor(imagePoint - 0.5) + 0.5;
+        float4 columnWeights = getCubicWeights(imagePoint.x - secondTap.x);
+        float4 rowWeights = getCubicWeights(imagePoint.y - secondTap.y);
+        color = flattenOnWhite(saturate(
+            rowWeights.x * readCubicRow(secondTap - float2(0, 1), columnWeights) +
+            rowWeights.y * readCubicRow(secondTap, columnWeights) +
+            rowWeights.z * readCubicRow(secondTap + float2(0, 1), columnWeights) +
+            rowWeights.w * readCubicRow(secondTap + float2(0, 2), columnWeights)));`,
 };
 
 /** For a reduced export: a Catmull-Rom kernel of the output's scale. Its taps are at most one image pixel apart. */
