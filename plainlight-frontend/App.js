@@ -35,6 +35,8 @@ SplashScreen.preventAutoHideAsync();
 
 const Stack = createNativeStackNavigator();
 const PAPER_SETTINGS = { icon: DecorativeIcon };
+// From iOS 26 a swipe anywhere goes back by default, which would take the grid's sideways drag selection.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 // Android mounts App again in the same process whenever it recreates the activity, as after a change of font size.
 // A second library would then run its recovery and its queue on files that the first is still writing.
@@ -58,7 +60,7 @@ export default function App({ services }) {
     }
 
     const screens = (
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
             <Stack.Screen name="Camera" component={CameraScreen} />
             <Stack.Group screenOptions={{ animation: 'none' }}>
                 <Stack.Screen name="Library" component={LibraryScreen} />
