@@ -1,15 +1,17 @@
 import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import { DEFAULT_PARAMS, diffParams, mergeParams } from 'plainlight-params';
 import { EDIT_GROUPS, editSchema, listEditKeys, RENDERING_VERSION } from './editSchema';
-import { listChangedGroups } from './paramGroups';
+import { listChangedGroups, pickGroups } from './paramGroups';
 
 const RENDERED_KEYS = listEditKeys(({ isRendered }) => isRendered);
 const GEOMETRY_KEYS = listEditKeys(({ group }) => group === 'crop');
 const PRESET_KEYS = listEditKeys(({ group }) => group === 'preset');
 
 // Sensor data has had none of the sharpening and noise reduction that a camera gives its JPEGs.
-const SENSOR_PARAMS = mergeParams(DEFAULT_PARAMS, { sharpen: 40, colorNoiseReduction: 25 });
+const SENSOR_DEFAULTS = { sharpen: 40, colorNoiseReduction: 25 };
+const SENSOR_PARAMS = mergeParams(DEFAULT_PARAMS, SENSOR_DEFAULTS);
 
 export const DEFAULT_EDIT = editSchema.parse({});
 export const DEFAULT_GEOMETRY = pick(DEFAULT_EDIT, GEOMETRY_KEYS);
@@ -27,6 +29,16 @@ export function getGeometry(edit) {
 /** Returns the Params of an untouched photo. Rendering 1 shows a DNG as the system developed it. */
 export function getInitialParams(photo, renderingVersion = RENDERING_VERSION) {
     return photo.asShotWhiteBalance && renderingVersion > 1 ? SENSOR_PARAMS : DEFAULT_PARAMS;
+}
+
+/**
+ * Returns the partial Params of `groups` for a new preset. A param whose initial value differs between RAW and other
+ * photos is left out unless the user has moved it, so that each photo keeps its own.
+ */
+export function pickPresetParams({ params, renderingVersion }, photo, groups) {
+    const initialParams = getInitialParams(photo, renderingVersion);
+    const untouchedKeys = Object.keys(SENSOR_DEFAULTS).filter((key) => params[key] === initialParams[key]);
+    return omit(pickGroups(params, groups), untouchedKeys);
 }
 
 /** Tells whether `edit` was made on the system's rendering of a DNG that the app can now develop itself. */

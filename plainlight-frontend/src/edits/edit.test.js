@@ -7,6 +7,7 @@ import {
     isEdited,
     listEditedGroups,
     mergeEdit,
+    pickPresetParams,
 } from './edit';
 import { getPresetChanges, NO_PRESET } from './presets/presetChanges';
 
@@ -71,5 +72,21 @@ describe('a RAW photo that is developed anew under a preset', () => {
 
     test("takes the next preset's sharpening", () => {
         expect(applyPreset(developUnderPreset(WARM), CRISP).params.sharpen).toBe(70);
+    });
+});
+
+describe.each([
+    ['JPEG', PHOTO],
+    ['RAW', RAW_SHOT],
+])('a Detail preset that is saved from a %s photo', (_, photo) => {
+    const pickDetailParams = (params) =>
+        pickPresetParams(mergeEdit(getInitialEdit(photo), { params }), photo, ['detail']);
+
+    test("leaves out that photo's initial sharpening", () => {
+        expect(pickDetailParams({ noiseReduction: 20 })).not.toHaveProperty('sharpen');
+    });
+
+    test('holds a sharpening that was moved', () => {
+        expect(pickDetailParams({ sharpen: 10 })).toHaveProperty('sharpen', 10);
     });
 });

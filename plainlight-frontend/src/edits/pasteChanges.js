@@ -7,8 +7,9 @@ import { mergeParams, PARAM_GROUPS, PARAMS_BY_PATH, pickParams } from 'plainligh
 import { transferGeometry } from './crop/cropGeometry';
 import { getInitialParams, listEditedGroups } from './edit';
 import { listEditKeys } from './editSchema';
+import { applyPresetMasks } from './masks/presetMasks';
 import { pickGroups } from './paramGroups';
-import { transferPresetState } from './presets/presetChanges';
+import { NO_PRESET, transferPresetState } from './presets/presetChanges';
 
 /**
  * Returns `{photo, edit, groups}`, where `groups` are the keys of EDIT_GROUPS to paste. By default a paste leaves the
@@ -28,14 +29,17 @@ function adaptParams(copiedEdit, photo, renderingVersion) {
     return mergeParams(params, pickParams(getInitialParams(photo, renderingVersion), untouchedPaths));
 }
 
-/** The preset and a later rendering travel only with all the Params. */
+/** The preset and a later rendering travel only with all the Params. The preset that they replace loses its masks too. */
 function getWholeLookChanges(copiedEdit, photo, edit) {
     const renderingVersion = Math.max(copiedEdit.edit.renderingVersion, edit.renderingVersion);
     const pastedEdit = { ...copiedEdit.edit, params: adaptParams(copiedEdit, photo, renderingVersion) };
     const hasSameLook = ['params', 'lut', 'presetId', 'filterStrength'].every((key) =>
         isEqual(pastedEdit[key], edit[key]),
     );
-    return { renderingVersion, params: pastedEdit.params, ...(!hasSameLook && transferPresetState(pastedEdit, edit)) };
+    const presetChanges = hasSameLook
+        ? {}
+        : { ...transferPresetState(pastedEdit, edit), masks: applyPresetMasks(edit, NO_PRESET).masks };
+    return { renderingVersion, params: pastedEdit.params, ...presetChanges };
 }
 
 /** Returns the partial edit that pastes `copiedEdit` onto `photo`, whose current edit is `edit`. */
@@ -47,10 +51,10 @@ export function getPasteChanges(copiedEdit, photo, edit) {
         ? getWholeLookChanges(copiedEdit, photo, edit)
         : { params: pickGroups(adaptParams(copiedEdit, photo, edit.renderingVersion), groups) };
     return {
-        ...pick(copiedEdit.edit, copiedKeys),
-        // A photo without HDR has no slider to take the amount back, so it would stay marked as edited.
-        ...(!photo.isHdr && { hdrAmount: edit.hdrAmount }),
         ...lookChanges,
+        ...pick(copiedEdit.edit, copiedKeys),
+        // A photo without HDR has no slider for the amount, so it neither gives nor takes one.
+        ...(!(photo.isHdr && copiedEdit.photo.isHdr) && { hdrAmount: edit.hdrAmount }),
         ...(groups.includes('crop') && transferGeometry(copiedEdit.edit, copiedEdit.photo, photo)),
     };
 }

@@ -4,6 +4,7 @@ import { createCopiedEdit, getPasteChanges } from './pasteChanges';
 import { getPresetChanges, getStrengthChanges } from './presets/presetChanges';
 
 const PHOTO = { width: 400, height: 300 };
+const HDR_PHOTO = { ...PHOTO, isHdr: true };
 const RAW_PHOTO = { ...PHOTO, asShotWhiteBalance: { kelvin: 5000, tint: 0 } };
 const AMBER = { id: 'amber', params: { exposure: 0.1, temperature: 28 } };
 const SILVER = { id: 'silver', params: { saturation: -100 } };
@@ -28,8 +29,13 @@ test.each([
     [true, 50],
     [false, 100],
 ])('a photo whose isHdr is %s gets the HDR amount %i from an edit with 50', (isHdr, expectedAmount) => {
-    const copiedEdit = createCopiedEdit(PHOTO, createEdit({ hdrAmount: 50 }));
+    const copiedEdit = createCopiedEdit(HDR_PHOTO, createEdit({ hdrAmount: 50 }));
     expect(getPasteChanges(copiedEdit, { ...PHOTO, isHdr }, DEFAULT_EDIT).hdrAmount).toBe(expectedAmount);
+});
+
+test("a paste from a photo without HDR keeps the other photo's HDR amount", () => {
+    const copiedEdit = createCopiedEdit(PHOTO, DEFAULT_EDIT);
+    expect(getPasteChanges(copiedEdit, HDR_PHOTO, createEdit({ hdrAmount: 0 })).hdrAmount).toBe(0);
 });
 
 describe('geometry', () => {
@@ -52,6 +58,12 @@ describe('by default', () => {
     test("an edit without masks leaves the other photo's masks", () => {
         expect(pasteEdit(DEFAULT_EDIT, createEdit({ masks: SKY_MASKS })).masks).toEqual(SKY_MASKS);
     });
+});
+
+test("a paste that replaces a preset removes its masks and keeps the photo's own", () => {
+    const presetMasks = sanitizeMasks([{ params: { dehaze: 30 }, components: [{ type: 'sky' }] }]);
+    const targetEdit = applyPreset(createEdit({ masks: SKY_MASKS }), { ...SILVER, masks: presetMasks });
+    expect(pasteEdit(applyPreset(DEFAULT_EDIT, AMBER), targetEdit).masks).toEqual(SKY_MASKS);
 });
 
 describe('a partial paste onto a preset', () => {

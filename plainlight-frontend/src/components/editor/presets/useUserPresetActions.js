@@ -3,7 +3,8 @@ import isEmpty from 'lodash/isEmpty';
 import reject from 'lodash/reject';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { listChangedGroups, pickGroups } from '../../../edits/paramGroups';
+import { getInitialParams, pickPresetParams } from '../../../edits/edit';
+import { listChangedGroups } from '../../../edits/paramGroups';
 import { canFormatMask } from '../../../edits/xmp/formatXmpMasks';
 import { formatXmpPreset } from '../../../edits/xmp/formatXmpPreset';
 import { useMenu } from '../../../hooks/useMenu';
@@ -13,6 +14,7 @@ import { useSingleFlight } from '../../../hooks/useSingleFlight';
 import { deletePreset, importPreset, savePreset } from '../../../store/presetsSlice';
 import { formatCount } from '../../../utilities/formatCount';
 import { getUserMessage } from '../../../utilities/UserError';
+import { useEditor } from '../useEditor';
 import PresetFormSheet from './PresetFormSheet';
 import PresetImportSheet from './PresetImportSheet';
 
@@ -29,6 +31,7 @@ function getShareLabel({ masks, lut }) {
 /** Returns the actions on the user's own presets, and the `sheet` that the caller renders for them. */
 export function useUserPresetActions() {
     const { documentPicker, exporter } = useServices();
+    const { photo } = useEditor();
     const dispatch = useDispatch();
     const showNotice = useNotice();
     const showMenu = useMenu();
@@ -42,13 +45,14 @@ export function useUserPresetActions() {
     async function createPreset(edit, { name, groups }) {
         const masks = groups.includes('masks') ? edit.masks : undefined;
         const lut = groups.includes('lut') ? edit.lut : undefined;
-        const preset = await dispatch(savePreset({ name, params: pickGroups(edit.params, groups), masks, lut }));
+        const params = pickPresetParams(edit, photo, groups);
+        const preset = await dispatch(savePreset({ name, params, masks, lut }));
         showNotice(`Added ${preset.name} to your presets`);
     }
 
     function openSaveSheet(edit) {
         const changedGroups = compact([
-            ...listChangedGroups(edit.params),
+            ...listChangedGroups(edit.params, getInitialParams(photo, edit.renderingVersion)),
             edit.masks.length > 0 && 'masks',
             edit.lut && 'lut',
         ]);
