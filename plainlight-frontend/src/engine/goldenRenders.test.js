@@ -76,7 +76,7 @@ const COMBINED_SLIDERS = {
     darkened: { exposure: -0.7, highlights: 40, contrast: 30, tint: -30, vignette: 40, clarity: 50, vibrance: 30 },
 };
 
-// Each row is a name, the Params that stay fixed, and the values whose distance from their defaults is scaled.
+// Each row is a name, the Params that stay fixed, the values whose distance from their defaults is scaled, and a size.
 const ADDED_IN_VERSION_2 = [
     ['calibration hue', {}, { 'calibration.red.h': 90, 'calibration.green.h': -90, 'calibration.blue.h': 90 }],
     ['calibration saturation', {}, { 'calibration.red.s': -90, 'calibration.green.s': 90, 'calibration.blue.s': 90 }],
@@ -96,7 +96,7 @@ const ADDED_IN_VERSION_2 = [
     ['vignette circle', { vignette: 90 }, { vignetteFeather: 20, vignetteRoundness: 90 }],
     ['sharpen radius', { sharpen: 120 }, { sharpenRadius: 2.5 }],
     ['sharpen masking', { sharpen: 150 }, { sharpenMasking: 90 }],
-    ['grain shape', { grain: 90 }, { grainSize: 90, grainRoughness: 90 }],
+    ['grain shape', { grain: 90 }, { grainSize: 90, grainRoughness: 90 }, GRAIN_SIZE],
     ['lightroom white balance', { lightroomStyle: { color: 1 } }, { temperature: 60, tint: 40, vibrance: -40 }],
     ['lightroom vibrance', { lightroomStyle: { color: 1 } }, { vibrance: 70 }],
     ['lightroom hsl', { lightroomStyle: { hsl: 1 } }, { 'hsl.red.h': 90, 'hsl.green.s': -90, 'hsl.blue.l': -60 }],
@@ -127,8 +127,9 @@ const CASES = [
         name,
         getParams: (strength) => mapValues(params, (value) => value * strength),
     })),
-    ...ADDED_IN_VERSION_2.map(([name, fixedParams, valuesByPath]) => ({
+    ...ADDED_IN_VERSION_2.map(([name, fixedParams, valuesByPath, size]) => ({
         name,
+        size,
         firstVersion: 2,
         getParams: (strength) =>
             blendParams(

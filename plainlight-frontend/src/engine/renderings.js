@@ -31,7 +31,7 @@ export const RENDERINGS = {
             overexposureFraction: 0.7,
         },
         isVignetteInSceneLight: true,
-        grain: { cellCount: 800, amplitude: 0.24, exponent: 0.75, clumpWeight: 0.45 },
+        grain: { cellCount: 800, amplitude: 0.27, exponent: 0.7, clumpWeight: 0.4 },
         texture: { mapLongEdge: 448, edgeGradient: 0.035, gain: 2.6, compression: 12 },
     },
 };

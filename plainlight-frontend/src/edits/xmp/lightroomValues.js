@@ -63,18 +63,20 @@ function convertNumbers(params, convertValue) {
     return buildParams(listParamPaths(params).map(convertEntry));
 }
 
-function getEndPointOverflow({ whites = 0, blacks = 0, parametricCurve }) {
+// Adds that part of Lightroom's `values` to their parametric curve, or takes it back out if `sign` is −1.
+function addEndPointOverflow(values, sign) {
+    const { whites = 0, blacks = 0, parametricCurve } = values;
     const offsets = {
         ...(whites > END_POINT_REACH && { lights: Math.round(LIGHTS_PER_WHITES * (whites - END_POINT_REACH)) }),
         ...(blacks < -END_POINT_REACH && { darks: blacks + END_POINT_REACH }),
     };
-    return mapValues(offsets, (offset, region) => clamp(offset + (parametricCurve?.[region] ?? 0), -100, 100));
+    const addOffset = (offset, region) => clamp((parametricCurve?.[region] ?? 0) + sign * offset, -100, 100);
+    return merge({}, values, { parametricCurve: mapValues(offsets, addOffset) });
 }
 
 /** Returns the Params that look as `values` do in Lightroom. They may exceed their ranges. */
 export function convertFromLightroom(values) {
-    const extendedValues = merge({}, values, { parametricCurve: getEndPointOverflow(values) });
-    return convertNumbers(extendedValues, (value, path) =>
+    return convertNumbers(addEndPointOverflow(values, 1), (value, path) =>
         path in SCALES ? interpolate(value, SCALES[path].lightroom, SCALES[path].own) : value,
     );
 }
@@ -96,8 +98,9 @@ function convertValueToLightroom(value, path, lightroomStyle = {}) {
 
 /** Returns the values, within Lightroom's ranges, that come closest to the look of `params`. */
 export function convertToLightroom(params) {
-    return convertNumbers(params, (value, path) => {
+    const values = convertNumbers(params, (value, path) => {
         const { min, max } = PARAMS_BY_PATH[path];
         return clamp(convertValueToLightroom(value, path, params.lightroomStyle), min, max);
     });
+    return addEndPointOverflow(values, -1);
 }

@@ -48,6 +48,11 @@ test('strong Blacks add to the parametric darks', () => {
     expect(readParams({ Blacks2012: '-80', ParametricDarks: '+10' }).parametricCurve).toEqual({ darks: -20 });
 });
 
+test('sharing takes strong Blacks back out of the parametric darks', () => {
+    const params = readParams({ Blacks2012: '-100', ParametricDarks: '+10' });
+    expect(buildSettings(params)).toEqual({ Blacks2012: '-100', ParametricDarks: '10' });
+});
+
 test('black and white drops the HSL that Lightroom hides', () => {
     expect(readParams({ ConvertToGrayscale: 'True', LuminanceAdjustmentRed: '+40' })).toEqual({ saturation: -100 });
 });

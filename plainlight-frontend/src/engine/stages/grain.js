@@ -3,8 +3,8 @@
 import { DEFAULT_PARAMS } from 'plainlight-params';
 
 const MIN_CELL_PIXELS = 1.4;
-const CLUMP_SCALE = 2.1;
-const SIZE_STEPS_PER_DOUBLING = 45;
+const CLUMP_SCALE = 1.8;
+const SIZE_STEPS_PER_DOUBLING = 75;
 
 const NOISE_SKSL = `
     // Rotating the lattice keeps its rows from lining up with the pixels.

@@ -1,5 +1,5 @@
 import get from 'lodash/get';
-import { buildParams, PARAMS_BY_PATH } from 'plainlight-params';
+import { buildParams, PARAM_GROUPS, PARAMS_BY_PATH } from 'plainlight-params';
 import { useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
@@ -36,7 +36,8 @@ export default function AdvancedControls({ label, paths, captionsByPath, onExpan
         return (
             <CheckboxRow
                 key={path}
-                label={definition.label}
+                label="Lightroom style"
+                aria-label={`Lightroom style for ${PARAM_GROUPS[definition.group]}`}
                 checked={Boolean(get(edit.params, path))}
                 style={styles.inset}
                 onChange={(isChecked) => commitEdit({ params: buildParams([[path, Number(isChecked)]]) })}
