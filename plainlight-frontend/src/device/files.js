@@ -2,6 +2,7 @@ import { File, FileMode, Paths } from 'expo-file-system';
 // The File and Directory classes list, measure and delete synchronously, which would block with 10,000 photos.
 import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import { yieldToEventLoop } from '../utilities/abort';
+import { readText } from '../utilities/bytes';
 
 // On Android `bytes()` takes twice the file's size on the Java heap, which can be as small as 192 MB.
 const MAX_WHOLE_READ_BYTE_COUNT = 32e6;
@@ -31,6 +32,11 @@ async function readFile(file) {
     return bytes;
 }
 
+/** On iOS `text()` rejects invalid UTF-8, and callers must get a damaged file's text to tell that it is damaged. */
+function readFileText(file) {
+    return file.text().catch(async () => readText(await readFile(file)));
+}
+
 /** Returns file primitives on paths relative to `rootDirectory`, whose URI changes when iOS updates the app. */
 function createFileStore(rootDirectory) {
     const getUri = (path) => Paths.join(rootDirectory, path);
@@ -49,7 +55,7 @@ function createFileStore(rootDirectory) {
         readBytes: async (path) => readFile(getFile(path)),
         /** Returns `length` bytes from `offset`, or fewer at the end of the file. */
         readRange: async (path, offset, length) => readFileRange(getFile(path), offset, length),
-        readText: async (path) => getFile(path).text(),
+        readText: async (path) => readFileText(getFile(path)),
         writeBytes: async (path, bytes) => prepareDestination(path).write(bytes),
         appendBytes: async (path, bytes) => prepareDestination(path).write(bytes, { append: true }),
         writeText: async (path, text) => prepareDestination(path).write(text),

@@ -23,6 +23,12 @@ test.each([
     expect([...(await files.readRange('small', offset, length))]).toEqual(expectedBytes);
 });
 
+test('readText returns the text of a file that is truncated inside a character', async () => {
+    await files.writeBytes('truncated', Buffer.from('Café').subarray(0, -1));
+    jest.spyOn(File.prototype, 'text').mockRejectedValue(new Error('The text encoding could not be determined'));
+    expect(await files.readText('truncated')).toBe('Caf\uFFFD');
+});
+
 test('appendBytes creates a file and then extends it', async () => {
     await files.appendBytes('directory/appended', Uint8Array.of(1));
     await files.appendBytes('directory/appended', Uint8Array.of(2, 3));

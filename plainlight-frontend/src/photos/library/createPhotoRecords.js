@@ -13,6 +13,7 @@ import {
     setUnfinishedJobCount,
     writePhotoRows,
 } from '../../database/photoRows';
+import { waitForAll } from '../../utilities/abort';
 import { getRecordPath, PHOTOS_DIRECTORY, writeAtomically } from '../storage/photoFiles';
 
 const PARALLEL_FILE_COUNT = 20;
@@ -35,7 +36,8 @@ async function writeRecordFiles(files, photos) {
     const writeRecordFile = (photo) =>
         writeAtomically(files, getRecordPath(photo.id), (path) => files.writeText(path, JSON.stringify(photo)));
     for (const batch of chunk(photos, PARALLEL_FILE_COUNT)) {
-        await Promise.all(batch.map(writeRecordFile));
+        // No write may outlive a failed one, because the next write to its directory uses the same temporary file.
+        await waitForAll(batch.map(writeRecordFile));
     }
 }
 

@@ -15,10 +15,15 @@ export async function readJsonFile(files, path, parseText = parseStoredJson) {
     return undefined;
 }
 
+async function holdsValidJson(files, path) {
+    return (await files.exists(path)) && parseStoredJson(await files.readText(path)) !== undefined;
+}
+
+/** A damaged file does not become the previous version, which is then the only good one. */
 export async function writeJsonFile(files, path, value) {
     const temporaryPath = `${path}.tmp`;
     await files.writeText(temporaryPath, JSON.stringify(value));
-    if (await files.exists(path)) {
+    if (await holdsValidJson(files, path)) {
         await files.move(path, getPreviousPath(path));
     }
     await files.move(temporaryPath, path);

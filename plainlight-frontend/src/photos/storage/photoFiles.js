@@ -58,7 +58,12 @@ export async function removeUnreferencedFiles(files, photo) {
         photo.thumbnailPath,
         ...photo.editPaths,
     ];
-    for (const path of await listPhotoFiles(files, photo.id)) {
+    const paths = await listPhotoFiles(files, photo.id);
+    // A record that names a missing original is outdated or damaged, and would have the real one removed.
+    if (!paths.includes(photo.fileUri)) {
+        return;
+    }
+    for (const path of paths) {
         if (REPLACEABLE_FILE_PATTERN.test(path) && !referencedPaths.includes(path)) {
             await files.remove(path);
         }
