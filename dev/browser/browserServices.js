@@ -4,6 +4,7 @@ import { DATABASE_NAME, openDatabase } from 'plainlight-frontend/src/device/data
 import { appLifecycle, gpuAccess } from 'plainlight-frontend/src/device/appState';
 import { locationProvider } from 'plainlight-frontend/src/device/locationProvider';
 import { typefaces } from 'plainlight-frontend/src/device/typefaces';
+import { createBackupStorage } from '../standIns/backupStorage';
 import { createBrowserAiService } from '../standIns/browserAiService';
 import { cameras } from '../standIns/cameras';
 import { createFileStore, externalFiles } from '../standIns/files';
@@ -18,10 +19,12 @@ import { systemLibrary } from '../standIns/systemLibrary';
 
 /** The counterpart of `createPhoneServices`: real adapters where they work in a browser, stand-ins elsewhere. */
 export function createBrowserServices() {
+    const cacheFiles = createFileStore('cache');
     return {
         aiService: createBrowserAiService(),
         appLifecycle,
-        cacheFiles: createFileStore('cache'),
+        backupStorage: createBackupStorage(cacheFiles),
+        cacheFiles,
         cameras,
         documentPicker,
         externalFiles,

@@ -1,6 +1,7 @@
 import { createCaptureService } from './camera/createCaptureService';
 import { createDatabase } from './database/createDatabase';
 import { createEngine } from './engine/createEngine';
+import { createBackup } from './photos/backup/createBackup';
 import { createDecoder } from './photos/decoding/createDecoder';
 import { createExporter } from './photos/export/createExporter';
 import { createLibrary } from './photos/library/createLibrary';
@@ -24,5 +25,10 @@ export function createRuntime(services) {
         userFiles: createUserFiles({ ...services, database }),
     };
     const exporter = createExporter(core);
-    return { ...core, exporter, captureService: createCaptureService({ ...core, exporter }) };
+    return {
+        ...core,
+        exporter,
+        backup: createBackup(core),
+        captureService: createCaptureService({ ...core, exporter }),
+    };
 }

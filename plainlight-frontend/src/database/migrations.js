@@ -84,6 +84,12 @@ const INDEX_PHOTOS_SQL = `
     ) WHERE record ->> 'source' = 'camera' AND state IN ('active', 'trashed');
 `;
 
+const TRACK_BACKUPS_SQL = `
+    ALTER TABLE photos ADD COLUMN backed_up_fields TEXT;
+    CREATE INDEX photos_changed_since_backup ON photos (id) WHERE state != 'purging' AND backed_up_fields IS NOT
+        json_array(state, is_favorite, album_ids, record ->> 'trashedAt', record ->> '$.editPaths[0]');
+`;
+
 /**
  * Entry N takes the database from `user_version` N to N + 1. Append new entries, and never change a released one.
  * `writeFiles(connection, files)` runs before the transaction of `sql`, and again if that does not commit.
@@ -92,4 +98,5 @@ export const MIGRATIONS = [
     { sql: CREATE_TABLES_SQL },
     { sql: ADD_AI_COLUMNS_SQL },
     { writeFiles: moveRowsToFiles, sql: INDEX_PHOTOS_SQL },
+    { sql: TRACK_BACKUPS_SQL },
 ];

@@ -1,4 +1,4 @@
-// Part of the migration to schema 2, so it keeps its own copy of the paths and the formats of that release.
+// Part of the migration to schema 3, so it keeps its own copy of the paths and the formats of that release.
 import { parseStoredJson } from '../utilities/parseStoredJson';
 
 async function copySettings(connection, files) {
@@ -20,6 +20,7 @@ async function copyPresets(connection, files) {
 
 async function copyDrafts(connection, files) {
     for (const { id, stack } of await connection.getAllAsync('SELECT photo_id AS id, stack FROM drafts')) {
+        await files.writeText(`drafts/${id}`, '');
         await files.writeText(`photos/${id}/draft.json`, stack);
     }
 }

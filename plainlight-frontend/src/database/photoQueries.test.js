@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { indexPhotos } from '../../test/storage/indexedPhotos';
+import { countChangedPhotos } from './backupQueries';
 import * as launchQueries from './launchQueries';
 import { createPhotoQueries } from './photoQueries';
 
@@ -158,6 +159,7 @@ test.each([
     ],
     ['expired photos', 'photos_in_bin', (database) => launchQueries.listIdsTrashedBy(database, '2027')],
     ['slow clocks', 'photos_in_bin', (database) => launchQueries.listIdsTrashedUnderSlowClock(database, '2027')],
+    ['changes since a backup', 'photos_changed_since_backup', countChangedPhotos],
     ['unfinished purges', 'photos_being_purged', launchQueries.listPurgingIds],
     ['stale thumbnails', 'photos_with_stale_thumbnails', launchQueries.listIdsWithStaleThumbnails],
     ['stale record files', 'photos_with_stale_files', launchQueries.listIdsWithStaleFiles],

@@ -40,7 +40,7 @@ export function parsePhotoRecord(text) {
     return isValid ? { albumIds: [], ...photo } : undefined;
 }
 
-function parseRow({ record }) {
+export function parsePhotoRow({ record }) {
     const photo = parsePhotoRecord(record);
     if (!photo) {
         throw new DamagedDatabaseError('A row of the photos table holds an invalid record');
@@ -59,7 +59,7 @@ export function isListedAlike(firstPhoto, secondPhoto) {
 
 export function selectPhotos(database, clause, parameters = []) {
     return database.runQuery(async (connection) =>
-        (await connection.getAllAsync(`SELECT record FROM photos ${clause}`, parameters)).map(parseRow),
+        (await connection.getAllAsync(`SELECT record FROM photos ${clause}`, parameters)).map(parsePhotoRow),
     );
 }
 

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { DisplayP3View } from '../../modules/display-p3';
 import { createConfiguredAiService } from '../api/buildSettings';
 import { appLifecycle, gpuAccess } from './appState';
+import { backupStorage } from './backupStorage';
 import { cameras } from './cameras';
 import { openDatabase, setDatabaseAside } from './database';
 import { cacheFiles, externalFiles, files } from './files';
@@ -33,6 +34,7 @@ export function createPhoneServices() {
     return {
         aiService: createConfiguredAiService(),
         appLifecycle,
+        backupStorage,
         cacheFiles,
         cameras,
         DisplayP3View,

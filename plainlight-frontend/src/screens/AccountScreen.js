@@ -1,6 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import AccountCard from '../components/account/AccountCard';
 import PrivacyCard from '../components/account/PrivacyCard';
+import BackupCard from '../components/backup/BackupCard';
+import BackupSheets from '../components/backup/BackupSheets';
 import BottomBar from '../components/BottomBar';
 import HeaderBand from '../components/HeaderBand';
 import ScreenContainer from '../components/ScreenContainer';
@@ -13,10 +15,12 @@ export default function AccountScreen() {
             <HeaderBand title="Account" />
             <ScrollView contentContainerStyle={[sharedStyles.column, styles.content]}>
                 <AccountCard />
+                <BackupCard />
                 <SettingsCards />
                 <PrivacyCard />
             </ScrollView>
             <BottomBar />
+            <BackupSheets />
         </ScreenContainer>
     );
 }

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSelector, useStore } from 'react-redux';
 import ActionButton from '../components/ActionButton';
+import BackupSheets from '../components/backup/BackupSheets';
 import BottomBar from '../components/BottomBar';
 import FilterBar from '../components/library/FilterBar';
 import { groupByDate } from '../components/library/grid/gridRows';
@@ -18,6 +19,7 @@ import { useSelection } from '../components/library/useSelection';
 import ScreenContainer from '../components/ScreenContainer';
 import { useNotice } from '../hooks/useNotice';
 import { useToday } from '../hooks/useToday';
+import { startRestore } from '../store/backupSlice';
 import { openSequence, selectCurrentPhotoId, selectLastImportIds } from '../store/librarySlice';
 import { palette, sharedStyles } from '../styles/theme';
 
@@ -106,6 +108,11 @@ export default function LibraryScreen({ navigation }) {
                     offersCamera
                 >
                     <ActionButton variant="text" label="Import photos" onPress={startImport} />
+                    <ActionButton
+                        variant="text"
+                        label="Restore a backup"
+                        onPress={() => store.dispatch(startRestore())}
+                    />
                 </LibraryPlaceholder>
             ) : (
                 <View style={sharedStyles.fill}>
@@ -146,6 +153,7 @@ export default function LibraryScreen({ navigation }) {
                 <BottomBar />
             )}
             {importSheets}
+            <BackupSheets />
         </ScreenContainer>
     );
 }

@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import albumsReducer from './albumsSlice';
+import backupReducer from './backupSlice';
 import clipboardReducer from './clipboardSlice';
 import editorReducer from './editorSlice';
 import libraryReducer from './librarySlice';
@@ -12,6 +13,7 @@ export function createStore(runtime) {
     return configureStore({
         reducer: {
             albums: albumsReducer,
+            backup: backupReducer,
             clipboard: clipboardReducer,
             editor: editorReducer,
             library: libraryReducer,

@@ -8,9 +8,9 @@ export function createId() {
     return createUuidV7({ random: createRandomBytes() });
 }
 
-/** Returns an id that sorts after `previousId`, if given, whatever the clock shows. */
-export function createIdAfter(previousId = '0') {
+/** Returns an id that sorts after `previousId`, which may be empty, whatever the clock shows. */
+export function createIdAfter(previousId) {
     // The first 12 hexadecimal digits are the time in milliseconds.
-    const previousTime = Number.parseInt(previousId.replace('-', '').slice(0, 12), 16);
+    const previousTime = Number.parseInt(previousId.replace('-', '').slice(0, 12), 16) || 0;
     return createUuidV7({ random: createRandomBytes(), msecs: Math.max(Date.now(), previousTime + 1) });
 }

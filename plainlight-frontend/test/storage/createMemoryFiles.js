@@ -55,8 +55,8 @@ export function createMemoryFiles(initialContents) {
     };
 
     const externalFiles = {
-        getSize: async (uri) => externalContents.get(uri).length,
-        readBytes: async (uri) => externalContents.get(uri),
+        getSize: async (uri) => readUri(uri).length,
+        readBytes: async (uri) => readUri(uri),
         readRange: async (uri, offset, length) => externalContents.get(uri).slice(offset, offset + length),
         release: async (uri) => externalContents.delete(uri),
     };

@@ -65,21 +65,27 @@ export async function createTestDevice({ contents, databaseBytes } = {}) {
     };
 
     /** Returns the objects of a new process. `decoderOverrides` replaces methods of the decoder. */
-    function createTestRuntime({ faultInjector = createFaultInjector(), decoderOverrides } = {}) {
+    function createTestRuntime({
+        faultInjector = createFaultInjector(),
+        decoderOverrides,
+        baseEngine = sharedEngine,
+    } = {}) {
         const { externalFiles } = storage;
-        const files = faultInjector.wrapAdapter(storage.files, storage.interruptedFiles);
+        const { getUri, ...fileOperations } = storage.files;
+        const files = { getUri, ...faultInjector.wrapAdapter(fileOperations, storage.interruptedFiles) };
         const database = createDatabase({
             ...faultInjector.wrapAdapter({ setDatabaseAside }),
             files,
             openDatabase: async () => faultInjector.wrapAdapter(await openDatabase()),
         });
-        const engine = { ...sharedEngine, enqueue: createJobQueue() };
+        const engine = { ...baseEngine, enqueue: createJobQueue() };
         const decoder = {
             ...createDecoder({ Skia, engine, imageCodec, rawUnpacker: { unpackBlock }, files }),
             ...decoderOverrides,
         };
         const library = createLibrary({ appLifecycle, cacheFiles, database, decoder, engine, externalFiles, files });
-        return { database, externalFiles, files, library, userFiles: createUserFiles({ database, files }) };
+        const userFiles = createUserFiles({ database, files });
+        return { database, decoder, engine, externalFiles, files, library, userFiles };
     }
 
     /** Starts a new process and resolves to its runtime once the launch tasks are done. */

@@ -10,7 +10,7 @@ import PrivacyPolicyLink from './PrivacyPolicyLink';
 const PHONE_TOPIC = {
     icon: 'cellphone',
     title: 'Stays on this phone',
-    text: 'Your originals, their locations and your edit history, unless you share or save them.',
+    text: 'Your originals, their locations and your edit history, unless you share, save or back them up.',
 };
 const AI_TOPICS = [
     {

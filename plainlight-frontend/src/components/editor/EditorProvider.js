@@ -7,7 +7,7 @@ import { commitStep, moveToCursor, selectEdit } from '../../store/editorSlice';
 import { createLiveEdit } from './createLiveEdit';
 import { EditorContext } from './useEditor';
 
-const DRAFT_FAILURE_MESSAGE = "Couldn't back up your changes. Free some space, then save.";
+const DRAFT_FAILURE_MESSAGE = "Couldn't keep a draft of your changes. Free some space, then save.";
 
 export default function EditorProvider({ photo, source, onGoToPhoto, children }) {
     const store = useStore();

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
-import MutedText from '../MutedText';
 import SectionCard from '../SectionCard';
 import RetentionSetting from './RetentionSetting';
 import StorageUsage from './StorageUsage';
@@ -26,10 +25,6 @@ export default function LibrarySettingsCard() {
                 <RetentionSetting />
                 <StorageUsage />
             </View>
-            <MutedText>
-                Your edits live only in Plainlight. Removing the app deletes them, along with any photo you have not
-                saved to the system library.
-            </MutedText>
         </SectionCard>
     );
 }

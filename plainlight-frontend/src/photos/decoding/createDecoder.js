@@ -82,9 +82,9 @@ export function createDecoder(context) {
         if (!keepsSystemRendering(photo, edit)) {
             return files.readBytes(photo.workingCopyPath);
         }
-        const storedBytes = photo.systemCopy && (await readStoredSystemCopy(photo.systemCopy).catch(noop));
+        const storedBytes = photo.systemCopy?.path && (await readStoredSystemCopy(photo.systemCopy).catch(noop));
         return (
-            storedBytes ??
+            storedBytes ||
             (await createSystemCopy(context, await files.readBytes(photo.fileUri)).catch(throwAsUserError)).bytes
         );
     }

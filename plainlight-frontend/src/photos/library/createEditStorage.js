@@ -11,7 +11,7 @@ import { needsDevelopment } from './preparePhoto';
 export function createEditStorage({ files, records, jobQueue }) {
     // Loads wait for a batch edit. Otherwise an export would miss it, and the Editor's next save would revert it.
     const stackQueue = new PQueue({ concurrency: 1 });
-    const { readDraft, writeDraft, removeDraft } = createDraftFiles(files);
+    const { readDraft, writeDraft, removeDraft, listDraftIds } = createDraftFiles(files);
 
     async function commitChanges(photoIds, getChanges) {
         const photos = await records.updatePhotos(photoIds, getChanges);
@@ -66,6 +66,7 @@ export function createEditStorage({ files, records, jobQueue }) {
     }
 
     return {
+        listDraftIds,
         saveEditStack,
         loadEditStack: (photo) => stackQueue.add(() => loadEditStack(photo)),
         updateEditStacks: (photoIds, transformStack) =>

@@ -24,7 +24,7 @@ const RESERVED_BYTE_COUNT = 10e6;
 // A DNG's working copy is uncompressed.
 const RAW_EXTRA_BYTE_COUNT = 10e6;
 
-/** The two ways in which a photo enters the library. */
+/** The ways in which a photo enters the library: a capture, an import and a restore. */
 export function createIngestion({ decoder, files, externalFiles, records, jobQueue, recycleBin }) {
     // Imports run one at a time, so that two copies of a file cannot both pass the duplicate check.
     const importQueue = new PQueue({ concurrency: 1 });
@@ -107,6 +107,17 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         return photo;
     }
 
+    /** Adds a photo that already has an id. `writeFiles()` stores its edit, and resolves to changes of its record. */
+    async function insertWithFiles(newPhoto, { uri, byteCount }, writeFiles) {
+        ingestedIds.add(newPhoto.id);
+        const photo = { ...newPhoto, ...(await writeFiles()) };
+        await storeOriginal(photo, uri, byteCount);
+        await records.insertPhoto(photo);
+        jobQueue.schedulePhotos([photo.id]);
+        await removeMarker(photo.id);
+        return photo;
+    }
+
     async function reuseExistingPhoto(photo) {
         if (photo.state === 'active') {
             return { photo, outcome: 'duplicate' };
@@ -119,7 +130,7 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
     }
 
     /** To call the good copy of a damaged original a duplicate would invite the user to delete it. */
-    async function repairOriginal(photo, uri, byteCount) {
+    async function repairOriginal(photo, { uri, byteCount }) {
         await assertSpaceForPhoto(byteCount);
         await records.updatePhotos([photo.id], () =>
             writeAtomically(files, photo.fileUri, (path) => files.copyFrom(uri, path)),
@@ -142,7 +153,7 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         const existingPhoto = matchingPhotos.find((photo) => photo.state !== 'purging');
         if (existingPhoto) {
             const isIntact = await hasContentHash(files, existingPhoto.fileUri, details.contentHash);
-            return isIntact ? reuseExistingPhoto(existingPhoto) : repairOriginal(existingPhoto, uri, byteCount);
+            return isIntact ? reuseExistingPhoto(existingPhoto) : repairOriginal(existingPhoto, { uri, byteCount });
         }
         const newPhoto = createNewRecord({ ...details, state: 'importing', name });
         try {
@@ -163,6 +174,8 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         assertSpaceForPhoto,
         storeCapture,
         commitCapture,
+        insertWithFiles,
+        repairOriginal,
         /** Resolves to `{photo, outcome}`, where `outcome` is 'imported', 'duplicate', 'restored' or 'repaired'. */
         importFile: (pickedFile) => importQueue.add(() => importFile(pickedFile)),
         /** Such a photo's directory may precede its record, so recovery must leave it alone. */

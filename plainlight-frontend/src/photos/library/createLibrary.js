@@ -8,6 +8,7 @@ import { createIngestion } from './createIngestion';
 import { createPhotoJobQueue } from './createPhotoJobQueue';
 import { createPhotoRecords } from './createPhotoRecords';
 import { createRecycleBin } from './createRecycleBin';
+import { createRestoration } from './createRestoration';
 import { refreshMetadata } from './refreshMetadata';
 import { runLaunchTasks } from './runLaunchTasks';
 
@@ -18,6 +19,7 @@ export function createLibrary(services) {
     const recycleBin = createRecycleBin({ ...services, records });
     const jobQueue = createPhotoJobQueue({ ...services, records });
     const ingestion = createIngestion({ ...services, jobQueue, records, recycleBin });
+    const editStorage = createEditStorage({ files, jobQueue, records });
     const launchQueue = new PQueue({ concurrency: 1 });
     let getSettings = null;
     let rebuildListener = null;
@@ -40,17 +42,20 @@ export function createLibrary(services) {
 
     return {
         ...createPhotoQueries(database),
-        ...createEditStorage({ files, jobQueue, records }),
+        ...createRestoration({ editStorage, files, ingestion, jobQueue, records, recycleBin }),
+        ...editStorage,
         ...recycleBin,
         storeCapture: ingestion.storeCapture,
         commitCapture: ingestion.commitCapture,
         assertSpaceForPhoto: ingestion.assertSpaceForPhoto,
         importFile: ingestion.importFile,
+        repairOriginal: ingestion.repairOriginal,
         getPhoto: records.getPhoto,
         subscribe: records.subscribe,
         refreshMetadata: (photo) => refreshMetadata({ files, records }, photo),
         remakeThumbnail: jobQueue.remakeThumbnail,
         retryPhoto: jobQueue.retryPhoto,
+        waitForFinalRecord: jobQueue.waitForFinalRecord,
         waitForOriginal: jobQueue.waitForOriginal,
         waitUntilReady: jobQueue.waitUntilReady,
         addToAlbum: (photoIds, albumId) => changeAlbumIds(photoIds, (albumIds) => union(albumIds, [albumId])),

@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 import PQueue from 'p-queue';
 import { UserError } from '../../utilities/UserError';
 import { needsRatioCrop } from './aspectRatio';
-import { isPrepared, preparePhoto } from './preparePhoto';
+import { isPrepared, needsDevelopment, preparePhoto } from './preparePhoto';
 import { refreshThumbnail } from './refreshThumbnail';
 
 // By a photo's source. A process can die for other reasons, and the camera's own file is hardly ever the cause.
@@ -74,6 +74,12 @@ export function createPhotoJobQueue(context) {
         return needsRatioCrop(photo) ? waitUntilReady(photoId) : photo;
     }
 
+    /** Resolves to the record once it has its original's hash and, for a DNG, the result of its development. */
+    async function waitForFinalRecord(photoId) {
+        const photo = await getAvailablePhoto(photoId);
+        return !photo.contentHash || needsDevelopment(photo) ? waitUntilReady(photoId) : photo;
+    }
+
     /**
      * An 'importing' photo is on no screen, so one that the decoder refuses is quarantined, where the user sees it.
      * After a storage failure it stays as it is, and the next launch tries again.
@@ -137,6 +143,7 @@ export function createPhotoJobQueue(context) {
     return {
         remakeThumbnail,
         schedulePhotos,
+        waitForFinalRecord,
         waitForOriginal,
         waitUntilReady,
         retryPhoto,

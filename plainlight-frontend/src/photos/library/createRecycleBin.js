@@ -1,18 +1,24 @@
 import difference from 'lodash/difference';
 import { listIdsTrashedBy, listIdsTrashedUnderSlowClock, readIndexState } from '../../database/launchQueries';
 import { removePhotoExports } from '../export/temporaryDirectories';
-import { getPhotoDirectory } from '../storage/photoFiles';
+import { getDraftMarkerPath, getPhotoDirectory } from '../storage/photoFiles';
 import { getExpiryCutoff, getTrashTimes } from './binRetention';
+
+export const UNTRASHED_FIELDS = { state: 'active', trashedAt: null, clockSlowUntil: undefined };
 
 /** Trashing and restoring change only the record, so they cannot lose a file. */
 export function createRecycleBin({ cacheFiles, database, files, records }) {
+    async function readTrashTimes() {
+        return getTrashTimes((await readIndexState(database)).latestLaunchAt);
+    }
+
     async function trashPhotos(photoIds) {
-        const trashTimes = getTrashTimes((await readIndexState(database)).latestLaunchAt);
+        const trashTimes = await readTrashTimes();
         return records.updatePhotos(photoIds, () => ({ state: 'trashed', ...trashTimes }));
     }
 
     function restorePhotos(photoIds) {
-        return records.updatePhotos(photoIds, () => ({ state: 'active', trashedAt: null, clockSlowUntil: undefined }));
+        return records.updatePhotos(photoIds, () => UNTRASHED_FIELDS);
     }
 
     /** Skips active photos, so that one restored after `photoIds` was collected survives. */
@@ -26,6 +32,7 @@ export function createRecycleBin({ cacheFiles, database, files, records }) {
         const purgedIds = difference(photoIds, activeIds);
         for (const photoId of purgedIds) {
             await files.remove(getPhotoDirectory(photoId));
+            await files.remove(getDraftMarkerPath(photoId));
         }
         await removePhotoExports(cacheFiles, purgedIds);
         await records.deletePhotos(purgedIds);
@@ -40,5 +47,5 @@ export function createRecycleBin({ cacheFiles, database, files, records }) {
         return listIdsTrashedBy(database, getExpiryCutoff(binDays));
     }
 
-    return { trashPhotos, restorePhotos, purgePhotos, listExpiredIds };
+    return { trashPhotos, restorePhotos, purgePhotos, listExpiredIds, readTrashTimes };
 }

@@ -38,10 +38,15 @@ async function storePreviewThumbnail({ decoder, files, records }, photoId, bytes
     });
 }
 
-/** The working copy that release 1.0 made of a DNG stays, for the edits that were made on it. */
+/**
+ * The working copy that release 1.0 made of a DNG stays, for the edits that were made on it. A restored photo lacks
+ * that file, and still has to say whether those edits are of its preview.
+ */
 function getSystemCopyChanges(photo, { isDeveloped }) {
     const { workingCopyPath: path, isRawPreview } = photo;
-    return isDeveloped && path && needsDevelopment(photo) ? { systemCopy: { path, isRawPreview } } : {};
+    return isDeveloped && (path || isRawPreview) && needsDevelopment(photo)
+        ? { systemCopy: { path, isRawPreview } }
+        : {};
 }
 
 async function storeWorkingCopy(context, photoId) {

@@ -6,7 +6,7 @@ import { parseEditStack } from '../../edits/parseEditStack';
 import { encodeText } from '../../utilities/bytes';
 import { parseStoredJson } from '../../utilities/parseStoredJson';
 import { readJsonFile, removeJsonFile, writeJsonFile } from './jsonFiles';
-import { getDraftJournalPath, getDraftPath } from './photoFiles';
+import { DRAFT_MARKERS_DIRECTORY, getDraftJournalPath, getDraftMarkerPath, getDraftPath } from './photoFiles';
 
 /** The caller runs the operations one at a time. */
 export function createDraftFiles(files) {
@@ -40,6 +40,7 @@ export function createDraftFiles(files) {
             const entry = { ...change, previousUpdatedAt: previousStack.updatedAt };
             await files.appendBytes(journalPath, encodeText(`${JSON.stringify(entry)}\n`));
         } else {
+            await files.writeText(getDraftMarkerPath(stack.photoId), '');
             await writeJsonFile(files, getDraftPath(stack.photoId), stack);
             await files.remove(journalPath);
         }
@@ -50,7 +51,8 @@ export function createDraftFiles(files) {
         lastWrittenStack = null;
         await removeJsonFile(files, getDraftPath(photoId));
         await files.remove(getDraftJournalPath(photoId));
+        await files.remove(getDraftMarkerPath(photoId));
     }
 
-    return { readDraft, writeDraft, removeDraft };
+    return { readDraft, writeDraft, removeDraft, listDraftIds: () => files.list(DRAFT_MARKERS_DIRECTORY) };
 }

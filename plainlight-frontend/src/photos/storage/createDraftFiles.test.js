@@ -65,7 +65,8 @@ test('the 200th brush stroke writes no more than the second did', async () => {
         await draftFiles.writeDraft(stack);
         byteCounts.push(await files.getSize(getPhotoDirectory(PHOTO.id)));
     }
-    expect(writeText).toHaveBeenCalledTimes(1);
+    // The marker and the first snapshot.
+    expect(writeText).toHaveBeenCalledTimes(2);
     expect(byteCounts[199] - byteCounts[198]).toBeLessThan(1.01 * (byteCounts[1] - byteCounts[0]));
 });
 

@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 import { readJsonFile, writeJsonFile } from './jsonFiles';
 
-/** What a user has made that belongs to no one photo. Each is one JSON file, as `{readValue, updateValue}`. */
+/** What a user has made or chosen that belongs to no one photo. Each is one JSON file, as `{readValue, updateValue}`. */
 export function createUserFiles({ database, files }) {
     function createUserFile(path, emptyValue) {
         const fileQueue = new PQueue({ concurrency: 1 });
@@ -26,6 +26,7 @@ export function createUserFiles({ database, files }) {
 
     return {
         albums: createUserFile('albums.json', []),
+        backup: createUserFile('backup.json', {}),
         presets: createUserFile('presets.json', []),
         settings: createUserFile('settings.json', {}),
     };

@@ -1,7 +1,8 @@
 import { isEdited } from '../../edits/edit';
 import { createEditStack } from '../../edits/editStack';
 import { parseEditStack } from '../../edits/parseEditStack';
-import { createRevisionPath, listPhotoFiles } from './photoFiles';
+import { createIdAfter } from '../../utilities/createId';
+import { getEditPath, listPhotoFiles } from './photoFiles';
 
 // The previous revision is kept because a power loss can truncate a file that was written but not yet flushed.
 const KEPT_REVISION_COUNT = 2;
@@ -9,6 +10,11 @@ const KEPT_REVISION_COUNT = 2;
 /** Returns the paths of the revisions to keep, newest first, for a photo whose record is lost. */
 export async function listRevisionPaths(files, photoId) {
     return (await listPhotoFiles(files, photoId, 'edit-')).reverse().slice(0, KEPT_REVISION_COUNT);
+}
+
+/** Returns the id of `photo`'s current revision, or '' without one. A later one sorts after it, whatever the clock shows. */
+export function getRevisionId(photo) {
+    return photo.editPaths[0]?.match(/\/edit-(.+)\.json$/)?.[1] ?? '';
 }
 
 async function findReadableRevision(files, photo) {
@@ -46,8 +52,8 @@ export function summarizeEditStack(photo, stack) {
 }
 
 /** Writes a new revision and returns the changes to `photo`'s record that make it the current one. */
-export async function writeEditStack(files, photo, stack) {
-    const path = createRevisionPath(photo.id, 'edit', 'json', photo.editPaths[0]);
+export async function writeEditStack(files, photo, stack, revisionId = createIdAfter(getRevisionId(photo))) {
+    const path = getEditPath(photo.id, revisionId);
     await files.writeText(path, JSON.stringify(stack));
     return {
         ...summarizeEditStack(photo, stack),

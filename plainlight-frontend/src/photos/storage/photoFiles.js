@@ -1,9 +1,10 @@
-import { createIdAfter } from '../../utilities/createId';
+import { createId } from '../../utilities/createId';
 import { PHOTO_FORMATS } from '../../utilities/photoFormats';
 import { UserError } from '../../utilities/UserError';
 
 export const PHOTOS_DIRECTORY = 'photos';
 export const INGESTION_DIRECTORY = 'incoming';
+export const DRAFT_MARKERS_DIRECTORY = 'drafts';
 
 // The files of which the record names the current one. Any other file stays, because an edit may refer to it.
 const REPLACEABLE_FILE_PATTERN = /\/(original|edit-|working-|thumbnail-|partial\.tmp)[^/]*$/;
@@ -13,23 +14,22 @@ export const getOriginalPath = (photoId, format) =>
     `${getPhotoDirectory(photoId)}/original.${PHOTO_FORMATS[format].extension}`;
 export const getCroppedOriginalPath = (photoId) => `${getPhotoDirectory(photoId)}/original-cut.jpg`;
 export const getRecordPath = (photoId) => `${getPhotoDirectory(photoId)}/record.json`;
+export const getEditPath = (photoId, revisionId) => `${getPhotoDirectory(photoId)}/edit-${revisionId}.json`;
 export const getDraftPath = (photoId) => `${getPhotoDirectory(photoId)}/draft.json`;
 export const getDraftJournalPath = (photoId) => `${getPhotoDirectory(photoId)}/draft-journal.jsonl`;
 
 /** An empty file that exists until a new photo is in the database, so that a launch need not list every directory. */
 export const getIngestionMarkerPath = (photoId) => `${INGESTION_DIRECTORY}/${photoId}`;
 
+/** An empty file that exists while a photo may have a draft, so that a backup need not look in every directory. */
+export const getDraftMarkerPath = (photoId) => `${DRAFT_MARKERS_DIRECTORY}/${photoId}`;
+
 /** Release 1.0 kept only a photo's first record as a file. */
 export const getInitialRecordPath = (photoId) => `${getPhotoDirectory(photoId)}/initial-record.json`;
 
-/**
- * Returns an unused path. No file is overwritten, because a write is not atomic. Paths of one `kind` sort by age, and
- * after `previousPath` even if the clock was set back.
- */
-export function createRevisionPath(photoId, kind, extension, previousPath) {
-    const prefix = `${getPhotoDirectory(photoId)}/${kind}-`;
-    const previousId = previousPath?.startsWith(prefix) ? previousPath.slice(prefix.length) : undefined;
-    return `${prefix}${createIdAfter(previousId)}.${extension}`;
+/** Returns an unused path. No file is overwritten, because a write is not atomic. */
+export function createRevisionPath(photoId, kind, extension) {
+    return `${getPhotoDirectory(photoId)}/${kind}-${createId()}.${extension}`;
 }
 
 /** Lets `writeFile(temporaryPath)` produce the file and then renames it, so a file at `path` is always complete. */
