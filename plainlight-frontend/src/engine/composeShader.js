@@ -2,6 +2,8 @@ import uniq from 'lodash/uniq';
 import { PASS_HEADER } from './gpu/passes';
 import { SHADER_LIBRARY } from './shaderLibrary';
 
+const UNIFORM_DECLARATION = /uniform (float\d?) (\w+);/g;
+
 /** Returns the name of the uniform that enables `stage` in a switchable shader. */
 export function getSwitchName(stage) {
     return `${stage.name}Enabled`;
@@ -14,6 +16,13 @@ export function makeSwitchable(stage) {
         declarations: [`uniform float ${getSwitchName(stage)};`].concat(stage.declarations ?? []),
         body: `if (${getSwitchName(stage)} > 0) {\n${stage.body}\n}`,
     };
+}
+
+/** Declares the uniforms named in `constants` as constants, so that the compiler removes the work that they disable. */
+export function specializeShader(sksl, constants) {
+    return sksl.replace(UNIFORM_DECLARATION, (declaration, type, name) =>
+        name in constants ? `const ${type} ${name} = ${type}(${constants[name]});` : declaration,
+    );
 }
 
 // Stages may list the same snippet, which must appear once.

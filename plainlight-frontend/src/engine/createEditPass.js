@@ -1,9 +1,10 @@
+import pick from 'lodash/pick';
 import { DEFAULT_EDIT } from '../edits/edit';
 import { getOutputSize, getOutputToSourceMatrix } from '../edits/geometry';
 import { chainMatrices, createScaleMatrix } from '../utilities/matrices';
 import { getLongEdge } from '../utilities/sizes';
-import { composeShader, getSwitchName, makeSwitchable } from './composeShader';
-import { transposeMatrix } from './gpu/passes';
+import { composeShader, getSwitchName, makeSwitchable, specializeShader } from './composeShader';
+import { getImageCurve, transposeMatrix } from './gpu/passes';
 import { loadReducedImage } from './maps/reducedImage';
 import { getUprightToStoredMatrix } from './orientation';
 import { COLOR_STAGES, PIPELINE } from './pipeline';
@@ -18,6 +19,8 @@ const MAX_SAMPLING_RATIO = 3;
 const MAX_READ_RADIUS = 12;
 // Far above any encoded value of sensor data, which the detail stages must not clip.
 const MAX_SENSOR_VALUE = 100;
+// As a stage's `constantNames`, for the inputs that all stages share.
+const SHARED_CONSTANT_NAMES = ['imageCurve', 'isAffine', 'maxSourceValue'];
 
 /** Returns what the stages' `isActive`, `getInputs` and `loadInputs` receive. It includes every render option. */
 function createStageContext(gpu, source, edit, options) {
@@ -72,7 +75,10 @@ function bakeColorStages(stages, { isMasked }) {
 }
 
 function* collectInputs(stages, context) {
+    const { vertical, horizontal } = context.edit.perspective;
     const inputs = {
+        imageCurve: getImageCurve(context.source.image),
+        isAffine: Number(vertical === 0 && horizontal === 0),
         photoMatrix: transposeMatrix(context.photoMatrix),
         outputSize: [context.size.width, context.size.height],
         maxSourceValue: context.source.sensor ? MAX_SENSOR_VALUE : 1,
@@ -85,27 +91,28 @@ function* collectInputs(stages, context) {
 }
 
 function* createShading(context) {
-    const pipeline = resolvePipeline(context);
+    const isSwitchable = context.variant === 'switchable';
+    const sampling = isSwitchable ? areaSampling : selectExportSampling(context);
+    const pipeline = resolvePipeline({ ...context, isPixelAligned: sampling.isPixelAligned });
     const activeStages = pipeline.filter((stage) => stage.isActive(context));
-    if (context.variant === 'switchable') {
+    if (isSwitchable) {
         return {
-            sksl: composeShader({ sampling: areaSampling, stages: pipeline.map(makeSwitchable), pipeline }),
-            inputs: yield* collectInputs([areaSampling, ...activeStages], context),
+            sksl: composeShader({ sampling, stages: pipeline.map(makeSwitchable), pipeline }),
+            inputs: yield* collectInputs([sampling, ...activeStages], context),
         };
     }
-    const sampling = selectExportSampling(context);
     const stages = context.variant === 'baked' ? bakeColorStages(activeStages, context) : activeStages;
-    return {
-        sksl: composeShader({ sampling, stages, pipeline }),
-        inputs: yield* collectInputs([sampling, ...stages], context),
-    };
+    const inputs = yield* collectInputs([sampling, ...stages], context);
+    const constantNames = [...SHARED_CONSTANT_NAMES, ...stages.flatMap((stage) => stage.constantNames ?? [])];
+    const sksl = specializeShader(composeShader({ sampling, stages, pipeline }), pick(inputs, constantNames));
+    return { sksl, inputs };
 }
 
 /**
  * Returns the pass that renders `edit` of `source` at `options.size`. The maps come from `options.analysisSource`,
  * which is the same photo at any size. `options.variant` selects the program:
  * - 'switchable' skips stages by uniform branches, so no slider waits for the compiler.
- * - 'specialized' holds only the active stages.
+ * - 'specialized' holds only the active stages, and the inputs in their `constantNames` as constants.
  * - 'baked' also replaces the per-color stages by a table where that is faster.
  */
 export function* createEditPass(gpu, source, edit, options) {

@@ -1,14 +1,17 @@
 // Exports compile a program for their active stages alone. Only large outputs do, so these tests request it directly.
 import * as fc from 'fast-check';
-import { buildParams, PARAM_TABLE, sanitizeMasks } from 'plainlight-params';
+import { buildParams, MASK_PARAM_PATHS, PARAM_TABLE, sanitizeMasks } from 'plainlight-params';
 import { createTestEngine } from '../../test/createTestEngine';
 import { getMaxDifference, getSpread, getRedLevels } from '../../test/levelMetrics';
 import { DEFAULT_EDIT, mergeEdit } from '../edits/edit';
 import { FULL_RECT, getOutputSize } from '../edits/geometry';
 import { createEditPass } from './createEditPass';
+import { createSource } from './createSource';
 import { createGpu } from './gpu/createGpu';
 import { renderPassPixels } from './gpu/passes';
+import { createSensorImage } from './gpu/sensorImages';
 import { runSteps } from './gpu/steps';
+import { RENDERINGS } from './renderings';
 
 const SIZE = { width: 16, height: 12 };
 const SLIDER_PATHS = PARAM_TABLE.map(({ path }) => path).filter((path) => !path.includes('.'));
@@ -38,6 +41,21 @@ test.each([...SLIDER_PATHS, 'hsl.blue.l', 'grading.mids.sat'])('%s exports what 
     expect(getMaxDifference(exported, renderVariant('switchable', colorSource, changes))).toBeLessThanOrEqual(1);
 });
 
+test.each(Object.keys(RENDERINGS).map(Number))('rendering %d exports what the preview shows', (renderingVersion) => {
+    const changes = { renderingVersion, params: { exposure: 0.5, highlights: -80 } };
+    const exported = renderVariant('specialized', colorSource, changes);
+    expect(getMaxDifference(exported, renderVariant('switchable', colorSource, changes))).toBeLessThanOrEqual(1);
+});
+
+test('a 10-bit sensor image exports what the preview shows', () => {
+    const packPixel = (code) => (3 << 30) | (code << 20) | (code << 10) | code;
+    const packedPixels = Uint32Array.from({ length: SIZE.width * SIZE.height }, (_, index) => packPixel(3 * index));
+    const image = createSensorImage(gpu.Skia, { ...SIZE, pixels: new Uint8Array(packedPixels.buffer) });
+    const source = createSource({ image });
+    const exported = renderVariant('specialized', source, {});
+    expect(getMaxDifference(exported, renderVariant('switchable', source, {}))).toBeLessThanOrEqual(1);
+});
+
 test('any geometry of a sharpened photo exports what the preview shows', () => {
     const geometries = fc.record({
         orientation: fc.integer({ min: 1, max: 8 }),
@@ -55,8 +73,8 @@ test('any geometry of a sharpened photo exports what the preview shows', () => {
 });
 
 test('exports that differ only in their values share one program', () => {
-    const [first, second] = [20, -35].map((value) => {
-        const edit = mergeEdit(DEFAULT_EDIT, { params: { shadows: value, contrast: value, temperature: value } });
+    const [first, second] = [2, -3].map((value) => {
+        const edit = mergeEdit(DEFAULT_EDIT, { params: buildParams(MASK_PARAM_PATHS.map((path) => [path, value])) });
         return runSteps(createEditPass(gpu, colorSource, edit, { size: SIZE, variant: 'baked' }));
     });
     expect(first.sksl).toBe(second.sksl);
@@ -101,6 +119,12 @@ describe('with a mask on the whole photo', () => {
     test("its sum with the slider is limited to the slider's range", () => {
         const expected = renderVariant('baked', colorSource, { params: { saturation: -100 } });
         expect(exportWithMask({ saturation: -80 }, { saturation: -80 })).toEqual(expected);
+    });
+
+    test('its white balance renders as that of the sliders does', () => {
+        const expected = renderVariant('baked', colorSource, { params: { temperature: 60, tint: -40 } });
+        const exported = exportWithMask({ temperature: 20 }, { temperature: 40, tint: -40 });
+        expect(getMaxDifference(exported, expected)).toBeLessThanOrEqual(1);
     });
 
     test.each(['whites', 'blacks', 'contrast', 'saturation'])('the color table does not drop its %s', (path) => {

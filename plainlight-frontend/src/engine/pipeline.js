@@ -13,7 +13,7 @@ import { gridLookup, rightGridLookup, toneBase } from './stages/gridLookup';
 import { highlights } from './stages/highlights';
 import { hsl } from './stages/hsl';
 import { lut } from './stages/lut';
-import { neighbors } from './stages/neighbors';
+import { createNeighborsStage } from './stages/neighbors';
 import { coarseNoiseReduction, noiseReduction } from './stages/noiseReduction';
 import { clippingOverlay, dither, outputColorSpace } from './stages/output';
 import { saturation } from './stages/saturation';
@@ -52,7 +52,7 @@ export const EDIT_STAGES = [
     createMaskStage,
     amountLimits,
     // Restoration and local contrast compare the pixel with its neighbors and the maps, so they take the source's values.
-    neighbors,
+    createNeighborsStage,
     noiseReduction,
     coarseNoiseReduction,
     colorNoiseReduction,

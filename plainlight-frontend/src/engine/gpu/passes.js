@@ -18,10 +18,11 @@ export const PASS_HEADER = `
     uniform float3x3 imageMatrix;
     // The quadratic, linear and constant terms that turn a stored value into an encoded one.
     uniform float3 imageCurve;
+    uniform float isAffine;
 
     float2 transformPoint(float3x3 transform, float2 point) {
-        float3 homogeneous = transform * point.xy1;
-        return homogeneous.xy / homogeneous.z;
+        float2 numerator = transform[0].xy * point.x + transform[1].xy * point.y + transform[2].xy;
+        return isAffine > 0 ? numerator : numerator / (transform * point.xy1).z;
     }
 
     float2 getImagePoint(float2 outputPoint) {
@@ -48,6 +49,11 @@ export const PASS_HEADER = `
 /** Turns a row-major matrix of the geometry into the column-major value of a `float3x3` uniform. */
 export function transposeMatrix([a, b, c, d, e, f, g, h, i]) {
     return [a, d, g, b, e, h, c, f, i];
+}
+
+/** Returns the value of the uniform `imageCurve` for `image`. */
+export function getImageCurve(image) {
+    return isSensorImage(image) ? [SENSOR_VALUE_RANGE.span, 0, SENSOR_VALUE_RANGE.min] : [0, 1, 0];
 }
 
 function listCorners({ x = 0, y = 0, width, height }) {
@@ -82,7 +88,7 @@ export function bindImage(pass, subset) {
         ...pass.inputs,
         nearestImage: { image, filter: 'nearest' },
         linearImage: { image, filter: 'linear' },
-        imageCurve: isSensorImage(image) ? [SENSOR_VALUE_RANGE.span, 0, SENSOR_VALUE_RANGE.min] : [0, 1, 0],
+        imageCurve: getImageCurve(image),
         imageMatrix: transposeMatrix(chainMatrices(pass.matrix, createTranslationMatrix(-x, -y))),
     };
     return { sksl: pass.sksl, inputs };

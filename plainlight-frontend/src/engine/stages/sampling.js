@@ -21,6 +21,7 @@ const KERNEL_WEIGHT_SKSL = `
 /** For output pixels that coincide with image pixels. */
 const exactSampling = {
     name: 'exactSampling',
+    isPixelAligned: true,
     body: 'color = readNearestPixel(imagePoint);',
 };
 
