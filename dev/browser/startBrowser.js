@@ -1,5 +1,6 @@
 import { acquireDatabaseLock } from './acquireDatabaseLock';
 import { premultiplyRasterSurfaces } from './premultiplyRasterSurfaces';
+import { widenTenBitImages } from './widenTenBitImages';
 
 // Skia tags its canvas as Display P3 although it draws sRGB values, which oversaturates every photo.
 function pinCanvasColorSpace() {
@@ -25,6 +26,7 @@ export async function startBrowser() {
     pinCanvasColorSpace();
     [globalThis.CanvasKit] = await Promise.all([globalThis.CanvasKitInit(), startFileServer(), acquireDatabaseLock()]);
     premultiplyRasterSurfaces();
+    widenTenBitImages();
 
     // Required lazily, because Skia reads the CanvasKit global on import.
     if (new URLSearchParams(location.search).has('lab')) {

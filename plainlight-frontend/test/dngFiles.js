@@ -66,7 +66,8 @@ function encodeUncompressed(rows, { bitDepth, isLittleEndian }) {
 
 /**
  * Encodes `getSample(x, y, plane)`. A `pattern` of null makes a linear DNG. `lossless` holds the options of
- * `encodeLosslessJpeg`, `mapBlock` may replace the bytes of each strip or tile, and `fields` replace the defaults.
+ * `encodeLosslessJpeg`, and `fields` replace the defaults. `blockBytes` replace every strip or tile, and `mapBlock` may
+ * change each.
  */
 export function encodeDng(getSample, options = {}) {
     const { width = 16, height = 12, pattern = BAYER_PATTERNS.RGGB, bitDepth = 16, isLittleEndian = true } = options;
@@ -87,7 +88,7 @@ export function encodeDng(getSample, options = {}) {
     }
 
     const blocks = range(0, height, blockSize.height)
-        .flatMap((top) => range(0, width, blockSize.width).map((left) => encodeBlock(left, top)))
+        .flatMap((top) => range(0, width, blockSize.width).map((left) => options.blockBytes ?? encodeBlock(left, top)))
         .map(mapBlock);
     const tileFields = [
         [TAGS.tileWidth, 'long', [blockSize.width]],

@@ -25,9 +25,9 @@ export function parseBitString(bits, paddingBit = '0') {
     return bits.match(/.{1,8}/g).map((byte) => parseInt(byte.padEnd(8, paddingBit), 2));
 }
 
-/** Returns the categories in the order of CODES. Each component has another table. */
+/** Returns the categories in the order of CODES, with those of sensor noise first. Each component's order differs. */
 function listCategories(component) {
-    return CODES.map((_, index) => (index + 3 + component) % CODES.length);
+    return [...range(3).map((index) => 4 + ((index + component) % 3)), 3, 7, 2, 1, 0, ...range(8, 17)];
 }
 
 function encodeDifference(wrappedDifference, component) {

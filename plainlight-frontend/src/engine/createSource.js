@@ -8,8 +8,8 @@ import { getUprightSize } from './orientation';
  * and `fullHeight` are the size of the original, which may be larger.
  *
  * With `sensor`, `image` holds sensor data: camera RGB, balanced as shot, in the sRGB transfer function.
- * `sensor.exposureStops` is its baseline exposure, and `sensor.getColorMatrix({temperature, tint})` returns the
- * column-major matrix from its linear values to those of `colorSpace`.
+ * `sensor.exposureStops` is its baseline exposure, `sensor.toneCurve` comes from raw/toneCurve.js, and
+ * `sensor.getColorMatrix({temperature, tint})` returns the column-major matrix to the linear values of `colorSpace`.
  */
 export function createSource({ image, orientation = 1, colorSpace = 'srgb', fullWidth, fullHeight, sensor }) {
     const { width, height } = getUprightSize(getImageSize(image), orientation);

@@ -3,13 +3,17 @@
 import { existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { convertHsvToRgb } from 'culori';
+import castArray from 'lodash/castArray';
 import kebabCase from 'lodash/kebabCase';
 import mapValues from 'lodash/mapValues';
 import range from 'lodash/range';
 import { blendParams, buildParams, DEFAULT_PARAMS, HUE_BANDS, mergeParams } from 'plainlight-params';
 import sharp from 'sharp';
 import { createTestEngine } from '../../test/createTestEngine';
+import { photographScene } from '../../test/dngFiles';
 import { RENDERING_VERSION } from '../edits/editSchema';
+import { developDng, loadDevelopment } from '../photos/decoding/dng/developments';
+import { unpackBlock } from '../photos/decoding/dng/unpackBlock';
 
 const GOLDEN_DIRECTORY = path.join(__dirname, '../../test/goldenRenders');
 const RENDERING_VERSIONS = range(1, RENDERING_VERSION + 1);
@@ -143,13 +147,35 @@ const CASES = [
         firstVersion: 2,
         getParams: (strength) => ({ ...getCurveParams(channel, 40 * strength), lightroomStyle: { curves: 1 } }),
     })),
+    {
+        name: 'color noise reduction',
+        firstVersion: 2,
+        getParams: (strength) => ({ colorNoiseReduction: 45 * strength }),
+    },
+    ...Object.entries(COMBINED_SLIDERS).map(([name, params]) => ({
+        name: `sensor data ${name}`,
+        firstVersion: 2,
+        isSensorData: true,
+        getParams: (strength) => mapValues(params, (value) => value * strength),
+    })),
 ];
 
-let drawSource, renderEdit;
+let Skia, engine, drawSource, renderEdit;
 
 beforeAll(async () => {
-    ({ drawSource, renderEdit } = await createTestEngine());
+    ({ Skia, engine, drawSource, renderEdit } = await createTestEngine());
 });
+
+/** The chart's white is a stop above the sensor's. */
+async function developChart() {
+    function getLight(x, y) {
+        const [red, green = red, blue = red] = castArray(getChartColor(x, y));
+        return [red, green, blue].map((level) => 2 * (level / 255) ** 2.2);
+    }
+    const bytes = photographScene(getLight, CHART_SIZE);
+    const development = await developDng({ engine, rawUnpacker: { unpackBlock } }, bytes, {});
+    return engine.createSource(loadDevelopment(Skia, development));
+}
 
 async function writeMissingGoldenRender(filePath, { pixels, width, height }) {
     if (process.env.WRITE_GOLDEN_RENDERS && !existsSync(filePath)) {
@@ -170,12 +196,12 @@ function measureDifference(pixels, goldenPixels) {
 describe.each(RENDERING_VERSIONS)('rendering version %d', (renderingVersion) => {
     const cases = CASES.filter(({ firstVersion = 1 }) => firstVersion <= renderingVersion);
 
-    describe.each(cases)('$name', ({ name, size = CHART_SIZE, getParams }) => {
+    describe.each(cases)('$name', ({ name, size = CHART_SIZE, isSensorData, getParams }) => {
         const filePath = path.join(GOLDEN_DIRECTORY, `version${renderingVersion}`, `${kebabCase(name)}.png`);
         let render, weakenedRender, goldenPixels;
 
         beforeAll(async () => {
-            const source = drawSource(size, getChartColor);
+            const source = isSensorData ? await developChart() : drawSource(size, getChartColor);
             render = renderEdit(source, { renderingVersion, params: getParams(1) });
             weakenedRender = renderEdit(source, { renderingVersion, params: getParams(0.9) });
             await writeMissingGoldenRender(filePath, render);

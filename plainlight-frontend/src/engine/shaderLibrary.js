@@ -27,11 +27,11 @@ export const COLOR_MATH_SKSL = `
 export const SHADER_LIBRARY = `${COLOR_MATH_SKSL}
     uniform shader nearestImage;
     uniform float maxSourceValue;
+    uniform float3 sensorToneTerms;
+    uniform float sensorHeadroom;
 
     const float3 LUMA_WEIGHTS = float3(${LUMA_WEIGHTS.join(', ')});
     const float SHOULDER_START = 0.6;
-    // The default tone curve takes the sensor's white to 1 + SENSOR_HEADROOM.
-    const float SENSOR_HEADROOM = 0.8;
 
     float3 readNearestPixel(float2 point) {
         return flattenOnWhite(nearestImage.eval(point));
@@ -80,10 +80,10 @@ export const SHADER_LIBRARY = `${COLOR_MATH_SKSL}
         return pow(max(colorMatrix * decodeTransfer(rgb), 0), float3(${1 / TRANSFER_EXPONENT}));
     }
 
-    // A camera's contrast, with a toe. It takes 18% gray to level 153.
+    // The terms are the gain, toe and compression of raw/toneCurve.js.
     float2 applySensorToneCurve(float2 values) {
-        float2 steepened = 1.83 * values * sqrt(values);
-        return steepened * steepened / (steepened + 0.03);
+        float2 steepened = sensorToneTerms.x * values * sqrt(values);
+        return steepened * steepened / ((steepened + sensorToneTerms.y + EPSILON) * (1 + sensorToneTerms.z * steepened));
     }
 
     // Adds a luma difference. It fades toward black and white, and chroma follows it in part, as under real light.

@@ -40,13 +40,13 @@ const fullSources = {
     openSource: (decoder, photo, options) => decoder.openFullSource(photo, options),
 };
 
-// Only a RAW photo's source depends on its edit, so no other waits for the edit to load.
+// Only a RAW photo's source depends on its edit.
 function getRenderingVersion(photo, edit) {
-    return photo?.format === 'raw' ? edit?.renderingVersion : RENDERING_VERSION;
+    return photo?.format === 'raw' && edit ? edit.renderingVersion : RENDERING_VERSION;
 }
 
 function getSourceKey(photoId, renderingVersion) {
-    return photoId && renderingVersion ? `${photoId} ${renderingVersion}` : null;
+    return photoId ? `${photoId} ${renderingVersion}` : null;
 }
 
 function acquirePhotoSource({ decoder, library }, { openSource, acquireSource }, photoId, renderingVersion) {
@@ -67,6 +67,8 @@ function usePhotoSource(photo, edit, sources) {
     const photoId = photo?.id;
     const renderingVersion = getRenderingVersion(photo, edit);
     const key = getSourceKey(photoId, renderingVersion);
+    // Until a RAW photo's edit has loaded, its likely source is held, which keeps it across screens, but not returned.
+    const awaitsEdit = photo?.format === 'raw' && !edit;
 
     useEffect(() => {
         if (!key) {
@@ -92,7 +94,7 @@ function usePhotoSource(photo, edit, sources) {
         };
     }, [key, photoId, renderingVersion, services, sources]);
 
-    return result.key === key ? result : LOADING;
+    return result.key === key && !awaitsEdit ? result : LOADING;
 }
 
 /**

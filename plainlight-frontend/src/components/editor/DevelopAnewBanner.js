@@ -14,7 +14,7 @@ export default function DevelopAnewBanner() {
     return (
         <View style={[sharedStyles.row, sharedStyles.column, styles.banner]}>
             <MutedText variant="bodySmall" style={sharedStyles.fill}>
-                This RAW photo holds more detail. Using it changes the look.
+                Get this RAW&apos;s full range. Its look will change.
             </MutedText>
             <ChoiceChip
                 label="Develop anew"

@@ -13,7 +13,9 @@ export const SENSOR_VALUE_RANGE = { min: -0.025, span: 2.5 };
 export const SENSOR_PACKING_SKSL = `
     // The threshold is 0.5 to round, or noise in 0..1 to dither.
     half4 packSensorPixel(float3 levels, float threshold) {
-        float3 codes = floor(sqrt(saturate(levels)) * 1023 + threshold * 0.999);
+        float3 exactCodes = sqrt(saturate(levels)) * 1023;
+        // Red and blue share green's rounding error, because the color matrix amplifies any difference between them.
+        float3 codes = clamp(floor(exactCodes.g + threshold) + floor(exactCodes - exactCodes.g + 0.5), 0, 1023);
         float3 highBits = floor(codes * float3(1.0 / 256, 1.0 / 64, 1.0 / 16));
         float3 lowBits = codes - highBits * float3(256, 64, 16);
         return half4((float4(lowBits * float3(1, 4, 16), 192) + float4(0, highBits)) * (1.0 / 255));

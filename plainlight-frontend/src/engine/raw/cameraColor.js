@@ -1,20 +1,28 @@
 // The color model of the DNG specification, chapter 6. A camera profile is `{calibrations, asShotWhiteBalance,
-// exposureStops, isRendered}`. Its one or two calibrations, by rising `kelvin`, each have these row-major matrices:
+// exposureStops, toneCurve, isRendered}`. Its one or two calibrations, by rising `kelvin`, have these row-major matrices:
 // - `xyzToReference`: ColorMatrix
 // - `referenceToCamera`: AnalogBalance × CameraCalibration
 // - `forwardMatrix`: ForwardMatrix, or null
 import chunk from 'lodash/chunk';
 import clamp from 'lodash/clamp';
+import range from 'lodash/range';
 import { convertParamsToWhiteBalance } from '../../edits/kelvinScale';
 import { chainMatrices, invertMatrix } from '../../utilities/matrices';
 import { SRGB } from '../color/colorProfiles';
 import { transposeMatrix } from '../gpu/passes';
+import { LUMA_WEIGHTS } from '../shaderLibrary';
 import { getWhiteBalance, getWhitePoint } from './colorTemperature';
+import { createDefaultToneCurve } from './toneCurve';
 
 const XYZ_TO_BRADFORD = [0.8951, 0.2664, -0.1614, -0.7502, 1.7135, 0.0367, 0.0389, -0.0685, 1.0296];
 // The sliders' corners describe lights that are outside a camera's gamut, where a channel would be negative.
 const MIN_WHITE_FRACTION = 0.02;
 const WHITE_BALANCE_ITERATION_COUNT = 20;
+// Colorimetric color looks dull beside any camera's JPEG. This gives about the saturation of Lightroom's default.
+const SATURATION = 1.15;
+const SATURATION_MATRIX = range(3).flatMap((row) =>
+    LUMA_WEIGHTS.map((weight, column) => (row === column ? SATURATION : 0) + (1 - SATURATION) * weight),
+);
 
 export function createDiagonalMatrix([first, second, third]) {
     return [first, 0, 0, 0, second, 0, 0, 0, third];
@@ -106,12 +114,16 @@ export function getColorMatrix({ calibrations, asShotWhiteBalance }, whiteBalanc
     );
 }
 
-/** Returns the `sensor` of a source whose image was developed with `cameraProfile`. */
+/** Returns the `sensor` of a source whose image was developed with `cameraProfile`. A file's own look is kept. */
 export function describeSensor(cameraProfile) {
-    const { asShotWhiteBalance, exposureStops } = cameraProfile;
+    const { calibrations, asShotWhiteBalance, exposureStops, toneCurve } = cameraProfile;
+    const clippedLight = 1 / Math.min(...getCameraNeutral(calibrations, asShotWhiteBalance));
     return {
         exposureStops,
-        getColorMatrix: (params) =>
-            transposeMatrix(getColorMatrix(cameraProfile, convertParamsToWhiteBalance(asShotWhiteBalance, params))),
+        toneCurve: toneCurve ?? createDefaultToneCurve(clippedLight),
+        getColorMatrix(params) {
+            const matrix = getColorMatrix(cameraProfile, convertParamsToWhiteBalance(asShotWhiteBalance, params));
+            return transposeMatrix(toneCurve ? matrix : chainMatrices(matrix, SATURATION_MATRIX));
+        },
     };
 }

@@ -1,10 +1,11 @@
 // A bilateral filter on chroma alone, so it costs no detail. Demosaicing spreads a sample's noise over several pixels,
 // so its rings are wider than those of noiseReduction. Each tap reads between pixels, and so averages four.
 import clamp from 'lodash/clamp';
+import { APPROXIMATE_GAMMA } from '../shaderLibrary';
 
 // The inner ring is at full strength from this amount, and the outer rings from twice that.
 const INNER_RING_AMOUNT = 25;
-const CHROMA_TOLERANCE_AT_100 = 0.2;
+const CHROMA_TOLERANCE_AT_100 = 0.32;
 // Reducing a photo averages its color noise away, so the filter fades out between these original pixels per pixel.
 const FADE_RANGE = { start: 2, end: 3 };
 
@@ -14,10 +15,11 @@ function getStrength({ params, originalPixelsPerPixel }, startAmount) {
 }
 
 function getInputs(context) {
-    const { params, imagePixelsPerPixel, originalPixelsPerPixel } = context;
-    const tolerance =
-        (CHROMA_TOLERANCE_AT_100 * Math.sqrt(Math.max(params.colorNoiseReduction, INNER_RING_AMOUNT) / 100)) /
-        Math.max(1, originalPixelsPerPixel);
+    const { params, source, imagePixelsPerPixel, originalPixelsPerPixel } = context;
+    // The tolerance is in displayed values. Otherwise no edge of an underexposed shot would exceed it.
+    const exposureGain = 2 ** (Math.max(0, params.exposure + (source.sensor?.exposureStops ?? 0)) / APPROXIMATE_GAMMA);
+    const amount = Math.max(params.colorNoiseReduction, INNER_RING_AMOUNT) / 100;
+    const tolerance = (CHROMA_TOLERANCE_AT_100 * amount) / (exposureGain * Math.max(1, originalPixelsPerPixel));
     return {
         innerChromaStrength: getStrength(context, 0),
         inverseChromaTolerance: 1 / tolerance,
@@ -34,12 +36,14 @@ export const colorNoiseReduction = {
         uniform float inverseChromaTolerance;
         uniform float originalPixelSize;
 
-        // Returns the weighted chroma difference from center to the tap, and its weight.
+        // Scales the tap to the luma of center. Returns their weighted difference, and its weight.
         float4 weighChroma(float3 center, float2 point) {
-            float3 difference = readImage(point) - center;
-            float luma = getLuma(difference);
-            float4 scaled = float4(difference - luma, luma) * inverseChromaTolerance;
-            return max(1 - dot(scaled, scaled), 0) * float4(difference - luma, 1);
+            float3 tap = max(readImage(point), 0);
+            float tapLuma = getLuma(tap);
+            float lumaDifference = tapLuma - getLuma(center);
+            float3 difference = tap - center - lumaDifference * (tap + 0.005) / (tapLuma + 0.005);
+            float4 scaled = float4(difference, 1.4 * lumaDifference) * inverseChromaTolerance;
+            return max(1 - dot(scaled, scaled), 0) * float4(difference, 1);
         }
 
         float3 getChromaChange(float3 center, float centerWeight, float2 point, float2 originalOffset) {
@@ -50,7 +54,7 @@ export const colorNoiseReduction = {
             return sum.rgb / (centerWeight + sum.a);
         }`,
     body: `
-        float3 change = getChromaChange(color, 0.6, imagePoint, float2(2.5, 1.5));
+        float3 change = getChromaChange(color, 0.5, imagePoint, float2(3.5, 1.5));
         color = clampToSourceRange(color + innerChromaStrength * change);`,
 };
 
@@ -60,7 +64,7 @@ export const coarseColorNoiseReduction = {
     getInputs: (context) => ({ outerChromaStrength: getStrength(context, INNER_RING_AMOUNT) }),
     declarations: 'uniform float outerChromaStrength;',
     body: `
-        color += outerChromaStrength * getChromaChange(color, 3, imagePoint, float2(5.5, -1.5));
+        color += outerChromaStrength * getChromaChange(color, 3, imagePoint, float2(6.5, -1.5));
         color += outerChromaStrength * getChromaChange(color, 6, imagePoint, float2(8.5, 5.5));
         color = clampToSourceRange(color);`,
 };

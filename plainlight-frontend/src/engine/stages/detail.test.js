@@ -123,3 +123,25 @@ describe('grain', () => {
         expect(renderGrain()).toEqual(renderGrain());
     });
 });
+
+describe('color noise reduction', () => {
+    const drawColorNoise = () => drawSource(SIZE, (x, y) => [128 + 10 * getNoise(x, y), 128 - 3 * getNoise(x, y), 128]);
+
+    test.each([
+        [25, 0.4],
+        [60, 0.25],
+    ])('at %i leaves under %f of the color noise', (colorNoiseReduction, expected) => {
+        expect(getDeviationRatio(drawColorNoise(), { colorNoiseReduction })).toBeLessThan(expected);
+    });
+
+    test('keeps gray detail', () => {
+        const source = drawSource(SIZE, (x, y) => 128 + 10 * getNoise(x, y));
+        expect(getDeviationRatio(source, { colorNoiseReduction: 100 })).toBeCloseTo(1, 1);
+    });
+
+    test('does not spread a color across an edge', () => {
+        const source = drawSource(SIZE, (x) => (x < 16 ? [200, 90, 90] : [90, 120, 120]));
+        const { getColor } = renderEdit(source, { params: { colorNoiseReduction: 100 } });
+        expect(Math.abs(getColor(16, 12)[0] - 90)).toBeLessThanOrEqual(1);
+    });
+});

@@ -38,6 +38,8 @@ export const sensorLight = {
     isActive: ({ source }) => Boolean(source.sensor),
     getInputs: ({ source: { sensor }, params }) => ({
         sensorMatrix: getExposedColorMatrix(sensor, params),
+        sensorToneTerms: [sensor.toneCurve.gain, sensor.toneCurve.toe, sensor.toneCurve.compression],
+        sensorHeadroom: sensor.toneCurve.headroom,
         sensorWhite: 2 ** (sensor.exposureStops / TRANSFER_EXPONENT),
         sensorBaseExposure: SENSOR_MIDTONE_GAIN * 2 ** (sensor.exposureStops / APPROXIMATE_GAMMA),
     }),
@@ -60,7 +62,7 @@ export const sensorSourceColor = {
     body: `
         float3 light = convertSensorColor(color, asShotMatrix);
         float2 range = getChannelRange(light);
-        sourceColor = remapChannels(light, range, applyShoulder(applySensorToneCurve(range), SENSOR_HEADROOM));`,
+        sourceColor = remapChannels(light, range, applyShoulder(applySensorToneCurve(range), sensorHeadroom));`,
 };
 
 /** Applies `gainStops`, the default tone curve of sensor data, and the shoulder, all at constant hue. */
@@ -86,7 +88,7 @@ export const displayTransform = {
         float headroom;
         if (isSensorData > 0) {
             newRange = applySensorToneCurve(range * scale);
-            headroom = SENSOR_HEADROOM;
+            headroom = sensorHeadroom;
         } else {
             newRange = scaleEncodedValues(range, scale);
             // The shoulder absorbs only part of a large gain, so an overexposed photo turns white rather than gray.

@@ -8,6 +8,8 @@ import { parseLosslessHeader } from './losslessJpeg';
 
 // Enough to keep four threads busy while the JavaScript thread waits for a tile from the GPU.
 const MAX_PENDING_BLOCK_COUNT = 16;
+// Up to 64 MB of samples are unpacked before the first read returns, so a damaged tile is found before any GPU work.
+const MAX_EAGER_SAMPLE_COUNT = 2 ** 25;
 
 /** Reflects `position` into 0..length - 1 about the first or last sample, which preserves the Bayer pattern. */
 function mirrorPosition(position, length) {
@@ -54,11 +56,18 @@ function mirrorBorders(samples, rect, areaSize, channelCount) {
 
 /**
  * Returns `{readSamples, dispose}`. `readSamples(rect)` resolves to the Uint16Array of `rect`, whose origin is that of
- * the active area. Callers read from the top down: it unpacks one row of rectangles ahead and frees the blocks above,
- * so the whole sensor is never in memory.
+ * the active area. Callers read from the top down, and the blocks above are freed. A large sensor is unpacked only one
+ * row of rectangles ahead, so it is never whole in memory.
  */
-export function createSampleReader({ imageCodec, rawUnpacker }, { layout: { blocks, ...format }, activeArea }) {
+export function createSampleReader(
+    { imageCodec, rawUnpacker },
+    negative,
+    maxEagerSampleCount = MAX_EAGER_SAMPLE_COUNT,
+) {
+    const { activeArea } = negative;
+    const { blocks, ...format } = negative.layout;
     const { channelCount, encoding } = format;
+    const isEager = format.width * format.height * channelCount <= maxEagerSampleCount;
     const queue = new PQueue({ concurrency: MAX_PENDING_BLOCK_COUNT });
     const promisesByBlock = new Map();
 
@@ -100,13 +109,15 @@ export function createSampleReader({ imageCodec, rawUnpacker }, { layout: { bloc
     async function readSamples(rect) {
         const samples = new Uint16Array(rect.width * rect.height * channelCount);
         const target = { ...rect, x: activeArea.x + rect.x, y: activeArea.y + rect.y, samples };
-        retainRows(target.y, target.y + 2 * target.height);
-        for (const block of blocks.filter((candidate) => intersectRects(candidate, target))) {
-            const loadedBlock = await promisesByBlock.get(block).catch((cause) => {
+        retainRows(target.y, isEager ? Infinity : target.y + 2 * target.height);
+        const intersectsTarget = (block) => intersectRects(block, target);
+        const awaitedBlocks = isEager ? [...promisesByBlock.keys()] : blocks.filter(intersectsTarget);
+        const loadedBlocks = await Promise.all(awaitedBlocks.map((block) => promisesByBlock.get(block))).catch(
+            (cause) => {
                 throw createDamagedRawError(cause);
-            });
-            copySamples(loadedBlock, target, channelCount);
-        }
+            },
+        );
+        loadedBlocks.filter(intersectsTarget).forEach((block) => copySamples(block, target, channelCount));
         mirrorBorders(samples, rect, activeArea, channelCount);
         return samples;
     }

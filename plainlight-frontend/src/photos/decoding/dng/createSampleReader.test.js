@@ -10,9 +10,13 @@ import { unpackBlock } from './unpackBlock';
 
 const getPositionCode = (x, y) => 100 * y + x;
 
-function openReader(bytes, unpack = unpackBlock) {
+function openReader(bytes, unpack = unpackBlock, maxEagerSampleCount) {
     const negative = parseDng(bytes);
-    const reader = createSampleReader({ rawUnpacker: { unpackBlock: async (request) => unpack(request) } }, negative);
+    const reader = createSampleReader(
+        { rawUnpacker: { unpackBlock: async (request) => unpack(request) } },
+        negative,
+        maxEagerSampleCount,
+    );
     return async (rect = { ...negative.activeArea, x: 0, y: 0 }) => Array.from(await reader.readSamples(rect));
 }
 
@@ -53,8 +57,8 @@ test('a lossless difference of 32768 has no bits after its code', async () => {
 });
 
 test('a lossless JPEG may have another shape and component count than its tile', async () => {
-    const mapBlock = () => encodeLosslessJpeg([range(8), range(8, 16)], { componentCount: 2, predictor: 6 });
-    const readSamples = openReader(encodeDng(getPositionCode, { width: 4, height: 4, lossless: {}, mapBlock }));
+    const blockBytes = encodeLosslessJpeg([range(8), range(8, 16)], { componentCount: 2, predictor: 6 });
+    const readSamples = openReader(encodeDng(getPositionCode, { width: 4, height: 4, lossless: {}, blockBytes }));
     expect(await readSamples()).toEqual(range(16));
 });
 
@@ -77,9 +81,15 @@ test('overlapping reads from the top down unpack each tile once', async () => {
     expect(unpack).toHaveBeenCalledTimes(12);
 });
 
-test('a read does not unpack tiles far below it', async () => {
+test('the first read of a small sensor finds a damaged last strip', async () => {
+    const mapBlock = (block, index) => (index === 5 ? block.subarray(0, -8) : block);
+    const readSamples = openReader(encodeDng(getPositionCode, { lossless: {}, rowsPerStrip: 2, mapBlock }));
+    await expect(readSamples({ x: 0, y: 0, width: 2, height: 2 })).rejects.toThrow('damaged');
+});
+
+test('a read of a large sensor does not unpack tiles far below it', async () => {
     const unpack = jest.fn(unpackBlock);
-    const readSamples = openReader(encodeDng(getPositionCode, { tileSize: { width: 8, height: 2 } }), unpack);
+    const readSamples = openReader(encodeDng(getPositionCode, { tileSize: { width: 8, height: 2 } }), unpack, 0);
     await readSamples({ x: 0, y: 0, width: 16, height: 2 });
     expect(unpack).toHaveBeenCalledTimes(4);
 });

@@ -4,6 +4,7 @@
 import { createImageFromPixels } from '../../../engine/gpu/rasterImages';
 import { createSensorImage } from '../../../engine/gpu/sensorImages';
 import { describeSensor } from '../../../engine/raw/cameraColor';
+import { yieldToEventLoop } from '../../../utilities/abort';
 import { concatBytes, createView, encodeText, encodeUint32, hasText, readText } from '../../../utilities/bytes';
 import { readHeader } from '../../metadata/readHeader';
 import { createSampleReader } from './createSampleReader';
@@ -11,16 +12,22 @@ import { parseDng } from './parseDng';
 
 const SIGNATURE = 'Plainlight development 1';
 const HEADER_OFFSET = SIGNATURE.length + 4;
+// One screen may close a photo's source before the next has opened it.
+const RELEASE_DELAY_MS = 5000;
 
 /** Resolves to the development of a DNG within `longEdge`, or to null for a kind that the app cannot read. */
 export async function developDng(context, bytes, { longEdge, signal }) {
+    const { orientation } = readHeader(bytes);
+    // Parsing takes tens of milliseconds without a JIT, so it gets a turn of the event loop to itself.
+    await yieldToEventLoop(signal);
     const negative = parseDng(bytes);
+    await yieldToEventLoop(signal);
     if (!negative) {
         return null;
     }
     const { readSamples, dispose } = createSampleReader(context, negative);
     const bitmap = await context.engine.developRaw(negative, { readSamples, longEdge, signal }).finally(dispose);
-    return { ...bitmap, orientation: readHeader(bytes).orientation, cameraProfile: negative.cameraProfile };
+    return { ...bitmap, orientation, cameraProfile: negative.cameraProfile };
 }
 
 export function encodeDevelopment({ pixels, ...header }) {
@@ -60,13 +67,19 @@ export function createDevelopmentCache() {
     const isRetained = (photoId) => [...photoIdsBySource.values()].includes(photoId);
     let entry = null;
 
+    function releaseUnusedEntry() {
+        entry = isRetained(entry?.photoId) ? entry : null;
+    }
+
     function retainUntilDisposed(photoId, source) {
         const disposeSource = source.dispose;
         photoIdsBySource.set(source, photoId);
         source.dispose = () => {
             disposeSource();
             photoIdsBySource.delete(source);
-            entry = isRetained(entry?.photoId) ? entry : null;
+            if (entry?.photoId === photoId) {
+                setTimeout(releaseUnusedEntry, RELEASE_DELAY_MS);
+            }
         };
     }
 

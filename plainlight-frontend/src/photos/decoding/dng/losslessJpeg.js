@@ -41,19 +41,19 @@ function listHeaderSegments(bytes) {
     return segments;
 }
 
-/** Returns a canonical Huffman code as `[code, length, category]` triples. */
+/** Returns a canonical Huffman code as a list of `{code, length, category}`. */
 function listCodes(countsByLength, categories) {
     const codes = [];
     let code = 0;
     for (let length = 1; length <= MAX_CODE_LENGTH; length++) {
         for (let count = countsByLength[length - 1]; count > 0; count--) {
-            codes.push([code++, length, categories[codes.length]]);
+            codes.push({ code: code++, length, category: categories[codes.length] });
         }
         code *= 2;
     }
     const isPrefixCode = code <= 2 ** (MAX_CODE_LENGTH + 1);
     assertValid(isPrefixCode && categories.length === codes.length, `Huffman table of ${codes.length} codes`);
-    return codes.filter(([, , category]) => category <= LAST_CATEGORY);
+    return codes.filter(({ category }) => category <= LAST_CATEGORY);
 }
 
 /** Returns `[id, codes]` for each table of a DHT segment. */
@@ -128,7 +128,9 @@ function buildLookupTables(codesByComponent) {
             entries.fill((value << 8) | bitCount, start, start + (1 << (LOOKUP_BIT_COUNT - bitCount)));
         }
 
-        for (const [code, length, category] of codes) {
+        // Iterators are slow without a JIT, and the longest codes come last.
+        for (let index = codes.length - 1; index >= 0; index--) {
+            const { code, length, category } = codes[index];
             if (length + category <= LOOKUP_BIT_COUNT) {
                 for (let bits = 0; bits < 1 << category; bits++) {
                     fillEntries(
@@ -148,7 +150,7 @@ function buildLookupTables(codesByComponent) {
 /** Returns the lookup entry for the code that starts `nextBits`, which are MAX_CODE_LENGTH bits. */
 function findLongCode(codes, nextBits) {
     'worklet';
-    for (const [code, length, category] of codes) {
+    for (const { code, length, category } of codes) {
         if (nextBits >> (MAX_CODE_LENGTH - length) === code) {
             return (-category << 8) | length;
         }

@@ -18,7 +18,7 @@ const CHANNEL_COUNTS_BY_PHOTOMETRIC = { 32803: 1, 34892: 3 };
 const [RED, GREEN, BLUE] = range(3);
 const CHANNEL_COLORS = [RED, GREEN, GREEN, BLUE];
 // Finer than the gain maps of phones, which have up to 40 points on a side.
-const SHADING_MAP_LONG_EDGE = 65;
+const SHADING_MAP_LONG_EDGE = 49;
 
 /** Returns each channel's `{row, column, plane, color}`. Rows and columns count from the active area's corner. */
 function listChannels(directory, isBayer) {

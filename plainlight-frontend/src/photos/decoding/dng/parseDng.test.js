@@ -8,13 +8,16 @@ import {
     encodeDng,
     encodeValues,
 } from '../../../../test/dngFiles';
-import { encodeUint32 } from '../../../utilities/bytes';
+import { concatBytes, encodeUint32 } from '../../../utilities/bytes';
 import { TAGS } from '../../metadata/containers/dngTags';
 import { createSampleReader } from './createSampleReader';
 import { parseDng } from './parseDng';
 import { unpackBlock } from './unpackBlock';
 
-const WARP_OPCODE = { id: 1, parameters: new Uint8Array(68) };
+function createWarpOpcode(cornerDistortion) {
+    const values = encodeValues('double', [1, cornerDistortion, 0, 0, 0, 0, 0.5, 0.5]);
+    return { id: 1, parameters: concatBytes([encodeUint32(1), values]) };
+}
 
 const encodeFile = (options) => encodeDng((x, y) => 100 * y + x, options);
 const parseFields = (...fields) => parseDng(encodeFile({ fields }));
@@ -69,7 +72,11 @@ describe('a valid file', () => {
     });
 
     test('may have an optional opcode that the app does not implement', () => {
-        expect(parseFields(createOpcodeField([{ ...WARP_OPCODE, isOptional: true }]))).not.toBeNull();
+        expect(parseFields(createOpcodeField([{ ...createWarpOpcode(-0.1), isOptional: true }]))).not.toBeNull();
+    });
+
+    test('may require a lens correction that is slight', () => {
+        expect(parseFields(createOpcodeField([createWarpOpcode(-0.02)], TAGS.opcodeList3))).not.toBeNull();
     });
 
     test('may give its white balance as a chromaticity', () => {
@@ -82,7 +89,10 @@ test.each([
     ['JPEG XL', [TAGS.compression, 'short', [52546]]],
     ['floating-point samples', [TAGS.sampleFormat, 'short', [3]]],
     ['a color filter array other than Bayer', [TAGS.cfaPattern, 'byte', [0, 1, 2, 1]]],
-    ['a required opcode that the app does not implement', createOpcodeField([WARP_OPCODE], TAGS.opcodeList3)],
+    [
+        'a required opcode that the app does not implement',
+        createOpcodeField([createWarpOpcode(-0.1)], TAGS.opcodeList3),
+    ],
     ['a gain map for a part of the image', createOpcodeField([createGainMapOpcode([[2]], { width: 8 })])],
 ])('a file with %s is left to the system', (_, field) => {
     expect(parseFields(field)).toBeNull();
@@ -106,6 +116,7 @@ describe('a damaged file', () => {
         ['a truncated gain map', createOpcodeField([truncateParameters(createGainMapOpcode([[1, 2]]))])],
         ['a gain that is not a number', createOpcodeField([createGainMapOpcode([[1, NaN]])])],
         ['a truncated polynomial', createOpcodeField([truncateParameters(createPolynomialOpcode([0, 1]))])],
+        ['a tone curve that ends early', [TAGS.profileToneCurve, 'float', [0, 0, 0.1, 0.2]]],
         ['a truncated gain table', [gainTableTag, 'byte', gainTableBytes.subarray(0, -4)]],
     ])('with %s is refused', (_, field) => {
         expect(() => parseFields(field)).toThrow("This RAW file's sensor data is damaged");

@@ -1,8 +1,11 @@
+import { convertLrgbToRgb } from 'culori';
+import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import times from 'lodash/times';
-import { getWhiteBalance } from '../../../engine/raw/colorTemperature';
 import { createDiagonalMatrix, findWhiteBalance, getColorMatrix, XYZ_TO_SRGB } from '../../../engine/raw/cameraColor';
+import { getWhiteBalance } from '../../../engine/raw/colorTemperature';
+import { fitToneCurve } from '../../../engine/raw/toneCurve';
 import { createView } from '../../../utilities/bytes';
 import { chainMatrices } from '../../../utilities/matrices';
 import { TAGS } from '../../metadata/containers/dngTags';
@@ -79,6 +82,21 @@ function readAsShotWhiteBalance(directory, calibrations) {
     return x + y < 1 ? getWhiteBalance([x, y, 1 - x - y]) : DAYLIGHT;
 }
 
+function readToneCurve(directory) {
+    const values = directory.readNumbers(TAGS.profileToneCurve);
+    if (values.length === 0) {
+        return null;
+    }
+    const points = chunk(values, 2);
+    const spansRange = values.length % 2 === 0 && points[0][0] === 0 && points.at(-1)[0] === 1;
+    assertValid(spansRange && values.every(Number.isFinite), `tone curve of ${values.length} values`);
+    return fitToneCurve((light) => {
+        const index = points.findIndex(([x]) => x >= light);
+        const [[startX, startY], [endX, endY]] = points.slice(index - 1);
+        return convertLrgbToRgb({ r: startY + ((endY - startY) * (light - startX)) / (endX - startX) }).r;
+    });
+}
+
 /** Returns the camera profile that engine/raw/cameraColor.js describes, from a DNG's first `directory`. */
 export function readCameraProfile(directory) {
     const calibrations = readCalibrations(directory);
@@ -89,6 +107,7 @@ export function readCameraProfile(directory) {
         calibrations,
         asShotWhiteBalance: readAsShotWhiteBalance(directory, calibrations),
         exposureStops: readStops(TAGS.baselineExposure) + readStops(TAGS.baselineExposureOffset),
+        toneCurve: readToneCurve(directory),
         isRendered: colorimetricReference !== SCENE_REFERRED,
     };
     assertValid(Math.abs(profile.exposureStops) <= MAX_BASELINE_STOPS, `baseline exposure ${profile.exposureStops}`);

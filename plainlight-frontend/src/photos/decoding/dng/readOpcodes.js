@@ -1,12 +1,15 @@
 // A DNG's opcodes are corrections that its reader must apply, unless they are marked optional. They are big-endian in
 // every file. A channel is `{row, column, plane, color}`: one position of the 2×2 Bayer cell, or one plane.
-import clamp from 'lodash/clamp';
 import times from 'lodash/times';
 import { createView } from '../../../utilities/bytes';
 import { TAGS } from '../../metadata/containers/dngTags';
 import { assertSupported, assertValid } from './assertions';
 
 const OPCODE_IDS = { fixVignetteRadial: 3, mapPolynomial: 8, gainMap: 9 };
+const WARP_RECTILINEAR_ID = 1;
+const FIX_BAD_PIXELS_IDS = [4, 5];
+// As a fraction of the distance from the center to a corner.
+const MAX_SKIPPED_DISTORTION = 0.03;
 const OPTIONAL_FLAG = 1;
 const OPCODE_HEADER_LENGTH = 16;
 const MAX_OPCODE_COUNT = 64;
@@ -18,6 +21,11 @@ function readDoubles(view, offset, count) {
     const values = times(count, (index) => view.getFloat64(offset + 8 * index));
     assertValid(values.every(Number.isFinite), `opcode parameters ${values}`);
     return values;
+}
+
+/** `coefficients` run from the constant term up. */
+function evaluatePolynomial(coefficients, x) {
+    return coefficients.reduceRight((total, coefficient) => total * x + coefficient, 0);
 }
 
 /** Returns `{id, isOptional, view}` for each opcode, where `view` holds its parameters. */
@@ -36,6 +44,19 @@ function parseOpcodeList(bytes) {
         opcodes.push({ id, isOptional, view: createView(bytes.subarray(start, offset)) });
     }
     return opcodes;
+}
+
+/** A slight distortion or a few bad pixels cost a photo less than the loss of its sensor data would. */
+function canSkipOpcode({ id, isOptional, view }) {
+    if (isOptional || FIX_BAD_PIXELS_IDS.includes(id)) {
+        return true;
+    }
+    if (id !== WARP_RECTILINEAR_ID) {
+        return false;
+    }
+    const coefficients = readDoubles(view, 4, 4);
+    const getDistortion = (radius) => radius * Math.abs(evaluatePolynomial(coefficients, radius ** 2) - 1);
+    return [0.5, 0.75, 1].every((radius) => getDistortion(radius) <= MAX_SKIPPED_DISTORTION);
 }
 
 /** Tells whether the area that starts an opcode's parameters includes `channel`. It must span the whole image. */
@@ -61,11 +82,13 @@ function parsePolynomial({ view }) {
     return readDoubles(view, POLYNOMIAL_HEADER_LENGTH, degree + 1);
 }
 
-/** Interpolates `getValue(index)` linearly at `position`, along an axis of map points. */
-function interpolateAxis({ count, spacing, origin }, position, getValue) {
-    const exactIndex = count > 1 ? clamp((position - origin) / spacing, 0, count - 1) : 0;
-    const fraction = exactIndex % 1;
-    return getValue(Math.floor(exactIndex)) * (1 - fraction) + getValue(Math.ceil(exactIndex)) * fraction;
+/** Returns the fractional index of `position` along an axis of map points. */
+function getAxisIndex({ count, spacing, origin }, position) {
+    return count > 1 ? Math.min(Math.max((position - origin) / spacing, 0), count - 1) : 0;
+}
+
+function interpolateValues(start, end, fraction) {
+    return start + (end - start) * fraction;
 }
 
 function parseGainMap({ view, isMosaicked }, channel) {
@@ -83,18 +106,25 @@ function parseGainMap({ view, isMosaicked }, channel) {
     const plane = isMosaicked ? 0 : Math.min(channel.color - view.getUint32(16), planeCount - 1);
     const readGain = (row, column) =>
         view.getFloat32(GAIN_MAP_HEADER_LENGTH + 4 * ((row * columns.count + column) * planeCount + plane));
-    return (x, y) => interpolateAxis(rows, y, (row) => interpolateAxis(columns, x, (column) => readGain(row, column)));
+    const interpolateRow = (row, column) =>
+        interpolateValues(readGain(row, Math.floor(column)), readGain(row, Math.ceil(column)), column % 1);
+    return (x, y) => {
+        const column = getAxisIndex(columns, x);
+        const row = getAxisIndex(rows, y);
+        return interpolateValues(
+            interpolateRow(Math.floor(row), column),
+            interpolateRow(Math.ceil(row), column),
+            row % 1,
+        );
+    };
 }
 
 function parseRadialVignette({ view }, { width, height }) {
-    const coefficients = readDoubles(view, 0, 5);
+    const coefficients = [1, ...readDoubles(view, 0, 5)];
     const [centerX, centerY] = readDoubles(view, 40, 2);
     const getSquaredDistance = (x, y) => ((x - centerX) * width) ** 2 + ((y - centerY) * height) ** 2;
     const farthestSquaredDistance = getSquaredDistance(centerX < 0.5 ? 1 : 0, centerY < 0.5 ? 1 : 0);
-    return (x, y) => {
-        const squaredRadius = getSquaredDistance(x, y) / farthestSquaredDistance;
-        return 1 + coefficients.reduceRight((total, coefficient) => (total + coefficient) * squaredRadius, 0);
-    };
+    return (x, y) => evaluatePolynomial(coefficients, getSquaredDistance(x, y) / farthestSquaredDistance);
 }
 
 function collectCorrections(opcodes, channel, imageSize) {
@@ -121,8 +151,8 @@ export function readOpcodes(directory, { channels, isBayer, imageSize }) {
     function readList(tag, implementedIds) {
         const bytes = directory.readBytes(tag);
         const opcodes = bytes?.length ? parseOpcodeList(bytes) : [];
-        opcodes.forEach(({ id, isOptional }) =>
-            assertSupported(isOptional || implementedIds.includes(id), `opcode ${id}`),
+        opcodes.forEach((opcode) =>
+            assertSupported(implementedIds.includes(opcode.id) || canSkipOpcode(opcode), `opcode ${opcode.id}`),
         );
         return opcodes;
     }

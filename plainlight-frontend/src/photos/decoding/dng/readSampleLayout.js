@@ -5,9 +5,9 @@ import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 import { listDataRanges } from '../../metadata/containers/dng';
 import { TAGS } from '../../metadata/containers/dngTags';
+import { jpeg } from '../../metadata/containers/jpeg';
 import { isLittleEndian } from '../../metadata/containers/tiffDirectory';
 import { assertPixelCount } from '../../metadata/fileErrors';
-import { readHeader } from '../../metadata/readHeader';
 import { assertSupported, assertValid, isPositiveInteger } from './assertions';
 import { parseLosslessHeader } from './losslessJpeg';
 
@@ -69,9 +69,10 @@ function holdsAllSamples(block, layout) {
         return view.length >= getRowByteCount(block, layout) * block.height;
     }
     if (layout.encoding === 'lossy') {
-        const { format, width, height } = readHeader(view);
+        assertValid(jpeg.hasSignature(view), 'JPEG signature');
+        const { width, height } = jpeg.parseFile(view);
         assertPixelCount({ width, height });
-        return format === 'jpeg' && width === block.width && height >= block.height;
+        return width === block.width && height >= block.height;
     }
     // A lossless JPEG's own shape may differ from its tile's. Each sample takes at least one bit.
     const { rowLength, rowCount } = parseLosslessHeader(view);
