@@ -4,7 +4,7 @@ import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import union from 'lodash/union';
 import { listParamPaths, mergeParams } from 'plainlight-params';
-import { DEFAULT_EDIT, mergeEdit } from './edit';
+import { DEFAULT_EDIT, getInitialParams, mergeEdit } from './edit';
 import { diffEdits } from './editStack';
 
 const FORMAT_1_KEYS = ['params', 'cropRect', 'rotationDeg', 'flipH', 'presetId', 'filterStrength', 'presetBlend'];
@@ -13,11 +13,11 @@ function completeEdit(storedEdit) {
     return mergeEdit(DEFAULT_EDIT, pick(storedEdit, FORMAT_1_KEYS));
 }
 
-/** Returns the edit that renders as the format 1 `storedEdit` did. An untouched one has no look to keep. */
-export function migrateFormat1Edit(storedEdit, manualPaths = []) {
+/** Returns the edit that renders as the format 1 `storedEdit` of `photo` did. An untouched one has no look to keep. */
+export function migrateFormat1Edit(storedEdit, photo, manualPaths = []) {
     const edit = completeEdit(storedEdit);
     if (isEqual(edit, DEFAULT_EDIT)) {
-        return DEFAULT_EDIT;
+        return { ...DEFAULT_EDIT, params: getInitialParams(photo) };
     }
     const presetBlend = edit.presetBlend && {
         base: mergeParams(edit.params, edit.presetBlend.base),
@@ -28,11 +28,11 @@ export function migrateFormat1Edit(storedEdit, manualPaths = []) {
 }
 
 /** Returns the migrated edit at each cursor position of a format 1 stack. */
-function listMigratedEdits(stack) {
+function listMigratedEdits(stack, photo) {
     const revertStep = (edit, step) => mergeEdit(edit, { ...step.stateBefore, params: step.before });
     let storedEdit = stack.steps.slice(0, stack.cursor).reduceRight(revertStep, completeEdit(stack));
     let manualPaths = [];
-    const edits = [migrateFormat1Edit(storedEdit)];
+    const edits = [migrateFormat1Edit(storedEdit, photo)];
     for (const { kind, after, stateAfter } of stack.steps) {
         if (stateAfter?.presetId !== undefined) {
             manualPaths = [];
@@ -40,13 +40,13 @@ function listMigratedEdits(stack) {
             manualPaths = union(manualPaths, listParamPaths(after));
         }
         storedEdit = mergeEdit(storedEdit, { ...stateAfter, params: after });
-        edits.push(migrateFormat1Edit(storedEdit, manualPaths));
+        edits.push(migrateFormat1Edit(storedEdit, photo, manualPaths));
     }
     return edits;
 }
 
-export function migrateFormat1Stack(stack) {
-    const edits = listMigratedEdits(stack);
+export function migrateFormat1Stack(stack, photo) {
+    const edits = listMigratedEdits(stack, photo);
     const steps = stack.steps.map(({ id, kind, note }, index) => ({
         id,
         kind,

@@ -47,9 +47,9 @@ function repairEdit(stack) {
 
 /**
  * Returns the stack that the JSON `text` holds, in the current format, or undefined if it is damaged. Throws for a
- * later format or rendering, which saving from here would destroy.
+ * later format or rendering, which saving from here would destroy. `photo` decides the untouched Params of format 1.
  */
-export function parseEditStack(text) {
+export function parseEditStack(text, photo = {}) {
     const value = parseStoredJson(text);
     assertSupportedVersion(value?.formatVersion, FORMAT_VERSION);
     const { success, data: stack } = stackSchema.safeParse(value);
@@ -57,5 +57,5 @@ export function parseEditStack(text) {
         return undefined;
     }
     assertSupportedVersion(getLatestRenderingVersion(stack), RENDERING_VERSION);
-    return repairEdit(stack.formatVersion === 1 ? migrateFormat1Stack(stack) : stack);
+    return repairEdit(stack.formatVersion === 1 ? migrateFormat1Stack(stack, photo) : stack);
 }

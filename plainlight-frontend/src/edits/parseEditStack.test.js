@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { DEFAULT_PARAMS, mergeParams, sanitizeMasks } from 'plainlight-params';
-import { DEFAULT_EDIT } from './edit';
+import { DEFAULT_EDIT, getInitialEdit } from './edit';
 import { EDIT_KEYS, editSchema, RENDERING_VERSION } from './editSchema';
 import { createEditStack, FORMAT_VERSION, getCurrentEdit, moveCursor, pushStep } from './editStack';
 import { parseEditStack } from './parseEditStack';
@@ -55,7 +55,7 @@ test('with any value in one field, every step still leads to a valid edit', () =
 
 describe('a format 1 stack', () => {
     const presetState = { presetId: 'clean', presetBlend: { base: { contrast: 0 }, target: { contrast: 10 } } };
-    const stack = reloadStack({
+    const storedStack = {
         formatVersion: 1,
         renderingVersion: 1,
         id: 'stack',
@@ -77,7 +77,8 @@ describe('a format 1 stack', () => {
             },
             { kind: 'manual', before: { exposure: 0 }, after: { exposure: 1.5 }, stateBefore: {}, stateAfter: {} },
         ],
-    });
+    };
+    const stack = reloadStack(storedStack);
 
     test('keeps rendering version 1 through further edits', () => {
         const editedStack = pushStep(stack, { params: { tint: 5 } }, { kind: 'manual' });
@@ -86,6 +87,12 @@ describe('a format 1 stack', () => {
 
     test('undoes to an untouched edit of the current rendering version', () => {
         expect(getCurrentEdit(moveCursor(stack, 0))).toEqual(DEFAULT_EDIT);
+    });
+
+    test("of a RAW photo undoes to that photo's initial edit", () => {
+        const photo = { asShotWhiteBalance: { kelvin: 5000, tint: 0 } };
+        const rawStack = parseEditStack(JSON.stringify(storedStack), photo);
+        expect(getCurrentEdit(moveCursor(rawStack, 0))).toEqual(getInitialEdit(photo));
     });
 
     test('keeps a slider that was moved after its preset under the next preset', () => {
