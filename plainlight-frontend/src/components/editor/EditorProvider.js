@@ -20,9 +20,10 @@ export default function EditorProvider({ photo, source, onGoToPhoto, children })
     const photoRect = useSharedValue({ left: 0, top: 0, width: 1, height: 1 });
     const previewedStepRef = useRef(null);
 
+    // With a `step`, saving commits the preview and then calls `onCommitted`.
     const previewEdit = useCallback(
-        (changes, step) => {
-            previewedStepRef.current = step ? { changes, step } : null;
+        (changes, step, onCommitted) => {
+            previewedStepRef.current = step ? { changes, step, onCommitted } : null;
             const committedEdit = selectEdit(store.getState());
             liveEdit.setEdit(changes ? mergeEdit(committedEdit, changes) : committedEdit);
         },
@@ -36,16 +37,14 @@ export default function EditorProvider({ photo, source, onGoToPhoto, children })
         }
         function commitPreview() {
             if (previewedStepRef.current) {
-                const { changes, step } = previewedStepRef.current;
+                const { changes, step, onCommitted } = previewedStepRef.current;
                 dispatchStackUpdate(commitStep(changes, step));
+                onCommitted();
             }
         }
         return {
             commitPreview,
-            goToPhoto(nextPhotoId) {
-                commitPreview();
-                return onGoToPhoto(nextPhotoId);
-            },
+            goToPhoto: (nextPhotoId) => onGoToPhoto(nextPhotoId, commitPreview),
             commitEdit: (changes, step = { kind: 'manual' }) => dispatchStackUpdate(commitStep(changes, step)),
             setCursor: (cursor) => dispatchStackUpdate(moveToCursor(cursor)),
         };

@@ -36,13 +36,13 @@ export function createEditStorage({ files, records, jobQueue }) {
     }
 
     async function hasUnsavedChanges(photo) {
-        const draft = await readDraft(photo.id);
+        const draft = await readDraft(photo.id, photo);
         return draft !== null && !isEqual(getCurrentEdit(draft), getCurrentEdit(await loadEditStack(photo)));
     }
 
     // The Editor reopens on a draft, so a draft without the change would revert it at the next save.
     async function updateDraft(photo, transformStack) {
-        const draft = await readDraft(photo.id);
+        const draft = await readDraft(photo.id, photo);
         if (draft) {
             await writeDraft(transformStack(draft, photo));
         }
@@ -71,7 +71,7 @@ export function createEditStorage({ files, records, jobQueue }) {
         loadEditStack: (photo) => stackQueue.add(() => loadEditStack(photo)),
         updateEditStacks: (photoIds, transformStack) =>
             stackQueue.add(() => updateEditStacks(photoIds, transformStack)),
-        loadDraft: (photoId) => stackQueue.add(() => readDraft(photoId)),
+        loadDraft: (photoId) => stackQueue.add(async () => readDraft(photoId, await records.getPhoto(photoId))),
         saveDraft: (stack) => stackQueue.add(() => writeDraft(stack)),
         discardDraft: (photoId) => stackQueue.add(() => removeDraft(photoId)),
         hasUnsavedChanges: (photo) => stackQueue.add(() => hasUnsavedChanges(photo)),

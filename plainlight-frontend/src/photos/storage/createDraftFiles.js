@@ -21,8 +21,9 @@ export function createDraftFiles(files) {
         return entries[0]?.previousUpdatedAt === snapshot.updatedAt ? entries : [];
     }
 
-    async function readDraft(photoId) {
-        const snapshot = await readJsonFile(files, getDraftPath(photoId), parseEditStack);
+    /** `photo` is the record, by which a format 1 draft is migrated. */
+    async function readDraft(photoId, photo) {
+        const snapshot = await readJsonFile(files, getDraftPath(photoId), (text) => parseEditStack(text, photo));
         if (!snapshot) {
             return null;
         }

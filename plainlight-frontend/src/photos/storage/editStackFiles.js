@@ -19,7 +19,7 @@ export function getRevisionId(photo) {
 
 async function findReadableRevision(files, photo) {
     for (const [index, path] of photo.editPaths.entries()) {
-        const stack = (await files.exists(path)) && parseEditStack(await files.readText(path));
+        const stack = (await files.exists(path)) && parseEditStack(await files.readText(path), photo);
         if (stack) {
             return { stack, editPaths: photo.editPaths.slice(index) };
         }

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { getPlanChanges, listPlanRows, scalePlanRows } from '../../../ai/planRows';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { sharedStyles } from '../../../styles/theme';
 import { formatRemainingCount } from '../../account/accountText';
 import ActionButton from '../../ActionButton';
@@ -33,13 +34,15 @@ export default function PlanReview({ aiRequest, selection, session, onSelectionC
         (newStrength) => getPlanChanges(edit, scalePlanRows(edit, includedRows, newStrength)),
         [edit, includedRows],
     );
+    // A review that outlived its commit would apply a partial strength again.
+    const endReview = useStableCallback(onApplied);
     useAnnouncement(aiRequest.rationale);
 
     // An undo or redo ends the preview, and also changes `getChanges`, which starts it again.
     useEffect(() => {
-        previewEdit(getChanges(strength), strength > 0 ? step : undefined);
+        previewEdit(getChanges(strength), strength > 0 ? step : undefined, endReview);
         return () => previewEdit(null);
-    }, [getChanges, previewEdit, step, strength]);
+    }, [endReview, getChanges, previewEdit, step, strength]);
 
     function applyPlan() {
         commitEdit(getChanges(strength), step);
@@ -76,7 +79,7 @@ export default function PlanReview({ aiRequest, selection, session, onSelectionC
                             step={1}
                             defaultValue={100}
                             fillOrigin={0}
-                            onPreview={(newStrength) => previewEdit(getChanges(newStrength), step)}
+                            onPreview={(newStrength) => previewEdit(getChanges(newStrength), step, endReview)}
                             onCommit={(newStrength) => onSelectionChange({ excludedKeys, strength: newStrength })}
                         />
                     </View>
