@@ -7,7 +7,7 @@ const waitForever = () => new Promise(() => {});
  * In 'fail' mode that operation rejects. In 'stop' mode neither it nor any later one returns, as if the process died.
  */
 export function createFaultInjector({ mode, faultIndex } = {}) {
-    let operationCount = 0;
+    const operationNames = [];
     let reportStop;
     const stopPromise = new Promise((resolve) => {
         reportStop = resolve;
@@ -15,7 +15,8 @@ export function createFaultInjector({ mode, faultIndex } = {}) {
 
     function wrapAdapter(adapter, interruptedOperations = {}) {
         return mapValues(adapter, (runOperation, name) => async (...parameters) => {
-            const index = operationCount++;
+            const index = operationNames.length;
+            operationNames.push(name);
             if (index === faultIndex) {
                 interruptedOperations[name]?.(...parameters);
             }
@@ -30,5 +31,10 @@ export function createFaultInjector({ mode, faultIndex } = {}) {
         });
     }
 
-    return { wrapAdapter, waitUntilStopped: () => stopPromise, getOperationCount: () => operationCount };
+    return {
+        operationNames,
+        wrapAdapter,
+        waitUntilStopped: () => stopPromise,
+        getOperationCount: () => operationNames.length,
+    };
 }

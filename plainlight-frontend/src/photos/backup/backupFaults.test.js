@@ -6,6 +6,8 @@ import { createFaultInjector } from '../../../test/storage/createFaultInjector';
 import { createTestDevice, saveExposure, setExposure } from '../../../test/storage/createTestDevice';
 import { createLutFiles } from '../storage/lutFiles';
 
+const READ_OPERATION_PATTERN = /^(exists|get|hash|list|read)/;
+
 // Each is `{drive, userData}` after a complete backup. The later library has a changed photo, and a new one.
 let earlier;
 let later;
@@ -43,14 +45,19 @@ async function runWithFault(actionName, initial, fault) {
     const phone = await launchWithoutRendering(drive, { device, faultInjector });
     const firstIndex = faultInjector.getOperationCount();
     const summary = await Promise.race([phone[actionName]().catch(noop), faultInjector.waitUntilStopped()]);
-    const operationIndexes = range(firstIndex, faultInjector.getOperationCount());
-    return { device, drive, operationIndexes, reportedSuccess: summary?.problems.length === 0 };
+    const { operationNames } = faultInjector;
+    return { device, drive, firstIndex, operationNames, reportedSuccess: summary?.problems.length === 0 };
 }
 
 /** Calls `checkOutcome` after a fault in each operation of the action in turn. */
 async function injectEachFault(actionName, initial, mode, checkOutcome) {
-    const { operationIndexes } = await runWithFault(actionName, initial);
-    for (const faultIndex of operationIndexes) {
+    const { firstIndex, operationNames } = await runWithFault(actionName, initial);
+    const isRead = (index) => READ_OPERATION_PATTERN.test(operationNames[index]);
+    for (const faultIndex of range(firstIndex, operationNames.length)) {
+        // Stops at consecutive reads leave the same storage.
+        if (mode === 'stop' && isRead(faultIndex) && isRead(faultIndex - 1)) {
+            continue;
+        }
         await checkOutcome({ faultIndex, ...(await runWithFault(actionName, initial, { mode, faultIndex })) });
     }
 }
