@@ -19,7 +19,7 @@ export default function TypedValueRow({ control, onFinish }) {
     useAnnouncement(errorText);
 
     function submitText() {
-        const number = parseTypedNumber(textRef.current);
+        const number = parseTypedNumber(textRef.current, control);
         if (number === null && textRef.current.trim() !== '') {
             setIsInvalid(true);
         } else {
@@ -52,7 +52,7 @@ export default function TypedValueRow({ control, onFinish }) {
                         textRef.current = text;
                     }}
                     onSubmitEditing={submitText}
-                    onBlur={() => onFinish(parseTypedNumber(textRef.current))}
+                    onBlur={() => onFinish(parseTypedNumber(textRef.current, control))}
                 />
             </View>
         </View>

@@ -20,14 +20,15 @@ export function formatControlValue(control, value) {
     return control.formatValue ? control.formatValue(value) : formatParamValue(control, value);
 }
 
-/** Returns the number in `text`, or null. No control shows three decimals, so "5,500" and "5.500" are both 5500. */
-export function parseTypedNumber(text) {
+/** Returns the number in `text`, or null. For a control that `showsThousands`, "5,500" and "5.500" are both 5500. */
+export function parseTypedNumber(text, { showsThousands = false } = {}) {
     const match = TYPED_NUMBER_PATTERN.exec(text.normalize('NFKC').replace(/\s/g, ''));
     if (!match) {
         return null;
     }
     const [, sign, digits] = match;
-    const magnitude = Number(digits.replace(THOUSANDS_PATTERN, '$1$2').replace(',', '.'));
+    const ungroupedDigits = showsThousands ? digits.replace(THOUSANDS_PATTERN, '$1$2') : digits;
+    const magnitude = Number(ungroupedDigits.replace(',', '.'));
     return sign === '' || sign === '+' ? magnitude : 0 - magnitude;
 }
 

@@ -10,11 +10,16 @@ test.each([
     ['.5', 0.5],
     ['210°', 210],
     ['0.333', 0.333],
-    ['5,500 K', 5500],
+    ['1.333', 1.333],
+    ['-1,250', -1.25],
     ['5 500', 5500],
     ['２０', 20],
 ])('parseTypedNumber reads "%s" as %d', (text, expectedNumber) => {
     expect(parseTypedNumber(text)).toBe(expectedNumber);
+});
+
+test.each(['5,500 K', '5.500', '5500'])('parseTypedNumber reads "%s" as 5500 where thousands are shown', (text) => {
+    expect(parseTypedNumber(text, { showsThousands: true })).toBe(5500);
 });
 
 test.each(['', '-', 'warm', '1.2.3', '1-2', '1e3'])('parseTypedNumber rejects "%s"', (text) => {

@@ -14,6 +14,7 @@ function createKelvinProps(asShotKelvin) {
             return formatKelvin(asShotKelvin, temperature);
         },
         convertTypedNumber: (kelvin) => findTemperature(asShotKelvin, kelvin),
+        showsThousands: true,
     };
 }
 
