@@ -2,6 +2,7 @@
 import {
     layOutViews,
     loadEntry,
+    LOAD_TIMEOUT_MS,
     mountApp,
     openEditor,
     openNewestPhoto,
@@ -18,9 +19,6 @@ import { shareAsync } from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import { createQuadrants, encodeFile } from './test/photoFiles';
-
-// The first import compiles the whole app unless Jest's cache holds it.
-const LOAD_TIMEOUT_MS = 300_000;
 
 async function changeExposure() {
     await pressControl(/^Light/, 'tab');

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 const FACE = { x: 0.74, y: 0.58 };
 
 /** Rectangles in fractions of the picture, as `[left, top, right, bottom]`. */
-export const REGIONS = {
+const REGIONS = {
     picture: [0, 0, 1, 1],
     sky: [0.3, 0.04, 0.95, 0.28],
     face: [FACE.x - 0.03, FACE.y - 0.05, FACE.x + 0.03, FACE.y + 0.05],

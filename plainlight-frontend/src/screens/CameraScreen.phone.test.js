@@ -2,6 +2,7 @@
 import {
     findSlider,
     loadEntry,
+    LOAD_TIMEOUT_MS,
     mountApp,
     openNewestPhoto,
     pressControl,
@@ -27,8 +28,6 @@ import {
 } from '../../test/phone/phoneCamera';
 import { copyToCache, createJpegFile } from '../../test/phone/phoneLibrary';
 
-// The first import compiles the whole app unless Jest's cache holds it.
-const LOAD_TIMEOUT_MS = 300_000;
 const FALLBACK_FORMAT = Platform.select({
     ios: { label: 'HEIF', container: 'heic' },
     android: { label: 'JPEG', container: 'jpeg' },
@@ -593,7 +592,7 @@ if (Platform.OS === 'ios') {
             ]);
         });
 
-        test('a shot has the shutter speed that was set, and the ISO that makes up for it', async () => {
+        test('a shot has the shutter speed that was set, and the ISO that compensates for it', async () => {
             await stepSlider('Shutter speed', 'decrement', 3);
             await takePhoto();
             expect(hardware.photos[0].exposure).toEqual({ shutterS: 1 / 200, iso: 200 });

@@ -5,8 +5,10 @@ import {
     findSlider,
     layOutViews,
     loadEntry,
+    LOAD_TIMEOUT_MS,
     mountApp,
     openEditor,
+    openTab,
     pressControl,
     runAccessibilityAction,
     setSlider,
@@ -17,17 +19,10 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-// The first import compiles the whole app unless Jest's cache holds it.
-const LOAD_TIMEOUT_MS = 300_000;
 const LIGHTROOM_XMP = `\uFEFF<x:xmpmeta xmlns:x="adobe:ns:meta/">\r
 <rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#">\r
 <rdf:Description xmlns:crs="http://ns.adobe.com/camera-raw-settings/1.0/" crs:Contrast2012="+24" crs:AutoLateralCA="1"/>\r
 </rdf:RDF></x:xmpmeta>`;
-
-async function openTab(name) {
-    await pressControl(new RegExp(`^${name}`), 'tab');
-    await layOutViews();
-}
 
 async function expectContrast(text) {
     await openTab('Light');
@@ -140,7 +135,7 @@ describe("the user's presets", () => {
         await expectContrast('+30');
     });
 
-    test('sharing hands over an .xmp file', async () => {
+    test('sharing exports an .xmp file', async () => {
         await createAndApplyPreset('Shared');
         await chooseMenuItem('Options for Shared', 'Share as .xmp');
         await waitFor(() => expect(shareAsync).toHaveBeenCalled());
@@ -288,7 +283,7 @@ describe('the next photo', () => {
         expect(await screen.findByRole('radio', { name: 'Edited' })).toBeChecked();
     });
 
-    test("gives way to the last photo, unsaved, at the notice's Undo", async () => {
+    test("is replaced by the last photo, unsaved, at the notice's Undo", async () => {
         await goToNextPhoto();
         await pressControl('Undo');
         await expectSliderText('Contrast', '+40');

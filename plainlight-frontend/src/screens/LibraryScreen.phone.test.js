@@ -1,12 +1,10 @@
 // phoneApp comes first, because it installs the native mocks that the other imports must receive.
-import { chooseMenuItem, loadEntry, pressBackButton, pressControl } from '../../test/phone/phoneApp';
+import { chooseMenuItem, loadEntry, LOAD_TIMEOUT_MS, pressBackButton, pressControl } from '../../test/phone/phoneApp';
 import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { AppState, Platform } from 'react-native';
 import { createJpegFile, expectTiles, installApp } from '../../test/phone/phoneLibrary';
 
-// The first import compiles the whole app unless Jest's cache holds it.
-const LOAD_TIMEOUT_MS = 300_000;
 const SHOOT = [
     { date: '2021:07:15 10:00:00', name: 'Café.jpg' },
     { date: '2021:07:15 09:00:00' },

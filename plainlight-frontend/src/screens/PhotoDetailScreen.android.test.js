@@ -1,11 +1,8 @@
 // phoneApp comes first, because it installs the native mocks that the other imports must receive.
-import { chooseMenuItem, layOutViews, loadEntry, pressControl } from '../../test/phone/phoneApp';
+import { chooseMenuItem, layOutViews, loadEntry, LOAD_TIMEOUT_MS, pressControl } from '../../test/phone/phoneApp';
 import { screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { expectTiles, installApp } from '../../test/phone/phoneLibrary';
-
-// The first import compiles the whole app unless Jest's cache holds it.
-const LOAD_TIMEOUT_MS = 300_000;
 
 let app;
 

@@ -1,5 +1,12 @@
 // phoneApp comes first, because it installs the native mocks that the other imports must receive.
-import { chooseMenuItem, layOutViews, loadEntry, pressControl, setSlider } from '../../test/phone/phoneApp';
+import {
+    chooseMenuItem,
+    layOutViews,
+    loadEntry,
+    LOAD_TIMEOUT_MS,
+    pressControl,
+    setSlider,
+} from '../../test/phone/phoneApp';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import sharp from 'sharp';
@@ -8,8 +15,6 @@ import { installApp } from '../../test/phone/phoneLibrary';
 import { encodeFile } from '../../test/photoFiles';
 import { inspectPhoto } from '../photos/metadata/inspectPhoto';
 
-// The first import compiles the whole app unless Jest's cache holds it.
-const LOAD_TIMEOUT_MS = 300_000;
 // Longer than the interval at which a running codec reports progress.
 const CODEC_REPORT_MS = 600;
 const LOCATED_EXIF = {
@@ -113,7 +118,7 @@ describe('metadata', () => {
         expect(files.map((bytes) => inspectPhoto(bytes).lat)).toEqual([46.5, null]);
     });
 
-    test('sharing an original lists what it holds, then hands over the same bytes', async () => {
+    test('sharing an original lists its metadata, then shares the same bytes', async () => {
         await pressControl('Export options');
         await pressControl('Original file', 'radio');
         await fireEventAsync.press(screen.getAllByRole('button', { name: 'Share' }).at(-1));

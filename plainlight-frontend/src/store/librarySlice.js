@@ -53,14 +53,14 @@ export const selectSequenceIds = createSelector(
     { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
-/** A deleted photo gives way to its neighbor, and comes back if the deletion is undone. */
+/** Falls back to a neighbor while the requested photo is deleted. */
 export const selectCurrentPhotoId = createSelector(
     [selectSequence, selectSequenceIds, (state) => state.library.requestedId],
     ({ photoIds }, activeIds, requestedId) =>
         photoIds.slice(photoIds.indexOf(requestedId)).find((id) => activeIds.includes(id)) ?? activeIds.at(-1),
 );
 
-/** Keeps the cached records in step with the library, and starts its launch tasks. */
+/** Keeps the cached records in sync with the library, and starts its launch tasks. */
 export function startLibrary() {
     return (dispatch, getState, { library }) => {
         if (getState().library.isStarted) {

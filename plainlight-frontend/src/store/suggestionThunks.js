@@ -19,8 +19,8 @@ async function buildBody({ engine, decoder }, { referenceFile, ...request }) {
     }
 }
 
-// An answer has been paid for, so it is shown even if a full disk keeps it out of the recent ones.
-async function keepAnswer(database, aiRequest) {
+// The answer has been charged to the quota, so it is returned even if the write fails.
+async function storeAnswer(database, aiRequest) {
     await saveAiAnswer(database, aiRequest).catch(noop);
     return aiRequest;
 }
@@ -44,7 +44,7 @@ export function requestSuggestion(request) {
             await markAiRequestFailed(database, id);
             throw error;
         });
-        return keepAnswer(database, {
+        return storeAnswer(database, {
             ...aiRequest,
             ...answer,
             id,
@@ -73,7 +73,7 @@ export function fitSuggestion(aiRequest, { source, edit, signal, onProgress }) {
 
         try {
             const imitation = await engine.enqueue(runFit, { priority: 'user', signal });
-            return await keepAnswer(database, { ...aiRequest, ...imitation, status: 'done' });
+            return await storeAnswer(database, { ...aiRequest, ...imitation, status: 'done' });
         } finally {
             reference.dispose();
         }

@@ -9,6 +9,8 @@ import { hardware } from '../fakeCameraHardware';
 import { loadSkia } from '../loadSkia';
 import { createQuadrants, encodeFile } from '../photoFiles';
 
+// The first import compiles the whole app unless Jest's cache holds it.
+export const LOAD_TIMEOUT_MS = 300_000;
 // Shaders run on the CPU here, so every view is given a small size.
 const VIEW_LAYOUT = { x: 0, y: 0, width: 64, height: 64 };
 const PHOTO_SIZE = { width: 16, height: 12 };
@@ -143,5 +145,10 @@ export async function openEditor() {
     await openNewestPhoto();
     await pressControl('Edit');
     await screen.findByRole('tab', { name: /^Light/ });
+    await layOutViews();
+}
+
+export async function openTab(name) {
+    await pressControl(new RegExp(`^${name}`), 'tab');
     await layOutViews();
 }

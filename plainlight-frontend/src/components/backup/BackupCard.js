@@ -1,15 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { format as formatDate } from 'date-fns/format';
 import { useCallback } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { loadBackupStatus, selectBackupStatus, startBackup, startRestore } from '../../store/backupSlice';
-import { palette, sharedStyles } from '../../styles/theme';
 import { formatCount } from '../../utilities/formatCount';
 import ActionButton from '../ActionButton';
 import MutedText from '../MutedText';
 import SectionCard from '../SectionCard';
+import SettingButton from '../settings/SettingButton';
 import SettingRow from '../settings/SettingRow';
 
 function describeLastBackup({ isUnknown, finishedAt, directory }) {
@@ -48,19 +47,16 @@ export default function BackupCard() {
                     </SettingRow>
                 )}
                 {status?.directory && (
-                    <Pressable
-                        role="button"
-                        aria-label={`Backup folder: ${status.directory.name}`}
-                        style={({ pressed }) => pressed && sharedStyles.pressed}
+                    <SettingButton
+                        icon="folder-outline"
+                        label="Folder"
+                        accessibilityLabel={`Backup folder: ${status.directory.name}`}
                         onPress={() => dispatch(startBackup({ picksDirectory: true }))}
                     >
-                        <SettingRow icon="folder-outline" label="Folder">
-                            <MutedText variant="bodyLarge" numberOfLines={1} style={styles.value}>
-                                {status.directory.name}
-                            </MutedText>
-                            <Icon source="chevron-right" size={22} color={palette.muted} />
-                        </SettingRow>
-                    </Pressable>
+                        <MutedText variant="bodyLarge" numberOfLines={1} style={styles.value}>
+                            {status.directory.name}
+                        </MutedText>
+                    </SettingButton>
                 )}
             </View>
             <MutedText>

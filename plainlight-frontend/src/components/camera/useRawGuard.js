@@ -22,7 +22,7 @@ export function useRawGuard({ formats, setOption }) {
     });
     useEffect(() => reportEarlierCrash(), []);
 
-    /** Runs `captureFile`, with a mark on disk that survives only if the process dies. */
+    /** Runs `captureFile`, with `pendingRawLensId` stored meanwhile, so that it stays set only after a crash. */
     async function guardCapture(shot, captureFile) {
         await changeSettings({ pendingRawLensId: getLensId(shot) });
         return captureFile().finally(() => changeSettings({ pendingRawLensId: null }));

@@ -185,7 +185,7 @@ export default function EditorWorkspace({ isLoading }) {
 }
 
 const styles = StyleSheet.create({
-    // When the keyboard opens, the stage gives up its height first and the panel second.
+    // When the keyboard opens, the stage shrinks first and the panel second.
     stage: { flex: 1, overflow: 'hidden' },
     panel: {
         flexShrink: 1,

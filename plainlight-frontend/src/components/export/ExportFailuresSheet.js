@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { formatCaptureTime } from '../../photos/metadata/formatExif';
 import { sharedStyles } from '../../styles/theme';
 import ActionButton from '../ActionButton';
 import BottomSheet from '../BottomSheet';
 import FileProblem from '../library/FileProblem';
 import PhotoThumbnail from '../library/PhotoThumbnail';
+import { describePhoto } from '../library/photoText';
 
-function describePhoto(photo) {
-    return photo ? (photo.name ?? `Photo from ${formatCaptureTime(photo)}`) : 'A deleted photo';
+function getPhotoName(photo) {
+    return photo ? (photo.name ?? describePhoto(photo)) : 'A deleted photo';
 }
 
 /** Names the files of a batch that failed. Each of `failures` is `{photos, reason}`. */
@@ -24,7 +24,7 @@ export default function ExportFailuresSheet({ summary, failures, onRetry, onDism
                 <View key={index} accessible style={[sharedStyles.row, styles.row]}>
                     <PhotoThumbnail photo={photos[0]} style={styles.thumbnail} />
                     <View style={sharedStyles.fill}>
-                        <FileProblem name={photos.map(describePhoto).join(', ')} reason={reason} />
+                        <FileProblem name={photos.map(getPhotoName).join(', ')} reason={reason} />
                     </View>
                 </View>
             ))}

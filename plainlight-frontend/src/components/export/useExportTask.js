@@ -14,8 +14,8 @@ function describeProgress({ progress, jobCount }) {
 }
 
 /**
- * Runs one task at a time behind `progressSheet`, and reports its failure. When the screen closes, as the camera
- * shortcut makes it, a share is canceled and a save goes on.
+ * Runs one task at a time behind `progressSheet`, and reports its failure. When the screen unmounts, for example
+ * through the camera shortcut, a share is canceled and a save continues.
  */
 export function useExportTask() {
     const { cameras } = useServices();

@@ -14,7 +14,7 @@ const FILTER_OPTIONS = [
 ];
 const LAST_IMPORT_OPTION = { value: 'lastImport', label: 'New' };
 
-/** The row above the Library's grid: the filters, which during a selection give way to help with selecting. */
+/** The row above the Library's grid: the filters or, during a selection, a hint or the date selector. */
 export default function FilterBar({ filter, hasLastImport, dates, selection, onFilterChange }) {
     const { isSelecting, lastDate } = selection;
     const dateRange = useMemo(() => findDateRange(dates, lastDate), [dates, lastDate]);

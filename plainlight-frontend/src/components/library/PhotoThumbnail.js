@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useServices } from '../../hooks/useServices';
 
-/** Draws nothing until `photo` has a thumbnail, and has one made again that fails to load. */
+/** Draws nothing until `photo` has a thumbnail, and requests a new one if it fails to load. */
 export default function PhotoThumbnail({ photo, ...imageProps }) {
     const { files, library } = useServices();
     if (!photo?.thumbnailPath) {

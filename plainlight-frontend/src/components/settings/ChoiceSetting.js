@@ -1,9 +1,6 @@
-import { Pressable } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { useMenu } from '../../hooks/useMenu';
-import { palette, sharedStyles } from '../../styles/theme';
 import MutedText from '../MutedText';
-import SettingRow from './SettingRow';
+import SettingButton from './SettingButton';
 
 /** Each of `options` is `{value, label}`. */
 export default function ChoiceSetting({ icon, label, options, value, onChange }) {
@@ -15,16 +12,13 @@ export default function ChoiceSetting({ icon, label, options, value, onChange })
         onPress: () => onChange(option.value),
     }));
     return (
-        <Pressable
-            role="button"
-            aria-label={`${label}: ${valueLabel}`}
-            style={({ pressed }) => pressed && sharedStyles.pressed}
+        <SettingButton
+            icon={icon}
+            label={label}
+            accessibilityLabel={`${label}: ${valueLabel}`}
             onPress={() => showMenu(label, menuItems)}
         >
-            <SettingRow icon={icon} label={label}>
-                <MutedText variant="bodyLarge">{valueLabel}</MutedText>
-                <Icon source="chevron-right" size={22} color={palette.muted} />
-            </SettingRow>
-        </Pressable>
+            <MutedText variant="bodyLarge">{valueLabel}</MutedText>
+        </SettingButton>
     );
 }

@@ -1,5 +1,5 @@
 import CameraSettingsCard from './CameraSettingsCard';
-import CreditCard from './CreditCard';
+import CreditSettingsCard from './CreditSettingsCard';
 import LibrarySettingsCard from './LibrarySettingsCard';
 
 export default function SettingsCards() {
@@ -7,7 +7,7 @@ export default function SettingsCards() {
         <>
             <CameraSettingsCard />
             <LibrarySettingsCard />
-            <CreditCard />
+            <CreditSettingsCard />
         </>
     );
 }

@@ -6,6 +6,7 @@ import { TEST_LOGINS } from '../../../../../dev/standIns/testLogins';
 import {
     expectSliderText,
     loadEntry,
+    LOAD_TIMEOUT_MS,
     mountApp,
     openEditor,
     pressControl,
@@ -92,7 +93,7 @@ async function pickReference() {
     await pressControl('Choose a reference photo');
 }
 
-beforeAll(() => loadEntry({ aiService, secrets }), 300_000);
+beforeAll(() => loadEntry({ aiService, secrets }), LOAD_TIMEOUT_MS);
 beforeEach(() => {
     secretItems.clear();
     deliverCode.mockClear();

@@ -23,8 +23,8 @@ function formatValues(change) {
 }
 
 /**
- * Returns `{text, spokenText, afterText}` for a change of a plan, such as "0 → +30". A curve is told by the level that
- * moves most, as in "Blacks 0 → 22". A change that a low strength rounds away shows its one value.
+ * Returns `{text, spokenText, afterText}` for a change of a plan, such as "0 → +30". A curve shows the level that
+ * changes most, as in "Blacks 0 → 22". A change that a low strength rounds away shows its one value.
  */
 export function formatChange(change) {
     const { prefix, before, after } = formatValues(change);

@@ -4,7 +4,7 @@ import { getParamFields } from '../../../edits/masks/maskChanges';
 import Slider from '../../slider/Slider';
 import { TRACK_COLORS } from '../panels/trackColors';
 
-/** The sliders of the selected mask. The tint leaves while one moves, so that its effect can be judged. */
+/** The sliders of the selected mask. The tint is hidden while one moves, so that its effect can be judged. */
 export default function MaskAdjustments({ maskEditor }) {
     const { mask, previewMask, commitMask, forceTint } = maskEditor;
 

@@ -3,20 +3,20 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MIN_TARGET_SIZE, palette, sharedStyles } from '../../../styles/theme';
 import { useEditor } from '../useEditor';
 
-const NUDGE_DISTANCE = 16;
-const NUDGE_OFFSETS = {
-    'Move left': { x: -NUDGE_DISTANCE, y: 0 },
-    'Move right': { x: NUDGE_DISTANCE, y: 0 },
-    'Move up': { x: 0, y: -NUDGE_DISTANCE },
-    'Move down': { x: 0, y: NUDGE_DISTANCE },
+const MOVE_DISTANCE = 16;
+const MOVE_OFFSETS = {
+    'Move left': { x: -MOVE_DISTANCE, y: 0 },
+    'Move right': { x: MOVE_DISTANCE, y: 0 },
+    'Move up': { x: 0, y: -MOVE_DISTANCE },
+    'Move down': { x: 0, y: MOVE_DISTANCE },
 };
-const NUDGE_ACTIONS = Object.keys(NUDGE_OFFSETS).map((name) => ({ name, label: name }));
+const MOVE_ACTIONS = Object.keys(MOVE_OFFSETS).map((name) => ({ name, label: name }));
 
 /**
- * The dot at `markerPoints[index]` of the shared value `projection`. With `onNudge(offset)` it is a handle, which
+ * The dot at `markerPoints[index]` of the shared value `projection`. With `onMove(offset)` it is a handle, which
  * screen readers move by actions. Touches go to the preview's gesture.
  */
-export default function MaskHandle({ label, projection, index, isPrimary, onNudge }) {
+export default function MaskHandle({ label, projection, index, isPrimary, onMove }) {
     const { photoRect } = useEditor();
     const positionStyle = useAnimatedStyle(() => {
         const { left, top, width, height } = photoRect.get();
@@ -27,16 +27,16 @@ export default function MaskHandle({ label, projection, index, isPrimary, onNudg
             transform: [{ translateX: left + x * width }, { translateY: top + y * height }],
         };
     });
-    const accessibilityProps = onNudge && {
+    const accessibilityProps = onMove && {
         accessible: true,
         role: 'img',
         'aria-label': `${label} handle`,
-        accessibilityActions: NUDGE_ACTIONS,
-        onAccessibilityAction: ({ nativeEvent }) => onNudge(NUDGE_OFFSETS[nativeEvent.actionName]),
+        accessibilityActions: MOVE_ACTIONS,
+        onAccessibilityAction: ({ nativeEvent }) => onMove(MOVE_OFFSETS[nativeEvent.actionName]),
     };
     return (
         <Animated.View {...accessibilityProps} style={[sharedStyles.centered, styles.target, positionStyle]}>
-            <View style={[styles.dot, onNudge ? styles.handle : styles.marker, isPrimary && styles.primary]} />
+            <View style={[styles.dot, onMove ? styles.handle : styles.marker, isPrimary && styles.primary]} />
         </Animated.View>
     );
 }

@@ -41,7 +41,7 @@ function projectComponent(component, photo, edit) {
 }
 
 /** The outline and handles of the selected component, and the brush. They follow drags and zoom on the UI thread. */
-export default function MaskOverlay({ maskEditor, brushCursor, onNudgeHandle }) {
+export default function MaskOverlay({ maskEditor, brushCursor, onMoveHandle }) {
     const { photo, photoRect } = useEditor();
     const { mask, component, componentIndex, isTinted } = maskEditor;
     const maskId = mask.id;
@@ -85,7 +85,7 @@ export default function MaskOverlay({ maskEditor, brushCursor, onNudgeHandle }) 
                         projection={projection}
                         index={index}
                         isPrimary={marker.id === 'center'}
-                        onNudge={isGradient ? (offset) => onNudgeHandle(marker, offset) : null}
+                        onMove={isGradient ? (offset) => onMoveHandle(marker, offset) : null}
                     />
                 ))}
         </>

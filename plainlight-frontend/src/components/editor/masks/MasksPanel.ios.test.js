@@ -2,24 +2,17 @@
 import {
     chooseMenuItem,
     expectSliderText,
-    layOutViews,
     loadEntry,
+    LOAD_TIMEOUT_MS,
     mountApp,
     openEditor,
+    openTab,
     pressControl,
     runAccessibilityAction,
     setSlider,
     takePhoto,
 } from '../../../../test/phone/phoneApp';
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
-
-// The first import compiles the whole app unless Jest's cache holds it.
-const LOAD_TIMEOUT_MS = 300_000;
-
-async function openTab(name) {
-    await pressControl(new RegExp(`^${name}`), 'tab');
-    await layOutViews();
-}
 
 async function openMasksOnNewPhoto() {
     await mountApp();

@@ -5,24 +5,24 @@ import { getComponentFields, getMaskLimitMessage, updateMask } from '../../../ed
 import { useNotice } from '../../../hooks/useNotice';
 import { useEditor } from '../useEditor';
 
-const TINT_LINGER_MS = 900;
+const TINT_FLASH_DURATION_MS = 900;
 /** `size` is the diameter in points of the screen, so zooming in paints finer. */
 export const INITIAL_BRUSH = { size: 44, feather: 50, erase: false };
 
-/** Returns `{isForced, force, flash}`. `isForced` is true or false while a gesture decides on the tint, else null. */
+/** `isForced` is true or false while a gesture decides on the tint, else null. */
 function useTintOverride() {
     const [isForced, setIsForced] = useState(null);
-    const releaseLater = useMemo(() => debounce(() => setIsForced(null), TINT_LINGER_MS), []);
-    useEffect(() => releaseLater.cancel, [releaseLater]);
+    const scheduleReset = useMemo(() => debounce(() => setIsForced(null), TINT_FLASH_DURATION_MS), []);
+    useEffect(() => scheduleReset.cancel, [scheduleReset]);
     return {
         isForced,
-        force(isShown) {
-            releaseLater.cancel();
+        forceTint(isShown) {
+            scheduleReset.cancel();
             setIsForced(isShown);
         },
-        flash() {
+        flashTint() {
             setIsForced(true);
-            releaseLater();
+            scheduleReset();
         },
     };
 }
@@ -39,7 +39,7 @@ export function useMaskEditor() {
     const [brush, setBrush] = useState(INITIAL_BRUSH);
     const tint = useTintOverride();
 
-    // Undo, Reset or another photo can take the selected mask or component away.
+    // Undo, Reset or another photo can remove the selected mask or component.
     const mask = edit.masks.find(({ id }) => id === selection.maskId) ?? edit.masks.at(-1);
     const componentIndex = Math.min(selection.componentIndex, (mask?.components.length ?? 1) - 1);
 
@@ -70,8 +70,8 @@ export function useMaskEditor() {
         brush,
         updateBrush: (fields) => setBrush((current) => ({ ...current, ...fields })),
         isTinted: Boolean(mask) && (tint.isForced ?? (view === 'shape' || isEmpty(mask.params))),
-        forceTint: tint.force,
-        flashTint: tint.flash,
+        forceTint: tint.forceTint,
+        flashTint: tint.flashTint,
         commitMasks,
         previewMask,
         commitMask,

@@ -147,7 +147,7 @@ export function useMaskTool(maskEditor, previewSize) {
                     key={`${mask.id} ${componentIndex}`}
                     maskEditor={maskEditor}
                     brushCursor={brushCursor}
-                    onNudgeHandle={({ id, point }, offset) => {
+                    onMoveHandle={({ id, point }, offset) => {
                         const { x, y } = mapToView(point);
                         commitComponent(
                             moveHandle(component, id, mapToPhoto({ x: x + offset.x, y: y + offset.y }), photo),

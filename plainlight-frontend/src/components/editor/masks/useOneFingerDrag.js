@@ -4,7 +4,7 @@ import { useStableCallback } from '../../../hooks/useStableCallback';
 
 /**
  * Returns a gesture that follows one finger. `startDrag(point)` returns `{move(point), finish(), cancel()}`.
- * The gesture only observes touches and never activates, so a second finger can start a pinch however late it lands.
+ * The gesture only observes touches and never activates, so a second finger can start a pinch at any time.
  * That cancels the drag.
  */
 export function useOneFingerDrag(startDrag) {

@@ -15,7 +15,7 @@ const listQuarantinedPhotos = (library) => library.listPhotos({ state: 'quaranti
 const listPhotosWithDamagedEdits = (library) => library.listPhotosWithDamagedEdits();
 const concernsDamagedEdit = ({ savedPhotos }) => savedPhotos.some((photo) => photo.isEditDamaged !== undefined);
 
-/** Tells what went wrong in storage: a rebuilt database, files that were set aside, and edits that were lost. */
+/** Reports storage faults: a rebuilt database, quarantined files and damaged edits. */
 export default function RecoveryBanners() {
     const dispatch = useDispatch();
     const { acknowledgeDamagedEdits } = useLibraryActions();

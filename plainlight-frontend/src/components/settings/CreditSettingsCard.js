@@ -1,15 +1,13 @@
 import mapValues from 'lodash/mapValues';
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
-import { palette, sharedStyles } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
 import MutedText from '../MutedText';
 import SectionCard from '../SectionCard';
 import CreditSheet, { CREDIT_FIELDS } from './CreditSheet';
-import SettingRow from './SettingRow';
+import SettingButton from './SettingButton';
 import { useSettings } from './useSettings';
 
-export default function CreditCard() {
+export default function CreditSettingsCard() {
     const { settings, changeSettings } = useSettings();
     const [editedFieldName, setEditedFieldName] = useState(null);
 
@@ -21,20 +19,17 @@ export default function CreditCard() {
     function renderRow({ name, icon, label }) {
         const value = settings.credit[name] || 'Not set';
         return (
-            <Pressable
+            <SettingButton
                 key={name}
-                role="button"
-                aria-label={`${label}: ${value}`}
-                style={({ pressed }) => pressed && sharedStyles.pressed}
+                icon={icon}
+                label={label}
+                accessibilityLabel={`${label}: ${value}`}
                 onPress={() => setEditedFieldName(name)}
             >
-                <SettingRow icon={icon} label={label}>
-                    <MutedText variant="bodyLarge" numberOfLines={1} style={styles.value}>
-                        {value}
-                    </MutedText>
-                    <Icon source="chevron-right" size={22} color={palette.muted} />
-                </SettingRow>
-            </Pressable>
+                <MutedText variant="bodyLarge" numberOfLines={1} style={styles.value}>
+                    {value}
+                </MutedText>
+            </SettingButton>
         );
     }
 
