@@ -8,20 +8,28 @@ const LOADING = { source: null, error: null };
 /**
  * Returns `acquireSource(key, openSource)`, which gives `{sourcePromise, releaseSource}`. Callers with the same `key`
  * share one source, which is disposed after its last release unless it is acquired again in the same tick.
+ * That release also aborts the signal that `openSource` was given.
  */
 export function createSourceCache() {
     const entriesByKey = new Map();
 
+    function createEntry(openSource) {
+        const controller = new AbortController();
+        return { controller, sourcePromise: openSource(controller.signal), referenceCount: 0 };
+    }
+
     return function acquireSource(key, openSource) {
-        const entry = entriesByKey.get(key) ?? { sourcePromise: openSource(), referenceCount: 0 };
+        const entry = entriesByKey.get(key) ?? createEntry(openSource);
         entriesByKey.set(key, entry);
         entry.referenceCount++;
 
         async function releaseSource() {
-            const source = await entry.sourcePromise.catch(noop);
+            await Promise.resolve();
             entry.referenceCount--;
             if (entry.referenceCount === 0) {
                 entriesByKey.delete(key);
+                entry.controller.abort();
+                const source = await entry.sourcePromise.catch(noop);
                 source?.dispose();
             }
         }
@@ -50,8 +58,8 @@ function getSourceKey(photoId, renderingVersion) {
 }
 
 function acquirePhotoSource({ decoder, library }, { openSource, acquireSource }, photoId, renderingVersion) {
-    return acquireSource(getSourceKey(photoId, renderingVersion), async () =>
-        openSource(decoder, await library.waitUntilReady(photoId), { edit: { renderingVersion } }),
+    return acquireSource(getSourceKey(photoId, renderingVersion), async (signal) =>
+        openSource(decoder, await library.waitUntilReady(photoId), { edit: { renderingVersion }, signal }),
     );
 }
 

@@ -27,3 +27,11 @@ test('a source that failed to open is opened again after its release', async () 
     await acquireSource('photo', () => Promise.reject(new Error('Injected decode failure'))).releaseSource();
     await expect(acquireSource('photo', openSource).sourcePromise).resolves.toBeDefined();
 });
+
+test('the last release aborts a source that is still opening', async () => {
+    const openUntilAborted = (signal) =>
+        new Promise((resolve, reject) => signal.addEventListener('abort', () => reject(new Error('Aborted'))));
+    const { sourcePromise, releaseSource } = acquireSource('photo', openUntilAborted);
+    await releaseSource();
+    await expect(sourcePromise).rejects.toThrow('Aborted');
+});

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { getCurrentEdit, moveCursor, pushStep } from '../../edits/editStack';
 import { useNotice } from '../../hooks/useNotice';
 import { useServices } from '../../hooks/useServices';
@@ -7,6 +8,7 @@ import { getUserMessage } from '../../utilities/UserError';
 /** Returns `editPhotos(photoIds, getChanges(edit, photo), {kind, note})`, which adds one step to each photo. */
 export function useBatchEdit() {
     const { library } = useServices();
+    const navigation = useNavigation();
     const showNotice = useNotice();
 
     function showFailure(error) {
@@ -40,7 +42,11 @@ export function useBatchEdit() {
                 return;
             }
             const undoAction = { label: 'Undo', onPress: () => undoSteps(photoIds, addedStepIds).catch(showFailure) };
-            showNotice(`Edited ${formatCount(editedIds.size, 'photo')}`, undoAction);
+            // If the user has moved on, Undo could change a stack that is open in the Editor.
+            showNotice(
+                `Edited ${formatCount(editedIds.size, 'photo')}`,
+                navigation.isFocused() ? undoAction : undefined,
+            );
         } catch (error) {
             showFailure(error);
         }
