@@ -39,7 +39,7 @@ export function createBrowserServices() {
         rawUnpacker,
         secrets,
         // expo-sqlite's web storage cannot rename a file.
-        setDatabaseAside: () => deleteDatabaseAsync(DATABASE_NAME),
+        quarantineDatabase: () => deleteDatabaseAsync(DATABASE_NAME),
         // Saving to the system library is a download here, which would interrupt every shot.
         settingsDefaults: { autoSaveToSystem: false },
         shareSheet,

@@ -53,7 +53,7 @@ function listColumnValues(photo) {
 }
 
 /** Tells whether two versions of a record are in the same lists, at the same positions. */
-export function isListedAlike(firstPhoto, secondPhoto) {
+export function hasSameListingColumns(firstPhoto, secondPhoto) {
     return isEqual(listColumnValues(firstPhoto), listColumnValues(secondPhoto));
 }
 

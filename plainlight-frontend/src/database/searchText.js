@@ -1,9 +1,9 @@
 // The stored text and the typed text are normalized alike, and each typed term must occur somewhere in the stored one.
-import { format } from 'date-fns/format';
 import { subDays } from 'date-fns/subDays';
 import compact from 'lodash/compact';
 import deburr from 'lodash/deburr';
 import uniq from 'lodash/uniq';
+import { formatLocalDate } from '../utilities/localDate';
 
 const MONTH_NAMES = 'january february march april may june july august september october november december'.split(' ');
 const MIN_MONTH_NAME_LENGTH = 3;
@@ -57,7 +57,7 @@ const FIELD_PARSERS = {
 function listDatePatterns(words, now) {
     const daysAgo = ['today', 'yesterday'].indexOf(words.join(' '));
     if (daysAgo >= 0) {
-        return [format(subDays(now, daysAgo), 'yyyy-MM-dd')];
+        return [formatLocalDate(subDays(now, daysAgo))];
     }
     const fields = compact(words.flatMap((word) => word.split(/[-/.]/)));
     // Bare numbers such as "5" or "5 12" are more likely parts of a name.

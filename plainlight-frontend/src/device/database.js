@@ -9,8 +9,8 @@ export function openDatabase() {
     return openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
 }
 
-/** Renames the closed database, replacing any that was set aside before. */
-export async function setDatabaseAside() {
+/** Renames the closed database, replacing any that was quarantined before. */
+export async function quarantineDatabase() {
     // expo-sqlite gives its directory as a path, not a URI.
     const getFile = (name) => new File(`file://${defaultDatabaseDirectory}`, name);
     await getFile(DATABASE_NAME).move(getFile(DAMAGED_DATABASE_NAME), { overwrite: true });

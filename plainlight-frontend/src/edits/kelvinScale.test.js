@@ -27,7 +27,7 @@ test('convertWhiteBalanceToParams inverts convertParamsToWhiteBalance', () => {
     );
 });
 
-test('a light beyond the sliders takes their end values', () => {
+test('a white balance outside the slider ranges is clamped', () => {
     const params = convertWhiteBalanceToParams({ kelvin: 5000, tint: 0 }, { kelvin: 50_000, tint: -150 });
     expect(params).toEqual({ temperature: 100, tint: -100 });
 });

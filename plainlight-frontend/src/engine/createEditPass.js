@@ -5,7 +5,7 @@ import { chainMatrices, createScaleMatrix } from '../utilities/matrices';
 import { getLongEdge } from '../utilities/sizes';
 import { composeShader, getSwitchName, makeSwitchable, specializeShader } from './composeShader';
 import { getImageCurve, transposeMatrix } from './gpu/passes';
-import { loadReducedImage } from './maps/reducedImage';
+import { getReductionFactor, loadReducedImage } from './maps/reducedImage';
 import { getUprightToStoredMatrix } from './orientation';
 import { COLOR_STAGES, PIPELINE } from './pipeline';
 import { RENDERINGS } from './renderings';
@@ -26,7 +26,7 @@ const SHARED_CONSTANT_NAMES = ['imageCurve', 'isAffine', 'maxSourceValue'];
 function createStageContext(gpu, source, edit, options) {
     const { size, analysisSource = source, colorSpace = 'srgb' } = options;
     const sourcePixelsPerPixel = getLongEdge(getOutputSize(source, edit)) / getLongEdge(size);
-    const reduction = 2 ** Math.max(0, Math.ceil(Math.log2(sourcePixelsPerPixel / MAX_SAMPLING_RATIO)));
+    const reduction = getReductionFactor(sourcePixelsPerPixel, MAX_SAMPLING_RATIO);
     const originalLongEdge = Math.max(source.fullWidth, source.fullHeight);
     const isMasked = (path) => edit.masks.some((mask) => !mask.hidden && mask.params[path]);
     return {

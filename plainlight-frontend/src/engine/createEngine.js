@@ -36,8 +36,8 @@ export function createEngine({ Skia, gpuAccess, imageEncoder, readLut }) {
     const gpuMonitor = createGpuMonitor(gpuAccess);
     const enqueueJob = createJobQueue();
     const lutCache = createLutCache({ Skia, readLut });
-    // Overlapping exports take turns on the GPU, so that one can encode while the next renders.
-    const renderTurns = new PQueue({ concurrency: 1 });
+    // Overlapping exports render one at a time, so that one can encode while the next renders.
+    const renderQueue = new PQueue({ concurrency: 1 });
 
     function runGpuSteps(steps, options) {
         return runStepsAsync(steps, { ...options, gpuSignal: gpuMonitor.getSignal() });
@@ -84,7 +84,7 @@ export function createEngine({ Skia, gpuAccess, imageEncoder, readLut }) {
         const target = imageEncoder.createTarget(size);
         try {
             const reportProgress = mapProgress(options.onProgress, PROGRESS.analyzed, PROGRESS.rendered);
-            await renderTurns.add(() => runGpuSteps(renderTiles(gpu, pass, target.writeTile, reportProgress), options));
+            await renderQueue.add(() => runGpuSteps(renderTiles(gpu, pass, target.writeTile, reportProgress), options));
             releaseSource?.();
             const bytes = await estimateCodecProgress(
                 target.encode({ format, quality }),

@@ -8,7 +8,7 @@ export function createLutCache({ Skia, readLut }) {
     // In order of use. An evicted image is left to the garbage collector, because a running render may still read it.
     const tablesById = new Map();
 
-    function keepTable(id, table) {
+    function cacheTable(id, table) {
         tablesById.delete(id);
         tablesById.set(id, table);
         if (tablesById.size > MAX_TABLE_COUNT) {
@@ -19,7 +19,7 @@ export function createLutCache({ Skia, readLut }) {
 
     /** Returns undefined if `edit` has no LUT, or if that is not in memory. */
     function getTable({ lut }) {
-        return tablesById.has(lut?.id) ? keepTable(lut.id, tablesById.get(lut.id)) : undefined;
+        return tablesById.has(lut?.id) ? cacheTable(lut.id, tablesById.get(lut.id)) : undefined;
     }
 
     const isLoaded = ({ lut }) => !lut || tablesById.has(lut.id);
@@ -28,7 +28,7 @@ export function createLutCache({ Skia, readLut }) {
         if (isLoaded(edit)) {
             return getTable(edit);
         }
-        return keepTable(edit.lut.id, createLutTable(Skia, await readLut(edit.lut.id)));
+        return cacheTable(edit.lut.id, createLutTable(Skia, await readLut(edit.lut.id)));
     }
 
     return { getTable, isLoaded, loadTable };

@@ -14,6 +14,8 @@ const UPRIGHT_TO_STORED_MATRICES = {
     8: [0, -1, 1, 1, 0, 0, 0, 0, 1],
 };
 
+export const ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8];
+
 /** Returns the matrix from fractions of the upright photo to fractions of its stored pixels. */
 export function getUprightToStoredMatrix(orientation) {
     return UPRIGHT_TO_STORED_MATRICES[orientation];

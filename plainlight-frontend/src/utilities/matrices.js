@@ -1,8 +1,12 @@
-// A matrix is a projective transform of the plane: 3 × 3 numbers in row-major order.
+// A matrix is 3 × 3 numbers in row-major order: a projective transform of the plane, or a linear one of colors.
 import { convertToRadians } from './angles';
 
 export function createScaleMatrix(scaleX, scaleY) {
     return [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1];
+}
+
+export function createDiagonalMatrix([first, second, third]) {
+    return [first, 0, 0, 0, second, 0, 0, 0, third];
 }
 
 export function createTranslationMatrix(x, y) {

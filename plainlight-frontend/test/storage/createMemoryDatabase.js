@@ -40,10 +40,10 @@ export async function createMemoryDatabase(initialBytes) {
         };
     }
 
-    async function setDatabaseAside() {
+    async function quarantineDatabase() {
         database.close();
         database = new Database();
     }
 
-    return { openDatabase, setDatabaseAside, exportBytes: () => database.export() };
+    return { openDatabase, quarantineDatabase, exportBytes: () => database.export() };
 }

@@ -60,6 +60,7 @@ export function makeVerticalsUpright(geometry, photo, { lean, convergence }) {
     const vertical = clamp(convergence / (1 + lean ** 2) / CONVERGENCE_PER_UNIT, -MAX_PERSPECTIVE, MAX_PERSPECTIVE);
     const perspective = createPerspective(geometry, photo, { vertical, horizontal: vertical * lean });
     const correction = getCorrectionMatrix(photo, { ...getOrientation(geometry), perspective });
+    // Any two points on the line through the center give the tilt that remains after the correction.
     const [start, end] = [0, getLongEdge(photo) / 10].map((y) => transformPoint(correction, { x: lean * y, y }));
     const tiltDeg = round(convertToDegrees(Math.atan2(end.x - start.x, end.y - start.y)), 2);
     return transformPhoto(geometry, photo, { tiltDeg, perspective });

@@ -25,11 +25,11 @@ test('a duplicate of a mask with the longest name is still valid', () => {
     expect(sanitizeMasks(duplicatedMasks)).toEqual(duplicatedMasks);
 });
 
-test('a param that returns to 0 leaves the mask', () => {
+test('a param that returns to 0 is removed from the mask', () => {
     expect(getParamFields({ params: { exposure: 1, tint: 5 } }, 'exposure', 0)).toEqual({ params: { tint: 5 } });
 });
 
-test('the component that becomes the first is added', () => {
+test("the component that becomes the first gets the mode 'add'", () => {
     const mask = { components: [SKY, { ...SKY, mode: 'subtract' }] };
     expect(getRemovalFields(mask, 0)).toEqual({ components: [SKY] });
 });

@@ -7,6 +7,8 @@ import { convertToDegrees, convertToRadians, wrapDegrees } from '../../utilities
 import { getLongEdge } from '../../utilities/sizes';
 
 const OUTLINE_SEGMENT_COUNT = 64;
+// In long edges. A linear gradient's lines then cross the whole photo from any point in it.
+const LINEAR_OUTLINE_LENGTH = 3;
 // A tenth of a pixel of a 12 MP photo.
 const STORED_DECIMALS = 5;
 // A stroke records a point each time that it has moved this fraction of its radius.
@@ -137,7 +139,11 @@ export function listOutlines(component, photoSize) {
         const angleDeg = measureAngleDeg(photoSize, component.from, component.to);
         return [component.from, component.to].map((point) =>
             fractions.map((fraction) =>
-                addOffset(photoSize, point, rotateOffset({ x: 0, y: 3 * fraction - 1.5 }, angleDeg)),
+                addOffset(
+                    photoSize,
+                    point,
+                    rotateOffset({ x: 0, y: LINEAR_OUTLINE_LENGTH * (fraction - 0.5) }, angleDeg),
+                ),
             ),
         );
     }

@@ -36,7 +36,7 @@ test("Strength scales only the preset's masks, also after it was stored at 0", (
 });
 
 test.each([NO_PRESET, { id: 'other', name: 'another preset', params: {} }])(
-    '$name removes the masks of the last',
+    '$name removes the masks of the previous preset',
     (preset) => {
         expect(applyPreset(applyPreset(FACE_EDIT, SKY_PRESET), preset).masks).toEqual(FACE_EDIT.masks);
     },
@@ -48,7 +48,7 @@ test("a preset's mask that the user has changed stays", () => {
     expect(listExposures(applyPreset(changedEdit, NO_PRESET))).toEqual(['Sky -3']);
 });
 
-test('a preset does not double the masks of the photo that it was made from', () => {
+test('a preset does not duplicate the masks of the photo that it was made from', () => {
     expect(listExposures(applyPreset({ ...DEFAULT_EDIT, masks: SKY_PRESET.masks }, SKY_PRESET))).toEqual(['Sky -2']);
 });
 

@@ -24,7 +24,7 @@ const SCALES = {
 };
 
 // Past this magnitude, Lightroom's Whites and Blacks reach the midtones, which the parametric curve supplies.
-const END_POINT_REACH = 50;
+const END_POINT_OVERFLOW_THRESHOLD = 50;
 const LIGHTS_PER_WHITES = 1.2;
 
 // The Lightroom value that comes closest to 1 of each HSL slider in the default style.
@@ -67,8 +67,10 @@ function convertNumbers(params, convertValue) {
 function addEndPointOverflow(values, sign) {
     const { whites = 0, blacks = 0, parametricCurve } = values;
     const offsets = {
-        ...(whites > END_POINT_REACH && { lights: Math.round(LIGHTS_PER_WHITES * (whites - END_POINT_REACH)) }),
-        ...(blacks < -END_POINT_REACH && { darks: blacks + END_POINT_REACH }),
+        ...(whites > END_POINT_OVERFLOW_THRESHOLD && {
+            lights: Math.round(LIGHTS_PER_WHITES * (whites - END_POINT_OVERFLOW_THRESHOLD)),
+        }),
+        ...(blacks < -END_POINT_OVERFLOW_THRESHOLD && { darks: blacks + END_POINT_OVERFLOW_THRESHOLD }),
     };
     const addOffset = (offset, region) => clamp((parametricCurve?.[region] ?? 0) + sign * offset, -100, 100);
     return merge({}, values, { parametricCurve: mapValues(offsets, addOffset) });

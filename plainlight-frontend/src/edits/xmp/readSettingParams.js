@@ -12,6 +12,7 @@ import {
     PARAMS_BY_PATH,
     sanitizeParams,
 } from 'plainlight-params';
+import { parseStoredJson } from '../../utilities/parseStoredJson';
 import { UserError } from '../../utilities/UserError';
 import { buildSettings, GRAY_MIXER_FACTOR } from './buildSettings';
 import { convertFromLightroom, convertToLightroom } from './lightroomValues';
@@ -129,12 +130,8 @@ function listApproximatedSettings(params) {
 
 // Returns the exact Params of a preset that this app wrote, or null if its settings have been changed since.
 function readOwnParams(settings) {
-    try {
-        const params = sanitizeParams(JSON.parse(settings[OWN_PARAMS_PROPERTY]));
-        return isEqual(buildSettings(params), pick(settings, TRANSLATED_SETTINGS)) ? params : null;
-    } catch {
-        return null;
-    }
+    const params = sanitizeParams(parseStoredJson(settings[OWN_PARAMS_PROPERTY]));
+    return isEqual(buildSettings(params), pick(settings, TRANSLATED_SETTINGS)) ? params : null;
 }
 
 /**

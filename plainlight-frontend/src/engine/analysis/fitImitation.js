@@ -16,6 +16,8 @@ const BAND_KINDS = ['bandSaturation', 'bandLuminance'];
 const COARSE_PHASE = { stepCount: 3, progressRange: [0, 0.2], fixedKinds: BAND_KINDS };
 const SHARED_CONTENT_PHASE = { stepCount: 6, progressRange: [0.2, 0.55], fixedKinds: BAND_KINDS };
 const FINAL_PHASE = { stepCount: 5, progressRange: [0.55, 1], fixedKinds: [] };
+/** At regularization 1, the final phase starts this far from the closest look toward the neutral one. */
+const RESTART_FRACTION = 0.8;
 const MONOCHROME_BOUNDS = { saturation: [-100, -100], vibrance: [0, 0], bandSaturation: [0, 0] };
 
 function clampLook(look, boundsByKind) {
@@ -80,7 +82,9 @@ async function fitLook(neutralLook, referenceSample, context) {
     const regularization = objective.estimateRegularization(renderLook(closestLook).sample);
     await yieldToEventLoop(signal);
     // The closest fit to an unrelated reference is extreme, so the final phase starts most of the way back.
-    const reducedLook = closestLook.map((value, index) => value + 0.8 * regularization * (neutralLook[index] - value));
+    const reducedLook = closestLook.map(
+        (value, index) => value + RESTART_FRACTION * regularization * (neutralLook[index] - value),
+    );
     return runPhase(FINAL_PHASE, objective.createSharedContentGoal(regularization), reducedLook, context);
 }
 

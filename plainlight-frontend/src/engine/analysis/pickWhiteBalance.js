@@ -12,8 +12,8 @@ const AREA_FRACTION = 0.03;
 const SAMPLE_LONG_EDGE = 24;
 const ITERATION_COUNT = 5;
 /** Outside these levels an area is noise or clipped, and says nothing about the light. */
-export const MIN_LEVEL = 12;
-export const MAX_LEVEL = 252;
+export const MIN_MEASURABLE_LEVEL = 12;
+export const MAX_MEASURABLE_LEVEL = 252;
 
 function getAreaRect(cropRect, point) {
     const getStart = (center) => clamp(center - AREA_FRACTION / 2, 0, 1 - AREA_FRACTION);
@@ -37,10 +37,10 @@ export function measureCast(color) {
 }
 
 function assertMeasurableColor(color) {
-    if (Math.max(...color) < MIN_LEVEL) {
+    if (Math.max(...color) < MIN_MEASURABLE_LEVEL) {
         throw new UserError('That area is too dark. Pick a lighter gray or white.');
     }
-    if (Math.min(...color) > MAX_LEVEL) {
+    if (Math.min(...color) > MAX_MEASURABLE_LEVEL) {
         throw new UserError('That area is too bright. Pick a gray or white that still shows detail.');
     }
 }

@@ -6,7 +6,7 @@ import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import { yieldToEventLoop } from '../../utilities/abort';
 import { computeLuma } from './luma';
-import { fitWhiteBalance, MAX_LEVEL, measureCast, MIN_LEVEL } from './pickWhiteBalance';
+import { fitWhiteBalance, MAX_MEASURABLE_LEVEL, measureCast, MIN_MEASURABLE_LEVEL } from './pickWhiteBalance';
 import { removeAdjustments, renderSample } from './renderSample';
 
 const SAMPLE_LONG_EDGE = 80;
@@ -31,7 +31,7 @@ function listUsablePixels({ pixels }) {
     return range(0, pixels.length, 4).flatMap((offset) => {
         const color = [pixels[offset], pixels[offset + 1], pixels[offset + 2]];
         const maxLevel = Math.max(...color);
-        if (maxLevel < MIN_LEVEL || maxLevel > MAX_LEVEL) {
+        if (maxLevel < MIN_MEASURABLE_LEVEL || maxLevel > MAX_MEASURABLE_LEVEL) {
             return [];
         }
         return {
@@ -49,7 +49,7 @@ function getWhiteWeight({ cast, whiteness }) {
 }
 
 /** Returns `{offset, weight}` for the pixels that matter. The weights add up to 1. */
-function selectArea(usablePixels, getWeight) {
+function selectWeightedArea(usablePixels, getWeight) {
     const weights = usablePixels.map(getWeight);
     const minWeight = (MIN_RELATIVE_WEIGHT * sum(weights)) / weights.length;
     const indices = range(weights.length).filter((index) => weights[index] > minWeight);
@@ -84,7 +84,7 @@ export async function suggestWhiteBalance(engine, source, edit, { signal } = {})
     const sample = renderParams({});
     const usablePixels = listUsablePixels(sample);
     await yieldToEventLoop(signal);
-    const measurePhotoCast = (getWeight) => measureAreaCast(sample, selectArea(usablePixels, getWeight));
+    const measurePhotoCast = (getWeight) => measureAreaCast(sample, selectWeightedArea(usablePixels, getWeight));
     const cast = estimateCast({
         whiteCast: measurePhotoCast(getWhiteWeight),
         brightCast: measurePhotoCast(({ brightness }) => brightness ** BRIGHTNESS_EXPONENT),
@@ -93,7 +93,7 @@ export async function suggestWhiteBalance(engine, source, edit, { signal } = {})
     await yieldToEventLoop(signal);
 
     // The sliders spare the highlights, so a fit to those would overcorrect everything else.
-    const midtoneArea = selectArea(usablePixels, ({ brightness }) => brightness * (1 - brightness) ** 2);
+    const midtoneArea = selectWeightedArea(usablePixels, ({ brightness }) => brightness * (1 - brightness) ** 2);
     const targetCast = measureAreaCast(sample, midtoneArea).map((value, axis) => value - cast[axis]);
     const measureErrors = (params) =>
         measureAreaCast(renderParams(params), midtoneArea).map((value, axis) => value - targetCast[axis]);

@@ -56,7 +56,7 @@ export function getImageCurve(image) {
     return isSensorImage(image) ? [SENSOR_VALUE_RANGE.span, 0, SENSOR_VALUE_RANGE.min] : [0, 1, 0];
 }
 
-function listCorners({ x = 0, y = 0, width, height }) {
+export function listCorners({ x = 0, y = 0, width, height }) {
     return [x, x + width].flatMap((cornerX) => [y, y + height].map((cornerY) => ({ x: cornerX, y: cornerY })));
 }
 

@@ -4,6 +4,11 @@ import { createReductionPass } from '../gpu/createReductionPass';
 import { renderPassImage, renderPassPixels } from '../gpu/passes';
 import { createSensorImage, isSensorImage } from '../gpu/sensorImages';
 
+/** Returns the least power of two, 1 or more, that divides `samplingRatio` down to at most `maxSamplingRatio`. */
+export function getReductionFactor(samplingRatio, maxSamplingRatio) {
+    return 2 ** Math.max(0, Math.ceil(Math.log2(samplingRatio / maxSamplingRatio)));
+}
+
 function* reduceImage(gpu, image, longEdge, onProgress) {
     const packsSensorPixels = isSensorImage(image);
     const pass = createReductionPass(image, longEdge, 1, { packsSensorPixels });

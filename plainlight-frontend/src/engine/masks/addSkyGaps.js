@@ -8,6 +8,11 @@ export const SILHOUETTE_RATIO = 0.6;
 // In levels: how far a gap's color may be from the sky's, and the contrast of a cell that holds a twig or an edge.
 const COLOR_TOLERANCE = 7;
 const MIN_POROUS_CONTRAST = 16;
+// The color tolerance grows by one level for this many levels of contrast within a cell.
+const CONTRAST_PER_TOLERANCE_LEVEL = 25;
+// In levels, by which the blue of a clear sky exceeds its red.
+const MIN_CLEAR_BLUE_EXCESS = 35;
+const GROUND_SAMPLE_STRIDE = 7;
 // Twigs finer than a pixel tint even the lightest pixel of a cell, by up to this fraction.
 const MAX_TWIG_FRACTION = 0.3;
 // In levels, by which a gray sky must outshine the ground's highlights.
@@ -41,7 +46,7 @@ function hasSkyColor({ colors, lightest, darkest }, index, skyIndex, tolerance) 
 /** Returns the luma that only a twelfth of the unselected cells exceed. */
 function measureGroundHighlights({ luma }, labels) {
     const samples = [0];
-    for (let index = 0; index < labels.length; index += 7) {
+    for (let index = 0; index < labels.length; index += GROUND_SAMPLE_STRIDE) {
         if (labels[index] === OUTSIDE) {
             samples.push(luma[index]);
         }
@@ -63,11 +68,12 @@ export function addSkyGaps(cells, roughness, horizonRow, labels) {
 
     function classifyCell(index, fromIndex) {
         const contrast = measureDistance(lightest, index, darkest, index);
-        if (!hasSkyColor(cells, index, skyIndexes[fromIndex], COLOR_TOLERANCE + contrast / 25)) {
+        const tolerance = COLOR_TOLERANCE + contrast / CONTRAST_PER_TOLERANCE_LEVEL;
+        if (!hasSkyColor(cells, index, skyIndexes[fromIndex], tolerance)) {
             return OUTSIDE;
         }
         // The color of a gray sky tells little where walls or snow are about as bright.
-        const isClearBlue = lightest[index * 4 + 2] > lightest[index * 4] + 35;
+        const isClearBlue = lightest[index * 4 + 2] > lightest[index * 4] + MIN_CLEAR_BLUE_EXCESS;
         const lumaMargin = isClearBlue ? Infinity : luma[skyIndexes[fromIndex]] - groundHighlightLuma;
         if (contrast >= MIN_POROUS_CONTRAST) {
             const hasSilhouette = darkest[index * 4 + 1] < SILHOUETTE_RATIO * openSkyLumas[fromIndex];

@@ -1,9 +1,9 @@
-// Sky and Area are found on a grid of cells, `{width, height, colors, lightest, darkest, luma, detail}`. The three
-// color planes are RGBA8: a cell's mean, and its lightest and darkest pixel. A selection gives each cell a label.
+// Sky and Area are found on a grid of cells, `{width, height, colors, lightest, darkest, luma, detail, slope}`. The
+// three color planes are RGBA8: a cell's mean, and its lightest and darkest pixel. A selection gives each cell a label.
 
-/** The lightest pixels of a POROUS cell are selected, as where the sky shows between twigs. */
 export const OUTSIDE = 0;
 export const INSIDE = 1;
+/** Only the lightest pixels of such a cell are selected, as where the sky shows between twigs. */
 export const POROUS = 2;
 
 /** Returns the index of the cell under `point`, which is in fractions of the photo. */

@@ -24,6 +24,8 @@ const OPAQUE_TWIG_CONTRAST = 130;
 // Where no edge ends the selection, as in fog, coverage fades out over this many cells, levels or levels of detail.
 const FADE_LENGTHS = { cells: 36, levels: 80, detail: 14 };
 const MAX_GRAIN_DETAIL = 6;
+// A cell is not visited again for a smaller, invisible increase of its coverage.
+const MIN_FADE_INCREASE = 0.02;
 
 /**
  * Returns the `indexes` of the cells along the boundary, and each cell's depth in that band, which is 0 outside it.
@@ -129,8 +131,7 @@ function computeFade(cells, labels, band) {
             fadeAfterStep -
             measureDistance(colors, index, colors, fromIndex) / FADE_LENGTHS.levels -
             (nearbyDetail - MAX_GRAIN_DETAIL) / FADE_LENGTHS.detail;
-        // The margin keeps a cell from being visited again for a gain that nobody could see.
-        const isImproved = value > fade[index] + 0.02;
+        const isImproved = value > fade[index] + MIN_FADE_INCREASE;
         if (isImproved) {
             fade[index] = value;
         }

@@ -9,11 +9,13 @@ export const MAX_SMOOTH_ROUGHNESS = 0.15;
 const HALF_ROUGHNESS_DETAIL = 14;
 const HALF_SCORE_CONTRAST = 10;
 const MAX_NOISE = 5;
+const NOISE_SAMPLE_STRIDE = 7;
+const CLIPPED_LUMA = 252;
 // An edge that is out of focus has no detail, but still a sideways slope or a downward darkening.
 const SLOPE_WEIGHT = 0.6;
 const DARKENING_WEIGHT = 0.32;
 // A line with the same smooth color this many rows above and below it, within this many levels, is a wire.
-const WIRE = { radius: 3, tolerance: 4.5, maxRoughness: 0.03 };
+const WIRE = { radius: 3, tolerance: 4.5, maxRoughness: 0.03, minLineRoughness: 0.3 };
 // The top of a cloud gets brighter downward, while most skylines get darker.
 const BRIGHTENING_EDGE_WEIGHT = 0.55;
 // In units of the score of one column on a strong edge.
@@ -31,9 +33,9 @@ const CONTRAST_GAINS = Float32Array.from(
 /** Returns the detail of the smoother cells in the top quarter, which is the grain of the sky if there is one. */
 function estimateNoise({ luma, detail }) {
     const samples = [MAX_NOISE];
-    for (let index = 0; index < detail.length / 4; index += 7) {
+    for (let index = 0; index < detail.length / 4; index += NOISE_SAMPLE_STRIDE) {
         // A clipped cell has lost its grain.
-        if (luma[index] < 252) {
+        if (luma[index] < CLIPPED_LUMA) {
             samples.push(detail[index] * CONTRAST_GAINS[luma[index]]);
         }
     }
@@ -58,10 +60,10 @@ function measureRoughness({ width, luma, detail, slope }, noise) {
 function removeWires({ width, colors }, roughness) {
     const barriers = roughness.slice();
     const offset = WIRE.radius * width;
-    const { maxRoughness, tolerance } = WIRE;
+    const { maxRoughness, minLineRoughness, tolerance } = WIRE;
     for (let index = offset; index < roughness.length - offset; index++) {
         if (
-            roughness[index] > 0.3 &&
+            roughness[index] > minLineRoughness &&
             roughness[index - offset] < maxRoughness &&
             roughness[index + offset] < maxRoughness &&
             measureDistance(colors, index - offset, colors, index + offset) < tolerance

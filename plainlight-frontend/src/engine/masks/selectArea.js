@@ -15,7 +15,13 @@ const LOG_LEVELS = Float32Array.from({ length: 256 }, (_, level) => 100 * Math.l
 const EDGE_WEIGHT = 0.5;
 // At tolerance 50, the threshold is the cost in this range at which the area's boundary best follows edges.
 const THRESHOLDS = { min: 9, typical: 21, max: 36 };
-const SCORE_WEIGHTS = { edgeFraction: 1, logSize: 0.022, raggedness: -0.15, unusualCost: -0.12, photoFraction: -0.5 };
+const SCORE_WEIGHTS = {
+    edgeFraction: 1,
+    logSize: 0.022,
+    logPerimeterRatio: -0.15,
+    thresholdDeviation: -0.12,
+    photoFraction: -0.5,
+};
 const TOLERANCE_PER_DOUBLING = 30;
 // The step between two cells, in the same percent, that counts as half an edge.
 const HALF_EDGE_STEP = 12;
@@ -98,8 +104,8 @@ function chooseThreshold({ buckets, boundaryChanges, edgeChanges }, totalCellCou
         const measures = {
             edgeFraction: edgeLength / boundaryLength,
             logSize: Math.log(cellCount),
-            raggedness: Math.log(boundaryLength / Math.sqrt(cellCount) + 4),
-            unusualCost: Math.abs(Math.log(cost / THRESHOLDS.typical)),
+            logPerimeterRatio: Math.log(boundaryLength / Math.sqrt(cellCount) + 4),
+            thresholdDeviation: Math.abs(Math.log(cost / THRESHOLDS.typical)),
             photoFraction: cellCount / totalCellCount,
         };
         return sumBy(Object.keys(measures), (name) => SCORE_WEIGHTS[name] * measures[name]);
@@ -134,7 +140,7 @@ function dilateLabel(cells, labels, label) {
 }
 
 /** Selects the cells among `similarIndexes` that lie in a narrow inlet, such as the shadow beside an eye. */
-function closeInlets(cells, labels, similarIndexes) {
+function closeNarrowGaps(cells, labels, similarIndexes) {
     const closedLabels = labels.slice();
     dilateLabel(cells, closedLabels, INSIDE);
     dilateLabel(cells, closedLabels, OUTSIDE);
@@ -151,7 +157,7 @@ export function selectArea(cells, { points, tolerance }) {
     const floods = points.map((point) => floodFromPoint(cells, point, tolerance));
     const indexes = floods.flatMap((flood) => flood.indexes);
     setCells(labels, indexes, INSIDE);
-    closeInlets(
+    closeNarrowGaps(
         cells,
         labels,
         floods.flatMap((flood) => flood.similarIndexes),

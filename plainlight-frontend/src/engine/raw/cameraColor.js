@@ -7,7 +7,7 @@ import chunk from 'lodash/chunk';
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import { convertParamsToWhiteBalance } from '../../edits/kelvinScale';
-import { chainMatrices, invertMatrix } from '../../utilities/matrices';
+import { chainMatrices, createDiagonalMatrix, invertMatrix } from '../../utilities/matrices';
 import { SRGB } from '../color/colorProfiles';
 import { transposeMatrix } from '../gpu/passes';
 import { LUMA_WEIGHTS } from '../shaderLibrary';
@@ -23,10 +23,6 @@ const SATURATION = 1.15;
 const SATURATION_MATRIX = range(3).flatMap((row) =>
     LUMA_WEIGHTS.map((weight, column) => (row === column ? SATURATION : 0) + (1 - SATURATION) * weight),
 );
-
-export function createDiagonalMatrix([first, second, third]) {
-    return [first, 0, 0, 0, second, 0, 0, 0, third];
-}
 
 function transformVector(matrix, [x, y, z]) {
     return chunk(matrix, 3).map((row) => row[0] * x + row[1] * y + row[2] * z);

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import chunk from 'lodash/chunk';
 import sum from 'lodash/sum';
-import { createDiagonalMatrix, findWhiteBalance, getCameraNeutral, getColorMatrix, SRGB_TO_XYZ } from './cameraColor';
+import { createDiagonalMatrix } from '../../utilities/matrices';
+import { findWhiteBalance, getCameraNeutral, getColorMatrix, SRGB_TO_XYZ } from './cameraColor';
 import { getWhiteBalance, getWhitePoint } from './colorTemperature';
 
 const TUNGSTEN = {

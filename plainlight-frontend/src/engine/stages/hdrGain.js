@@ -5,7 +5,7 @@ import { getComparisonEdit, isSameRendering } from '../../edits/edit';
 import { chainMatrices, createScaleMatrix } from '../../utilities/matrices';
 import { getLongEdge } from '../../utilities/sizes';
 import { transposeMatrix } from '../gpu/passes';
-import { loadReducedImage } from '../maps/reducedImage';
+import { getReductionFactor, loadReducedImage } from '../maps/reducedImage';
 import { getUprightToStoredMatrix } from '../orientation';
 import { APPROXIMATE_GAMMA } from '../shaderLibrary';
 
@@ -15,7 +15,7 @@ const MAX_SAMPLING_RATIO = 2.5;
 function* loadMapImage({ gpu, gainMap, imageLongEdge, imagePixelsPerPixel }) {
     const requiredLongEdge = imageLongEdge / imagePixelsPerPixel;
     const ratio = getLongEdge(gainMap.source) / requiredLongEdge;
-    const reduction = 2 ** Math.max(0, Math.ceil(Math.log2(ratio / MAX_SAMPLING_RATIO)));
+    const reduction = getReductionFactor(ratio, MAX_SAMPLING_RATIO);
     return yield* loadReducedImage(gpu, gainMap.source, Math.round(getLongEdge(gainMap.source) / reduction));
 }
 

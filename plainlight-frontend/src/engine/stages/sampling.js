@@ -2,6 +2,7 @@
 import range from 'lodash/range';
 import { chainMatrices, createScaleMatrix, transformPoint } from '../../utilities/matrices';
 import { limitSize } from '../../utilities/sizes';
+import { listCorners } from '../gpu/passes';
 
 // In output pixels.
 const KERNEL_WIDTH = 3;
@@ -109,8 +110,7 @@ function createPerspectiveSampling(maxFootprint) {
 function measureMaxFootprint({ photoMatrix, size, source, imageLongEdge }) {
     const { width, height } = limitSize(source, imageLongEdge);
     const matrix = chainMatrices(photoMatrix, createScaleMatrix(width, height));
-    const corners = [0, size.width].flatMap((x) => [0, size.height].map((y) => ({ x, y })));
-    const footprints = corners.flatMap(({ x, y }) => {
+    const footprints = listCorners(size).flatMap(({ x, y }) => {
         const point = transformPoint(matrix, { x, y });
         const right = transformPoint(matrix, { x: x + 1, y });
         const below = transformPoint(matrix, { x, y: y + 1 });

@@ -65,7 +65,8 @@ test('libultrahdr decodes the export to the same HDR picture as the original', a
     const bytes = await createUltraHdrJpeg({ color: [140, 140, 140] });
     const originalGain = await measureGain(bytes);
     const exportedGain = await measureGain((await exportFile({ bytes })).bytes);
-    expect([originalGain > 30, Math.abs(exportedGain - originalGain) <= 2]).toEqual([true, true]);
+    expect(originalGain).toBeGreaterThan(30);
+    expect(Math.abs(exportedGain - originalGain)).toBeLessThanOrEqual(2);
 });
 
 describe('geometry', () => {

@@ -12,10 +12,6 @@ export async function renderFromOriginal({ engine, decoder }, { photo, edit }, o
     let source;
     let analysisSource;
 
-    function getRenderOptions() {
-        return { longEdge, colorSpace: colorSpace ?? analysisSource.colorSpace, signal };
-    }
-
     async function prepareFromWorkingCopy() {
         analysisSource = await decoder.openWorkingSource(photo, { edit });
         await engine.prepareRender(analysisSource, edit, { signal });
@@ -29,7 +25,13 @@ export async function renderFromOriginal({ engine, decoder }, { photo, edit }, o
     try {
         await estimateCodecProgress(Promise.all(tasks), photo, mapProgress(onProgress, 0, DECODED_PROGRESS));
         const reportProgress = mapProgress(onProgress, DECODED_PROGRESS, 1);
-        return await renderSource(source, { ...getRenderOptions(), analysisSource, onProgress: reportProgress });
+        return await renderSource(source, {
+            longEdge,
+            colorSpace: colorSpace ?? analysisSource.colorSpace,
+            signal,
+            analysisSource,
+            onProgress: reportProgress,
+        });
     } finally {
         // If one task failed, the other may still be opening its source.
         await Promise.allSettled(tasks);

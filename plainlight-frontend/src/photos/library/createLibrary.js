@@ -30,7 +30,7 @@ export function createLibrary(services) {
 
     database.setIndexBuilder(async (connection) => {
         await records.indexRecordFiles(connection, (progress) => rebuildListener?.(progress));
-        // They take back the photos that had no usable record file.
+        // The launch tasks recover the photos that had no usable record file.
         if (getSettings) {
             scheduleLaunchTasks();
         }

@@ -7,7 +7,7 @@ import {
     findPhotoRowsByHash,
     getPhotoRows,
     getUnfinishedJobCount,
-    isListedAlike,
+    hasSameListingColumns,
     markFilesCurrent,
     parsePhotoRecord,
     setUnfinishedJobCount,
@@ -79,7 +79,7 @@ export function createPhotoRecords({ database, files }) {
                 photos.map(async (photo) => ({ ...photo, ...(await getChanges(photo)) })),
             );
             if (photos.length > 0) {
-                const changesLists = photos.some((photo, index) => !isListedAlike(photo, updatedPhotos[index]));
+                const changesLists = photos.some((photo, index) => !hasSameListingColumns(photo, updatedPhotos[index]));
                 await savePhotos(updatedPhotos, changesLists);
             }
             return updatedPhotos;

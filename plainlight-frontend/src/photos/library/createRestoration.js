@@ -8,14 +8,14 @@ import { createPhotoRecord } from './createPhotoRecord';
 import { UNTRASHED_FIELDS } from './createRecycleBin';
 import { recoverPhoto } from './recoverPhoto';
 
-/** A merge takes nothing away, so a mark that either side has stays. */
-function getMarkChanges(photo, record) {
-    const marks = {
+/** A merge is a union: the photo is a favorite, in an album or active if either record says so. */
+function getUserFieldChanges(photo, record) {
+    const mergedFields = {
         favorite: photo.favorite || record.favorite,
         albumIds: union(photo.albumIds, record.albumIds),
         ...(photo.state === 'trashed' && record.state === 'active' && UNTRASHED_FIELDS),
     };
-    return omitBy(marks, (value, key) => isEqual(value, photo[key]));
+    return omitBy(mergedFields, (value, key) => isEqual(value, photo[key]));
 }
 
 /** Takes photos from a backup into the library. Each is `{record, edit, draft}`, and an edit is `{revision, stack}`. */
@@ -43,7 +43,7 @@ export function createRestoration({ editStorage, files, ingestion, jobQueue, rec
         return true;
     }
 
-    /** A draft stays even if every change in it was undone, and would then hide a newer edit for nothing. */
+    /** A draft stays even if every change in it was undone, and would then needlessly hide a newer edit. */
     async function discardUnchangedDraft(photo) {
         if (!(await editStorage.hasUnsavedChanges(photo))) {
             await editStorage.discardDraft(photo.id);
@@ -81,7 +81,7 @@ export function createRestoration({ editStorage, files, ingestion, jobQueue, rec
         }
         let changes;
         const [photo] = await records.updatePhotos([localPhoto.id], async (current) => {
-            changes = { ...getMarkChanges(current, record), ...(edit && (await getEditChanges(current, edit))) };
+            changes = { ...getUserFieldChanges(current, record), ...(edit && (await getEditChanges(current, edit))) };
             return changes;
         });
         if (photo.isThumbnailStale) {

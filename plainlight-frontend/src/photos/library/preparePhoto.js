@@ -80,7 +80,7 @@ async function storeWorkingCopy(context, photoId) {
 }
 
 /** Release 1.0 stored no hash, so its working copies are decoded once, and given one if they are usable. */
-async function adoptWorkingCopy({ decoder, files, records }, photo) {
+async function backfillWorkingCopyHash({ decoder, files, records }, photo) {
     const source = await decoder.openWorkingSource(photo).catch(() => null);
     if (!source) {
         return false;
@@ -100,7 +100,10 @@ export async function isPrepared(context, photo) {
     if (workingCopyHash) {
         return hasContentHash(context.files, workingCopyPath, workingCopyHash);
     }
-    return (await context.files.getSize(workingCopyPath)) === workingCopyByteCount && adoptWorkingCopy(context, photo);
+    return (
+        (await context.files.getSize(workingCopyPath)) === workingCopyByteCount &&
+        backfillWorkingCopyHash(context, photo)
+    );
 }
 
 /** Does the work that must precede opening `photo`. It can be repeated after an interruption at any point. */

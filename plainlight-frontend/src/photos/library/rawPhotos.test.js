@@ -17,7 +17,7 @@ describe('an imported DNG', () => {
 
     const importBytes = async (bytes) => (await library.importFile(device.addExternalFile(bytes))).photo;
 
-    test('knows the light that it was shot in', async () => {
+    test('records its as-shot white balance', async () => {
         const photo = await importBytes(photographScene(() => 0.2));
         expect(photo).toMatchObject({ isDeveloped: true, asShotWhiteBalance: { kelvin: expect.closeTo(6504, -2) } });
     });

@@ -37,7 +37,7 @@ async function rebuildRecord(files, photoId) {
     return editPaths.length > 0 ? { ...photo, ...summarizeEditStack(photo, await readEditStack(files, photo)) } : photo;
 }
 
-/** Takes back a directory that has no row in the database. One whose original was never completed is removed. */
+/** Reindexes a directory that has no row in the database. One whose original was never completed is removed. */
 export async function recoverPhoto({ files, records }, photoId) {
     const photo = (await readStoredRecord(files, photoId)) ?? (await rebuildRecord(files, photoId));
     await (photo ? records.insertPhoto(photo) : files.remove(getPhotoDirectory(photoId)));

@@ -62,12 +62,12 @@ describe('a library that release 1.0 stored', () => {
         expect(await listStoredPhotos(await otherDevice.launchApp())).toEqual(await listStoredPhotos(runtime));
     });
 
-    test('keeps a working copy that is whole', async () => {
+    test('keeps a working copy that is intact', async () => {
         const { id, workingCopyPath } = await getPhoto('edited');
         expect(await library.waitUntilReady(id)).toMatchObject({ workingCopyPath });
     });
 
-    test('remakes a working copy that is damaged at its full size', async () => {
+    test('regenerates a working copy that is damaged at its full size', async () => {
         const { id, workingCopyPath } = await getPhoto('edited');
         await device.files.writeBytes(workingCopyPath, device.contents.get(workingCopyPath).slice().fill(0));
         expect((await library.waitUntilReady(id)).workingCopyPath).not.toBe(workingCopyPath);

@@ -44,7 +44,7 @@ async function recoverInterruptedIngestions(context) {
     }
 }
 
-/** Checks the database's pages, and takes back every directory that has no row. */
+/** Checks the database's pages, and reindexes every directory that has no row. */
 async function checkIndexIfDue(context) {
     const { database } = context;
     const { checkedAt, estimatedPhotoCount } = await readIndexState(database);

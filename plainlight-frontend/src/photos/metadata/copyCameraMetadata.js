@@ -12,11 +12,11 @@ import {
     SEGMENT_KINDS,
     splitSegments,
 } from './containers/jpeg';
-import { isLittleEndian, openDirectory } from './containers/tiffDirectory';
+import { ENTRY_LENGTH, isLittleEndian, openDirectory } from './containers/tiffDirectory';
 import { TAGS, UPRIGHT_ORIENTATION } from './encodeExif';
 import { removeContainerDeclarations } from './gainMap/gainMapMetadata';
 
-const ENTRY_LENGTH = 12;
+// A JPEG segment's 65,535 bytes, less its length field and the EXIF prefix.
 const MAX_EXIF_LENGTH = 65_527;
 // These describe the uncropped pixels, or the images that followed them.
 const OBSOLETE_KINDS = ['icc', 'multiPicture', 'isoGainMap', 'contentCredentials'].map((name) => SEGMENT_KINDS[name]);

@@ -147,7 +147,7 @@ function parseLocation({ tags, xmp }) {
 
 /**
  * Returns the Photo fields that a file declares. `fileName` may date a file that does not. Throws a UserError if the
- * file is empty, truncated, oversized or foreign.
+ * file is empty, truncated, oversized or unsupported.
  */
 export function inspectPhoto(bytes, fileName) {
     assertFileSize(bytes.length);

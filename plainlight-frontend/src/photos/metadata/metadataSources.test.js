@@ -74,7 +74,7 @@ describe('XMP', () => {
         });
     });
 
-    test('knows a namespace by its URI, whatever its prefix', () => {
+    test('identifies a namespace by its URI, whatever its prefix', () => {
         expect(inspectXmp('xmlns:xap="http://ns.adobe.com/xap/1.0/" xap:Rating="4"').exif).toEqual({ rating: 4 });
     });
 
@@ -137,7 +137,7 @@ describe('IPTC', () => {
         expect(inspectSegments({ iptc: encodeIptc([[80, 'Café']], 'latin1') }).exif.artist).toBe('Café');
     });
 
-    test('a block that is cut off anywhere gives only whole values', () => {
+    test('a block that is truncated at any offset gives only complete values', () => {
         const iptc = encodeIptc([
             [5, 'Harbor'],
             [120, 'At dawn'],

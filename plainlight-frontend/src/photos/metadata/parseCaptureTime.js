@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
@@ -16,7 +17,6 @@ const NAME_TIME_PATTERN = /^(?:[-_ T]| \S{1,6} )?(\d\d|\d(?=[.:]))([-_.:]?)(\d\d
 // Facebook, WeChat and some cameras name a file by its Unix time in milliseconds.
 const NAME_UNIX_TIME_PATTERN = /^(?:FB_IMG_|IMG_|mmexport|wx_camera_)(1\d{12})(?!\d)/;
 const UTC_NAME_PATTERN = /^PXL_/;
-const ONE_DAY_MS = 24 * 60 * 60 * 1000;
 
 function padFields(...fields) {
     return fields.map((field = '') => field.padStart(2, '0'));
@@ -67,7 +67,7 @@ function parseNameDateTime(fileName) {
 function parseFileName(fileName) {
     const time = parseNameDateTime(fileName);
     // Digits that give a future date are some other number.
-    if (!time || Date.parse(time.capturedAt) > Date.now() + ONE_DAY_MS) {
+    if (!time || Date.parse(time.capturedAt) > Date.now() + millisecondsInDay) {
         return null;
     }
     return time.utcOffset ? parseDateTime(format(parseISO(time.capturedAt), "yyyy-MM-dd'T'HH:mm:ss.SSSxxx")) : time;

@@ -1,11 +1,10 @@
 import { ADOBE_RGB, SRGB } from '../../engine/color/colorProfiles';
-import { getUprightSize } from '../../engine/orientation';
+import { getUprightSize, ORIENTATIONS } from '../../engine/orientation';
 import { UserError } from '../../utilities/UserError';
 import { findContainer } from './containers/findContainer';
 import { createUndecodableError } from './fileErrors';
 import { readExifTags } from './readExifTags';
 
-const ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8];
 // Cameras set to Adobe RGB embed no profile. They write this DCF interoperability index instead.
 const ADOBE_RGB_INDEX = 'R03';
 

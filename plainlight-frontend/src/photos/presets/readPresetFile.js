@@ -1,11 +1,12 @@
-import inRange from 'lodash/inRange';
 import { parseXmpPreset } from '../../edits/xmp/parseXmpPreset';
 import { packLut } from '../../engine/color/packedLut';
+import { ORIENTATIONS } from '../../engine/orientation';
 import { readText } from '../../utilities/bytes';
 import { UserError } from '../../utilities/UserError';
 import { dng } from '../metadata/containers/dng';
 import { TAGS } from '../metadata/containers/dngTags';
 import { openDirectory } from '../metadata/containers/tiffDirectory';
+import { UPRIGHT_ORIENTATION } from '../metadata/encodeExif';
 import { assertWithinFile } from '../metadata/fileErrors';
 import { orientMasks } from './orientMasks';
 import { parseCubeLut } from './parseCubeLut';
@@ -53,7 +54,7 @@ function parseDngFile(bytes) {
     assertWithinLimit(xmpBytes.length, FORMATS.xmp);
     const preset = parseXmpFile(xmpBytes);
     const [orientation] = directory.readNumbers(TAGS.orientation);
-    const needsOrienting = preset.masks && inRange(orientation, 2, 9);
+    const needsOrienting = preset.masks && ORIENTATIONS.includes(orientation) && orientation !== UPRIGHT_ORIENTATION;
     return needsOrienting ? { ...preset, masks: orientMasks(preset.masks, orientation) } : preset;
 }
 

@@ -15,7 +15,7 @@ export async function readJsonFile(files, path, parseText = parseStoredJson) {
     return undefined;
 }
 
-async function holdsValidJson(files, path) {
+async function isValidJsonFile(files, path) {
     return (await files.exists(path)) && parseStoredJson(await files.readText(path)) !== undefined;
 }
 
@@ -23,7 +23,7 @@ async function holdsValidJson(files, path) {
 export async function writeJsonFile(files, path, value) {
     const temporaryPath = `${path}.tmp`;
     await files.writeText(temporaryPath, JSON.stringify(value));
-    if (await holdsValidJson(files, path)) {
+    if (await isValidJsonFile(files, path)) {
         await files.move(path, getPreviousPath(path));
     }
     await files.move(temporaryPath, path);

@@ -13,7 +13,7 @@ const MIN_BASE_WEIGHT = 0.02;
 /** The palette of a photo moves toward an unrelated reference by at most this distance, in levels. */
 const MAX_PALETTE_SHIFT = 250;
 /** An extreme edit can make any photo resemble a plain reference, so a match across this distance counts for less. */
-const DOUBTFUL_DISTANCE = 150;
+const OVERLAP_FALLOFF_DISTANCE = 150;
 /** The regularizations at which the safeguards start to apply, and apply in full. */
 const SAFEGUARD_RAMP = [0.15, 0.6];
 /** Before any content is matched, it is unknown whether the reference is related. */
@@ -45,7 +45,7 @@ export function createObjective(initialSample, referenceSample) {
     /** Returns 0 if `fittedSample` shows the scene of the reference, up to 1 if it is unrelated. */
     function estimateRegularization(fittedSample) {
         const sharedMass = mean(computeSharedWeights(describeContent(fittedSample), referenceContent, 0)) / FULL_WEIGHT;
-        const overlap = sharedMass / Math.hypot(1, initialDistance / DOUBTFUL_DISTANCE);
+        const overlap = sharedMass / Math.hypot(1, initialDistance / OVERLAP_FALLOFF_DISTANCE);
         return computeRamp(overlap, [SAME_SCENE_OVERLAP, UNRELATED_OVERLAP]);
     }
 

@@ -14,6 +14,12 @@ const DISTORTION_PIXEL_STRIDE = 11;
 /** It allows for compression noise and dither. */
 const MAX_MONOCHROME_DIFFERENCE = 5;
 const MAX_COLORED_FRACTION = 0.01;
+/** The bounds of the regions. `splitLevel` divides one into a dark and a light part. */
+const BLACKS = { levelRange: 20 };
+const GRAYS = { baseChroma: 10, maxSaturation: 0.15, splitLevel: 90 };
+const WHITES = { minLevel: 170, minFractionOfWhite: 0.8 };
+const SKIN = { minValue: 50, maxSaturation: 0.7, splitLevel: 120 };
+const SKY = { minValue: 115 };
 
 /** Tells whether a sample is black and white, plain or toned: pixels of equal luma then have equal color. */
 export function isMonochromeSample({ pixels }) {
@@ -72,18 +78,20 @@ function classifyPixel(red, green, blue, { black, white }) {
     const level = (red + 2 * green + blue) / 4;
     const max = Math.max(red, green, blue);
     const chroma = max - Math.min(red, green, blue);
-    if (level < black + 20) {
+    if (level < black + BLACKS.levelRange) {
         return 'blacks';
     }
-    if (chroma < 10 + 0.15 * max) {
-        const grayName = level < 90 ? 'darkGrays' : 'lightGrays';
-        return level > Math.max(170, 0.8 * white) ? 'whites' : grayName;
+    if (chroma < GRAYS.baseChroma + GRAYS.maxSaturation * max) {
+        const grayName = level < GRAYS.splitLevel ? 'darkGrays' : 'lightGrays';
+        return level > Math.max(WHITES.minLevel, WHITES.minFractionOfWhite * white) ? 'whites' : grayName;
     }
     // Skin has a hue of 5° to 45°, and sky one of 195° to 240°.
-    if (max === red && max > 50 && chroma < 0.7 * max && green - blue > chroma / 12 && green - blue < 0.75 * chroma) {
-        return level < 120 ? 'darkSkin' : 'lightSkin';
+    const hasSkinHue = max === red && green - blue > chroma / 12 && green - blue < 0.75 * chroma;
+    const hasSkyHue = max === blue && green > red && green - red < 0.75 * chroma;
+    if (hasSkinHue && max > SKIN.minValue && chroma < SKIN.maxSaturation * max) {
+        return level < SKIN.splitLevel ? 'darkSkin' : 'lightSkin';
     }
-    return max === blue && max > 115 && green > red && green - red < 0.75 * chroma ? 'sky' : null;
+    return hasSkyHue && max > SKY.minValue ? 'sky' : null;
 }
 
 /** Returns `{name, indices, color, presence}` for each region that a sample has. `picture` is its `measurePicture`. */

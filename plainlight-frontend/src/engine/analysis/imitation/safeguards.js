@@ -16,6 +16,7 @@ const MIN_LIGHT_GRAY_RATIO = 0.6;
 const SAMPLING_MARGINS = { white: 40, black: 8 };
 const WHITE_TOLERANCE = 4;
 const MAX_BLACK_LIFT = 40;
+const CHROMA_TOLERANCE = 10;
 /** As fractions of a color's chroma. */
 const HUE_TOLERANCE = 0.08;
 const MAX_CHROMA_RATIO = 1.4;
@@ -44,7 +45,7 @@ function listHueExcesses(before, after, { chromaRatio }, { minChromaRatio, weigh
     const chroma = Math.hypot(before.redness, before.yellowness);
     const alongHue = (after.redness * before.redness + after.yellowness * before.yellowness) / chroma;
     const acrossHue = (after.yellowness * before.redness - after.redness * before.yellowness) / chroma;
-    const maxChroma = MAX_CHROMA_RATIO * Math.max(1, after.level / before.level) * chroma + 10;
+    const maxChroma = MAX_CHROMA_RATIO * Math.max(1, after.level / before.level) * chroma + CHROMA_TOLERANCE;
     return [
         ...listRangeExcesses(acrossHue, [-HUE_TOLERANCE * chroma, HUE_TOLERANCE * chroma], weight),
         ...listRangeExcesses(alongHue, [minChromaRatio * chromaRatio * chroma, maxChroma], weight),

@@ -3,7 +3,7 @@ import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import sum from 'lodash/sum';
 import { DEFAULT_PARAMS, PRIMARY_HUES } from 'plainlight-params';
-import { chainMatrices, invertMatrix } from '../../../utilities/matrices';
+import { chainMatrices, createDiagonalMatrix, invertMatrix } from '../../../utilities/matrices';
 import { transposeMatrix } from '../../gpu/passes';
 import { HUE_SKSL } from '../hueBands';
 import { getWhiteBalanceGains } from '../whiteBalance';
@@ -15,17 +15,13 @@ const PRIMARY_SATURATION_SHARE = 0.4;
 // At 1, white balance would darken no channel.
 const WHITE_BALANCE_BRIGHTENING = 0.7;
 
-function createGainMatrix([red, green, blue]) {
-    return [red, 0, 0, 0, green, 0, 0, 0, blue];
-}
-
 function transformWhite(matrix) {
     return chunk(matrix, 3).map(sum);
 }
 
 // Each row sums to 1, so gray stays gray.
 function getCalibrationMatrix(calibration) {
-    const matrix = createGainMatrix([1, 1, 1]);
+    const matrix = createDiagonalMatrix([1, 1, 1]);
     Object.keys(PRIMARY_HUES).forEach((primary, column) => {
         const hueShare = (PRIMARY_HUE_SHARE * calibration[primary].h) / 100;
         const saturationShare = (PRIMARY_SATURATION_SHARE * calibration[primary].s) / 100;
@@ -42,17 +38,20 @@ function getCalibrationMatrix(calibration) {
 // Auto hold in either style.
 function getWhiteBalanceCorrection(params, colorSpace) {
     const balanceMatrix = chainMatrices(
-        createGainMatrix(getWhiteBalanceGains(params)),
+        createDiagonalMatrix(getWhiteBalanceGains(params)),
         WIDE_GAMUT_MATRICES[colorSpace],
     );
     const wideGains = transformWhite(balanceMatrix);
     const correction = chainMatrices(
         invertMatrix(balanceMatrix),
         WIDE_GAMUT_MATRICES[colorSpace],
-        createGainMatrix(wideGains),
+        createDiagonalMatrix(wideGains),
     );
     const brightening = Math.min(...wideGains) ** -WHITE_BALANCE_BRIGHTENING;
-    return chainMatrices(correction, createGainMatrix(transformWhite(correction).map((gain) => brightening / gain)));
+    return chainMatrices(
+        correction,
+        createDiagonalMatrix(transformWhite(correction).map((gain) => brightening / gain)),
+    );
 }
 
 function getLightroomStyleValues({ params, source }) {

@@ -146,7 +146,7 @@ describe('calibration', () => {
             [TAGS.activeArea, 'long', [1, 2, 12, 16]],
             [TAGS.cropOrigin, 'long', [3, 2]],
             [TAGS.cropSize, 'long', [8, 6]],
-            [274, 'short', [6]], // Orientation
+            [TAGS.orientation, 'short', [6]],
         ];
         const actual = await renderDng(photographScene(getGradient, { pattern: null, fields }));
         const getUprightLight = (x, y) => getGradient(5 + y, 8 - x);

@@ -3,11 +3,11 @@ import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import times from 'lodash/times';
-import { createDiagonalMatrix, findWhiteBalance, getColorMatrix, XYZ_TO_SRGB } from '../../../engine/raw/cameraColor';
+import { findWhiteBalance, getColorMatrix, XYZ_TO_SRGB } from '../../../engine/raw/cameraColor';
 import { getWhiteBalance } from '../../../engine/raw/colorTemperature';
 import { fitToneCurve } from '../../../engine/raw/toneCurve';
 import { createView } from '../../../utilities/bytes';
-import { chainMatrices } from '../../../utilities/matrices';
+import { chainMatrices, createDiagonalMatrix } from '../../../utilities/matrices';
 import { TAGS } from '../../metadata/containers/dngTags';
 import { assertSupported, assertValid } from './assertions';
 

@@ -63,7 +63,7 @@ function regroupStrips(strips, layout) {
     }));
 }
 
-function holdsAllSamples(block, layout) {
+function isBlockComplete(block, layout) {
     const [view] = block.parts;
     if (layout.encoding === 'uncompressed') {
         return view.length >= getRowByteCount(block, layout) * block.height;
@@ -97,7 +97,7 @@ export function readSampleLayout(bytes, directory) {
 
     const layout = { width, height, channelCount, bitDepth, encoding, isLittleEndian: isLittleEndian(bytes) };
     const blocks = listStoredBlocks(bytes, directory, layout);
-    blocks.forEach((block) => assertValid(holdsAllSamples(block, layout), `tile at (${block.x}, ${block.y})`));
+    blocks.forEach((block) => assertValid(isBlockComplete(block, layout), `tile at (${block.x}, ${block.y})`));
     assertSupported(Math.max(width, height) <= MAX_IMAGE_EDGE, `image size ${width}×${height}`);
     const hasUncompressedStrips = encoding === 'uncompressed' && blocks[0].width === width;
     return { ...layout, blocks: hasUncompressedStrips ? regroupStrips(blocks, layout) : blocks };

@@ -2,7 +2,7 @@ import times from 'lodash/times';
 import { createView, hasText } from '../../../utilities/bytes';
 import { assertWithinFile } from '../fileErrors';
 
-const ENTRY_LENGTH = 12;
+export const ENTRY_LENGTH = 12;
 // The longest lists in a photo are a 16-bit linearization table and the offsets of one-row strips.
 const MAX_NUMBER_COUNT = 2 ** 16;
 

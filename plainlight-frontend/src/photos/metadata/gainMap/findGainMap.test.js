@@ -126,7 +126,7 @@ describe('JPEG', () => {
         expect(gainMap).toMatchObject({ width: 16, height: 32, orientation: 6 });
     });
 
-    test('a file that is cut off within its map has none', async () => {
+    test('a file that is truncated within its map has none', async () => {
         const bytes = await createUltraHdrJpeg();
         const [mapBytes] = listSecondaryImages(bytes);
         fc.assert(
