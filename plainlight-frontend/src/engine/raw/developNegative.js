@@ -1,5 +1,6 @@
 // Develops a negative tile by tile. A tile's passes stay on the GPU, and only the last one is read back.
 import mapValues from 'lodash/mapValues';
+import { waitForAll } from '../../utilities/abort';
 import { getLongEdge, limitSize } from '../../utilities/sizes';
 import { MAX_TILE_EDGE } from '../gpu/createGpu';
 import { assertTileRendered, copyTile, splitIntoTiles } from '../gpu/passes';
@@ -67,16 +68,26 @@ export async function developNegative({ gpu, runTileSteps }, negative, { readSam
         filter,
     }));
     const plan = { passes, inputs: { ...inputs, ...children } };
+    const rects = splitIntoTiles(size, Math.floor(MAX_CONTENT_EDGE / Math.max(...scale)));
+
+    async function loadTile(rect) {
+        const sampleRect = getSampleRect(negative, rect, scale);
+        // The reduction works in the output's coordinates, and every other pass in the tile's.
+        const tileRect = { ...rect, x: crop.x + rect.x - sampleRect.x, y: crop.y + rect.y - sampleRect.y };
+        return { samples: await readSamples(sampleRect), sampleRect, outputRect: isReduced ? rect : tileRect };
+    }
+
     try {
-        for (const rect of splitIntoTiles(size, Math.floor(MAX_CONTENT_EDGE / Math.max(...scale)))) {
-            const sampleRect = getSampleRect(negative, rect, scale);
-            const samples = await readSamples(sampleRect);
-            // The reduction works in the output's coordinates, and every other pass in the tile's.
-            const tileRect = { ...rect, x: crop.x + rect.x - sampleRect.x, y: crop.y + rect.y - sampleRect.y };
-            const outputRect = isReduced ? rect : tileRect;
-            const pixels = await runTileSteps(() => renderTile(gpu, plan, { samples, sampleRect, outputRect }));
+        let tile = await loadTile(rects[0]);
+        for (const [index, rect] of rects.entries()) {
+            // The next tile loads while the GPU renders this one.
+            const [pixels, nextTile] = await waitForAll([
+                runTileSteps(() => renderTile(gpu, plan, tile)),
+                rects[index + 1] && loadTile(rects[index + 1]),
+            ]);
             assertTileRendered({ ...rect, pixels });
             copyTile({ ...rect, pixels }, bitmap);
+            tile = nextTile;
         }
         return bitmap;
     } finally {
