@@ -5,13 +5,22 @@ import { getUprightSize } from './orientation';
 /**
  * Wraps a decoded photo and takes ownership of `image`, a raster SkImage that Skia treats as sRGB while its values
  * are in `colorSpace`, and that the EXIF `orientation` makes upright. All sizes of a source are upright. `fullWidth`
- * and `fullHeight` are the size of the original, which may be larger.
+ * and `fullHeight` are the size of the original, which may be larger. Sources with the same `contentHash` have the
+ * same pixels.
  *
  * With `sensor`, `image` holds sensor data: camera RGB, balanced as shot, in the sRGB transfer function.
  * `sensor.exposureStops` is its baseline exposure, `sensor.toneCurve` comes from raw/toneCurve.js, and
  * `sensor.getColorMatrix({temperature, tint})` returns the column-major matrix to the linear values of `colorSpace`.
  */
-export function createSource({ image, orientation = 1, colorSpace = 'srgb', fullWidth, fullHeight, sensor }) {
+export function createSource({
+    image,
+    orientation = 1,
+    colorSpace = 'srgb',
+    fullWidth,
+    fullHeight,
+    sensor,
+    contentHash,
+}) {
     const { width, height } = getUprightSize(getImageSize(image), orientation);
     const source = {
         image,
@@ -20,6 +29,7 @@ export function createSource({ image, orientation = 1, colorSpace = 'srgb', full
         height,
         colorSpace,
         sensor,
+        contentHash,
         fullWidth: fullWidth ?? width,
         fullHeight: fullHeight ?? height,
         maps: new Map(),

@@ -66,25 +66,34 @@ export function unpackCells({ pixels, width, height }) {
     return { width, height: height / PLANE_COUNT, colors, lightest, darkest, detail, slope, luma };
 }
 
+function* renderCells({ gpu, createUneditedPass }) {
+    const image = yield* renderPassImage(gpu, yield* createUneditedPass(IMAGE_LONG_EDGE));
+    const { width, height } = scaleSize(getImageSize(image), 1 / CELL_EDGE);
+    try {
+        const planes = yield* renderPassPixels(gpu, {
+            sksl: SKSL,
+            inputs: { planeHeight: height },
+            image,
+            matrix: createScaleMatrix(image.width() / width, image.height() / height),
+            margin: 2 * CELL_EDGE,
+            width,
+            height: PLANE_COUNT * height,
+        });
+        return unpackCells(planes);
+    } finally {
+        image.dispose();
+    }
+}
+
+// An export or a thumbnail opens the Editor's working copy again, as another source, so the last cells outlive theirs.
+let latestMap = null;
+
 /** Returns the cells of the unedited, uncropped photo. */
-export function* loadCells({ gpu, analysisSource, createUneditedPass }) {
-    const map = yield* loadMap(analysisSource, 'cells', function* buildMap() {
-        const image = yield* renderPassImage(gpu, yield* createUneditedPass(IMAGE_LONG_EDGE));
-        const { width, height } = scaleSize(getImageSize(image), 1 / CELL_EDGE);
-        try {
-            const planes = yield* renderPassPixels(gpu, {
-                sksl: SKSL,
-                inputs: { planeHeight: height },
-                image,
-                matrix: createScaleMatrix(image.width() / width, image.height() / height),
-                margin: 2 * CELL_EDGE,
-                width,
-                height: PLANE_COUNT * height,
-            });
-            return { cells: unpackCells(planes) };
-        } finally {
-            image.dispose();
-        }
+export function* loadCells(context) {
+    const { contentHash } = context.analysisSource;
+    latestMap = yield* loadMap(context.analysisSource, 'cells', function* buildMap() {
+        const isCached = contentHash && contentHash === latestMap?.contentHash;
+        return isCached ? latestMap : { contentHash, cells: yield* renderCells(context) };
     });
-    return map.cells;
+    return latestMap.cells;
 }

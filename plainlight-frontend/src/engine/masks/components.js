@@ -17,6 +17,9 @@ const MAX_LUMINANCE_FEATHER = 0.3;
 const COLOR_RANGE_RADIUS = 0.4;
 const MIN_RAMP_WIDTH = 0.002;
 
+// Sources that share their cells also share the result of the sky's selection.
+const skyMattesByCells = new WeakMap();
+
 /** The SkSL that components share. */
 export const COMPONENT_LIBRARY = `
     uniform shader skyMatte;
@@ -45,8 +48,7 @@ function buildMatteExpression(childName) {
     return `refineMatte(${childName}.eval(mattePoint), ${childName}.eval(secondMattePoint), sourceColor)`;
 }
 
-function createMatteImage({ Skia }, cells, labels) {
-    const pixels = computeMatte(cells, labels);
+function createMatteImage({ Skia }, cells, pixels) {
     return createImageFromPixels(Skia, { pixels, width: cells.width, height: 2 * cells.height });
 }
 
@@ -54,10 +56,16 @@ function createMatteImage({ Skia }, cells, labels) {
 export function* loadSkyMap(context) {
     const cells = yield* loadCells(context);
     return yield* loadMap(context.analysisSource, 'sky', function* buildMap() {
-        const labels = selectSky(cells);
-        yield;
-        const image = createMatteImage(context.gpu, cells, labels ?? new Uint8Array(cells.luma.length));
-        return { image, hasSky: labels !== null };
+        if (!skyMattesByCells.has(cells)) {
+            const labels = selectSky(cells);
+            yield;
+            skyMattesByCells.set(cells, {
+                pixels: computeMatte(cells, labels ?? new Uint8Array(cells.luma.length)),
+                hasSky: labels !== null,
+            });
+        }
+        const { pixels, hasSky } = skyMattesByCells.get(cells);
+        return { image: createMatteImage(context.gpu, cells, pixels), hasSky };
     });
 }
 
@@ -80,7 +88,7 @@ const area = {
     *loadInputs(context, name, { points, tolerance }) {
         const cells = yield* loadCells(context);
         const image = getLatestImage(context.analysisSource, name, { points, tolerance }, () =>
-            createMatteImage(context.gpu, cells, selectArea(cells, { points, tolerance })),
+            createMatteImage(context.gpu, cells, computeMatte(cells, selectArea(cells, { points, tolerance }))),
         );
         return getMatteInputs(name, image);
     },

@@ -213,3 +213,27 @@ describe('sky', () => {
         expect(await testEngine.engine.hasSky(testEngine.drawSource(size, getRockColor))).toBe(false);
     });
 });
+
+describe('a second source', () => {
+    // The second source shows only rock, so a sky in it can only come from the analysis of the first.
+    async function reusesAnalysis(firstHash, secondHash) {
+        const { engine, drawSource } = testEngine;
+        const size = { width: 60, height: 45 };
+        await engine.hasSky(
+            drawSource({ ...size, contentHash: firstHash }, (x, y) => (y < 24 ? SKY_BLUE : getRockColor(x, y))),
+        );
+        return engine.hasSky(drawSource({ ...size, contentHash: secondHash }, getRockColor));
+    }
+
+    test('reuses the analysis of one with the same content hash', async () => {
+        expect(await reusesAnalysis('same', 'same')).toBe(true);
+    });
+
+    test('is analyzed if its content hash differs', async () => {
+        expect(await reusesAnalysis('first', 'second')).toBe(false);
+    });
+
+    test('is analyzed if neither has a content hash', async () => {
+        expect(await reusesAnalysis(undefined, undefined)).toBe(false);
+    });
+});

@@ -96,9 +96,9 @@ export function createDecoder(context) {
         return loadDevelopment(Skia, development);
     }
 
-    async function openSource(decoding, fullSize) {
+    async function openSource(decoding, fullSize, contentHash) {
         const decoded = await decoding.catch(throwAsUserError);
-        return engine.createSource({ ...decoded, fullWidth: fullSize.width, fullHeight: fullSize.height });
+        return engine.createSource({ ...decoded, fullWidth: fullSize.width, fullHeight: fullSize.height, contentHash });
     }
 
     /** `edit` is the one that the source will render. Without it, the source is for the current rendering version. */
@@ -106,6 +106,7 @@ export function createDecoder(context) {
         const source = await openSource(
             decodeWorkingCopy(await readWorkingCopy(photo, edit)),
             getFullSize(photo, edit),
+            keepsSystemRendering(photo, edit) ? undefined : photo.workingCopyHash,
         );
         developments.retainUntilDisposed(photo.id, source);
         return source;
