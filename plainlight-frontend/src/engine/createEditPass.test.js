@@ -11,9 +11,11 @@ import { createGpu } from './gpu/createGpu';
 import { renderPassPixels } from './gpu/passes';
 import { createSensorImage } from './gpu/sensorImages';
 import { runSteps } from './gpu/steps';
+import { createDefaultToneCurve } from './raw/toneCurve';
 import { RENDERINGS } from './renderings';
 
 const SIZE = { width: 16, height: 12 };
+const IDENTITY_MATRIX = [1, 0, 0, 0, 1, 0, 0, 0, 1];
 const SLIDER_PATHS = PARAM_TABLE.map(({ path }) => path).filter((path) => !path.includes('.'));
 
 let gpu, drawSource, colorSource;
@@ -49,11 +51,13 @@ test.each(Object.keys(RENDERINGS).map(Number))('rendering %d exports what the pr
 
 test('a 10-bit sensor image exports what the preview shows', () => {
     const packPixel = (code) => (3 << 30) | (code << 20) | (code << 10) | code;
-    const packedPixels = Uint32Array.from({ length: SIZE.width * SIZE.height }, (_, index) => packPixel(3 * index));
+    const packedPixels = Uint32Array.from({ length: SIZE.width * SIZE.height }, (_, index) => packPixel(4 * index));
     const image = createSensorImage(gpu.Skia, { ...SIZE, pixels: new Uint8Array(packedPixels.buffer) });
-    const source = createSource({ image });
-    const exported = renderVariant('specialized', source, {});
-    expect(getMaxDifference(exported, renderVariant('switchable', source, {}))).toBeLessThanOrEqual(1);
+    const sensor = { exposureStops: 0, toneCurve: createDefaultToneCurve(1), getColorMatrix: () => IDENTITY_MATRIX };
+    const source = createSource({ image, sensor });
+    const changes = { params: { highlights: -80, sharpen: 40 } };
+    const exported = renderVariant('specialized', source, changes);
+    expect(getMaxDifference(exported, renderVariant('switchable', source, changes))).toBeLessThanOrEqual(1);
 });
 
 test('any geometry of a sharpened photo exports what the preview shows', () => {

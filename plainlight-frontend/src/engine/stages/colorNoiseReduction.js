@@ -41,7 +41,7 @@ export const colorNoiseReduction = {
             float3 tap = max(readImage(point), 0);
             float tapLuma = getLuma(tap);
             float lumaDifference = tapLuma - getLuma(center);
-            float3 difference = tap - center - lumaDifference * (tap + 0.005) / (tapLuma + 0.005);
+            float3 difference = tap - center - (tap + 0.005) * (lumaDifference / (tapLuma + 0.005));
             float4 scaled = float4(difference, 1.4 * lumaDifference) * inverseChromaTolerance;
             return max(1 - dot(scaled, scaled), 0) * float4(difference, 1);
         }

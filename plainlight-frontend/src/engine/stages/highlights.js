@@ -15,6 +15,14 @@ export const highlights = {
         recoveryChromaGain: highlightRecovery.chromaGain,
         overexposureFraction: highlightRecovery.overexposureFraction,
     }),
+    constantNames: [
+        'clippedLuma',
+        'recoveryStops',
+        'highlightZoneEnd',
+        'whiteProtection',
+        'recoveryChromaGain',
+        'overexposureFraction',
+    ],
     declarations: `
         uniform float clippedLuma;
         uniform float recoveryStops;

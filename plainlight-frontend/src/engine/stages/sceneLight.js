@@ -23,6 +23,7 @@ export const inverseShoulder = {
     name: 'inverseShoulder',
     isActive: (context) => !context.source.sensor && hasLightAdjustment(context),
     getInputs: ({ rendering }) => ({ highlightHeadroom: rendering.highlightHeadroom }),
+    constantNames: ['highlightHeadroom'],
     declarations: 'uniform float highlightHeadroom;',
     variables: 'float sceneWhite = 1;',
     body: `
@@ -70,6 +71,7 @@ export const displayTransform = {
     name: 'displayTransform',
     isActive: (context) => sensorLight.isActive(context) || hasLightAdjustment(context),
     getInputs: ({ source }) => ({ isSensorData: source.sensor ? 1 : 0 }),
+    constantNames: ['isSensorData'],
     declarations: `
         uniform float isSensorData;
 
