@@ -14,6 +14,8 @@ const UNTRANSPILED_PACKAGES = [
     'uuid',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`];
+// Reading a global through Jest's sandbox is many times slower than reading a local.
+const sandboxInjectedGlobals = ['Array', 'Error', 'JSON', 'Math', 'Number', 'Object', 'String', 'Uint8Array'];
 const roots = ['<rootDir>/plainlight-params', '<rootDir>/plainlight-frontend', '<rootDir>/dev'];
 
 function definePhoneProject(platform) {
@@ -21,6 +23,7 @@ function definePhoneProject(platform) {
         displayName: platform,
         preset: `jest-expo/${platform}`,
         roots,
+        sandboxInjectedGlobals,
         testMatch: [`**/*.{phone,${platform}}.test.js`],
         resolver: 'react-native-worklets/jest/resolver.js',
         transformIgnorePatterns,
@@ -36,6 +39,7 @@ module.exports = {
             testEnvironment: 'node',
             setupFiles: ['<rootDir>/plainlight-params/test/seedProperties.js'],
             roots,
+            sandboxInjectedGlobals,
             testMatch: ['**/*.test.js', '!**/*.{phone,ios,android}.test.js'],
             transformIgnorePatterns,
         },

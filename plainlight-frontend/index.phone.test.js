@@ -84,7 +84,7 @@ test('keeps one database connection when the root component mounts again', () =>
 test('renders every Editor tab', async () => {
     await openEditor();
     const tabs = screen.getAllByRole('tab');
-    expect(tabs).toHaveLength(10);
+    expect(tabs).toHaveLength(11);
     for (const tab of tabs) {
         await fireEventAsync.press(tab);
         await layOutViews();

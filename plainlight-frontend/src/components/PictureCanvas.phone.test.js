@@ -4,7 +4,12 @@ import PictureCanvas from './PictureCanvas';
 
 const mockUiJobs = [];
 
-jest.mock('@shopify/react-native-skia', () => ({ Canvas: 'Canvas', Picture: 'Picture', createPicture: () => ({}) }));
+jest.mock('@shopify/react-native-skia', () => ({
+    Canvas: 'Canvas',
+    Group: 'Group',
+    Picture: 'Picture',
+    createPicture: () => ({}),
+}));
 jest.mock('react-native-reanimated', () => {
     const sharedValue = { set() {} };
     return { useSharedValue: () => sharedValue };
