@@ -89,3 +89,6 @@ export const OUTPUT_STAGES = [grainClumps, grain, outputColorSpace, dither, clip
  * null. docs/engine.md describes the fields of a stage.
  */
 export const PIPELINE = [...EDIT_STAGES, ...OUTPUT_STAGES];
+
+/** All that a rendered photo needs while it is unedited. It compiles far sooner than PIPELINE. */
+export const UNEDITED_PIPELINE = [outputColorSpace, dither];
