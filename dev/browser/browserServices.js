@@ -1,6 +1,5 @@
-import { deleteDatabaseAsync } from 'expo-sqlite';
 import { documentPicker } from 'plainlight-frontend/src/device/pickers';
-import { DATABASE_NAME, openDatabase } from 'plainlight-frontend/src/device/database';
+import { deleteDatabase, openDatabase } from 'plainlight-frontend/src/device/database';
 import { appLifecycle, gpuAccess } from 'plainlight-frontend/src/device/appState';
 import { locationProvider } from 'plainlight-frontend/src/device/locationProvider';
 import { typefaces } from 'plainlight-frontend/src/device/typefaces';
@@ -38,8 +37,7 @@ export function createBrowserServices() {
         photoPicker,
         rawUnpacker,
         secrets,
-        // expo-sqlite's web storage cannot rename a file.
-        quarantineDatabase: () => deleteDatabaseAsync(DATABASE_NAME),
+        deleteDatabase,
         // Saving to the system library is a download here, which would interrupt every shot.
         settingsDefaults: { autoSaveToSystem: false },
         shareSheet,

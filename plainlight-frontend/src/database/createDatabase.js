@@ -41,9 +41,9 @@ async function migrateSchema(connection, files) {
 
 /**
  * Returns expo-sqlite's query methods on a connection that is opened and migrated on first use. The database only
- * indexes files, so a query that finds it damaged quarantines it, waits for a rebuild, and runs again.
+ * indexes files, so a query that finds it damaged deletes it, waits for a rebuild, and runs again.
  */
-export function createDatabase({ files, openDatabase, quarantineDatabase }) {
+export function createDatabase({ files, openDatabase, deleteDatabase }) {
     // On a phone each query is several calls on a thread pool, so overlapping writes could commit out of order.
     const queryQueue = new PQueue({ concurrency: 1 });
     let session = null;
@@ -82,7 +82,7 @@ export function createDatabase({ files, openDatabase, quarantineDatabase }) {
             const { connection } = session;
             session = null;
             await connection.closeAsync();
-            await quarantineDatabase();
+            await deleteDatabase();
             return runTask();
         }
     }

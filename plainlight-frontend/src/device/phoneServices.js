@@ -5,7 +5,7 @@ import { createConfiguredAiService } from '../api/buildSettings';
 import { appLifecycle, gpuAccess } from './appState';
 import { backupStorage } from './backupStorage';
 import { cameras } from './cameras';
-import { openDatabase, quarantineDatabase } from './database';
+import { deleteDatabase, openDatabase } from './database';
 import { cacheFiles, externalFiles, files } from './files';
 import { imageCodec } from './imageCodec';
 import { imageEncoder } from './imageEncoder';
@@ -50,7 +50,7 @@ export function createPhoneServices() {
         photoPicker,
         rawUnpacker,
         secrets,
-        quarantineDatabase,
+        deleteDatabase,
         shareSheet,
         systemLibrary,
         typefaces,

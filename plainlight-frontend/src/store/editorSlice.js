@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import { isEdited } from '../edits/edit';
 import { getCurrentEdit, moveCursor, pushStep } from '../edits/editStack';
 import { createCopiedEdit } from '../edits/pasteChanges';
+import { needsRatioCrop } from '../photos/library/aspectRatio';
 import { setPreviousEdit } from './clipboardSlice';
 import { selectPhotoById } from './librarySlice';
 
@@ -41,8 +42,8 @@ export const selectHasUnsavedChanges = createSelector(
 /** Resolves to the payload of `openStacks`, whose `stack` is the draft of `photo` if it has one. */
 export function readStacks(photo) {
     return async (dispatch, getState, { library }) => {
-        if (photo.format === 'raw') {
-            // Preparing a RAW photo decides its initial edit.
+        if (photo.format === 'raw' || (photo.isHdr && needsRatioCrop(photo))) {
+            // Preparation decides the initial edit of a RAW photo, and of an HDR shot that may have to stay uncropped.
             await library.waitUntilReady(photo.id);
         }
         const [savedStack, draft] = await Promise.all([library.loadEditStack(photo), library.loadDraft(photo.id)]);

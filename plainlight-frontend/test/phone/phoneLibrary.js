@@ -39,13 +39,13 @@ export async function installApp() {
         ...memoryFiles,
         copyFrom: async (uri, path) => memoryFiles.writeBytes(path, contents.get(uri) ?? (await new File(uri).bytes())),
     };
-    const { openDatabase, quarantineDatabase } = await createMemoryDatabase();
+    const { openDatabase, deleteDatabase } = await createMemoryDatabase();
     let connection;
     const services = {
         files,
         cacheFiles: files,
         openDatabase: async () => (connection = await openDatabase()),
-        quarantineDatabase,
+        deleteDatabase,
         photoPicker: { pickPhotos: jest.fn() },
         shareSheet: { shareFiles: jest.fn(async () => {}) },
         systemLibrary: { requestPermission: async () => true, saveFile: jest.fn(async () => {}) },

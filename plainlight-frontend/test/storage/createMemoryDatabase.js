@@ -40,10 +40,10 @@ export async function createMemoryDatabase(initialBytes) {
         };
     }
 
-    async function quarantineDatabase() {
+    async function deleteDatabase() {
         database.close();
         database = new Database();
     }
 
-    return { openDatabase, quarantineDatabase, exportBytes: () => database.export() };
+    return { openDatabase, deleteDatabase, exportBytes: () => database.export() };
 }

@@ -50,7 +50,7 @@ export async function createTestDevice({ contents, databaseBytes } = {}) {
     const { Skia, engine: sharedEngine } = await getTestEngine();
     const storage = createMemoryFiles(contents);
     const { files: cacheFiles } = createMemoryFiles();
-    const { openDatabase, quarantineDatabase, exportBytes } = await createMemoryDatabase(databaseBytes);
+    const { openDatabase, deleteDatabase, exportBytes } = await createMemoryDatabase(databaseBytes);
     const appEvents = new EventEmitter();
     const appLifecycle = {
         addLeaveListener(listener) {
@@ -74,7 +74,7 @@ export async function createTestDevice({ contents, databaseBytes } = {}) {
         const { getUri, ...fileOperations } = storage.files;
         const files = { getUri, ...faultInjector.wrapAdapter(fileOperations, storage.interruptedFiles) };
         const database = createDatabase({
-            ...faultInjector.wrapAdapter({ quarantineDatabase }),
+            ...faultInjector.wrapAdapter({ deleteDatabase }),
             files,
             openDatabase: async () => faultInjector.wrapAdapter(await openDatabase()),
         });

@@ -5,11 +5,7 @@ import ActionButton from '../ActionButton';
 import BottomSheet from '../BottomSheet';
 import FileProblem from '../library/FileProblem';
 import PhotoThumbnail from '../library/PhotoThumbnail';
-import { describePhoto } from '../library/photoText';
-
-function getPhotoName(photo) {
-    return photo ? (photo.name ?? describePhoto(photo)) : 'A deleted photo';
-}
+import { getPhotoName } from './exportMessages';
 
 /** Names the files of a batch that failed. Each of `failures` is `{photos, reason}`. */
 export default function ExportFailuresSheet({ summary, failures, onRetry, onDismiss }) {

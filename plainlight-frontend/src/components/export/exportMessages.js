@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 import { getUserMessage } from '../../utilities/UserError';
+import { describePhoto } from '../library/photoText';
 
 // `destination` is 'save' or 'share' throughout.
 const WORDING = {
@@ -9,6 +10,7 @@ const WORDING = {
 
 export const REDUCED_SIZE_MESSAGE = 'Reduced to the largest size this phone can handle.';
 const HDR_LOST_MESSAGE = "HDR that couldn't be read was left out.";
+const MAX_NOTICE_NAME_COUNT = 5;
 
 export function getProgressTitle(destination) {
     return WORDING[destination].progress;
@@ -36,7 +38,7 @@ function describeCount(destination, fileCount, jobCount) {
 
 /**
  * Returns the summary of a finished or cancelled export, which is empty if there is nothing to say. The failures of a
- * batch are only counted, because ExportFailuresSheet names them.
+ * batch are only counted, because ExportFailuresSheet or `formatFailureNotice` names them.
  */
 export function describeOutcome(destination, jobCount, { results, failures }) {
     return compact([
@@ -48,4 +50,15 @@ export function describeOutcome(destination, jobCount, { results, failures }) {
                 ? describeFailure(destination, failures[0].error)
                 : `${failures.length} couldn't be exported.`),
     ]).join(' ');
+}
+
+export function getPhotoName(photo) {
+    return photo ? (photo.name ?? describePhoto(photo)) : 'A deleted photo';
+}
+
+/** Names the photos that failed, one to a line, for a batch whose screen has closed and cannot show its sheet. */
+export function formatFailureNotice(summary, failedPhotos) {
+    const names = failedPhotos.slice(0, MAX_NOTICE_NAME_COUNT).map(getPhotoName);
+    const omittedCount = failedPhotos.length - names.length;
+    return compact([summary, ...names, omittedCount > 0 && `and ${omittedCount} more`]).join('\n');
 }

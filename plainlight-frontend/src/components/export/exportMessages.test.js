@@ -1,5 +1,5 @@
 import { UserError } from '../../utilities/UserError';
-import { describeOutcome } from './exportMessages';
+import { describeOutcome, formatFailureNotice } from './exportMessages';
 
 const FILE = { isReduced: false };
 const TECHNICAL_ERROR = new Error('EIO');
@@ -17,4 +17,13 @@ test.each([
 ])('%s of %i with results %j and errors %p reads "%s"', (destination, jobCount, results, errors, expectedMessage) => {
     const failures = errors.map((error) => ({ error }));
     expect(describeOutcome(destination, jobCount, { results, failures })).toBe(expectedMessage);
+});
+
+test('the failure notice names each photo', () => {
+    expect(formatFailureNotice('Summary.', [{ name: 'a.jpg' }, null])).toBe('Summary.\na.jpg\nA deleted photo');
+});
+
+test('the failure notice counts the photos after the fifth', () => {
+    const photos = [...'abcdefg'].map((name) => ({ name }));
+    expect(formatFailureNotice('Summary.', photos)).toBe('Summary.\na\nb\nc\nd\ne\nand 2 more');
 });

@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { DEFAULT_EXPORT_OPTIONS, ORIGINAL_FORMAT } from '../../photos/export/exportFiles';
 import { selectSettings } from '../../store/settingsSlice';
 import ExportFailuresSheet from './ExportFailuresSheet';
-import { describeFailure, describeOutcome } from './exportMessages';
+import { describeFailure, describeOutcome, formatFailureNotice } from './exportMessages';
 import ExportOptionsSheet from './ExportOptionsSheet';
 import ShareOriginalSheet from './ShareOriginalSheet';
 import { useExportTask } from './useExportTask';
@@ -38,7 +38,13 @@ export function useExport({ isUnedited = false } = {}) {
             exportJobs(destination, failedJobs, options);
         }
         const describedFailures = await Promise.all(failures.map(describeJobFailure));
-        setFailureSheetProps({ summary, failures: describedFailures, onRetry: retryFailedJobs });
+        if (isScreenOpen()) {
+            setFailureSheetProps({ summary, failures: describedFailures, onRetry: retryFailedJobs });
+        } else {
+            const failedPhotos = describedFailures.flatMap(({ photos }) => photos);
+            // A notice with an action stays longer.
+            showNotice(formatFailureNotice(summary, failedPhotos), { label: 'OK', onPress: () => showNotice(null) });
+        }
     }
 
     function exportJobs(destination, jobs, options) {
@@ -46,7 +52,7 @@ export function useExport({ isUnedited = false } = {}) {
         return runTask(destination, jobs.length, async (control) => {
             const outcome = await runJobs(jobs, { ...options, credit }, control);
             const summary = describeOutcome(destination, jobs.length, outcome);
-            if (jobs.length > 1 && outcome.failures.length > 0 && isScreenOpen()) {
+            if (jobs.length > 1 && outcome.failures.length > 0) {
                 await showFailures(outcome.failures, { destination, options, summary });
             } else if (summary) {
                 showNotice(summary);

@@ -6,6 +6,8 @@ import union from 'lodash/union';
 import { createUniquePresetName } from '../../edits/presets/presetName';
 
 const EMPTY_MANIFEST = { albums: [], presets: [], settings: {} };
+// Location needs this phone's permission, and a RAW failure describes one phone's camera.
+const DEVICE_SETTING_KEYS = ['location', 'failedRawLensIds', 'pendingRawLensId'];
 
 /** `knownIds` are the albums and presets that this library has had, so one that it now lacks was deleted here. */
 async function addKnownIds(userFiles, { albums, presets }) {
@@ -53,8 +55,8 @@ function addPreset(presets, preset) {
 
 async function restoreSettings({ library, userFiles }, settings) {
     const isBinEmpty = (await library.listPhotoIds({ state: 'trashed' }, { limit: 1 })).length === 0;
-    // Location needs this phone's permission, and a shorter retention would purge the photos in its bin.
-    const restoredSettings = omit(settings, isBinEmpty ? ['location'] : ['location', 'binDays']);
+    // A shorter retention would purge the photos in this phone's bin.
+    const restoredSettings = omit(settings, isBinEmpty ? DEVICE_SETTING_KEYS : [...DEVICE_SETTING_KEYS, 'binDays']);
     await userFiles.settings.updateValue((localSettings) => ({ ...restoredSettings, ...localSettings }));
 }
 

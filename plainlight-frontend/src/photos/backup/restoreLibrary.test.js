@@ -143,6 +143,13 @@ describe('into a library that imported the same file, a restore', () => {
         expect((await restoreUserData()).settings).toEqual({ grid: 'none', defaultAspect: '1:1', binDays: 7 });
     });
 
+    test("does not take the RAW failures of the first phone's camera", async () => {
+        const rawFailures = { failedRawLensIds: ['back:1'], pendingRawLensId: 'back:2' };
+        await phone.userFiles.settings.updateValue((settings) => ({ ...settings, ...rawFailures }));
+        await phone.backUp();
+        expect((await restoreUserData()).settings).toEqual({ grid: 'golden', defaultAspect: '1:1', binDays: 7 });
+    });
+
     test('does not shorten the retention of a bin that holds photos', async () => {
         await otherPhone.library.trashPhotos([(await otherPhone.importImage('navy')).id]);
         expect((await restoreUserData()).settings.binDays).toBeUndefined();

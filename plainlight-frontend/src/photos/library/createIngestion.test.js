@@ -187,6 +187,17 @@ describe('capture', () => {
         expect(photo).toMatchObject({ width: 16, initialCropRect: { w: 0.75 } });
     });
 
+    test.each([
+        ['does not decode', async () => null],
+        ['throws an error', () => Promise.reject(new Error('Out of memory'))],
+    ])('does not crop an HDR shot whose gain map %s', async (_, openGainMap) => {
+        ({ library } = await device.launchApp({ decoderOverrides: { openGainMap } }));
+        const bytes = await createUltraHdrJpeg();
+        const photo = await capturePhoto(bytes, { aspect: '1:1' });
+        expect(readOriginal(photo)).toEqual(Buffer.from(bytes));
+        expect(photo).toMatchObject({ isHdr: true, initialCropRect: { x: 0.25, y: 0, w: 0.5, h: 1 } });
+    });
+
     test('keeps two shots with identical bytes', async () => {
         const bytes = await createImageBytes();
         await capturePhoto(bytes, { aspect: '4:3' });

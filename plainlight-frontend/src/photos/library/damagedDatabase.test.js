@@ -132,7 +132,7 @@ test('the settings, which Camera waits for, load without a rebuild', async () =>
     expect(listDirectory).not.toHaveBeenCalled();
 });
 
-test('a query that fails on an intact database does not quarantine it', async () => {
+test('a query that fails on an intact database does not delete it', async () => {
     const { database } = await (await createTestDevice(fullLibrary)).launchApp();
     await database.runAsync('CREATE TABLE marker (id)');
     await expect(database.runAsync('SELECT * FROM missing')).rejects.toThrow('no such table');

@@ -14,10 +14,16 @@ function getListedState({ state }) {
     return state === 'importing' ? 'active' : state;
 }
 
+/** A shot that would lose its HDR stays whole, and its ratio becomes the initial crop. */
 async function cropOriginal(context, photo) {
     const { files, records } = context;
     const cropRect = getAspectCropRect(photo, photo.aspect);
-    const { bytes, width, height } = await renderCroppedShot(context, photo, cropRect);
+    const croppedShot = await renderCroppedShot(context, photo, cropRect);
+    if (!croppedShot) {
+        await records.updatePhotos([photo.id], () => ({ initialCropRect: cropRect }));
+        return;
+    }
+    const { bytes, width, height } = croppedShot;
     await records.updatePhotos([photo.id], async () => {
         const fileUri = getCroppedOriginalPath(photo.id);
         await writeAtomically(files, fileUri, (path) => files.writeBytes(path, bytes));

@@ -8,6 +8,8 @@ export const TAGS = {
     gpsLatitude: 0x0002,
     gpsLongitudeRef: 0x0003,
     gpsLongitude: 0x0004,
+    gpsAltitudeRef: 0x0005,
+    gpsAltitude: 0x0006,
     imageWidth: 0x0100,
     imageHeight: 0x0101,
     imageDescription: 0x010e,
@@ -87,13 +89,16 @@ function splitDegrees(coordinate) {
     return [Math.floor(thousandths / 3_600_000), Math.floor(thousandths / 60_000) % 60, (thousandths % 60_000) / 1000];
 }
 
-function listGpsFields({ lat, lon }) {
+function listGpsFields({ lat, lon, exif: { altitudeM } }) {
+    const hasAltitude = altitudeM != null;
     return [
         [TAGS.gpsVersion, 'byte', [2, 3, 0, 0]],
         [TAGS.gpsLatitudeRef, 'text', lat < 0 ? 'S' : 'N'],
         [TAGS.gpsLatitude, 'rational', splitDegrees(lat)],
         [TAGS.gpsLongitudeRef, 'text', lon < 0 ? 'W' : 'E'],
         [TAGS.gpsLongitude, 'rational', splitDegrees(lon)],
+        [TAGS.gpsAltitudeRef, 'byte', hasAltitude ? [altitudeM < 0 ? 1 : 0] : null],
+        [TAGS.gpsAltitude, 'rational', hasAltitude ? Math.abs(altitudeM) : null],
     ];
 }
 

@@ -68,6 +68,12 @@ function parseApexValue(value, base) {
     return parseNumber(value) ? parsePositiveNumber(base ** parseNumber(value)) : undefined;
 }
 
+/** A GPSAltitudeRef of 1 means below sea level. */
+function parseAltitude({ GPSAltitude, GPSAltitudeRef }) {
+    const meters = parsePositiveNumber(GPSAltitude);
+    return meters && parseNumber(GPSAltitudeRef) === 1 ? -meters : meters;
+}
+
 function parseCameraFields({ tags: exifTags, xmp }) {
     // XMP names its copies of EXIF tags as EXIF does.
     const tags = { ...xmp.tiff, ...xmp.exif, ...xmp.exifEX, ...exifTags };
@@ -81,6 +87,7 @@ function parseCameraFields({ tags: exifTags, xmp }) {
         shutterS: parsePositiveNumber(tags.ExposureTime) ?? parseApexValue(tags.ShutterSpeedValue, 0.5),
         iso: parseIsoSpeed(tags),
         evBias: parseNumber(tags.ExposureBiasValue),
+        altitudeM: parseAltitude(tags),
     };
 }
 

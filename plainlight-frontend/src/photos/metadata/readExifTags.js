@@ -20,6 +20,8 @@ const TAG_NAMES = [
     'FNumber',
     'FocalLength',
     'FocalLengthIn35mmFilm',
+    'GPSAltitude',
+    'GPSAltitudeRef',
     'GPSLatitude',
     'GPSLatitudeRef',
     'GPSLongitude',

@@ -81,6 +81,16 @@ describe.each(['jpeg', 'png'])('writeMetadata on %s', (format) => {
         );
     });
 
+    test.each([2864.5, -430])('round-trips an altitude of %d m when keepLocation is set', (altitudeM) => {
+        const file = writeFixture({ photo: { exif: { altitudeM }, lat: 1, lon: 2 }, keepLocation: true });
+        expect(inspectPhoto(file).exif).toEqual({ altitudeM });
+    });
+
+    test('writes no altitude by default', () => {
+        const file = writeFixture({ photo: { exif: { altitudeM: 120 }, lat: 1, lon: 2 } });
+        expect(loadExif(file).GPSAltitude).toBeUndefined();
+    });
+
     test('writes no location or serial number by default', () => {
         expect(listPrivateContents(writeFixture({ photo: { exif: {}, lat: 1, lon: 2 } }))).toEqual([]);
     });

@@ -29,7 +29,8 @@ export default function PlanReview({ aiRequest, selection, session, onSelectionC
         () => rows.filter(({ key, problem }) => !problem && !excludedKeys.includes(key)),
         [rows, excludedKeys],
     );
-    const step = useMemo(() => ({ kind: STEP_KINDS[aiRequest.kind], note: aiRequest.prompt }), [aiRequest]);
+    // The step omits the prompt, which belongs to the account: an edit stack outlives it and goes into backups.
+    const step = useMemo(() => ({ kind: STEP_KINDS[aiRequest.kind] }), [aiRequest]);
     const getChanges = useCallback(
         (newStrength) => getPlanChanges(edit, scalePlanRows(edit, includedRows, newStrength)),
         [edit, includedRows],
