@@ -17,8 +17,12 @@
                 position: relative;
                 height: 100%;
                 margin: auto;
-                overflow: hidden;
                 user-select: none;
+            }
+            /* Focusing a field in a sheet that is still sliding in would scroll these, which a phone does not do. */
+            #root,
+            #root div:has([role='dialog']) {
+                overflow: clip;
             }
             #other-tab-notice {
                 padding: 24px;

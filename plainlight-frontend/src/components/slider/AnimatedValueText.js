@@ -5,7 +5,8 @@ import { fontFamilies } from '../../styles/theme';
 import { formatControlValue } from './adjustableValue';
 
 // In points at the default font scale. A TextInput does not resize reliably for text that the UI thread sets.
-const TEXT_SIZE = { width: 72, height: 20 };
+const TEXT_SIZE = { width: 52, height: 20 };
+const CUSTOM_TEXT_WIDTH = 72;
 
 // The content of a Text is its children, which only React can change.
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
@@ -13,7 +14,8 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 /** Shows `value`, and between React's renders follows `animatedValue` on the UI thread. */
 function AnimatedValueText({ animatedValue, value, min, step, unit, formatValue, textAlign, style }) {
     const { fontScale } = useWindowDimensions();
-    const layoutStyle = { width: TEXT_SIZE.width * fontScale, minHeight: TEXT_SIZE.height * fontScale, textAlign };
+    const width = formatValue ? CUSTOM_TEXT_WIDTH : TEXT_SIZE.width;
+    const layoutStyle = { width: width * fontScale, minHeight: TEXT_SIZE.height * fontScale, textAlign };
     const format = { min, step, unit, formatValue };
     const animatedProps = useAnimatedProps(() => ({ text: formatControlValue(format, animatedValue.get()) }));
 
