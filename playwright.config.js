@@ -5,8 +5,7 @@ module.exports = defineConfig({
     testDir: 'test',
     testMatch: '*.spec.js',
     globalSetup: './test/support/serveBuild.js',
-    // Without a GPU, WebGL runs in software, and a browser uses more than one core.
-    workers: '75%',
+    workers: '100%',
     timeout: 180_000,
     expect: { timeout: 30_000 },
     forbidOnly: Boolean(process.env.CI),
