@@ -46,6 +46,7 @@ module.exports = {
     },
     android: {
         package: 'app.plainlight',
+        versionCode: 2,
         adaptiveIcon: { foregroundImage: resolvePath('assets/icons/mark.png'), backgroundColor: '#D4145A' },
         // Without it, expo-sensors updates the level only five times a second on Android 12 and later.
         permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
