@@ -125,9 +125,12 @@ export function useOpenedPhoto(initialPhotoId) {
         return enqueueTask(() => replacePhoto(photoId, { signal, onLeave }), "Couldn't open that photo");
     }
 
-    const openInitialPhoto = useEffectEvent(() =>
-        loadEditablePhoto(initialPhotoId, startTask()).then(showLoadedPhoto, setError),
-    );
+    const openInitialPhoto = useEffectEvent(() => {
+        // Photo detail releases its source in this tick, before the stacks have been read.
+        const photo = selectPhotoById(store.getState(), initialPhotoId);
+        const { releaseSource } = acquireWorkingSource(services, photo, null);
+        loadEditablePhoto(initialPhotoId, startTask()).then(showLoadedPhoto, setError).finally(releaseSource);
+    });
     useEffect(() => {
         openInitialPhoto();
         return withdrawUndo;
