@@ -1,5 +1,6 @@
 // An edit is everything that undo restores. Undo, Compare, Reset, copy and paste, drafts and thumbnails all work from
-// this schema, so a new field needs only its line here.
+// this schema. A stored edit that lacks a field or a param counts as damaged, so a new one also needs a FORMAT_VERSION
+// whose migration fills it in.
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import { DEFAULT_PARAMS, mergeParams, PARAM_GROUPS, sanitizeMasks, sanitizeParams } from 'plainlight-params';

@@ -35,27 +35,31 @@ function getLatestRenderingVersion({ renderingVersion = 1, steps }) {
 /** Validates the edit. A field that had to be repaired loses its patches, which describe its former value. */
 function repairEdit(stack) {
     const edit = editSchema.parse(stack);
-    const repairedKeys = createPatches(getCurrentEdit(stack), edit)
-        .filter(({ path, before }) => before !== undefined || path.length === 1)
-        .map(({ path }) => path[0]);
+    const repairedKeys = createPatches(getCurrentEdit(stack), edit).map(({ path }) => path[0]);
     const steps = stack.steps.map((step) => ({
         ...step,
         patches: step.patches.filter(({ path }) => !repairedKeys.includes(path[0])),
     }));
-    return { ...stack, ...edit, steps };
+    return { stack: { ...stack, ...edit, steps }, isIntact: repairedKeys.length === 0 };
 }
 
 /**
- * Returns the stack that the JSON `text` holds, in the current format, or undefined if it is damaged. Throws for a
- * later format or rendering, which saving from here would destroy. `photo` decides the untouched Params of format 1.
+ * Returns `{stack, isIntact}` for the JSON `text`. `stack` is in the current format, and lacks every damaged field,
+ * param or mask. It is undefined if nothing is usable. Throws for a later format or rendering, which saving from here
+ * would destroy. `photo` decides the untouched Params of format 1.
  */
-export function parseEditStack(text, photo = {}) {
+export function inspectEditStack(text, photo = {}) {
     const value = parseStoredJson(text);
     assertSupportedVersion(value?.formatVersion, FORMAT_VERSION);
     const { success, data: stack } = stackSchema.safeParse(value);
     if (!success) {
-        return undefined;
+        return { stack: undefined, isIntact: false };
     }
     assertSupportedVersion(getLatestRenderingVersion(stack), RENDERING_VERSION);
     return repairEdit(stack.formatVersion === 1 ? migrateFormat1Stack(stack, photo) : stack);
+}
+
+/** Returns only the `stack` of `inspectEditStack`, for text that a checksum protects. */
+export function parseEditStack(text, photo) {
+    return inspectEditStack(text, photo).stack;
 }

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 import { DEFAULT_PARAMS, mergeParams, sanitizeMasks } from 'plainlight-params';
+import RELEASED_FORMAT_2_STACK from '../../test/storage/release-1.1/editStack.json';
 import { DEFAULT_EDIT, getInitialEdit } from './edit';
 import { EDIT_KEYS, editSchema, RENDERING_VERSION } from './editSchema';
 import { createEditStack, FORMAT_VERSION, getCurrentEdit, moveCursor, pushStep } from './editStack';
-import { parseEditStack } from './parseEditStack';
+import { inspectEditStack, parseEditStack } from './parseEditStack';
 import { getPresetChanges } from './presets/presetChanges';
 
 const MASKS = sanitizeMasks([
@@ -41,6 +42,21 @@ test.each([
 test('a damaged mask loses nothing else of the edit', () => {
     const stack = reloadStack({ ...STACK, masks: [{ ...MASKS[0], components: 7 }, STACK.masks[1]] });
     expect(getCurrentEdit(stack)).toEqual({ ...getCurrentEdit(STACK), masks: [STACK.masks[1]] });
+});
+
+test.each([
+    ['a mask that is invalid', '"type":"luminance"', '"type":"luminancf"'],
+    ['a param that is out of range', '"exposure":1,', '"exposure":9,'],
+    ['a param whose name is damaged', '"exposure":1,', '"exposurf":1,'],
+    ['a field whose name is damaged', '"masks":[', '"maskr":['],
+    ['a field of the wrong type', '"flipH":true', '"flipH":1'],
+])('a stack with %s is usable but not intact', (_, intactText, damagedText) => {
+    const text = JSON.stringify({ ...STACK, steps: [], cursor: 0 }).replace(intactText, damagedText);
+    expect(inspectEditStack(text)).toMatchObject({ stack: { id: STACK.id }, isIntact: false });
+});
+
+test('a format 2 stack as release 1.1 stored it is intact', () => {
+    expect(inspectEditStack(JSON.stringify(RELEASED_FORMAT_2_STACK)).isIntact).toBe(true);
 });
 
 test('with any value in one field, every step still leads to a valid edit', () => {

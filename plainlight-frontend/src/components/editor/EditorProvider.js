@@ -1,9 +1,10 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSelector, useStore } from 'react-redux';
 import { mergeEdit } from '../../edits/edit';
 import { useNotice } from '../../hooks/useNotice';
 import { commitStep, moveToCursor, selectEdit } from '../../store/editorSlice';
+import { describeDamagedEdit } from '../library/photoText';
 import { createLiveEdit } from './createLiveEdit';
 import { EditorContext } from './useEditor';
 
@@ -19,6 +20,14 @@ export default function EditorProvider({ photo, source, onGoToPhoto, children })
     }
     const photoRect = useSharedValue({ left: 0, top: 0, width: 1, height: 1 });
     const previewedStepRef = useRef(null);
+
+    // A save ends the report, so it must also reach a user who came here by a swipe.
+    const damageNotice = photo.isEditDamaged && describeDamagedEdit(photo);
+    useEffect(() => {
+        if (damageNotice) {
+            showNotice(damageNotice);
+        }
+    }, [damageNotice, photo.id, showNotice]);
 
     // With a `step`, saving commits the preview and then calls `onCommitted`.
     const previewEdit = useCallback(

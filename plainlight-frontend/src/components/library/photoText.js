@@ -16,5 +16,5 @@ export function describePhoto(photo) {
 }
 
 export function describeDamagedEdit(photo) {
-    return `A saved edit was damaged, so this photo went back to ${photo.isEdited ? 'an earlier edit' : 'its original'}.`;
+    return `A saved edit was damaged, so this photo ${photo.isEdited ? 'may have lost some changes' : 'went back to its original'}.`;
 }

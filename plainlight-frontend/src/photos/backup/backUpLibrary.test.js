@@ -105,6 +105,14 @@ describe('a later backup', () => {
         expect((await restoreOnlyPhoto()).stack.params.exposure).toBe(1);
     });
 
+    test('keeps its copy of an edit that the phone has only partly recovered', async () => {
+        const text = await phone.files.readText(photo.editPaths[0]);
+        await phone.files.writeText(photo.editPaths[0], text.replaceAll('"exposure"', '"exposurf"'));
+        await library.loadEditStack(photo);
+        await phone.backUp();
+        expect((await restoreOnlyPhoto()).stack.params.exposure).toBe(1);
+    });
+
     test('takes an edit that was saved after the clock was set back', async () => {
         jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2020-01-01'));
         await saveExposure(library, photo, 2);

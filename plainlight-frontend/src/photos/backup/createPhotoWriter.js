@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import { UserError } from '../../utilities/UserError';
-import { getRevisionId, readNewestRevision } from '../storage/editStackFiles';
+import { readNewestRevision } from '../storage/editStackFiles';
 import { encodeSidecar, parseSidecar } from './backupDocuments';
 import { computeChecksum, getHashPrefix, getNextSequence, getOriginalBackupPath, getSidecarPath } from './backupPaths';
 import { ensureVerifiedCopy } from './verifiedCopies';
@@ -11,8 +11,7 @@ function computeFingerprint({ userFields, draft }, original, sidecarByteCount) {
 }
 
 async function readEdit(files, photo) {
-    const { stack, repairs } = await readNewestRevision(files, photo);
-    const revision = getRevisionId({ ...photo, ...repairs });
+    const { stack, revision } = await readNewestRevision(files, photo);
     return revision ? { revision, stack } : null;
 }
 

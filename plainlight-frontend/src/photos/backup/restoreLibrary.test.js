@@ -56,6 +56,14 @@ describe('into the library that was backed up, a restore', () => {
         expect(listExposures(await describeUserData(phone))).toEqual([2]);
     });
 
+    test('replaces an edit that the phone has only partly recovered', async () => {
+        const text = await phone.files.readText(photo.editPaths[0]);
+        await phone.files.writeText(photo.editPaths[0], text.replaceAll('"exposure"', '"exposurf"'));
+        await phone.library.loadEditStack(photo);
+        await phone.restore();
+        expect(listExposures(await describeUserData(phone))).toEqual([1]);
+    });
+
     test('does not bring back a draft that a later save replaced', async () => {
         await phone.library.saveDraft(setExposure(await phone.library.loadEditStack(photo), 3));
         await phone.backUp();

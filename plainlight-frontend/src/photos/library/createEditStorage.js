@@ -1,9 +1,8 @@
-import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import PQueue from 'p-queue';
 import { getCurrentEdit } from '../../edits/editStack';
 import { createDraftFiles } from '../storage/createDraftFiles';
-import { readNewestRevision, writeEditStack } from '../storage/editStackFiles';
+import { readNewestRevision, repairEditStack, writeEditStack } from '../storage/editStackFiles';
 import { needsRatioCrop } from './aspectRatio';
 import { needsDevelopment } from './preparePhoto';
 
@@ -11,7 +10,9 @@ import { needsDevelopment } from './preparePhoto';
 export function createEditStorage({ files, records, jobQueue }) {
     // Loads wait for a batch edit. Otherwise an export would miss it, and the Editor's next save would revert it.
     const stackQueue = new PQueue({ concurrency: 1 });
-    const { readDraft, writeDraft, removeDraft, listDraftIds } = createDraftFiles(files);
+    const { readDraft, writeDraft, removeDraft, listDraftIds } = createDraftFiles(files, (photoId) =>
+        records.updatePhotos([photoId], () => ({ isEditDamaged: true })),
+    );
 
     async function commitChanges(photoIds, getChanges) {
         const photos = await records.updatePhotos(photoIds, getChanges);
@@ -21,9 +22,9 @@ export function createEditStorage({ files, records, jobQueue }) {
 
     async function loadEditStack(photo) {
         // The record is read again because the caller's copy may name a revision that was since replaced.
-        const { stack, repairs } = await readNewestRevision(files, (await records.getPhoto(photo.id)) ?? photo);
-        if (!isEmpty(repairs)) {
-            await commitChanges([photo.id], async (current) => (await readNewestRevision(files, current)).repairs);
+        const { stack, damagedPaths } = await readNewestRevision(files, (await records.getPhoto(photo.id)) ?? photo);
+        if (damagedPaths.length > 0) {
+            await commitChanges([photo.id], async (current) => (await repairEditStack(files, current)).repairs);
         }
         return stack;
     }
@@ -56,7 +57,7 @@ export function createEditStorage({ files, records, jobQueue }) {
         );
         await Promise.all(unpreparedPhotos.map((photo) => jobQueue.waitUntilReady(photo.id)));
         const photos = await commitChanges(photoIds, async (photo) => {
-            const { stack, repairs } = await readNewestRevision(files, photo);
+            const { stack, repairs } = await repairEditStack(files, photo);
             const nextStack = transformStack(stack, photo);
             return nextStack === stack
                 ? repairs

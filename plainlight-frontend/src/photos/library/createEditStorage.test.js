@@ -1,6 +1,10 @@
+import { sanitizeMasks } from 'plainlight-params';
 import sharp from 'sharp';
 import { createTestDevice, saveExposure, setExposure } from '../../../test/storage/createTestDevice';
-import { FORMAT_VERSION } from '../../edits/editStack';
+import { FORMAT_VERSION, pushStep } from '../../edits/editStack';
+import { getDraftJournalPath, getDraftPath, listPhotoFiles } from '../storage/photoFiles';
+
+const SKY_MASKS = sanitizeMasks([{ params: { exposure: -1 }, components: [{ type: 'sky' }] }]);
 
 let device;
 let library;
@@ -85,6 +89,92 @@ describe('a photo whose only stack is missing', () => {
         await library.acknowledgeDamagedEdits([photo.id]);
         await library.loadEditStack(photo);
         expect(await library.listPhotosWithDamagedEdits()).toEqual([]);
+    });
+});
+
+/** Replaces `intactText` in the file at `path`, and resolves to the new text. */
+async function damageFile(path, intactText, damagedText) {
+    const text = (await device.files.readText(path)).replaceAll(intactText, damagedText);
+    await device.files.writeText(path, text);
+    return text;
+}
+
+async function readKeptTexts() {
+    return Promise.all((await listPhotoFiles(device.files, photo.id, 'damaged-')).map(device.files.readText));
+}
+
+const addSkyMask = (stack) => pushStep(stack, { masks: SKY_MASKS }, { kind: 'manual' });
+
+describe('a stack with a damaged mask', () => {
+    let damagedText;
+
+    beforeEach(async () => {
+        await library.updateEditStacks([photo.id], (stack) => addSkyMask(setExposure(stack, 1)));
+        await library.waitUntilIdle();
+        damagedText = await damageFile((await library.getPhoto(photo.id)).editPaths[0], '"sky"', '"skx"');
+    });
+    afterEach(() => library.waitUntilIdle());
+
+    test('opens with the rest of its edit, also the second time', async () => {
+        await library.loadEditStack(photo);
+        expect(await library.loadEditStack(photo)).toMatchObject({ params: { exposure: 1 }, masks: [] });
+    });
+
+    test.each([
+        ['is opened', () => library.loadEditStack(photo)],
+        ['gets a batch edit', () => library.updateEditStacks([photo.id], (stack) => setExposure(stack, 2))],
+    ])('is reported when it %s', async (name, runAction) => {
+        await runAction();
+        expect(await library.listPhotosWithDamagedEdits()).toMatchObject([{ id: photo.id }]);
+    });
+
+    test('is not reported again once the user has acknowledged it', async () => {
+        await library.loadEditStack(photo);
+        await library.acknowledgeDamagedEdits([photo.id]);
+        await library.loadEditStack(photo);
+        expect(await library.listPhotosWithDamagedEdits()).toEqual([]);
+    });
+
+    test('is kept through later saves', async () => {
+        await saveExposure(library, photo, 2);
+        await saveExposure(library, photo, 3);
+        expect(await readKeptTexts()).toEqual([damagedText]);
+    });
+});
+
+test('an unreadable stack is kept through later saves', async () => {
+    await device.files.writeText((await saveExposure(library, photo, 1)).editPaths[0], '{"steps": [');
+    await saveExposure(library, photo, 2);
+    await saveExposure(library, photo, 3);
+    expect(await readKeptTexts()).toEqual(['{"steps": [']);
+});
+
+describe.each([
+    ['a damaged mask in its snapshot', getDraftPath, '"sky"', '"skx"'],
+    ['an unreadable snapshot', getDraftPath, '{', '?'],
+    ['an unreadable line in its journal', getDraftJournalPath, '{', '?'],
+    ['an invalid value in its journal', getDraftJournalPath, '"exposure":1', '"exposure":9'],
+    ['an invalid step in its journal', getDraftJournalPath, '"patches"', '"patchez"'],
+])('a draft with %s', (name, getPath, intactText, replacementText) => {
+    let damagedText;
+
+    beforeEach(async () => {
+        const snapshot = addSkyMask(await library.loadEditStack(photo));
+        await library.saveDraft(snapshot);
+        await library.saveDraft(setExposure(snapshot, 1));
+        damagedText = await damageFile(getPath(photo.id), intactText, replacementText);
+        ({ library } = await device.launchApp());
+        await library.loadDraft(photo.id);
+    });
+
+    test('is reported', async () => {
+        expect(await library.listPhotosWithDamagedEdits()).toMatchObject([{ id: photo.id }]);
+    });
+
+    test('is kept once, also after it is discarded', async () => {
+        await library.loadDraft(photo.id);
+        await library.discardDraft(photo.id);
+        expect(await readKeptTexts()).toEqual([damagedText]);
     });
 });
 

@@ -2,7 +2,7 @@ import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import omitBy from 'lodash/omitBy';
 import union from 'lodash/union';
-import { getRevisionId, readNewestRevision, writeEditStack } from '../storage/editStackFiles';
+import { getRevisionId, readNewestRevision, repairEditStack, writeEditStack } from '../storage/editStackFiles';
 import { getOriginalPath, getPhotoDirectory } from '../storage/photoFiles';
 import { createPhotoRecord } from './createPhotoRecord';
 import { UNTRASHED_FIELDS } from './createRecycleBin';
@@ -26,10 +26,10 @@ export function createRestoration({ editStorage, files, ingestion, jobQueue, rec
     }
 
     async function getEditChanges(photo, edit) {
-        const readablePhoto = { ...photo, ...(await readNewestRevision(files, photo)).repairs };
-        if (edit.revision <= getRevisionId(readablePhoto)) {
+        if (edit.revision <= (await readNewestRevision(files, photo)).revision) {
             return {};
         }
+        const readablePhoto = { ...photo, ...(await repairEditStack(files, photo)).repairs };
         return { ...(await writeEdit(readablePhoto, edit)), isEditDamaged: edit.revision < getRevisionId(photo) };
     }
 

@@ -99,6 +99,14 @@ describe('a library that release 1.0 stored', () => {
         },
     );
 
+    test('has no edit or draft that counts as damaged', async () => {
+        for (const name of Object.keys(RELEASED_PHOTO_IDS)) {
+            await loadStack(name);
+            await library.loadDraft(RELEASED_PHOTO_IDS[name]);
+            expect(await getPhoto(name)).not.toHaveProperty('isEditDamaged');
+        }
+    });
+
     test('keeps the current edit', async () => {
         expect(await loadStack('edited')).toMatchObject({
             params: { exposure: -0.7, shadows: 40, temperature: 25, vibrance: 15, vignette: 0 },

@@ -1,35 +1,77 @@
 // A draft is a snapshot of the stack and a journal of the steps since, one JSON entry a line. Rewriting the snapshot
 // after every gesture would make each brush stroke cost as much as all the earlier ones.
+import attempt from 'lodash/attempt';
+import isError from 'lodash/isError';
+import noop from 'lodash/noop';
 import takeWhile from 'lodash/takeWhile';
 import { applyStackChange, findStackChange } from '../../edits/editStack';
-import { parseEditStack } from '../../edits/parseEditStack';
+import { inspectEditStack } from '../../edits/parseEditStack';
 import { encodeText } from '../../utilities/bytes';
 import { parseStoredJson } from '../../utilities/parseStoredJson';
 import { readJsonFile, removeJsonFile, writeJsonFile } from './jsonFiles';
-import { DRAFT_MARKERS_DIRECTORY, getDraftJournalPath, getDraftMarkerPath, getDraftPath } from './photoFiles';
+import {
+    DRAFT_MARKERS_DIRECTORY,
+    getDraftJournalPath,
+    getDraftMarkerPath,
+    getDraftPath,
+    keepDamagedText,
+} from './photoFiles';
 
-/** The caller runs the operations one at a time. */
-export function createDraftFiles(files) {
+/** Returns `{stack, isIntact}`: `snapshot` after the usable entries of the journal `text`. */
+function replayJournal(snapshot, text) {
+    const lines = text.split('\n');
+    const entries = takeWhile(lines.map(parseStoredJson));
+    // The last line is empty, or was truncated by a crash.
+    const areLinesIntact = entries.length >= lines.length - 1;
+    // A crash can leave the journal of an earlier snapshot.
+    if (entries[0]?.previousUpdatedAt !== snapshot.updatedAt) {
+        return { stack: snapshot, isIntact: areLinesIntact };
+    }
+    const replayedStack = attempt(() => entries.reduce(applyStackChange, snapshot));
+    if (isError(replayedStack)) {
+        return { stack: snapshot, isIntact: false };
+    }
+    // The journal's steps have yet to pass the schema and the version check.
+    const { stack = snapshot, isIntact } = inspectEditStack(JSON.stringify(replayedStack));
+    return { stack, isIntact: isIntact && areLinesIntact };
+}
+
+/** Resolves to `{stack, damagedTexts}`, where `stack` is null without a usable snapshot. */
+async function inspectDraft(files, photoId, photo) {
+    const damagedTexts = [];
+
+    function parseSnapshot(text) {
+        const { stack, isIntact } = inspectEditStack(text, photo);
+        if (!isIntact) {
+            damagedTexts.push(text);
+        }
+        return stack;
+    }
+
+    const snapshot = await readJsonFile(files, getDraftPath(photoId), parseSnapshot);
+    const journalPath = getDraftJournalPath(photoId);
+    if (!snapshot || !(await files.exists(journalPath))) {
+        return { stack: snapshot ?? null, damagedTexts };
+    }
+    const journalText = await files.readText(journalPath);
+    const { stack, isIntact } = replayJournal(snapshot, journalText);
+    return { stack, damagedTexts: isIntact ? damagedTexts : [...damagedTexts, journalText] };
+}
+
+/** The caller runs the operations one at a time. `reportDamage(photoId)` is awaited before a draft is repaired. */
+export function createDraftFiles(files, reportDamage = noop) {
     // Null unless the last write succeeded, so nothing is appended after a partial line.
     let lastWrittenStack = null;
 
-    async function readJournal(snapshot) {
-        const path = getDraftJournalPath(snapshot.photoId);
-        const lines = (await files.exists(path)) ? (await files.readText(path)).split('\n') : [];
-        const entries = takeWhile(lines.map(parseStoredJson));
-        // A crash can leave the journal of an earlier snapshot.
-        return entries[0]?.previousUpdatedAt === snapshot.updatedAt ? entries : [];
-    }
-
-    /** `photo` is the record, by which a format 1 draft is migrated. */
+    /** `photo` is the record, by which a format 1 draft is migrated. A damaged draft is replaced by what is left of it. */
     async function readDraft(photoId, photo) {
-        const snapshot = await readJsonFile(files, getDraftPath(photoId), (text) => parseEditStack(text, photo));
-        if (!snapshot) {
-            return null;
+        const { stack, damagedTexts } = await inspectDraft(files, photoId, photo);
+        if (damagedTexts.length > 0) {
+            await Promise.all(damagedTexts.map((text) => keepDamagedText(files, photoId, text)));
+            await reportDamage(photoId);
+            await (stack ? writeDraft(stack) : removeDraft(photoId));
         }
-        const stack = (await readJournal(snapshot)).reduce(applyStackChange, snapshot);
-        // The journal's steps have yet to pass the schema and the version check.
-        return parseEditStack(JSON.stringify(stack)) ?? snapshot;
+        return stack;
     }
 
     async function writeDraft(stack) {

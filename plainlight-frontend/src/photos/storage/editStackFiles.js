@@ -1,8 +1,8 @@
 import { isEdited } from '../../edits/edit';
 import { createEditStack } from '../../edits/editStack';
-import { parseEditStack } from '../../edits/parseEditStack';
-import { createIdAfter } from '../../utilities/createId';
-import { getEditPath, listPhotoFiles } from './photoFiles';
+import { inspectEditStack } from '../../edits/parseEditStack';
+import { createIdAfter, createIdBefore } from '../../utilities/createId';
+import { getEditPath, keepDamagedText, listPhotoFiles } from './photoFiles';
 
 // The previous revision is kept because a power loss can truncate a file that was written but not yet flushed.
 const KEPT_REVISION_COUNT = 2;
@@ -12,38 +12,59 @@ export async function listRevisionPaths(files, photoId) {
     return (await listPhotoFiles(files, photoId, 'edit-')).reverse().slice(0, KEPT_REVISION_COUNT);
 }
 
-/** Returns the id of `photo`'s current revision, or '' without one. A later one sorts after it, whatever the clock shows. */
-export function getRevisionId(photo) {
-    return photo.editPaths[0]?.match(/\/edit-(.+)\.json$/)?.[1] ?? '';
+function parseRevisionId(path) {
+    return path?.match(/\/edit-(.+)\.json$/)?.[1] ?? '';
 }
 
-async function findReadableRevision(files, photo) {
-    for (const [index, path] of photo.editPaths.entries()) {
-        const stack = (await files.exists(path)) && parseEditStack(await files.readText(path), photo);
-        if (stack) {
-            return { stack, editPaths: photo.editPaths.slice(index) };
-        }
-    }
-    return { stack: createEditStack(photo), editPaths: [] };
+/** Returns the id of `photo`'s current revision, or '' without one. A later one sorts after it, whatever the clock shows. */
+export function getRevisionId(photo) {
+    return parseRevisionId(photo.editPaths[0]);
 }
 
 /**
- * Returns `{stack, repairs}`: the newest undamaged revision of `photo`'s stack, or a new stack if there is none, and
- * the changes that make the record agree with it. There are none unless the current revision is damaged.
+ * Returns `{stack, revision, damagedPaths}`: the newest usable revision of `photo`'s stack, or else a new stack and ''.
+ * What is left of a partly damaged revision gets an earlier id, so that a backup's intact copy counts as newer.
  */
 export async function readNewestRevision(files, photo) {
-    const { stack, editPaths } = await findReadableRevision(files, photo);
-    if (editPaths.length === photo.editPaths.length) {
-        return { stack, repairs: {} };
+    const damagedPaths = [];
+    for (const path of photo.editPaths) {
+        const text = (await files.exists(path)) ? await files.readText(path) : '';
+        const { stack, isIntact } = inspectEditStack(text, photo);
+        if (isIntact) {
+            return { stack, revision: parseRevisionId(path), damagedPaths };
+        }
+        damagedPaths.push(path);
+        if (stack) {
+            return { stack, revision: createIdBefore(parseRevisionId(path)), damagedPaths };
+        }
     }
-    return {
-        stack,
-        repairs: { ...summarizeEditStack(photo, stack), editPaths, isThumbnailStale: true, isEditDamaged: true },
-    };
+    return { stack: createEditStack(photo), revision: '', damagedPaths };
 }
 
 export async function readEditStack(files, photo) {
-    return (await findReadableRevision(files, photo)).stack;
+    return (await readNewestRevision(files, photo)).stack;
+}
+
+/**
+ * Returns `{stack, repairs}`: the stack of `readNewestRevision`, and the changes to `photo`'s record that make it the
+ * current one. There are none unless a revision is damaged. Then it writes files, so call it within `updatePhotos`.
+ */
+export async function repairEditStack(files, photo) {
+    const { stack, revision, damagedPaths } = await readNewestRevision(files, photo);
+    if (damagedPaths.length === 0) {
+        return { stack, repairs: {} };
+    }
+    for (const path of damagedPaths) {
+        if (await files.exists(path)) {
+            await keepDamagedText(files, photo.id, await files.readText(path));
+        }
+    }
+    const editPaths = photo.editPaths.slice(damagedPaths.length);
+    const isStored = revision === parseRevisionId(editPaths[0]);
+    const changes = isStored
+        ? { ...summarizeEditStack(photo, stack), editPaths, isThumbnailStale: true }
+        : await writeEditStack(files, { ...photo, editPaths }, stack, revision);
+    return { stack, repairs: { ...changes, isEditDamaged: true } };
 }
 
 /** Returns the fields of `photo`'s record that derive from its edit stack. */

@@ -32,6 +32,11 @@ export function createRevisionPath(photoId, kind, extension) {
     return `${getPhotoDirectory(photoId)}/${kind}-${createId()}.${extension}`;
 }
 
+/** Stores the text of a damaged edit or draft under a name that stays until the photo is purged. */
+export function keepDamagedText(files, photoId, text) {
+    return files.writeText(createRevisionPath(photoId, 'damaged', 'json'), text);
+}
+
 /** Lets `writeFile(temporaryPath)` produce the file and then renames it, so a file at `path` is always complete. */
 export async function writeAtomically(files, path, writeFile) {
     const temporaryPath = path.replace(/[^/]+$/, 'partial.tmp');
