@@ -11,10 +11,12 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
  */
 export default function DoubleTapGuard({ children }) {
     const lastTouchYRef = useRef(null);
+    const isTouchActiveRef = useRef(false);
     const [blockedStrip, setBlockedStrip] = useState(null);
 
     const blockSecondTap = useCallback(() => {
-        if (lastTouchYRef.current !== null) {
+        // A change during a touch did not come from a tap, and the strip could take that touch's release.
+        if (lastTouchYRef.current !== null && !isTouchActiveRef.current) {
             setBlockedStrip({ top: lastTouchYRef.current - MIN_TARGET_SIZE / 2 });
         }
     }, []);
@@ -27,15 +29,34 @@ export default function DoubleTapGuard({ children }) {
         return () => clearTimeout(timeoutId);
     }, [blockedStrip]);
 
-    function recordTouch({ nativeEvent }) {
+    function recordTouchStart({ nativeEvent }) {
         lastTouchYRef.current = nativeEvent.pageY;
+        isTouchActiveRef.current = true;
         return false;
     }
 
+    function recordTouchEnd() {
+        isTouchActiveRef.current = false;
+    }
+
     return (
-        <View style={sharedStyles.fill} onStartShouldSetResponderCapture={recordTouch}>
+        <View
+            style={sharedStyles.fill}
+            onStartShouldSetResponderCapture={recordTouchStart}
+            onTouchEnd={recordTouchEnd}
+            onTouchCancel={recordTouchEnd}
+            // A mouse sends no touch events.
+            onPointerUp={recordTouchEnd}
+        >
             <DoubleTapGuardContext value={blockSecondTap}>{children}</DoubleTapGuardContext>
-            {blockedStrip && <Pressable accessible={false} tabIndex={-1} style={[styles.strip, blockedStrip]} />}
+            {blockedStrip && (
+                <Pressable
+                    testID="double-tap-strip"
+                    accessible={false}
+                    tabIndex={-1}
+                    style={[styles.strip, blockedStrip]}
+                />
+            )}
         </View>
     );
 }
