@@ -5,19 +5,21 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { NoticeContext } from '../hooks/useNotice';
+import { ACTION_NOTICE_DURATION_MS, NOTICE_DURATION_MS, NoticeContext } from '../hooks/useNotice';
 import { MIN_TARGET_SIZE, sharedStyles } from '../styles/theme';
 import SheetHost from './SheetHost';
 
-const NOTICE_DURATION_MS = 3500;
-const ACTION_DURATION_MS = 7000;
 const BOTTOM_BAR_CLEARANCE = 64;
 // These screens have a control above the usual bar: the import button and the Original/Edited chips.
 const BOTTOM_CLEARANCES = { Library: 140, PhotoDetail: 116 };
 // Controls fill the lower part of these screens, so a notice goes under the toolbar, and under Camera's menu row.
 const TOP_CLEARANCES = { Camera: 100, Editor: 44, Frame: 44 };
 
-function getNoticePosition(routeName, insets) {
+function getNoticePosition({ routeName, action }, insets) {
+    // No control may cover the photo being edited, so this notice goes over the tab bar.
+    if (routeName === 'Editor' && action) {
+        return { bottom: 0 };
+    }
     return routeName in TOP_CLEARANCES
         ? { top: insets.top + TOP_CLEARANCES[routeName] }
         : { bottom: BOTTOM_CLEARANCES[routeName] ?? BOTTOM_BAR_CLEARANCE };
@@ -57,9 +59,9 @@ export default function NoticeProvider({ children }) {
                     key={notice.key}
                     visible
                     action={notice.action && { ...notice.action, contentStyle: styles.action }}
-                    duration={notice.action ? ACTION_DURATION_MS : NOTICE_DURATION_MS}
+                    duration={notice.action ? ACTION_NOTICE_DURATION_MS : NOTICE_DURATION_MS}
                     onDismiss={() => setNotice(null)}
-                    wrapperStyle={getNoticePosition(notice.routeName, insets)}
+                    wrapperStyle={getNoticePosition(notice, insets)}
                     style={[sharedStyles.column, styles.snackbar]}
                 >
                     {notice.message}

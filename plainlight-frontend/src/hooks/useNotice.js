@@ -1,5 +1,8 @@
 import { createContext, useContext } from 'react';
 
+export const NOTICE_DURATION_MS = 3500;
+export const ACTION_NOTICE_DURATION_MS = 7000;
+
 export const NoticeContext = createContext(null);
 
 /**

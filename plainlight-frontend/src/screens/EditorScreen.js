@@ -15,7 +15,7 @@ import { sharedStyles } from '../styles/theme';
 import { getUserMessage } from '../utilities/UserError';
 
 export default function EditorScreen({ navigation, route }) {
-    const { opened, error: openingError, isLoading, goToPhoto } = useOpenedPhoto(route.params.photoId);
+    const { opened, error: openingError, isLoading, savedNotice, goToPhoto } = useOpenedPhoto(route.params.photoId);
     const photo = useSelector((state) => selectPhotoById(state, opened?.photoId));
     // A RAW photo needs another source when a step changes its rendering version.
     const renderingVersion = useSelector((state) => selectStack(state)?.renderingVersion);
@@ -53,7 +53,10 @@ export default function EditorScreen({ navigation, route }) {
     return (
         <ScreenContainer dark edges={['top', 'left', 'right']}>
             <EditorProvider photo={photo} source={source} onGoToPhoto={goToPhoto}>
-                <EditorWorkspace isLoading={isLoading || (needsOtherSource && !otherSource.source)} />
+                <EditorWorkspace
+                    isLoading={isLoading || (needsOtherSource && !otherSource.source)}
+                    savedNotice={savedNotice}
+                />
             </EditorProvider>
         </ScreenContainer>
     );

@@ -1,41 +1,24 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useSelector } from 'react-redux';
-import { getInitialEdit, isSameRendering } from '../../edits/edit';
-import { selectStack } from '../../store/editorSlice';
 import { BAR_FONT_SCALE_LIMIT, palette, sharedStyles } from '../../styles/theme';
 import ActionButton from '../ActionButton';
 import ConfirmSheet from '../ConfirmSheet';
 import IconAction from '../IconAction';
 import CompareButton from './CompareButton';
 import { TOOLBAR_HEIGHT } from './editorTabs';
-import { useEditor } from './useEditor';
+import SavedNotice from './sequence/SavedNotice';
+import StepButtons from './StepButtons';
 import { useEditorExit } from './useEditorExit';
 
-/** `menu` is the element placed before Save. */
-export default function EditorToolbar({ isComparing, onComparingChange, menu }) {
-    const { photo, edit, commitEdit, setCursor } = useEditor();
-    const { cursor, steps } = useSelector(selectStack);
+/** `menu` is the element placed before Save. `savedNotice` is SavedNotice's props, or null. */
+export default function EditorToolbar({ isComparing, onComparingChange, menu, savedNotice }) {
     const exit = useEditorExit();
-    const initialEdit = getInitialEdit(photo);
 
     return (
         <View style={styles.toolbar}>
             <IconAction icon="close" label="Close editor" onPress={exit.requestExit} />
             <View style={sharedStyles.row}>
-                <IconAction icon="undo" label="Undo" disabled={cursor === 0} onPress={() => setCursor(cursor - 1)} />
-                <IconAction
-                    icon="redo"
-                    label="Redo"
-                    disabled={cursor === steps.length}
-                    onPress={() => setCursor(cursor + 1)}
-                />
-                <IconAction
-                    icon="restore"
-                    label="Reset"
-                    disabled={isSameRendering(edit, initialEdit)}
-                    onPress={() => commitEdit(initialEdit, { kind: 'reset' })}
-                />
+                {savedNotice ? <SavedNotice {...savedNotice} /> : <StepButtons />}
                 <CompareButton isComparing={isComparing} onComparingChange={onComparingChange} />
                 {menu}
             </View>

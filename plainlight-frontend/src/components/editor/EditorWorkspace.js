@@ -41,7 +41,7 @@ import { useEditor } from './useEditor';
  * Lays out the Editor, and holds the view state that the toolbar, the preview and the panels share. While `isLoading`,
  * the panel takes no touch, because a drag that began on this photo would be committed to the next.
  */
-export default function EditorWorkspace({ isLoading }) {
+export default function EditorWorkspace({ isLoading, savedNotice }) {
     const { photo, edit } = useEditor();
     const { showFilmstrip, showHistogram } = useSelector(selectSettings);
     const windowSize = useWindowDimensions();
@@ -144,6 +144,7 @@ export default function EditorWorkspace({ isLoading }) {
                     <EditorToolbar
                         isComparing={isComparing}
                         onComparingChange={setIsComparing}
+                        savedNotice={savedNotice}
                         menu={<EditorMenu onOpenHistory={() => setIsHistoryOpen(true)} />}
                     />
                     <DevelopAnewBanner />

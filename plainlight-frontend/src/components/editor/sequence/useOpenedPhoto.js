@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import PQueue from 'p-queue';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'react-redux';
 import { useNotice } from '../../../hooks/useNotice';
 import { acquireWorkingSource } from '../../../hooks/usePhotoSource';
@@ -28,6 +28,7 @@ const LOADING_STATE_DELAY_MS = 150;
  * Opens `initialPhotoId` in the Editor. `opened` is `{photoId, source, renderingVersion}` once its stacks are in the
  * store. `goToPhoto(photoId, onLeave?)` keeps the open photo on screen until the other is ready, and then calls
  * `onLeave` and saves its changes. `isLoading` is true while that takes long enough to notice.
+ * `savedNotice` is `{onUndo, onDismiss}` while that save can be undone, and null otherwise.
  */
 export function useOpenedPhoto(initialPhotoId) {
     const services = useServices();
@@ -40,7 +41,9 @@ export function useOpenedPhoto(initialPhotoId) {
     const [isLoading, setIsLoading] = useState(false);
     // A photo must not be read while its save is pending.
     const [queue] = useState(() => new PQueue({ concurrency: 1 }));
-    const isUndoOfferedRef = useRef(false);
+    // The previous photo's stacks from before its save.
+    const [revertibleStacks, setRevertibleStacks] = useState(null);
+    const withdrawUndo = useCallback(() => setRevertibleStacks(null), []);
 
     async function loadEditablePhoto(photoId, signal) {
         await store.dispatch(loadPhoto(photoId));
@@ -68,18 +71,11 @@ export function useOpenedPhoto(initialPhotoId) {
         }
     }
 
-    // Once the user moves on, the saved photo may be edited again, and Undo would discard that.
-    const withdrawUndo = useStableCallback(() => {
-        if (isUndoOfferedRef.current) {
-            isUndoOfferedRef.current = false;
-            showNotice(null);
-        }
-    });
-
     function showLoadedPhoto({ stacks, ...loadedPhoto }) {
         store.dispatch(openStacks(stacks));
         store.dispatch(showPhoto(loadedPhoto.photoId));
         setOpened({ ...loadedPhoto, renderingVersion: stacks.stack.renderingVersion });
+        // Once the user moves on, the saved photo may be edited again, and Undo would discard that.
         withdrawUndo();
         if (selectHasUnsavedChanges(store.getState())) {
             showNotice('Your unsaved changes were restored');
@@ -94,13 +90,10 @@ export function useOpenedPhoto(initialPhotoId) {
         });
     }
 
-    function offerUndo(stacks) {
-        function undoSave() {
-            enqueueTask(() => store.dispatch(revertSave(stacks)));
-            goToPhoto(stacks.stack.photoId);
-        }
-        isUndoOfferedRef.current = true;
-        showNotice('Saved', { label: 'Undo', onPress: undoSave });
+    function undoSave() {
+        withdrawUndo();
+        enqueueTask(() => store.dispatch(revertSave(revertibleStacks)));
+        goToPhoto(revertibleStacks.stack.photoId);
     }
 
     async function replacePhoto(photoId, { signal, onLeave }) {
@@ -115,7 +108,7 @@ export function useOpenedPhoto(initialPhotoId) {
         const savePromise = selectHasUnsavedChanges(store.getState()) ? store.dispatch(saveChanges()) : null;
         showLoadedPhoto(loadedPhoto);
         await savePromise?.then(
-            () => !signal.aborted && offerUndo(previousStacks),
+            () => !signal.aborted && setRevertibleStacks(previousStacks),
             () => showNotice(SAVE_FAILURE_MESSAGE),
         );
     }
@@ -133,11 +126,16 @@ export function useOpenedPhoto(initialPhotoId) {
     });
     useEffect(() => {
         openInitialPhoto();
-        return withdrawUndo;
-    }, [withdrawUndo]);
+    }, []);
     useEffect(() => opened?.releaseSource, [opened]);
     // "Save your changes?" must be answered for the photo that it was asked about.
     useEffect(() => navigation.addListener('beforeRemove', abortTask), [abortTask, navigation]);
 
-    return { opened, error, isLoading, goToPhoto: useStableCallback(goToPhoto) };
+    return {
+        opened,
+        error,
+        isLoading,
+        savedNotice: revertibleStacks && { onUndo: undoSave, onDismiss: withdrawUndo },
+        goToPhoto: useStableCallback(goToPhoto),
+    };
 }
