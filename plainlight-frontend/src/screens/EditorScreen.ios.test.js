@@ -85,6 +85,12 @@ describe('a screen reader', () => {
     });
 });
 
+test('Straighten takes a typed angle', async () => {
+    await openTab('Crop');
+    await setSlider('Straighten', -2.5);
+    await expectSliderText('Straighten', '−2.5°');
+});
+
 test('perspective follows the photo through a quarter turn', async () => {
     await openTab('Crop');
     await pressControl('Perspective', 'radio');
@@ -285,10 +291,17 @@ describe('the next photo', () => {
 
     test("is replaced by the last photo, unsaved, at the notice's Undo", async () => {
         await goToNextPhoto();
-        await pressControl('Undo');
+        await pressControl('Undo save');
         await expectSliderText('Contrast', '+40');
         await pressControl('Close editor');
         expect(await screen.findByRole('heading', { name: 'Save your changes?' })).toBeOnTheScreen();
+    });
+
+    test("gets the toolbar's Undo back at its first change", async () => {
+        await goToNextPhoto();
+        await setSlider('Contrast', 10);
+        await pressControl('Undo');
+        await expectSliderText('Contrast', '0');
     });
 
     test('opens from the filmstrip', async () => {

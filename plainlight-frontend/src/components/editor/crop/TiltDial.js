@@ -1,20 +1,26 @@
 import range from 'lodash/range';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MAX_TILT_DEG } from '../../../edits/crop/cropGeometry';
-import { palette } from '../../../styles/theme';
-import { getAdjustableProps } from '../../slider/adjustableValue';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { MIN_TARGET_SIZE, palette } from '../../../styles/theme';
+import { getAdjustableProps, snapToStep } from '../../slider/adjustableValue';
 import AnimatedValueText from '../../slider/AnimatedValueText';
+import { createTapGesture } from '../../slider/createTapGesture';
+import TypedValueRow from '../../slider/TypedValueRow';
 import { useSliderGesture } from '../../slider/useSliderGesture';
 
 const TILT_RANGE = { min: -MAX_TILT_DEG, max: MAX_TILT_DEG, step: 0.1, defaultValue: 0, unit: '°' };
 const POINTS_PER_DEGREE = 8;
 const TICK_WIDTH = 1;
 
-/** A ruler that slides under a fixed needle. */
+/** A ruler that slides under a fixed needle. A tap on its number opens a text field, as on a Slider. */
 export default function TiltDial({ value, onPreview, onCommit }) {
     const control = { ...TILT_RANGE, label: 'Straighten', value };
+    const [isTyping, setIsTyping] = useState(false);
+    const [{ width }, handleLayout] = useLayoutSize();
     const { gesture, animatedValue, renderedValue } = useSliderGesture(control, {
         unitsPerPoint: -1 / POINTS_PER_DEGREE,
         onPreview,
@@ -24,9 +30,27 @@ export default function TiltDial({ value, onPreview, onCommit }) {
         transform: [{ translateX: -animatedValue.get() * POINTS_PER_DEGREE }],
     }));
 
+    const numberTap = createTapGesture(1, ({ x }) => setIsTyping(Math.abs(x - width / 2) < MIN_TARGET_SIZE));
+
+    function finishTyping(number) {
+        setIsTyping(false);
+        if (number !== null) {
+            onCommit(snapToStep(number, control));
+        }
+    }
+
+    if (isTyping) {
+        return <TypedValueRow control={control} onFinish={finishTyping} />;
+    }
+
+    const customActions = [{ name: 'Type a value', run: () => setIsTyping(true) }];
     return (
-        <GestureDetector gesture={gesture} touchAction="pan-y">
-            <View {...getAdjustableProps({ ...control, onCommit })} style={styles.dial}>
+        <GestureDetector gesture={Gesture.Exclusive(gesture, numberTap)} touchAction="pan-y">
+            <View
+                {...getAdjustableProps({ ...control, customActions, onCommit })}
+                style={styles.dial}
+                onLayout={handleLayout}
+            >
                 <AnimatedValueText
                     {...TILT_RANGE}
                     animatedValue={animatedValue}
