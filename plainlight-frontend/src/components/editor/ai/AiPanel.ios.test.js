@@ -217,6 +217,12 @@ describe('the AI tab, signed in,', () => {
         await expect(requestPlan.mock.results[0].value).rejects.toMatchObject({ name: 'AbortError' });
     });
 
+    test('says that leaving the photo canceled its request', async () => {
+        await startPrompt('#slow');
+        await pressControl('Close editor');
+        expect(await screen.findByText('Leaving the photo canceled its AI request')).toBeOnTheScreen();
+    });
+
     test('asks to sign in for a revoked token, and then resends the request', async () => {
         await aiService.signOut(JSON.parse(secretItems.get('session')).token);
         await sendPrompt('warm');

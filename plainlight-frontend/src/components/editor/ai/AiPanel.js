@@ -14,9 +14,12 @@ const OUTCOME_MESSAGES = {
     done: 'Your suggestion is ready in the AI tab',
     failed: 'No suggestion this time. The AI tab says why.',
 };
+const REQUEST_CANCELED_MESSAGE = 'Leaving the photo canceled its AI request';
+const ANSWER_KEPT_MESSAGE = "Your suggestion is waiting in that photo's AI tab";
 
 /**
  * Stays mounted while another tab is open, so that the typed prompt and a pending request survive.
+ * Unmounting, as on leaving the photo, cancels the request and says so.
  * `onReferenceChange(uri)` reports the reference to show beside the photo, or null.
  */
 export default function AiPanel({ isVisible, onReferenceChange }) {
@@ -33,6 +36,13 @@ export default function AiPanel({ isVisible, onReferenceChange }) {
         }
     });
     useEffect(() => announceOutcome(OUTCOME_MESSAGES[status]), [status]);
+
+    const reportInterruption = useEffectEvent(() => {
+        if (status === 'pending') {
+            showNotice(aiRequest ? ANSWER_KEPT_MESSAGE : REQUEST_CANCELED_MESSAGE);
+        }
+    });
+    useEffect(() => () => reportInterruption(), []);
 
     useEffect(() => {
         onReferenceChange(isVisible && aiRequest ? getReferenceUri(aiRequest) : null);
