@@ -37,6 +37,27 @@ function readFileText(file) {
     return file.text().catch(async () => readText(await readFile(file)));
 }
 
+/** On Android `write()` ignores how many bytes the system took, so a disk that fills up truncates without an error. */
+function writeFile(file, bytes) {
+    file.write(bytes);
+    if (file.size !== bytes.length) {
+        throw new Error(`Wrote ${file.size} of ${bytes.length} bytes to ${file.uri}`);
+    }
+}
+
+/** On a full disk, iOS's `write()` with `append` raises an Objective-C exception, whereas a handle throws an error. */
+function appendToFile(file, bytes) {
+    if (!file.exists) {
+        file.create();
+    }
+    const handle = file.open(FileMode.Append);
+    try {
+        handle.writeBytes(bytes);
+    } finally {
+        handle.close();
+    }
+}
+
 /** Returns file primitives on paths relative to `rootDirectory`, whose URI changes when iOS updates the app. */
 function createFileStore(rootDirectory) {
     const getUri = (path) => Paths.join(rootDirectory, path);
@@ -56,8 +77,8 @@ function createFileStore(rootDirectory) {
         /** Returns `length` bytes from `offset`, or fewer at the end of the file. */
         readRange: async (path, offset, length) => readFileRange(getFile(path), offset, length),
         readText: async (path) => readFileText(getFile(path)),
-        writeBytes: async (path, bytes) => prepareDestination(path).write(bytes),
-        appendBytes: async (path, bytes) => prepareDestination(path).write(bytes, { append: true }),
+        writeBytes: async (path, bytes) => writeFile(prepareDestination(path), bytes),
+        appendBytes: async (path, bytes) => appendToFile(prepareDestination(path), bytes),
         writeText: async (path, text) => prepareDestination(path).write(text),
         copyFrom: async (uri, path) => new File(uri).copy(prepareDestination(path), { overwrite: true }),
         move: async (fromPath, toPath) => getFile(fromPath).move(prepareDestination(toPath), { overwrite: true }),

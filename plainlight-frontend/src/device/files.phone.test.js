@@ -34,3 +34,18 @@ test('appendBytes creates a file and then extends it', async () => {
     await files.appendBytes('directory/appended', Uint8Array.of(2, 3));
     expect([...(await files.readBytes('directory/appended'))]).toEqual([1, 2, 3]);
 });
+
+test('appendBytes does not use the append option, which crashes iOS on a full disk', async () => {
+    await files.writeBytes('journal', Uint8Array.of(1));
+    const write = jest.spyOn(File.prototype, 'write');
+    await files.appendBytes('journal', Uint8Array.of(2));
+    expect(write).not.toHaveBeenCalled();
+});
+
+test('writeBytes rejects if the system writes only part of the bytes', async () => {
+    const { write } = File.prototype;
+    jest.spyOn(File.prototype, 'write').mockImplementation(function writeFirstByte(bytes) {
+        write.call(this, bytes.subarray(0, 1));
+    });
+    await expect(files.writeBytes('partial', Uint8Array.of(1, 2, 3))).rejects.toThrow('Wrote 1 of 3 bytes');
+});
