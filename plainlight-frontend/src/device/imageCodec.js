@@ -1,6 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
 import { totalMemory } from 'expo-device';
-import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
@@ -11,7 +10,7 @@ import { SYSTEM_DECODED_FORMATS } from '../photos/decoding/codecInput';
 import { throwIfAborted } from '../utilities/abort';
 import { createId } from '../utilities/createId';
 import { PHOTO_FORMATS } from '../utilities/photoFormats';
-import { externalFiles } from './files';
+import { cacheFiles, externalFiles } from './files';
 import { runInBackground } from './runInBackground';
 
 // A strip crosses Android's Java heap, which can be as small as 192 MB.
@@ -59,15 +58,15 @@ async function loadAndRenderUpright(uri, longEdge) {
 /** Decodes a file with the system's codecs, into an upright native image that the caller releases. */
 async function loadSystemImage({ bytes, format }, longEdge) {
     // expo-image's iOS loader uses the extension as a format hint, without which a DNG can pass for a plain TIFF.
-    const file = new File(Paths.cache, `${createId()}.${PHOTO_FORMATS[format].extension}`);
-    file.create();
+    const path = `${createId()}.${PHOTO_FORMATS[format].extension}`;
+    const uri = cacheFiles.getUri(path);
     try {
-        file.write(bytes);
+        await cacheFiles.writeBytes(path, bytes);
         // The manipulator's iOS loader passes no format hint, so it can return a DNG's thumbnail.
         const needsExpoImage = longEdge || format === 'raw';
-        return await (needsExpoImage ? loadAndRenderUpright(file.uri, longEdge) : renderUpright(file.uri));
+        return await (needsExpoImage ? loadAndRenderUpright(uri, longEdge) : renderUpright(uri));
     } finally {
-        file.delete();
+        await cacheFiles.remove(path);
     }
 }
 
