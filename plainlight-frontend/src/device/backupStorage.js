@@ -4,7 +4,7 @@ import noop from 'lodash/noop';
 import { Platform } from 'react-native';
 import { pickedDirectoryFiles } from '../../modules/backup-storage';
 
-// Android's and iOS's.
+// The `error.code` of a canceled picker, on Android and on iOS.
 const PICKER_CANCELED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 const KEEP_AWAKE_TAG = 'backup';
 
