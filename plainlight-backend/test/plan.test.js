@@ -38,7 +38,7 @@ test('the model receives a chat-completions request', async () => {
     await backend.postPlan(token);
     expect(backend.modelServer.lastRequest).toMatchObject({
         path: '/v1/chat/completions',
-        headers: { authorization: 'Bearer model-key' },
+        headers: { authorization: 'Bearer model-key', 'content-type': 'application/json' },
         body: { model: 'canned', stream: false, response_format: { type: 'json_schema' } },
     });
 });
@@ -136,6 +136,7 @@ test('an oversized Content-Length answers 413 before the body is sent', async ()
 describe.each([
     ['answers 401', (response) => response.writeHead(401).end(), 'model-unavailable'],
     ['answers 429', (response) => response.writeHead(429).end(), 'model-unavailable'],
+    ['redirects', (response) => response.writeHead(307, { location: '/v2' }).end(), 'model-unavailable'],
     ['closes the connection', (response) => response.destroy(), 'model-unavailable'],
     [
         'never ends its reply',

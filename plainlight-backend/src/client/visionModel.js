@@ -5,6 +5,15 @@ import { postJson } from './postJson.js';
 
 const DEFAULT_REQUEST_FIELDS = { max_tokens: 1024, temperature: 0.2 };
 
+/** Returns the first choice of a chat completion, or undefined if `responseText` is anything else. */
+function parseFirstChoice(responseText) {
+    try {
+        return JSON.parse(responseText).choices[0];
+    } catch {
+        return undefined;
+    }
+}
+
 /** A client of the chat-completions protocol. MODEL_URL is the API's base URL or the complete endpoint. */
 export function createVisionModel({ MODEL_URL, MODEL_NAME, MODEL_KEY, MODEL_REQUEST_FIELDS }) {
     const endpoint = new URL(MODEL_URL);
@@ -21,10 +30,10 @@ export function createVisionModel({ MODEL_URL, MODEL_NAME, MODEL_KEY, MODEL_REQU
             ...MODEL_REQUEST_FIELDS,
         };
         const body = omitBy(fields, isNull);
-        const completion = await postJson(endpoint.href, body, { bearerToken: MODEL_KEY, signal }).catch((error) => {
+        const responseText = await postJson(endpoint, body, { bearerToken: MODEL_KEY, signal }).catch((error) => {
             throw new ApiError('model-unavailable', `The request to MODEL_URL failed: ${error.message || error.code}`);
         });
-        const choice = completion?.choices?.[0];
+        const choice = parseFirstChoice(responseText);
         if (choice?.finish_reason === 'length') {
             throw new ApiError('unreadable-plan', 'The model reached its token limit; see MODEL_REQUEST_FIELDS');
         }

@@ -9,7 +9,25 @@ const BASE64_JPEG_SIGNATURE = '/9j/';
 
 export const PLAN_BODY_LIMIT_BYTES = 2 * MAX_IMAGE_LENGTH + 32_000;
 
-const jpegSchema = z.base64().max(MAX_IMAGE_LENGTH).startsWith(BASE64_JPEG_SIGNATURE, 'Expected a JPEG');
+// Reused, because allocating a buffer for an image takes longer than decoding it.
+const decodeBuffer = Buffer.alloc(MAX_IMAGE_LENGTH);
+
+/** Accepts the same strings as `z.base64()`, which takes ten times as long over an image. */
+function isBase64(text) {
+    // Node's decoder also reads base64url, and the low byte of a non-ASCII character.
+    const isAscii = Buffer.byteLength(text) === text.length;
+    const isBase64Url = text.includes('-') || text.includes('_');
+    // It skips any other invalid character, which shortens its output.
+    const isFullyDecoded = decodeBuffer.write(text, 'base64') === Buffer.byteLength(text, 'base64');
+    return isAscii && !isBase64Url && isFullyDecoded && text.length % 4 === 0;
+}
+
+const jpegSchema = z
+    .string()
+    .max(MAX_IMAGE_LENGTH)
+    .startsWith(BASE64_JPEG_SIGNATURE, 'Expected a JPEG')
+    .refine(isBase64, 'Expected base64')
+    .meta({ contentEncoding: 'base64' });
 const binCountsSchema = z.array(z.number().nonnegative()).length(HISTOGRAM_BIN_COUNT);
 // The keys and ranges of params and regions are enforced by the sanitizers of plainlight-params.
 const paramsSchema = z.record(z.string(), z.unknown());

@@ -1,3 +1,4 @@
+import { createHmac } from 'node:crypto';
 import { getQuotaLimit, getQuotaResetTime } from 'plainlight-params';
 import { ApiError } from '../dto/apiErrors.js';
 import { chargeEntry, countChargedRequests, deleteEntry, reserveEntry } from '../repository/quotaEntries.js';
@@ -7,6 +8,15 @@ import { computeKeyedHash, getMailbox } from './addresses.js';
 const RESERVATION_MARGIN_MS = 10_000;
 // Plans are not stored, so each retry calls the model again.
 const MAX_FREE_RETRY_COUNT = 3;
+
+// The images bypass JSON.stringify, which takes several times as long as hashing them.
+function hashRequest(secret, { image, reference = '', ...otherFields }) {
+    return createHmac('sha256', secret)
+        .update(JSON.stringify([otherFields, image.length]))
+        .update(image)
+        .update(reference)
+        .digest('base64url');
+}
 
 export function createQuotaService({ settings, database }) {
     const hashMailbox = (user) => computeKeyedHash(settings.TOKEN_SECRET, getMailbox(user.address));
@@ -25,7 +35,7 @@ export function createQuotaService({ settings, database }) {
         const quotaLimit = getQuotaLimit(user);
         const entryId = await reserveEntry(database, {
             mailboxHash,
-            requestHash: request.requestId ? computeKeyedHash(settings.TOKEN_SECRET, request) : null,
+            requestHash: request.requestId ? hashRequest(settings.TOKEN_SECRET, request) : null,
             quotaLimit,
             maxAttemptCount: 1 + MAX_FREE_RETRY_COUNT,
             lifetimeMs: settings.MODEL_TIMEOUT_MS + RESERVATION_MARGIN_MS,

@@ -38,7 +38,8 @@ export function buildChat({ kind, prompt, params, masks, histogram, image, refer
     const json = JSON.stringify({
         task: kind,
         look: prompt,
-        currentParams: diffParams(DEFAULT_PARAMS, sanitizePlanParams(params)).after,
+        // Most params are at their defaults, so the difference is much quicker to sanitize.
+        currentParams: sanitizePlanParams(diffParams(DEFAULT_PARAMS, params).after),
         currentMasks: masks?.map(sanitizePlanMask),
         levels: summarizeHistogram(histogram),
     });

@@ -55,6 +55,11 @@ test('only known params that differ from their defaults are sent', async () => {
     expect(JSON.parse(await buildUserText({ params })).currentParams).toEqual({ temperature: 30 });
 });
 
+test('the params that are sent are clamped, and lose values of the wrong type', async () => {
+    const params = { exposure: 9, tint: 'free text', curves: { rgb: { note: 'free text' } } };
+    expect(JSON.parse(await buildUserText({ params })).currentParams).toEqual({ exposure: 5 });
+});
+
 test('a flat histogram is summarized as evenly spread levels', async () => {
     expect(JSON.parse(await buildUserText()).levels).toEqual({
         lumaP5: 14,
