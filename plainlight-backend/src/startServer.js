@@ -7,7 +7,7 @@ import { openDatabase } from './config/database.js';
 import { registerAuthRoutes } from './controller/authRoutes.js';
 import { registerPlanRoutes } from './controller/planRoutes.js';
 import { registerStatusRoutes } from './controller/statusRoutes.js';
-import { handleError } from './dto/apiErrors.js';
+import { handleError, handleUnknownRoute } from './dto/apiErrors.js';
 import { deleteExpiredRows } from './repository/maintenance.js';
 import { createPlanService } from './service/plan/planService.js';
 import { createQuotaService } from './service/quotaService.js';
@@ -26,7 +26,7 @@ async function buildServer({ settings, mailSender, smsSender, visionModel }) {
         trustProxy: settings.TRUST_PROXY,
     });
     server.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
-    server.setErrorHandler(handleError);
+    server.setErrorHandler(handleError).setNotFoundHandler(handleUnknownRoute);
     await server.register(helmet);
     await server.register(cors, { origin: settings.CORS_ORIGIN ?? false, methods: ['GET', 'POST', 'DELETE'] });
     await server.register(swagger, {

@@ -72,6 +72,10 @@ test('the cleanup deletes expired rows only', async () => {
     ]);
 });
 
+test('an unknown route answers 404 with a code', async () => {
+    expect(await backend.sendRequest('GET /ai')).toEqual({ status: 404, body: { code: 'not-found' } });
+});
+
 test('the OpenAPI document describes the plan route', async () => {
     const { body } = await backend.sendRequest('GET /openapi.json');
     expect(body.paths['/ai/plan'].post).toHaveProperty('requestBody');

@@ -38,7 +38,7 @@ async function createReleasedDatabase(schemaVersion) {
     return database;
 }
 
-describe.each([1, 2])('after an upgrade from schema %i', (schemaVersion) => {
+describe.each([1, 2, 3, 4])('after an upgrade from schema %i', (schemaVersion) => {
     let database;
     let instance;
     let login;
@@ -55,6 +55,12 @@ describe.each([1, 2])('after an upgrade from schema %i', (schemaVersion) => {
 
     test('a code that was sent before it signs in', () => {
         expect(login.status).toBe(200);
+    });
+
+    test("that code counts toward its mailbox's limits", async () => {
+        expect(await database.queryRows('SELECT mailbox_hash FROM sign_in_codes')).toEqual([
+            { mailbox_hash: computeReleasedHash(ADDRESS) },
+        ]);
     });
 
     test("the membership and the day's count are kept", () => {

@@ -36,6 +36,7 @@ async function startTestBackend(sharedOverrides) {
         DATABASE_URL: database.url,
         HOST: '127.0.0.1',
         PORT: '0',
+        TRUST_PROXY: 'loopback',
         TOKEN_SECRET: randomBytes(32).toString('hex'),
         SMTP_URL: mailServer.url,
         MAIL_FROM: 'Plainlight <codes@plainlight.test>',

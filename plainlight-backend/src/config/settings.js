@@ -21,6 +21,8 @@ export const SETTINGS_SCHEMA = z.object({
     DATABASE_URL: z.string(),
     HOST: z.string(),
     PORT: z.string().pipe(z.coerce.number().int().min(0).max(65535)),
+    // The server speaks only HTTP, so it always has a proxy. Untrusted, that proxy would be every client's network.
+    TRUST_PROXY: z.string(),
     TOKEN_SECRET: z.string().min(32),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string(),
@@ -34,7 +36,6 @@ export const SETTINGS_SCHEMA = z.object({
     MODEL_REQUEST_FIELDS: requestFieldsSchema.optional(),
     // The app aborts a request after 30 s, upload included.
     MODEL_TIMEOUT_MS: z.coerce.number().int().min(1).max(30_000).default(28_000),
-    TRUST_PROXY: z.string().optional(),
     CORS_ORIGIN: z.string().optional(),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });

@@ -37,3 +37,7 @@ export function handleError(error, request, reply) {
     request.log.error(error.stack);
     return reply.code(500).send({ code: 'internal-error' });
 }
+
+export function handleUnknownRoute(request, reply) {
+    return reply.code(404).send({ code: 'not-found' });
+}

@@ -26,5 +26,10 @@ export function createRateLimit(database, name, maxCountPerHour) {
         return isWithinLimit;
     }
 
-    return { recordEvent, refundEvent };
+    async function isReached(key) {
+        const usage = await limiter.get(key);
+        return usage !== null && usage.consumedPoints >= maxCountPerHour;
+    }
+
+    return { recordEvent, refundEvent, isReached };
 }
