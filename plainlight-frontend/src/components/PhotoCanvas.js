@@ -3,6 +3,7 @@ import { PixelRatio } from 'react-native';
 import { HDR_OVERLAY_PIPELINE } from '../engine/gainMaps';
 import { useFrameThrottle } from '../hooks/useFrameThrottle';
 import { useLutLoadingCallback } from '../hooks/useLutLoadingCallback';
+import { useMaskPreparingCallback } from '../hooks/useMaskPreparingCallback';
 import { useServices } from '../hooks/useServices';
 import PictureCanvas from './PictureCanvas';
 
@@ -69,7 +70,7 @@ export default function PhotoCanvas({
         ],
     );
 
-    const drawEdit = useLutLoadingCallback(showEdit);
+    const drawEdit = useLutLoadingCallback(useMaskPreparingCallback(analysisSource, showEdit));
     const { schedule: scheduleDraw, cancel: cancelDraw } = useFrameThrottle(drawEdit);
     useImperativeHandle(ref, () => ({ draw: scheduleDraw }), [scheduleDraw]);
 

@@ -14,7 +14,7 @@ import { getImageSize } from './gpu/rasterImages';
 import { runSteps, runStepsAsync } from './gpu/steps';
 import { loadSceneMap } from './maps/sceneMap';
 import { loadTextureMap } from './maps/textureMap';
-import { loadSkyMap } from './masks/components';
+import { analyzeMasks, areMasksPrepared, loadSkyMap } from './masks/components';
 import { createPreviewPass, recordPreview } from './preview';
 import { RENDERINGS } from './renderings';
 import { developNegative } from './raw/developNegative';
@@ -117,17 +117,27 @@ export function createEngine({ Skia, gpuAccess, imageEncoder, readLut }) {
         }
     }
 
-    /** Resolves with whether a Sky mask covers anything of `source`, which keeps the result for its renders. */
-    async function hasSky(source, { signal } = {}) {
-        const context = {
+    function createMaskContext(source) {
+        return {
             gpu,
             analysisSource: source,
             createUneditedPass: (longEdge) => createUneditedPass(gpu, source, longEdge),
         };
-        return (await runGpuSteps(loadSkyMap(context), { signal })).hasSky;
+    }
+
+    /** Analyzes `source` for the Sky, Area and Color masks of `edit`, so that no synchronous render has to. */
+    function prepareMasks(source, edit, { signal } = {}) {
+        const runAnalysis = () => runGpuSteps(analyzeMasks(createMaskContext(source), edit), { signal });
+        return gpuMonitor.retryIfInterrupted(runAnalysis, signal);
+    }
+
+    /** Resolves with whether a Sky mask covers anything of `source`, which keeps the result for its renders. */
+    async function hasSky(source, { signal } = {}) {
+        return (await runGpuSteps(loadSkyMap(createMaskContext(source)), { signal })).hasSky;
     }
 
     return {
+        areMasksPrepared,
         createSource,
         developRaw,
         encodeImage,
@@ -135,6 +145,7 @@ export function createEngine({ Skia, gpuAccess, imageEncoder, readLut }) {
         hasSky,
         isLutLoaded: lutCache.isLoaded,
         loadLut: lutCache.loadTable,
+        prepareMasks,
         preparePreview,
         prepareRender,
         prepareSource,

@@ -1,5 +1,14 @@
 // The skyline cannot pass under a branch or into a tree. A flood follows the sky's own color there.
-import { floodCells, INSIDE, listBoundaryCells, measureDistance, OUTSIDE, POROUS } from './cellGrid';
+import {
+    filterCells,
+    floodCells,
+    forEachBatch,
+    INSIDE,
+    listBoundaryCells,
+    measureDistance,
+    OUTSIDE,
+    POROUS,
+} from './cellGrid';
 import { MAX_SMOOTH_ROUGHNESS } from './findSkyline';
 
 /** What is darker than this fraction of the sky is an object, not a cloud. */
@@ -54,12 +63,24 @@ function measureGroundHighlights({ luma }, labels) {
     return Uint8Array.from(samples).sort()[Math.floor((samples.length * 11) / 12)];
 }
 
+function* findOpenSky(labels, roughness) {
+    const isOpenSky = new Uint8Array(labels.length);
+    yield* forEachBatch(labels.length, (start, end) => {
+        for (let index = start; index < end; index++) {
+            if (labels[index] === INSIDE && roughness[index] < MAX_SMOOTH_ROUGHNESS) {
+                isOpenSky[index] = 1;
+            }
+        }
+    });
+    return isOpenSky;
+}
+
 /** Labels the cells above `horizonRow` in which the sky shows. */
-export function addSkyGaps(cells, roughness, horizonRow, labels) {
+export function* addSkyGaps(cells, roughness, horizonRow, labels) {
     const { width, luma, lightest, darkest } = cells;
     const maxObstacleWidth = MAX_OBSTACLE_WIDTH * width;
     const groundHighlightLuma = measureGroundHighlights(cells, labels);
-    const isOpenSky = labels.map((label, index) => label === INSIDE && roughness[index] < MAX_SMOOTH_ROUGHNESS);
+    const isOpenSky = yield* findOpenSky(labels, roughness);
     // For each visited cell: the nearest cell of pure sky, the luma of the open sky where its path began, and the
     // width of the obstacle since the sky last showed.
     const skyIndexes = new Int32Array(labels.length);
@@ -91,7 +112,7 @@ export function addSkyGaps(cells, roughness, horizonRow, labels) {
     function enterCell(index, fromIndex) {
         const isSilhouette = luma[index] < SILHOUETTE_RATIO * openSkyLumas[fromIndex];
         const obstacleWidth = obstacleWidths[fromIndex] + (isSilhouette ? 1 : SUNLIT_OBSTACLE_WEIGHT);
-        if (obstacleWidth >= obstacleWidths[index] || isOpenSky[index] || index >= horizonRow * width) {
+        if (obstacleWidth >= obstacleWidths[index] || index >= horizonRow * width) {
             return false;
         }
         const label = classifyCell(index, fromIndex);
@@ -106,11 +127,11 @@ export function addSkyGaps(cells, roughness, horizonRow, labels) {
         return true;
     }
 
-    const startIndexes = listBoundaryCells(cells, isOpenSky).filter((index) => isOpenSky[index]);
+    const startIndexes = yield* filterCells(yield* listBoundaryCells(cells, isOpenSky), (index) => isOpenSky[index]);
     for (const index of startIndexes) {
         skyIndexes[index] = index;
         openSkyLumas[index] = luma[index];
         obstacleWidths[index] = 0;
     }
-    floodCells(cells, startIndexes, enterCell);
+    yield* floodCells(cells, startIndexes, isOpenSky, enterCell);
 }

@@ -6,8 +6,9 @@ import { getLatestImage, loadMap } from '../createSource';
 import { createImageFromPixels } from '../gpu/rasterImages';
 import { getBrushImage } from './brushImage';
 import { getCellIndex } from './cellGrid';
-import { loadCells } from './cellMap';
+import { getLoadedCells, loadCells } from './cellMap';
 import { computeMatte } from './computeMatte';
+import { isMatteLoaded, loadMatte } from './matteCache';
 import { DARK_LEVEL_OFFSET, getToleranceScale, selectArea, SHADING_WEIGHT } from './selectArea';
 import { selectSky } from './selectSky';
 
@@ -16,9 +17,6 @@ const MAX_LUMINANCE_FEATHER = 0.3;
 // At tolerance 50, a color range ends at this difference between the logarithms of two colors.
 const COLOR_RANGE_RADIUS = 0.4;
 const MIN_RAMP_WIDTH = 0.002;
-
-// Sources that share their cells also share the result of the sky's selection.
-const skyMattesByCells = new WeakMap();
 
 /** The SkSL that components share. */
 export const COMPONENT_LIBRARY = `
@@ -52,19 +50,31 @@ function createMatteImage({ Skia }, cells, pixels) {
     return createImageFromPixels(Skia, { pixels, width: cells.width, height: 2 * cells.height });
 }
 
-/** Returns `{image, hasSky}`. Without a sky, the matte covers nothing. */
+/** Returns `{pixels, hasSky}`. Without a sky, the matte covers nothing. */
+export function loadSkyMatte(cells) {
+    return loadMatte(cells, 'sky', function* buildMatte() {
+        const labels = yield* selectSky(cells);
+        const pixels = yield* computeMatte(cells, labels ?? new Uint8Array(cells.luma.length));
+        return { pixels, hasSky: labels !== null };
+    });
+}
+
+function getAreaKey({ points, tolerance }) {
+    return JSON.stringify({ points, tolerance });
+}
+
+/** Returns `{pixels}` for an Area component. */
+export function loadAreaMatte(cells, component) {
+    return loadMatte(cells, getAreaKey(component), function* buildMatte() {
+        return { pixels: yield* computeMatte(cells, yield* selectArea(cells, component)) };
+    });
+}
+
+/** Returns `{image, hasSky}`. */
 export function* loadSkyMap(context) {
     const cells = yield* loadCells(context);
     return yield* loadMap(context.analysisSource, 'sky', function* buildMap() {
-        if (!skyMattesByCells.has(cells)) {
-            const labels = selectSky(cells);
-            yield;
-            skyMattesByCells.set(cells, {
-                pixels: computeMatte(cells, labels ?? new Uint8Array(cells.luma.length)),
-                hasSky: labels !== null,
-            });
-        }
-        const { pixels, hasSky } = skyMattesByCells.get(cells);
+        const { pixels, hasSky } = yield* loadSkyMatte(cells);
         return { image: createMatteImage(context.gpu, cells, pixels), hasSky };
     });
 }
@@ -76,6 +86,8 @@ function getMatteInputs(childName, image) {
 const sky = {
     buildDeclarations: () => '',
     buildExpression: () => buildMatteExpression('skyMatte'),
+    isAnalyzed: (source) => source.maps.has('sky'),
+    analyze: loadSkyMap,
     *loadInputs(context) {
         const { image } = yield* loadSkyMap(context);
         return getMatteInputs('skyMatte', image);
@@ -85,10 +97,15 @@ const sky = {
 const area = {
     buildDeclarations: (name) => `uniform shader ${name};`,
     buildExpression: buildMatteExpression,
-    *loadInputs(context, name, { points, tolerance }) {
+    isAnalyzed: (source, component) => isMatteLoaded(getLoadedCells(source), getAreaKey(component)),
+    *analyze(context, component) {
+        yield* loadAreaMatte(yield* loadCells(context), component);
+    },
+    *loadInputs(context, name, component) {
         const cells = yield* loadCells(context);
-        const image = getLatestImage(context.analysisSource, name, { points, tolerance }, () =>
-            createMatteImage(context.gpu, cells, computeMatte(cells, selectArea(cells, { points, tolerance }))),
+        const { pixels } = yield* loadAreaMatte(cells, component);
+        const image = getLatestImage(context.analysisSource, name, getAreaKey(component), () =>
+            createMatteImage(context.gpu, cells, pixels),
         );
         return getMatteInputs(name, image);
     },
@@ -157,6 +174,8 @@ const color = {
             .reduce((least, next) => `min(${least}, ${next})`);
         return `1 - smoothstep(0.35, 1, ${difference} / ${name}Radius)`;
     },
+    isAnalyzed: (source) => Boolean(getLoadedCells(source)),
+    analyze: loadCells,
     *loadInputs(context, name, { points, tolerance }) {
         const cells = yield* loadCells(context);
         // No color is near the value of an unused entry.
@@ -173,6 +192,25 @@ const color = {
 
 /**
  * Each type builds the SkSL of a component called `name`, and gives its uniforms by `getInputs` or by the generator
- * `loadInputs`, which both take `(stageContext, name, component)`.
+ * `loadInputs`, which both take `(stageContext, name, component)`. A type that reads the photo also has the generator
+ * `analyze(context, component)`, which caches that work, and `isAnalyzed(source, component)`.
  */
 export const COMPONENT_SHADERS = { sky, area, brush, linear, radial, luminance, color };
+
+function listUnanalyzedComponents(source, { masks }) {
+    return masks
+        .flatMap(({ components }) => components)
+        .filter((component) => COMPONENT_SHADERS[component.type].isAnalyzed?.(source, component) === false);
+}
+
+/** Tells whether a render of `edit` finds the analysis of all its masks cached in `source`. */
+export function areMasksPrepared(source, edit) {
+    return listUnanalyzedComponents(source, edit).length === 0;
+}
+
+/** Analyzes `context.analysisSource` for all masks of `edit`, including hidden ones, which a preview's shader holds. */
+export function* analyzeMasks(context, edit) {
+    for (const component of listUnanalyzedComponents(context.analysisSource, edit)) {
+        yield* COMPONENT_SHADERS[component.type].analyze(context, component);
+    }
+}

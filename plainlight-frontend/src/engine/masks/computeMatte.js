@@ -1,10 +1,12 @@
 // A matte turns a selection of cells into coverage at any resolution. In a band along the selection's boundary it
 // holds the local colors of both sides, and the shader places each pixel between the two. Enlarging the selection
 // itself would leave a halo as wide as a cell.
-import partition from 'lodash/partition';
 import {
+    filterCells,
     floodCells,
+    forEachBatch,
     INSIDE,
+    listAllNeighbors,
     listBoundaryCells,
     listNeighbors,
     measureDistance,
@@ -31,34 +33,32 @@ const MIN_FADE_INCREASE = 0.02;
  * Returns the `indexes` of the cells along the boundary, and each cell's depth in that band, which is 0 outside it.
  * `edgeIndexes` hold the boundary itself, and `uncertainIndexes` may hold some of either side.
  */
-function findBand(cells, labels) {
+function* findBand(cells, labels) {
     const { lightest, darkest } = cells;
-    const boundaryIndexes = listBoundaryCells(cells, labels);
+    const boundaryIndexes = yield* listBoundaryCells(cells, labels);
     const depths = new Uint8Array(labels.length);
     for (const index of boundaryIndexes) {
         depths[index] = labels[index] === POROUS ? BAND_DEPTHS.porous : BAND_DEPTHS.solid;
     }
-    const indexes = floodCells(cells, boundaryIndexes, (index, fromIndex) => {
-        const isEntered = depths[index] === 0 && depths[fromIndex] > 1;
-        if (isEntered) {
-            depths[index] = depths[fromIndex] - 1;
-        }
-        return isEntered;
+    const indexes = yield* floodCells(cells, boundaryIndexes, depths, (index, fromIndex) => {
+        depths[index] = depths[fromIndex] - 1;
+        return depths[index] > 0;
     });
     const isRough = (index) => measureDistance(lightest, index, darkest, index) >= MIN_EDGE_CONTRAST;
-    const [innerIndexes, rimIndexes] = partition(indexes, (index) => depths[index] > 1);
+    const innerIndexes = yield* filterCells(indexes, (index) => depths[index] > 1);
+    const roughRimIndexes = yield* filterCells(indexes, (index) => depths[index] === 1 && isRough(index));
     return {
         indexes,
         depths,
-        edgeIndexes: innerIndexes.filter(isRough),
-        uncertainIndexes: [...innerIndexes, ...rimIndexes.filter(isRough)],
+        edgeIndexes: yield* filterCells(innerIndexes, isRough),
+        uncertainIndexes: innerIndexes.concat(roughRimIndexes),
     };
 }
 
 /** Returns, for each cell, whether it has `label` and holds no edge, so that its mean is the color of that side. */
 function findPureCells(labels, label, { edgeIndexes }) {
     const isPure = new Uint8Array(labels.length);
-    for (let index = 0; index < labels.length; index++) {
+    for (let index = 0, cellCount = labels.length; index < cellCount; index++) {
         if (labels[index] === label) {
             isPure[index] = 1;
         }
@@ -68,9 +68,9 @@ function findPureCells(labels, label, { edgeIndexes }) {
 }
 
 /** Gives each unknown cell of the band the mean color of its known neighbors, working away from the known cells. */
-function extendColors(cells, band, plane, isKnown) {
+function* extendColors(cells, band, plane, isKnown) {
     function fillCell(index) {
-        if (isKnown[index] || !band.depths[index]) {
+        if (!band.depths[index]) {
             return false;
         }
         const neighbors = listNeighbors(cells, index);
@@ -93,8 +93,8 @@ function extendColors(cells, band, plane, isKnown) {
         isKnown[index] = 1;
         return true;
     }
-    const knownIndexes = band.indexes.filter((index) => isKnown[index]);
-    floodCells(cells, knownIndexes, fillCell);
+    const knownIndexes = yield* filterCells(band.indexes, (index) => isKnown[index]);
+    yield* floodCells(cells, knownIndexes, isKnown, fillCell);
 }
 
 /** A twig or a wire fills no cell, so its color comes from the cell's pixel that is farthest from the inside color. */
@@ -108,25 +108,46 @@ function writeTwigColor({ lightest, darkest }, inside, outside, index) {
     }
 }
 
-/** Returns each cell's least coverage, from 0 to 1. It is 1 inside the band, and falls to 0 before any sharp edge. */
-function computeFade(cells, labels, band) {
+/** Writes the band's outside colors, given its `inside` ones. */
+function* writeOutsideColors(cells, labels, band, { inside, outside }) {
+    const isKnown = findPureCells(labels, OUTSIDE, band);
+    const paleIndexes = yield* filterCells(
+        band.uncertainIndexes,
+        (index) => measureDistance(cells.colors, index, inside, index) < MIN_SIDE_CONTRAST,
+    );
+    setCells(isKnown, paleIndexes, 0);
+    const isCellKnown = (index) => isKnown[index];
+    const twigIndexes = yield* filterCells(
+        band.edgeIndexes.concat(paleIndexes),
+        (index) => labels[index] !== INSIDE && !listNeighbors(cells, index).some(isCellKnown),
+    );
+    yield* forEachBatch(twigIndexes.length, (start, end) => {
+        twigIndexes.slice(start, end).forEach((index) => writeTwigColor(cells, inside, outside, index));
+    });
+    setCells(isKnown, twigIndexes, 1);
+    yield* extendColors(cells, band, outside, isKnown);
+}
+
+/** Returns each cell's least coverage, from 0 to 1. It is 1 where `isInterior`, and falls to 0 before any sharp edge. */
+function* computeFade(cells, labels, band, isInterior) {
     const { colors, detail } = cells;
-    const fade = new Float32Array(labels.length);
-    for (let index = 0; index < labels.length; index++) {
-        if (labels[index] === INSIDE && !band.depths[index]) {
-            fade[index] = 1;
-        }
-    }
-    const startIndexes = band.indexes
-        .filter((index) => labels[index] === INSIDE)
-        .flatMap((index) => listNeighbors(cells, index).filter((neighbor) => fade[neighbor] === 1));
-    floodCells(cells, startIndexes, (index, fromIndex) => {
+    const fade = new Float32Array(isInterior);
+    const insideIndexes = yield* filterCells(band.indexes, (index) => labels[index] === INSIDE);
+    const neighbors = yield* listAllNeighbors(cells, insideIndexes);
+    const startIndexes = yield* filterCells(neighbors, (index) => isInterior[index]);
+    yield* floodCells(cells, startIndexes, isInterior, (index, fromIndex) => {
         const fadeAfterStep = fade[fromIndex] - 1 / FADE_LENGTHS.cells;
         if (fadeAfterStep <= fade[index]) {
             return false;
         }
-        const [left, right, above, below] = listNeighbors(cells, index);
-        const nearbyDetail = Math.max(MAX_GRAIN_DETAIL, detail[left], detail[right], detail[above], detail[below]);
+        const sides = listNeighbors(cells, index);
+        const nearbyDetail = Math.max(
+            MAX_GRAIN_DETAIL,
+            detail[sides[0]],
+            detail[sides[1]],
+            detail[sides[2]],
+            detail[sides[3]],
+        );
         const value =
             fadeAfterStep -
             measureDistance(colors, index, colors, fromIndex) / FADE_LENGTHS.levels -
@@ -140,11 +161,19 @@ function computeFade(cells, labels, band) {
     return fade;
 }
 
+function writeCoverages({ inside, outside }, fade, isInBand, start, end) {
+    for (let index = start, offset = 4 * start + 3; index < end; index++, offset += 4) {
+        const value = fade[index];
+        outside[offset] = 255 * value * value * (3 - 2 * value);
+        inside[offset] = isInBand[index] ? 255 : outside[offset];
+    }
+}
+
 /**
  * Returns two RGBA8 planes of the grid's size, one after the other. The first holds the inside color and the highest
  * coverage, and the second the outside color and the lowest coverage.
  */
-export function computeMatte(cells, labels) {
+export function* computeMatte(cells, labels) {
     const { colors } = cells;
     const pixels = new Uint8Array(2 * colors.length);
     const inside = new Uint8ClampedArray(pixels.buffer, 0, colors.length);
@@ -152,28 +181,15 @@ export function computeMatte(cells, labels) {
     inside.set(colors);
     outside.set(colors);
 
-    const band = findBand(cells, labels);
-    extendColors(cells, band, inside, findPureCells(labels, INSIDE, band));
-    const isOutsideKnown = findPureCells(labels, OUTSIDE, band);
-    const paleIndexes = band.uncertainIndexes.filter(
-        (index) => measureDistance(colors, index, inside, index) < MIN_SIDE_CONTRAST,
+    const band = yield* findBand(cells, labels);
+    const isPureInside = findPureCells(labels, INSIDE, band);
+    const isInterior = isPureInside.slice();
+    setCells(isInterior, band.indexes, 0);
+    yield* extendColors(cells, band, inside, isPureInside);
+    yield* writeOutsideColors(cells, labels, band, { inside, outside });
+    const fade = yield* computeFade(cells, labels, band, isInterior);
+    yield* forEachBatch(fade.length, (start, end) =>
+        writeCoverages({ inside, outside }, fade, band.depths, start, end),
     );
-    setCells(isOutsideKnown, paleIndexes, 0);
-    const twigIndexes = [...band.edgeIndexes, ...paleIndexes].filter(
-        (index) => labels[index] !== INSIDE && !listNeighbors(cells, index).some((other) => isOutsideKnown[other]),
-    );
-    for (const index of twigIndexes) {
-        writeTwigColor(cells, inside, outside, index);
-        isOutsideKnown[index] = 1;
-    }
-    extendColors(cells, band, outside, isOutsideKnown);
-
-    const fade = computeFade(cells, labels, band);
-    const isInBand = band.depths;
-    for (let index = 0, offset = 3; index < fade.length; index++, offset += 4) {
-        const value = fade[index];
-        outside[offset] = 255 * value * value * (3 - 2 * value);
-        inside[offset] = isInBand[index] ? 255 : outside[offset];
-    }
     return pixels;
 }

@@ -1,7 +1,7 @@
 // The skyline is the best path across the photo, found by dynamic programming. Unlike a flood fill, it does not leak
 // into a calm sea through one faint stretch of horizon. Clouds have soft edges and land has sharp ones, so a path
 // scores for each sharp edge that it follows, and pays for the sharp edges between it and the top of the photo.
-import { measureDistance } from './cellGrid';
+import { forEachBatch, measureDistance } from './cellGrid';
 
 export const MAX_SMOOTH_ROUGHNESS = 0.15;
 
@@ -42,84 +42,100 @@ function estimateNoise({ luma, detail }) {
     return Math.min(MAX_NOISE, Float32Array.from(samples).sort()[samples.length >> 2]);
 }
 
-function measureRoughness({ width, luma, detail, slope }, noise) {
+function* measureRoughness({ width, luma, detail, slope }, noise) {
     const roughness = new Float32Array(detail.length);
     const threshold = 1.8 * noise + 1;
-    for (let index = 0; index < detail.length; index++) {
-        const darkening = luma[index - width] - luma[index + width] || 0;
-        const variation = Math.max(detail[index], SLOPE_WEIGHT * slope[index], DARKENING_WEIGHT * darkening);
-        const excess = (variation * CONTRAST_GAINS[luma[index]] - threshold) / HALF_ROUGHNESS_DETAIL;
-        if (excess > 0) {
-            roughness[index] = 1 - 1 / (1 + excess * excess);
+    yield* forEachBatch(detail.length, (start, end) => {
+        for (let index = start; index < end; index++) {
+            const darkening = luma[index - width] - luma[index + width] || 0;
+            const variation = Math.max(detail[index], SLOPE_WEIGHT * slope[index], DARKENING_WEIGHT * darkening);
+            const excess = (variation * CONTRAST_GAINS[luma[index]] - threshold) / HALF_ROUGHNESS_DETAIL;
+            if (excess > 0) {
+                roughness[index] = 1 - 1 / (1 + excess * excess);
+            }
         }
-    }
+    });
     return roughness;
 }
 
 /** Returns `roughness` without wires, which hide no sky. */
-function removeWires({ width, colors }, roughness) {
+function* removeWires({ width, colors }, roughness) {
     const barriers = roughness.slice();
     const offset = WIRE.radius * width;
     const { maxRoughness, minLineRoughness, tolerance } = WIRE;
-    for (let index = offset; index < roughness.length - offset; index++) {
-        if (
-            roughness[index] > minLineRoughness &&
-            roughness[index - offset] < maxRoughness &&
-            roughness[index + offset] < maxRoughness &&
-            measureDistance(colors, index - offset, colors, index + offset) < tolerance
-        ) {
-            for (let wireIndex = index - offset; wireIndex < index + offset; wireIndex += width) {
-                barriers[wireIndex] = 0;
+    yield* forEachBatch(roughness.length - offset, (start, end) => {
+        for (let index = Math.max(start, offset); index < end; index++) {
+            if (
+                roughness[index] > minLineRoughness &&
+                roughness[index - offset] < maxRoughness &&
+                roughness[index + offset] < maxRoughness &&
+                measureDistance(colors, index - offset, colors, index + offset) < tolerance
+            ) {
+                for (let wireIndex = index - offset; wireIndex < index + offset; wireIndex += width) {
+                    barriers[wireIndex] = 0;
+                }
             }
         }
-    }
+    });
     return barriers;
 }
 
-/** Returns the least roughness that a path from the top sums up on its way to each cell. It can pass around a cloud. */
-function accumulateRoughness({ width, height }, roughness) {
-    const sums = new Float32Array(roughness.length);
+function accumulateRow({ width }, roughness, sums, y) {
     const { sidewaysCell } = COSTS;
-    for (let y = EDGE_MARGIN - 1; y < height; y++) {
-        const rowStart = y * width;
-        let sum = Infinity;
-        for (let index = rowStart; index < rowStart + width; index++) {
-            const above = sums[index - width];
-            sum = roughness[index] + (sum + sidewaysCell < above ? sum + sidewaysCell : above);
+    const rowStart = y * width;
+    let sum = Infinity;
+    for (let index = rowStart; index < rowStart + width; index++) {
+        const above = sums[index - width];
+        sum = roughness[index] + (sum + sidewaysCell < above ? sum + sidewaysCell : above);
+        sums[index] = sum;
+    }
+    for (let index = rowStart + width - 2; index >= rowStart; index--) {
+        sum += roughness[index] + sidewaysCell;
+        if (sum < sums[index]) {
             sums[index] = sum;
+        } else {
+            sum = sums[index];
         }
-        for (let index = rowStart + width - 2; index >= rowStart; index--) {
-            sum += roughness[index] + sidewaysCell;
-            if (sum < sums[index]) {
-                sums[index] = sum;
-            } else {
-                sum = sums[index];
-            }
-        }
+    }
+}
+
+/** Returns the least roughness that a path from the top sums up on its way to each cell. It can pass around a cloud. */
+function* accumulateRoughness(cells, roughness) {
+    const sums = new Float32Array(roughness.length);
+    for (let y = EDGE_MARGIN - 1; y < cells.height; y++) {
+        accumulateRow(cells, roughness, sums, y);
+        yield;
     }
     return sums;
 }
 
-/** Returns, from 0 to 1, how much each cell looks like a sharp horizontal edge under a smooth area. */
-function scoreEdges({ width, height, colors, luma, detail }, roughness, noise) {
-    const scores = new Float32Array(roughness.length);
-    for (let index = EDGE_MARGIN * width; index < (height - 1) * width; index++) {
-        if (roughness[index] === 0) {
-            continue;
-        }
-        const above = index - width;
-        const variation = Math.max(detail[index], 0.5 * DARKENING_WEIGHT * (luma[above] - luma[index + width]));
-        const sharpness = 2.5 * (variation * CONTRAST_GAINS[luma[index]] - noise);
-        // A gradient that continues above the cell is no edge.
-        const step = measureDistance(colors, above, colors, index + width);
-        const slopeAbove = Math.min(step, measureDistance(colors, above, colors, above - 2 * width));
-        const contrast = Math.min(sharpness, (step - 0.7 * slopeAbove - 0.5 * noise) * CONTRAST_GAINS[luma[above]]);
-        if (contrast > 0) {
-            const isBrightening = luma[index + width] >= luma[above] + 2;
-            const weight = isBrightening ? 1 - (1 - BRIGHTENING_EDGE_WEIGHT) * (1 - roughness[index] ** 2) : 1;
-            scores[index] = (weight * contrast) / (contrast + HALF_SCORE_CONTRAST);
-        }
+/** Returns, from 0 to 1, how much a rough cell looks like a sharp horizontal edge under a smooth area. */
+function scoreEdge({ width, colors, luma, detail }, index, roughness, noise) {
+    const above = index - width;
+    const below = index + width;
+    const variation = Math.max(detail[index], 0.5 * DARKENING_WEIGHT * (luma[above] - luma[below]));
+    const sharpness = 2.5 * (variation * CONTRAST_GAINS[luma[index]] - noise);
+    // A gradient that continues above the cell is no edge.
+    const step = measureDistance(colors, above, colors, below);
+    const slopeAbove = Math.min(step, measureDistance(colors, above, colors, above - 2 * width));
+    const contrast = Math.min(sharpness, (step - 0.7 * slopeAbove - 0.5 * noise) * CONTRAST_GAINS[luma[above]]);
+    if (contrast <= 0) {
+        return 0;
     }
+    const isBrightening = luma[below] >= luma[above] + 2;
+    const weight = isBrightening ? 1 - (1 - BRIGHTENING_EDGE_WEIGHT) * (1 - roughness * roughness) : 1;
+    return (weight * contrast) / (contrast + HALF_SCORE_CONTRAST);
+}
+
+function* scoreEdges(cells, roughness, noise) {
+    const scores = new Float32Array(roughness.length);
+    yield* forEachBatch(roughness.length - cells.width, (start, end) => {
+        for (let index = Math.max(start, EDGE_MARGIN * cells.width); index < end; index++) {
+            if (roughness[index] > 0) {
+                scores[index] = scoreEdge(cells, index, roughness[index], noise);
+            }
+        }
+    });
     return scores;
 }
 
@@ -148,26 +164,32 @@ function movePathsVertically({ width, height }, roughness, totals, x) {
     return previousRows;
 }
 
+/** Adds to each path in `totals` the score of crossing column `x` at its row. */
+function addColumnScores({ width, height }, { edgeScores, crossedRoughness }, totals, x) {
+    const rowScore = SCORES.fullHeight / height;
+    const { crossedEdge } = SCORES;
+    totals[0] += SCORES.noSky;
+    for (let y = EDGE_MARGIN, index = y * width + x; y <= height; y++, index += width) {
+        const edgeScore = y < height ? edgeScores[index] : SCORES.allSky;
+        totals[y] += edgeScore + crossedEdge * crossedRoughness[index - 2 * width] + rowScore * y;
+    }
+}
+
 /** Returns `{skyline, roughness}`: each column's count of rows above the skyline, and each cell's roughness (0..1). */
-export function findSkyline(cells) {
+export function* findSkyline(cells) {
     const { width, height } = cells;
     const noise = estimateNoise(cells);
-    const roughness = measureRoughness(cells, noise);
-    const barriers = removeWires(cells, roughness);
-    const crossedRoughness = accumulateRoughness(cells, barriers);
-    const edgeScores = scoreEdges(cells, barriers, noise);
+    const roughness = yield* measureRoughness(cells, noise);
+    const barriers = yield* removeWires(cells, roughness);
+    const crossedRoughness = yield* accumulateRoughness(cells, barriers);
+    const edgeScores = yield* scoreEdges(cells, barriers, noise);
 
     const totals = new Float32Array(height + 1);
     const previousRows = [];
-    const rowScore = SCORES.fullHeight / height;
-    const { crossedEdge } = SCORES;
     for (let x = 0; x < width; x++) {
         previousRows.push(x > 0 ? movePathsVertically(cells, roughness, totals, x) : null);
-        totals[0] += SCORES.noSky;
-        for (let y = EDGE_MARGIN, index = y * width + x; y <= height; y++, index += width) {
-            const edgeScore = y < height ? edgeScores[index] : SCORES.allSky;
-            totals[y] += edgeScore + crossedEdge * crossedRoughness[index - 2 * width] + rowScore * y;
-        }
+        addColumnScores(cells, { edgeScores, crossedRoughness }, totals, x);
+        yield;
     }
 
     const skyline = new Int16Array(width);

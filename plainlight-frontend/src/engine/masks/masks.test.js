@@ -214,6 +214,34 @@ describe('sky', () => {
     });
 });
 
+describe('prepareMasks', () => {
+    const AREA = { type: 'area', points: [{ x: 0.5, y: 0.1 }] };
+    const drawLandscape = () =>
+        testEngine.drawSource({ width: 60, height: 45 }, (x, y) => (y < 24 ? SKY_BLUE : getRockColor(x, y)));
+    const createEdit = (component) => ({ ...DEFAULT_EDIT, masks: createMasks([component]) });
+
+    test.each([{ type: 'sky' }, AREA, { ...AREA, type: 'color' }])(
+        'prepares a mask of type $type',
+        async (component) => {
+            const { engine } = testEngine;
+            const [source, edit] = [drawLandscape(), createEdit(component)];
+            expect(engine.areMasksPrepared(source, edit)).toBe(false);
+            await engine.prepareMasks(source, edit);
+            expect(engine.areMasksPrepared(source, edit)).toBe(true);
+        },
+    );
+
+    test('is not needed for a gradient', () => {
+        expect(testEngine.engine.areMasksPrepared(drawLandscape(), createEdit(LEFT_HALF))).toBe(true);
+    });
+
+    test('is needed again for another tolerance', async () => {
+        const source = drawLandscape();
+        await testEngine.engine.prepareMasks(source, createEdit(AREA));
+        expect(testEngine.engine.areMasksPrepared(source, createEdit({ ...AREA, tolerance: 80 }))).toBe(false);
+    });
+});
+
 describe('a second source', () => {
     // The second source shows only rock, so a sky in it can only come from the analysis of the first.
     async function reusesAnalysis(firstHash, secondHash) {

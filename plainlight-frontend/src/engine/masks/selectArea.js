@@ -4,7 +4,18 @@ import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
-import { getCellIndex, INSIDE, listBoundaryCells, listHoles, listNeighbors, OUTSIDE, setCells } from './cellGrid';
+import {
+    filterCells,
+    floodCells,
+    getCellIndex,
+    INSIDE,
+    listAllNeighbors,
+    listBoundaryCells,
+    listHoles,
+    listNeighbors,
+    OUTSIDE,
+    setCells,
+} from './cellGrid';
 
 /** Colors are compared by the logarithms of their levels plus this, so that the noise of dark ones does not count. */
 export const DARK_LEVEL_OFFSET = 20;
@@ -35,6 +46,11 @@ export function getToleranceScale(tolerance) {
     return 2 ** ((tolerance - 50) / TOLERANCE_PER_DOUBLING);
 }
 
+/** `concat` copies whole arrays natively, and is many times faster than `flat`. */
+function concatLists(lists) {
+    return [].concat(...lists);
+}
+
 /** Returns the median of each channel's logarithm, over a sample of the cells `indexes`. */
 function sampleColor({ colors }, indexes) {
     const positions = range(0, indexes.length, Math.ceil(indexes.length / MAX_SAMPLE_COUNT));
@@ -48,49 +64,46 @@ function sampleColor({ colors }, indexes) {
  * Floods up to `maxCost`. For each cost, `buckets` lists the cells that join the area at it, and `boundaryChanges`
  * and `edgeChanges` hold how the boundary's length and its length along edges change there.
  */
-function floodByCost(cells, seedIndex, [seedRed, seedGreen, seedBlue], maxCost) {
+function* floodByCost(cells, seedIndex, [seedRed, seedGreen, seedBlue], maxCost) {
     const { colors, luma } = cells;
     const buckets = range(maxCost + 1).map(() => []);
     const boundaryChanges = new Int32Array(maxCost + 1);
     const edgeChanges = new Float64Array(maxCost + 1);
     // A queued cell's difference from the seed color, plus 1.
     const differences = new Float32Array(luma.length);
+    let currentCost = 0;
+
+    function enterCell(index, fromIndex) {
+        const offset = index * 4;
+        const greenShift = LOG_LEVELS[colors[offset + 1]] - seedGreen;
+        const redShift = LOG_LEVELS[colors[offset]] - seedRed - greenShift;
+        const blueShift = LOG_LEVELS[colors[offset + 2]] - seedBlue - greenShift;
+        const shading = SHADING_WEIGHT * greenShift;
+        const difference = Math.sqrt(shading * shading + redShift * redShift + blueShift * blueShift) + 1;
+        const lumaStep = Math.abs(LOG_LEVELS[luma[index]] - LOG_LEVELS[luma[fromIndex]]);
+        const cost = Math.floor(difference + EDGE_WEIGHT * lumaStep);
+        if (cost <= currentCost) {
+            differences[index] = difference;
+            return true;
+        }
+        const step = lumaStep + Math.abs(difference - differences[fromIndex]);
+        const edge = step / (step + HALF_EDGE_STEP);
+        boundaryChanges[currentCost]++;
+        edgeChanges[currentCost] += edge;
+        if (cost <= maxCost) {
+            buckets[cost].push(index);
+            differences[index] = difference;
+            boundaryChanges[cost]--;
+            edgeChanges[cost] -= edge;
+        }
+        return false;
+    }
+
     buckets[0].push(seedIndex);
     differences[seedIndex] = 1;
-    buckets.forEach((bucket, currentCost) => {
-        for (let head = 0; head < bucket.length; head++) {
-            const fromIndex = bucket[head];
-            const neighbors = listNeighbors(cells, fromIndex);
-            for (let side = 0; side < 4; side++) {
-                const index = neighbors[side];
-                if (differences[index]) {
-                    continue;
-                }
-                const greenShift = LOG_LEVELS[colors[index * 4 + 1]] - seedGreen;
-                const redShift = LOG_LEVELS[colors[index * 4]] - seedRed - greenShift;
-                const blueShift = LOG_LEVELS[colors[index * 4 + 2]] - seedBlue - greenShift;
-                const shading = SHADING_WEIGHT * greenShift;
-                const difference = Math.sqrt(shading * shading + redShift * redShift + blueShift * blueShift) + 1;
-                const lumaStep = Math.abs(LOG_LEVELS[luma[index]] - LOG_LEVELS[luma[fromIndex]]);
-                const cost = Math.floor(difference + EDGE_WEIGHT * lumaStep);
-                if (cost <= currentCost) {
-                    bucket.push(index);
-                    differences[index] = difference;
-                    continue;
-                }
-                const step = lumaStep + Math.abs(difference - differences[fromIndex]);
-                const edge = step / (step + HALF_EDGE_STEP);
-                boundaryChanges[currentCost]++;
-                edgeChanges[currentCost] += edge;
-                if (cost <= maxCost) {
-                    buckets[cost].push(index);
-                    differences[index] = difference;
-                    boundaryChanges[cost]--;
-                    edgeChanges[cost] -= edge;
-                }
-            }
-        }
-    });
+    for (; currentCost <= maxCost; currentCost++) {
+        buckets[currentCost] = yield* floodCells(cells, buckets[currentCost], differences, enterCell);
+    }
     return { buckets, boundaryChanges, edgeChanges };
 }
 
@@ -114,57 +127,56 @@ function chooseThreshold({ buckets, boundaryChanges, edgeChanges }, totalCellCou
 }
 
 /** Returns the cells of the area under `point`, and the `similarIndexes` that twice the threshold would add. */
-function floodFromPoint(cells, point, tolerance) {
+function* floodFromPoint(cells, point, tolerance) {
     const seedIndex = getCellIndex(cells, point);
     const tappedIndexes = listNeighbors(cells, seedIndex).flatMap((index) => [index, ...listNeighbors(cells, index)]);
     // A tap may land on a highlight, so a first flood finds the color that is typical of the area.
-    const firstFlood = floodByCost(cells, seedIndex, sampleColor(cells, uniq(tappedIndexes)), THRESHOLDS.typical);
-    const typicalColor = sampleColor(cells, firstFlood.buckets.flat());
+    const tappedColor = sampleColor(cells, uniq(tappedIndexes));
+    const firstFlood = yield* floodByCost(cells, seedIndex, tappedColor, THRESHOLDS.typical);
+    const typicalColor = sampleColor(cells, concatLists(firstFlood.buckets));
     const scale = getToleranceScale(tolerance);
-    const flood = floodByCost(cells, seedIndex, typicalColor, Math.ceil(THRESHOLDS.max * Math.max(1, scale)));
+    const flood = yield* floodByCost(cells, seedIndex, typicalColor, Math.ceil(THRESHOLDS.max * Math.max(1, scale)));
     const bucketCount = Math.round(chooseThreshold(flood, cells.luma.length) * scale) + 1;
     return {
-        indexes: flood.buckets.slice(0, bucketCount).flat(),
-        similarIndexes: flood.buckets.slice(bucketCount, 2 * bucketCount).flat(),
+        indexes: concatLists(flood.buckets.slice(0, bucketCount)),
+        similarIndexes: concatLists(flood.buckets.slice(bucketCount, 2 * bucketCount)),
     };
 }
 
 /** Gives `label` to every cell within CLOSING_RADIUS of one that has it. */
-function dilateLabel(cells, labels, label) {
-    let front = listBoundaryCells(cells, labels);
+function* dilateLabel(cells, labels, label) {
+    let addedIndexes = null;
     for (let distance = 0; distance < CLOSING_RADIUS; distance++) {
-        const addedIndexes = front.filter((index) => labels[index] !== label);
+        const frontier = yield* addedIndexes ? listAllNeighbors(cells, addedIndexes) : listBoundaryCells(cells, labels);
+        addedIndexes = yield* filterCells(frontier, (index) => labels[index] !== label);
         setCells(labels, addedIndexes, label);
-        front = addedIndexes.flatMap((index) => listNeighbors(cells, index));
     }
 }
 
-/** Selects the cells among `similarIndexes` that lie in a narrow inlet, such as the shadow beside an eye. */
-function closeNarrowGaps(cells, labels, similarIndexes) {
+/** Selects the cells among `similarIndexes` that lie in a narrow gap, such as the shadow beside an eye. */
+function* closeNarrowGaps(cells, labels, similarIndexes) {
     const closedLabels = labels.slice();
-    dilateLabel(cells, closedLabels, INSIDE);
-    dilateLabel(cells, closedLabels, OUTSIDE);
-    setCells(
-        labels,
-        similarIndexes.filter((index) => closedLabels[index] === INSIDE),
-        INSIDE,
-    );
+    yield* dilateLabel(cells, closedLabels, INSIDE);
+    yield* dilateLabel(cells, closedLabels, OUTSIDE);
+    setCells(labels, yield* filterCells(similarIndexes, (index) => closedLabels[index] === INSIDE), INSIDE);
 }
 
 /** Returns the label of each cell for an Area component. */
-export function selectArea(cells, { points, tolerance }) {
+export function* selectArea(cells, { points, tolerance }) {
     const labels = new Uint8Array(cells.luma.length);
-    const floods = points.map((point) => floodFromPoint(cells, point, tolerance));
-    const indexes = floods.flatMap((flood) => flood.indexes);
-    setCells(labels, indexes, INSIDE);
-    closeNarrowGaps(
-        cells,
-        labels,
-        floods.flatMap((flood) => flood.similarIndexes),
-    );
+    const floods = [];
+    for (const point of points) {
+        const flood = yield* floodFromPoint(cells, point, tolerance);
+        setCells(labels, flood.indexes, INSIDE);
+        floods.push(flood);
+    }
+    yield* closeNarrowGaps(cells, labels, concatLists(floods.map((flood) => flood.similarIndexes)));
     // A face includes its eyes, but the sea does not include its boats.
-    const isBackground = indexes.length > MAX_SUBJECT_AREA * labels.length;
-    const maxHoleSize = indexes.length * (isBackground ? MAX_HOLE_FRACTIONS.background : MAX_HOLE_FRACTIONS.subject);
-    listHoles(cells, labels, maxHoleSize).forEach((hole) => setCells(labels, hole, INSIDE));
+    const cellCount = sumBy(floods, (flood) => flood.indexes.length);
+    const isBackground = cellCount > MAX_SUBJECT_AREA * labels.length;
+    const maxHoleSize = cellCount * (isBackground ? MAX_HOLE_FRACTIONS.background : MAX_HOLE_FRACTIONS.subject);
+    for (const hole of yield* listHoles(cells, labels, maxHoleSize)) {
+        setCells(labels, hole, INSIDE);
+    }
     return labels;
 }

@@ -5,7 +5,18 @@ import mean from 'lodash/mean';
 import meanBy from 'lodash/meanBy';
 import partition from 'lodash/partition';
 import { addSkyGaps, SILHOUETTE_RATIO } from './addSkyGaps';
-import { floodCells, INSIDE, listBoundaryCells, listHoles, listNeighbors, OUTSIDE, POROUS, setCells } from './cellGrid';
+import {
+    filterCells,
+    floodCells,
+    forEachBatch,
+    INSIDE,
+    listAllNeighbors,
+    listBoundaryCells,
+    listHoles,
+    OUTSIDE,
+    POROUS,
+    setCells,
+} from './cellGrid';
 import { findSkyline, MAX_SMOOTH_ROUGHNESS } from './findSkyline';
 
 const MAX_CLOUD_ROUGHNESS = 0.94;
@@ -29,7 +40,11 @@ function isBlue({ red, green, blue }) {
 
 /** Returns the `area` of the cells `indexes`, and their mean `red`, `green`, `blue`, `luma` and `slope`. */
 function describeRegion({ colors, luma, slope }, indexes) {
-    let [red, green, blue, lumaSum, slopeSum] = [0, 0, 0, 0, 0];
+    let red = 0;
+    let green = 0;
+    let blue = 0;
+    let lumaSum = 0;
+    let slopeSum = 0;
     const count = indexes.length;
     for (let position = 0; position < count; position++) {
         const index = indexes[position];
@@ -50,25 +65,34 @@ function describeRegion({ colors, luma, slope }, indexes) {
     };
 }
 
-/** Returns the connected regions of smooth cells above the skyline. */
-function listSmoothRegions(cells, { skyline, roughness }) {
-    const { width, colors } = cells;
-    const isPending = new Uint8Array(roughness.length);
-    for (let x = 0; x < width; x++) {
-        for (let index = x; index < skyline[x] * width; index += width) {
-            const isSmooth = roughness[index] < MAX_SMOOTH_ROUGHNESS;
-            isPending[index] = isSmooth && !isGreen(colors[index * 4], colors[index * 4 + 1], colors[index * 4 + 2]);
+/** Returns a plane that is 0 at the smooth cells above the skyline, except the green ones, and 1 elsewhere. */
+function* findExcludedCells({ width, colors }, { skyline, roughness }) {
+    const isExcluded = new Uint8Array(roughness.length).fill(1);
+    yield* forEachBatch(Math.max(...skyline) * width, (start, end) => {
+        for (let index = start; index < end; index++) {
+            if (
+                index < skyline[index % width] * width &&
+                roughness[index] < MAX_SMOOTH_ROUGHNESS &&
+                !isGreen(colors[index * 4], colors[index * 4 + 1], colors[index * 4 + 2])
+            ) {
+                isExcluded[index] = 0;
+            }
         }
-    }
-    function takeCell(index) {
-        const wasPending = isPending[index];
-        isPending[index] = 0;
-        return wasPending;
+    });
+    return isExcluded;
+}
+
+/** Returns the connected regions of smooth cells above the skyline. */
+function* listSmoothRegions(cells, outline) {
+    const isBlocked = yield* findExcludedCells(cells, outline);
+    function enterCell(index) {
+        isBlocked[index] = 1;
+        return true;
     }
     const regions = [];
-    for (let index = isPending.indexOf(1); index >= 0; index = isPending.indexOf(1, index)) {
-        takeCell(index);
-        regions.push(describeRegion(cells, floodCells(cells, [index], takeCell)));
+    for (let index = isBlocked.indexOf(0); index >= 0; index = isBlocked.indexOf(0, index)) {
+        enterCell(index);
+        regions.push(describeRegion(cells, yield* floodCells(cells, [index], isBlocked, enterCell)));
     }
     return regions;
 }
@@ -101,14 +125,17 @@ function belongsToSky(region, sky) {
 }
 
 /** Labels the rough cells above the skyline, unless they are too sharp or too dark for a cloud. */
-function addCloudEdges(cells, { skyline, roughness }, labels) {
+function* addCloudEdges(cells, { skyline, roughness }, labels) {
     const { width, darkest, colors } = cells;
     const getBrightness = (plane, index) => Math.max(plane[index * 4], plane[index * 4 + 2]);
     // For each added cell, the brightness of the smooth sky where its path began.
     const skyBrightnesses = new Uint8Array(labels.length);
-    const startIndexes = listBoundaryCells(cells, labels).filter((index) => labels[index] === INSIDE);
-    floodCells(cells, startIndexes, (index, fromIndex) => {
-        if (labels[index] !== OUTSIDE || index >= skyline[index % width] * width) {
+    const startIndexes = yield* filterCells(
+        yield* listBoundaryCells(cells, labels),
+        (index) => labels[index] === INSIDE,
+    );
+    yield* floodCells(cells, startIndexes, labels, (index, fromIndex) => {
+        if (index >= skyline[index % width] * width) {
             return false;
         }
         const skyBrightness = skyBrightnesses[fromIndex] || getBrightness(colors, fromIndex);
@@ -123,12 +150,11 @@ function addCloudEdges(cells, { skyline, roughness }, labels) {
 }
 
 /** Labels the bright specks that the sky mostly surrounds, which would glare once it is darkened. */
-function addSpecks(cells, sky, labels) {
+function* addSpecks(cells, sky, labels) {
     const isBright = (index) => cells.luma[index] > SILHOUETTE_RATIO * sky.luma;
-    for (const speck of listHoles(cells, labels, MAX_SPECK_AREA * labels.length, isBright)) {
-        const rim = speck
-            .flatMap((index) => listNeighbors(cells, index))
-            .filter((index) => labels[index] !== OUTSIDE || !isBright(index));
+    for (const speck of yield* listHoles(cells, labels, MAX_SPECK_AREA * labels.length, isBright)) {
+        const neighbors = yield* listAllNeighbors(cells, speck);
+        const rim = neighbors.filter((index) => labels[index] !== OUTSIDE || !isBright(index));
         const isEnclosed = meanBy(rim, (index) => ENCLOSURE_WEIGHTS[labels[index]]) >= 1;
         if (isEnclosed && belongsToSky(describeRegion(cells, speck), sky)) {
             setCells(labels, speck, INSIDE);
@@ -137,11 +163,11 @@ function addSpecks(cells, sky, labels) {
 }
 
 /** Returns the label of each cell, or null if the photo shows no sky. */
-export function selectSky(cells) {
-    const outline = findSkyline(cells);
+export function* selectSky(cells) {
+    const outline = yield* findSkyline(cells);
     const photoLuma = mean(cells.luma);
     const [regions, tinyRegions] = partition(
-        listSmoothRegions(cells, outline),
+        yield* listSmoothRegions(cells, outline),
         ({ indexes }) => indexes.length >= MIN_REGION_CELL_COUNT,
     );
     tinyRegions.forEach(({ indexes }) => setCells(outline.roughness, indexes, 2 * MAX_SMOOTH_ROUGHNESS));
@@ -152,10 +178,10 @@ export function selectSky(cells) {
     const sky = maxBy(candidates, 'area');
     const labels = new Uint8Array(cells.luma.length);
     regions.filter((region) => belongsToSky(region, sky)).forEach(({ indexes }) => setCells(labels, indexes, INSIDE));
-    addCloudEdges(cells, outline, labels);
+    yield* addCloudEdges(cells, outline, labels);
     // Where trees hide nearly all of the sky, the skyline says nothing about the horizon.
     const minHorizonRow = sky.area < MIN_AREAS.blueOrWhite ? cells.height / 2 : 0;
-    addSkyGaps(cells, outline.roughness, Math.max(minHorizonRow, ...outline.skyline), labels);
-    addSpecks(cells, sky, labels);
+    yield* addSkyGaps(cells, outline.roughness, Math.max(minHorizonRow, ...outline.skyline), labels);
+    yield* addSpecks(cells, sky, labels);
     return labels;
 }

@@ -1,0 +1,62 @@
+import range from 'lodash/range';
+import { runSteps } from '../gpu/steps';
+import { isMatteLoaded, loadMatte } from './matteCache';
+
+const STEP_COUNT = 20;
+const STEP_MS = 5;
+
+let cells;
+let elapsedMs;
+
+function* buildMatte() {
+    for (let index = 0; index < STEP_COUNT; index++) {
+        elapsedMs += STEP_MS;
+        yield;
+    }
+    return 'matte';
+}
+
+function loadKeys(keys) {
+    keys.forEach((key) => runSteps(loadMatte(cells, key, buildMatte)));
+}
+
+beforeEach(() => {
+    cells = {};
+    elapsedMs = 0;
+    jest.spyOn(performance, 'now').mockImplementation(() => elapsedMs);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('yields after one time slice', () => {
+    const { done } = loadMatte(cells, 'sky', buildMatte).next();
+
+    expect({ done, elapsedMs }).toEqual({ done: false, elapsedMs: 15 });
+});
+
+test('an unfinished matte is not loaded', () => {
+    loadMatte(cells, 'sky', buildMatte).next();
+
+    expect(isMatteLoaded(cells, 'sky')).toBe(false);
+});
+
+test('a load continues the work of an aborted one', () => {
+    const abortedSteps = loadMatte(cells, 'sky', buildMatte);
+    abortedSteps.next();
+    abortedSteps.return();
+
+    expect(runSteps(loadMatte(cells, 'sky', buildMatte))).toBe('matte');
+    expect(elapsedMs).toBe(STEP_COUNT * STEP_MS);
+});
+
+test('returns a cached matte without yielding', () => {
+    loadKeys(['sky']);
+
+    expect(loadMatte(cells, 'sky', buildMatte).next()).toEqual({ done: true, value: 'matte' });
+});
+
+test('evicts the least recently used matte', () => {
+    loadKeys(['reused', 'unused', ...range(14), 'reused', 'newest']);
+
+    expect(['reused', 'unused'].map((key) => isMatteLoaded(cells, key))).toEqual([true, false]);
+});

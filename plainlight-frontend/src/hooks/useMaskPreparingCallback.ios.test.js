@@ -1,0 +1,83 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { useMaskPreparingCallback } from './useMaskPreparingCallback';
+import { NoticeContext } from './useNotice';
+import { ServicesContext } from './useServices';
+
+const SOURCE = { isDisposed: false };
+
+/** Edits are strings here. The engine prepares one only when the test calls `finishPreparation`. */
+function mountHook() {
+    const preparedEdits = new Set(['prepared']);
+    const preparations = [];
+    const services = {
+        engine: {
+            areMasksPrepared: (source, edit) => preparedEdits.has(edit),
+            prepareMasks: (source, edit) =>
+                new Promise((resolve, reject) => preparations.push({ edit, resolve, reject })),
+        },
+    };
+    const renderedEdits = [];
+    const renderEdit = (edit) => renderedEdits.push(edit);
+    const showNotice = jest.fn();
+    const { result, unmount } = renderHook(() => useMaskPreparingCallback(SOURCE, renderEdit), {
+        wrapper: ({ children }) => (
+            <ServicesContext value={services}>
+                <NoticeContext value={showNotice}>{children}</NoticeContext>
+            </ServicesContext>
+        ),
+    });
+
+    async function finishPreparation() {
+        const { edit, resolve } = preparations.shift();
+        preparedEdits.add(edit);
+        await act(async () => resolve());
+    }
+
+    const failPreparation = () => act(async () => preparations.shift().reject(new Error('GPU context lost')));
+    return { requestRender: result.current, finishPreparation, failPreparation, renderedEdits, showNotice, unmount };
+}
+
+test('renders a prepared edit synchronously', () => {
+    const { requestRender, renderedEdits } = mountHook();
+    requestRender('prepared');
+    expect(renderedEdits).toEqual(['prepared']);
+});
+
+test('renders another edit only after its masks are prepared', async () => {
+    const { requestRender, finishPreparation, renderedEdits } = mountHook();
+    requestRender('area');
+    expect(renderedEdits).toEqual([]);
+    await finishPreparation();
+    expect(renderedEdits).toEqual(['area']);
+});
+
+test('skips all but the last of the edits that arrive during a preparation', async () => {
+    const { requestRender, finishPreparation, renderedEdits } = mountHook();
+    ['first', 'second', 'third'].forEach((edit) => requestRender(edit));
+    await finishPreparation();
+    await finishPreparation();
+    expect(renderedEdits).toEqual(['first', 'third']);
+});
+
+test('does not render an edit over a later one', async () => {
+    const { requestRender, finishPreparation, renderedEdits } = mountHook();
+    requestRender('area');
+    requestRender('prepared');
+    await finishPreparation();
+    expect(renderedEdits).toEqual(['prepared']);
+});
+
+test('does not render after unmounting', async () => {
+    const { requestRender, finishPreparation, renderedEdits, unmount } = mountHook();
+    requestRender('area');
+    unmount();
+    await finishPreparation();
+    expect(renderedEdits).toEqual([]);
+});
+
+test('tells the user when a preparation fails', async () => {
+    const { requestRender, failPreparation, showNotice } = mountHook();
+    requestRender('area');
+    await failPreparation();
+    expect(showNotice).toHaveBeenCalledWith("Couldn't show this photo's masks.");
+});
