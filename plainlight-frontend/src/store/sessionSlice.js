@@ -16,7 +16,7 @@ const sessionSlice = createSlice({
 });
 const { setSession } = sessionSlice.actions;
 
-/** Returns `{userId, token, isMember, quotaLimit, quotaUsed, resetAt, address}`, or null when signed out. */
+/** Returns `{userId, token, isMember, quotaLimit, quotaUsed, resetAt, address, hasConsented}`, or null when signed out. */
 export const selectSession = (state) => state.session;
 
 // The whole Session is stored with its token, so that Account can show the quota while offline.
@@ -112,11 +112,18 @@ export function restoreSession() {
     };
 }
 
+/** The sign-in form asks for consent to uploads. */
 export function signIn(address, code) {
     return async (dispatch, getState, { aiService }) => {
         const session = await aiService.signIn(address, code);
-        await dispatch(saveSession({ ...session, address }));
+        await dispatch(saveSession({ ...session, address, hasConsented: true }));
     };
+}
+
+/** For a session from a release whose sign-in recorded no consent. If it cannot be stored, the next launch asks again. */
+export function giveConsent() {
+    return (dispatch, getState) =>
+        dispatch(saveSession({ ...selectSession(getState()), hasConsented: true })).catch(noop);
 }
 
 /** Ends the session at once. Its token is kept only until the backend has revoked it. */

@@ -5,6 +5,7 @@ import { createDatabase } from '../database/createDatabase';
 import { createStore } from './createStore';
 import {
     deleteAccount,
+    giveConsent,
     refreshSession,
     requestPlan,
     restoreSession,
@@ -43,7 +44,16 @@ beforeEach(async () => {
 test('a relaunch restores the session without a connection', async () => {
     store = createSessionStore();
     await store.dispatch(restoreSession());
-    expect(getSession()).toEqual({ token: 'token-of-ana', address: 'ana', ...QUOTA });
+    expect(getSession()).toEqual({ token: 'token-of-ana', address: 'ana', hasConsented: true, ...QUOTA });
+});
+
+test('consent that is given after the sign-in survives a relaunch', async () => {
+    secretItems.set('session', JSON.stringify({ token: 'token-of-ana' }));
+    await store.dispatch(restoreSession());
+    await store.dispatch(giveConsent());
+    store = createSessionStore();
+    await store.dispatch(restoreSession());
+    expect(getSession()).toEqual({ token: 'token-of-ana', hasConsented: true });
 });
 
 test('a refresh adopts a new membership', async () => {

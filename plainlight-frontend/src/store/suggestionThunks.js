@@ -8,6 +8,7 @@ import { createAiError } from '../api/aiErrors';
 import { markAiRequestFailed, saveAiAnswer, startAiRequest } from '../database/aiRequestRecords';
 import { mergeEdit } from '../edits/edit';
 import { throwIfAborted } from '../utilities/abort';
+import { UserError } from '../utilities/UserError';
 import { requestPlan, selectSession } from './sessionSlice';
 
 async function buildBody({ engine, decoder }, { referenceFile, ...request }) {
@@ -33,9 +34,12 @@ export function requestSuggestion(request) {
     return async (dispatch, getState, runtime) => {
         const { database } = runtime;
         const { photoId, kind, prompt, source, edit, signal } = request;
-        const userId = selectSession(getState())?.userId;
+        const { userId, hasConsented } = selectSession(getState()) ?? {};
         if (!userId) {
             throw createAiError('unauthorized');
+        }
+        if (!hasConsented) {
+            throw new UserError('Send this photo to the AI?', { code: 'consent-required' });
         }
         const body = await buildBody(runtime, request);
         const aiRequest = { userId, photoId, kind, prompt };

@@ -9,7 +9,7 @@ import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { signIn } from '../../store/sessionSlice';
 import ActionButton from '../ActionButton';
 import MutedText from '../MutedText';
-import { formatAiRecipients, getAccountMessage } from './accountText';
+import { formatConsentTerms, getAccountMessage } from './accountText';
 import PrivacyPolicyLink from './PrivacyPolicyLink';
 import { ADDRESS_FIELD, CODE_FIELD } from './signInFields';
 import SignInStep from './SignInStep';
@@ -79,9 +79,7 @@ export default function SignInForm() {
                 onSubmit={sendCode}
             >
                 <View>
-                    <MutedText variant="bodySmall">
-                        {`By signing in, you agree that whenever you ask the AI, your words and small copies of the photos are sent to ${formatAiRecipients()}.`}
-                    </MutedText>
+                    <MutedText variant="bodySmall">{`By signing in, you agree ${formatConsentTerms()}`}</MutedText>
                     <PrivacyPolicyLink />
                 </View>
             </SignInStep>

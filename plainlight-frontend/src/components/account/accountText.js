@@ -28,6 +28,11 @@ export function formatAiRecipients() {
     return aiProviderName ? `Plainlight and its AI provider, ${aiProviderName}` : "Plainlight's AI";
 }
 
+/** Completes a sentence that starts with "you agree". */
+export function formatConsentTerms() {
+    return `that whenever you ask the AI, your words and small copies of the photos are sent to ${formatAiRecipients()}.`;
+}
+
 /** Returns `{usedCount, remainingCount, resetAt}` as of now, since a stored session can predate the daily reset. */
 export function getCurrentQuota({ quotaLimit, quotaUsed, resetAt }) {
     if (Date.parse(resetAt) <= Date.now()) {

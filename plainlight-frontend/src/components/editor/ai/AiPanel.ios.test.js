@@ -23,10 +23,10 @@ const secrets = createMemorySecrets(secretItems);
 const deliverCode = jest.fn();
 const aiService = createCannedAiService({ storage: secrets, deliverCode, latencyMs: 100 });
 
-async function storeSession(address) {
+async function storeSession(address, fields = { hasConsented: true }) {
     await aiService.requestCode(address);
     const session = await aiService.signIn(address, deliverCode.mock.lastCall[1]);
-    secretItems.set('session', JSON.stringify({ ...session, address }));
+    secretItems.set('session', JSON.stringify({ ...session, address, ...fields }));
 }
 
 async function typeText(label, text) {
@@ -112,6 +112,28 @@ describe('the AI tab, signed out,', () => {
         await typeText(PROMPT_LABEL, 'soft morning');
         await visitOtherTab();
         expect(screen.getByLabelText(PROMPT_LABEL)).toHaveDisplayValue('soft morning');
+    });
+});
+
+describe('the AI tab, with a session from release 1.0,', () => {
+    beforeEach(async () => {
+        await storeSession(TEST_LOGINS.free, {});
+        await launchAiTab();
+    });
+
+    test('uploads nothing without consent', async () => {
+        const requestPlan = jest.spyOn(aiService, 'requestPlan');
+        await sendPrompt('warm');
+        await screen.findByText(/^By sending, you agree .* Example Vision Ltd\.$/);
+        await pressControl('Not now');
+        expect(requestPlan).not.toHaveBeenCalled();
+        requestPlan.mockRestore();
+    });
+
+    test('sends the request once the user agrees', async () => {
+        await sendPrompt('warm');
+        await pressControl('Agree and send');
+        expect(await findRow('Temperature')).toHaveTextContent(/0 → \+30/);
     });
 });
 

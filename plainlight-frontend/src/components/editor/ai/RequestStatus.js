@@ -7,6 +7,7 @@ import ActionButton from '../../ActionButton';
 import ProgressLine from '../../ProgressLine';
 import { useEditor } from '../useEditor';
 import AiMessage from './AiMessage';
+import ConsentRequest from './ConsentRequest';
 
 // Each of these can also mean that the backend answered, and that its answer was lost.
 const TRANSPORT_ERROR_CODES = ['offline', 'timeout', 'unreadable-plan', 'unavailable'];
@@ -51,6 +52,9 @@ export default function RequestStatus({ suggestion, session, onCancel, onRetry, 
     if (getCurrentQuota(session).remainingCount === 0 && (status === 'idle' || isRefused)) {
         const message = `${formatRemainingCount(session)}. ${formatQuotaOutlook(session)}`;
         return <AiMessage icon="timer-sand-complete" title="You've reached today's limit" message={message} />;
+    }
+    if (error?.code === 'consent-required') {
+        return <ConsentRequest title={error.message} onAgreed={onRetry} onDecline={onCancel} />;
     }
     if (status === 'failed') {
         return (
