@@ -7,7 +7,11 @@ import { migrateFormat1Stack } from './migrateFormat1';
 import { createPatches } from './patches';
 
 const patchSchema = z.looseObject({ path: z.array(z.union([z.string(), z.int()])).nonempty() });
-const stepSchema = z.looseObject({ kind: z.string(), patches: z.array(patchSchema).default([]) });
+// Release 1.0 stored the prompt as the note of such a step. A prompt belongs to an account, and a stack to none.
+const AI_STEP_KINDS = ['ai', 'imitate'];
+const stepSchema = z
+    .looseObject({ kind: z.string(), patches: z.array(patchSchema).default([]) })
+    .transform((step) => (AI_STEP_KINDS.includes(step.kind) ? { ...step, note: null } : step));
 
 // What a stack of any format has around its edit.
 const stackSchema = z

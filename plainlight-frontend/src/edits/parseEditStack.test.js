@@ -59,6 +59,11 @@ test('a format 2 stack as release 1.1 stored it is intact', () => {
     expect(inspectEditStack(JSON.stringify(RELEASED_FORMAT_2_STACK)).isIntact).toBe(true);
 });
 
+test('a prompt that was carried over into format 2 is dropped', () => {
+    const stack = pushStep(STACK, { params: { tint: 5 } }, { kind: 'ai', note: 'warm her face' });
+    expect(reloadStack(stack).steps.at(-1)).toMatchObject({ kind: 'ai', note: null });
+});
+
 test('with any value in one field, every step still leads to a valid edit', () => {
     const keyArbitrary = fc.constantFrom(...EDIT_KEYS.filter((key) => key !== 'renderingVersion'));
     fc.assert(

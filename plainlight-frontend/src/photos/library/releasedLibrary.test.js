@@ -132,6 +132,11 @@ describe('a library that release 1.0 stored', () => {
         });
     });
 
+    test('keeps an AI step without its prompt', async () => {
+        const { steps } = await loadStack('edited');
+        expect(steps.filter(({ kind }) => kind === 'ai')).toMatchObject([{ note: null, after: { temperature: 25 } }]);
+    });
+
     test('undoes its steps back to the original', async () => {
         expect(moveCursor(await loadStack('edited'), 0)).toMatchObject({
             params: DEFAULT_PARAMS,
