@@ -27,11 +27,12 @@ export const selectUserPresets = adapter.getSelectors((state) => state.presets).
 const whiteBalanceSchema = z.object({ kelvin: z.number().positive(), tint: z.number() });
 
 /** Returns what a preset does to a photo, without any part that is invalid. */
-function getPresetContent({ params, masks, whiteBalance, lut }) {
+function getPresetContent({ params, masks, whiteBalance, hasScaledExposure, lut }) {
     const content = {
         params: sanitizeParams(params),
         masks: masks && sanitizeMasks(masks),
         whiteBalance: whiteBalanceSchema.safeParse(whiteBalance).data,
+        hasScaledExposure: z.literal(true).safeParse(hasScaledExposure).data,
         lut: lutSchema.safeParse(lut).data,
     };
     return omitBy(content, isUndefined);

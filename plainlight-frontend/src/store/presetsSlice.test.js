@@ -41,6 +41,12 @@ test('imports UTF-8 with a byte order mark', async () => {
     expect(selectUserPresets(store.getState())).toMatchObject([PRESET]);
 });
 
+test("stores that a Lightroom preset's Exposure is scaled", async () => {
+    await importContent(formatPreset({ hasScaledExposure: true }));
+    await store.dispatch(loadPresets());
+    expect(selectUserPresets(store.getState())).toMatchObject([{ hasScaledExposure: true }]);
+});
+
 test('rejects another encoding with the cause', async () => {
     const { errorMessage } = await importContent(Buffer.from(`\ufeff${formatPreset()}`, 'utf16le'));
     expect(errorMessage).toContain('UTF-8');

@@ -1,4 +1,5 @@
 import difference from 'lodash/difference';
+import identity from 'lodash/identity';
 import union from 'lodash/union';
 import {
     blendParams,
@@ -11,6 +12,7 @@ import {
 import { DEFAULT_PRESET_STATE } from '../edit';
 import { convertWhiteBalanceToParams, getAsShotKelvin } from '../kelvinScale';
 import { applyPresetMasks, scalePresetMasks } from '../masks/presetMasks';
+import { unscaleExposure } from '../xmp/lightroomValues';
 
 /** Applying this takes the applied preset off. */
 export const NO_PRESET = { id: null, name: 'None', params: {} };
@@ -51,27 +53,34 @@ function getBlendChanges(presetBlend, filterStrength) {
     };
 }
 
-// As in Lightroom, a white balance in kelvins means nothing to a photo that is already rendered.
-function getPresetParams({ params, whiteBalance }, photo, edit) {
-    return whiteBalance && getAsShotKelvin(photo, edit)
-        ? { ...params, ...convertWhiteBalanceToParams(photo.asShotWhiteBalance, whiteBalance) }
-        : params;
+/** Returns the `params` and `masks` that `preset` has on a photo whose sliders act on sensor data. */
+function adaptToSensorData({ params, masks, whiteBalance, hasScaledExposure }, photo) {
+    const adaptExposure = hasScaledExposure ? unscaleExposure : identity;
+    return {
+        params: {
+            ...adaptExposure(params),
+            // As in Lightroom, a white balance in kelvins means nothing to a photo that is already rendered.
+            ...(whiteBalance && convertWhiteBalanceToParams(photo.asShotWhiteBalance, whiteBalance)),
+        },
+        masks: masks?.map((mask) => ({ ...mask, params: adaptExposure(mask.params) })),
+    };
 }
 
 /** Returns the partial edit that applies `preset` to `photo` at full strength, in place of a different preset. */
-export function getPresetChanges(edit, preset, photo) {
+export function getPresetChanges(edit, preset, photo = {}) {
     if (preset.id === edit.presetId) {
         return {};
     }
     const { base, manualPaths: movedPaths } = getActiveBlend(edit);
-    const { masks, addedMasks } = applyPresetMasks(edit, preset);
+    const content = getAsShotKelvin(photo, edit) ? adaptToSensorData(preset, photo) : preset;
+    const { masks, addedMasks } = applyPresetMasks(edit, content);
     if (preset === NO_PRESET) {
         return { params: base, masks, ...DEFAULT_PRESET_STATE };
     }
     // A black and white preset would stay in color if it gave way to a moved Saturation.
     const isMonochrome = preset.params.saturation === PARAMS_BY_PATH.saturation.min;
     const manualPaths = difference(movedPaths, isMonochrome ? ['saturation'] : []);
-    const target = omitParams(getPresetParams(preset, photo, edit), manualPaths);
+    const target = omitParams(content.params, manualPaths);
     const presetBlend = { base, target, manualPaths, masks: addedMasks, ...(preset.lut && { lut: preset.lut }) };
     return { presetId: preset.id, masks, ...getBlendChanges(presetBlend, 100) };
 }

@@ -1,7 +1,10 @@
 import * as fc from 'fast-check';
+import omit from 'lodash/omit';
+import { sanitizeMasks } from 'plainlight-params';
 import { paramsArbitrary, partialParamsArbitrary } from 'plainlight-params/test/arbitraries';
 import { DEFAULT_EDIT, mergeEdit } from '../edit';
 import { getKelvin } from '../kelvinScale';
+import { convertFromLightroom } from '../xmp/lightroomValues';
 import { getPresetChanges, getStrengthChanges, NO_PRESET } from './presetChanges';
 
 const WARM_PRESET = { id: 'warm', params: { temperature: 20, contrast: 30 } };
@@ -93,5 +96,24 @@ describe('a white balance in kelvins', () => {
 
     test("leaves a rendered photo to the preset's offsets", () => {
         expect(getPresetChanges(DEFAULT_EDIT, preset, {}).params).toMatchObject({ temperature: 5, tint: 0 });
+    });
+});
+
+describe("a Lightroom preset's Exposure", () => {
+    const rawPhoto = { asShotWhiteBalance: { kelvin: 5000, tint: 0 }, isDeveloped: true };
+    const scaledParams = convertFromLightroom({ exposure: 2 });
+    const masks = sanitizeMasks([{ params: scaledParams, components: [{ type: 'sky' }] }]);
+    const preset = { id: 'bright', params: scaledParams, masks, hasScaledExposure: true };
+
+    test.each([
+        ['is in plain stops on a RAW photo', DEFAULT_EDIT, preset, rawPhoto, 2],
+        ['is scaled on a rendered photo', DEFAULT_EDIT, preset, {}, 3.05],
+        ['is scaled on a DNG in rendering 1', { ...DEFAULT_EDIT, renderingVersion: 1 }, preset, rawPhoto, 3.05],
+        ['stays as an earlier release stored it', DEFAULT_EDIT, omit(preset, 'hasScaledExposure'), rawPhoto, 3.05],
+    ])('%s, also in a mask', (_, edit, appliedPreset, photo, exposure) => {
+        expect(getPresetChanges(edit, appliedPreset, photo)).toMatchObject({
+            params: { exposure },
+            masks: [{ params: { exposure } }],
+        });
     });
 });

@@ -3,6 +3,7 @@ import clamp from 'lodash/clamp';
 import get from 'lodash/get';
 import mapValues from 'lodash/mapValues';
 import merge from 'lodash/merge';
+import pick from 'lodash/pick';
 import round from 'lodash/round';
 import { buildParams, listParamPaths, PARAMS_BY_PATH } from 'plainlight-params';
 
@@ -105,4 +106,9 @@ export function convertToLightroom(params) {
         return clamp(convertValueToLightroom(value, path, params.lightroomStyle), min, max);
     });
     return addEndPointOverflow(values, -1);
+}
+
+/** Returns `params` with Lightroom's own Exposure. The scale is for rendered photos; on sensor data a stop is a stop. */
+export function unscaleExposure(params) {
+    return { ...params, ...pick(convertToLightroom(params), 'exposure') };
 }

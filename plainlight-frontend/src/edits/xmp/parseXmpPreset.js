@@ -5,7 +5,7 @@ import omitBy from 'lodash/omitBy';
 import { UserError } from '../../utilities/UserError';
 import { listIgnoredSettings } from './listIgnoredSettings';
 import { readCameraRawSettings } from './readCameraRawSettings';
-import { MATCHED_SETTINGS, readSettingParams } from './readSettingParams';
+import { isFromLightroom, MATCHED_SETTINGS, readSettingParams } from './readSettingParams';
 import { readWhiteBalance, WHITE_BALANCE_SETTINGS } from './readWhiteBalance';
 import { MASK_SETTINGS, readXmpMasks } from './readXmpMasks';
 
@@ -21,6 +21,7 @@ function listUnmatchedSettings(settings, whiteBalance) {
 /**
  * Reads a Lightroom preset or sidecar. Returns `name` (null if it has none), the partial Params `params`, `masks` and
  * `whiteBalance` if it has them, and user-facing names for the settings that were `ignored` and `approximated`.
+ * `hasScaledExposure` is set if it has an Exposure that was translated for rendered photos.
  */
 export function parseXmpPreset(text) {
     const xml = text.replaceAll('\0', '').trim();
@@ -41,5 +42,12 @@ export function parseXmpPreset(text) {
         );
     }
     const name = castArray(settings.Name).find((candidate) => typeof candidate === 'string' && candidate !== '');
-    return { name: name ?? null, ...content, ignored, approximated: [...approximated, ...maskNotes.approximated] };
+    const hasExposure = [params, ...masks.map((mask) => mask.params)].some(({ exposure }) => exposure);
+    return {
+        name: name ?? null,
+        ...content,
+        ...(hasExposure && isFromLightroom(settings) && { hasScaledExposure: true }),
+        ignored,
+        approximated: [...approximated, ...maskNotes.approximated],
+    };
 }

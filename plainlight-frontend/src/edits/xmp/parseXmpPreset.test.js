@@ -98,6 +98,11 @@ test('reads back a shared white balance', () => {
     expect(parseXmpPreset(formatXmpPreset({ id: 'id', ...preset }))).toMatchObject(preset);
 });
 
+test('a shared Lightroom preset returns with its scaled Exposure', () => {
+    const preset = { ...parseXmpPreset(EXPOSURE_XMP), name: 'Bright' };
+    expect(parseXmpPreset(formatXmpPreset({ id: 'id', ...preset }))).toEqual({ ...preset, hasScaledExposure: true });
+});
+
 test('rejects a preset truncated at any offset', () => {
     fc.assert(
         fc.property(fc.nat(EXPOSURE_XMP.length - 1), (length) => {

@@ -16,7 +16,12 @@ import { parseStoredJson } from '../../utilities/parseStoredJson';
 import { UserError } from '../../utilities/UserError';
 import { buildSettings, GRAY_MIXER_FACTOR } from './buildSettings';
 import { convertFromLightroom, convertToLightroom } from './lightroomValues';
-import { OWN_PARAMS_PROPERTY, PATHS_BY_GRAY_MIXER_SETTING, PATHS_BY_SETTING } from './settingNames';
+import {
+    OWN_PARAMS_PROPERTY,
+    OWN_SCALED_EXPOSURE_PROPERTY,
+    PATHS_BY_GRAY_MIXER_SETTING,
+    PATHS_BY_SETTING,
+} from './settingNames';
 
 const DECIMAL_NUMBER = /^\s*[+-]?(\d+(\.\d*)?|\.\d+)\s*$/;
 const MONOCHROME_SATURATION = PARAMS_BY_PATH.saturation.min;
@@ -27,7 +32,7 @@ const TRANSLATED_SETTINGS = [
 ];
 
 /** The names of the settings that `readSettingParams` reads. */
-export const MATCHED_SETTINGS = new Set([...TRANSLATED_SETTINGS, OWN_PARAMS_PROPERTY]);
+export const MATCHED_SETTINGS = new Set([...TRANSLATED_SETTINGS, OWN_PARAMS_PROPERTY, OWN_SCALED_EXPOSURE_PROPERTY]);
 
 // The paths whose rendering each Lightroom style changes.
 const STYLED_PATHS = {
@@ -128,10 +133,18 @@ function listApproximatedSettings(params) {
     return hasGrayMix ? [...labels, 'Black and white mix'] : labels;
 }
 
-// Returns the exact Params of a preset that this app wrote, or null if its settings have been changed since.
+// Returns the exact Params of a preset that this app wrote, or null for any other or if its settings have changed since.
 function readOwnParams(settings) {
+    if (!(OWN_PARAMS_PROPERTY in settings)) {
+        return null;
+    }
     const params = sanitizeParams(parseStoredJson(settings[OWN_PARAMS_PROPERTY]));
     return isEqual(buildSettings(params), pick(settings, TRANSLATED_SETTINGS)) ? params : null;
+}
+
+/** Tells whether the values of `settings` are Lightroom's, and not the exact ones of a preset that was made in this app. */
+export function isFromLightroom(settings) {
+    return OWN_SCALED_EXPOSURE_PROPERTY in settings || !readOwnParams(settings);
 }
 
 /**
@@ -139,7 +152,7 @@ function readOwnParams(settings) {
  * that were `limited` to a slider's range, and the settings whose look is only `approximated`.
  */
 export function readSettingParams(settings) {
-    const ownParams = OWN_PARAMS_PROPERTY in settings && readOwnParams(settings);
+    const ownParams = readOwnParams(settings);
     if (ownParams) {
         return { params: ownParams, limited: [], approximated: [] };
     }

@@ -6,6 +6,8 @@ export const CAMERA_RAW_NAMESPACE = { prefix: 'crs', uri: 'http://ns.adobe.com/c
 export const OWN_NAMESPACE = { prefix: 'plainlight', uri: 'urn:plainlight:preset:1.0/' };
 /** The property of OWN_NAMESPACE that holds a shared preset's exact Params as JSON, because translation rounds. */
 export const OWN_PARAMS_PROPERTY = 'ExactParams';
+/** The property of OWN_NAMESPACE that holds a shared preset's `hasScaledExposure`. */
+export const OWN_SCALED_EXPOSURE_PROPERTY = 'HasScaledExposure';
 
 const HSL_SETTINGS = Object.keys(HUE_BANDS).flatMap((band) => [
     [`HueAdjustment${capitalize(band)}`, `hsl.${band}.h`],

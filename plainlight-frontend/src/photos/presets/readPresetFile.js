@@ -72,8 +72,8 @@ function detectFormat(headBytes, fileName) {
 }
 
 /**
- * Reads a picked .xmp, .dng or .cube file as `{name, params, masks?, whiteBalance?, packedLut?, ignored,
- * approximated}`. A preset without a name takes the file's.
+ * Reads a picked .xmp, .dng or .cube file as `{name, params, masks?, whiteBalance?, hasScaledExposure?,
+ * packedLut?, ignored, approximated}`. A preset without a name takes the file's.
  */
 export async function readPresetFile(externalFiles, { uri, name }) {
     const format = detectFormat(await externalFiles.readRange(uri, 0, HEAD_BYTE_COUNT), name);
