@@ -31,14 +31,18 @@ export function getInitialParams(photo, renderingVersion = RENDERING_VERSION) {
     return photo.asShotWhiteBalance && renderingVersion > 1 ? SENSOR_PARAMS : DEFAULT_PARAMS;
 }
 
+/** Returns the keys of the params whose initial value differs between RAW and other photos, and that are still at it. */
+export function listUntouchedSensorKeys({ params, renderingVersion }, photo) {
+    const initialParams = getInitialParams(photo, renderingVersion);
+    return Object.keys(SENSOR_DEFAULTS).filter((key) => params[key] === initialParams[key]);
+}
+
 /**
  * Returns the partial Params of `groups` for a new preset. A param whose initial value differs between RAW and other
  * photos is left out unless the user has moved it, so that each photo keeps its own.
  */
-export function pickPresetParams({ params, renderingVersion }, photo, groups) {
-    const initialParams = getInitialParams(photo, renderingVersion);
-    const untouchedKeys = Object.keys(SENSOR_DEFAULTS).filter((key) => params[key] === initialParams[key]);
-    return omit(pickGroups(params, groups), untouchedKeys);
+export function pickPresetParams(edit, photo, groups) {
+    return omit(pickGroups(edit.params, groups), listUntouchedSensorKeys(edit, photo));
 }
 
 /** Tells whether `edit` was made on the system's rendering of a DNG that the app can now develop itself. */

@@ -1,11 +1,10 @@
-import get from 'lodash/get';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import union from 'lodash/union';
 import without from 'lodash/without';
-import { mergeParams, PARAM_GROUPS, PARAMS_BY_PATH, pickParams } from 'plainlight-params';
+import { PARAM_GROUPS } from 'plainlight-params';
 import { transferGeometry } from './crop/cropGeometry';
-import { getInitialParams, listEditedGroups } from './edit';
+import { getInitialParams, listEditedGroups, listUntouchedSensorKeys } from './edit';
 import { listEditKeys } from './editSchema';
 import { applyPresetMasks } from './masks/presetMasks';
 import { pickGroups } from './paramGroups';
@@ -21,12 +20,8 @@ export function createCopiedEdit(photo, edit) {
 
 /** A param at the copied photo's initial value, such as a RAW's sharpening, stands for `photo`'s own initial value. */
 function adaptParams(copiedEdit, photo, renderingVersion) {
-    const { params } = copiedEdit.edit;
-    const copiedInitialParams = getInitialParams(copiedEdit.photo, copiedEdit.edit.renderingVersion);
-    const untouchedPaths = Object.keys(PARAMS_BY_PATH).filter((path) =>
-        isEqual(get(params, path), get(copiedInitialParams, path)),
-    );
-    return mergeParams(params, pickParams(getInitialParams(photo, renderingVersion), untouchedPaths));
+    const untouchedKeys = listUntouchedSensorKeys(copiedEdit.edit, copiedEdit.photo);
+    return { ...copiedEdit.edit.params, ...pick(getInitialParams(photo, renderingVersion), untouchedKeys) };
 }
 
 /** The preset and a later rendering travel only with all the Params. The preset that they replace loses its masks too. */

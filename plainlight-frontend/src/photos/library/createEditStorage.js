@@ -16,7 +16,8 @@ export function createEditStorage({ files, records, jobQueue }) {
 
     async function commitChanges(photoIds, getChanges) {
         const photos = await records.updatePhotos(photoIds, getChanges);
-        jobQueue.schedulePhotos(photoIds, { isUrgent: photoIds.length === 1 });
+        const staleIds = photos.filter((photo) => photo.isThumbnailStale).map((photo) => photo.id);
+        jobQueue.schedulePhotos(staleIds, { isUrgent: photoIds.length === 1 });
         return photos;
     }
 
@@ -56,6 +57,7 @@ export function createEditStorage({ files, records, jobQueue }) {
             (photo) => needsRatioCrop(photo) || needsDevelopment(photo),
         );
         await Promise.all(unpreparedPhotos.map((photo) => jobQueue.waitUntilReady(photo.id)));
+        const draftIds = new Set(await listDraftIds());
         const photos = await commitChanges(photoIds, async (photo) => {
             const { stack, repairs } = await repairEditStack(files, photo);
             const nextStack = transformStack(stack, photo);
@@ -63,7 +65,8 @@ export function createEditStorage({ files, records, jobQueue }) {
                 ? repairs
                 : { ...repairs, ...(await writeEditStack(files, { ...photo, ...repairs }, nextStack)) };
         });
-        await Promise.all(photos.map((photo) => updateDraft(photo, transformStack)));
+        const photosWithDrafts = photos.filter((photo) => draftIds.has(photo.id));
+        await Promise.all(photosWithDrafts.map((photo) => updateDraft(photo, transformStack)));
     }
 
     return {

@@ -1,6 +1,7 @@
 import noop from 'lodash/noop';
 import PQueue from 'p-queue';
 import { UserError } from '../../utilities/UserError';
+import { createFileVerifier } from '../storage/hashContent';
 import { needsRatioCrop } from './aspectRatio';
 import { isPrepared, needsDevelopment, preparePhoto } from './preparePhoto';
 import { refreshThumbnail } from './refreshThumbnail';
@@ -10,7 +11,8 @@ const MAX_UNFINISHED_JOB_COUNTS = { import: 2, camera: 5 };
 const CRASH_REASON = 'Plainlight closed while opening this file.';
 
 /** Prepares photos and renders thumbnails. The records say what is still to do, so the work resumes after a crash. */
-export function createPhotoJobQueue(context) {
+export function createPhotoJobQueue(services) {
+    const context = { ...services, workingCopyVerifier: createFileVerifier(services.files) };
     const { appLifecycle, engine, records } = context;
     // Hands the engine one photo at a time, so that a backlog never delays an export.
     const backlog = new PQueue({ concurrency: 1 });

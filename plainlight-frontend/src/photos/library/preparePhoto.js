@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
 import { inspectPhoto } from '../metadata/inspectPhoto';
-import { hasContentHash, hashContent } from '../storage/hashContent';
+import { hashContent } from '../storage/hashContent';
 import { createRevisionPath, getCroppedOriginalPath, writeAtomically } from '../storage/photoFiles';
 import { classifyAspect, getAspectCropRect, needsRatioCrop } from './aspectRatio';
 import { renderCroppedShot } from './renderCroppedShot';
@@ -56,7 +56,7 @@ function getSystemCopyChanges(photo, { isDeveloped }) {
 }
 
 async function storeWorkingCopy(context, photoId) {
-    const { decoder, files, records } = context;
+    const { decoder, files, records, workingCopyVerifier } = context;
     const { fileUri, contentHash, state, thumbnailPath } = await records.getPhoto(photoId);
     const bytes = await files.readBytes(fileUri);
     const details = pick(inspectPhoto(bytes), ['format', 'width', 'height', 'isHdr']);
@@ -71,6 +71,7 @@ async function storeWorkingCopy(context, photoId) {
     await records.updatePhotos([photoId], async (photo) => {
         const workingCopyPath = createRevisionPath(photoId, 'working', 'image');
         await files.writeBytes(workingCopyPath, copyBytes);
+        workingCopyVerifier.markIntact(workingCopyPath, copyBytes.length);
         return {
             ...details,
             ...copyDetails,
@@ -86,7 +87,7 @@ async function storeWorkingCopy(context, photoId) {
 }
 
 /** Release 1.0 stored no hash, so its working copies are decoded once, and given one if they are usable. */
-async function backfillWorkingCopyHash({ decoder, files, records }, photo) {
+async function backfillWorkingCopyHash({ decoder, files, records, workingCopyVerifier }, photo) {
     const source = await decoder.openWorkingSource(photo).catch(() => null);
     if (!source) {
         return false;
@@ -94,6 +95,7 @@ async function backfillWorkingCopyHash({ decoder, files, records }, photo) {
     source.dispose();
     const workingCopyHash = await hashContent(await files.readBytes(photo.workingCopyPath));
     await records.updatePhotos([photo.id], () => ({ workingCopyHash, workingCopyByteCount: undefined }));
+    workingCopyVerifier.markIntact(photo.workingCopyPath, photo.workingCopyByteCount);
     return true;
 }
 
@@ -104,7 +106,7 @@ export async function isPrepared(context, photo) {
         return false;
     }
     if (workingCopyHash) {
-        return hasContentHash(context.files, workingCopyPath, workingCopyHash);
+        return context.workingCopyVerifier.isIntact(workingCopyPath, workingCopyHash);
     }
     return (
         (await context.files.getSize(workingCopyPath)) === workingCopyByteCount &&

@@ -10,3 +10,22 @@ export async function hashContent(bytes) {
 export async function hasContentHash(files, path, contentHash) {
     return (await files.getSize(path)) > 0 && (await hashContent(await files.readBytes(path))) === contentHash;
 }
+
+/** Checks files that are never overwritten. Each is hashed at most once, and from then on only its size is compared. */
+export function createFileVerifier(files) {
+    const intactSizesByPath = new Map();
+
+    function markIntact(path, byteCount) {
+        intactSizesByPath.set(path, byteCount);
+    }
+
+    async function isIntact(path, contentHash) {
+        const byteCount = await files.getSize(path);
+        if (!intactSizesByPath.has(path) && (await hasContentHash(files, path, contentHash))) {
+            markIntact(path, byteCount);
+        }
+        return intactSizesByPath.get(path) === byteCount;
+    }
+
+    return { isIntact, markIntact };
+}
