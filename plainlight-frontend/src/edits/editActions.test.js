@@ -1,32 +1,74 @@
 // Runs random sequences of the Editor's actions, because most faults lie between two features.
 import * as fc from 'fast-check';
 import omit from 'lodash/omit';
-import { diffParams, PARAM_GROUPS } from 'plainlight-params';
+import pick from 'lodash/pick';
+import { diffParams, listParamPaths, MASK_PARAM_PATHS, PARAM_GROUPS, sanitizeMasks } from 'plainlight-params';
 import { partialParamsArbitrary } from 'plainlight-params/test/arbitraries';
 import { masksArbitrary } from 'plainlight-params/test/maskArbitraries';
+import { getPlanChanges, listPlanRows, scalePlanRows } from '../ai/planRows';
 import { flipGeometry, setCropAspect, setTilt, turnGeometry } from './crop/cropGeometry';
 import { setPerspective } from './crop/perspective';
 import { resizeCrop } from './crop/resizeCrop';
-import { DEFAULT_GEOMETRY, DEFAULT_PRESET_STATE, getInitialEdit, isEdited } from './edit';
+import {
+    DEFAULT_GEOMETRY,
+    DEFAULT_PRESET_STATE,
+    getDevelopAnewChanges,
+    getInitialEdit,
+    isEdited,
+    keepsSystemRendering,
+    listUntouchedSensorKeys,
+} from './edit';
 import { EDIT_GROUPS, EDIT_KEYS, editSchema, listEditKeys } from './editSchema';
 import { createEditStack, getCurrentEdit, moveCursor, pushStep } from './editStack';
+import { getParamFields, updateMask } from './masks/maskChanges';
+import { applyPresetMasks } from './masks/presetMasks';
 import { pickGroups } from './paramGroups';
-import { parseEditStack } from './parseEditStack';
+import { inspectEditStack, parseEditStack } from './parseEditStack';
 import { getPasteChanges } from './pasteChanges';
 import { BUILT_IN_PRESET_GROUPS } from './presets/builtInPresets';
 import { getPresetChanges, getStrengthChanges, NO_PRESET } from './presets/presetChanges';
 
-const PHOTO = { id: 'photo', width: 4000, height: 3000 };
-const OTHER_PHOTO = { id: 'other', width: 2000, height: 3000 };
+const PHOTOS = [
+    { id: 'hdr', width: 4000, height: 3000, isHdr: true },
+    { id: 'portrait', width: 2000, height: 3000, isHdr: true },
+    {
+        id: 'raw',
+        width: 4000,
+        height: 3000,
+        isDeveloped: true,
+        asShotWhiteBalance: { kelvin: 5000, tint: 4 },
+        initialCropRect: { x: 0.125, y: 0, w: 0.75, h: 1 },
+    },
+];
 const LUT_PRESETS = ['a', 'b'].map((id) => ({ id, params: {}, lut: { id: id.repeat(64), strength: 80 } }));
+const LIGHTROOM_PRESET = {
+    id: 'lightroom',
+    params: { exposure: 0.65, sharpen: 20 },
+    masks: sanitizeMasks([{ name: 'Dusk', params: { exposure: -1.25 }, components: [{ type: 'sky' }] }]),
+    whiteBalance: { kelvin: 7500, tint: 10 },
+    hasScaledExposure: true,
+};
 const GEOMETRY_KEYS = Object.keys(DEFAULT_GEOMETRY);
-const PRESET_KEYS = ['params', ...Object.keys(DEFAULT_PRESET_STATE)];
+const PRESET_KEYS = ['params', 'masks', ...Object.keys(DEFAULT_PRESET_STATE)];
+
+function setLastMaskParam({ masks }, photo, [path, value]) {
+    const mask = masks.at(-1);
+    return mask ? { masks: updateMask(masks, mask.id, getParamFields(mask, path, value)) } : {};
+}
+
+function applyPlan(edit, photo, { strength, ...answer }) {
+    const rows = listPlanRows(edit, answer).filter(({ problem }) => !problem);
+    return getPlanChanges(edit, scalePlanRows(edit, rows, strength));
+}
 
 /** Each action may change only its `keys`. */
 const ACTIONS = {
     sliders: { keys: ['params'], getChanges: (edit, photo, params) => ({ params }) },
+    hdrAmount: { keys: ['hdrAmount'], getChanges: (edit, photo, hdrAmount) => ({ hdrAmount }) },
     masks: { keys: ['masks'], getChanges: (edit, photo, masks) => ({ masks }) },
-    preset: { keys: PRESET_KEYS, getChanges: (edit, photo, preset) => getPresetChanges(edit, preset) },
+    maskSlider: { keys: ['masks'], getChanges: setLastMaskParam },
+    plan: { keys: ['params', 'masks'], getChanges: applyPlan },
+    preset: { keys: PRESET_KEYS, getChanges: (edit, photo, preset) => getPresetChanges(edit, preset, photo) },
     strength: {
         keys: PRESET_KEYS,
         getChanges: (edit, photo, strength) => (edit.presetId ? getStrengthChanges(edit, strength) : {}),
@@ -37,41 +79,72 @@ const ACTIONS = {
     perspective: { keys: GEOMETRY_KEYS, getChanges: setPerspective },
     turn: { keys: GEOMETRY_KEYS, getChanges: turnGeometry },
     flip: { keys: GEOMETRY_KEYS, getChanges: flipGeometry },
+    developAnew: {
+        keys: ['renderingVersion', 'params', 'presetBlend'],
+        getChanges: (edit, photo) => (keepsSystemRendering(photo, edit) ? getDevelopAnewChanges(photo, edit) : {}),
+    },
     reset: { keys: EDIT_KEYS, getChanges: (edit, photo) => getInitialEdit(photo) },
     paste: { keys: EDIT_KEYS, getChanges: (edit, photo, copiedEdit) => getPasteChanges(copiedEdit, photo, edit) },
 };
 
-const reloadStack = (stack) => parseEditStack(JSON.stringify(stack));
+const getPhoto = (stack) => PHOTOS.find(({ id }) => id === stack.photoId);
 
-function runCommand(stack, photo, [name, argument]) {
+function runCommand(stack, [name, argument]) {
     if (name === 'moveCursor') {
         return moveCursor(stack, stack.cursor + argument);
     }
     if (name === 'reload') {
-        return reloadStack(stack);
+        return parseEditStack(JSON.stringify(stack), getPhoto(stack));
     }
-    return pushStep(stack, ACTIONS[name].getChanges(getCurrentEdit(stack), photo, argument), { kind: 'manual' });
+    const changes = ACTIONS[name].getChanges(getCurrentEdit(stack), getPhoto(stack), argument);
+    return pushStep(stack, changes, { kind: 'manual' });
 }
+
+const runCommands = (stack, ...commands) => commands.reduce(runCommand, stack);
 
 const defineCommand = (name, argumentArbitrary = fc.constant()) => fc.tuple(fc.constant(name), argumentArbitrary);
 
-function defineStackArbitrary(photo, commandArbitrary) {
+/** A stack starts on any of the photos, in either rendering version. */
+function defineStackArbitrary(commandArbitrary) {
+    const commandsArbitrary = fc.array(commandArbitrary, { maxLength: 14, size: 'max' });
     return fc
-        .array(commandArbitrary, { maxLength: 14, size: 'max' })
-        .map((commands) =>
-            commands.reduce((stack, command) => runCommand(stack, photo, command), createEditStack(photo)),
+        .tuple(fc.constantFrom(...PHOTOS), fc.constantFrom(2, 1), commandsArbitrary)
+        .map(([photo, renderingVersion, commands]) =>
+            runCommands({ ...createEditStack(photo), ...getInitialEdit(photo, renderingVersion) }, ...commands),
         );
 }
 
 const distanceArbitrary = fc.integer({ min: -50, max: 50 }).map((percent) => percent / 100);
 const presetCommandArbitrary = defineCommand(
     'preset',
-    fc.oneof(fc.constantFrom(...Object.values(BUILT_IN_PRESET_GROUPS).flat()), fc.constantFrom(...LUT_PRESETS)),
+    fc.oneof(
+        fc.constantFrom(...Object.values(BUILT_IN_PRESET_GROUPS).flat()),
+        fc.constantFrom(...LUT_PRESETS),
+        fc.constant(LIGHTROOM_PRESET),
+    ),
 );
 const strengthCommandArbitrary = defineCommand('strength', fc.integer({ min: 0, max: 100 }));
+const planMaskArbitrary = fc.record({
+    name: fc.constantFrom('Sky', 'Face', 'Dusk'),
+    region: fc.constantFrom({ type: 'sky' }, undefined),
+    params: fc.record({ exposure: fc.integer({ min: -9, max: 9 }) }),
+});
+const planCommandArbitrary = defineCommand(
+    'plan',
+    fc.record({
+        plan: partialParamsArbitrary,
+        masks: fc.array(planMaskArbitrary, { maxLength: 2 }),
+        strength: fc.integer({ min: 0, max: 100 }),
+    }),
+);
 const toolCommandArbitrary = fc.oneof(
     defineCommand('sliders', partialParamsArbitrary),
+    defineCommand('hdrAmount', fc.integer({ min: 0, max: 200 })),
     defineCommand('masks', masksArbitrary),
+    defineCommand('maskSlider', fc.tuple(fc.constantFrom(...MASK_PARAM_PATHS), fc.integer({ min: -5, max: 5 }))),
+    planCommandArbitrary,
+    defineCommand('developAnew'),
+    defineCommand('preset', fc.constant(NO_PRESET)),
     { arbitrary: presetCommandArbitrary, weight: 2 },
     strengthCommandArbitrary,
     defineCommand('ratio', fc.constantFrom(1, 4 / 5, 16 / 9)),
@@ -90,11 +163,12 @@ const toolCommandArbitrary = fc.oneof(
 );
 const pasteCommandArbitrary = defineCommand(
     'paste',
-    fc.record({
-        photo: fc.constant(OTHER_PHOTO),
-        edit: defineStackArbitrary(OTHER_PHOTO, toolCommandArbitrary).map(getCurrentEdit),
-        groups: fc.oneof(fc.subarray(Object.keys(EDIT_GROUPS)), fc.constant(Object.keys(PARAM_GROUPS))),
-    }),
+    fc
+        .tuple(
+            defineStackArbitrary(toolCommandArbitrary),
+            fc.oneof(fc.subarray(Object.keys(EDIT_GROUPS)), fc.constant(Object.keys(PARAM_GROUPS))),
+        )
+        .map(([stack, groups]) => ({ photo: getPhoto(stack), edit: getCurrentEdit(stack), groups })),
 );
 const actionArbitrary = fc.oneof(
     { arbitrary: toolCommandArbitrary, weight: 16 },
@@ -102,7 +176,6 @@ const actionArbitrary = fc.oneof(
     defineCommand('reset'),
 );
 const stackArbitrary = defineStackArbitrary(
-    PHOTO,
     fc.oneof(
         { arbitrary: actionArbitrary, weight: 8 },
         defineCommand('moveCursor', fc.integer({ min: -3, max: 3 })),
@@ -110,11 +183,11 @@ const stackArbitrary = defineStackArbitrary(
     ),
 );
 
-const runCommands = (stack, ...commands) =>
-    commands.reduce((current, command) => runCommand(current, PHOTO, command), stack);
+/** Returns the masks that do not belong to the applied preset. */
+const listOwnMasks = (stack) => applyPresetMasks(stack, NO_PRESET).masks;
 
 function assertProperty(...args) {
-    fc.assert(fc.property(...args), { numRuns: 60 });
+    fc.assert(fc.property(...args), { numRuns: 100 });
 }
 
 describe('after any sequence of actions', () => {
@@ -127,6 +200,13 @@ describe('after any sequence of actions', () => {
         });
     });
 
+    test('undoing any number of steps restores the edit from before them', () => {
+        assertProperty(stackArbitrary, fc.array(actionArbitrary, { maxLength: 8 }), (stack, actions) => {
+            const reloadedStack = runCommands(stack, ...actions, ['reload']);
+            expect(getCurrentEdit(moveCursor(reloadedStack, stack.cursor))).toEqual(getCurrentEdit(stack));
+        });
+    });
+
     test('the edit is valid', () => {
         assertProperty(stackArbitrary, (stack) => {
             expect(editSchema.parse(stack)).toEqual(getCurrentEdit(stack));
@@ -135,7 +215,7 @@ describe('after any sequence of actions', () => {
 
     test('the stack is the same after it is stored and loaded', () => {
         assertProperty(stackArbitrary, (stack) => {
-            expect(reloadStack(stack)).toEqual(stack);
+            expect(inspectEditStack(JSON.stringify(stack), getPhoto(stack))).toEqual({ stack, isIntact: true });
         });
     });
 
@@ -146,10 +226,24 @@ describe('after any sequence of actions', () => {
         });
     });
 
-    test('a paste gives its groups the copied Params', () => {
+    test("a preset and its strength leave the photo's own masks", () => {
+        assertProperty(stackArbitrary, presetCommandArbitrary, strengthCommandArbitrary, (stack, preset, strength) => {
+            expect(listOwnMasks(runCommands(stack, preset, strength))).toEqual(listOwnMasks(stack));
+        });
+    });
+
+    test('a plan changes only the params that it names', () => {
+        assertProperty(stackArbitrary, planCommandArbitrary, (stack, command) => {
+            const changedPaths = listParamPaths(diffParams(stack.params, runCommands(stack, command).params).after);
+            expect(listParamPaths(command[1].plan)).toEqual(expect.arrayContaining(changedPaths));
+        });
+    });
+
+    test("a paste gives its groups the copied Params, except the copied photo's initial ones", () => {
         assertProperty(stackArbitrary, pasteCommandArbitrary, (stack, command) => {
-            const [, { edit, groups }] = command;
-            expect(pickGroups(runCommands(stack, command).params, groups)).toEqual(pickGroups(edit.params, groups));
+            const [, { photo, edit, groups }] = command;
+            const pickPasted = ({ params }) => omit(pickGroups(params, groups), listUntouchedSensorKeys(edit, photo));
+            expect(pickPasted(runCommands(stack, command))).toEqual(pickPasted(edit));
         });
     });
 
@@ -159,7 +253,7 @@ describe('after any sequence of actions', () => {
             const otherKeys = listEditKeys(({ group }) => otherGroups.includes(group));
             const listOtherValues = (edit) => [
                 pickGroups(edit.params, otherGroups),
-                ...otherKeys.map((key) => edit[key]),
+                pick({ ...edit, masks: listOwnMasks(edit) }, otherKeys),
             ];
             expect(listOtherValues(runCommands(stack, command))).toEqual(listOtherValues(stack));
         });
@@ -198,7 +292,7 @@ describe('after any sequence of actions', () => {
 
     test('Reset leaves the photo unedited', () => {
         assertProperty(stackArbitrary, (stack) => {
-            expect(isEdited(runCommands(stack, ['reset']), PHOTO)).toBe(false);
+            expect(isEdited(runCommands(stack, ['reset']), getPhoto(stack))).toBe(false);
         });
     });
 });
