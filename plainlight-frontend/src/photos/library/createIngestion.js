@@ -1,9 +1,12 @@
 import { format as formatDate } from 'date-fns/format';
+import findKey from 'lodash/findKey';
 import noop from 'lodash/noop';
 import PQueue from 'p-queue';
+import { FULL_RECT } from '../../edits/geometry';
 import { createId } from '../../utilities/createId';
+import { PHOTO_FORMATS } from '../../utilities/photoFormats';
 import { getLongEdge } from '../../utilities/sizes';
-import { UserError } from '../../utilities/UserError';
+import { getUserMessage, UserError } from '../../utilities/UserError';
 import { findContainer } from '../metadata/containers/findContainer';
 import { assertFileSize } from '../metadata/fileErrors';
 import { inspectPhoto } from '../metadata/inspectPhoto';
@@ -24,6 +27,24 @@ const RESERVED_BYTE_COUNT = 10e6;
 // A DNG's working copy is uncompressed.
 const RAW_EXTRA_BYTE_COUNT = 10e6;
 
+/** A shot cannot be taken again, so a file that `inspectPhoto` refuses is quarantined. Only an empty one is refused. */
+function inspectShot(bytes, uri) {
+    try {
+        return { ...inspectPhoto(bytes), state: 'active' };
+    } catch (error) {
+        if (error.code === 'empty') {
+            throw error;
+        }
+        return {
+            state: 'quarantined',
+            quarantineReason: getUserMessage(error),
+            format: findKey(PHOTO_FORMATS, ({ extension }) => uri.endsWith(`.${extension}`)) ?? 'jpeg',
+            // Its size is unknown, so it can never be cropped to its ratio.
+            initialCropRect: FULL_RECT,
+        };
+    }
+}
+
 /** The ways in which a photo enters the library: a capture, an import and a restore. */
 export function createIngestion({ decoder, files, externalFiles, records, jobQueue, recycleBin }) {
     // Imports run one at a time, so that two copies of a file cannot both pass the duplicate check.
@@ -40,12 +61,15 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         return assertFreeSpace(files, byteCount + RESERVED_BYTE_COUNT);
     }
 
-    /** After this the photo survives a crash, because the next launch rebuilds a missing record from its files. */
-    async function storeOriginal(photo, uri, byteCount) {
+    /**
+     * After this the photo survives a crash, because the next launch rebuilds a missing record from its files. If
+     * `isResumable`, the marker holds `uri`, so that the next launch can also repeat an interrupted copy.
+     */
+    async function storeOriginal(photo, { uri, byteCount, isResumable = false }) {
         const requiredByteCount = byteCount + (photo.format === 'raw' ? RAW_EXTRA_BYTE_COUNT : 0);
         await assertSpaceForPhoto(requiredByteCount);
         try {
-            await files.writeText(getIngestionMarkerPath(photo.id), '');
+            await files.writeText(getIngestionMarkerPath(photo.id), isResumable ? uri : '');
             await files.writeText(getRecordPath(photo.id), JSON.stringify(photo));
             await writeAtomically(files, photo.fileUri, (path) => files.copyFrom(uri, path));
         } catch (error) {
@@ -74,10 +98,9 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
     async function storeCapture({ uri, aspect, location, isSystemSavePending = false }) {
         const captureDate = new Date();
         const bytes = await externalFiles.readBytes(uri);
-        const details = inspectPhoto(bytes);
+        const details = inspectShot(bytes, uri);
         const record = createNewRecord({
             ...details,
-            state: 'active',
             source: 'camera',
             aspect,
             isSystemSavePending,
@@ -91,17 +114,21 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
             },
         });
         const photo = addInitialCrop(record);
-        await storeOriginal(photo, uri, bytes.length);
+        await storeOriginal(photo, { uri, byteCount: bytes.length, isResumable: true });
         return photo;
     }
 
     /** Adds a stored shot to the Library. Its ratio crop, working copy and thumbnail follow in the queue. */
     async function commitCapture(photo) {
-        await records.insertPhoto(photo).catch((cause) => {
+        await records.indexPhoto(photo).catch((cause) => {
             throw new UserError('The photo is saved, and will appear in your Library when you restart Plainlight.', {
                 cause,
             });
         });
+        if (photo.state === 'quarantined') {
+            await removeMarker(photo.id);
+            throw new UserError("Plainlight can't open this shot, so it is set aside in your Library.");
+        }
         jobQueue.schedulePhotos([photo.id], { isUrgent: true });
         await removeMarker(photo.id);
         return photo;
@@ -111,8 +138,8 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
     async function insertWithFiles(newPhoto, { uri, byteCount }, writeFiles) {
         ingestedIds.add(newPhoto.id);
         const photo = { ...newPhoto, ...(await writeFiles()) };
-        await storeOriginal(photo, uri, byteCount);
-        await records.insertPhoto(photo);
+        await storeOriginal(photo, { uri, byteCount });
+        await records.indexPhoto(photo);
         jobQueue.schedulePhotos([photo.id]);
         await removeMarker(photo.id);
         return photo;
@@ -157,8 +184,8 @@ export function createIngestion({ decoder, files, externalFiles, records, jobQue
         }
         const newPhoto = createNewRecord({ ...details, state: 'importing', name });
         try {
-            await storeOriginal(newPhoto, uri, byteCount);
-            await records.insertPhoto(newPhoto);
+            await storeOriginal(newPhoto, { uri, byteCount });
+            await records.indexPhoto(newPhoto);
             const photo = await jobQueue.waitUntilReady(newPhoto.id);
             jobQueue.schedulePhotos([photo.id], { isUrgent: true });
             return { photo, outcome: 'imported' };

@@ -214,6 +214,39 @@ describe('capture', () => {
         ]);
     });
 
+    describe('that is killed while it copies the file', () => {
+        let bytes;
+        let uri;
+
+        beforeEach(async () => {
+            bytes = await createImageBytes();
+            ({ uri } = device.addExternalFile(bytes));
+            await new Promise((resolve) => {
+                jest.spyOn(device.files, 'copyFrom').mockImplementationOnce(() => new Promise(() => resolve()));
+                device.createTestRuntime().library.storeCapture({ uri, aspect: '4:3' });
+            });
+        });
+
+        test("is completed from the camera's file at the next launch", async () => {
+            const [photo] = await listStoredPhotos(await device.launchApp());
+            expect(readOriginal(photo)).toEqual(bytes);
+        });
+
+        test("leaves no files if the camera's file is gone", async () => {
+            await device.externalFiles.release(uri);
+            await device.launchApp();
+            expect(device.contents.size).toBe(0);
+        });
+    });
+
+    test('sets aside a file that cannot be read, and says so', async () => {
+        const bytes = Buffer.from('an unknown container');
+        const { uri } = device.addExternalFile(bytes, 'shot.heic');
+        await expect(addCapture({ uri, aspect: '1:1' })).rejects.toThrow('set aside');
+        const [photo] = await library.listPhotos({ state: 'quarantined' });
+        expect([photo.format, readOriginal(photo)]).toEqual(['heif', bytes]);
+    });
+
     test('says that the photo is saved when only its commit fails', async () => {
         const runtime = await device.launchApp();
         ({ library } = runtime);

@@ -86,6 +86,14 @@ export function createPhotoRecords({ database, files }) {
         });
     }
 
+    /** Adds a photo whose record file already holds `photo`. */
+    function indexPhoto(photo) {
+        return writeQueue.add(async () => {
+            await writePhotoRows(database, [photo], { isFileCurrent: true });
+            reportChange({ savedPhotos: [photo], changesLists: true });
+        });
+    }
+
     function deletePhotos(photoIds) {
         return writeQueue.add(async () => {
             await deletePhotoRows(database, photoIds);
@@ -107,6 +115,7 @@ export function createPhotoRecords({ database, files }) {
 
     return {
         deletePhotos,
+        indexPhoto,
         indexRecordFiles,
         updatePhotos,
         insertPhoto: (photo) => writeQueue.add(() => savePhotos([photo], true)),

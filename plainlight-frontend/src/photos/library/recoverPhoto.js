@@ -1,7 +1,16 @@
+import noop from 'lodash/noop';
 import { getUserMessage } from '../../utilities/UserError';
 import { inspectPhoto } from '../metadata/inspectPhoto';
 import { listRevisionPaths, readEditStack, summarizeEditStack } from '../storage/editStackFiles';
-import { getCroppedOriginalPath, getInitialRecordPath, getPhotoDirectory, listPhotoFiles } from '../storage/photoFiles';
+import {
+    getCroppedOriginalPath,
+    getIngestionMarkerPath,
+    getInitialRecordPath,
+    getPhotoDirectory,
+    getRecordPath,
+    listPhotoFiles,
+    writeAtomically,
+} from '../storage/photoFiles';
 import { createPhotoRecord } from './createPhotoRecord';
 import { readRecordFile, readStoredRecord } from './createPhotoRecords';
 
@@ -35,6 +44,19 @@ async function rebuildRecord(files, photoId) {
         editPaths,
     });
     return editPaths.length > 0 ? { ...photo, ...summarizeEditStack(photo, await readEditStack(files, photo)) } : photo;
+}
+
+/** Stores a shot whose copy was interrupted, if the system has not yet removed the camera's temporary file. */
+export async function resumeShotCopy({ externalFiles, files }, photoId) {
+    const uri = await files.readText(getIngestionMarkerPath(photoId));
+    const photo = uri && (await readRecordFile(files, getRecordPath(photoId)));
+    if (!photo || (await listPhotoFiles(files, photoId, 'original')).length > 0) {
+        return;
+    }
+    if ((await externalFiles.getSize(uri).catch(noop)) > 0) {
+        await writeAtomically(files, photo.fileUri, (path) => files.copyFrom(uri, path));
+        await externalFiles.release(uri).catch(noop);
+    }
 }
 
 /** Reindexes a directory that has no row in the database. One whose original was never completed is removed. */

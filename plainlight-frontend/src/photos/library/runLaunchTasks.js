@@ -12,7 +12,7 @@ import {
 } from '../../database/launchQueries';
 import { METADATA_VERSION } from '../metadata/inspectPhoto';
 import { getIngestionMarkerPath, INGESTION_DIRECTORY, PHOTOS_DIRECTORY } from '../storage/photoFiles';
-import { recoverPhoto } from './recoverPhoto';
+import { recoverPhoto, resumeShotCopy } from './recoverPhoto';
 import { refreshMetadata } from './refreshMetadata';
 
 // The full check takes time in proportion to the library, so from this size on it runs only weekly.
@@ -35,6 +35,7 @@ async function recoverInterruptedIngestions(context) {
     for (const photoId of await listEarlierIds(context, INGESTION_DIRECTORY)) {
         try {
             if (!(await context.records.getPhoto(photoId))) {
+                await resumeShotCopy(context, photoId);
                 await recoverPhoto(context, photoId);
             }
             await context.files.remove(getIngestionMarkerPath(photoId));
