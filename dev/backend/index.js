@@ -8,7 +8,6 @@ const { TEST_LOGINS } = require('../standIns/testLogins');
 const { cannedModel } = require('./cannedModel');
 
 const DEV_SETTINGS_SCHEMA = SETTINGS_SCHEMA.partial({
-    TRUST_PROXY: true,
     SMTP_URL: true,
     MAIL_FROM: true,
     MODEL_URL: true,

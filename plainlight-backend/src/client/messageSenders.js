@@ -25,7 +25,7 @@ export function createSmsSender({ SMS_URL, SMS_KEY, SMS_FROM }) {
     return {
         async sendMessage({ to, text }) {
             const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
-            await postJson(new URL(SMS_URL), { from: SMS_FROM, to, text }, { bearerToken: SMS_KEY, signal });
+            await postJson(SMS_URL, { from: SMS_FROM, to, text }, { bearerToken: SMS_KEY, signal });
         },
     };
 }

@@ -21,8 +21,7 @@ export const SETTINGS_SCHEMA = z.object({
     DATABASE_URL: z.string(),
     HOST: z.string(),
     PORT: z.string().pipe(z.coerce.number().int().min(0).max(65535)),
-    // The server speaks only HTTP, so it always has a proxy. Untrusted, that proxy would be every client's network.
-    TRUST_PROXY: z.string(),
+    TRUST_PROXY: z.string().optional(),
     TOKEN_SECRET: z.string().min(32),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string(),

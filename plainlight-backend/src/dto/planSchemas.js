@@ -9,17 +9,9 @@ const BASE64_JPEG_SIGNATURE = '/9j/';
 
 export const PLAN_BODY_LIMIT_BYTES = 2 * MAX_IMAGE_LENGTH + 32_000;
 
-// Reused, because allocating a buffer for an image takes longer than decoding it.
-const decodeBuffer = Buffer.alloc(MAX_IMAGE_LENGTH);
-
-/** Accepts the same strings as `z.base64()`, which takes ten times as long over an image. */
+// `z.base64()` takes several times as long over an image.
 function isBase64(text) {
-    // Node's decoder also reads base64url, and the low byte of a non-ASCII character.
-    const isAscii = Buffer.byteLength(text) === text.length;
-    const isBase64Url = text.includes('-') || text.includes('_');
-    // It skips any other invalid character, which shortens its output.
-    const isFullyDecoded = decodeBuffer.write(text, 'base64') === Buffer.byteLength(text, 'base64');
-    return isAscii && !isBase64Url && isFullyDecoded && text.length % 4 === 0;
+    return Buffer.from(text, 'base64').toString('base64') === text;
 }
 
 const jpegSchema = z

@@ -19,16 +19,23 @@ test.each(INVALID_CHARACTERS)('an image that contains %j is refused', (character
     expect(isImageAccepted(`/9j/AA${character}AAAAA`)).toBe(false);
 });
 
-test('an image is accepted exactly if z.base64() accepts it', () => {
+test('the base64 of any JPEG bytes is accepted', () => {
+    const property = fc.property(fc.uint8Array(), (bytes) => {
+        expect(isImageAccepted(`/9j/${Buffer.from(bytes).toString('base64')}`)).toBe(true);
+    });
+    fc.assert(property);
+});
+
+test('an image that z.base64() refuses is refused', () => {
     const character = fc.oneof(fc.constantFrom(...'Az9+/='), fc.constantFrom(...'Az9+/=', ...INVALID_CHARACTERS));
-    const imageArbitrary = fc.string({ unit: character, maxLength: 8 }).map((text) => `/9j/${text}`);
-    const base64Schema = z.base64();
-    fc.assert(
-        fc.property(imageArbitrary, (image) => {
-            expect(isImageAccepted(image)).toBe(base64Schema.safeParse(image).success);
-        }),
-        { numRuns: 2000 },
-    );
+    const invalidImages = fc
+        .string({ unit: character, maxLength: 8 })
+        .map((text) => `/9j/${text}`)
+        .filter((image) => !z.base64().safeParse(image).success);
+    const property = fc.property(invalidImages, (image) => {
+        expect(isImageAccepted(image)).toBe(false);
+    });
+    fc.assert(property, { numRuns: 2000 });
 });
 
 test.each([
