@@ -28,7 +28,10 @@ async function assertIntegrity(connection) {
 }
 
 async function migrateSchema(connection, files) {
-    await connection.execAsync(`PRAGMA foreign_keys = ON; PRAGMA cache_size = -${CACHE_KIBIBYTES};`);
+    // Without secure_delete, the locations and prompts of deleted rows would stay in the file's free pages.
+    await connection.execAsync(
+        `PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -${CACHE_KIBIBYTES};`,
+    );
     const { user_version: storedVersion } = await connection.getFirstAsync('PRAGMA user_version');
     for (let version = storedVersion; version < MIGRATIONS.length; version++) {
         const { writeFiles, sql } = MIGRATIONS[version];

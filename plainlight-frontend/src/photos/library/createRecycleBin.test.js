@@ -12,3 +12,12 @@ test('a purge removes the shared copies of that photo, and no others', async () 
     expect(await device.cacheFiles.exists(sharedDirectory)).toBe(false);
     expect(await device.cacheFiles.exists(otherDirectory)).toBe(true);
 });
+
+test("a purge leaves nothing of a photo's record in the database file", async () => {
+    const device = await createTestDevice();
+    const { library } = await device.launchApp();
+    const { id, exif } = await device.importImage(library);
+    await library.trashPhotos([id]);
+    await library.purgePhotos([id]);
+    expect(Buffer.from(device.exportDatabase()).includes(exif.model)).toBe(false);
+});
