@@ -4,7 +4,7 @@ import { selectSettings } from './settingsSlice';
 
 // A sequence holds the ids of this many photos on each side of the one that was opened.
 const SEQUENCE_RADIUS = 2000;
-// It is loaded again around a photo that is this close to an end at which it was cut.
+// It is loaded again around a photo that is this close to an end at which it was truncated.
 const SEQUENCE_MARGIN = 20;
 
 /**
@@ -110,10 +110,10 @@ export function showPhoto(photoId) {
         const { query, photoIds, startIndex, totalCount } = selectSequence(getState());
         const index = startIndex + photoIds.indexOf(photoId);
         const endIndex = startIndex + photoIds.length;
-        const isNearCut =
+        const isNearTruncatedEnd =
             (startIndex > 0 && index < startIndex + SEQUENCE_MARGIN) ||
             (endIndex < totalCount && index > endIndex - SEQUENCE_MARGIN);
-        if (isNearCut) {
+        if (isNearTruncatedEnd) {
             dispatch(mergeState({ sequence: await loadSequence(library, { query, photoId, index, totalCount }) }));
         }
     };

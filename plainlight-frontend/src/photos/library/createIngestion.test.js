@@ -138,7 +138,7 @@ describe('capture', () => {
         ['1:1', { width: 32, height: 24 }, { width: 24, height: 24 }],
         ['16:9', { width: 32, height: 24 }, { width: 32, height: 18 }],
         ['16:9', { width: 24, height: 32 }, { width: 18, height: 32 }],
-    ])('cuts to %s a JPEG of %j', async (aspect, size, expectedSize) => {
+    ])('crops to %s a JPEG of %j', async (aspect, size, expectedSize) => {
         const photo = await capturePhoto(await createImageBytes(size), { aspect });
         expect(photo).toMatchObject({ ...expectedSize, aspect });
         expect(await sharp(readOriginal(photo)).metadata()).toMatchObject(expectedSize);
