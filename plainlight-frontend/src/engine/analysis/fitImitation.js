@@ -11,6 +11,8 @@ import { isMonochromeSample } from './imitation/pictureMeasures';
 import { renderSample } from './renderSample';
 
 const SAMPLE_LONG_EDGE = 56;
+/** Derivatives vary little between neighboring pixels, so they are measured on at most this many. */
+const MAX_JACOBIAN_PIXEL_COUNT = 500;
 const BAND_KINDS = ['bandSaturation', 'bandLuminance'];
 /** `fixedKinds` are the kinds of variables that a phase leaves alone, which saves a render for each. */
 const COARSE_PHASE = { stepCount: 3, progressRange: [0, 0.2], fixedKinds: BAND_KINDS };
@@ -38,8 +40,8 @@ async function runPhase(phase, goal, startLook, { renderLook, boundsByKind, sign
 
     function buildLook(values) {
         const look = [...initialLook];
-        variables.forEach(({ index }, position) => {
-            look[index] = values[position];
+        variables.forEach(({ index }, valueIndex) => {
+            look[index] = values[valueIndex];
         });
         return look;
     }
@@ -61,6 +63,11 @@ async function runPhase(phase, goal, startLook, { renderLook, boundsByKind, sign
             compareRender = goal.createComparison(getRender(values).sample);
         },
         computeResiduals: (values) => compareRender(getRender(values)),
+        estimateResiduals(values) {
+            const render = getRender(values);
+            const { width, height } = render.sample;
+            return compareRender(render, Math.ceil((width * height) / MAX_JACOBIAN_PIXEL_COUNT));
+        },
     };
     await yieldToEventLoop(signal);
     const values = await fitLeastSquares(problem, {
@@ -94,6 +101,7 @@ async function fitLook(neutralLook, referenceSample, context) {
  * unless they move the photo away from the reference.
  */
 export async function fitImitation(engine, { source, reference, edit, initialPlan = {}, signal, onProgress }) {
+    await engine.prepareMasks(source, edit, { signal });
     const referenceSample = renderSample(engine, reference, DEFAULT_EDIT, { longEdge: SAMPLE_LONG_EDGE });
     await yieldToEventLoop(signal);
     const referencePalette = measurePalette(referenceSample);

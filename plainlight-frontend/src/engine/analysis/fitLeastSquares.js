@@ -23,27 +23,34 @@ function computeDotProduct(first, second) {
 
 /** Returns the rows of the symmetric matrix of the dot products of `columns`. */
 function computeNormalMatrix(columns) {
-    const triangle = columns.map((first, row) =>
-        columns.slice(0, row + 1).map((second) => computeDotProduct(first, second)),
-    );
-    return triangle.map((products, row) => [...products, ...triangle.slice(row + 1).map((lowerRow) => lowerRow[row])]);
+    const matrix = columns.map(() => new Array(columns.length).fill(0));
+    for (let row = 0; row < columns.length; row++) {
+        for (let column = 0; column <= row; column++) {
+            matrix[row][column] = computeDotProduct(columns[row], columns[column]);
+            matrix[column][row] = matrix[row][column];
+        }
+    }
+    return matrix;
 }
 
-/** Solves a positive definite system by Cholesky's method. Without a JIT, ml-matrix takes a third of an imitation. */
+/** Solves the lower triangular system `factorRows` for the leading entries of `values`. */
+function substituteForward(factorRows, values) {
+    const solution = [];
+    for (let row = 0; row < factorRows.length; row++) {
+        solution.push((values[row] - computeDotProduct(solution, factorRows[row])) / factorRows[row][row]);
+    }
+    return solution;
+}
+
+/** Solves a positive definite system by Cholesky's method. ml-matrix is too slow for this without a JIT. */
 function solveSystem(matrix, rightSide) {
     const factorRows = [];
-    function substituteForward(values) {
-        const solution = [];
-        factorRows.forEach((factors, row) =>
-            solution.push((values[row] - computeDotProduct(solution, factors)) / factors[row]),
-        );
-        return solution;
-    }
     matrix.forEach((values, row) => {
-        const factors = substituteForward(values);
-        factorRows.push([...factors, Math.sqrt(values[row] - computeDotProduct(factors, factors))]);
+        const factors = substituteForward(factorRows, values);
+        factors.push(Math.sqrt(values[row] - computeDotProduct(factors, factors)));
+        factorRows.push(factors);
     });
-    const solution = substituteForward(rightSide);
+    const solution = substituteForward(factorRows, rightSide);
     for (let row = solution.length - 1; row >= 0; row--) {
         solution[row] /= factorRows[row][row];
         for (let column = 0; column < row; column++) {
@@ -54,14 +61,20 @@ function solveSystem(matrix, rightSide) {
 }
 
 /** Returns the Jacobian at `values` as one array of derivatives for each variable. */
-async function computeJacobian({ variables, computeResiduals }, values, onColumn) {
-    const residuals = computeResiduals(values);
+async function computeJacobian(
+    { variables, computeResiduals, estimateResiduals = computeResiduals },
+    values,
+    onColumn,
+) {
+    const residuals = estimateResiduals(values);
     const columns = [];
     for (const [index, { delta, max }] of variables.entries()) {
         const signedDelta = values[index] + delta > max ? -delta : delta;
         const shiftedValues = [...values];
         shiftedValues[index] += signedDelta;
-        columns.push(computeResiduals(shiftedValues).map((residual, row) => (residual - residuals[row]) / signedDelta));
+        columns.push(
+            estimateResiduals(shiftedValues).map((residual, row) => (residual - residuals[row]) / signedDelta),
+        );
         await onColumn();
     }
     return columns;
@@ -106,14 +119,15 @@ function computeCost({ oneSidedCount = 0 }, residuals) {
     return computeDotProduct(countedResiduals, countedResiduals);
 }
 
-/** Returns the minimum of the damped linear model around `values`, in which only `activeRows` of the one-sided count. */
-function solveLinearModel(problem, values, { columns, twoSidedMatrix, residuals }, { activeRows, dampingFactor }) {
-    const { variables, oneSidedCount = 0 } = problem;
-    const countedResiduals = residuals.map((residual, row) =>
-        row >= oneSidedCount || activeRows.includes(row) ? residual : 0,
+/** Returns the minimum of the damped linear model around `values`, where `activeRows` are its one-sided rows. */
+function solveLinearModel({ variables }, values, model, { activeRows, dampingFactor }) {
+    const { columns, residuals, twoSidedMatrix, twoSidedGradients } = model;
+    const activeColumns = columns.map((column) => activeRows.map((row) => column[row]));
+    const activeResiduals = activeRows.map((row) => residuals[row]);
+    const gradients = twoSidedGradients.map(
+        (gradient, index) => gradient + computeDotProduct(activeColumns[index], activeResiduals),
     );
-    const gradients = columns.map((column) => computeDotProduct(column, countedResiduals));
-    const oneSidedMatrix = computeNormalMatrix(columns.map((column) => activeRows.map((row) => column[row])));
+    const oneSidedMatrix = computeNormalMatrix(activeColumns);
     const hessian = twoSidedMatrix.map((products, row) => {
         const sums = products.map((product, column) => product + oneSidedMatrix[row][column]);
         sums[row] += sums[row] * dampingFactor + MIN_DIAGONAL;
@@ -145,10 +159,15 @@ async function proposeValues(problem, values, model, { dampingFactor, yieldIfDue
 
 /** Returns values of lower cost than `values`, or `values` itself if no damping factor gives any. */
 async function takeStep(problem, values, linearization, yieldIfDue) {
-    const model = { ...linearization, residuals: problem.computeResiduals(values) };
+    const residuals = problem.computeResiduals(values);
+    const twoSidedResiduals = residuals.slice(problem.oneSidedCount);
+    const twoSidedGradients = linearization.twoSidedColumns.map((column) =>
+        computeDotProduct(column, twoSidedResiduals),
+    );
+    const model = { ...linearization, residuals, twoSidedGradients };
     for (const dampingFactor of DAMPING_FACTORS) {
         const nextValues = await proposeValues(problem, values, model, { dampingFactor, yieldIfDue });
-        if (computeCost(problem, problem.computeResiduals(nextValues)) < computeCost(problem, model.residuals)) {
+        if (computeCost(problem, problem.computeResiduals(nextValues)) < computeCost(problem, residuals)) {
             return nextValues;
         }
     }
@@ -161,6 +180,7 @@ async function takeStep(problem, values, linearization, yieldIfDue) {
  * Each of `problem.variables` is `{initialValue, min, max, delta}`, where `delta` is its finite-difference step.
  * The first `problem.oneSidedCount` residuals, if given, count only while they are positive.
  * `problem.updateWeights(values)`, if given, runs before each step and may change the residual function.
+ * `problem.estimateResiduals(values)`, if given, is a cheaper approximation of that function for the Jacobian.
  */
 export async function fitLeastSquares(problem, { jacobianCount, stepsPerJacobian = 1, signal, onProgress }) {
     throwIfAborted(signal);
@@ -179,13 +199,15 @@ export async function fitLeastSquares(problem, { jacobianCount, stepsPerJacobian
     for (let jacobianIndex = 0; jacobianIndex < jacobianCount; jacobianIndex++) {
         problem.updateWeights?.(values);
         const columns = await computeJacobian(problem, values, finishTask);
-        const twoSidedMatrix = computeNormalMatrix(columns.map((column) => column.slice(problem.oneSidedCount)));
+        const twoSidedColumns = columns.map((column) => column.slice(problem.oneSidedCount));
+        const linearization = { columns, twoSidedColumns, twoSidedMatrix: computeNormalMatrix(twoSidedColumns) };
         for (let stepIndex = 0; stepIndex < stepsPerJacobian; stepIndex++) {
             if (stepIndex > 0) {
                 problem.updateWeights?.(values);
             }
+            await yieldIfDue();
             const previousValues = values;
-            values = await takeStep(problem, values, { columns, twoSidedMatrix }, yieldIfDue);
+            values = await takeStep(problem, values, linearization, yieldIfDue);
             await finishTask();
             if (values === previousValues) {
                 break;

@@ -38,3 +38,16 @@ test.each([
 
     expect(value).toBeCloseTo(expectedValue, 2);
 });
+
+test('reaches the exact solution when the Jacobian comes from estimated residuals', async () => {
+    const problem = {
+        variables: [VARIABLE],
+        computeResiduals: ([value]) => [2 * value - 8],
+        estimateResiduals: jest.fn(([value]) => [2.2 * value]),
+    };
+
+    const [value] = await fitLeastSquares(problem, { jacobianCount: 1, stepsPerJacobian: 4 });
+
+    expect(problem.estimateResiduals).toHaveBeenCalled();
+    expect(value).toBeCloseTo(4, 2);
+});

@@ -31,9 +31,10 @@ function measureMeanColor({ pixels }) {
 }
 
 /** Returns the blue-to-amber and green-to-magenta casts as log ratios. Both are 0 for a neutral color. */
-export function measureCast(color) {
-    const [red, green, blue] = color.map(Math.log1p);
-    return [red - blue, (red + blue) / 2 - green];
+export function measureCast(red, green, blue) {
+    const logRed = Math.log1p(red);
+    const logBlue = Math.log1p(blue);
+    return [logRed - logBlue, (logRed + logBlue) / 2 - Math.log1p(green)];
 }
 
 function assertMeasurableColor(color) {
@@ -63,5 +64,5 @@ export async function pickWhiteBalance(engine, source, edit, point) {
     const measureArea = (params) =>
         measureMeanColor(renderSample(engine, source, areaEdit, { params, longEdge: SAMPLE_LONG_EDGE }));
     assertMeasurableColor(measureArea({}));
-    return fitWhiteBalance((params) => measureCast(measureArea(params)));
+    return fitWhiteBalance((params) => measureCast(...measureArea(params)));
 }

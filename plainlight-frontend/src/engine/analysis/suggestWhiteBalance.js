@@ -1,9 +1,7 @@
 // The whitest surfaces show the color of the light better than the photo's mean does, which a lawn or a sky decides.
 // A cast is `[warmth, magenta]`, as `measureCast` gives it.
 import clamp from 'lodash/clamp';
-import range from 'lodash/range';
 import sum from 'lodash/sum';
-import sumBy from 'lodash/sumBy';
 import { yieldToEventLoop } from '../../utilities/abort';
 import { computeLuma } from './luma';
 import { fitWhiteBalance, MAX_MEASURABLE_LEVEL, measureCast, MIN_MEASURABLE_LEVEL } from './pickWhiteBalance';
@@ -28,19 +26,22 @@ const GLOW_WARMTH = { start: 0.25, full: 0.4 };
 /** Returns `{offset, cast, whiteness, brightness}` for each pixel that is neither noise nor clipped. */
 function listUsablePixels({ pixels }) {
     const luma = computeLuma(pixels);
-    return range(0, pixels.length, 4).flatMap((offset) => {
-        const color = [pixels[offset], pixels[offset + 1], pixels[offset + 2]];
-        const maxLevel = Math.max(...color);
-        if (maxLevel < MIN_MEASURABLE_LEVEL || maxLevel > MAX_MEASURABLE_LEVEL) {
-            return [];
+    const usablePixels = [];
+    for (let offset = 0; offset < pixels.length; offset += 4) {
+        const red = pixels[offset];
+        const green = pixels[offset + 1];
+        const blue = pixels[offset + 2];
+        const maxLevel = Math.max(red, green, blue);
+        if (maxLevel >= MIN_MEASURABLE_LEVEL && maxLevel <= MAX_MEASURABLE_LEVEL) {
+            usablePixels.push({
+                offset,
+                cast: measureCast(red, green, blue),
+                whiteness: (Math.min(red, green, blue) + 1) / 256,
+                brightness: luma[offset / 4] / 255,
+            });
         }
-        return {
-            offset,
-            cast: measureCast(color),
-            whiteness: (Math.min(...color) + 1) / 256,
-            brightness: luma[offset / 4] / 255,
-        };
-    });
+    }
+    return usablePixels;
 }
 
 function getWhiteWeight({ cast, whiteness }) {
@@ -48,19 +49,34 @@ function getWhiteWeight({ cast, whiteness }) {
     return whiteness ** WHITENESS_EXPONENT * Math.exp(-(distance ** 2) / 2);
 }
 
-/** Returns `{offset, weight}` for the pixels that matter. The weights add up to 1. */
+/** Returns the `offsets` and `weights` of the pixels that matter. The weights add up to 1. */
 function selectWeightedArea(usablePixels, getWeight) {
-    const weights = usablePixels.map(getWeight);
-    const minWeight = (MIN_RELATIVE_WEIGHT * sum(weights)) / weights.length;
-    const indices = range(weights.length).filter((index) => weights[index] > minWeight);
-    const totalWeight = sumBy(indices, (index) => weights[index]);
-    return indices.map((index) => ({ offset: usablePixels[index].offset, weight: weights[index] / totalWeight }));
+    const allWeights = usablePixels.map(getWeight);
+    const minWeight = (MIN_RELATIVE_WEIGHT * sum(allWeights)) / allWeights.length;
+    const offsets = [];
+    const weights = [];
+    for (let index = 0; index < allWeights.length; index++) {
+        if (allWeights[index] > minWeight) {
+            offsets.push(usablePixels[index].offset);
+            weights.push(allWeights[index]);
+        }
+    }
+    const totalWeight = sum(weights);
+    return { offsets, weights: weights.map((weight) => weight / totalWeight) };
 }
 
-function measureAreaCast({ pixels }, area) {
-    return measureCast(
-        [0, 1, 2].map((channel) => sumBy(area, ({ offset, weight }) => weight * pixels[offset + channel])),
-    );
+function measureAreaCast({ pixels }, { offsets, weights }) {
+    let red = 0;
+    let green = 0;
+    let blue = 0;
+    for (let index = 0, count = offsets.length; index < count; index++) {
+        const offset = offsets[index];
+        const weight = weights[index];
+        red += weight * pixels[offset];
+        green += weight * pixels[offset + 1];
+        blue += weight * pixels[offset + 2];
+    }
+    return measureCast(red, green, blue);
 }
 
 /** Returns the part of the white area's cast that the whole bright area shares. */

@@ -26,8 +26,8 @@ function computeRamp(value, [start, end]) {
 
 /**
  * Returns the goals of the phases of a fit that starts from `initialSample` and aims at `referenceSample`.
- * A goal's `createComparison(fittedSample)` returns the function from `{params, sample}` to residuals for the next step.
- * It may have `boundsByKind` for the variables, and a `oneSidedCount` of residuals.
+ * A goal's `createComparison(fittedSample)` returns the function from `({params, sample}, pixelStride?)` to residuals
+ * for the next step. A goal may have `boundsByKind` for the variables, and a `oneSidedCount` of residuals.
  */
 export function createObjective(initialSample, referenceSample) {
     const referenceContent = describeContent(referenceSample);
@@ -35,9 +35,9 @@ export function createObjective(initialSample, referenceSample) {
     const initialPalette = measurePalette(initialSample);
     const initialDistance = measurePaletteDistance(initialPalette, referencePalette);
 
-    function compareWholePictures({ params, sample }) {
+    function compareWholePictures({ params, sample }, pixelStride) {
         return [
-            ...subtractPalettes(measurePalette(sample), referencePalette),
+            ...subtractPalettes(measurePalette(sample, { pixelStride }), referencePalette),
             ...listLookPenalties(params, COARSE_REGULARIZATION),
         ];
     }
@@ -62,16 +62,16 @@ export function createObjective(initialSample, referenceSample) {
 
         function createComparison(fittedSample) {
             const content = describeContent(fittedSample);
-            const weights = computeSharedWeights(content, referenceContent, baseWeight);
+            const pixelWeights = computeSharedWeights(content, referenceContent, baseWeight);
             const referenceWeights = computeSharedWeights(referenceContent, content, baseWeight);
             const fullTarget = shiftPalette(
-                measurePalette(referenceSample, referenceWeights),
+                measurePalette(referenceSample, { pixelWeights: referenceWeights }),
                 safeguards.referenceShift,
             );
             const target = initialPalette.map((value, index) => value + fraction * (fullTarget[index] - value));
-            return ({ params, sample }) => [
+            return ({ params, sample }, pixelStride) => [
                 ...safeguards.listExcesses(sample),
-                ...subtractPalettes(measurePalette(sample, weights), target),
+                ...subtractPalettes(measurePalette(sample, { pixelWeights, pixelStride }), target),
                 ...listLookPenalties(params, regularization),
             ];
         }

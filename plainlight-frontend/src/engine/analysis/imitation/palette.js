@@ -9,14 +9,19 @@ const AXIS_WEIGHTS = [1, 1, 1, 2, 2, 1, 2];
 const QUANTILE_BOUNDS = [0, 0.01, 0.04, 0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9, 0.96, 0.99, 1];
 const INTERVAL_COUNT = QUANTILE_BOUNDS.length - 1;
 const EQUAL_WEIGHT = 100;
+/** For each value of a palette, the factor that makes its square count in proportion to its interval's mass. */
+const VALUE_SCALES = AXIS_WEIGHTS.flatMap((weight) =>
+    QUANTILE_BOUNDS.slice(1).map((bound, index) => weight * Math.sqrt(bound - QUANTILE_BOUNDS[index])),
+);
 
 /** Returns the weighted histograms of the three channels and of four differences between them. */
-function buildHistograms(pixels, pixelWeights) {
+function buildHistograms(pixels, pixelWeights, pixelStride) {
     const histograms = AXIS_WEIGHTS.map(() => new Int32Array(2 * MAX_LEVEL + 1));
     const [reds, greens, blues, redGreens, greenBlues, blueReds, magentaGreens] = histograms;
     const zeroBin = MAX_LEVEL;
     let totalWeight = 0;
-    for (let index = 0, offset = 0, pixelCount = pixelWeights.length; index < pixelCount; index++, offset += 4) {
+    for (let index = 0, pixelCount = pixelWeights.length; index < pixelCount; index += pixelStride) {
+        const offset = 4 * index;
         const red = pixels[offset];
         const green = pixels[offset + 1];
         const blue = pixels[offset + 2];
@@ -33,14 +38,8 @@ function buildHistograms(pixels, pixelWeights) {
     return { histograms, totalWeight };
 }
 
-/** Returns the factor that makes the square of a palette's value count in proportion to its interval's mass. */
-function getValueScale(axis, intervalIndex) {
-    return AXIS_WEIGHTS[axis] * Math.sqrt(QUANTILE_BOUNDS[intervalIndex + 1] - QUANTILE_BOUNDS[intervalIndex]);
-}
-
-/** Returns the mean bin of each quantile interval. */
-function measureIntervals(histogram, totalWeight) {
-    const means = [];
+/** Appends the mean bin of each quantile interval to `means`. */
+function appendIntervalMeans(means, histogram, totalWeight) {
     let bin = 0;
     let binWeight = histogram[0];
     let startWeight = 0;
@@ -55,26 +54,23 @@ function measureIntervals(histogram, totalWeight) {
         }
         binWeight -= missingWeight;
         startWeight += intervalWeight;
-        means.push((moment + missingWeight * bin) / intervalWeight);
+        means.push(intervalWeight > 0 ? (moment + missingWeight * bin) / intervalWeight : bin);
     }
-    return means;
 }
 
-/** Returns the palette of `sample`. `pixelWeights` are whole numbers that sum to 100 or more. */
-export function measurePalette({ pixels }, pixelWeights = new Uint8Array(pixels.length / 4).fill(EQUAL_WEIGHT)) {
-    const { histograms, totalWeight } = buildHistograms(pixels, pixelWeights);
-    return histograms.flatMap((histogram, axis) =>
-        measureIntervals(histogram, totalWeight).map((mean, index) => getValueScale(axis, index) * mean),
-    );
+/** Returns the palette of every `pixelStride`th pixel of a sample. `pixelWeights` are positive whole numbers. */
+export function measurePalette({ pixels }, { pixelWeights, pixelStride = 1 } = {}) {
+    const weights = pixelWeights ?? new Uint16Array(pixels.length / 4).fill(EQUAL_WEIGHT);
+    const { histograms, totalWeight } = buildHistograms(pixels, weights, pixelStride);
+    const means = [];
+    histograms.forEach((histogram) => appendIntervalMeans(means, histogram, totalWeight));
+    return means.map((mean, index) => VALUE_SCALES[index] * mean);
 }
 
 /** Returns the palette that results from adding `[red, green, blue]` levels to every pixel. */
 export function shiftPalette(palette, [red, green, blue]) {
     const axisShifts = [red, green, blue, red - green, green - blue, blue - red, (red + blue) / 2 - green];
-    return palette.map((value, index) => {
-        const axis = Math.floor(index / INTERVAL_COUNT);
-        return value + getValueScale(axis, index % INTERVAL_COUNT) * axisShifts[axis];
-    });
+    return palette.map((value, index) => value + VALUE_SCALES[index] * axisShifts[Math.floor(index / INTERVAL_COUNT)]);
 }
 
 export function subtractPalettes(first, second) {

@@ -30,7 +30,7 @@ export function isMonochromeSample({ pixels }) {
         Math.abs(getChroma(index, channel) - getChroma(previousIndex, channel)) > MAX_MONOCHROME_DIFFERENCE;
     const coloredIndices = indices
         .slice(1)
-        .filter((index, position) => isColored(index, indices[position], 0) || isColored(index, indices[position], 2));
+        .filter((index, rank) => isColored(index, indices[rank], 0) || isColored(index, indices[rank], 2));
     return coloredIndices.length <= MAX_COLORED_FRACTION * indices.length;
 }
 

@@ -20,10 +20,10 @@ function addVotes({ maxSlope, slopeCount, offsetCount, votes }, points) {
         const endRow = Math.min(slopeCount, Math.ceil((slope + SLOPE_TOLERANCE + maxSlope) / SLOPE_STEP));
         const vote = polarity * weight;
         // The cell's index is linear in the row. Adding 0.5 makes the truncation below round to nearest.
-        const indexAtFirstSlope = across + maxSlope * along + offsetCount / 2 + 0.5;
         const indexPerRow = offsetCount - SLOPE_STEP * along;
-        for (let row = firstRow; row < endRow; row++) {
-            votes[(indexAtFirstSlope + row * indexPerRow) | 0] += vote;
+        let index = across + maxSlope * along + offsetCount / 2 + 0.5 + firstRow * indexPerRow;
+        for (let row = firstRow; row < endRow; row++, index += indexPerRow) {
+            votes[index | 0] += vote;
         }
     }
 }

@@ -1,6 +1,6 @@
 import meanBy from 'lodash/meanBy';
 import sumBy from 'lodash/sumBy';
-import { computeLuma } from '../luma';
+import { computeScaledLuma } from '../luma';
 import { findEdgePoints, POINT_SPACING } from './findEdgePoints';
 import { findHoughPeaks, SLOPE_TOLERANCE } from './findHoughPeaks';
 
@@ -14,7 +14,8 @@ const MIN_RUN_POINT_COUNT = 4;
 /** Returns at most one point of each cross-section: the one on `line`. */
 function findInliers(crossSections, { slope, offset, polarity }) {
     const inliers = [];
-    for (const { along, pointsByPosition } of crossSections) {
+    for (let index = 0; index < crossSections.length; index++) {
+        const { along, pointsByPosition } = crossSections[index];
         const across = offset + slope * along;
         const point = pointsByPosition.get(Math.floor(across)) ?? pointsByPosition.get(Math.ceil(across));
         if (
@@ -60,11 +61,11 @@ function measureLength({ slope, offset }, points) {
     });
 }
 
-/** Returns `{luma, width, height}` for the `{pixels, width, height}` of a render. */
+/** Returns `{luma, width, height}` for the `{pixels, width, height}` of a render, as `computeScaledLuma` does. */
 export async function createLumaImage({ pixels, width, height }, yieldIfDue) {
-    const luma = new Float32Array(width * height);
+    const luma = new Uint16Array(width * height);
     for (let rowStart = 0; rowStart < luma.length; rowStart += width) {
-        luma.set(computeLuma(pixels.subarray(4 * rowStart, 4 * (rowStart + width))), rowStart);
+        luma.set(computeScaledLuma(pixels.subarray(4 * rowStart, 4 * (rowStart + width))), rowStart);
         await yieldIfDue();
     }
     return { luma, width, height };

@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import sum from 'lodash/sum';
 import { findQuantile } from 'plainlight-params';
-import { computeLuma } from '../luma';
+import { INTEGER_LUMA_WEIGHTS } from '../luma';
 
 const LEVEL_COUNT = 256;
 const TONE_QUANTILES = { black: 0.005, shadow: 0.15, median: 0.5, highlight: 0.85, white: 0.995 };
@@ -10,17 +10,36 @@ const PEAK_QUANTILE = 0.999;
 const BRIGHT_FRACTION_OF_PEAK = 0.62;
 const CLIPPED_LEVEL = 250;
 
-/** Returns the fraction of `levels` at each whole level. Counting is much faster than sorting on Hermes. */
-function computeDistribution(levels) {
-    const distribution = new Array(LEVEL_COUNT).fill(0);
-    for (let index = 0; index < levels.length; index++) {
-        distribution[Math.round(levels[index])] += 1 / levels.length;
+/** Returns the count of pixels at each whole luma level. Counting is much faster than sorting on Hermes. */
+function countLumaLevels(pixels) {
+    const [redWeight, greenWeight, blueWeight] = INTEGER_LUMA_WEIGHTS;
+    const counts = new Uint32Array(LEVEL_COUNT);
+    for (let offset = 0, byteCount = pixels.length; offset < byteCount; offset += 4) {
+        const scaledLuma =
+            redWeight * pixels[offset] + greenWeight * pixels[offset + 1] + blueWeight * pixels[offset + 2];
+        counts[(scaledLuma + 128) >> 8]++;
     }
-    return distribution;
+    return counts;
 }
 
-function findQuantileLevel(distribution, quantile) {
-    const { binIndex: level, binFraction } = findQuantile(distribution, quantile);
+/** Returns the counts of pixels by the level of their lowest channel, and by that of their highest. */
+function countChannelExtremes(pixels) {
+    const minCounts = new Uint32Array(LEVEL_COUNT);
+    const maxCounts = new Uint32Array(LEVEL_COUNT);
+    for (let offset = 0, byteCount = pixels.length; offset < byteCount; offset += 4) {
+        const red = pixels[offset];
+        const green = pixels[offset + 1];
+        const blue = pixels[offset + 2];
+        const lower = red < green ? red : green;
+        const higher = red < green ? green : red;
+        minCounts[blue < lower ? blue : lower]++;
+        maxCounts[blue > higher ? blue : higher]++;
+    }
+    return { minCounts, maxCounts };
+}
+
+function findQuantileLevel(counts, quantile) {
+    const { binIndex: level, binFraction } = findQuantile(counts, quantile);
     // Interpolating inside the level gives the solver a smooth function. Clipped pixels are exactly at their level.
     const isClipped = level === 0 || level === LEVEL_COUNT - 1;
     return isClipped ? level : level - 0.5 + binFraction;
@@ -28,8 +47,8 @@ function findQuantileLevel(distribution, quantile) {
 
 /** Returns the luma (0..255) of `sample` at five quantiles: `{black, shadow, median, highlight, white}`. */
 export function measureTones({ pixels }) {
-    const distribution = computeDistribution(computeLuma(pixels));
-    return mapValues(TONE_QUANTILES, (quantile) => findQuantileLevel(distribution, quantile));
+    const counts = countLumaLevels(pixels);
+    return mapValues(TONE_QUANTILES, (quantile) => findQuantileLevel(counts, quantile));
 }
 
 /**
@@ -37,17 +56,13 @@ export function measureTones({ pixels }) {
  * and clipped. A night scene has a high peak and almost no bright area; an underexposed photo has a low peak.
  */
 export function measureExtremes({ pixels }) {
-    const luma = computeLuma(pixels);
-    const computeChannelDistribution = (selectChannel) =>
-        computeDistribution(
-            luma.map((_, index) => selectChannel(pixels[4 * index], pixels[4 * index + 1], pixels[4 * index + 2])),
-        );
-    const maxChannelDistribution = computeChannelDistribution(Math.max);
-    const peakLevel = findQuantileLevel(maxChannelDistribution, PEAK_QUANTILE);
+    const { minCounts, maxCounts } = countChannelExtremes(pixels);
+    const peakLevel = findQuantileLevel(maxCounts, PEAK_QUANTILE);
+    const measureFractionFrom = (counts, level) => sum(counts.subarray(level)) / (pixels.length / 4);
     return {
-        floorLevel: findQuantileLevel(computeChannelDistribution(Math.min), FLOOR_QUANTILE),
+        floorLevel: findQuantileLevel(minCounts, FLOOR_QUANTILE),
         peakLevel,
-        brightFraction: sum(computeDistribution(luma).slice(Math.round(BRIGHT_FRACTION_OF_PEAK * peakLevel))),
-        clippedFraction: sum(maxChannelDistribution.slice(CLIPPED_LEVEL)),
+        brightFraction: measureFractionFrom(countLumaLevels(pixels), Math.round(BRIGHT_FRACTION_OF_PEAK * peakLevel)),
+        clippedFraction: measureFractionFrom(maxCounts, CLIPPED_LEVEL),
     };
 }
