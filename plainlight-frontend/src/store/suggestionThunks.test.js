@@ -164,18 +164,17 @@ describe('an imitation', () => {
         expect(aiService.requestPlan).toHaveBeenCalledTimes(1);
     });
 
-    test('whose answer arrives while the GPU is unavailable is fitted again', async () => {
+    test('whose fit ran while the GPU was unavailable is fitted again', async () => {
         const { gpuAccess } = testEngine;
         const answer = await sendRequest({ kind: 'imitate', referenceFile: WARM_REFERENCE });
         let finishedFitCount = 0;
         function onProgress(fraction) {
             if (fraction === 1) {
                 finishedFitCount++;
-                gpuAccess.setAvailable(true);
             }
+            gpuAccess.setAvailable(finishedFitCount > 0);
         }
 
-        gpuAccess.setAvailable(false);
         await fitAnswer(answer, { onProgress });
 
         expect(finishedFitCount).toBe(2);
