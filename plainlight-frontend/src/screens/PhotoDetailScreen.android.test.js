@@ -182,6 +182,16 @@ describe('recovery', () => {
         await expectTiles('Photo from');
     });
 
+    test('a damaged edit is reported in the Editor', async () => {
+        await app.importPhotos({});
+        await applyPresetToAll();
+        await app.files.writeText((await app.listRecords())[0].editPaths[0], '{');
+        await openFirstPhoto();
+        await pressControl('Edit');
+        await screen.findByRole('button', { name: 'Close editor' });
+        expect(await screen.findByText(/^A saved edit was damaged/)).toBeOnTheScreen();
+    });
+
     test('a damaged edit is reported in Photo detail and in the Library', async () => {
         await app.importPhotos({});
         await applyPresetToAll();
