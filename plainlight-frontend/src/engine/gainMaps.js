@@ -1,21 +1,16 @@
 // What renders a gain map, or shows one. photos/metadata/gainMap/gainMapMetadata.js describes a map's metadata.
-import { mergeEdit } from '../edits/edit';
+import difference from 'lodash/difference';
 import { ClipOp, FilterMode, MipmapMode } from './gpu/skiaEnums';
-import { EDIT_STAGES, OUTPUT_STAGES } from './pipeline';
+import { EDIT_STAGES, FINE_DETAIL_STAGES, OUTPUT_STAGES } from './pipeline';
 import { gainMapOutput, hdrGain, hdrOverlay } from './stages/hdrGain';
 
 const MAX_LEVEL = 255;
 
-/** Takes the render options `gainMap` and `outputMetadata`. */
-export const GAIN_MAP_PIPELINE = [...EDIT_STAGES, hdrGain, gainMapOutput];
+/** Takes the render options `gainMap` and `outputMetadata`. A map is too small to show fine detail. */
+export const GAIN_MAP_PIPELINE = [...difference(EDIT_STAGES, FINE_DETAIL_STAGES), hdrGain, gainMapOutput];
 
 /** Takes the render option `gainMap`. */
 export const HDR_OVERLAY_PIPELINE = [...EDIT_STAGES, hdrGain, hdrOverlay, ...OUTPUT_STAGES];
-
-/** A map is too small to show sharpening or noise reduction, which are the slowest stages. */
-export function getGainMapEdit(edit) {
-    return mergeEdit(edit, { params: { sharpen: 0, noiseReduction: 0 } });
-}
 
 function getNeutralLevel(minStops, maxStops) {
     return Math.min(Math.round((MAX_LEVEL * Math.abs(minStops)) / (maxStops - minStops)), MAX_LEVEL - 1);

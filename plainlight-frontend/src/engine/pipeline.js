@@ -82,6 +82,9 @@ export const EDIT_STAGES = [
     lut,
 ];
 
+/** The EDIT_STAGES that read adjacent pixels. They are the slowest. */
+export const FINE_DETAIL_STAGES = [createNeighborsStage, noiseReduction, coarseNoiseReduction, sharpenRing, sharpen];
+
 export const OUTPUT_STAGES = [grainClumps, grain, outputColorSpace, dither, clippingOverlay, createMaskTintStage];
 
 /**

@@ -1,7 +1,7 @@
 // An HDR photo is an SDR image and a gain map, which says how much brighter each pixel is on a display that can show
 // it. These stages follow all of the edit and compare its result with the unedited pixel, so the gain follows every
 // slider, curve and mask without knowing any of them. `gainMap` is `{source, metadata}`.
-import { getComparisonEdit, isSameRendering } from '../../edits/edit';
+import { getComparisonEdit, isSameRendering, mergeEdit } from '../../edits/edit';
 import { chainMatrices, createScaleMatrix } from '../../utilities/matrices';
 import { getLongEdge } from '../../utilities/sizes';
 import { transposeMatrix } from '../gpu/passes';
@@ -20,7 +20,9 @@ function* loadMapImage({ gpu, gainMap, imageLongEdge, imagePixelsPerPixel }) {
 }
 
 function changesColors(edit) {
-    return !isSameRendering(edit, { ...getComparisonEdit(edit, {}), hdrAmount: edit.hdrAmount });
+    const { sharpen, noiseReduction } = edit.params;
+    const colorNeutralChanges = { hdrAmount: edit.hdrAmount, params: { sharpen, noiseReduction } };
+    return !isSameRendering(edit, mergeEdit(getComparisonEdit(edit, {}), colorNeutralChanges));
 }
 
 /** Sets `hdrStops` to the gain of the edited pixel. */

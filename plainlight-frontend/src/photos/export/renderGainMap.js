@@ -2,7 +2,7 @@
 import clamp from 'lodash/clamp';
 import { getOutputSize } from '../../edits/geometry';
 import { scalePlan } from '../../engine/frames/planFrame';
-import { composeFrameGainMap, GAIN_MAP_PIPELINE, getGainMapEdit, planOutputMetadata } from '../../engine/gainMaps';
+import { composeFrameGainMap, GAIN_MAP_PIPELINE, planOutputMetadata } from '../../engine/gainMaps';
 import { getLongEdge } from '../../utilities/sizes';
 
 // The Ultra HDR format recommends a quarter of the photo's width and height.
@@ -32,7 +32,7 @@ export async function renderPhotoGainMap({ decoder, engine }, { photo, edit }, s
     }
     try {
         const outputMetadata = planOutputMetadata([{ gainMap, edit }]);
-        const { bytes } = await engine.renderEncoded(source, getGainMapEdit(edit), {
+        const { bytes } = await engine.renderEncoded(source, edit, {
             ...ENCODE_OPTIONS,
             longEdge: longEdge ? getMapLongEdge(longEdge) : getLongEdge(getOutputSize(gainMap.source, edit)),
             pipeline: GAIN_MAP_PIPELINE,
@@ -49,7 +49,7 @@ export async function renderPhotoGainMap({ decoder, engine }, { photo, edit }, s
 async function renderCellGainMap({ decoder, engine }, { photo, edit, gainMap }, options) {
     const source = await decoder.openWorkingSource(photo, { edit });
     const renderOptions = { ...options, pipeline: GAIN_MAP_PIPELINE, gainMap };
-    return engine.renderImage(source, getGainMapEdit(edit), renderOptions).finally(source.dispose);
+    return engine.renderImage(source, edit, renderOptions).finally(source.dispose);
 }
 
 export async function renderFrameGainMap(services, entries, framePlan, { signal }) {
