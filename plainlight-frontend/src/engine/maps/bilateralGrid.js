@@ -8,6 +8,8 @@ export const LEVEL_COUNT = 13;
 /** The offsets are stored as `128 + OFFSET_SCALE * offset`. */
 export const OFFSET_SCALE = 1000;
 const LAYER_COUNT = 2;
+// About 15 ms of work without a JIT.
+const CELLS_PER_STEP = 192;
 
 const BASE_RANGE_SIGMA = 0.16;
 // Quantizing luma to the levels flattens the kernel's center. This restores its slope to about 1.
@@ -77,8 +79,9 @@ function blurCells(values, { width, height }, distance) {
  * - Right: the offset to the base of Clarity (red, green for the next level).
  * - Blue: the mean dark channel of similar pixels nearby (left, right for the next level).
  */
-export function computeBilateralGrid(thumbnail, gridSize) {
+export function* computeBilateralGrid(thumbnail, gridSize) {
     const { counts, darkSums } = accumulateHistograms(thumbnail, gridSize);
+    yield;
     const nearCounts = blurCells(counts, gridSize, 1);
     const wideCounts = blurCells(nearCounts, gridSize, 2);
     const wideDarkSums = blurCells(blurCells(darkSums, gridSize, 1), gridSize, 2);
@@ -101,7 +104,7 @@ export function computeBilateralGrid(thumbnail, gridSize) {
         }
     }
 
-    for (let cell = 0; cell < cellCount; cell++) {
+    function writeCell(cell) {
         const start = cell * LEVEL_COUNT;
         let nearTotal = 0;
         let wideTotal = 0;
@@ -122,6 +125,13 @@ export function computeBilateralGrid(thumbnail, gridSize) {
             }
             writeValues(cell, level, baseSum / wideTotal, claritySum / nearTotal, darkSum / darkWeight);
         }
+    }
+
+    for (let cell = 0; cell < cellCount; cell++) {
+        if (cell % CELLS_PER_STEP === 0) {
+            yield;
+        }
+        writeCell(cell);
     }
     return { pixels: new Uint8Array(pixels.buffer), width, height: gridSize.height * LEVEL_COUNT };
 }

@@ -55,7 +55,8 @@ export function loadSceneMap(gpu, source) {
             createReductionPass(source.image, THUMBNAIL_LONG_EDGE, source.orientation),
         );
         const gridSize = limitSize(thumbnail, GRID_LONG_EDGE);
-        const image = createImageFromPixels(gpu.Skia, computeBilateralGrid(thumbnail, gridSize));
-        return { image, gridSize, ...estimateHaze(thumbnail) };
+        const grid = yield* computeBilateralGrid(thumbnail, gridSize);
+        yield;
+        return { image: createImageFromPixels(gpu.Skia, grid), gridSize, ...estimateHaze(thumbnail) };
     });
 }
