@@ -34,6 +34,7 @@ export default function PhotoCanvas({
     const { engine, DisplayP3View } = useServices();
     const colorSpace = DisplayP3View && source ? source.colorSpace : 'srgb';
     const canvasRef = useRef(null);
+    const followsSliders = Boolean(ref);
     const { x = 0, y = 0, w = 1, h = 1 } = region ?? {};
 
     const showEdit = useCallback(
@@ -48,6 +49,7 @@ export default function PhotoCanvas({
                     tintedMaskId,
                     analysisSource,
                     colorSpace,
+                    followsSliders,
                     ...(overlaidGainMap && { pipeline: HDR_OVERLAY_PIPELINE, gainMap: overlaidGainMap }),
                 };
                 canvasRef.current.showPicture(engine.recordPreview(source, drawnEdit, options));
@@ -67,6 +69,7 @@ export default function PhotoCanvas({
             colorSpace,
             overlaidGainMap,
             tintedMaskId,
+            followsSliders,
         ],
     );
 

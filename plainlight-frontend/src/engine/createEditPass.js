@@ -7,7 +7,7 @@ import { composeShader, getSwitchName, makeSwitchable, specializeShader } from '
 import { getImageCurve, transposeMatrix } from './gpu/passes';
 import { getReductionFactor, loadReducedImage } from './maps/reducedImage';
 import { getUprightToStoredMatrix } from './orientation';
-import { COLOR_STAGES, PIPELINE } from './pipeline';
+import { BASE_STAGES, COLOR_STAGES, PIPELINE } from './pipeline';
 import { RENDERINGS } from './renderings';
 import { createColorTableStage } from './stages/colorTable';
 import { areaSampling, selectExportSampling } from './stages/sampling';
@@ -90,14 +90,20 @@ function* collectInputs(stages, context) {
     return inputs;
 }
 
+function isBaseStage(stage) {
+    return BASE_STAGES.includes(stage);
+}
+
 function* createShading(context) {
     const isSwitchable = context.variant === 'switchable';
     const sampling = isSwitchable ? areaSampling : selectExportSampling(context);
     const pipeline = resolvePipeline({ ...context, isPixelAligned: sampling.isPixelAligned });
     const activeStages = pipeline.filter((stage) => stage.isActive(context));
     if (isSwitchable) {
+        const needsAllStages = context.followsSliders || !activeStages.every(isBaseStage);
+        const stages = needsAllStages ? pipeline : pipeline.filter(isBaseStage);
         return {
-            sksl: composeShader({ sampling, stages: pipeline.map(makeSwitchable), pipeline }),
+            sksl: composeShader({ sampling, stages: stages.map(makeSwitchable), pipeline }),
             inputs: yield* collectInputs([sampling, ...activeStages], context),
         };
     }
@@ -111,7 +117,8 @@ function* createShading(context) {
 /**
  * Returns the pass that renders `edit` of `source` at `options.size`. The maps come from `options.analysisSource`,
  * which is the same photo at any size. `options.variant` selects the program:
- * - 'switchable' skips stages by uniform branches, so no slider waits for the compiler.
+ * - 'switchable' skips stages by uniform branches, so no slider waits for the compiler. For an edit without
+ *   adjustments it holds only the base stages, unless `options.followsSliders` is set.
  * - 'specialized' holds only the active stages, and the inputs in their `constantNames` as constants.
  * - 'baked' also replaces the per-color stages by a table where that is faster.
  */
@@ -141,9 +148,7 @@ export function createUneditedPass(gpu, source, longEdge) {
     });
 }
 
-/** Builds the maps of `source` that a render of `edit` reads. */
-export function* loadEditMaps(gpu, source, edit) {
-    const context = createStageContext(gpu, source, edit, { size: getOutputSize(source, edit) });
-    const activeStages = resolvePipeline(context).filter((stage) => stage.isActive(context));
-    yield* collectInputs(activeStages, context);
+/** Builds the maps of `source` that the program `variant` reads for `edit`. */
+export function* loadEditMaps(gpu, source, edit, variant) {
+    yield* createShading(createStageContext(gpu, source, edit, { size: getOutputSize(source, edit), variant }));
 }

@@ -5,14 +5,17 @@ import { createTestEngine } from '../../test/createTestEngine';
 import { getMaxDifference, getSpread, getRedLevels } from '../../test/levelMetrics';
 import { DEFAULT_EDIT, mergeEdit } from '../edits/edit';
 import { FULL_RECT, getOutputSize } from '../edits/geometry';
+import { getSwitchName } from './composeShader';
 import { createEditPass } from './createEditPass';
 import { createSource } from './createSource';
+import { GAIN_MAP_PIPELINE, planOutputMetadata } from './gainMaps';
 import { createGpu } from './gpu/createGpu';
 import { renderPassPixels } from './gpu/passes';
 import { createSensorImage } from './gpu/sensorImages';
 import { runSteps } from './gpu/steps';
 import { createDefaultToneCurve } from './raw/toneCurve';
 import { RENDERINGS } from './renderings';
+import { exposure } from './stages/exposure';
 
 const SIZE = { width: 16, height: 12 };
 const IDENTITY_MATRIX = [1, 0, 0, 0, 1, 0, 0, 0, 1];
@@ -84,6 +87,16 @@ test('exports that differ only in their values share one program', () => {
     expect(first.sksl).toBe(second.sksl);
 });
 
+test.each([
+    { name: 'leaves out', followsSliders: false },
+    { name: 'that follows sliders holds', followsSliders: true },
+])('the program of a photo that is only cropped $name the adjustments', ({ followsSliders }) => {
+    const edit = mergeEdit(DEFAULT_EDIT, { cropRect: { x: 0, y: 0, w: 0.5, h: 0.5 } });
+    const options = { size: { width: 8, height: 6 }, variant: 'switchable', followsSliders };
+    const { sksl } = runSteps(createEditPass(gpu, colorSource, edit, options));
+    expect(sksl.includes(getSwitchName(exposure))).toBe(followsSliders);
+});
+
 test.each(SLIDER_PATHS)('a value of 1e-30 for %s, which a plan may hold, exports as 0 does', (path) => {
     const exported = renderVariant('baked', colorSource, { params: { [path]: 1e-30 } });
     expect(getMaxDifference(exported, renderVariant('baked', colorSource, {}))).toBeLessThanOrEqual(1);
@@ -105,6 +118,20 @@ test('the color table matches the stages that it replaces', () => {
     };
     const [baked, direct] = ['baked', 'specialized'].map((variant) => renderVariant(variant, colorSource, { params }));
     expect(getMaxDifference(baked, direct)).toBeLessThanOrEqual(2);
+});
+
+test("a photo's color table outlives the creation of its gain map's pass", () => {
+    const changes = { params: { sharpen: 40, hsl: { blue: { l: -30 } } } };
+    const edit = mergeEdit(DEFAULT_EDIT, changes);
+    const metadata = { minStops: [0, 0, 0], maxStops: [2, 2, 2], gamma: [1, 1, 1], sdrOffset: [0, 0, 0] };
+    const gainMap = { source: drawSource(SIZE, () => 128), metadata };
+    const outputMetadata = planOutputMetadata([{ gainMap, edit }]);
+    const options = { size: SIZE, variant: 'baked' };
+    const photoPass = runSteps(createEditPass(gpu, colorSource, edit, options));
+    const mapOptions = { ...options, pipeline: GAIN_MAP_PIPELINE, gainMap, outputMetadata };
+    runSteps(createEditPass(gpu, colorSource, edit, mapOptions));
+    const { pixels } = runSteps(renderPassPixels(gpu, photoPass));
+    expect(Array.from(pixels)).toEqual(renderVariant('baked', colorSource, changes));
 });
 
 describe('with a mask on the whole photo', () => {

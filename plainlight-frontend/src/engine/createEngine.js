@@ -99,9 +99,13 @@ export function createEngine({ Skia, gpuAccess, imageEncoder, readLut }) {
         }
     }
 
-    /** Builds the maps that a render of `edit` reads from `analysisSource`, which needs no pixel of the original. */
-    function prepareRender(analysisSource, edit, { signal } = {}) {
-        return runGpuSteps(loadEditMaps(gpu, analysisSource, edit), { signal });
+    /**
+     * Builds the maps that a render of `edit` reads from `analysisSource`, which needs no pixel of the original. With
+     * an export's `outputSize`, they include its color table.
+     */
+    function prepareRender(analysisSource, edit, { outputSize, signal } = {}) {
+        const variant = outputSize && selectVariant(outputSize);
+        return runGpuSteps(loadEditMaps(gpu, analysisSource, edit, variant), { signal });
     }
 
     /** Builds the maps that `recordPreview` reads for the same arguments, letting the event loop run meanwhile. */

@@ -109,6 +109,16 @@ describe('exports', () => {
         expect(source.maps.size + analysisSource.maps.size).toBe(preparedMapCount);
     });
 
+    test.each([
+        [{ width: 4000, height: 3000 }, true],
+        [{ width: 800, height: 600 }, false],
+    ])('prepareRender for an export of %j bakes the color table: %s', async (outputSize, isBaked) => {
+        const edit = mergeEdit(DEFAULT_EDIT, { params: { hsl: { blue: { l: -30 } } } });
+        const analysisSource = drawSource(SIZE, getPositionColor);
+        await engine.prepareRender(analysisSource, edit, { outputSize });
+        expect(analysisSource.maps.has('color table')).toBe(isBaked);
+    });
+
     test('progress rises to 1', async () => {
         const values = [];
         const edit = mergeEdit(DEFAULT_EDIT, { params: { shadows: 20, texture: 20 } });
@@ -153,7 +163,7 @@ describe('previews', () => {
 
     test('after prepareSource, a slider frame compiles no shader and creates no image', () => {
         const source = drawSource(SIZE, getPositionColor);
-        engine.recordPreview(source, DEFAULT_EDIT, SIZE);
+        engine.recordPreview(source, DEFAULT_EDIT, { ...SIZE, followsSliders: true });
         engine.prepareSource(source);
         const spies = [jest.spyOn(Skia.RuntimeEffect, 'Make'), jest.spyOn(Skia.Image, 'MakeImage')];
         const params = { shadows: 30, texture: 30, dehaze: 30, grain: 30 };

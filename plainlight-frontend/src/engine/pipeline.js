@@ -93,5 +93,5 @@ export const OUTPUT_STAGES = [grainClumps, grain, outputColorSpace, dither, clip
  */
 export const PIPELINE = [...EDIT_STAGES, ...OUTPUT_STAGES];
 
-/** All that a rendered photo needs while it is unedited. It compiles far sooner than PIPELINE. */
-export const UNEDITED_PIPELINE = [outputColorSpace, dither];
+/** All that a photo without adjustments needs. Their program compiles far sooner than that of PIPELINE. */
+export const BASE_STAGES = [sensorSourceColor, amounts, sensorLight, displayTransform, outputColorSpace, dither];

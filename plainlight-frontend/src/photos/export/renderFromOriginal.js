@@ -1,3 +1,4 @@
+import { getOutputSize } from '../../edits/geometry';
 import { estimateCodecProgress, mapProgress } from '../../utilities/progress';
 
 const DECODED_PROGRESS = 0.3;
@@ -14,7 +15,7 @@ export async function renderFromOriginal({ engine, decoder }, { photo, edit }, o
 
     async function prepareFromWorkingCopy() {
         analysisSource = await decoder.openWorkingSource(photo, { edit });
-        await engine.prepareRender(analysisSource, edit, { signal });
+        await engine.prepareRender(analysisSource, edit, { outputSize: getOutputSize(photo, edit, longEdge), signal });
     }
 
     async function decodeOriginal() {

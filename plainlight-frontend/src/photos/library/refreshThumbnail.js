@@ -1,7 +1,5 @@
-import { isEdited } from '../../edits/edit';
 import { getCurrentEdit } from '../../edits/editStack';
 import { getOutputSize } from '../../edits/geometry';
-import { UNEDITED_PIPELINE } from '../../engine/pipeline';
 import { readEditStack } from '../storage/editStackFiles';
 import { createRevisionPath, removeUnreferencedFiles } from '../storage/photoFiles';
 
@@ -14,15 +12,8 @@ async function renderThumbnail({ decoder, engine, files }, photo) {
     const { width, height } = getOutputSize(photo, edit);
     const longEdge = Math.round((THUMBNAIL_SHORT_EDGE * Math.max(width, height)) / Math.min(width, height));
     const source = await decoder.openWorkingSource(photo, { edit });
-    // The first shot after launch would otherwise wait for the Editor's whole shader to compile.
-    const pipeline = source.sensor || isEdited(edit, photo) ? undefined : UNEDITED_PIPELINE;
     try {
-        return await engine.renderEncoded(source, edit, {
-            longEdge,
-            pipeline,
-            format: 'jpeg',
-            quality: THUMBNAIL_QUALITY,
-        });
+        return await engine.renderEncoded(source, edit, { longEdge, format: 'jpeg', quality: THUMBNAIL_QUALITY });
     } finally {
         source.dispose();
     }
