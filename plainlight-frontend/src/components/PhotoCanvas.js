@@ -1,9 +1,10 @@
+import noop from 'lodash/noop';
 import { useCallback, useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { PixelRatio } from 'react-native';
 import { HDR_OVERLAY_PIPELINE } from '../engine/gainMaps';
 import { useFrameThrottle } from '../hooks/useFrameThrottle';
 import { useLutLoadingCallback } from '../hooks/useLutLoadingCallback';
-import { useMaskPreparingCallback } from '../hooks/useMaskPreparingCallback';
+import { useMapBuildingCallback } from '../hooks/useMapBuildingCallback';
 import { useServices } from '../hooks/useServices';
 import PictureCanvas from './PictureCanvas';
 
@@ -13,6 +14,7 @@ const PREPARATION_DELAY_MS = 1000;
 /**
  * Draws `edit` of `source`, filling `width` × `height` points. `region` (`{x, y, w, h}` in fractions of the output)
  * selects a part. `ref.current.draw(edit)` redraws without a React render, at most once a frame.
+ * With `followsSliders`, it prepares the program and the maps of every slider before its first move.
  * `analysisSource` is a smaller source of the same photo, whose maps are used instead of analyzing `source`.
  * With `overlaidGainMap`, it shows where that gain map acts, and with `tintedMaskId` where that mask does.
  * `matrix`, a shared value, transforms the photo on a canvas of `canvasSize`.
@@ -27,6 +29,7 @@ export default function PhotoCanvas({
     region,
     canvasSize = { width, height },
     matrix,
+    followsSliders = false,
     showClipping = false,
     overlaidGainMap,
     tintedMaskId,
@@ -34,7 +37,6 @@ export default function PhotoCanvas({
     const { engine, DisplayP3View } = useServices();
     const colorSpace = DisplayP3View && source ? source.colorSpace : 'srgb';
     const canvasRef = useRef(null);
-    const followsSliders = Boolean(ref);
     const { x = 0, y = 0, w = 1, h = 1 } = region ?? {};
 
     const showEdit = useCallback(
@@ -73,7 +75,7 @@ export default function PhotoCanvas({
         ],
     );
 
-    const drawEdit = useLutLoadingCallback(useMaskPreparingCallback(analysisSource, showEdit));
+    const drawEdit = useLutLoadingCallback(useMapBuildingCallback(analysisSource, showEdit));
     const { schedule: scheduleDraw, cancel: cancelDraw } = useFrameThrottle(drawEdit);
     useImperativeHandle(ref, () => ({ draw: scheduleDraw }), [scheduleDraw]);
 
@@ -82,14 +84,20 @@ export default function PhotoCanvas({
         return cancelDraw;
     }, [drawEdit, edit, cancelDraw]);
 
-    // Only a canvas with a ref follows sliders. It analyzes the photo after its first frame and before the first drag.
+    // Analyzes the photo after its first frame and before the first drag.
     useEffect(() => {
-        if (!ref || !analysisSource) {
+        if (!followsSliders || !analysisSource) {
             return undefined;
         }
-        const timeoutId = setTimeout(() => engine.prepareSource(analysisSource), PREPARATION_DELAY_MS);
-        return () => clearTimeout(timeoutId);
-    }, [engine, analysisSource, ref]);
+        const controller = new AbortController();
+        // A failure here repeats, and is reported, when a slider needs the map.
+        const prepareSource = () => engine.prepareSource(analysisSource, { signal: controller.signal }).catch(noop);
+        const timeoutId = setTimeout(prepareSource, PREPARATION_DELAY_MS);
+        return () => {
+            clearTimeout(timeoutId);
+            controller.abort();
+        };
+    }, [engine, analysisSource, followsSliders]);
 
     return <PictureCanvas ref={canvasRef} {...canvasSize} matrix={matrix} colorSpace={colorSpace} />;
 }

@@ -74,6 +74,11 @@ function bakeColorStages(stages, { isMasked }) {
     ];
 }
 
+function listActiveStages(pipeline, context) {
+    const stages = pipeline.filter((stage) => stage.isActive(context));
+    return context.variant === 'baked' ? bakeColorStages(stages, context) : stages;
+}
+
 function* collectInputs(stages, context) {
     const { vertical, horizontal } = context.edit.perspective;
     const inputs = {
@@ -98,20 +103,16 @@ function* createShading(context) {
     const isSwitchable = context.variant === 'switchable';
     const sampling = isSwitchable ? areaSampling : selectExportSampling(context);
     const pipeline = resolvePipeline({ ...context, isPixelAligned: sampling.isPixelAligned });
-    const activeStages = pipeline.filter((stage) => stage.isActive(context));
+    const activeStages = listActiveStages(pipeline, context);
+    const inputs = yield* collectInputs([sampling, ...activeStages], context);
     if (isSwitchable) {
         const needsAllStages = context.followsSliders || !activeStages.every(isBaseStage);
         const stages = needsAllStages ? pipeline : pipeline.filter(isBaseStage);
-        return {
-            sksl: composeShader({ sampling, stages: stages.map(makeSwitchable), pipeline }),
-            inputs: yield* collectInputs([sampling, ...activeStages], context),
-        };
+        return { sksl: composeShader({ sampling, stages: stages.map(makeSwitchable), pipeline }), inputs };
     }
-    const stages = context.variant === 'baked' ? bakeColorStages(activeStages, context) : activeStages;
-    const inputs = yield* collectInputs([sampling, ...stages], context);
-    const constantNames = [...SHARED_CONSTANT_NAMES, ...stages.flatMap((stage) => stage.constantNames ?? [])];
-    const sksl = specializeShader(composeShader({ sampling, stages, pipeline }), pick(inputs, constantNames));
-    return { sksl, inputs };
+    const constantNames = [...SHARED_CONSTANT_NAMES, ...activeStages.flatMap((stage) => stage.constantNames ?? [])];
+    const sksl = composeShader({ sampling, stages: activeStages, pipeline });
+    return { sksl: specializeShader(sksl, pick(inputs, constantNames)), inputs };
 }
 
 /**
@@ -148,7 +149,8 @@ export function createUneditedPass(gpu, source, longEdge) {
     });
 }
 
-/** Builds the maps of `source` that the program `variant` reads for `edit`. */
-export function* loadEditMaps(gpu, source, edit, variant) {
-    yield* createShading(createStageContext(gpu, source, edit, { size: getOutputSize(source, edit), variant }));
+/** Builds the maps of `source` that a render of `edit` with `options` reads. */
+export function* loadEditMaps(gpu, source, edit, options) {
+    const context = createStageContext(gpu, source, edit, { ...options, size: getOutputSize(source, edit) });
+    yield* collectInputs(listActiveStages(resolvePipeline(context), context), context);
 }

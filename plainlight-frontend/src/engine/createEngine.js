@@ -1,5 +1,5 @@
 import PQueue from 'p-queue';
-import { RENDERING_VERSION } from '../edits/editSchema';
+import { DEFAULT_EDIT, mergeEdit } from '../edits/edit';
 import { getOutputSize } from '../edits/geometry';
 import { throwIfAborted } from '../utilities/abort';
 import { estimateCodecProgress, mapProgress } from '../utilities/progress';
@@ -12,15 +12,14 @@ import { createGpuMonitor } from './gpu/createGpuMonitor';
 import { renderPassImage, renderPassPixels, renderTiles } from './gpu/passes';
 import { getImageSize } from './gpu/rasterImages';
 import { runSteps, runStepsAsync } from './gpu/steps';
-import { loadSceneMap } from './maps/sceneMap';
-import { loadTextureMap } from './maps/textureMap';
-import { analyzeMasks, areMasksPrepared, loadSkyMap } from './masks/components';
+import { loadSkyMap } from './masks/components';
 import { createPreviewPass, recordPreview } from './preview';
-import { RENDERINGS } from './renderings';
 import { developNegative } from './raw/developNegative';
 
 // Below these sizes, compiling a program for an edit's stages, or rendering its color table, takes longer than it saves.
 const MIN_PIXEL_COUNTS = { specialized: 300_000, baked: 2_000_000 };
+// Shadows reads the scene map, and Texture the texture map.
+const EDIT_WITH_ALL_MAPS = mergeEdit(DEFAULT_EDIT, { params: { shadows: 1, texture: 1 } });
 const PROGRESS = { analyzed: 0.1, rendered: 0.6 };
 
 function selectVariant({ width, height }) {
@@ -28,6 +27,11 @@ function selectVariant({ width, height }) {
         return 'baked';
     }
     return width * height >= MIN_PIXEL_COUNTS.specialized ? 'specialized' : 'switchable';
+}
+
+// A preview that tints a mask reads the mattes of all masks, including those without an effect.
+function getPreviewMapOptions(edit) {
+    return { variant: 'switchable', tintedMaskId: edit.masks[0]?.id };
 }
 
 /** Builds the renderer of previews, thumbnails and exports. docs/engine.md describes its interface. */
@@ -43,10 +47,13 @@ export function createEngine({ Skia, gpuAccess, imageEncoder, readLut }) {
         return runStepsAsync(steps, { ...options, gpuSignal: gpuMonitor.getSignal() });
     }
 
-    // 100% zoom develops a photo outside the job queue, so each tile waits for the GPU on its own.
+    /** For work outside the job queue, which has to wait for the GPU on its own. */
+    function runInterruptibleSteps(createSteps, signal) {
+        return gpuMonitor.retryIfInterrupted(() => runGpuSteps(createSteps(), { signal }), signal);
+    }
+
     function developRaw(negative, { signal, ...options }) {
-        const runTileSteps = (createSteps) =>
-            gpuMonitor.retryIfInterrupted(() => runGpuSteps(createSteps(), { signal }), signal);
+        const runTileSteps = (createSteps) => runInterruptibleSteps(createSteps, signal);
         return developNegative({ gpu, runTileSteps }, negative, options);
     }
 
@@ -100,12 +107,20 @@ export function createEngine({ Skia, gpuAccess, imageEncoder, readLut }) {
     }
 
     /**
-     * Builds the maps that a render of `edit` reads from `analysisSource`, which needs no pixel of the original. With
-     * an export's `outputSize`, they include its color table.
+     * Builds the maps that a preview of `edit` reads from `analysisSource`. With `outputSize`, it builds those of an
+     * export instead, which needs no pixel of the original for them.
      */
     function prepareRender(analysisSource, edit, { outputSize, signal } = {}) {
-        const variant = outputSize && selectVariant(outputSize);
-        return runGpuSteps(loadEditMaps(gpu, analysisSource, edit, variant), { signal });
+        const options = outputSize ? { variant: selectVariant(outputSize) } : getPreviewMapOptions(edit);
+        return runInterruptibleSteps(() => loadEditMaps(gpu, analysisSource, edit, options), signal);
+    }
+
+    /** Tells whether `prepareRender` has nothing left to build, so that a synchronous render does not stall. */
+    function isRenderPrepared(analysisSource, edit) {
+        const steps = loadEditMaps(gpu, analysisSource, edit, getPreviewMapOptions(edit));
+        const { done } = steps.next();
+        steps.return();
+        return done;
     }
 
     /** Builds the maps that `recordPreview` reads for the same arguments, letting the event loop run meanwhile. */
@@ -113,43 +128,30 @@ export function createEngine({ Skia, gpuAccess, imageEncoder, readLut }) {
         await runGpuSteps(createPreviewPass(gpu, source, edit, options), options);
     }
 
-    /** Builds the maps that sliders read ahead of their first use, so that no slider frame has to. */
-    function prepareSource(source) {
-        if (!source.isDisposed && gpuAccess.isAvailable()) {
-            runSteps(loadSceneMap(gpu, source));
-            runSteps(loadTextureMap(gpu, source, RENDERINGS[RENDERING_VERSION].texture));
-        }
-    }
-
-    function createMaskContext(source) {
-        return {
-            gpu,
-            analysisSource: source,
-            createUneditedPass: (longEdge) => createUneditedPass(gpu, source, longEdge),
-        };
-    }
-
-    /** Analyzes `source` for the Sky, Area and Color masks of `edit`, so that no synchronous render has to. */
-    function prepareMasks(source, edit, { signal } = {}) {
-        const runAnalysis = () => runGpuSteps(analyzeMasks(createMaskContext(source), edit), { signal });
-        return gpuMonitor.retryIfInterrupted(runAnalysis, signal);
+    /** Builds the maps that sliders read ahead of their first use, so that no slider frame waits for one. */
+    function prepareSource(source, { signal } = {}) {
+        return prepareRender(source, EDIT_WITH_ALL_MAPS, { signal });
     }
 
     /** Resolves with whether a Sky mask covers anything of `source`, which keeps the result for its renders. */
     async function hasSky(source, { signal } = {}) {
-        return (await runGpuSteps(loadSkyMap(createMaskContext(source)), { signal })).hasSky;
+        const context = {
+            gpu,
+            analysisSource: source,
+            createUneditedPass: (longEdge) => createUneditedPass(gpu, source, longEdge),
+        };
+        return (await runGpuSteps(loadSkyMap(context), { signal })).hasSky;
     }
 
     return {
-        areMasksPrepared,
         createSource,
         developRaw,
         encodeImage,
         enqueue: (task, options) => enqueueJob(() => gpuMonitor.retryIfInterrupted(task, options?.signal), options),
         hasSky,
         isLutLoaded: lutCache.isLoaded,
+        isRenderPrepared,
         loadLut: lutCache.loadTable,
-        prepareMasks,
         preparePreview,
         prepareRender,
         prepareSource,

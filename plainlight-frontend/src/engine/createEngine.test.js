@@ -161,14 +161,22 @@ describe('previews', () => {
         expect(playPicture(picture, options)).toEqual(renderEdit(source, changes).pixels.slice(3780 * 4, 3822 * 4));
     });
 
-    test('after prepareSource, a slider frame compiles no shader and creates no image', () => {
+    test('after prepareSource, a slider frame compiles no shader and creates no image', async () => {
         const source = drawSource(SIZE, getPositionColor);
         engine.recordPreview(source, DEFAULT_EDIT, { ...SIZE, followsSliders: true });
-        engine.prepareSource(source);
+        await engine.prepareSource(source);
         const spies = [jest.spyOn(Skia.RuntimeEffect, 'Make'), jest.spyOn(Skia.Image, 'MakeImage')];
         const params = { shadows: 30, texture: 30, dehaze: 30, grain: 30 };
         engine.recordPreview(source, mergeEdit(DEFAULT_EDIT, { params }), SIZE);
         spies.forEach((spy) => expect(spy).not.toHaveBeenCalled());
+    });
+
+    test.each(['shadows', 'texture'])('an edit with %s is prepared only after prepareRender', async (path) => {
+        const source = drawSource(SIZE, getPositionColor);
+        const edit = mergeEdit(DEFAULT_EDIT, { params: { [path]: 30 } });
+        expect(engine.isRenderPrepared(source, edit)).toBe(false);
+        await engine.prepareRender(source, edit);
+        expect(engine.isRenderPrepared(source, edit)).toBe(true);
     });
 
     test('after preparePreview, recording that preview builds no map', async () => {
@@ -182,9 +190,9 @@ describe('previews', () => {
         expect([...source.maps.keys()]).toEqual(preparedMapNames);
     });
 
-    test('disposing a source disposes its maps', () => {
+    test('disposing a source disposes its maps', async () => {
         const source = drawSource(SIZE, getPositionColor);
-        engine.prepareSource(source);
+        await engine.prepareSource(source);
         const spies = Array.from(source.maps.values(), (map) => jest.spyOn(map.image, 'dispose'));
         source.dispose();
         expect(spies.map((spy) => spy.mock.calls.length)).toEqual([1, 1]);

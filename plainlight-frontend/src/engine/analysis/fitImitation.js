@@ -101,7 +101,7 @@ async function fitLook(neutralLook, referenceSample, context) {
  * unless they move the photo away from the reference.
  */
 export async function fitImitation(engine, { source, reference, edit, initialPlan = {}, signal, onProgress }) {
-    await engine.prepareMasks(source, edit, { signal });
+    await engine.prepareRender(source, edit, { signal });
     const referenceSample = renderSample(engine, reference, DEFAULT_EDIT, { longEdge: SAMPLE_LONG_EDGE });
     await yieldToEventLoop(signal);
     const referencePalette = measurePalette(referenceSample);

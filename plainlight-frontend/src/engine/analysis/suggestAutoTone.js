@@ -31,6 +31,8 @@ const SOLVER_OPTIONS = { jacobianCount: 2, stepsPerJacobian: 3 };
  */
 export async function suggestAutoTone(engine, source, edit, { signal } = {}) {
     const baseEdit = mergeEdit(removeAdjustments(edit), { params: pick(edit.params, ['temperature', 'tint']) });
+    // Highlights and Shadows read a map, which the first render with either would build synchronously.
+    await engine.prepareRender(source, mergeEdit(baseEdit, { params: { shadows: 1 } }), { signal });
     const renderParams = (params, longEdge) => renderSample(engine, source, baseEdit, { params, longEdge });
     const targetTones = computeTargetTones(
         measureTones(renderParams({}, FIT_LONG_EDGE)),

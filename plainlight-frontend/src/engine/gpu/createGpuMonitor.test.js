@@ -1,5 +1,6 @@
 import { createTestEngine } from '../../../test/createTestEngine';
 import { DEFAULT_EDIT } from '../../edits/edit';
+import { yieldToEventLoop } from '../../utilities/abort';
 
 let engine, gpuAccess, source;
 
@@ -44,8 +45,12 @@ test('an interrupted job that was cancelled does not run again', async () => {
     expect(renderPhoto).toHaveBeenCalledTimes(1);
 });
 
-test('prepareSource caches no map while the GPU is unavailable', () => {
+test('prepareSource builds its maps only once the GPU is available', async () => {
     gpuAccess.setAvailable(false);
-    engine.prepareSource(source);
+    const preparation = engine.prepareSource(source);
+    await yieldToEventLoop();
     expect(source.maps.size).toBe(0);
+    gpuAccess.setAvailable(true);
+    await preparation;
+    expect(source.maps.size).toBe(2);
 });

@@ -8,7 +8,7 @@ export const LEVEL_COUNT = 13;
 /** The offsets are stored as `128 + OFFSET_SCALE * offset`. */
 export const OFFSET_SCALE = 1000;
 const LAYER_COUNT = 2;
-// About 15 ms of work without a JIT.
+// About 20 ms of work without a JIT.
 const CELLS_PER_STEP = 192;
 
 const BASE_RANGE_SIGMA = 0.16;

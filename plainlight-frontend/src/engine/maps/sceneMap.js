@@ -6,7 +6,7 @@ import { renderPassPixels } from '../gpu/passes';
 import { createImageFromPixels } from '../gpu/rasterImages';
 import { computeBilateralGrid } from './bilateralGrid';
 
-const THUMBNAIL_LONG_EDGE = 192;
+export const THUMBNAIL_LONG_EDGE = 192;
 const GRID_LONG_EDGE = 32;
 
 // The dark channel prior (He, Sun and Tang, 2009): a clear scene has a near-zero channel in its darkest pixels, and
@@ -45,18 +45,20 @@ function estimateHaze({ pixels }) {
     };
 }
 
+/** Returns `{grid, gridSize, airlight, darkFloor}` for the pixels of a photo at THUMBNAIL_LONG_EDGE. */
+export function* analyzeScene(thumbnail) {
+    const gridSize = limitSize(thumbnail, GRID_LONG_EDGE);
+    const grid = yield* computeBilateralGrid(thumbnail, gridSize);
+    return { grid, gridSize, ...estimateHaze(thumbnail) };
+}
+
 /**
  * Returns the large-scale analysis of `source`: `{image, gridSize}` of its bilateral grid, `airlight` and `darkFloor`.
  */
 export function loadSceneMap(gpu, source) {
     return loadMap(source, 'scene', function* buildMap() {
-        const thumbnail = yield* renderPassPixels(
-            gpu,
-            createReductionPass(source.image, THUMBNAIL_LONG_EDGE, source.orientation),
-        );
-        const gridSize = limitSize(thumbnail, GRID_LONG_EDGE);
-        const grid = yield* computeBilateralGrid(thumbnail, gridSize);
-        yield;
-        return { image: createImageFromPixels(gpu.Skia, grid), gridSize, ...estimateHaze(thumbnail) };
+        const pass = createReductionPass(source.image, THUMBNAIL_LONG_EDGE, source.orientation);
+        const { grid, ...analysis } = yield* analyzeScene(yield* renderPassPixels(gpu, pass));
+        return { image: createImageFromPixels(gpu.Skia, grid), ...analysis };
     });
 }

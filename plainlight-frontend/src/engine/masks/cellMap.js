@@ -88,11 +88,6 @@ function* renderCells({ gpu, createUneditedPass }) {
 // An export or a thumbnail opens the Editor's working copy again, as another source, so the last cells outlive theirs.
 let latestMap = null;
 
-/** Returns the cells of `source`, or undefined until `loadCells` has built them. */
-export function getLoadedCells(source) {
-    return source.maps.get('cells')?.cells;
-}
-
 /** Returns the cells of the unedited, uncropped photo. */
 export function* loadCells(context) {
     const { contentHash } = context.analysisSource;

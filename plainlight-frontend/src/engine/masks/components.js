@@ -6,9 +6,9 @@ import { getLatestImage, loadMap } from '../createSource';
 import { createImageFromPixels } from '../gpu/rasterImages';
 import { getBrushImage } from './brushImage';
 import { getCellIndex } from './cellGrid';
-import { getLoadedCells, loadCells } from './cellMap';
+import { loadCells } from './cellMap';
 import { computeMatte } from './computeMatte';
-import { isMatteLoaded, loadMatte } from './matteCache';
+import { loadMatte } from './matteCache';
 import { DARK_LEVEL_OFFSET, getToleranceScale, selectArea, SHADING_WEIGHT } from './selectArea';
 import { selectSky } from './selectSky';
 
@@ -86,8 +86,6 @@ function getMatteInputs(childName, image) {
 const sky = {
     buildDeclarations: () => '',
     buildExpression: () => buildMatteExpression('skyMatte'),
-    isAnalyzed: (source) => source.maps.has('sky'),
-    analyze: loadSkyMap,
     *loadInputs(context) {
         const { image } = yield* loadSkyMap(context);
         return getMatteInputs('skyMatte', image);
@@ -97,10 +95,6 @@ const sky = {
 const area = {
     buildDeclarations: (name) => `uniform shader ${name};`,
     buildExpression: buildMatteExpression,
-    isAnalyzed: (source, component) => isMatteLoaded(getLoadedCells(source), getAreaKey(component)),
-    *analyze(context, component) {
-        yield* loadAreaMatte(yield* loadCells(context), component);
-    },
     *loadInputs(context, name, component) {
         const cells = yield* loadCells(context);
         const { pixels } = yield* loadAreaMatte(cells, component);
@@ -174,8 +168,6 @@ const color = {
             .reduce((least, next) => `min(${least}, ${next})`);
         return `1 - smoothstep(0.35, 1, ${difference} / ${name}Radius)`;
     },
-    isAnalyzed: (source) => Boolean(getLoadedCells(source)),
-    analyze: loadCells,
     *loadInputs(context, name, { points, tolerance }) {
         const cells = yield* loadCells(context);
         // No color is near the value of an unused entry.
@@ -192,25 +184,6 @@ const color = {
 
 /**
  * Each type builds the SkSL of a component called `name`, and gives its uniforms by `getInputs` or by the generator
- * `loadInputs`, which both take `(stageContext, name, component)`. A type that reads the photo also has the generator
- * `analyze(context, component)`, which caches that work, and `isAnalyzed(source, component)`.
+ * `loadInputs`, which both take `(stageContext, name, component)`.
  */
 export const COMPONENT_SHADERS = { sky, area, brush, linear, radial, luminance, color };
-
-function listUnanalyzedComponents(source, { masks }) {
-    return masks
-        .flatMap(({ components }) => components)
-        .filter((component) => COMPONENT_SHADERS[component.type].isAnalyzed?.(source, component) === false);
-}
-
-/** Tells whether a render of `edit` finds the analysis of all its masks cached in `source`. */
-export function areMasksPrepared(source, edit) {
-    return listUnanalyzedComponents(source, edit).length === 0;
-}
-
-/** Analyzes `context.analysisSource` for all masks of `edit`, including hidden ones, which a preview's shader holds. */
-export function* analyzeMasks(context, edit) {
-    for (const component of listUnanalyzedComponents(context.analysisSource, edit)) {
-        yield* COMPONENT_SHADERS[component.type].analyze(context, component);
-    }
-}

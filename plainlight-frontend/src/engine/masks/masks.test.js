@@ -214,7 +214,7 @@ describe('sky', () => {
     });
 });
 
-describe('prepareMasks', () => {
+describe('prepareRender', () => {
     const AREA = { type: 'area', points: [{ x: 0.5, y: 0.1 }] };
     const drawLandscape = () =>
         testEngine.drawSource({ width: 60, height: 45 }, (x, y) => (y < 24 ? SKY_BLUE : getRockColor(x, y)));
@@ -225,20 +225,20 @@ describe('prepareMasks', () => {
         async (component) => {
             const { engine } = testEngine;
             const [source, edit] = [drawLandscape(), createEdit(component)];
-            expect(engine.areMasksPrepared(source, edit)).toBe(false);
-            await engine.prepareMasks(source, edit);
-            expect(engine.areMasksPrepared(source, edit)).toBe(true);
+            expect(engine.isRenderPrepared(source, edit)).toBe(false);
+            await engine.prepareRender(source, edit);
+            expect(engine.isRenderPrepared(source, edit)).toBe(true);
         },
     );
 
     test('is not needed for a gradient', () => {
-        expect(testEngine.engine.areMasksPrepared(drawLandscape(), createEdit(LEFT_HALF))).toBe(true);
+        expect(testEngine.engine.isRenderPrepared(drawLandscape(), createEdit(LEFT_HALF))).toBe(true);
     });
 
     test('is needed again for another tolerance', async () => {
         const source = drawLandscape();
-        await testEngine.engine.prepareMasks(source, createEdit(AREA));
-        expect(testEngine.engine.areMasksPrepared(source, createEdit({ ...AREA, tolerance: 80 }))).toBe(false);
+        await testEngine.engine.prepareRender(source, createEdit(AREA));
+        expect(testEngine.engine.isRenderPrepared(source, createEdit({ ...AREA, tolerance: 80 }))).toBe(false);
     });
 });
 

@@ -33,10 +33,6 @@ function runTimeSlice(entry) {
     }
 }
 
-export function isMatteLoaded(cells, key) {
-    return entriesByCells.get(cells)?.get(key)?.isDone ?? false;
-}
-
 /** Returns the result of the generator `createSteps()`, cached under `key`. It yields after each time slice of work. */
 export function* loadMatte(cells, key, createSteps) {
     const entry = getEntry(cells, key, createSteps);

@@ -1,6 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { computeHistogram } from '../../../engine/analysis/computeHistogram';
 import { useLutLoadingCallback } from '../../../hooks/useLutLoadingCallback';
+import { useMapBuildingCallback } from '../../../hooks/useMapBuildingCallback';
 import { useServices } from '../../../hooks/useServices';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useEditor } from '../useEditor';
@@ -14,12 +15,11 @@ export function useLiveHistogram(isEnabled, onHistogram) {
     const { engine } = useServices();
     const { source, liveEdit } = useEditor();
     const handleHistogram = useStableCallback(onHistogram);
-    const reportHistogram = useLutLoadingCallback(
-        useCallback(
-            (edit) => handleHistogram(computeHistogram(engine, source, edit)),
-            [engine, handleHistogram, source],
-        ),
+    const computeAndReport = useCallback(
+        (edit) => handleHistogram(computeHistogram(engine, source, edit)),
+        [engine, handleHistogram, source],
     );
+    const reportHistogram = useLutLoadingCallback(useMapBuildingCallback(source, computeAndReport));
 
     useEffect(() => {
         if (!isEnabled) {

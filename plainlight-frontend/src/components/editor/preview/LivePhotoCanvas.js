@@ -14,5 +14,12 @@ export default function LivePhotoCanvas({ isComparing, ...canvasProps }) {
         [isComparing, liveEdit],
     );
 
-    return <PhotoCanvas ref={canvasRef} edit={isComparing ? originalEdit : liveEdit.getEdit()} {...canvasProps} />;
+    return (
+        <PhotoCanvas
+            ref={canvasRef}
+            followsSliders
+            edit={isComparing ? originalEdit : liveEdit.getEdit()}
+            {...canvasProps}
+        />
+    );
 }

@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { useMaskPreparingCallback } from './useMaskPreparingCallback';
+import { useMapBuildingCallback } from './useMapBuildingCallback';
 import { NoticeContext } from './useNotice';
 import { ServicesContext } from './useServices';
 
@@ -11,15 +11,15 @@ function mountHook() {
     const preparations = [];
     const services = {
         engine: {
-            areMasksPrepared: (source, edit) => preparedEdits.has(edit),
-            prepareMasks: (source, edit) =>
+            isRenderPrepared: (source, edit) => preparedEdits.has(edit),
+            prepareRender: (source, edit) =>
                 new Promise((resolve, reject) => preparations.push({ edit, resolve, reject })),
         },
     };
     const renderedEdits = [];
     const renderEdit = (edit) => renderedEdits.push(edit);
     const showNotice = jest.fn();
-    const { result, unmount } = renderHook(() => useMaskPreparingCallback(SOURCE, renderEdit), {
+    const { result, unmount } = renderHook(() => useMapBuildingCallback(SOURCE, renderEdit), {
         wrapper: ({ children }) => (
             <ServicesContext value={services}>
                 <NoticeContext value={showNotice}>{children}</NoticeContext>
@@ -43,7 +43,7 @@ test('renders a prepared edit synchronously', () => {
     expect(renderedEdits).toEqual(['prepared']);
 });
 
-test('renders another edit only after its masks are prepared', async () => {
+test('renders another edit only after it is prepared', async () => {
     const { requestRender, finishPreparation, renderedEdits } = mountHook();
     requestRender('area');
     expect(renderedEdits).toEqual([]);
@@ -64,7 +64,7 @@ test('does not render an edit over a later one', async () => {
     requestRender('area');
     requestRender('prepared');
     await finishPreparation();
-    expect(renderedEdits).toEqual(['prepared']);
+    expect(renderedEdits).toEqual(['area', 'prepared']);
 });
 
 test('does not render after unmounting', async () => {
@@ -79,5 +79,5 @@ test('tells the user when a preparation fails', async () => {
     const { requestRender, failPreparation, showNotice } = mountHook();
     requestRender('area');
     await failPreparation();
-    expect(showNotice).toHaveBeenCalledWith("Couldn't show this photo's masks.");
+    expect(showNotice).toHaveBeenCalledWith("Couldn't show this edit.");
 });

@@ -5,20 +5,22 @@ import { useServices } from './useServices';
 import { useStableCallback } from './useStableCallback';
 
 /**
- * Wraps `renderEdit(edit)`, a memoized synchronous render. A call whose masks still need an analysis of `source` runs
- * once that has finished. Of the calls that arrive meanwhile, only the last follows it, so a drag shows progress.
+ * Wraps `renderEdit(edit)`, a memoized synchronous render. A call that needs a map or a matte which `source` lacks runs
+ * once that is built. Of the calls that arrive meanwhile, only the last follows it, so a drag shows progress.
  */
-export function useMaskPreparingCallback(source, renderEdit) {
+export function useMapBuildingCallback(source, renderEdit) {
     const { engine } = useServices();
     const showNotice = useStableCallback(useNotice());
-    // `{controller, nextEdit}` while masks are being prepared.
+    // `{controller, nextEdit}` while maps are being built.
     const preparationRef = useRef(null);
 
-    const cancelPreparation = useCallback(() => {
-        preparationRef.current?.controller.abort();
-        preparationRef.current = null;
-    }, []);
-    useLayoutEffect(() => cancelPreparation, [cancelPreparation, renderEdit, source]);
+    useLayoutEffect(
+        () => () => {
+            preparationRef.current?.controller.abort();
+            preparationRef.current = null;
+        },
+        [renderEdit, source],
+    );
 
     return useCallback(
         (requestedEdit) => {
@@ -27,7 +29,7 @@ export function useMaskPreparingCallback(source, renderEdit) {
                 const { signal } = preparation.controller;
                 preparationRef.current = preparation;
                 try {
-                    await engine.prepareMasks(source, edit, { signal });
+                    await engine.prepareRender(source, edit, { signal });
                     if (!signal.aborted) {
                         preparationRef.current = null;
                         renderEdit(edit);
@@ -38,17 +40,16 @@ export function useMaskPreparingCallback(source, renderEdit) {
                 } catch (error) {
                     if (!signal.aborted && !source.isDisposed) {
                         preparationRef.current = null;
-                        showNotice(getUserMessage(error, "Couldn't show this photo's masks."));
+                        showNotice(getUserMessage(error, "Couldn't show this edit."));
                     }
                 }
             }
 
             function requestRender(edit) {
-                if (!source || engine.areMasksPrepared(source, edit)) {
-                    cancelPreparation();
-                    renderEdit(edit);
-                } else if (preparationRef.current) {
+                if (preparationRef.current) {
                     preparationRef.current.nextEdit = edit;
+                } else if (!source || source.isDisposed || engine.isRenderPrepared(source, edit)) {
+                    renderEdit(edit);
                 } else {
                     prepareAndRender(edit);
                 }
@@ -56,6 +57,6 @@ export function useMaskPreparingCallback(source, renderEdit) {
 
             requestRender(requestedEdit);
         },
-        [cancelPreparation, engine, renderEdit, showNotice, source],
+        [engine, renderEdit, showNotice, source],
     );
 }
