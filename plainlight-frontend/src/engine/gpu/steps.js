@@ -1,6 +1,9 @@
 // Long work is written once, as a generator that yields while the GPU works, and is run either way.
 import { throwIfAborted, yieldToEventLoop } from '../../utilities/abort';
 
+/** How long a generator's own work may take between two yields. A timer takes a whole frame on a phone. */
+export const STEP_DURATION_MS = 15;
+
 export function runSteps(steps) {
     let step = steps.next();
     while (!step.done) {

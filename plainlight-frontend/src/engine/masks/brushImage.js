@@ -6,6 +6,7 @@ import { getLongEdge, limitSize } from '../../utilities/sizes';
 import { getLatestImage } from '../createSource';
 import { createRasterTarget } from '../gpu/rasterImages';
 import { BlendMode, BlurStyle, PaintStyle, StrokeCap, StrokeJoin } from '../gpu/skiaEnums';
+import { STEP_DURATION_MS } from '../gpu/steps';
 
 const IMAGE_LONG_EDGE = 1024;
 // Undo redraws only the strokes since the last multiple of this.
@@ -37,21 +38,19 @@ function drawStroke(Skia, canvas, size, { points, radius, feather, erase }) {
     path.dispose();
 }
 
-function drawStrokes(Skia, size, baseImage, strokes) {
-    const target = createRasterTarget(Skia, size);
-    try {
-        if (baseImage) {
-            target.writeImage(baseImage, 0, 0);
+function* drawStrokes(Skia, canvas, size, strokes) {
+    let stepStartTime = performance.now();
+    for (const stroke of strokes) {
+        if (performance.now() - stepStartTime >= STEP_DURATION_MS) {
+            yield;
+            stepStartTime = performance.now();
         }
-        strokes.forEach((stroke) => drawStroke(Skia, target.canvas, size, stroke));
-        return target.takeSnapshot();
-    } finally {
-        target.dispose();
+        drawStroke(Skia, canvas, size, stroke);
     }
 }
 
 /** Returns the image of `strokes`, which `source` owns and caches under names that start with `cacheName`. */
-export function getBrushImage(Skia, source, cacheName, strokes) {
+export function* loadBrushImage(Skia, source, cacheName, strokes) {
     const finishedCount = Math.max(0, strokes.length - 1);
     const layers = [
         { name: `${cacheName} checkpoint`, strokeCount: finishedCount - (finishedCount % CHECKPOINT_INTERVAL) },
@@ -59,17 +58,33 @@ export function getBrushImage(Skia, source, cacheName, strokes) {
         { name: cacheName, strokeCount: strokes.length },
     ];
 
-    function drawLayer(layerStrokes) {
+    function findLongestPrefix(layerStrokes) {
         const prefixMaps = layers
             .map(({ name }) => source.maps.get(name))
             .filter((map) => map && isEqual(map.key, layerStrokes.slice(0, map.key.length)));
-        const base = maxBy(prefixMaps, ({ key }) => key.length);
-        return drawStrokes(Skia, limitSize(source, IMAGE_LONG_EDGE), base?.image, layerStrokes.slice(base?.key.length));
+        return maxBy(prefixMaps, ({ key }) => key.length);
     }
 
-    const images = layers.map(({ name, strokeCount }) => {
+    function* updateLayer(name, layerStrokes) {
+        const size = limitSize(source, IMAGE_LONG_EDGE);
+        const base = findLongestPrefix(layerStrokes);
+        const target = createRasterTarget(Skia, size);
+        try {
+            if (base) {
+                target.writeImage(base.image, 0, 0);
+            }
+            yield* drawStrokes(Skia, target.canvas, size, layerStrokes.slice(base?.key.length));
+            getLatestImage(source, name, layerStrokes, target.takeSnapshot);
+        } finally {
+            target.dispose();
+        }
+    }
+
+    for (const { name, strokeCount } of layers) {
         const layerStrokes = strokes.slice(0, strokeCount);
-        return getLatestImage(source, name, layerStrokes, () => drawLayer(layerStrokes));
-    });
-    return images.at(-1);
+        if (!isEqual(source.maps.get(name)?.key, layerStrokes)) {
+            yield* updateLayer(name, layerStrokes);
+        }
+    }
+    return source.maps.get(cacheName).image;
 }

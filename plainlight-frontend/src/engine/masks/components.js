@@ -4,7 +4,7 @@ import { MASK_LIMITS } from 'plainlight-params';
 import { convertToRadians } from '../../utilities/angles';
 import { getLatestImage, loadMap } from '../createSource';
 import { createImageFromPixels } from '../gpu/rasterImages';
-import { getBrushImage } from './brushImage';
+import { loadBrushImage } from './brushImage';
 import { getCellIndex } from './cellGrid';
 import { loadCells } from './cellMap';
 import { computeMatte } from './computeMatte';
@@ -108,8 +108,8 @@ const area = {
 const brush = {
     buildDeclarations: (name) => `uniform shader ${name};`,
     buildExpression: (name) => `${name}.eval(photoPoint * brushSize).a`,
-    getInputs({ gpu, analysisSource }, name, { strokes }) {
-        const image = getBrushImage(gpu.Skia, analysisSource, name, strokes);
+    *loadInputs({ gpu, analysisSource }, name, { strokes }) {
+        const image = yield* loadBrushImage(gpu.Skia, analysisSource, name, strokes);
         return { [name]: { image }, brushSize: [image.width(), image.height()] };
     },
 };

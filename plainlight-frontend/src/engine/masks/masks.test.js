@@ -235,6 +235,19 @@ describe('prepareRender', () => {
         expect(testEngine.engine.isRenderPrepared(drawLandscape(), createEdit(LEFT_HALF))).toBe(true);
     });
 
+    test('draws the strokes of a brush that outlasts a step as a synchronous render does', async () => {
+        const strokes = [0.2, 0.5, 0.8].map((y) => ({ points: [{ x: 0.5, y }], radius: 0.1, feather: 50 }));
+        const [source, edit] = [drawLandscape(), createEdit({ type: 'brush', strokes })];
+        const expectedPixels = testEngine.engine.renderPixels(drawLandscape(), edit).pixels;
+        let elapsedMs = 0;
+        const clockSpy = jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 10));
+        const wasPrepared = testEngine.engine.isRenderPrepared(source, edit);
+        await testEngine.engine.prepareRender(source, edit);
+        clockSpy.mockRestore();
+        expect(wasPrepared).toBe(false);
+        expect(testEngine.engine.renderPixels(source, edit).pixels).toEqual(expectedPixels);
+    });
+
     test('is needed again for another tolerance', async () => {
         const source = drawLandscape();
         await testEngine.engine.prepareRender(source, createEdit(AREA));

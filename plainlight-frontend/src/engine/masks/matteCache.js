@@ -1,9 +1,8 @@
 // A selection is a generator that takes longer than a frame. The cache holds that generator, so renders that need the
 // same matte share one computation, and an aborted render leaves its progress to the next.
 import { MASK_LIMITS } from 'plainlight-params';
+import { STEP_DURATION_MS } from '../gpu/steps';
 
-// A timer takes a whole frame on a phone, so shorter slices would be mostly waiting.
-const TIME_SLICE_MS = 15;
 // A matte takes at most 0.5 MB. This holds those of one edit, and as many again for undo.
 const MAX_MATTE_COUNT = 2 * MASK_LIMITS.brushAndAreaCount;
 
@@ -25,7 +24,7 @@ function getEntry(cells, key, createSteps) {
 }
 
 function runTimeSlice(entry) {
-    const endTime = performance.now() + TIME_SLICE_MS;
+    const endTime = performance.now() + STEP_DURATION_MS;
     while (!entry.isDone && performance.now() < endTime) {
         const { done, value } = entry.steps.next();
         entry.isDone = done;

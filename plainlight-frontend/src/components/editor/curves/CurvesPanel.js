@@ -1,11 +1,13 @@
 import isEqual from 'lodash/isEqual';
 import { CURVE_CHANNELS, DEFAULT_PARAMS } from 'plainlight-params';
-import { useMemo, useState } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mergeEdit } from '../../../edits/edit';
 import { pickGroups } from '../../../edits/paramGroups';
 import { hasParametricCurve } from '../../../edits/parametricCurve';
 import { computeHistogram } from '../../../engine/analysis/computeHistogram';
+import { useLutLoadingCallback } from '../../../hooks/useLutLoadingCallback';
+import { useMapBuildingCallback } from '../../../hooks/useMapBuildingCallback';
 import { useServices } from '../../../hooks/useServices';
 import { palette } from '../../../styles/theme';
 import IconAction from '../../IconAction';
@@ -20,6 +22,7 @@ const CHANNEL_OPTIONS = Object.entries(CURVE_CHANNELS).map(([value, name]) => ({
     label: value.toUpperCase(),
     accessibilityLabel: name,
 }));
+const EMPTY_HISTOGRAM = { r: [], g: [], b: [], luma: [] };
 
 export default function CurvesPanel() {
     const { engine } = useServices();
@@ -27,16 +30,21 @@ export default function CurvesPanel() {
     const [channel, setChannel] = useState('rgb');
     const [selectedIndex, setSelectedIndex] = useState(null);
     const [isParametricOpen, setIsParametricOpen] = useState(false);
+    const [histogram, setHistogram] = useState(EMPTY_HISTOGRAM);
     const points = edit.params.curves[channel];
     const defaultPoints = DEFAULT_PARAMS.curves[channel];
     const splitCurve = splitWidestSegment(points);
     const isParametricChanged = hasParametricCurve(edit.params.parametricCurve);
 
-    // The horizontal axis is the curves' input, so the histogram is taken without them.
-    const histogram = useMemo(
-        () => computeHistogram(engine, source, mergeEdit(edit, { params: pickGroups(DEFAULT_PARAMS, ['curves']) })),
-        [edit, engine, source],
+    const measureEdit = useCallback(
+        (measuredEdit) => setHistogram(computeHistogram(engine, source, measuredEdit)),
+        [engine, source],
     );
+    const updateHistogram = useLutLoadingCallback(useMapBuildingCallback(source, measureEdit));
+    // The horizontal axis is the curves' input, so the histogram is taken without them.
+    useLayoutEffect(() => {
+        updateHistogram(mergeEdit(edit, { params: pickGroups(DEFAULT_PARAMS, ['curves']) }));
+    }, [edit, updateHistogram]);
 
     function buildChanges(nextPoints) {
         return { params: { curves: { [channel]: nextPoints } } };
