@@ -1,5 +1,6 @@
 // phoneApp comes first, because it installs the native mocks that the other imports must receive.
 import {
+    chooseMenuItem,
     findSlider,
     loadEntry,
     LOAD_TIMEOUT_MS,
@@ -547,6 +548,19 @@ describe('the camera link', () => {
         await openLink('plainlight://camera');
         await releaseSave();
         await waitForPhotoCount(2);
+    });
+
+    test('cancels a batch Auto light, and says so', async () => {
+        await pressControl('Open Library');
+        await app.importPhotos({ date: '2026:03:01 08:00:00' });
+        await pressControl('Select photos');
+        await pressControl(/08:00/, 'checkbox');
+        const releaseRead = holdCalls(app.files, 'readBytes');
+        await chooseMenuItem('More', 'Auto light');
+        await screen.findByText('Photo 1 of 1');
+        await openLink('plainlight://camera');
+        await releaseRead();
+        expect(await screen.findByText('Auto light was canceled, so nothing was changed.')).toBeOnTheScreen();
     });
 
     test('leaves the Editor without losing its unsaved edit', async () => {

@@ -46,9 +46,10 @@ export function useBatchAuto() {
             const getChanges = (edit, photo) => ({ params: paramsById.get(photo.id) });
             await editPhotos(photoIds, getChanges, { kind: 'manual', note: 'Auto light' });
         } catch (error) {
-            if (!isAbortError(error)) {
-                showNotice(`Couldn't open photo ${paramsById.size + 1} of ${photoIds.length}, so nothing was changed.`);
-            }
+            const cause = isAbortError(error)
+                ? 'Auto light was canceled'
+                : `Couldn't open photo ${paramsById.size + 1} of ${photoIds.length}`;
+            showNotice(`${cause}, so nothing was changed.`);
         }
         setProgress(null);
     }
