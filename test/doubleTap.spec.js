@@ -50,7 +50,7 @@ test.describe('with a photo open', () => {
 
     for (const [tabName, optionName, buttonName] of [
         ['Presets', 'Mine', /^Import/],
-        ['AI', 'Imitate a photo', 'Choose a reference photo'],
+        ['AI', 'Imitate a photo', 'Choose a reference'],
     ]) {
         test(`a double tap in the ${tabName} tab opens one file picker`, async ({ page }) => {
             await openEditor(page);

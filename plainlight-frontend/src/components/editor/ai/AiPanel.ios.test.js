@@ -90,7 +90,7 @@ async function pickReference() {
     const uri = `file://${hardware.writePhoto(`reference-${Date.now()}.jpg`)}`;
     require('expo-image-picker').launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri }] });
     await pressControl('Imitate a photo', 'radio');
-    await pressControl('Choose a reference photo');
+    await pressControl('Choose a reference');
 }
 
 beforeAll(() => loadEntry({ aiService, secrets }), LOAD_TIMEOUT_MS);
@@ -218,7 +218,7 @@ describe('the AI tab, signed in,', () => {
     test('clears the recent suggestions', async () => {
         await sendPrompt('warm');
         await pressControl('Discard');
-        await pressControl('Clear recent suggestions');
+        await pressControl('Clear suggestions');
         await pressControl('Clear for this photo');
         await sendPrompt('cool');
         await pressControl('Discard');

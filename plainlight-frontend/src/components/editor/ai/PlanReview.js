@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import { getPlanChanges, listPlanRows, scalePlanRows } from '../../../ai/planRows';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useStableCallback } from '../../../hooks/useStableCallback';
-import { sharedStyles } from '../../../styles/theme';
+import { BAR_FONT_SCALE_LIMIT, sharedStyles } from '../../../styles/theme';
 import { formatRemainingCount } from '../../account/accountText';
 import ActionButton from '../../ActionButton';
 import MutedText from '../../MutedText';
@@ -58,12 +58,15 @@ export default function PlanReview({ aiRequest, selection, session, onSelectionC
                         role="heading"
                         aria-level={2}
                         variant="titleMedium"
+                        maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
                         numberOfLines={1}
                         style={sharedStyles.fill}
                     >
                         {formatRequestTitle(aiRequest)}
                     </Text>
-                    <MutedText variant="bodySmall">{formatRemainingCount(session)}</MutedText>
+                    <MutedText variant="bodySmall" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
+                        {formatRemainingCount(session)}
+                    </MutedText>
                 </View>
                 <MutedText role="alert" accessibilityLiveRegion="polite">
                     {aiRequest.rationale}
@@ -95,10 +98,17 @@ export default function PlanReview({ aiRequest, selection, session, onSelectionC
                 ))}
             </ScrollView>
             <View style={[sharedStyles.row, styles.actions]}>
-                <ActionButton variant="secondary" label="Discard" style={sharedStyles.fill} onPress={onDiscard} />
+                <ActionButton
+                    variant="secondary"
+                    label="Discard"
+                    maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+                    style={sharedStyles.fill}
+                    onPress={onDiscard}
+                />
                 <ActionButton
                     label={`Apply (${includedRows.length})`}
                     accessibilityLabel="Apply"
+                    maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
                     disabled={includedRows.length === 0 || strength === 0}
                     style={sharedStyles.fill}
                     onPress={applyPlan}

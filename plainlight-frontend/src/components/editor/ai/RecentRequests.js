@@ -76,7 +76,7 @@ export default function RecentRequests({ userId, onOpen }) {
     return (
         <View>
             {aiRequests.map((aiRequest) => renderRequest(aiRequest, onOpen))}
-            <ActionButton variant="text" label="Clear recent suggestions" onPress={() => setClearState('confirming')} />
+            <ActionButton variant="text" label="Clear suggestions" onPress={() => setClearState('confirming')} />
             {clearState === 'confirming' && (
                 <ConfirmSheet
                     title="Clear recent suggestions?"

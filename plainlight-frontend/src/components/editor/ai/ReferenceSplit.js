@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { BAR_FONT_SCALE_LIMIT } from '../../../styles/theme';
 import MutedText from '../../MutedText';
 
 /**
@@ -16,9 +17,12 @@ export default function ReferenceSplit({ uri, photoAspect, children }) {
         <View style={[styles.split, { flexDirection }]} onLayout={handleLayout}>
             {uri ? (
                 <View style={styles.reference}>
-                    <MutedText variant="bodySmall">Reference</MutedText>
+                    <MutedText variant="bodySmall" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
+                        Reference
+                    </MutedText>
                     <Image
-                        alt="Reference photo"
+                        accessible
+                        accessibilityLabel="Reference photo"
                         source={uri}
                         contentFit="contain"
                         cachePolicy="none"

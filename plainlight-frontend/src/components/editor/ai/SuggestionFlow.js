@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { sharedStyles } from '../../../styles/theme';
 import { formatRemainingCount } from '../../account/accountText';
@@ -27,11 +28,28 @@ export default function SuggestionFlow({
 }) {
     const session = useFreshSession();
     const { kind, prompt, changeKind, changePrompt, sendPrompt, pickReference } = form;
+    const scrollViewRef = useRef(null);
     const isPending = suggestion.status === 'pending';
+    const isIdle = suggestion.status === 'idle';
+    const userId = session?.userId;
+
+    // Brings the prompt back into view after a request or a sign-in.
+    useEffect(() => {
+        if (isIdle) {
+            scrollViewRef.current.scrollTo({ y: 0 });
+        }
+    }, [isIdle, userId]);
 
     function clearRequest() {
         changePrompt('');
         clearSuggestion();
+    }
+
+    // A short panel would leave the progress or the failure out of view, below the prompt.
+    function revealStatus({ nativeEvent: { layout } }) {
+        if (!isIdle) {
+            scrollViewRef.current?.scrollTo({ y: layout.y });
+        }
     }
 
     if (suggestion.status === 'done') {
@@ -48,7 +66,7 @@ export default function SuggestionFlow({
     }
 
     return (
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
             <View style={[sharedStyles.row, styles.header]}>
                 <ChipGroup
                     label="Kind of suggestion"
@@ -63,18 +81,20 @@ export default function SuggestionFlow({
                     </MutedText>
                 )}
             </View>
-            <View style={styles.body}>
+            <View style={styles.section}>
                 {kind === 'describe' ? (
                     <PromptField value={prompt} disabled={isPending} onChange={changePrompt} onSend={sendPrompt} />
                 ) : (
                     <ActionButton
                         variant="secondary"
                         icon="image-plus"
-                        label="Choose a reference photo"
+                        label="Choose a reference"
                         disabled={isPending}
                         onPress={pickReference}
                     />
                 )}
+            </View>
+            <View style={[styles.section, styles.lastSection]} onLayout={revealStatus}>
                 <RequestStatus
                     suggestion={suggestion}
                     session={session}
@@ -83,9 +103,7 @@ export default function SuggestionFlow({
                 >
                     <RequestHints kind={kind} onSelectPrompt={changePrompt} />
                 </RequestStatus>
-                {session && suggestion.status === 'idle' && (
-                    <RecentRequests userId={session.userId} onOpen={reopenRequest} />
-                )}
+                {session && isIdle && <RecentRequests userId={userId} onOpen={reopenRequest} />}
             </View>
         </ScrollView>
     );
@@ -95,5 +113,6 @@ const styles = StyleSheet.create({
     header: { flexWrap: 'wrap' },
     kinds: { maxWidth: '100%' },
     quota: { marginLeft: 'auto', marginRight: 12 },
-    body: { gap: 4, paddingHorizontal: 14, paddingTop: 4, paddingBottom: 10 },
+    section: { gap: 4, paddingHorizontal: 14, paddingTop: 4 },
+    lastSection: { paddingBottom: 10 },
 });
