@@ -31,14 +31,13 @@ export default function SuggestionFlow({
     const scrollViewRef = useRef(null);
     const isPending = suggestion.status === 'pending';
     const isIdle = suggestion.status === 'idle';
-    const userId = session?.userId;
 
-    // Brings the prompt back into view after a request or a sign-in.
+    // Brings the prompt back into view after a request. After a sign-in, the ScrollView's key does.
     useEffect(() => {
         if (isIdle) {
             scrollViewRef.current.scrollTo({ y: 0 });
         }
-    }, [isIdle, userId]);
+    }, [isIdle]);
 
     function clearRequest() {
         changePrompt('');
@@ -66,7 +65,7 @@ export default function SuggestionFlow({
     }
 
     return (
-        <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+        <ScrollView key={session?.userId} ref={scrollViewRef} keyboardShouldPersistTaps="handled">
             <View style={[sharedStyles.row, styles.header]}>
                 <ChipGroup
                     label="Kind of suggestion"
@@ -103,7 +102,7 @@ export default function SuggestionFlow({
                 >
                     <RequestHints kind={kind} onSelectPrompt={changePrompt} />
                 </RequestStatus>
-                {session && isIdle && <RecentRequests userId={userId} onOpen={reopenRequest} />}
+                {session && isIdle && <RecentRequests userId={session.userId} onOpen={reopenRequest} />}
             </View>
         </ScrollView>
     );
