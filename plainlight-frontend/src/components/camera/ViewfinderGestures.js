@@ -9,7 +9,7 @@ const METERING_ACTIONS = [
     { name: 'longpress', label: 'Lock focus and exposure' },
 ];
 
-/** The touch layer round the preview. Every callback sets React state, so all gestures run on the JavaScript thread. */
+/** The touch layer around the preview. Every callback sets React state, so all gestures run on the JavaScript thread. */
 export default function ViewfinderGestures({
     size,
     canMeter,

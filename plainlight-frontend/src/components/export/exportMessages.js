@@ -37,7 +37,7 @@ function describeCount(destination, fileCount, jobCount) {
 }
 
 /**
- * Returns the summary of a finished or cancelled export, which is empty if there is nothing to say. The failures of a
+ * Returns the summary of a finished or canceled export, which is empty if there is nothing to say. The failures of a
  * batch are only counted, because ExportFailuresSheet or `formatFailureNotice` names them.
  */
 export function describeOutcome(destination, jobCount, { results, failures }) {

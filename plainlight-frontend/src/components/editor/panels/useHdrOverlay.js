@@ -20,8 +20,8 @@ export function useHdrOverlay() {
             return undefined;
         }
         let isCurrent = true;
-        const opening = decoder.openGainMap({ fileUri }).catch(() => null);
-        opening.then((openedMap) => {
+        const gainMapPromise = decoder.openGainMap({ fileUri }).catch(() => null);
+        gainMapPromise.then((openedMap) => {
             if (isCurrent && openedMap) {
                 setGainMap(openedMap);
             } else if (isCurrent) {
@@ -32,7 +32,7 @@ export function useHdrOverlay() {
         return () => {
             isCurrent = false;
             setGainMap(null);
-            opening.then((openedMap) => openedMap?.source.dispose());
+            gainMapPromise.then((openedMap) => openedMap?.source.dispose());
         };
     }, [decoder, fileUri, isOn, showNotice]);
 

@@ -9,7 +9,6 @@ import {
     formatCoordinates,
     formatEvBias,
     formatFocalLength,
-    formatIso,
     formatLensName,
     formatShutter,
 } from '../../../photos/metadata/formatExif';
@@ -36,7 +35,7 @@ function listRows(photo) {
         ['Focal length', describeFocalLength(exif)],
         ['Aperture', formatAperture(exif.aperture)],
         ['Shutter', formatShutter(exif.shutterS)],
-        ['ISO', formatIso(exif.iso)],
+        ['ISO', exif.iso ? String(exif.iso) : null],
         ['Exposure bias', formatEvBias(exif.evBias)],
         ['Date', photo.isUndated ? null : formatCaptureTime(photo)],
         ['Dimensions', `${photo.width} × ${photo.height}`],
