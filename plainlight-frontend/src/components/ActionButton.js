@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
-import { MIN_TARGET_SIZE, palette } from '../styles/theme';
+import { CONTROL_FONT_SCALE_LIMIT, MIN_TARGET_SIZE, palette } from '../styles/theme';
 
 const VARIANT_PROPS = {
     primary: { mode: 'contained', buttonColor: palette.berry, textColor: palette.white },
@@ -10,7 +10,13 @@ const VARIANT_PROPS = {
 
 export default function ActionButton({ label, variant = 'primary', ...buttonProps }) {
     return (
-        <Button contentStyle={styles.content} labelStyle={styles.label} {...VARIANT_PROPS[variant]} {...buttonProps}>
+        <Button
+            contentStyle={styles.content}
+            labelStyle={styles.label}
+            maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
+            {...VARIANT_PROPS[variant]}
+            {...buttonProps}
+        >
             {label}
         </Button>
     );

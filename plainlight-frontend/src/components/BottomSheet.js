@@ -11,7 +11,7 @@ import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useNotice } from '../hooks/useNotice';
 import { useSheetRegistration } from '../hooks/useSheetRegistration';
-import { palette, sharedStyles } from '../styles/theme';
+import { CONTROL_FONT_SCALE_LIMIT, palette, sharedStyles } from '../styles/theme';
 import IconAction from './IconAction';
 
 const SLIDE_ANIMATION = { duration: 220 };
@@ -55,7 +55,13 @@ export default function BottomSheet({ title, onDismiss, closesOnGesture = true, 
         >
             {closesOnGesture && <View style={[styles.grabber, { backgroundColor: colors.onSurfaceVariant }]} />}
             <View style={styles.titleRow}>
-                <Text role="heading" aria-level={2} variant="titleLarge" style={sharedStyles.fill}>
+                <Text
+                    role="heading"
+                    aria-level={2}
+                    variant="titleLarge"
+                    maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
+                    style={sharedStyles.fill}
+                >
                     {title}
                 </Text>
                 <IconAction icon="close" label="Close" color={colors.onSurface} onPress={onDismiss} />

@@ -15,7 +15,7 @@ import MutedText from '../components/MutedText';
 import ScreenContainer from '../components/ScreenContainer';
 import { getDaysLeft } from '../photos/library/binRetention';
 import { selectSettings } from '../store/settingsSlice';
-import { sharedStyles } from '../styles/theme';
+import { BAR_FONT_SCALE_LIMIT, sharedStyles } from '../styles/theme';
 import { formatCount } from '../utilities/formatCount';
 
 const BIN_QUERY = { state: 'trashed' };
@@ -68,8 +68,15 @@ export default function RecycleBinScreen({ navigation }) {
             {list.count > 0 ? (
                 <>
                     <View style={[sharedStyles.row, styles.summary]}>
-                        <MutedText style={sharedStyles.fill}>{retentionMessage}</MutedText>
-                        <ActionButton variant="text" label="Empty bin" onPress={requestEmptyBin} />
+                        <MutedText maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT} style={sharedStyles.fill}>
+                            {retentionMessage}
+                        </MutedText>
+                        <ActionButton
+                            variant="text"
+                            label="Empty bin"
+                            maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+                            onPress={requestEmptyBin}
+                        />
                     </View>
                     <PhotoGrid
                         list={list}

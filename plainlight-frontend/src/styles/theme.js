@@ -27,6 +27,9 @@ export const MIN_TARGET_SIZE = 44;
 /** The font scale limit for text in bars of fixed width, such as tab labels. */
 export const BAR_FONT_SCALE_LIMIT = 1.3;
 
+/** The font scale limit for text that can neither wrap nor scroll, such as a button's label. */
+export const CONTROL_FONT_SCALE_LIMIT = 1.5;
+
 // Each weight is its own family, and Android falls back to the system font if `fontWeight` is also set.
 const fonts = mapValues(MD3LightTheme.fonts, (font, variant) => ({
     ...font,

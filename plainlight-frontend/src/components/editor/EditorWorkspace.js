@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { FREE_RATIO_ID, getActiveRatioId } from '../../edits/crop/cropRatios';
 import { getOutputSize } from '../../edits/geometry';
+import { keepsSystemRendering } from '../../edits/edit';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { selectSettings } from '../../store/settingsSlice';
@@ -14,7 +15,7 @@ import ReferenceSplit from './ai/ReferenceSplit';
 import CropPanel from './crop/CropPanel';
 import CropPreview from './crop/CropPreview';
 import CurvesPanel from './curves/CurvesPanel';
-import DevelopAnewBanner from './DevelopAnewBanner';
+import DevelopAnewBanner, { BANNER_HEIGHT } from './DevelopAnewBanner';
 import EditorMenu from './EditorMenu';
 import EditorTabBar from './EditorTabBar';
 import { getEditorLayout } from './editorTabs';
@@ -71,9 +72,11 @@ export default function EditorWorkspace({ isLoading, savedNotice }) {
     const panelId = isHistoryOpen ? 'history' : tabId;
     const outputSize = getOutputSize(photo, edit);
     const photoAspect = outputSize.width / outputSize.height;
+    const hasBanner = keepsSystemRendering(photo, edit);
     const { hasHistogram, panelStyle } = getEditorLayout(panelId, {
         windowSize,
-        reservedHeight: insets.top + insets.bottom + (showFilmstrip ? FILMSTRIP_HEIGHT : 0),
+        reservedHeight:
+            insets.top + insets.bottom + (showFilmstrip ? FILMSTRIP_HEIGHT : 0) + (hasBanner ? BANNER_HEIGHT : 0),
         photoAspect,
         showHistogram,
     });
@@ -147,7 +150,7 @@ export default function EditorWorkspace({ isLoading, savedNotice }) {
                         savedNotice={savedNotice}
                         menu={<EditorMenu onOpenHistory={() => setIsHistoryOpen(true)} />}
                     />
-                    <DevelopAnewBanner />
+                    {hasBanner && <DevelopAnewBanner />}
                 </View>
                 <View style={styles.stage}>
                     {hasHistogram && !areControlsHidden && (

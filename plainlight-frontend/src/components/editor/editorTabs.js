@@ -33,7 +33,7 @@ const HISTORY_PANEL = { minHeight: 210 };
 /**
  * Divides the screen for the panel `panelId`, and returns `{hasHistogram, panelStyle}`. The photo comes first: the
  * panel grows, and the histogram shows, only in the height that a photo of `photoAspect` leaves. Light always has the
- * histogram if `showHistogram` is set. `reservedHeight` is that of the safe area's insets and the filmstrip.
+ * histogram if `showHistogram` is set. `reservedHeight` is that of the safe area's insets and any other bars.
  */
 export function getEditorLayout(panelId, { windowSize, reservedHeight, photoAspect, showHistogram }) {
     const panel = EDITOR_TABS[panelId] ?? HISTORY_PANEL;

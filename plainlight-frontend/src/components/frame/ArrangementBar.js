@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { LAYOUTS } from '../../engine/frames/frameOptions';
-import { sharedStyles } from '../../styles/theme';
+import { BAR_FONT_SCALE_LIMIT, sharedStyles } from '../../styles/theme';
 import ChoiceChip from '../ChoiceChip';
 import IconAction from '../IconAction';
 import MutedText from '../MutedText';
@@ -45,7 +45,7 @@ export default function ArrangementBar({ draft, photos }) {
                 <ChoiceChip label="Row / column" onPress={() => changeFrame({ isTransposed: !frame.isTransposed })} />
             )}
             {hint && (
-                <MutedText variant="bodySmall" style={styles.hint}>
+                <MutedText variant="bodySmall" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT} style={styles.hint}>
                     {hint}
                 </MutedText>
             )}

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
-import { fontFamilies } from '../../styles/theme';
+import { CONTROL_FONT_SCALE_LIMIT, fontFamilies } from '../../styles/theme';
 import { formatControlValue } from './adjustableValue';
 
 // In points at the default font scale. A TextInput does not resize reliably for text that the UI thread sets.
@@ -13,7 +13,7 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
 /** Shows `value`, and between React's renders follows `animatedValue` on the UI thread. */
 function AnimatedValueText({ animatedValue, value, min, step, unit, formatValue, textAlign, style }) {
-    const { fontScale } = useWindowDimensions();
+    const fontScale = Math.min(useWindowDimensions().fontScale, CONTROL_FONT_SCALE_LIMIT);
     const width = formatValue ? CUSTOM_TEXT_WIDTH : TEXT_SIZE.width;
     const layoutStyle = { width: width * fontScale, minHeight: TEXT_SIZE.height * fontScale, textAlign };
     const format = { min, step, unit, formatValue };
@@ -28,6 +28,7 @@ function AnimatedValueText({ animatedValue, value, min, step, unit, formatValue,
                 // A controlled input would write each rendered `value` over the UI thread's newer text.
                 defaultValue={formatControlValue(format, value)}
                 animatedProps={animatedProps}
+                maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
                 style={[styles.text, layoutStyle, style]}
             />
         </View>

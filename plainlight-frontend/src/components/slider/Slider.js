@@ -6,7 +6,7 @@ import { Text } from 'react-native-paper';
 import { useAnimatedStyle } from 'react-native-reanimated';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { palette, sharedStyles } from '../../styles/theme';
+import { CONTROL_FONT_SCALE_LIMIT, palette } from '../../styles/theme';
 import { getAdjustableProps, snapToStep } from './adjustableValue';
 import AnimatedValueText from './AnimatedValueText';
 import { createTapGesture } from './createTapGesture';
@@ -87,7 +87,7 @@ export default function Slider({
     return (
         <View {...accessibilityProps} style={[styles.slider, disabled && styles.disabled]} onLayout={handleLayout}>
             <View style={styles.captions}>
-                <Text variant="bodyMedium" style={sharedStyles.fill}>
+                <Text variant="bodyMedium" maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT} style={styles.caption}>
                     {caption ?? label}
                 </Text>
                 <AnimatedValueText
@@ -122,6 +122,14 @@ export default function Slider({
 const styles = StyleSheet.create({
     slider: { paddingTop: 3 },
     disabled: { opacity: 0.35 },
-    captions: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: THUMB_SIZE / 2 },
+    // Where a narrow row has no room for both, the number moves under the caption.
+    captions: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        alignItems: 'center',
+        paddingHorizontal: THUMB_SIZE / 2,
+    },
+    caption: { flexGrow: 1, flexShrink: 1 },
     trackArea: { height: 25 },
 });

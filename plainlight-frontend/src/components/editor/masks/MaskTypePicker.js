@@ -7,8 +7,8 @@ import BarButton from '../../BarButton';
 import IconAction from '../../IconAction';
 
 const TYPE_ROWS = [
-    ['sky', 'area', 'brush'],
-    ['linear', 'radial', 'luminance', 'color'],
+    ['sky', 'area', 'linear', 'radial'],
+    ['brush', 'luminance', 'color'],
 ];
 const TYPE_DETAILS = {
     sky: { icon: 'weather-partly-cloudy', hint: 'Selects the sky' },

@@ -90,20 +90,19 @@ export default function MaskViewBar({ maskEditor, onSelectCenter }) {
 const styles = StyleSheet.create({
     bar: {
         justifyContent: 'space-between',
-        gap: 8,
         marginHorizontal: 14,
         borderBottomWidth: 1,
         borderBottomColor: palette.control,
     },
-    group: { flexDirection: 'row', gap: 6 },
+    group: { flexDirection: 'row', gap: 4 },
     tab: {
         justifyContent: 'center',
         minHeight: MIN_TARGET_SIZE,
-        paddingHorizontal: 8,
+        paddingHorizontal: 6,
         borderBottomWidth: 2,
         borderBottomColor: 'transparent',
     },
     selectedTab: { borderBottomColor: palette.mint },
-    hint: { flex: 1, textAlign: 'right', color: palette.mint },
+    hint: { flex: 1, marginLeft: 8, textAlign: 'right', color: palette.mint },
     muted: { color: palette.mutedOnDark },
 });

@@ -15,6 +15,11 @@ export default function HslPanel() {
     const { hsl } = useEditor().edit.params;
     const [selectedBand, setSelectedBand] = useState('red');
     const isNarrow = useWindowDimensions().width < BAND_ROW_WIDTH;
+    const captionsByPath = {
+        [`hsl.${selectedBand}.h`]: 'Hue',
+        [`hsl.${selectedBand}.s`]: 'Saturation',
+        [`hsl.${selectedBand}.l`]: 'Luminance',
+    };
 
     function renderSwatch([band, hue]) {
         const isChanged = Object.values(hsl[band]).some((value) => value !== 0);
@@ -38,7 +43,8 @@ export default function HslPanel() {
                 {Object.entries(HUE_BANDS).map(renderSwatch)}
             </View>
             <SliderList
-                paths={Object.keys(hsl[selectedBand]).map((key) => `hsl.${selectedBand}.${key}`)}
+                paths={Object.keys(captionsByPath)}
+                captionsByPath={isNarrow ? captionsByPath : undefined}
                 advancedPaths={['lightroomStyle.hsl']}
             />
         </View>

@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAsyncValue } from '../../../hooks/useAsyncValue';
 import { useServices } from '../../../hooks/useServices';
+import { CONTROL_FONT_SCALE_LIMIT } from '../../../styles/theme';
 import MutedText from '../../MutedText';
 import { describeDamagedEdit } from '../photoText';
 
@@ -28,7 +29,7 @@ export default function DetailNotes({ photo }) {
         unsavedId === photo.id && 'You have unsaved changes. Tap Edit to continue.',
     ]);
     return notes.map((note) => (
-        <MutedText key={note} variant="bodySmall" style={styles.note}>
+        <MutedText key={note} variant="bodySmall" maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT} style={styles.note}>
             {note}
         </MutedText>
     ));
