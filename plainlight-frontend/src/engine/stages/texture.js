@@ -13,6 +13,7 @@ export const texture = {
             textureCompression: rendering.texture.compression,
         };
     },
+    constantNames: ['textureGain', 'textureCompression'],
     declarations: `
         uniform shader textureMap;
         uniform float2 textureMapSize;
