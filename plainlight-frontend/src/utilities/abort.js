@@ -26,6 +26,14 @@ export function isAbortError(error) {
     return error?.name === 'AbortError';
 }
 
+/** For `catch`: turns a failure into null, but rethrows an abort, after which the caller stops or tries again. */
+export function ignoreUnlessAborted(error) {
+    if (isAbortError(error)) {
+        throw error;
+    }
+    return null;
+}
+
 /** Lets input events and timers run in the middle of long work, then throws if `signal` was aborted meanwhile. */
 export async function yieldToEventLoop(signal) {
     await new Promise((resolve) => setTimeout(resolve, 0));

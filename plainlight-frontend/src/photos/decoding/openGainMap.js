@@ -1,5 +1,5 @@
 import { SRGB } from '../../engine/color/colorProfiles';
-import { isAbortError } from '../../utilities/abort';
+import { ignoreUnlessAborted } from '../../utilities/abort';
 import { getLongEdge } from '../../utilities/sizes';
 import { findGainMap } from '../metadata/gainMap/findGainMap';
 import { readHeader } from '../metadata/readHeader';
@@ -34,12 +34,5 @@ export async function openGainMap(context, photo, { signal } = {}) {
     const bytes = await context.files.readBytes(photo.fileUri);
     const header = readHeader(bytes);
     const gainMap = findGainMap(bytes, header);
-    try {
-        return gainMap && (await decodeGainMap(context, gainMap, { format: header.format, signal }));
-    } catch (error) {
-        if (isAbortError(error)) {
-            throw error;
-        }
-        return null;
-    }
+    return gainMap && decodeGainMap(context, gainMap, { format: header.format, signal }).catch(ignoreUnlessAborted);
 }

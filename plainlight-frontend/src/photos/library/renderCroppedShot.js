@@ -1,6 +1,7 @@
 import attempt from 'lodash/attempt';
 import isError from 'lodash/isError';
 import { DEFAULT_EDIT } from '../../edits/edit';
+import { ignoreUnlessAborted } from '../../utilities/abort';
 import { renderPhotoGainMap } from '../export/renderGainMap';
 import { copyCameraMetadata } from '../metadata/copyCameraMetadata';
 import { appendGainMap } from '../metadata/gainMap/ultraHdr';
@@ -22,7 +23,7 @@ export async function renderCroppedShot(context, photo, cropRect) {
         const { colorSpace } = source;
         const { bytes, width, height } = await engine.renderEncoded(source, edit, { ...IMAGE_OPTIONS, colorSpace });
         const thumbnail = await engine.renderEncoded(source, edit, EXIF_THUMBNAIL_OPTIONS);
-        const gainMap = await renderPhotoGainMap(context, { photo, edit }, source).catch(() => null);
+        const gainMap = await renderPhotoGainMap(context, { photo, edit }, source).catch(ignoreUnlessAborted);
         const cameraBytes = await files.readBytes(photo.fileUri);
         if (!gainMap && inspectPhoto(cameraBytes).isHdr) {
             return null;
