@@ -83,10 +83,11 @@ export function createDecoder(context) {
             return files.readBytes(photo.workingCopyPath);
         }
         const storedBytes = photo.systemCopy?.path && (await readStoredSystemCopy(photo.systemCopy).catch(noop));
-        return (
-            storedBytes ||
-            (await createSystemCopy(context, await files.readBytes(photo.fileUri)).catch(throwAsUserError)).bytes
-        );
+        if (storedBytes) {
+            return storedBytes;
+        }
+        const originalBytes = await files.readBytes(photo.fileUri);
+        return (await createSystemCopy(context, originalBytes, photo.systemCopy).catch(throwAsUserError)).bytes;
     }
 
     async function developOriginal(photo, signal) {

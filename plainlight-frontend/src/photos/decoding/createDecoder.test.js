@@ -186,6 +186,14 @@ describe('a DNG that is left to the system', () => {
         await expect(opening).rejects.toMatchObject({ code: 'undecodable' });
     });
 
+    test('opens as its preview for an edit that another phone made on the preview', async () => {
+        const codec = { transcodeImage: createDeveloper() };
+        const decoder = createTestDecoder({ codec, storedFiles: { original: await createJpegXlDng() } });
+        const photo = { fileUri: 'original', format: 'raw', isDeveloped: true, systemCopy: { isRawPreview: true } };
+        const source = await decoder.openWorkingSource(photo, { edit: { renderingVersion: 1 } });
+        expect(source).toMatchObject({ width: 32, height: 16 });
+    });
+
     test('is not marked as a preview once developed', async () => {
         const source = await decodeWorkingCopy(await createJpegXlDng(), { transcodeImage: createDeveloper() });
         expect(source.isRawPreview).toBe(false);

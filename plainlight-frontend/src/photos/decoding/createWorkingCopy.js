@@ -1,7 +1,7 @@
 import pick from 'lodash/pick';
 import { isSameProfile, selectWorkingColorSpace, WORKING_PROFILES } from '../../engine/color/colorProfiles';
 import { getUprightSize } from '../../engine/orientation';
-import { isAbortError } from '../../utilities/abort';
+import { ignoreUnlessAborted } from '../../utilities/abort';
 import { getLongEdge } from '../../utilities/sizes';
 import { UserError } from '../../utilities/UserError';
 import { readHeader } from '../metadata/readHeader';
@@ -62,21 +62,19 @@ async function copyRawPreview(context, header) {
     return { bytes: await encodeCopy(context, input, { ...header, ...size }), ...describePreview(size, header) };
 }
 
-/** Uses only the system's codecs. A DNG whose sensor data they cannot develop falls back to its embedded preview. */
-export async function createSystemCopy(context, bytes) {
+/**
+ * Uses only the system's codecs. A DNG whose sensor data they cannot develop falls back to its embedded preview, as does
+ * one with `isRawPreview`, which another phone may have set.
+ */
+export async function createSystemCopy(context, bytes, { isRawPreview = false } = {}) {
     const header = readHeader(bytes);
     if (!header.previewBytes) {
         return copyMainImage(context, bytes, header);
     }
-    if (header.hasLeadingPreview && context.imageCodec.prefersRawPreview) {
+    if (isRawPreview || (header.hasLeadingPreview && context.imageCodec.prefersRawPreview)) {
         return copyRawPreview(context, header);
     }
-    const developed = await copyMainImage(context, bytes, header).catch((error) => {
-        if (isAbortError(error)) {
-            throw error;
-        }
-        return null;
-    });
+    const developed = await copyMainImage(context, bytes, header).catch(ignoreUnlessAborted);
     return developed && !developed.isRawPreview ? developed : copyRawPreview(context, header);
 }
 
