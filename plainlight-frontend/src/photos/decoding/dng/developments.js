@@ -1,6 +1,7 @@
 // A development is a DNG's demosaiced picture: `{pixels, width, height, orientation, cameraProfile}`. No slider has
 // acted on it, so one serves every edit. As a file it is a signature, the byte count of a JSON header, that header,
 // and the pixels. No codec on a phone keeps their 10 bits, and sensor noise leaves little to compress.
+import noop from 'lodash/noop';
 import { createImageFromPixels } from '../../../engine/gpu/rasterImages';
 import { createSensorImage } from '../../../engine/gpu/sensorImages';
 import { describeSensor } from '../../../engine/raw/cameraColor';
@@ -84,13 +85,13 @@ export function createDevelopmentCache() {
     }
 
     async function getOrCreate(photoId, createDevelopment) {
-        if (entry?.photoId === photoId) {
-            return entry.development;
+        // An unfinished development fails if the caller that started it aborts.
+        const cachedDevelopment = entry?.photoId === photoId && (await entry.promise.catch(noop));
+        if (cachedDevelopment) {
+            return cachedDevelopment;
         }
-        entry = null;
-        const development = await createDevelopment();
-        entry = isRetained(photoId) ? { photoId, development } : entry;
-        return development;
+        entry = { photoId, promise: createDevelopment() };
+        return entry.promise.finally(releaseUnusedEntry);
     }
 
     return { getOrCreate, retainUntilDisposed };

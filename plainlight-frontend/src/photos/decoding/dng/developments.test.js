@@ -269,6 +269,22 @@ describe('the development cache', () => {
         expect(await countDevelopments({ closedCount: 2, elapsedMs: 1000 })).toBe(1);
     });
 
+    test('shares an unfinished development', async () => {
+        const cache = createDevelopmentCache();
+        const createDevelopment = jest.fn(async () => ({}));
+        await Promise.all([1, 2].map(() => cache.getOrCreate('photo', createDevelopment)));
+        expect(createDevelopment).toHaveBeenCalledTimes(1);
+    });
+
+    test('develops again if the shared development fails', async () => {
+        const cache = createDevelopmentCache();
+        const [, { value }] = await Promise.allSettled([
+            cache.getOrCreate('photo', () => Promise.reject(new Error('Aborted'))),
+            cache.getOrCreate('photo', async () => 'development'),
+        ]);
+        expect(value).toBe('development');
+    });
+
     test('frees it after the last source has closed', async () => {
         expect(await countDevelopments({ closedCount: 2, elapsedMs: 60_000 })).toBe(2);
     });
