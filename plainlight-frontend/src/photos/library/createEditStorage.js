@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import noop from 'lodash/noop';
 import PQueue from 'p-queue';
 import { getCurrentEdit } from '../../edits/editStack';
 import { createDraftFiles } from '../storage/createDraftFiles';
@@ -25,7 +26,9 @@ export function createEditStorage({ files, records, jobQueue }) {
         // The record is read again because the caller's copy may name a revision that was since replaced.
         const { stack, damagedPaths } = await readNewestRevision(files, (await records.getPhoto(photo.id)) ?? photo);
         if (damagedPaths.length > 0) {
-            await commitChanges([photo.id], async (current) => (await repairEditStack(files, current)).repairs);
+            const getRepairs = async (current) => (await repairEditStack(files, current)).repairs;
+            // On a full disk the stack still opens, and the next load repeats the repair.
+            await commitChanges([photo.id], getRepairs).catch(noop);
         }
         return stack;
     }

@@ -115,6 +115,12 @@ describe('a stack with a damaged mask', () => {
     });
     afterEach(() => library.waitUntilIdle());
 
+    test('opens on a full disk', async () => {
+        const writeSpy = jest.spyOn(device.files, 'writeText').mockRejectedValue(new Error('ENOSPC'));
+        const stack = await library.loadEditStack(photo).finally(() => writeSpy.mockRestore());
+        expect(stack).toMatchObject({ params: { exposure: 1 } });
+    });
+
     test('opens with the rest of its edit, also the second time', async () => {
         await library.loadEditStack(photo);
         expect(await library.loadEditStack(photo)).toMatchObject({ params: { exposure: 1 }, masks: [] });
@@ -147,6 +153,14 @@ test('an unreadable stack is kept through later saves', async () => {
     await saveExposure(library, photo, 2);
     await saveExposure(library, photo, 3);
     expect(await readKeptTexts()).toEqual(['{"steps": [']);
+});
+
+test('a damaged draft opens on a full disk', async () => {
+    await library.saveDraft(addSkyMask(setExposure(await library.loadEditStack(photo), 1)));
+    await damageFile(getDraftPath(photo.id), '"sky"', '"skx"');
+    const writeSpy = jest.spyOn(device.files, 'writeText').mockRejectedValue(new Error('ENOSPC'));
+    const draft = await library.loadDraft(photo.id).finally(() => writeSpy.mockRestore());
+    expect(draft).toMatchObject({ params: { exposure: 1 } });
 });
 
 describe.each([

@@ -198,6 +198,20 @@ describe('capture', () => {
         expect(photo).toMatchObject({ isHdr: true, initialCropRect: { x: 0.25, y: 0, w: 0.5, h: 1 } });
     });
 
+    test('recovers a shot whose copy also failed at the next launch', async () => {
+        const { uri } = device.addExternalFile(await createImageBytes());
+        const photo = await library.storeCapture({ uri, aspect: '4:3' });
+        await device.files.remove(photo.fileUri);
+        const spies = [
+            jest.spyOn(device.files, 'copyFrom').mockRejectedValue(new Error('ENOSPC')),
+            jest.spyOn(console, 'warn').mockImplementation(),
+        ];
+        await device.launchApp();
+        spies.forEach((spy) => spy.mockRestore());
+        ({ library } = await device.launchApp());
+        expect(await library.getPhoto(photo.id)).toMatchObject({ state: 'active' });
+    });
+
     test('keeps two shots with identical bytes', async () => {
         const bytes = await createImageBytes();
         await capturePhoto(bytes, { aspect: '4:3' });

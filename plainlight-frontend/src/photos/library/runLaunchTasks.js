@@ -56,7 +56,10 @@ async function checkIndexIfDue(context) {
     await database.checkIntegrity();
     for (const photoIds of chunk(await listEarlierIds(context, PHOTOS_DIRECTORY), LOOKUP_BATCH_SIZE)) {
         for (const photoId of await filterUnindexedIds(database, photoIds)) {
-            await recoverPhoto(context, photoId).catch(reportFailure);
+            // A marker that is left belongs to a failed recovery, which the next launch repeats.
+            if (!(await context.files.exists(getIngestionMarkerPath(photoId)))) {
+                await recoverPhoto(context, photoId).catch(reportFailure);
+            }
         }
     }
     await recordCheckTime(database, new Date(Date.now()).toISOString());

@@ -63,15 +63,20 @@ export function createDraftFiles(files, reportDamage = noop) {
     // Null unless the last write succeeded, so nothing is appended after a partial line.
     let lastWrittenStack = null;
 
+    async function repairDraft(photoId, { stack, damagedTexts }) {
+        await Promise.all(damagedTexts.map((text) => keepDamagedText(files, photoId, text)));
+        await reportDamage(photoId);
+        await (stack ? writeDraft(stack) : removeDraft(photoId));
+    }
+
     /** `photo` is the record, by which a format 1 draft is migrated. A damaged draft is replaced by what is left of it. */
     async function readDraft(photoId, photo) {
-        const { stack, damagedTexts } = await inspectDraft(files, photoId, photo);
-        if (damagedTexts.length > 0) {
-            await Promise.all(damagedTexts.map((text) => keepDamagedText(files, photoId, text)));
-            await reportDamage(photoId);
-            await (stack ? writeDraft(stack) : removeDraft(photoId));
+        const draft = await inspectDraft(files, photoId, photo);
+        if (draft.damagedTexts.length > 0) {
+            // On a full disk the draft still opens, and the next read repeats the repair.
+            await repairDraft(photoId, draft).catch(noop);
         }
-        return stack;
+        return draft.stack;
     }
 
     async function writeDraft(stack) {
