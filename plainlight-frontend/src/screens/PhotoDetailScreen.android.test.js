@@ -189,7 +189,7 @@ describe('recovery', () => {
         await openFirstPhoto();
         await pressControl('Edit');
         await screen.findByRole('button', { name: 'Close editor' });
-        expect(await screen.findByText(/^A saved edit was damaged/)).toBeOnTheScreen();
+        expect(await screen.findByText(/^An edit of this photo was damaged/)).toBeOnTheScreen();
     });
 
     test('a damaged edit is reported in Photo detail and in the Library', async () => {
@@ -197,7 +197,7 @@ describe('recovery', () => {
         await applyPresetToAll();
         await app.files.writeText((await app.listRecords())[0].editPaths[0], '{');
         await openFirstPhoto();
-        await screen.findByText(/^A saved edit was damaged/);
+        await screen.findByText(/^An edit of this photo was damaged/);
         await pressControl('Back');
         expect(await screen.findByText("1 edit couldn't be read")).toBeOnTheScreen();
     });

@@ -4,7 +4,7 @@ import { useSelector, useStore } from 'react-redux';
 import { mergeEdit } from '../../edits/edit';
 import { useNotice } from '../../hooks/useNotice';
 import { commitStep, moveToCursor, selectEdit } from '../../store/editorSlice';
-import { describeDamagedEdit } from '../library/photoText';
+import { DAMAGED_EDIT_MESSAGE } from '../library/photoText';
 import { createLiveEdit } from './createLiveEdit';
 import { EditorContext } from './useEditor';
 
@@ -22,7 +22,7 @@ export default function EditorProvider({ photo, source, onGoToPhoto, children })
     const previewedStepRef = useRef(null);
 
     // A save ends the report, so it must also reach a user who came here by a swipe.
-    const damageNotice = photo.isEditDamaged && describeDamagedEdit(photo);
+    const damageNotice = photo.isEditDamaged && DAMAGED_EDIT_MESSAGE;
     useEffect(() => {
         if (damageNotice) {
             showNotice(damageNotice);

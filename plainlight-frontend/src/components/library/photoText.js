@@ -1,5 +1,7 @@
 import { formatCaptureTime } from '../../photos/metadata/formatExif';
 
+export const DAMAGED_EDIT_MESSAGE = 'An edit of this photo was damaged, so some changes may be lost.';
+
 const formatImportDate = (photo) => formatCaptureTime(photo, 'd MMM yyyy');
 
 /** Returns the `title` and `subtitle` that say when `photo` was taken. An undated one has only the time of its import. */
@@ -13,8 +15,4 @@ export function describePhoto(photo) {
     return photo.isUndated
         ? `Photo from an unknown date, imported ${formatImportDate(photo)}`
         : `Photo from ${formatCaptureTime(photo)}`;
-}
-
-export function describeDamagedEdit(photo) {
-    return `A saved edit was damaged, so this photo ${photo.isEdited ? 'may have lost some changes' : 'went back to its original'}.`;
 }

@@ -6,7 +6,7 @@ import { useAsyncValue } from '../../../hooks/useAsyncValue';
 import { useServices } from '../../../hooks/useServices';
 import { CONTROL_FONT_SCALE_LIMIT } from '../../../styles/theme';
 import MutedText from '../../MutedText';
-import { describeDamagedEdit } from '../photoText';
+import { DAMAGED_EDIT_MESSAGE } from '../photoText';
 
 function describeRawFallback({ isRawPreview, width, height }) {
     const fallback = isRawPreview ? `its ${width} × ${height} preview` : "your phone's version, with a JPEG's range";
@@ -25,7 +25,7 @@ export default function DetailNotes({ photo }) {
 
     const notes = compact([
         photo.isDeveloped === false && describeRawFallback(photo),
-        photo.isEditDamaged && describeDamagedEdit(photo),
+        photo.isEditDamaged && DAMAGED_EDIT_MESSAGE,
         unsavedId === photo.id && 'You have unsaved changes. Tap Edit to continue.',
     ]);
     return notes.map((note) => (

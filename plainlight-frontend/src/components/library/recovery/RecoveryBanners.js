@@ -6,7 +6,7 @@ import { formatCount } from '../../../utilities/formatCount';
 import ActionButton from '../../ActionButton';
 import BottomSheet from '../../BottomSheet';
 import FileProblem from '../FileProblem';
-import { describeDamagedEdit, describePhoto } from '../photoText';
+import { DAMAGED_EDIT_MESSAGE, describePhoto } from '../photoText';
 import { useLibraryActions } from '../useLibraryActions';
 import QuarantinedFile from './QuarantinedFile';
 import RecoveryBanner from './RecoveryBanner';
@@ -70,7 +70,7 @@ export default function RecoveryBanners() {
                         <FileProblem
                             key={photo.id}
                             name={photo.name ?? describePhoto(photo)}
-                            reason={describeDamagedEdit(photo)}
+                            reason={DAMAGED_EDIT_MESSAGE}
                         />
                     ))}
                 </BottomSheet>
