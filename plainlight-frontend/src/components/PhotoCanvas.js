@@ -1,5 +1,5 @@
 import noop from 'lodash/noop';
-import { useCallback, useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef } from 'react';
 import { PixelRatio } from 'react-native';
 import { HDR_OVERLAY_PIPELINE } from '../engine/gainMaps';
 import { useFrameThrottle } from '../hooks/useFrameThrottle';
@@ -39,28 +39,20 @@ export default function PhotoCanvas({
     const canvasRef = useRef(null);
     const { x = 0, y = 0, w = 1, h = 1 } = region ?? {};
 
-    const showEdit = useCallback(
-        (drawnEdit) => {
-            if (source && !source.isDisposed && width > 0 && height > 0) {
-                const options = {
-                    width,
-                    height,
-                    pixelRatio: PixelRatio.get(),
-                    region: { x, y, w, h },
-                    showClipping,
-                    tintedMaskId,
-                    analysisSource,
-                    colorSpace,
-                    followsSliders,
-                    ...(overlaidGainMap && { pipeline: HDR_OVERLAY_PIPELINE, gainMap: overlaidGainMap }),
-                };
-                canvasRef.current.showPicture(engine.recordPreview(source, drawnEdit, options));
-            }
-        },
-        [
-            engine,
-            source,
+    const previewOptions = useMemo(
+        () => ({
+            width,
+            height,
+            pixelRatio: PixelRatio.get(),
+            region: { x, y, w, h },
+            showClipping,
+            tintedMaskId,
             analysisSource,
+            colorSpace,
+            followsSliders,
+            ...(overlaidGainMap && { pipeline: HDR_OVERLAY_PIPELINE, gainMap: overlaidGainMap }),
+        }),
+        [
             width,
             height,
             x,
@@ -68,14 +60,20 @@ export default function PhotoCanvas({
             w,
             h,
             showClipping,
-            colorSpace,
-            overlaidGainMap,
             tintedMaskId,
+            analysisSource,
+            colorSpace,
             followsSliders,
+            overlaidGainMap,
         ],
     );
+    const showEdit = useCallback(
+        (drawnEdit) => canvasRef.current.showPicture(engine.recordPreview(source, drawnEdit, previewOptions)),
+        [engine, source, previewOptions],
+    );
 
-    const drawEdit = useLutLoadingCallback(useMapBuildingCallback(analysisSource, showEdit));
+    const drawnSource = width > 0 && height > 0 ? source : null;
+    const drawEdit = useLutLoadingCallback(useMapBuildingCallback(drawnSource, previewOptions, showEdit));
     const { schedule: scheduleDraw, cancel: cancelDraw } = useFrameThrottle(drawEdit);
     useImperativeHandle(ref, () => ({ draw: scheduleDraw }), [scheduleDraw]);
 

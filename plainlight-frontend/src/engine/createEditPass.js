@@ -24,9 +24,9 @@ const SHARED_CONSTANT_NAMES = ['imageCurve', 'isAffine', 'maxSourceValue'];
 
 /** Returns what the stages' `isActive`, `getInputs` and `loadInputs` receive. It includes every render option. */
 function createStageContext(gpu, source, edit, options) {
-    const { size, analysisSource = source, colorSpace = 'srgb' } = options;
+    const { size, analysisSource = source, colorSpace = 'srgb', maxSamplingRatio = MAX_SAMPLING_RATIO } = options;
     const sourcePixelsPerPixel = getLongEdge(getOutputSize(source, edit)) / getLongEdge(size);
-    const reduction = getReductionFactor(sourcePixelsPerPixel, MAX_SAMPLING_RATIO);
+    const reduction = getReductionFactor(sourcePixelsPerPixel, maxSamplingRatio);
     const originalLongEdge = Math.max(source.fullWidth, source.fullHeight);
     const isMasked = (path) => edit.masks.some((mask) => !mask.hidden && mask.params[path]);
     return {
@@ -149,8 +149,9 @@ export function createUneditedPass(gpu, source, longEdge) {
     });
 }
 
-/** Builds the maps of `source` that a render of `edit` with `options` reads. */
+/** Builds the maps and the reduced image that `createEditPass` reads for the same arguments. */
 export function* loadEditMaps(gpu, source, edit, options) {
-    const context = createStageContext(gpu, source, edit, { ...options, size: getOutputSize(source, edit) });
+    const context = createStageContext(gpu, source, edit, options);
     yield* collectInputs(listActiveStages(resolvePipeline(context), context), context);
+    yield* loadReducedImage(gpu, source, context.imageLongEdge);
 }

@@ -13,7 +13,7 @@ import { renderPassImage, renderPassPixels, renderTiles } from './gpu/passes';
 import { getImageSize } from './gpu/rasterImages';
 import { runSteps, runStepsAsync } from './gpu/steps';
 import { loadSkyMap } from './masks/components';
-import { createPreviewPass, recordPreview } from './preview';
+import { loadPreviewMaps, recordPreview } from './preview';
 import { developNegative } from './raw/developNegative';
 
 // Below these sizes, compiling a program for an edit's stages, or rendering its color table, takes longer than it saves.
@@ -29,18 +29,14 @@ function selectVariant({ width, height }) {
     return width * height >= MIN_PIXEL_COUNTS.specialized ? 'specialized' : 'switchable';
 }
 
-// A preview that tints a mask reads the mattes of all masks, including those without an effect.
-function getPreviewMapOptions(edit) {
-    return { variant: 'switchable', tintedMaskId: edit.masks[0]?.id };
-}
-
 /** Builds the renderer of previews, thumbnails and exports. docs/engine.md describes its interface. */
 export function createEngine({ Skia, gpuAccess, imageEncoder, readLut }) {
     const gpu = createGpu(Skia);
     const gpuMonitor = createGpuMonitor(gpuAccess);
     const enqueueJob = createJobQueue();
     const lutCache = createLutCache({ Skia, readLut });
-    // Overlapping exports render one at a time, so that one can encode while the next renders.
+    // Overlapping renders run one at a time, so that one can encode while the next renders. Each creates its pass only
+    // in its turn, because that can replace a cached image which another pass of the same source still reads.
     const renderQueue = new PQueue({ concurrency: 1 });
 
     function runGpuSteps(steps, options) {
@@ -61,7 +57,7 @@ export function createEngine({ Skia, gpuAccess, imageEncoder, readLut }) {
         const lutTable = await lutCache.loadTable(edit);
         const size = getOutputSize(source, edit, options.longEdge);
         const onProgress = mapProgress(options.onProgress, 0, PROGRESS.analyzed);
-        const passOptions = { ...options, size, variant: selectVariant(size), lutTable, onProgress };
+        const passOptions = { variant: selectVariant(size), ...options, size, lutTable, onProgress };
         return runGpuSteps(createEditPass(gpu, source, edit, passOptions), options);
     }
 
@@ -86,12 +82,17 @@ export function createEngine({ Skia, gpuAccess, imageEncoder, readLut }) {
 
     /** Calls `releaseSource` once it no longer reads `source`. Disposing it then leaves that memory to the encoder. */
     async function renderEncoded(source, edit, { format, quality, releaseSource, ...options }) {
-        const pass = await createOutputPass(source, edit, options);
-        const size = { width: pass.width, height: pass.height };
+        const size = getOutputSize(source, edit, options.longEdge);
         const target = imageEncoder.createTarget(size);
-        try {
+
+        async function renderTarget() {
+            const pass = await createOutputPass(source, edit, options);
             const reportProgress = mapProgress(options.onProgress, PROGRESS.analyzed, PROGRESS.rendered);
-            await renderQueue.add(() => runGpuSteps(renderTiles(gpu, pass, target.writeTile, reportProgress), options));
+            await runGpuSteps(renderTiles(gpu, pass, target.writeTile, reportProgress), options);
+        }
+
+        try {
+            await renderQueue.add(renderTarget);
             releaseSource?.();
             const bytes = await estimateCodecProgress(
                 target.encode({ format, quality }),
@@ -107,25 +108,26 @@ export function createEngine({ Skia, gpuAccess, imageEncoder, readLut }) {
     }
 
     /**
-     * Builds the maps that a preview of `edit` reads from `analysisSource`. With `outputSize`, it builds those of an
-     * export instead, which needs no pixel of the original for them.
+     * Builds the maps that a render of `edit` reads from `analysisSource`, which needs no pixel of the original. With
+     * an export's `outputSize`, they include its color table.
      */
     function prepareRender(analysisSource, edit, { outputSize, signal } = {}) {
-        const options = outputSize ? { variant: selectVariant(outputSize) } : getPreviewMapOptions(edit);
+        const variant = outputSize ? selectVariant(outputSize) : 'switchable';
+        const options = { size: getOutputSize(analysisSource, edit), variant };
         return runInterruptibleSteps(() => loadEditMaps(gpu, analysisSource, edit, options), signal);
     }
 
-    /** Tells whether `prepareRender` has nothing left to build, so that a synchronous render does not stall. */
-    function isRenderPrepared(analysisSource, edit) {
-        const steps = loadEditMaps(gpu, analysisSource, edit, getPreviewMapOptions(edit));
+    /** Builds the maps that `recordPreview` reads for the same arguments, letting the event loop run meanwhile. */
+    function preparePreview(source, edit, options) {
+        return runInterruptibleSteps(() => loadPreviewMaps(gpu, source, edit, options), options.signal);
+    }
+
+    /** Tells whether `preparePreview` has nothing left to build, so that `recordPreview` does not stall. */
+    function isPreviewPrepared(source, edit, options) {
+        const steps = loadPreviewMaps(gpu, source, edit, options);
         const { done } = steps.next();
         steps.return();
         return done;
-    }
-
-    /** Builds the maps that `recordPreview` reads for the same arguments, letting the event loop run meanwhile. */
-    async function preparePreview(source, edit, options) {
-        await runGpuSteps(createPreviewPass(gpu, source, edit, options), options);
     }
 
     /** Builds the maps that sliders read ahead of their first use, so that no slider frame waits for one. */
@@ -150,7 +152,7 @@ export function createEngine({ Skia, gpuAccess, imageEncoder, readLut }) {
         enqueue: (task, options) => enqueueJob(() => gpuMonitor.retryIfInterrupted(task, options?.signal), options),
         hasSky,
         isLutLoaded: lutCache.isLoaded,
-        isRenderPrepared,
+        isPreviewPrepared,
         loadLut: lutCache.loadTable,
         preparePreview,
         prepareRender,

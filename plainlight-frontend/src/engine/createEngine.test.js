@@ -138,6 +138,22 @@ describe('exports', () => {
         expect(onProgress).toHaveBeenCalledTimes(1);
     });
 
+    test('concurrent exports of one source keep the tables of their own edits', async () => {
+        const source = drawSource(SIZE, () => 0);
+        const exportBlackAs = async (level) => {
+            const curves = {
+                rgb: [
+                    [0, level],
+                    [255, 255],
+                ],
+            };
+            const edit = mergeEdit(DEFAULT_EDIT, { params: { curves } });
+            const { bytes } = await engine.renderEncoded(source, edit, { format: 'png' });
+            return (await sharp(bytes).raw().toBuffer())[0];
+        };
+        expect(await Promise.all([30, 60].map(exportBlackAs))).toEqual([30, 60]);
+    });
+
     test("concurrent renders do not read each other's tiles", async () => {
         const levels = [30, 200];
         const images = await Promise.all(
@@ -174,9 +190,15 @@ describe('previews', () => {
     test.each(['shadows', 'texture'])('an edit with %s is prepared only after prepareRender', async (path) => {
         const source = drawSource(SIZE, getPositionColor);
         const edit = mergeEdit(DEFAULT_EDIT, { params: { [path]: 30 } });
-        expect(engine.isRenderPrepared(source, edit)).toBe(false);
+        expect(engine.isPreviewPrepared(source, edit, SIZE)).toBe(false);
         await engine.prepareRender(source, edit);
-        expect(engine.isRenderPrepared(source, edit)).toBe(true);
+        expect(engine.isPreviewPrepared(source, edit, SIZE)).toBe(true);
+    });
+
+    test('a view of a large source at under half its size needs a reduced image', () => {
+        const source = drawSource(PANORAMA_SIZE, getPositionColor);
+        const isPreparedAtWidth = (width) => engine.isPreviewPrepared(source, DEFAULT_EDIT, { width, height: 1 });
+        expect([2000, 2200].map(isPreparedAtWidth)).toEqual([false, true]);
     });
 
     test('after preparePreview, recording that preview builds no map', async () => {

@@ -6,8 +6,14 @@ import { gainMapOutput, hdrGain, hdrOverlay } from './stages/hdrGain';
 
 const MAX_LEVEL = 255;
 
-/** Takes the render options `gainMap` and `outputMetadata`. A map is too small to show fine detail. */
+/** A map is too small to show fine detail. */
 export const GAIN_MAP_PIPELINE = [...difference(EDIT_STAGES, FINE_DETAIL_STAGES), hdrGain, gainMapOutput];
+
+/**
+ * The render options of a gain map, beside `gainMap` and `outputMetadata`. No other render would reuse its switchable
+ * program, so even a small map compiles only its active stages.
+ */
+export const GAIN_MAP_OPTIONS = { pipeline: GAIN_MAP_PIPELINE, variant: 'specialized' };
 
 /** Takes the render option `gainMap`. */
 export const HDR_OVERLAY_PIPELINE = [...EDIT_STAGES, hdrGain, hdrOverlay, ...OUTPUT_STAGES];

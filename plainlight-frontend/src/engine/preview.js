@@ -1,9 +1,12 @@
 import { FULL_RECT } from '../edits/geometry';
-import { createEditPass } from './createEditPass';
+import { createEditPass, loadEditMaps } from './createEditPass';
 import { getLatestImage } from './createSource';
-import { bindImage, getSubsetRect } from './gpu/passes';
+import { bindImage, fitsTexture, getSubsetRect } from './gpu/passes';
 import { copyImageRect } from './gpu/rasterImages';
 import { runSteps } from './gpu/steps';
+
+// Each pan copies and uploads a subset of this many times the view's width and height.
+const MAX_SUBSET_SAMPLING_RATIO = 2;
 
 // The source keeps the last subset, so that a slider frame at 100% zoom copies and uploads no pixels.
 function getCachedSubset(Skia, source, pass, rect) {
@@ -16,20 +19,31 @@ function getCachedSubset(Skia, source, pass, rect) {
     return { ...subsetRect, image };
 }
 
-/** Returns `{pass, rect, pixelRatio}`. `rect` is the part of the pass's output that the view shows. */
-export function* createPreviewPass(gpu, source, edit, { width, height, pixelRatio = 1, region, ...passOptions }) {
-    const { x, y, w, h } = region ?? FULL_RECT;
-    const pixelSize = { width: width * pixelRatio, height: height * pixelRatio };
-    const size = { width: pixelSize.width / w, height: pixelSize.height / h };
-    // A whole-pixel origin keeps 100% zoom free of interpolation. The view's size is rounded too, so overfill it.
-    const rect = {
-        x: Math.round(x * size.width),
-        y: Math.round(y * size.height),
-        width: Math.ceil(pixelSize.width + pixelRatio),
-        height: Math.ceil(pixelSize.height + pixelRatio),
+function getPassOptions(source, { width, height, pixelRatio = 1, region, ...options }) {
+    const { w, h } = region ?? FULL_RECT;
+    return {
+        ...options,
+        ...(!fitsTexture(source.image) && { maxSamplingRatio: MAX_SUBSET_SAMPLING_RATIO }),
+        size: { width: (width * pixelRatio) / w, height: (height * pixelRatio) / h },
+        variant: 'switchable',
     };
-    const pass = yield* createEditPass(gpu, source, edit, { ...passOptions, size, variant: 'switchable' });
-    return { pass, rect, pixelRatio };
+}
+
+/** Returns the part of `pass`'s output that the view shows. */
+function getViewRect(pass, { width, height, pixelRatio = 1, region }) {
+    const { x, y } = region ?? FULL_RECT;
+    // A whole-pixel origin keeps 100% zoom free of interpolation. The view's size is rounded too, so overfill it.
+    return {
+        x: Math.round(x * pass.width),
+        y: Math.round(y * pass.height),
+        width: Math.ceil(width * pixelRatio + pixelRatio),
+        height: Math.ceil(height * pixelRatio + pixelRatio),
+    };
+}
+
+/** Builds all that `recordPreview` would otherwise build synchronously. */
+export function loadPreviewMaps(gpu, source, edit, options) {
+    return loadEditMaps(gpu, source, edit, getPassOptions(source, options));
 }
 
 /**
@@ -37,7 +51,9 @@ export function* createPreviewPass(gpu, source, edit, { width, height, pixelRati
  * to raster images, so the UI thread can play it on its own GPU context.
  */
 export function recordPreview(gpu, source, edit, options) {
-    const { pass, rect, pixelRatio } = runSteps(createPreviewPass(gpu, source, edit, options));
+    const { pixelRatio = 1 } = options;
+    const pass = runSteps(createEditPass(gpu, source, edit, getPassOptions(source, options)));
+    const rect = getViewRect(pass, options);
     const shading = bindImage(pass, getCachedSubset(gpu.Skia, source, pass, rect));
 
     const recorder = gpu.Skia.PictureRecorder();

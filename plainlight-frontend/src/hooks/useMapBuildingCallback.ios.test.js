@@ -4,6 +4,7 @@ import { NoticeContext } from './useNotice';
 import { ServicesContext } from './useServices';
 
 const SOURCE = { isDisposed: false };
+const PREVIEW_OPTIONS = { width: 4, height: 3 };
 
 /** Edits are strings here. The engine prepares one only when the test calls `finishPreparation`. */
 function mountHook() {
@@ -11,15 +12,15 @@ function mountHook() {
     const preparations = [];
     const services = {
         engine: {
-            isRenderPrepared: (source, edit) => preparedEdits.has(edit),
-            prepareRender: (source, edit) =>
+            isPreviewPrepared: (source, edit) => preparedEdits.has(edit),
+            preparePreview: (source, edit) =>
                 new Promise((resolve, reject) => preparations.push({ edit, resolve, reject })),
         },
     };
     const renderedEdits = [];
     const renderEdit = (edit) => renderedEdits.push(edit);
     const showNotice = jest.fn();
-    const { result, unmount } = renderHook(() => useMapBuildingCallback(SOURCE, renderEdit), {
+    const { result, unmount } = renderHook(() => useMapBuildingCallback(SOURCE, PREVIEW_OPTIONS, renderEdit), {
         wrapper: ({ children }) => (
             <ServicesContext value={services}>
                 <NoticeContext value={showNotice}>{children}</NoticeContext>
@@ -80,4 +81,21 @@ test('tells the user when a preparation fails', async () => {
     requestRender('area');
     await failPreparation();
     expect(showNotice).toHaveBeenCalledWith("Couldn't show this edit.");
+});
+
+test('renders the edit that arrived during a failed preparation', async () => {
+    const { requestRender, failPreparation, renderedEdits } = mountHook();
+    requestRender('area');
+    requestRender('prepared');
+    await failPreparation();
+    expect(renderedEdits).toEqual(['prepared']);
+});
+
+test('tells the user only once about repeated failures', async () => {
+    const { requestRender, failPreparation, showNotice } = mountHook();
+    for (const edit of ['first', 'second']) {
+        requestRender(edit);
+        await failPreparation();
+    }
+    expect(showNotice).toHaveBeenCalledTimes(1);
 });

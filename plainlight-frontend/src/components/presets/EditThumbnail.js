@@ -13,8 +13,8 @@ function getCenterSquareView(source, edit, edge) {
 }
 
 /**
- * Draws the center of `edit` of `source` in a square of `edge` points. PhotoCanvas would build missing maps while
- * React commits, so they are built in the engine's queue first.
+ * Draws the center of `edit` of `source` in a square of `edge` points. The thumbnails of a row need the same maps, so
+ * they build them in the engine's queue, one after the other.
  */
 export default function EditThumbnail({ source, edit, edge }) {
     const { engine } = useServices();

@@ -2,6 +2,8 @@ import { INTEGER_LUMA_WEIGHTS } from './luma';
 
 // About 4,800 pixels: enough for 64 bins, and few enough to count during a slider drag without a JIT.
 const SAMPLE_LONG_EDGE = 80;
+/** The options of a preview that reads the same maps as the histogram. */
+export const HISTOGRAM_PREVIEW_OPTIONS = { width: SAMPLE_LONG_EDGE, height: SAMPLE_LONG_EDGE };
 const BIN_COUNT = 64;
 const LEVEL_TO_BIN_SHIFT = 2;
 const BLACK_LEVEL = 1;

@@ -60,7 +60,7 @@ export function listCorners({ x = 0, y = 0, width, height }) {
     return [x, x + width].flatMap((cornerX) => [y, y + height].map((cornerY) => ({ x: cornerX, y: cornerY })));
 }
 
-function fitsTexture(image) {
+export function fitsTexture(image) {
     return Math.max(image.width(), image.height()) <= MAX_TEXTURE_EDGE;
 }
 

@@ -214,25 +214,30 @@ describe('sky', () => {
     });
 });
 
-describe('prepareRender', () => {
+describe('preparePreview', () => {
+    const LANDSCAPE_SIZE = { width: 60, height: 45 };
     const AREA = { type: 'area', points: [{ x: 0.5, y: 0.1 }] };
     const drawLandscape = () =>
-        testEngine.drawSource({ width: 60, height: 45 }, (x, y) => (y < 24 ? SKY_BLUE : getRockColor(x, y)));
-    const createEdit = (component) => ({ ...DEFAULT_EDIT, masks: createMasks([component]) });
+        testEngine.drawSource(LANDSCAPE_SIZE, (x, y) => (y < 24 ? SKY_BLUE : getRockColor(x, y)));
+    const createEdit = (component) => ({
+        ...DEFAULT_EDIT,
+        masks: createMasks([component], { params: { exposure: 1 } }),
+    });
+    const isPrepared = (source, edit) => testEngine.engine.isPreviewPrepared(source, edit, LANDSCAPE_SIZE);
+    const preparePreview = (source, edit) => testEngine.engine.preparePreview(source, edit, LANDSCAPE_SIZE);
 
     test.each([{ type: 'sky' }, AREA, { ...AREA, type: 'color' }])(
         'prepares a mask of type $type',
         async (component) => {
-            const { engine } = testEngine;
             const [source, edit] = [drawLandscape(), createEdit(component)];
-            expect(engine.isRenderPrepared(source, edit)).toBe(false);
-            await engine.prepareRender(source, edit);
-            expect(engine.isRenderPrepared(source, edit)).toBe(true);
+            expect(isPrepared(source, edit)).toBe(false);
+            await preparePreview(source, edit);
+            expect(isPrepared(source, edit)).toBe(true);
         },
     );
 
     test('is not needed for a gradient', () => {
-        expect(testEngine.engine.isRenderPrepared(drawLandscape(), createEdit(LEFT_HALF))).toBe(true);
+        expect(isPrepared(drawLandscape(), createEdit(LEFT_HALF))).toBe(true);
     });
 
     test('draws the strokes of a brush that outlasts a step as a synchronous render does', async () => {
@@ -241,8 +246,8 @@ describe('prepareRender', () => {
         const expectedPixels = testEngine.engine.renderPixels(drawLandscape(), edit).pixels;
         let elapsedMs = 0;
         const clockSpy = jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 10));
-        const wasPrepared = testEngine.engine.isRenderPrepared(source, edit);
-        await testEngine.engine.prepareRender(source, edit);
+        const wasPrepared = isPrepared(source, edit);
+        await preparePreview(source, edit);
         clockSpy.mockRestore();
         expect(wasPrepared).toBe(false);
         expect(testEngine.engine.renderPixels(source, edit).pixels).toEqual(expectedPixels);
@@ -250,8 +255,8 @@ describe('prepareRender', () => {
 
     test('is needed again for another tolerance', async () => {
         const source = drawLandscape();
-        await testEngine.engine.prepareRender(source, createEdit(AREA));
-        expect(testEngine.engine.isRenderPrepared(source, createEdit({ ...AREA, tolerance: 80 }))).toBe(false);
+        await preparePreview(source, createEdit(AREA));
+        expect(isPrepared(source, createEdit({ ...AREA, tolerance: 80 }))).toBe(false);
     });
 });
 

@@ -36,7 +36,13 @@ function runTimeSlice(entry) {
 export function* loadMatte(cells, key, createSteps) {
     const entry = getEntry(cells, key, createSteps);
     while (!entry.isDone) {
-        runTimeSlice(entry);
+        try {
+            runTimeSlice(entry);
+        } catch (error) {
+            // A generator that has thrown is finished, and would next return no matte.
+            entry.steps = createSteps();
+            throw error;
+        }
         yield;
     }
     return entry.matte;

@@ -64,3 +64,13 @@ test('evicts the least recently used matte', () => {
 
     expect(['reused', 'unused'].map(isMatteLoaded)).toEqual([true, false]);
 });
+
+test('a selection that threw starts again at the next load', () => {
+    const createSteps = jest.fn(buildMatte).mockImplementationOnce(function* failToBuild() {
+        yield;
+        throw new RangeError('Array buffer allocation failed');
+    });
+    expect(() => runSteps(loadMatte(cells, 'sky', createSteps))).toThrow(RangeError);
+
+    expect(runSteps(loadMatte(cells, 'sky', createSteps))).toBe('matte');
+});

@@ -6,7 +6,7 @@ const DECODED_PROGRESS = 0.3;
 /**
  * Calls `renderSource(source, renderOptions)` with the photo at full size, and disposes it afterward. `colorSpace`
  * defaults to the photo's own. While the original decodes, the engine prepares the render from the working copy, which
- * also gives it the Editor's own maps.
+ * gives it the same maps as the Editor has.
  */
 export async function renderFromOriginal({ engine, decoder }, { photo, edit }, options, renderSource) {
     const { longEdge, colorSpace, signal, onProgress } = options;

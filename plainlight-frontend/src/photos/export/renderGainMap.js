@@ -2,7 +2,7 @@
 import clamp from 'lodash/clamp';
 import { getOutputSize } from '../../edits/geometry';
 import { scalePlan } from '../../engine/frames/planFrame';
-import { composeFrameGainMap, GAIN_MAP_PIPELINE, planOutputMetadata } from '../../engine/gainMaps';
+import { composeFrameGainMap, GAIN_MAP_OPTIONS, planOutputMetadata } from '../../engine/gainMaps';
 import { getLongEdge } from '../../utilities/sizes';
 
 // The Ultra HDR format recommends a quarter of the photo's width and height.
@@ -33,9 +33,9 @@ export async function renderPhotoGainMap({ decoder, engine }, { photo, edit }, s
     try {
         const outputMetadata = planOutputMetadata([{ gainMap, edit }]);
         const { bytes } = await engine.renderEncoded(source, edit, {
+            ...GAIN_MAP_OPTIONS,
             ...ENCODE_OPTIONS,
             longEdge: longEdge ? getMapLongEdge(longEdge) : getLongEdge(getOutputSize(gainMap.source, edit)),
-            pipeline: GAIN_MAP_PIPELINE,
             gainMap,
             outputMetadata,
             signal,
@@ -48,7 +48,7 @@ export async function renderPhotoGainMap({ decoder, engine }, { photo, edit }, s
 
 async function renderCellGainMap({ decoder, engine }, { photo, edit, gainMap }, options) {
     const source = await decoder.openWorkingSource(photo, { edit });
-    const renderOptions = { ...options, pipeline: GAIN_MAP_PIPELINE, gainMap };
+    const renderOptions = { ...GAIN_MAP_OPTIONS, ...options, gainMap };
     return engine.renderImage(source, edit, renderOptions).finally(source.dispose);
 }
 

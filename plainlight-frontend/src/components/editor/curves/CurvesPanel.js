@@ -1,16 +1,13 @@
 import isEqual from 'lodash/isEqual';
 import { CURVE_CHANNELS, DEFAULT_PARAMS } from 'plainlight-params';
-import { useCallback, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mergeEdit } from '../../../edits/edit';
 import { pickGroups } from '../../../edits/paramGroups';
 import { hasParametricCurve } from '../../../edits/parametricCurve';
-import { computeHistogram } from '../../../engine/analysis/computeHistogram';
-import { useLutLoadingCallback } from '../../../hooks/useLutLoadingCallback';
-import { useMapBuildingCallback } from '../../../hooks/useMapBuildingCallback';
-import { useServices } from '../../../hooks/useServices';
 import { palette } from '../../../styles/theme';
 import IconAction from '../../IconAction';
+import { useHistogramCallback } from '../histogram/useHistogramCallback';
 import RadioChips from '../../RadioChips';
 import { useEditor } from '../useEditor';
 import CurveGraph from './CurveGraph';
@@ -25,8 +22,7 @@ const CHANNEL_OPTIONS = Object.entries(CURVE_CHANNELS).map(([value, name]) => ({
 const EMPTY_HISTOGRAM = { r: [], g: [], b: [], luma: [] };
 
 export default function CurvesPanel() {
-    const { engine } = useServices();
-    const { source, edit, commitEdit } = useEditor();
+    const { edit, commitEdit } = useEditor();
     const [channel, setChannel] = useState('rgb');
     const [selectedIndex, setSelectedIndex] = useState(null);
     const [isParametricOpen, setIsParametricOpen] = useState(false);
@@ -36,11 +32,7 @@ export default function CurvesPanel() {
     const splitCurve = splitWidestSegment(points);
     const isParametricChanged = hasParametricCurve(edit.params.parametricCurve);
 
-    const measureEdit = useCallback(
-        (measuredEdit) => setHistogram(computeHistogram(engine, source, measuredEdit)),
-        [engine, source],
-    );
-    const updateHistogram = useLutLoadingCallback(useMapBuildingCallback(source, measureEdit));
+    const updateHistogram = useHistogramCallback(setHistogram);
     // The horizontal axis is the curves' input, so the histogram is taken without them.
     useLayoutEffect(() => {
         updateHistogram(mergeEdit(edit, { params: pickGroups(DEFAULT_PARAMS, ['curves']) }));

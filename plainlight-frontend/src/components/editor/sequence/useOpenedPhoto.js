@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import noop from 'lodash/noop';
 import PQueue from 'p-queue';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'react-redux';
@@ -52,7 +53,8 @@ export function useOpenedPhoto(initialPhotoId) {
         const { sourcePromise, releaseSource } = acquireWorkingSource(services, photo, stacks.stack);
         try {
             const source = await sourcePromise;
-            await services.engine.waitUntilAvailable();
+            // The preview is blank until its maps are built. It reports a failure when it builds them itself.
+            await services.engine.prepareRender(source, stacks.stack, { signal }).catch(noop);
             throwIfAborted(signal);
             return { photoId, stacks, source, releaseSource };
         } catch (loadError) {
