@@ -63,6 +63,14 @@ describe('closing', () => {
         await expectContrast(expectedContrast);
     });
 
+    test('by Save keeps a value that is typed but not yet submitted', async () => {
+        await runAccessibilityAction(await findSlider('Contrast'), 'Type a value');
+        await fireEventAsync.changeText(screen.getByPlaceholderText('+30'), '-12');
+        await pressControl('Save');
+        await pressControl('Edit');
+        await expectContrast('−12');
+    });
+
     test('asks nothing once every change is undone', async () => {
         await pressControl('Undo');
         await pressControl('Close editor');

@@ -3,6 +3,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSelector, useStore } from 'react-redux';
 import { mergeEdit } from '../../edits/edit';
 import { useNotice } from '../../hooks/useNotice';
+import { PendingInputContext } from '../../hooks/usePendingInput';
 import { commitStep, moveToCursor, selectEdit } from '../../store/editorSlice';
 import { DAMAGED_EDIT_MESSAGE } from '../library/photoText';
 import { createLiveEdit } from './createLiveEdit';
@@ -20,6 +21,7 @@ export default function EditorProvider({ photo, source, onGoToPhoto, children })
     }
     const photoRect = useSharedValue({ left: 0, top: 0, width: 1, height: 1 });
     const previewedStepRef = useRef(null);
+    const pendingInputRef = useRef(null);
 
     // A save ends the report, so it must also reach a user who came here by a swipe.
     const damageNotice = photo.isEditDamaged && DAMAGED_EDIT_MESSAGE;
@@ -45,6 +47,7 @@ export default function EditorProvider({ photo, source, onGoToPhoto, children })
             previewEdit(null);
         }
         function commitPreview() {
+            pendingInputRef.current?.();
             if (previewedStepRef.current) {
                 const { changes, step, onCommitted } = previewedStepRef.current;
                 dispatchStackUpdate(commitStep(changes, step));
@@ -64,5 +67,9 @@ export default function EditorProvider({ photo, source, onGoToPhoto, children })
         [edit, liveEdit, photo, photoRect, previewEdit, source, stackActions],
     );
 
-    return <EditorContext value={editor}>{children}</EditorContext>;
+    return (
+        <EditorContext value={editor}>
+            <PendingInputContext value={pendingInputRef}>{children}</PendingInputContext>
+        </EditorContext>
+    );
 }

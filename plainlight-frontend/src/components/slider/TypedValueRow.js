@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { usePendingInput } from '../../hooks/usePendingInput';
 import { sharedStyles } from '../../styles/theme';
 import InputRow from '../InputRow';
 import { formatControlValue, parseTypedNumber } from './adjustableValue';
@@ -17,6 +18,11 @@ export default function TypedValueRow({ control, onFinish }) {
     const rangeText = `${formatControlValue(control, control.min)} to ${formatControlValue(control, control.max)}`;
     const errorText = isInvalid ? `Type a number, ${rangeText}` : null;
     useAnnouncement(errorText);
+    usePendingInput(finishTyping);
+
+    function finishTyping() {
+        onFinish(parseTypedNumber(textRef.current, control));
+    }
 
     function submitText() {
         const number = parseTypedNumber(textRef.current, control);
@@ -52,7 +58,7 @@ export default function TypedValueRow({ control, onFinish }) {
                         textRef.current = text;
                     }}
                     onSubmitEditing={submitText}
-                    onBlur={() => onFinish(parseTypedNumber(textRef.current, control))}
+                    onBlur={finishTyping}
                 />
             </View>
         </View>
