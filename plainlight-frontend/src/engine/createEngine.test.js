@@ -195,6 +195,13 @@ describe('previews', () => {
         expect(engine.isPreviewPrepared(source, edit, SIZE)).toBe(true);
     });
 
+    test('isPreviewPrepared starts no work on a missing map', () => {
+        const source = drawSource(SIZE, getPositionColor);
+        const drawSpy = jest.spyOn(source.image, 'makeShaderOptions');
+        engine.isPreviewPrepared(source, mergeEdit(DEFAULT_EDIT, { params: { shadows: 30 } }), SIZE);
+        expect(drawSpy).not.toHaveBeenCalled();
+    });
+
     test('a view of a large source at under half its size needs a reduced image', () => {
         const source = drawSource(PANORAMA_SIZE, getPositionColor);
         const isPreparedAtWidth = (width) => engine.isPreviewPrepared(source, DEFAULT_EDIT, { width, height: 1 });

@@ -48,6 +48,8 @@ export function createSource({
 /** Returns the map `name` of `source`, an `{image?, ...}` that the generator function `buildMap` derives once. */
 export function* loadMap(source, name, buildMap) {
     if (!source.maps.has(name)) {
+        // A caller that only checks for missing maps stops here, before any work has started.
+        yield;
         const map = yield* buildMap();
         // While `buildMap` was suspended, another render may have built the same map.
         if (source.maps.has(name) || source.isDisposed) {
