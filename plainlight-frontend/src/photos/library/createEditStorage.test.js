@@ -61,6 +61,23 @@ test('a damaged stack gives way to the previous revision', async () => {
     expect((await library.loadEditStack(photo)).params.exposure).toBe(1);
 });
 
+function defineDamageReportTests() {
+    test.each([
+        ['is opened', () => library.loadEditStack(photo)],
+        ['gets a batch edit', () => library.updateEditStacks([photo.id], (stack) => setExposure(stack, 2))],
+    ])('is reported when it %s', async (name, runAction) => {
+        await runAction();
+        expect(await library.listPhotosWithDamagedEdits()).toMatchObject([{ id: photo.id }]);
+    });
+
+    test('is not reported again once the user has acknowledged it', async () => {
+        await library.loadEditStack(photo);
+        await library.acknowledgeDamagedEdits([photo.id]);
+        await library.loadEditStack(photo);
+        expect(await library.listPhotosWithDamagedEdits()).toEqual([]);
+    });
+}
+
 describe('a photo whose only stack is missing', () => {
     beforeEach(async () => device.files.remove((await saveExposure(library, photo, 1)).editPaths[0]));
     afterEach(() => library.waitUntilIdle());
@@ -76,20 +93,7 @@ describe('a photo whose only stack is missing', () => {
         expect(level).toBeCloseTo(await readThumbnailLevel({ thumbnailPath: photo.fileUri }), -1);
     });
 
-    test.each([
-        ['is opened', () => library.loadEditStack(photo)],
-        ['gets a batch edit', () => library.updateEditStacks([photo.id], (stack) => setExposure(stack, 2))],
-    ])('is reported when it %s', async (name, runAction) => {
-        await runAction();
-        expect(await library.listPhotosWithDamagedEdits()).toMatchObject([{ id: photo.id }]);
-    });
-
-    test('is not reported again once the user has acknowledged it', async () => {
-        await library.loadEditStack(photo);
-        await library.acknowledgeDamagedEdits([photo.id]);
-        await library.loadEditStack(photo);
-        expect(await library.listPhotosWithDamagedEdits()).toEqual([]);
-    });
+    defineDamageReportTests();
 });
 
 /** Replaces `intactText` in the file at `path`, and resolves to the new text. */
@@ -126,20 +130,7 @@ describe('a stack with a damaged mask', () => {
         expect(await library.loadEditStack(photo)).toMatchObject({ params: { exposure: 1 }, masks: [] });
     });
 
-    test.each([
-        ['is opened', () => library.loadEditStack(photo)],
-        ['gets a batch edit', () => library.updateEditStacks([photo.id], (stack) => setExposure(stack, 2))],
-    ])('is reported when it %s', async (name, runAction) => {
-        await runAction();
-        expect(await library.listPhotosWithDamagedEdits()).toMatchObject([{ id: photo.id }]);
-    });
-
-    test('is not reported again once the user has acknowledged it', async () => {
-        await library.loadEditStack(photo);
-        await library.acknowledgeDamagedEdits([photo.id]);
-        await library.loadEditStack(photo);
-        expect(await library.listPhotosWithDamagedEdits()).toEqual([]);
-    });
+    defineDamageReportTests();
 
     test('is kept through later saves', async () => {
         await saveExposure(library, photo, 2);

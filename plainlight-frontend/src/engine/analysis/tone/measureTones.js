@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import sum from 'lodash/sum';
 import { findQuantile } from 'plainlight-params';
-import { INTEGER_LUMA_WEIGHTS } from '../luma';
+import { computeScaledLuma } from '../luma';
 
 const LEVEL_COUNT = 256;
 const TONE_QUANTILES = { black: 0.005, shadow: 0.15, median: 0.5, highlight: 0.85, white: 0.995 };
@@ -12,12 +12,10 @@ const CLIPPED_LEVEL = 250;
 
 /** Returns the count of pixels at each whole luma level. Counting is much faster than sorting on Hermes. */
 function countLumaLevels(pixels) {
-    const [redWeight, greenWeight, blueWeight] = INTEGER_LUMA_WEIGHTS;
+    const scaledLuma = computeScaledLuma(pixels);
     const counts = new Uint32Array(LEVEL_COUNT);
-    for (let offset = 0, byteCount = pixels.length; offset < byteCount; offset += 4) {
-        const scaledLuma =
-            redWeight * pixels[offset] + greenWeight * pixels[offset + 1] + blueWeight * pixels[offset + 2];
-        counts[(scaledLuma + 128) >> 8]++;
+    for (let index = 0, pixelCount = scaledLuma.length; index < pixelCount; index++) {
+        counts[(scaledLuma[index] + 128) >> 8]++;
     }
     return counts;
 }
